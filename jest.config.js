@@ -1,0 +1,78 @@
+/** Packages that ship ES modules, JSX or Flow, which Jest must compile. */
+const uncompiled = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'burnt',
+  '@gorhom',
+  '@legendapp',
+  'lucide-react-native',
+  'victory-native',
+  '@shopify/react-native-skia',
+  'd3-',
+  'internmap',
+  'its-fine',
+  'uuid',
+  'canonicalize',
+  '@exodus/bytes',
+  '@noble',
+];
+
+/** Compiles as Metro does for a phone, React Compiler included. */
+const compileFor = (platform) => ({
+  '\\.([jt]sx?|mjs|sql)$': [
+    'babel-jest',
+    {
+      caller: {
+        name: 'metro',
+        bundler: 'jest',
+        platform,
+        engine: 'hermes',
+        supportsReactCompiler: true,
+      },
+    },
+  ],
+});
+
+const shared = {
+  roots: ['src', 'test', 'scripts', 'plugins', 'bench'].filter(require('node:fs').existsSync),
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+    // It exports nothing under the condition that Jest resolves by.
+    '^canonicalize$': '<rootDir>/node_modules/canonicalize/lib/canonicalize.js',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${uncompiled.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+/** Rules and the store, in plain Node. */
+const core = {
+  ...shared,
+  displayName: 'core',
+  testMatch: ['**/*.test.ts'],
+  transform: compileFor('ios'),
+  setupFilesAfterEnv: ['<rootDir>/test/setup-core.ts'],
+};
+
+/** Screens, under React Native's preset for one platform. */
+const screens = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  transform: compileFor(platform),
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/setup-screens.ts'],
+});
+
+module.exports = {
+  projects: [core, screens('ios'), screens('android')],
+  // The first test of a run also compiles every screen.
+  testTimeout: 120_000,
+};

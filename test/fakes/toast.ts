@@ -1,0 +1,1 @@
+jest.mock('burnt', () => ({ toast: jest.fn() }));
