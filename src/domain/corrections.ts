@@ -1,0 +1,113 @@
+import { negate } from './amounts';
+import { FORMAT_LABELS } from './labels';
+import {
+  balanceOf,
+  chainsOf,
+  newEntry,
+  reversalOf,
+  reversalRefusal,
+  withEntries,
+  type Chain,
+  type History,
+} from './ledger';
+import { answerDrift, findDrift } from './measurement';
+import type { Amount, Fragrance, Instant, LedgerEntry } from './model';
+import { nextStamp, type Moment } from './moment';
+import { RuleError } from './rule-error';
+
+/** What a new correction needs to know of a fragrance's ledger. */
+export interface LedgerHead {
+  fragranceId: string;
+  balance: Amount;
+  /** The place of the newest correction or initial entry. */
+  lastCorrectionAt: Instant;
+}
+
+export function headOf(fragranceId: string, entries: readonly LedgerEntry[]): LedgerHead {
+  const lastCorrectionAt = entries
+    .filter(({ kind }) => kind === 'initial' || kind === 'correction')
+    .reduce((latest, { at }) => Math.max(latest, at), -Infinity);
+  return { fragranceId, balance: balanceOf(entries), lastCorrectionAt };
+}
+
+/** Follows every earlier correction and measurement, whatever the clock says. */
+export function correction(
+  head: LedgerHead,
+  delta: Amount,
+  reason: string | null,
+  { now, newId }: Moment,
+): LedgerEntry {
+  const at = nextStamp(now, head.lastCorrectionAt);
+  const { fragranceId } = head;
+  return newEntry({ id: newId(), fragranceId, kind: 'correction', delta, at, reason });
+}
+
+export function measuredLevel(
+  head: LedgerHead,
+  level: Amount,
+  reason: string | null,
+  moment: Moment,
+): LedgerEntry {
+  const entry = correction(head, level - head.balance, reason, moment);
+  return { ...entry, level, measuredAt: moment.now };
+}
+
+export interface DecantSide {
+  fragrance: Pick<Fragrance, 'name' | 'format'>;
+  head: LedgerHead;
+}
+
+function containerName({ fragrance }: DecantSide): string {
+  return `${fragrance.name} (${FORMAT_LABELS[fragrance.format]})`;
+}
+
+/** Corrections, so that poured liquid never counts as use. With no target it was given away. */
+export function decantEntries(
+  source: DecantSide,
+  target: DecantSide | null,
+  amount: Amount,
+  moment: Moment,
+): LedgerEntry[] {
+  const reason = target ? `Decanted into ${containerName(target)}` : 'Decanted and given away';
+  const taken = correction(source.head, negate(amount), reason, moment);
+  if (!target) return [{ ...taken, cause: 'decant' }];
+  const added = correction(target.head, amount, `Decanted from ${containerName(source)}`, moment);
+  return [
+    { ...taken, cause: 'decant', linkedEntryId: added.id },
+    { ...added, cause: 'decant', linkedEntryId: taken.id },
+  ];
+}
+
+/** The level fixes and accepted levels that go out with a Set balance, or come back with it. */
+function levelFollowers(chains: Chain[], { root, counts }: Chain): Chain[] {
+  if (root.level === null) return [];
+  return chains.filter(
+    (chain) =>
+      chain.root.linkedEntryId === root.id &&
+      (counts ? chain.counts : !chain.counts && chain.tip.cause === 'withLevel'),
+  );
+}
+
+/** Reverses an entry by hand. The balance that results stands, even against a measurement. */
+export function handReversal(history: History, entryId: string, now: Instant): LedgerEntry[] {
+  const target = history.entries.find((entry) => entry.id === entryId);
+  if (!target) throw new RuleError('This entry no longer exists.');
+  const chains = chainsOf(history.entries);
+  const chain = chains.find(({ tip }) => tip === target);
+  const layerGone =
+    (target.kind === 'wear' || chain?.root.kind === 'wear') &&
+    !history.layerTimes.has(target.wearLayerId ?? '');
+  const refusal = reversalRefusal({ ...target, reversed: !chain, layerGone });
+  if (refusal) throw new RuleError(refusal);
+
+  const reversals = [
+    reversalOf(target, 'hand', nextStamp(now, target.at)),
+    ...levelFollowers(chains, chain!).map(({ tip }) =>
+      reversalOf(tip, 'withLevel', nextStamp(now, tip.at)),
+    ),
+  ];
+  const after = withEntries(history, reversals);
+  // A measurement that the clock now puts in the future must learn of the reversal too.
+  const drift = findDrift(history, after, { now: Infinity });
+  return drift ? [...reversals, answerDrift(drift, 'change', after)] : reversals;
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { fields } from './fields';
+import { newEntry } from './ledger';
+import type { Amount, Day, Fragrance, LedgerEntry } from './model';
+import type { Moment } from './moment';
+
+/** What the edit form can change. */
+export const fragranceDetails = z.object({
+  house: fields.house,
+  name: fields.name,
+  concentration: fields.concentration,
+  format: fields.format,
+  size: fields.size,
+  status: fields.status,
+  acquiredOn: fields.day.nullable(),
+  openedOn: fields.day.nullable(),
+  tags: fields.tags,
+  notes: fields.notes,
+});
+
+interface RelatedFields {
+  size: Amount | null;
+  initialAmount?: Amount | null;
+  acquiredOn: Day | null;
+  openedOn: Day | null;
+}
+
+/** The rules that span two fields, for `superRefine`. */
+export function checkRelatedFields(values: RelatedFields, context: z.RefinementCtx): void {
+  const { size, initialAmount, acquiredOn, openedOn } = values;
+  if (acquiredOn && openedOn && openedOn < acquiredOn) {
+    const message = 'The opened date can’t be before the acquired date.';
+    context.addIssue({ code: 'custom', path: ['openedOn'], message });
+  }
+  if (size !== null && (initialAmount ?? 0) > 3 * size) {
+    const message = 'The initial amount can be three times the size at most.';
+    context.addIssue({ code: 'custom', path: ['initialAmount'], message });
+  }
+}
+
+export const fragranceEdit = fragranceDetails.superRefine(checkRelatedFields);
+
+/** A null initial amount means a full container. */
+export const fragranceDraft = fragranceDetails
+  .extend({ initialAmount: fields.amount.nullable(), sprayRate: fields.sprayRate })
+  .superRefine(checkRelatedFields);
+
+export type FragranceDetails = z.output<typeof fragranceDetails>;
+export type FragranceDraft = z.output<typeof fragranceDraft>;
+
+export function newFragrance(
+  { initialAmount, ...details }: FragranceDraft,
+  id: string,
+  { now, newId }: Moment,
+): { fragrance: Fragrance; initial: LedgerEntry } {
+  const level = initialAmount ?? details.size;
+  const delta = level ?? 0;
+  return {
+    fragrance: { ...details, id, createdAt: now, updatedAt: now },
+    initial: newEntry({ id: newId(), fragranceId: id, kind: 'initial', delta, at: now, level }),
+  };
+}

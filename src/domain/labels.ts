@@ -1,0 +1,30 @@
+import type { Concentration, Format, Status } from './model';
+
+export const CONCENTRATION_LABELS: Record<Concentration, string> = {
+  parfum: 'Parfum',
+  extrait: 'Extrait',
+  edp: 'EDP',
+  edt: 'EDT',
+  edc: 'EDC',
+  cologne: 'Cologne',
+  oil: 'Oil',
+  other: 'Other',
+};
+
+export const FORMAT_LABELS: Record<Format, string> = {
+  bottle: 'Bottle',
+  decant: 'Decant',
+  sample: 'Sample',
+};
+
+export const STATUS_LABELS: Record<Status, string> = {
+  owned: 'Owned',
+  finished: 'Finished',
+  sold: 'Sold',
+  gifted: 'Gifted',
+  swapped: 'Swapped',
+};
+
+export function fullName({ house, name }: { house: string; name: string }): string {
+  return `${house} – ${name}`;
+}
