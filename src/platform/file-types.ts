@@ -1,0 +1,22 @@
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export interface SizeLimit {
+  maxBytes: number;
+  /** The refusal for a larger file, which is never read. */
+  tooLarge: string;
+}
+
+export interface FileLabel {
+  name: string;
+  mimeType: string;
+}
+
+export interface OutgoingFile extends FileLabel {
+  text: string;
+}
+
+/** Writes the file and reads it back. It throws unless the whole text is there. */
+export type SaveFile = (text: string) => Promise<void>;

@@ -1,0 +1,55 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { RuleError } from '@/domain/rule-error';
+
+import type { FileLabel, OutgoingFile, PickedFile, SaveFile, SizeLimit } from './file-types';
+
+/** The File System Access API, which only Chromium's browsers have. */
+declare function showSaveFilePicker(options: {
+  suggestedName: string;
+}): Promise<FileSystemFileHandle>;
+
+/** Safari reads a download's address some time after the click. */
+const DOWNLOAD_LIFETIME_MS = 60_000;
+
+export async function pickFile({ maxBytes, tooLarge }: SizeLimit): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  const asset = assets?.[0];
+  if (!asset?.file) return null;
+  URL.revokeObjectURL(asset.uri);
+  if (asset.file.size > maxBytes) throw new RuleError(tooLarge);
+  return { name: asset.name, bytes: new Uint8Array(await asset.file.arrayBuffer()) };
+}
+
+export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
+}
+
+export function canSaveToFolder(): boolean {
+  return typeof showSaveFilePicker === 'function';
+}
+
+async function writeVerified(handle: FileSystemFileHandle, text: string): Promise<void> {
+  const stream = await handle.createWritable();
+  await stream.write(text);
+  await stream.close();
+  const written = await (await handle.getFile()).text();
+  if (written !== text) throw new Error('The file read back differs from what was written.');
+}
+
+export async function chooseDestination({ name }: FileLabel): Promise<SaveFile | null> {
+  try {
+    const handle = await showSaveFilePicker({ suggestedName: name });
+    return (text) => writeVerified(handle, text);
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return null;
+    throw error;
+  }
+}
+
+/** A browser keeps no copy of what was picked or downloaded. */
+export function sweepCachedFiles(): void {}
