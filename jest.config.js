@@ -37,7 +37,9 @@ const compileFor = (platform) => ({
 });
 
 const shared = {
-  roots: ['src', 'test', 'scripts', 'plugins', 'bench'].filter(require('node:fs').existsSync),
+  roots: ['src', 'test', 'bin', 'scripts', 'plugins', 'bench'].filter(
+    require('node:fs').existsSync,
+  ),
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',

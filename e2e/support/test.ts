@@ -1,0 +1,61 @@
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import { launchOptions } from '../../scripts/browser';
+
+export { expect };
+
+interface Fixtures {
+  /** What no test may cause: an uncaught error, or any attempt to reach another origin. */
+  faults: string[];
+  /** A page of a new, empty profile: a reinstall or a second device. */
+  newDevice: () => Promise<Page>;
+  /** A page of this test's profile on disk. Close its context and call again to restart. */
+  launchOnDisk: () => Promise<Page>;
+}
+
+async function watch(context: BrowserContext, origin: string, faults: string[]) {
+  context.on('weberror', (event) => faults.push(event.error().stack || event.error().message));
+  context.on('request', (request) => {
+    const url = new URL(request.url());
+    if (url.host && url.origin !== origin) faults.push(`Request to ${url}`);
+  });
+  // The content security policy stops a request before it is made.
+  await context.addInitScript(() => {
+    document.addEventListener('securitypolicyviolation', (event) =>
+      reportError(new Error(`${event.violatedDirective} blocked ${event.blockedURI}`)),
+    );
+  });
+}
+
+export const test = base.extend<Fixtures>({
+  faults: [
+    async ({ context, baseURL }, provide) => {
+      const faults: string[] = [];
+      await watch(context, baseURL!, faults);
+      await provide(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  newDevice: async ({ browser, baseURL, faults }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await watch(context, baseURL!, faults);
+      return context.newPage();
+    });
+    for (const context of contexts) await context.close();
+  },
+
+  launchOnDisk: async ({ playwright, baseURL, faults }, provide, testInfo) => {
+    let context: BrowserContext | undefined;
+    await provide(async () => {
+      const profile = testInfo.outputPath('profile');
+      context = await playwright.chromium.launchPersistentContext(profile, launchOptions());
+      await watch(context, baseURL!, faults);
+      return context.pages()[0]!;
+    });
+    await context?.close();
+  },
+});
