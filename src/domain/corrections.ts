@@ -63,13 +63,14 @@ function containerName({ fragrance }: DecantSide): string {
 
 /** Corrections, so that poured liquid never counts as use. With no target it was given away. */
 export function decantEntries(
+  id: string,
   source: DecantSide,
   target: DecantSide | null,
   amount: Amount,
   moment: Moment,
 ): LedgerEntry[] {
   const reason = target ? `Decanted into ${containerName(target)}` : 'Decanted and given away';
-  const taken = correction(source.head, negate(amount), reason, moment);
+  const taken = { ...correction(source.head, negate(amount), reason, moment), id };
   if (!target) return [{ ...taken, cause: 'decant' }];
   const added = correction(target.head, amount, `Decanted from ${containerName(source)}`, moment);
   return [

@@ -1,0 +1,120 @@
+import { sql } from 'drizzle-orm';
+
+import { localTime } from '@/domain/days';
+import type { Changes, Fragrance, Tombstone, Wear } from '@/domain/model';
+import { fold, matchKey } from '@/domain/text';
+
+import { isAmong, upsertRows, type OnRows } from './bulk';
+import type { Db } from './driver';
+import {
+  fragrances,
+  ledgerEntries,
+  occasions,
+  settings,
+  tombstones,
+  wearLayers,
+  wears,
+} from './schema';
+
+function nameSearchOf({ house, name }: Fragrance): string {
+  return fold(`${house} ${name}`);
+}
+
+function fragranceRow(fragrance: Fragrance): typeof fragrances.$inferSelect {
+  const nameSearch = nameSearchOf(fragrance);
+  return {
+    ...fragrance,
+    houseKey: matchKey(fragrance.house),
+    nameKey: matchKey(fragrance.name),
+    tagKeys: fragrance.tags.map(matchKey),
+    nameSearch,
+    search: `${nameSearch} ${fold([...fragrance.tags, fragrance.notes].join(' '))}`,
+  };
+}
+
+function wearRow(wear: Wear): typeof wears.$inferSelect {
+  const fragranceIds = wear.layers.map((layer) => layer.fragranceId);
+  return {
+    ...wear,
+    day: localTime(wear.wornAt, wear.utcOffset).day,
+    combination: fragranceIds.sort().join(' '),
+    notesSearch: wear.notes && fold(wear.notes),
+    nameSearch: '',
+  };
+}
+
+function layerRows(wear: Wear): (typeof wearLayers.$inferSelect)[] {
+  const { id: wearId, wornAt, rating, longevityHours } = wear;
+  const { day } = localTime(wornAt, wear.utcOffset);
+  return wear.layers.map(({ id, fragranceId, sprays }, index) => {
+    const position = index + 1;
+    return { id, wearId, fragranceId, position, sprays, wornAt, day, rating, longevityHours };
+  });
+}
+
+function idsOf(records: readonly { id: string }[]): string[] {
+  return records.map((record) => record.id);
+}
+
+const wornNames = sql<string>`(
+  select group_concat(f.nameSearch, ' ') from wear_layers l
+  join fragrances f on f.id = l.fragranceId where l.wearId = wears.id)`;
+
+async function saveFragrances(tx: Db, records: Fragrance[], onRows?: OnRows): Promise<void> {
+  if (records.length === 0) return;
+  const names = records.map((record) => [record.id, nameSearchOf(record)]);
+  const renamed = await tx.values<[string]>(sql`
+    select f.id from json_each(${JSON.stringify(names)})
+    join fragrances f on f.id = value->>0 where f.nameSearch <> value->>1`);
+  await upsertRows(tx, fragrances, records, { toRow: fragranceRow, onRows });
+  if (renamed.length === 0) return;
+  const wearing = isAmong(wearLayers.fragranceId, renamed.flat());
+  await tx
+    .update(wears)
+    .set({ nameSearch: wornNames })
+    .where(sql`${wears.id} in (select wearId from ${wearLayers} where ${wearing})`);
+}
+
+async function saveWears(tx: Db, records: Wear[], onRows?: OnRows): Promise<void> {
+  if (records.length === 0) return;
+  const ids = idsOf(records);
+  await tx.delete(wearLayers).where(isAmong(wearLayers.wearId, ids));
+  await upsertRows(tx, wears, records, { toRow: wearRow, onRows });
+  await upsertRows(tx, wearLayers, records.flatMap(layerRows));
+  await tx.update(wears).set({ nameSearch: wornNames }).where(isAmong(wears.id, ids));
+}
+
+async function bury(tx: Db, records: Tombstone[], onRows?: OnRows): Promise<void> {
+  // Wears go first, since their layers hold on to fragrances.
+  const tables = { wear: wears, fragrance: fragrances, occasion: occasions };
+  for (const [kind, table] of Object.entries(tables)) {
+    const ids = idsOf(records.filter((record) => record.kind === kind));
+    if (ids.length > 0) await tx.delete(table).where(isAmong(table.id, ids));
+  }
+  await upsertRows(tx, tombstones, records, { onRows });
+}
+
+/** What `onRows` adds up to. */
+export function countRecords(changes: Changes): number {
+  return Object.values(changes).reduce((count, records) => count + records.length, 0);
+}
+
+/** The one way that records are written, so that derived columns can't fall out of step. */
+export async function applyChanges(tx: Db, changes: Changes, onRows?: OnRows): Promise<void> {
+  const saved = [changes.fragrances, changes.wears, changes.occasions].flatMap((records) =>
+    idsOf(records ?? []),
+  );
+  if (saved.length > 0) await tx.delete(tombstones).where(isAmong(tombstones.id, saved));
+  await saveFragrances(tx, changes.fragrances ?? [], onRows);
+  await saveWears(tx, changes.wears ?? [], onRows);
+  await upsertRows(tx, ledgerEntries, changes.entries ?? [], { onRows });
+  await upsertRows(tx, occasions, changes.occasions ?? [], { onRows });
+  await upsertRows(tx, settings, changes.settings ?? [], { onRows });
+  await bury(tx, changes.tombstones ?? [], onRows);
+}
+
+/** Leaves no record, occasion, setting or tombstone. Device state and undo copies stay. */
+export async function eraseDataset(tx: Db): Promise<void> {
+  const tables = [wearLayers, wears, ledgerEntries, fragrances, occasions, settings, tombstones];
+  for (const table of tables) await tx.delete(table);
+}

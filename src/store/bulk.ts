@@ -1,0 +1,79 @@
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Db } from './driver';
+
+// Rows cross to SQLite as one JSON value per batch. A statement's text then never varies, and
+// neither drizzle nor the bridge does work for each row.
+
+/** Small enough that no batch holds up a frame for long. */
+const BATCH_SIZE = 2000;
+
+export type OnRows = (count: number) => void;
+
+export function isAmong(column: SQLWrapper, values: readonly string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+function buildUpsert(table: SQLiteTable): { keys: string[]; head: SQL; tail: SQL } {
+  const columns = Object.entries(getTableColumns(table));
+  const names = columns.map(([, { name }]) => `"${name}"`);
+  const values = columns.map((_, position) => `value->>${position}`);
+  const key = columns.find(([, column]) => column.primary)![1].name;
+  const updates = names.filter((name) => name !== `"${key}"`).map((n) => `${n} = excluded.${n}`);
+  return {
+    keys: columns.map(([field]) => field),
+    head: sql`insert into ${table} ${sql.raw(`(${names}) select ${values}`)}`,
+    // SQLite's grammar needs a WHERE before ON CONFLICT.
+    tail: sql.raw(`where true on conflict ("${key}") do update set ${updates}`),
+  };
+}
+
+/** Saves each record over the row with the same primary key. `toRow` adds derived columns. */
+export async function upsertRows<Table extends SQLiteTable, Item = Table['$inferSelect']>(
+  db: Db,
+  table: Table,
+  items: readonly Item[],
+  options: { toRow?: (item: Item) => Table['$inferSelect']; onRows?: OnRows } = {},
+): Promise<void> {
+  if (items.length === 0) return;
+  const { keys, head, tail } = buildUpsert(table);
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    const batch = items.slice(start, start + BATCH_SIZE).map((item) => {
+      const row = (options.toRow?.(item) ?? item) as Record<string, unknown>;
+      return keys.map((key) => row[key]);
+    });
+    await db.run(sql`${head} from jsonb_each(${JSON.stringify(batch)}) ${tail}`);
+    options.onRows?.(batch.length);
+  }
+}
+
+/** A JSON object of the given columns or expressions, under the given keys. */
+export function jsonObject(fields: Record<string, SQLiteColumn | SQL>): SQL {
+  const pairs = Object.entries(fields).map(([key, field]) => {
+    const value = 'dataType' in field && field.dataType === 'json' ? sql`json(${field})` : field;
+    return sql`${sql.raw(`'${key}'`)}, ${value}`;
+  });
+  return sql`json_object(${sql.join(pairs, sql`, `)})`;
+}
+
+/** Every row of a table as the given JSON object, in the order of insertion. */
+export async function readRows<Row>(
+  db: Db,
+  table: SQLiteTable,
+  row: SQL,
+  onRows?: OnRows,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  for (let after = 0; ;) {
+    const [json, last] = await db.get<[string, number]>(sql`
+      select json_group_array(json(item)), max(position) from (
+        select rowid as position, ${row} as item from ${table}
+        where rowid > ${after} order by rowid limit ${BATCH_SIZE})`);
+    const batch = JSON.parse(json) as Row[];
+    rows.push(...batch);
+    onRows?.(batch.length);
+    if (batch.length < BATCH_SIZE) return rows;
+    after = last;
+  }
+}

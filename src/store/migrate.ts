@@ -1,0 +1,25 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import { NewerDatabaseError } from './errors';
+import initial from './migrations/0000_initial.sql';
+
+/** A database's `user_version` is the number of these that it has had. */
+const MIGRATIONS = [initial];
+
+export async function schemaVersion(connection: SQLiteDatabase): Promise<number> {
+  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  if (row!.user_version > MIGRATIONS.length) throw new NewerDatabaseError();
+  return row!.user_version;
+}
+
+/** Call it inside a transaction with foreign keys off: rebuilding a table would cascade otherwise. */
+export async function migrate(connection: SQLiteDatabase, from: number): Promise<void> {
+  for (const statements of MIGRATIONS.slice(from)) await connection.execAsync(statements);
+  const broken = await connection.getAllAsync('PRAGMA foreign_key_check');
+  if (broken.length > 0) throw new Error('A migration left records that refer to nothing.');
+  await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}
+
+export function needsMigration(version: number): boolean {
+  return version < MIGRATIONS.length;
+}

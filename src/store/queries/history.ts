@@ -1,0 +1,67 @@
+import { and, eq, inArray, isNotNull, max, sql, sum } from 'drizzle-orm';
+
+import type { LedgerHead } from '@/domain/corrections';
+import type { History } from '@/domain/ledger';
+import type { Instant } from '@/domain/model';
+import type { SavedWear } from '@/domain/wears';
+
+import { isAmong } from '../bulk';
+import type { Db } from '../driver';
+import { wearRecord } from '../records';
+import { ledgerEntries, wearLayers, wears } from '../schema';
+
+// What commands read before they apply the ledger's rules.
+
+export async function getHistory(db: Db, fragranceId: string): Promise<History> {
+  const entries = await db
+    .select()
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.fragranceId, fragranceId));
+  const layers = await db
+    .select({ id: wearLayers.id, wornAt: wearLayers.wornAt })
+    .from(wearLayers)
+    .where(eq(wearLayers.fragranceId, fragranceId));
+  return { entries, layerTimes: new Map(layers.map(({ id, wornAt }) => [id, wornAt])) };
+}
+
+/** Null if the fragrance is gone. */
+export async function getLedgerHead(db: Db, fragranceId: string): Promise<LedgerHead | null> {
+  const { at, kind, delta } = ledgerEntries;
+  const head = await db
+    .select({
+      balance: sum(delta).mapWith(Number),
+      lastCorrectionAt: sql<Instant | null>`${max(at)} filter (where ${inArray(kind, ['initial', 'correction'])})`,
+    })
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.fragranceId, fragranceId))
+    .get();
+  if (!head || head.lastCorrectionAt === null) return null;
+  return { fragranceId, balance: head.balance, lastCorrectionAt: head.lastCorrectionAt };
+}
+
+export async function getSavedWear(db: Db, id: string): Promise<SavedWear | null> {
+  const wear = await db.select(wearRecord).from(wears).where(eq(wears.id, id)).get();
+  if (!wear) return null;
+  const layerIds = wear.layers.map((layer) => layer.id);
+  const entries = await db
+    .select()
+    .from(ledgerEntries)
+    .where(isAmong(ledgerEntries.wearLayerId, layerIds));
+  return { wear, entries };
+}
+
+/** Those of the fragrances with a measurement that a wear at this time would come before. */
+export async function listMeasuredAfter(
+  db: Db,
+  fragranceIds: string[],
+  wornAt: Instant,
+): Promise<string[]> {
+  const { fragranceId, level, measuredAt } = ledgerEntries;
+  const rows = await db
+    .selectDistinct({ fragranceId })
+    .from(ledgerEntries)
+    .where(
+      and(isAmong(fragranceId, fragranceIds), isNotNull(level), sql`${measuredAt} > ${wornAt}`),
+    );
+  return rows.map((row) => row.fragranceId);
+}

@@ -1,0 +1,71 @@
+import { sql } from 'drizzle-orm';
+
+import { DEFAULT_SPRAYS, type Stock } from '@/domain/amounts';
+import type { Amount, Day, Fragrance, Instant } from '@/domain/model';
+
+import { fragrances } from '../schema';
+
+// Expressions about the row of `fragrances` in the query that holds them.
+
+export const balance = sql<Amount>`(
+  select sum(e.delta) from ledger_entries e where e.fragranceId = fragrances.id)`;
+
+const initialLevel = sql`(
+  select e.level from ledger_entries e
+  where e.fragranceId = fragrances.id and e.kind = 'initial' and e.level is not null)`;
+
+export const capacity = sql<Amount>`max(coalesce(fragrances.size, 0), coalesce(${initialLevel}, 0))`;
+
+const hasCountingMeasurement = sql`(
+  with recursive chain(id, sign) as (
+    select e.id, 1 from ledger_entries e where e.fragranceId = fragrances.id and e.level is not null
+    union all
+    select r.id, -chain.sign from chain join ledger_entries r on r.reversesEntryId = chain.id)
+  select total(sign) > 0 from chain)`;
+
+export const tracked = sql`case
+  when fragrances.size is null then 0
+  when ${initialLevel} is not null then 1
+  else ${hasCountingMeasurement} end`.mapWith(Boolean);
+
+export const lastWornAt = sql<Instant | null>`(
+  select max(l.wornAt) from wear_layers l where l.fragranceId = fragrances.id)`;
+
+export const lastWornDay = sql<Day | null>`(
+  select l.day from wear_layers l where l.fragranceId = fragrances.id
+  order by l.wornAt desc limit 1)`;
+
+/** The commonest dose of the last five wears; the latest of those that tie. */
+export const usualSprays = sql<number>`coalesce((
+  select recent.sprays from (
+    select l.sprays, l.wornAt from wear_layers l where l.fragranceId = fragrances.id
+    order by l.wornAt desc limit 5) recent
+  group by recent.sprays order by count(*) desc, max(recent.wornAt) desc limit 1),
+  ${sql.raw(String(DEFAULT_SPRAYS))})`;
+
+type Shown = 'id' | 'house' | 'name' | 'concentration' | 'format' | 'size' | 'status' | 'sprayRate';
+
+/** What a row shows of a fragrance. */
+export interface FragranceSummary extends Pick<Fragrance, Shown>, Stock {
+  /** Equal for every spelling of one house. */
+  houseKey: string;
+  lastWornDay: Day | null;
+  usualSprays: number;
+}
+
+export const fragranceSummary = {
+  id: fragrances.id,
+  house: fragrances.house,
+  houseKey: fragrances.houseKey,
+  name: fragrances.name,
+  concentration: fragrances.concentration,
+  format: fragrances.format,
+  size: fragrances.size,
+  status: fragrances.status,
+  sprayRate: fragrances.sprayRate,
+  balance,
+  capacity,
+  tracked,
+  lastWornDay,
+  usualSprays,
+};

@@ -1,0 +1,25 @@
+import { sql } from 'drizzle-orm';
+
+import { matchKey } from '@/domain/text';
+
+import type { Db } from '../driver';
+
+// The person's own words, the most used first, in one spelling each.
+
+export async function listTags(db: Db): Promise<string[]> {
+  const [tags] = await db.get<[string]>(sql`
+    select json_group_array(tag) from (
+      select min(tag.value) as tag from fragrances f, json_each(f.tags) tag
+      group by f.tagKeys->>tag.key order by count(*) desc, 1)`);
+  return JSON.parse(tags) as string[];
+}
+
+/** Houses that hold the typed text, those that start with it first. */
+export async function suggestHouses(db: Db, typed: string, limit: number): Promise<string[]> {
+  const key = matchKey(typed.trim());
+  const rows = await db.values<[string]>(sql`
+    select (select house from fragrances f where f.houseKey = houses.houseKey limit 1) from (
+      select houseKey from fragrances where instr(houseKey, ${key}) group by houseKey
+      order by instr(houseKey, ${key}) > 1, count(*) desc, houseKey limit ${limit}) houses`);
+  return rows.flat();
+}

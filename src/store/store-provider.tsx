@@ -1,0 +1,86 @@
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+
+import { deviceZone, now } from '@/platform/clock';
+import { claimDatabase } from '@/platform/database-lock';
+import { newId } from '@/platform/ids';
+
+import { NewerDatabaseError } from './errors';
+import { DATABASE_NAME, openStore, type Store } from './store';
+
+export type StoreProblem = 'unreadable' | 'newer' | 'otherTab';
+
+type State = { store: Store; queries: QueryClient } | { problem: StoreProblem } | null;
+
+const StoreContext = createContext<Store | null>(null);
+
+// The default waits for a timer, which can cost a frame.
+notifyManager.setScheduler(queueMicrotask);
+
+function createQueries(store: Store): QueryClient {
+  const queries = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        gcTime: 10_000,
+        throwOnError: true,
+      },
+    },
+  });
+  store.subscribe(() => {
+    // Dropped, not just marked stale, so that a form never opens on an outdated record.
+    queries.removeQueries({ type: 'inactive' });
+    void queries.invalidateQueries();
+  });
+  return queries;
+}
+
+/** A tab that has just closed can hold the files a little longer than its lock. */
+async function openWhenReleased(attemptsLeft = 5): Promise<Store> {
+  try {
+    return await openStore(DATABASE_NAME, { now, newId, zone: deviceZone });
+  } catch (error) {
+    if (attemptsLeft === 0 || !/access handle/i.test(String(error))) throw error;
+    await new Promise((resolve) => setTimeout(resolve, 300));
+    return openWhenReleased(attemptsLeft - 1);
+  }
+}
+
+interface Props {
+  children: ReactNode;
+  renderProblem(problem: StoreProblem, retry: () => void): ReactNode;
+}
+
+/** Shows nothing until the database is open. One that won't open is left exactly as it is. */
+export function StoreProvider({ children, renderProblem }: Props): ReactNode {
+  const [state, setState] = useState<State>(null);
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    const opening = claimDatabase(() => setState({ problem: 'otherTab' })).then(() =>
+      openWhenReleased(),
+    );
+    opening.then(
+      (store) => setState({ store, queries: createQueries(store) }),
+      (error) =>
+        setState({ problem: error instanceof NewerDatabaseError ? 'newer' : 'unreadable' }),
+    );
+    return () => void opening.then((store) => store.close()).catch(() => undefined);
+  }, [attempt]);
+
+  if (!state) return null;
+  if ('problem' in state) return renderProblem(state.problem, () => setAttempt(attempt + 1));
+  return (
+    <StoreContext value={state.store}>
+      <QueryClientProvider client={state.queries}>{children}</QueryClientProvider>
+    </StoreContext>
+  );
+}
+
+export function useStore(): Store {
+  const store = use(StoreContext);
+  if (!store) throw new Error('useStore needs a StoreProvider above it.');
+  return store;
+}

@@ -1,0 +1,103 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { Instant } from '@/domain/model';
+import type { Moment, Zone } from '@/domain/moment';
+import { defaultOccasions } from '@/domain/occasions';
+
+import { upsertRows } from './bulk';
+import { createDriver, type Db } from './driver';
+import { migrate, needsMigration, schemaVersion } from './migrate';
+import { occasions } from './schema';
+
+export const DATABASE_NAME = 'fragrance-wear-log.db';
+
+export interface Device {
+  now(): Instant;
+  newId(): string;
+  zone: Zone;
+}
+
+/** One connection behind one queue. Pass `db` down: a nested `read` or `write` never runs. */
+export interface Store {
+  read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
+  /** One transaction, announced once to subscribers when it has committed. */
+  write<Result>(command: (tx: Db, moment: Moment) => Promise<Result>): Promise<Result>;
+  subscribe(onChange: () => void): () => void;
+  close(): Promise<void>;
+}
+
+// The web build has no WAL and stays with TRUNCATE. An exclusive lock lets SQLite trust its cache
+// between statements. Deleted text is overwritten, so that erasing leaves nothing in the file.
+const PRAGMAS = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA journal_mode = TRUNCATE;
+  PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 0;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -65536;`;
+
+async function transaction<Result>(
+  connection: SQLiteDatabase,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await connection.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await connection.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and that failure must not hide the real one.
+    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function setUp(connection: SQLiteDatabase, db: Db): Promise<void> {
+  // Read first: a newer app's database must not be touched, not even its journal mode.
+  const version = await schemaVersion(connection);
+  await connection.execAsync(PRAGMAS);
+  if (needsMigration(version)) {
+    await transaction(connection, async () => {
+      await migrate(connection, version);
+      if (version === 0) await upsertRows(db, occasions, defaultOccasions());
+    });
+  }
+  await connection.execAsync('PRAGMA foreign_keys = ON');
+}
+
+export async function openStore(name: string, device: Device): Promise<Store> {
+  const connection = await openDatabaseAsync(name, { useNewConnection: true });
+  const db = createDriver(connection);
+  try {
+    await setUp(connection, db);
+  } catch (error) {
+    await connection.closeAsync().catch(() => undefined);
+    throw error;
+  }
+
+  const listeners = new Set<() => void>();
+  let last: Promise<unknown> = Promise.resolve();
+  function enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
+    const result = last.then(job);
+    last = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: (query) => enqueue(() => query(db)),
+    async write(command) {
+      const result = await enqueue(() =>
+        transaction(connection, () => command(db, { ...device, now: device.now() })),
+      );
+      listeners.forEach((listener) => listener());
+      return result;
+    },
+    subscribe(onChange) {
+      listeners.add(onChange);
+      return () => listeners.delete(onChange);
+    },
+    close: () => enqueue(() => connection.closeAsync()),
+  };
+}
