@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import { copyFileSync } from 'node:fs';
+import type { Changes } from '@/domain/model';
+import { deviceZone } from '@/platform/clock';
+import { applyChanges } from '@/store/apply-changes';
+import { DATABASE_NAME, openStore } from '@/store/store';
+import { databaseFile, removeDatabaseFiles } from './node-sqlite';
+
+export { DATABASE_NAME };
+
+/** Writes the database of a fresh install that has been given `records`, by the app's own code. */
+export async function writeDatabase(records: Changes, target: string) {
+  const name = `${randomUUID()}.db`;
+  const store = await openStore(name, { now: Date.now, newId: randomUUID, zone: deviceZone });
+  await store.write((tx) => applyChanges(tx, records));
+  await store.close();
+  // The browser's SQLite can't open a file that is in WAL mode.
+  const file = new (process.getBuiltinModule('node:sqlite').DatabaseSync)(databaseFile(name));
+  file.exec('pragma journal_mode = delete');
+  file.close();
+  copyFileSync(databaseFile(name), target);
+  removeDatabaseFiles();
+}
