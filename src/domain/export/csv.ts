@@ -1,0 +1,92 @@
+import Papa from 'papaparse';
+
+import { CONCENTRATION_LABELS, FORMAT_LABELS, fullName, STATUS_LABELS } from '../labels';
+import type { Amount, Instant } from '../model';
+import { FRAGRANCE_COLUMNS, TAG_SEPARATOR, WEAR_COLUMNS } from './columns';
+import { guardFormula } from './formula-guard';
+import type { ExportedFragrance, ExportedLayer, ExportedWear } from './records';
+
+/** Without it Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const NEWLINE = '\r\n';
+
+type Cell = string | number | null;
+
+function toCsv<Key extends string, Item>(
+  columns: Record<Key, string>,
+  items: readonly Item[],
+  toRow: (item: Item) => Record<NoInfer<Key>, Cell>,
+): string {
+  const keys = Object.keys(columns) as Key[];
+  const rows = items.map(toRow).map((row) => keys.map((key) => row[key]));
+  const text = Papa.unparse([Object.values<Cell>(columns), ...rows], {
+    newline: NEWLINE,
+    // LibreOffice also splits at an unquoted semicolon or tab.
+    quotes: (cell: Cell) => typeof cell === 'string' && /[;\t]/.test(cell),
+  });
+  return BYTE_ORDER_MARK + text + NEWLINE;
+}
+
+function ml(amount: Amount | null): Cell {
+  return amount === null ? null : (amount / 100).toFixed(2);
+}
+
+function isoInstant(instant: Instant): string {
+  return new Date(instant).toISOString();
+}
+
+function isoOffset(minutes: number): string {
+  return (minutes < 0 ? '-' : '+') + isoInstant(Math.abs(minutes) * 60_000).slice(11, 16);
+}
+
+function layerText(layer: ExportedLayer | undefined): Cell {
+  return layer ? guardFormula(`${fullName(layer)} (${layer.sprays} sprays)`) : null;
+}
+
+/** A restored backup can bring any text as an id. */
+function idText(id: string | undefined): Cell {
+  return id === undefined ? null : guardFormula(id);
+}
+
+export function fragrancesCsv(fragrances: readonly ExportedFragrance[]): string {
+  return toCsv(FRAGRANCE_COLUMNS, fragrances, (fragrance) => ({
+    house: guardFormula(fragrance.house),
+    name: guardFormula(fragrance.name),
+    concentration: fragrance.concentration && CONCENTRATION_LABELS[fragrance.concentration],
+    format: FORMAT_LABELS[fragrance.format],
+    size: ml(fragrance.size),
+    status: STATUS_LABELS[fragrance.status],
+    acquiredOn: fragrance.acquiredOn,
+    openedOn: fragrance.openedOn,
+    tags: guardFormula(fragrance.tags.join(TAG_SEPARATOR)),
+    notes: guardFormula(fragrance.notes),
+    sprayRate: fragrance.sprayRate / 1000,
+    createdAt: isoInstant(fragrance.createdAt),
+    updatedAt: isoInstant(fragrance.updatedAt),
+    balance: ml(fragrance.balance),
+    id: idText(fragrance.id),
+    initialAmount: ml(fragrance.initialAmount),
+  }));
+}
+
+export function wearsCsv(wears: readonly ExportedWear[]): string {
+  return toCsv(WEAR_COLUMNS, wears, ({ layers, ...wear }) => {
+    const local = isoInstant(wear.wornAt + wear.utcOffset * 60_000).slice(0, -1);
+    return {
+      day: local.slice(0, 10),
+      time: local.slice(11, 16),
+      layer1: layerText(layers[0]),
+      layer2: layerText(layers[1]),
+      layer3: layerText(layers[2]),
+      occasion: wear.occasion && guardFormula(wear.occasion),
+      rating: wear.rating,
+      longevityHours: wear.longevityHours,
+      notes: guardFormula(wear.notes),
+      wornAt: local + isoOffset(wear.utcOffset),
+      id: idText(wear.id),
+      layer1Id: idText(layers[0]?.fragranceId),
+      layer2Id: idText(layers[1]?.fragranceId),
+      layer3Id: idText(layers[2]?.fragranceId),
+    };
+  });
+}

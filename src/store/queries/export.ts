@@ -1,0 +1,51 @@
+import { sql } from 'drizzle-orm';
+
+import type { ExportedFragrance, ExportedWear } from '@/domain/export/records';
+import { compareText } from '@/domain/text';
+
+import { jsonObject, readRows } from '../bulk';
+import type { Db } from '../driver';
+import { fragranceRecord, wearRecord } from '../records';
+import { fragrances, wears } from '../schema';
+import { balance, tracked } from './summary';
+
+const exportedFragrance = jsonObject({
+  ...fragranceRecord,
+  balance: sql`case when ${tracked} then ${balance} end`,
+  initialAmount: sql`(
+    select e.level from ledger_entries e
+    where e.fragranceId = fragrances.id and e.kind = 'initial' and e.level is not null)`,
+  houseKey: fragrances.houseKey,
+  nameKey: fragrances.nameKey,
+});
+
+const exportedWear = jsonObject({
+  ...wearRecord,
+  layers: sql`json((
+    select json_group_array(json_object(
+      'fragranceId', f.id, 'house', f.house, 'name', f.name, 'sprays', l.sprays) order by l.position)
+    from wear_layers l join fragrances f on f.id = l.fragranceId where l.wearId = wears.id))`,
+});
+
+export interface KeyedFragrance extends ExportedFragrance {
+  houseKey: string;
+  nameKey: string;
+}
+
+/** By house and name. */
+export async function readExportedFragrances(db: Db): Promise<KeyedFragrance[]> {
+  const rows = await readRows<KeyedFragrance>(db, fragrances, exportedFragrance);
+  return rows.sort(
+    (a, b) =>
+      compareText(a.houseKey, b.houseKey) ||
+      compareText(a.nameKey, b.nameKey) ||
+      a.createdAt - b.createdAt ||
+      compareText(a.id, b.id),
+  );
+}
+
+/** Oldest first. */
+export async function readExportedWears(db: Db): Promise<ExportedWear[]> {
+  const rows = await readRows<ExportedWear>(db, wears, exportedWear);
+  return rows.sort((a, b) => a.wornAt - b.wornAt || compareText(a.id, b.id));
+}
