@@ -1,0 +1,52 @@
+import { DefaultTheme, SplashScreen, Stack, ThemeProvider as NavigationTheme } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { sweepCachedFiles } from '@/platform/files';
+import { SettingsProvider, useSettings } from '@/store/settings-provider';
+import { StoreProvider } from '@/store/store-provider';
+import { useColors, useScheme } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+import { PageTitle } from './parts/page-title';
+import { StoreProblemScreen } from './parts/store-problem-screen';
+import { Themed, useSerifSettled } from './parts/themed';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactElement {
+  // Starts the font loading while the database opens.
+  useSerifSettled();
+  useEffect(() => sweepCachedFiles(), []);
+  return (
+    <StoreProvider
+      renderProblem={(problem, retry) => <StoreProblemScreen problem={problem} retry={retry} />}
+    >
+      <SettingsProvider>
+        <App />
+      </SettingsProvider>
+    </StoreProvider>
+  );
+}
+
+function App(): ReactElement {
+  return (
+    <Themed appearance={useSettings().appearance}>
+      <Screens />
+      <ToastHost />
+      {Platform.OS === 'web' && <PageTitle />}
+    </Themed>
+  );
+}
+
+function Screens(): ReactElement {
+  const { page } = useColors();
+  const dark = useScheme() === 'dark';
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return (
+    <NavigationTheme
+      value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }}
+    >
+      <Stack screenOptions={{ headerShown: false, animation }} />
+    </NavigationTheme>
+  );
+}

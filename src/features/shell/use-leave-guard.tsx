@@ -1,0 +1,42 @@
+import { usePreventRemove } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+
+interface LeaveGuard {
+  /** Render it anywhere in the form's screen. */
+  sheet: ReactElement;
+  /** Call it after a save, just before navigating away. */
+  release: () => void;
+}
+
+/** Asks before a changed form is left, by whatever way. */
+export function useLeaveGuard(dirty: boolean): LeaveGuard {
+  const [released, setReleased] = useState(false);
+  const [attempt, setAttempt] = useState<{ repeat: () => void }>();
+  const allowLeaving = usePreventRemove(dirty && !released, setAttempt);
+
+  function discard(): void {
+    setReleased(true);
+    setAttempt(undefined);
+    attempt?.repeat();
+  }
+
+  return {
+    release() {
+      setReleased(true);
+      allowLeaving();
+    },
+    sheet: (
+      <ConfirmSheet
+        open={attempt !== undefined}
+        title="Discard changes?"
+        message="What you entered here hasn’t been saved."
+        cancelLabel="Keep editing"
+        confirmLabel="Discard"
+        danger
+        onConfirm={discard}
+        onClose={() => setAttempt(undefined)}
+      />
+    ),
+  };
+}

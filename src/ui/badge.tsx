@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text, type Tone } from './text';
+import { makeStyles } from './theme';
+import { radius } from './tokens';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  /** For a badge on a selected row, whose colour it would otherwise share. */
+  onSelected?: boolean;
+}
+
+export function Badge({ label, tone = 'ink', onSelected }: BadgeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text preset="caption" tone={tone} style={[styles.badge, onSelected && styles.onSelected]}>
+      {label}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    backgroundColor: colors.selected,
+    borderRadius: radius.badge,
+    overflow: 'hidden',
+  },
+  onSelected: { backgroundColor: colors.surface },
+}));

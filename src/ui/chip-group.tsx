@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { Chip, CHIP_BLEED } from './chip';
+import { Labelled, type LabelledProps } from './labelled';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  leading?: ReactNode;
+}
+
+/** Chips that wrap. */
+export function ChipRow({ style, ...rest }: ViewProps): ReactElement {
+  return <View {...rest} style={[styles.row, style]} />;
+}
+
+interface GroupProps<Value> extends LabelledProps {
+  options: readonly Option<Value>[];
+  /** Stretches the chips to fill each line. */
+  fill?: boolean;
+  /** Lays the chips out this many to a line, or fewer where their words need the room. */
+  columns?: number;
+  /** Further chips, such as "Other". */
+  children?: ReactNode;
+}
+
+interface ChipGroupProps<Value> extends GroupProps<Value> {
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Called when the chosen chip is pressed again. Without it the choice stays. */
+  onClear?: () => void;
+}
+
+export function ChipGroup<Value>({
+  value,
+  onChange,
+  onClear,
+  ...rest
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <Choices
+      {...rest}
+      role="radio"
+      chosen={[value]}
+      onPress={(pressed) => (pressed === value && onClear ? onClear() : onChange(pressed))}
+    />
+  );
+}
+
+interface MultiChipGroupProps<Value> extends GroupProps<Value> {
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+}
+
+export function MultiChipGroup<Value>({
+  values,
+  onChange,
+  ...rest
+}: MultiChipGroupProps<Value>): ReactElement {
+  const toggle = (pressed: Value): void =>
+    onChange(
+      values.includes(pressed) ? values.filter((value) => value !== pressed) : [...values, pressed],
+    );
+  return <Choices {...rest} role="checkbox" chosen={values} onPress={toggle} />;
+}
+
+interface ChoicesProps<Value> extends GroupProps<Value> {
+  role: 'radio' | 'checkbox';
+  chosen: readonly unknown[];
+  onPress: (value: Value) => void;
+}
+
+function Choices<Value>({
+  options,
+  fill,
+  columns,
+  children,
+  role,
+  chosen,
+  onPress,
+  ...labelled
+}: ChoicesProps<Value>): ReactElement {
+  const stretch: ViewStyle | undefined = columns
+    ? { flexGrow: 1, minWidth: `${100 / columns - 2.5}%` }
+    : fill
+      ? styles.grow
+      : undefined;
+  return (
+    <Labelled {...labelled}>
+      <ChipRow role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={labelled.label}>
+        {options.map(({ value, ...option }) => (
+          <Chip
+            key={String(value)}
+            {...option}
+            role={role}
+            selected={chosen.includes(value)}
+            onPress={() => onPress(value)}
+            style={stretch}
+          />
+        ))}
+        {children}
+      </ChipRow>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -CHIP_BLEED },
+  grow: { flexGrow: 1 },
+});

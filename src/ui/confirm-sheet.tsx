@@ -1,0 +1,94 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Button } from './button';
+import { Field } from './field';
+import { Row } from './layout';
+import { Notice } from './notice';
+import { Sheet } from './sheet';
+import type { SheetProps } from './sheet-panel';
+import { Text } from './text';
+
+interface ConfirmSheetProps extends Pick<SheetProps, 'open' | 'title' | 'onClose' | 'onClosed'> {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  /** The word that must be typed first, such as REPLACE. */
+  typedWord?: string;
+  /** The owner closes the sheet. While a returned promise is pending, the button is busy. */
+  onConfirm: () => unknown;
+  error?: string;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+  typedWord,
+  onConfirm,
+  error,
+  children,
+  onClose,
+  onClosed,
+  ...sheet
+}: ConfirmSheetProps): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [busy, setBusy] = useState(false);
+  const running = useRef(false);
+  const allowed = !typedWord || typed.trim() === typedWord;
+
+  async function confirm(): Promise<void> {
+    if (!allowed || running.current) return;
+    running.current = true;
+    setBusy(true);
+    try {
+      await onConfirm();
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  function close(): void {
+    if (!running.current) onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      onClose={close}
+      onClosed={() => {
+        setTyped('');
+        onClosed?.();
+      }}
+      footer={
+        <Row>
+          <Button grow variant="tonal" label={cancelLabel} onPress={close} />
+          <Button
+            grow
+            variant={danger ? 'danger' : 'primary'}
+            label={confirmLabel}
+            disabled={!allowed}
+            busy={busy}
+            onPress={confirm}
+          />
+        </Row>
+      }
+    >
+      {message ? <Text tone="secondary">{message}</Text> : null}
+      {children}
+      {typedWord ? (
+        <Field
+          label={`Type ${typedWord} to confirm`}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={confirm}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      ) : null}
+      {error ? <Notice tone="error" message={error} /> : null}
+    </Sheet>
+  );
+}

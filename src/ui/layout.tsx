@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+
+interface ColumnProps extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Column({ gap = 'md', style, ...rest }: ColumnProps): ReactElement {
+  return <View {...rest} style={[{ gap: space[gap] }, style]} />;
+}
+
+interface RowProps extends ColumnProps {
+  /** Pushes the first and last child to the ends. */
+  spread?: boolean;
+  /** On by default, so that large text and narrow screens clip nothing. */
+  wrap?: boolean;
+}
+
+export function Row({ gap = 'sm', spread, wrap = true, style, ...rest }: RowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      {...rest}
+      style={[styles.row, { gap: space[gap] }, spread && styles.spread, wrap && styles.wrap, style]}
+    />
+  );
+}
+
+export function Divider({ style }: Pick<ViewProps, 'style'>): ReactElement {
+  return <View style={[useStyles().divider, style]} />;
+}
+
+interface CardProps extends ViewProps {
+  /** The rounder, softly shadowed card of the day's wear. */
+  raised?: boolean;
+  padded?: boolean;
+}
+
+export function Card({ raised, padded = true, style, ...rest }: CardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      {...rest}
+      style={[styles.card, raised && styles.raised, padded && styles.padded, style]}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  divider: { height: 1, backgroundColor: colors.hairline },
+  card: {
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+    borderWidth: 1,
+    borderRadius: radius.group,
+    overflow: 'hidden',
+  },
+  raised: { borderRadius: radius.card, boxShadow: `0 6px 16px -8px ${colors.shadow}` },
+  padded: { padding: space.lg },
+}));

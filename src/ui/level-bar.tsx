@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { space } from './tokens';
+
+interface LevelBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  /** Without one the bar is decoration beside a written figure. */
+  label?: string;
+  /** Thin and without a track, to compare ranked rows. */
+  bare?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function LevelBar({ fraction, label, bare, style }: LevelBarProps): ReactElement {
+  const styles = useStyles();
+  const percent = Math.min(1, Math.max(0, fraction)) * 100;
+  return (
+    <View
+      {...(label && {
+        accessible: true,
+        role: 'progressbar',
+        'aria-label': label,
+        'aria-valuemin': 0,
+        'aria-valuemax': 100,
+        'aria-valuenow': Math.round(percent),
+      })}
+      style={[bare ? styles.bare : styles.track, style]}
+    >
+      <View style={[styles.liquid, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+/** A long step: what is happening, and how far it is. */
+export function Progress({ label, fraction }: { label: string; fraction: number }): ReactElement {
+  return (
+    <View style={useStyles().progress}>
+      <Text preset="callout" aria-live="polite">
+        {label}
+      </Text>
+      <LevelBar label={label} fraction={fraction} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  track: { height: 6, borderRadius: 3, backgroundColor: colors.hairline },
+  bare: { height: 4 },
+  liquid: { height: '100%', borderRadius: 3, backgroundColor: colors.liquid },
+  progress: { gap: space.sm },
+}));

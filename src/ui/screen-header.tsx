@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+import { size, space } from './tokens';
+import { Touchable } from './touchable';
+
+export interface ScreenHeaderProps {
+  /** Large on a tab; centred beside Back or Cancel. */
+  title?: string;
+  back?: { label: string; onPress: () => void };
+  onCancel?: () => void;
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  back,
+  onCancel,
+  actions,
+}: ScreenHeaderProps): ReactElement | null {
+  const exit = back ?? (onCancel && { label: 'Cancel', onPress: onCancel });
+  if (!exit && !title && !actions) return null;
+  return (
+    <View style={styles.header}>
+      {exit && (
+        <View style={styles.side}>
+          <Touchable
+            aria-label={back && back.label !== 'Back' ? `Back to ${back.label}` : undefined}
+            onPress={exit.onPress}
+            style={[styles.exit, back && styles.back]}
+          >
+            {back && <Icon name="left" size={24} tone="accent" />}
+            <Text tone="accent">{exit.label}</Text>
+          </Touchable>
+        </View>
+      )}
+      {title ? (
+        <Text preset={exit ? 'heading' : 'title'} heading={1} style={styles.title}>
+          {title}
+        </Text>
+      ) : null}
+      <View style={[styles.side, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    minHeight: size.touch + space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    paddingHorizontal: space.margin,
+  },
+  // Equal sides centre the title, and give way to it before anything wraps.
+  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, minWidth: 56 },
+  actions: { justifyContent: 'flex-end', gap: space.sm },
+  exit: { flexDirection: 'row', alignItems: 'center', minHeight: size.touch, minWidth: size.touch },
+  back: { marginLeft: -space.sm },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,90 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { size, space } from './tokens';
+
+export interface SheetProps {
+  open: boolean;
+  title: string;
+  /** Asks to close: the Close button, Escape, Android's Back, the backdrop or a drag. */
+  onClose: () => void;
+  /** Runs once the sheet has left the screen, however it was closed. */
+  onClosed?: () => void;
+  /** Fills the height and neither scrolls nor sets margins, to hold a List. */
+  full?: boolean;
+  /** Stays under the title, within the margins. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Keeps its last content while the sheet leaves, though its owner's state has moved on. */
+export const SheetPanel = memo(
+  function SheetPanel({
+    title,
+    onClose,
+    full,
+    toolbar,
+    footer,
+    children,
+  }: SheetProps): ReactElement {
+    const { bottom } = useSafeAreaInsets();
+    return (
+      <View style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
+        <View style={styles.header}>
+          <Text preset="heading" heading={2} style={styles.fill}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
+        </View>
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        {full ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    );
+  },
+  (_, next) => !next.open,
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.touch,
+    paddingLeft: space.margin,
+    paddingRight: space.sm,
+  },
+  toolbar: {
+    paddingHorizontal: space.margin,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    gap: space.sm,
+  },
+  content: {
+    paddingHorizontal: space.margin,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+    gap: space.margin,
+  },
+  footer: {
+    paddingHorizontal: space.margin,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+    gap: space.sm,
+  },
+});

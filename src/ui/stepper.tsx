@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { IconButton } from './icon-button';
+import { Input, useInputStyles } from './input';
+import { adjustable } from './keys';
+import { FieldError } from './labelled';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+import { scalable, typography } from './typography';
+
+interface StepperProps {
+  /** The name of the number field, such as "Sprays". */
+  label: string;
+  /** Tells several steppers apart for a screen reader, such as a fragrance's name. */
+  subject?: string;
+  unit: readonly [one: string, many: string];
+  min: number;
+  max: number;
+  /** Text, so that a wrong entry stays as it was typed. */
+  value: string;
+  onChange: (text: string) => void;
+  /** A count within the limits was reached by a step, or typed and left. */
+  onCommit?: (count: number) => void;
+  error?: string;
+}
+
+export function Stepper({
+  label,
+  subject,
+  unit,
+  min,
+  max,
+  value,
+  onChange,
+  onCommit,
+  error,
+}: StepperProps): ReactElement {
+  const styles = useStyles();
+  const box = useInputStyles();
+  const { fontScale } = useWindowDimensions();
+  const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
+  const count = /^\s*\d+\s*$/.test(value) ? Number(value) : undefined;
+  const valid = count !== undefined && count >= min && count <= max;
+  const editing = textAtFocus !== null;
+  const problem = error ?? (valid || editing ? undefined : `Enter ${min} to ${max}.`);
+  const unitText = count === 1 ? unit[0] : unit[1];
+  const name = subject ? `${subject}: ${unit[1]}` : `Number of ${unit[1]}`;
+
+  function step(by: 1 | -1): void {
+    const next = Math.min(max, Math.max(min, (count ?? 0) + by));
+    if (next === count) return;
+    onChange(String(next));
+    onCommit?.(next);
+    if (editing) setTextAtFocus(String(next));
+  }
+
+  function finishTyping(): void {
+    if (valid && value !== textAtFocus) onCommit?.(count);
+    setTextAtFocus(null);
+  }
+
+  return (
+    <View style={styles.block}>
+      <View
+        {...adjustable(name, `${value} ${unitText}`, step)}
+        style={[styles.pill, editing && box.focused, Boolean(problem) && styles.invalid]}
+      >
+        <IconButton
+          icon="minus"
+          label={subject ? `One less, ${subject}` : 'One less'}
+          disabled={count !== undefined && count <= min}
+          onPress={() => step(-1)}
+        />
+        <Input
+          aria-label={label}
+          aria-invalid={Boolean(problem)}
+          {...(Platform.OS === 'web' && {
+            role: 'spinbutton',
+            'aria-valuemin': min,
+            'aria-valuemax': max,
+            'aria-valuenow': count,
+          })}
+          inputMode="numeric"
+          selectTextOnFocus
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setTextAtFocus(value)}
+          onBlur={finishTyping}
+          style={[styles.number, { width: scalable(30 * fontScale) }]}
+        />
+        <Text preset="chip" aria-hidden style={styles.unit}>
+          {unitText}
+        </Text>
+        <IconButton
+          icon="add"
+          label={subject ? `One more, ${subject}` : 'One more'}
+          disabled={count !== undefined && count >= max}
+          onPress={() => step(1)}
+        />
+      </View>
+      <FieldError message={problem} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  block: { alignItems: 'flex-end', gap: space.xs, maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.selected,
+    borderRadius: radius.pill,
+  },
+  invalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
+  number: {
+    flex: undefined,
+    marginLeft: -6,
+    fontSize: typography.amount.fontSize,
+    fontWeight: '600',
+    textAlign: 'center',
+  },
+  unit: { marginLeft: -4, pointerEvents: 'none' },
+}));

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { makeStyles } from './theme';
+import { typography, type Preset } from './typography';
+
+export type Tone = 'ink' | 'secondary' | 'accent' | 'danger' | 'page';
+
+interface SpanProps extends NativeTextProps {
+  preset?: Preset;
+  tone?: Tone;
+  /** Semibold, for the sans presets. The serif has one weight. */
+  strong?: boolean;
+  tabular?: boolean;
+}
+
+interface TextProps extends SpanProps {
+  align?: 'left' | 'center' | 'right';
+  /** Makes it a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+}
+
+const QUIET_PRESETS: ReadonlySet<Preset> = new Set(['label', 'meta', 'caption', 'overline']);
+
+export function Text({
+  preset = 'body',
+  tone = QUIET_PRESETS.has(preset) ? 'secondary' : 'ink',
+  // Explicit, or an Arabic name would jump to the other side of its row.
+  align = 'left',
+  heading,
+  strong,
+  tabular,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const tones = useTones();
+  return (
+    <NativeText
+      role={heading && 'heading'}
+      aria-level={heading}
+      {...rest}
+      style={[
+        styles[preset],
+        styles[align],
+        tones[tone],
+        strong && styles.strong,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+/** A run inside a Text, which inherits whatever it doesn't set. */
+export function Span({ preset, tone, strong, tabular, style, ...rest }: SpanProps): ReactElement {
+  const tones = useTones();
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        preset && styles[preset],
+        tone && tones[tone],
+        strong && styles.strong,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  strong: { fontWeight: '600' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+
+const useTones = makeStyles((colors) => ({
+  ink: { color: colors.ink },
+  secondary: { color: colors.secondary },
+  accent: { color: colors.accent },
+  danger: { color: colors.danger },
+  page: { color: colors.page },
+}));

@@ -1,0 +1,32 @@
+import { toast as burntToast } from 'burnt';
+import { Toaster } from 'burnt/web';
+import type { CSSProperties, ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import { useColors } from './theme';
+import { radius, space } from './tokens';
+
+export function toast(title: string, preset: 'done' | 'error' = 'done'): void {
+  burntToast({ title, preset, duration: 2 });
+}
+
+/** Outside the app's root, so that a toast is still seen and heard over a sheet. */
+export function ToastHost(): ReactElement {
+  const colors = useColors();
+  const style: CSSProperties = {
+    left: 0,
+    right: 0,
+    width: 'fit-content',
+    margin: '0 auto',
+    padding: `${space.md}px ${space.margin}px`,
+    border: 'none',
+    borderRadius: radius.pill,
+    background: colors.ink,
+    color: colors.page,
+    fontSize: '0.9375rem',
+    pointerEvents: 'none',
+  };
+  return createPortal(
+    <Toaster position="top-center" visibleToasts={1} toastOptions={{ style }} />,
+    document.body,
+  );
+}

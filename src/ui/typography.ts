@@ -1,0 +1,36 @@
+import { Platform, type TextStyle } from 'react-native';
+
+export const SERIF_FONT = 'Newsreader_500Medium';
+
+/** Phones scale text by themselves. A browser does so only for sizes in rem. */
+export function scalable(points: number): number {
+  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+function sans(size: number, line: number, fontWeight: '400' | '500' | '600' = '400'): TextStyle {
+  return { fontSize: scalable(size), lineHeight: scalable(line), fontWeight };
+}
+
+function serif(size: number, line: number): TextStyle {
+  const fontFamily = Platform.OS === 'web' ? `${SERIF_FONT}, Georgia, serif` : SERIF_FONT;
+  return { ...sans(size, line), fontFamily };
+}
+
+export const typography = {
+  figure: serif(44, 48),
+  title: serif(32, 38),
+  heading: serif(22, 28),
+  name: serif(19, 24),
+  nameSmall: serif(16, 20),
+  body: sans(16, 22),
+  callout: sans(15, 20),
+  amount: { ...sans(15, 20, '500'), fontVariant: ['tabular-nums'] },
+  button: sans(15, 20, '600'),
+  chip: sans(14, 18, '500'),
+  label: sans(13, 18, '500'),
+  meta: sans(13, 18),
+  caption: sans(12, 16, '500'),
+  overline: { ...sans(11, 16, '600'), letterSpacing: 0.9, textTransform: 'uppercase' },
+} satisfies Record<string, TextStyle>;
+
+export type Preset = keyof typeof typography;
