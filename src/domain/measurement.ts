@@ -71,7 +71,7 @@ export function findDrift(before: History, after: History, options: DriftOptions
   const oldGap =
     measuredBefore?.id === measurement.id ? gapFrom(measurement, before, chainsBefore) : 0;
   const gap = gapFrom(measurement, after, chains);
-  if (gap === 0 || gap === oldGap) return null;
+  if (gap === oldGap) return null;
 
   const changedBalance = balanceOf(after.entries);
   const keptBalance = changedBalance + gap - oldGap;

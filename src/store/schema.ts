@@ -73,7 +73,7 @@ export const ledgerEntries = sqliteTable(
       .on(table.reversesEntryId)
       .where(sql`reversesEntryId is not null`),
     index('entries_with_level')
-      .on(table.fragranceId, table.kind, table.level)
+      .on(table.fragranceId, table.kind, table.level, table.measuredAt)
       .where(sql`level is not null`),
   ],
 );

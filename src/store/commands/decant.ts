@@ -8,10 +8,9 @@ import { RuleError } from '@/domain/rule-error';
 
 import { applyChanges } from '../apply-changes';
 import type { Db } from '../driver';
-import { getLedgerHead } from '../queries/history';
+import { findEntry, getLedgerHead } from '../queries/history';
 import type { Store } from '../store';
 import { FRAGRANCE_GONE, readFragrances } from './fragrances';
-import { findEntry } from './ledger';
 
 export interface DecantDraft {
   sourceId: string;

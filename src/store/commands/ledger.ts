@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-
 import { correction, handReversal, measuredLevel } from '@/domain/corrections';
 import { checked, fields } from '@/domain/fields';
 import type { Amount, Instant, LedgerEntry } from '@/domain/model';
@@ -7,19 +5,14 @@ import { RuleError } from '@/domain/rule-error';
 
 import { applyChanges } from '../apply-changes';
 import type { Db } from '../driver';
-import { getHistory, getLedgerHead } from '../queries/history';
+import { findEntry, getHistory, getLedgerHead } from '../queries/history';
 import { getOtherSide } from '../queries/ledger';
-import { ledgerEntries } from '../schema';
 import type { Store } from '../store';
 import { FRAGRANCE_GONE } from './fragrances';
 
 export type CorrectionDraft = { fragranceId: string; reason: string } & (
   { change: Amount } | { setBalance: Amount }
 );
-
-export async function findEntry(db: Db, id: string): Promise<LedgerEntry | undefined> {
-  return db.select().from(ledgerEntries).where(eq(ledgerEntries.id, id)).get();
-}
 
 /** A repeat with the same id writes nothing. */
 export function addCorrection(store: Store, id: string, draft: CorrectionDraft): Promise<void> {

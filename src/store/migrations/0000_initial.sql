@@ -48,7 +48,7 @@ CREATE TABLE `ledger_entries` (
 CREATE INDEX `entries_by_fragrance` ON `ledger_entries` (`fragranceId`,`at`,`delta`);--> statement-breakpoint
 CREATE INDEX `entries_by_layer` ON `ledger_entries` (`wearLayerId`,`delta`) WHERE wearLayerId is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX `entries_by_target` ON `ledger_entries` (`reversesEntryId`) WHERE reversesEntryId is not null;--> statement-breakpoint
-CREATE INDEX `entries_with_level` ON `ledger_entries` (`fragranceId`,`kind`,`level`) WHERE level is not null;--> statement-breakpoint
+CREATE INDEX `entries_with_level` ON `ledger_entries` (`fragranceId`,`kind`,`level`,`measuredAt`) WHERE level is not null;--> statement-breakpoint
 CREATE TABLE `occasions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`label` text NOT NULL,

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull, max, sql, sum } from 'drizzle-orm';
 
 import type { LedgerHead } from '@/domain/corrections';
 import type { History } from '@/domain/ledger';
-import type { Instant } from '@/domain/model';
+import type { Instant, LedgerEntry } from '@/domain/model';
 import type { SavedWear } from '@/domain/wears';
 
 import { isAmong } from '../bulk';
@@ -11,6 +11,10 @@ import { wearRecord } from '../records';
 import { ledgerEntries, wearLayers, wears } from '../schema';
 
 // What commands read before they apply the ledger's rules.
+
+export async function findEntry(db: Db, id: string): Promise<LedgerEntry | undefined> {
+  return db.select().from(ledgerEntries).where(eq(ledgerEntries.id, id)).get();
+}
 
 export async function getHistory(db: Db, fragranceId: string): Promise<History> {
   const entries = await db

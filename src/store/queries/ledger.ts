@@ -1,17 +1,39 @@
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { chainsOf } from '@/domain/ledger';
+import { chainsOf, type Chain } from '@/domain/ledger';
 import type { LedgerRow } from '@/domain/ledger-view';
 import type { Amount, LedgerEntry } from '@/domain/model';
 
 import type { Db } from '../driver';
 import { fragrances, ledgerEntries, wearLayers, wears } from '../schema';
-import { getHistory } from './history';
+import { findEntry, getHistory } from './history';
 import type { Page } from './page';
 import { balance, fragranceSummary, type FragranceSummary } from './summary';
 
 const reversals = alias(ledgerEntries, 'reversals');
+
+type StoredRow = Omit<LedgerRow, 'balanceAfter' | 'layerGone'>;
+
+async function readEntries(db: Db, where: SQL, limit: number, offset = 0): Promise<StoredRow[]> {
+  const superseded = sql`${ledgerEntries.cause} is 'edit' or ${reversals.cause} is 'edit'`;
+  return db
+    .select({
+      ...getTableColumns(ledgerEntries),
+      reversed: sql`${reversals.id} is not null`.mapWith(Boolean),
+      superseded: superseded.mapWith(Boolean),
+      wearId: wearLayers.wearId,
+      utcOffset: wears.utcOffset,
+    })
+    .from(ledgerEntries)
+    .leftJoin(reversals, eq(reversals.reversesEntryId, ledgerEntries.id))
+    .leftJoin(wearLayers, eq(wearLayers.id, ledgerEntries.wearLayerId))
+    .leftJoin(wears, eq(wears.id, wearLayers.wearId))
+    .where(where)
+    .orderBy(sql`${ledgerEntries.at} desc, ledger_entries.rowid desc`)
+    .limit(limit)
+    .offset(offset);
+}
 
 /** Newest first, with the initial entry last even where a wear is dated before it. */
 export async function listLedger(
@@ -19,40 +41,25 @@ export async function listLedger(
   fragranceId: string,
   { limit, offset, last }: Page<LedgerRow>,
 ): Promise<LedgerRow[]> {
-  const { kind, at, cause } = ledgerEntries;
-  const select = () =>
-    db
-      .select({
-        ...getTableColumns(ledgerEntries),
-        reversed: sql`${reversals.id} is not null`.mapWith(Boolean),
-        superseded: sql`${cause} is 'edit' or ${reversals.cause} is 'edit'`.mapWith(Boolean),
-        wearId: wearLayers.wearId,
-        utcOffset: wears.utcOffset,
-      })
-      .from(ledgerEntries)
-      .leftJoin(reversals, eq(reversals.reversesEntryId, ledgerEntries.id))
-      .leftJoin(wearLayers, eq(wearLayers.id, ledgerEntries.wearLayerId))
-      .leftJoin(wears, eq(wears.id, wearLayers.wearId));
   if (last?.kind === 'initial') return [];
-
   const own = eq(ledgerEntries.fragranceId, fragranceId);
-  const entries = await select()
-    .where(and(own, ne(kind, 'initial')))
-    .orderBy(sql`${at} desc, ledger_entries.rowid desc`)
-    .limit(limit)
-    .offset(offset);
+  const isInitial = eq(ledgerEntries.kind, 'initial');
+  const entries = await readEntries(db, sql`${own} and not ${isInitial}`, limit, offset);
   if (entries.length < limit)
-    entries.push(...(await select().where(and(own, eq(kind, 'initial')))));
+    entries.push(...(await readEntries(db, sql`${own} and ${isInitial}`, 1)));
 
-  let running = last ? last.balanceAfter - (last.superseded ? 0 : last.delta) : null;
-  running ??= await currentBalance(db, fragranceId);
+  let running = last ? balanceBefore(last) : await currentBalance(db, fragranceId);
   return entries.map((entry) => {
-    const balanceAfter = running!;
-    // A superseded pair sums to nothing, so it is left out of the running balance.
-    if (!entry.superseded) running = balanceAfter - entry.delta;
     const ofWear = entry.kind === 'wear' || entry.wearLayerId !== null;
-    return { ...entry, balanceAfter, layerGone: ofWear && entry.wearId === null };
+    const row = { ...entry, balanceAfter: running, layerGone: ofWear && entry.wearId === null };
+    running = balanceBefore(row);
+    return row;
   });
+}
+
+/** A superseded pair sums to nothing, so it is left out of the running balance. */
+function balanceBefore({ balanceAfter, superseded, delta }: LedgerRow): Amount {
+  return superseded ? balanceAfter : balanceAfter - delta;
 }
 
 async function currentBalance(db: Db, id: string): Promise<Amount> {
@@ -66,17 +73,22 @@ export interface OtherSide {
   entry: LedgerEntry;
 }
 
+async function correctionChain(
+  db: Db,
+  id: string,
+  end: 'root' | 'tip',
+): Promise<Chain | undefined> {
+  const entry = await findEntry(db, id);
+  if (!entry || entry.wearLayerId) return undefined;
+  const { entries } = await getHistory(db, entry.fragranceId);
+  return chainsOf(entries).find((chain) => chain[end].id === id);
+}
+
 /** The other container of a decant, if reversing this entry alone would leave the two at odds. */
 export async function getOtherSide(db: Db, entryId: string): Promise<OtherSide | null> {
-  const chainHolding = async (id: string, end: 'root' | 'tip') => {
-    const entry = await db.select().from(ledgerEntries).where(eq(ledgerEntries.id, id)).get();
-    if (!entry || entry.wearLayerId) return undefined;
-    const { entries } = await getHistory(db, entry.fragranceId);
-    return chainsOf(entries).find((chain) => chain[end].id === id);
-  };
-  const chain = await chainHolding(entryId, 'tip');
+  const chain = await correctionChain(db, entryId, 'tip');
   if (chain?.root.cause !== 'decant' || !chain.root.linkedEntryId) return null;
-  const other = await chainHolding(chain.root.linkedEntryId, 'root');
+  const other = await correctionChain(db, chain.root.linkedEntryId, 'root');
   if (!other || other.counts !== chain.counts) return null;
   const fragrance = await db
     .select(fragranceSummary)
