@@ -3,6 +3,8 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { Chip, CHIP_BLEED } from './chip';
 import { Labelled, type LabelledProps } from './labelled';
 
+const GAP = 6;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -82,13 +84,17 @@ function Choices<Value>({
   ...labelled
 }: ChoicesProps<Value>): ReactElement {
   const stretch: ViewStyle | undefined = columns
-    ? { flexGrow: 1, minWidth: `${100 / columns - 2.5}%` }
+    ? { minWidth: `${Math.floor(10_000 / columns) / 100}%`, paddingHorizontal: GAP / 2 }
     : fill
       ? styles.grow
       : undefined;
   return (
     <Labelled {...labelled}>
-      <ChipRow role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={labelled.label}>
+      <ChipRow
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+        aria-label={labelled.label}
+        style={columns ? styles.grid : undefined}
+      >
         {options.map(({ value, ...option }) => (
           <Chip
             key={String(value)}
@@ -106,6 +112,8 @@ function Choices<Value>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -CHIP_BLEED },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, marginVertical: -CHIP_BLEED },
+  // Padding parts these chips, so that their widths can be plain fractions.
+  grid: { columnGap: 0, marginHorizontal: -GAP / 2 },
   grow: { flexGrow: 1 },
 });

@@ -95,7 +95,7 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     gap: space.xs,
     minHeight: size.chip,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 11,
     paddingVertical: space.xs,
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -105,6 +105,6 @@ const useStyles = makeStyles((colors) => ({
   tall: { minHeight: size.touch, borderRadius: radius.input },
   marked: { backgroundColor: colors.selected, borderColor: colors.selected },
   // The tick takes its room from the padding, so that choosing hardly moves the other chips.
-  selected: { borderColor: colors.accent, paddingHorizontal: 7 },
+  selected: { borderColor: colors.accent, paddingHorizontal: 6 },
   shrink: { flexShrink: 1 },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { makeStyles, useColors, useScheme } from './theme';
 import { radius, size, space } from './tokens';
-import { typography } from './typography';
+import { sansFamily, typography } from './typography';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInputInstance>;
@@ -26,6 +26,7 @@ export function Input({ style, ...rest }: InputProps): ReactElement {
 /** The box that fields, pickers and toolbar buttons share. */
 export const useInputStyles = makeStyles((colors) => ({
   input: {
+    ...sansFamily,
     flex: 1,
     minWidth: 0,
     minHeight: size.touch - 2,

@@ -3,6 +3,7 @@ import { isDay } from '@/domain/days';
 import { MomentBox, type MomentPickerProps } from './moment-box';
 import { useColors } from './theme';
 import { radius, space } from './tokens';
+import { sansFamily } from './typography';
 
 /** The browser's own input lies over the text, unseen until it has the focus. */
 export function MomentPicker(props: MomentPickerProps): ReactElement {
@@ -52,6 +53,7 @@ const COVER: CSSProperties = {
   border: 'none',
   borderRadius: radius.input,
   outline: 'none',
-  font: '1rem system-ui, sans-serif',
+  fontFamily: sansFamily.fontFamily,
+  fontSize: '1rem',
   cursor: 'pointer',
 };

@@ -6,7 +6,7 @@ import { size, space } from './tokens';
 import { Touchable } from './touchable';
 
 export interface ScreenHeaderProps {
-  /** Large on a tab; centred beside Back or Cancel. */
+  /** Large on a tab and under Back; centred beside Cancel. */
   title?: string;
   back?: { label: string; onPress: () => void };
   onCancel?: () => void;
@@ -21,6 +21,15 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement | null {
   const exit = back ?? (onCancel && { label: 'Cancel', onPress: onCancel });
   if (!exit && !title && !actions) return null;
+  const heading = title ? (
+    <Text
+      preset={onCancel && !back ? 'heading' : 'title'}
+      heading={1}
+      style={[styles.title, back && styles.ownLine]}
+    >
+      {title}
+    </Text>
+  ) : null;
   return (
     <View style={styles.header}>
       {exit && (
@@ -35,12 +44,11 @@ export function ScreenHeader({
           </Touchable>
         </View>
       )}
-      {title ? (
-        <Text preset={exit ? 'heading' : 'title'} heading={1} style={styles.title}>
-          {title}
-        </Text>
-      ) : null}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      {!back && heading}
+      <View style={[styles.side, styles.actions, !actions && onCancel && styles.counterweight]}>
+        {actions}
+      </View>
+      {back && heading}
     </View>
   );
 }
@@ -57,9 +65,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.margin,
   },
   // Equal sides centre the title, and give way to it before anything wraps.
-  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, minWidth: 56 },
+  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1 },
   actions: { justifyContent: 'flex-end', gap: space.sm },
   exit: { flexDirection: 'row', alignItems: 'center', minHeight: size.touch, minWidth: size.touch },
   back: { marginLeft: -space.sm },
-  title: { flexShrink: 1 },
+  // As wide as the word Cancel.
+  counterweight: { flexBasis: 52 },
+  // The serif sits high in its line.
+  title: { flexShrink: 1, paddingTop: space.xs },
+  ownLine: { width: '100%' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewInstance } from 'react-native';
 import { useScreenInsets } from './insets';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
-import { useInDetailPane } from './split-view';
+import { usePane } from './split-view';
 import { makeStyles } from './theme';
 import { size, space } from './tokens';
 
@@ -30,7 +30,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useScreenInsets();
-  const inPane = useInDetailPane();
+  const { besideList: inPane, back } = usePane();
   const column = inPane ? styles.pane : !fullWidth && styles.readable;
   return (
     // Edge-to-edge Android no longer resizes the window, so it needs the padding as iOS does.
@@ -44,7 +44,7 @@ export function Screen({
       ]}
     >
       <View style={column}>
-        <ScreenHeader {...header} />
+        <ScreenHeader {...header} back={header.back ?? back} />
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       </View>
       {scroll ? (

@@ -1,36 +1,51 @@
-import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CoveredEdges } from './insets';
+import type { ScreenHeaderProps } from './screen-header';
 import { makeStyles } from './theme';
 import { size } from './tokens';
+import { useAndroidBack } from './use-android-back';
 import { useWide } from './use-wide';
 
-const DetailPane = createContext(false);
+interface Pane {
+  besideList: boolean;
+  back?: ScreenHeaderProps['back'];
+}
 
-export function useInDetailPane(): boolean {
-  return use(DetailPane);
+const BESIDE_LIST: Pane = { besideList: true };
+const PaneContext = createContext<Pane>({ besideList: false });
+
+export function usePane(): Pane {
+  return use(PaneContext);
 }
 
 interface SplitViewProps {
   list: ReactNode;
-  /** Shown only on a wide window. */
   detail: ReactNode;
+  /**
+   * Give it while something is selected. If the window then narrows, the detail fills it, with
+   * this as its way back. Without it a narrow window shows only the list.
+   */
+  closeDetail?: ScreenHeaderProps['back'];
 }
 
-/** The list keeps its place in the tree at every width, so rotating keeps its state. */
-export function SplitView({ list, detail }: SplitViewProps): ReactElement {
+/** Both sides keep their place in the tree at every width, so rotating keeps their state. */
+export function SplitView({ list, detail, closeDetail }: SplitViewProps): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   const covered = use(CoveredEdges);
-  const listEdges = useMemo(() => (wide ? { ...covered, right: 0 } : covered), [covered, wide]);
+  const back = wide ? undefined : closeDetail;
+  useAndroidBack(back?.onPress);
   return (
     <View style={styles.split}>
-      <View style={wide ? styles.listPane : styles.whole}>
-        <CoveredEdges value={listEdges}>{list}</CoveredEdges>
+      <View style={wide ? styles.listPane : back ? styles.hidden : styles.whole}>
+        <CoveredEdges value={wide ? { ...covered, right: 0 } : covered}>{list}</CoveredEdges>
       </View>
-      {wide && (
-        <View style={styles.detailPane}>
-          <DetailPane value>{detail}</DetailPane>
+      {(wide || back) && (
+        <View style={wide ? styles.detailPane : styles.whole}>
+          <PaneContext value={wide ? BESIDE_LIST : { besideList: false, back }}>
+            {detail}
+          </PaneContext>
         </View>
       )}
     </View>
@@ -40,6 +55,7 @@ export function SplitView({ list, detail }: SplitViewProps): ReactElement {
 const useStyles = makeStyles((colors) => ({
   split: { flex: 1, flexDirection: 'row' },
   whole: { flex: 1 },
+  hidden: { display: 'none' },
   listPane: { width: size.listPane, borderRightWidth: 1, borderColor: colors.hairline },
   detailPane: { flex: 1, backgroundColor: colors.surface },
 }));

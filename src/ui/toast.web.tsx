@@ -4,6 +4,7 @@ import type { CSSProperties, ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { useColors } from './theme';
 import { radius, space } from './tokens';
+import { sansFamily } from './typography';
 
 export function toast(title: string, preset: 'done' | 'error' = 'done'): void {
   burntToast({ title, preset, duration: 2 });
@@ -13,6 +14,7 @@ export function toast(title: string, preset: 'done' | 'error' = 'done'): void {
 export function ToastHost(): ReactElement {
   const colors = useColors();
   const style: CSSProperties = {
+    fontFamily: sansFamily.fontFamily,
     left: 0,
     right: 0,
     width: 'fit-content',

@@ -2,13 +2,22 @@ import { Platform, type TextStyle } from 'react-native';
 
 export const SERIF_FONT = 'Newsreader_500Medium';
 
+/** Phones use their own sans. The web's default list would leave Linux without a medium weight. */
+export const sansFamily: TextStyle =
+  Platform.OS === 'web'
+    ? {
+        fontFamily:
+          '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, Arial, sans-serif',
+      }
+    : {};
+
 /** Phones scale text by themselves. A browser does so only for sizes in rem. */
 export function scalable(points: number): number {
   return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 }
 
 function sans(size: number, line: number, fontWeight: '400' | '500' | '600' = '400'): TextStyle {
-  return { fontSize: scalable(size), lineHeight: scalable(line), fontWeight };
+  return { ...sansFamily, fontSize: scalable(size), lineHeight: scalable(line), fontWeight };
 }
 
 function serif(size: number, line: number): TextStyle {
