@@ -26,11 +26,8 @@ export interface Store {
   close(): Promise<void>;
 }
 
-// The web build has no WAL and stays with TRUNCATE. An exclusive lock lets SQLite trust its cache
-// between statements. Deleted text is overwritten, so that erasing leaves nothing in the file.
+// Deleted text is overwritten, so that erasing leaves nothing in the file.
 const PRAGMAS = `
-  PRAGMA locking_mode = EXCLUSIVE;
-  PRAGMA journal_mode = TRUNCATE;
   PRAGMA journal_mode = WAL;
   PRAGMA journal_size_limit = 0;
   PRAGMA synchronous = FULL;
@@ -55,6 +52,8 @@ async function transaction<Result>(
 }
 
 async function setUp(connection: SQLiteDatabase, db: Db): Promise<void> {
+  // One connection needs no shared memory, and only so can the web build open a WAL database.
+  await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
   // Read first: a newer app's database must not be touched, not even its journal mode.
   const version = await schemaVersion(connection);
   await connection.execAsync(PRAGMAS);
