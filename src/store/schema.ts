@@ -171,7 +171,6 @@ export const undoCopyParts = sqliteTable(
     copyId: integer()
       .notNull()
       .references(() => undoCopies.id, { onDelete: 'cascade' }),
-    section: text().notNull(),
     content: text().notNull(),
   },
   (table) => [index('parts_by_copy').on(table.copyId)],

@@ -77,7 +77,6 @@ CREATE TABLE `undo_copies` (
 CREATE TABLE `undo_copy_parts` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`copyId` integer NOT NULL,
-	`section` text NOT NULL,
 	`content` text NOT NULL,
 	FOREIGN KEY (`copyId`) REFERENCES `undo_copies`(`id`) ON UPDATE no action ON DELETE cascade
 );
