@@ -1,0 +1,1 @@
+export { EditFragranceScreen as default } from '@/features/fragrance/edit-fragrance-screen';

@@ -1,0 +1,1 @@
+export { FragranceScreen as default } from '@/features/fragrance/fragrance-screen';

@@ -1,0 +1,1 @@
+export { NewFragranceScreen as default } from '@/features/fragrance/new-fragrance-screen';

@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { numberFields } from '@/domain/fields';
+import { LEVEL_PRESETS, levelAt } from '@/domain/presets';
+import { newId } from '@/platform/ids';
+import { addCorrection } from '@/store/commands/ledger';
+import type { FragranceSummary } from '@/store/queries/summary';
+import { useFormat } from '@/store/settings-provider';
+import { useCommands } from '@/store/use-commands';
+import { FormField } from '@/ui/form-field';
+import { Segmented } from '@/ui/segmented';
+import type { SheetProps } from '@/ui/sheet-panel';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+
+import { BalanceChange } from './parts/balance-change';
+import {
+  correctionForm,
+  modeOf,
+  readAdjustment,
+  withoutSign,
+  type Mode,
+} from './parts/correction-schema';
+import { FormSheet } from './parts/form-sheet';
+import { LevelChips } from './parts/level-chips';
+
+const MODE_OPTIONS = [
+  { value: 'add', label: 'Add' },
+  { value: 'remove', label: 'Remove' },
+  { value: 'set', label: 'Set balance' },
+] as const;
+
+interface Props extends Pick<SheetProps, 'open' | 'onClose' | 'onClosed'> {
+  fragrance: FragranceSummary;
+}
+
+/** What is typed stays for the next opening, until it is saved. */
+export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
+  const { size, balance, tracked } = fragrance;
+  const format = useFormat();
+  const { run, failure } = useCommands();
+  const [id, setId] = useState(newId);
+  const { control, handleSubmit, setValue, clearErrors, reset } = useForm({
+    resolver: zodResolver(correctionForm),
+    defaultValues: { picked: null, amount: '', reason: '' },
+  });
+  const [picked, amount] = useWatch({ control, name: ['picked', 'amount'] });
+  const mode = modeOf(picked, amount);
+  const { data: adjustment } = readAdjustment(picked, amount);
+  const newBalance =
+    adjustment && ('change' in adjustment ? balance + adjustment.change : adjustment.setBalance);
+
+  const save = handleSubmit(async (draft) => {
+    if (!(await run(addCorrection, id, { ...draft, fragranceId: fragrance.id })).ok) return;
+    sheet.onClose();
+    toast('Saved');
+    setId(newId());
+    reset();
+  });
+
+  function enter(chosen: Mode, text: string): void {
+    setValue('picked', chosen);
+    setValue('amount', text);
+    clearErrors('amount');
+  }
+
+  const needsLevel = !tracked && size !== null;
+  return (
+    <FormSheet
+      {...sheet}
+      title={needsLevel ? 'How much is left?' : 'Add correction'}
+      failure={failure?.message}
+      onSave={save}
+    >
+      <Segmented<Mode>
+        label="Kind of correction"
+        options={MODE_OPTIONS}
+        value={mode}
+        onChange={(chosen) => enter(chosen, withoutSign(amount))}
+      />
+      <FormField
+        control={control}
+        name="amount"
+        label="Amount (ml)"
+        inputMode="decimal"
+        onSubmitEditing={() => save()}
+      />
+      {mode === 'set' && size ? (
+        <LevelChips
+          container={fragrance.format}
+          quarters={
+            LEVEL_PRESETS.find(({ quarters }) => levelAt(quarters, size) === newBalance)?.quarters
+          }
+          onChange={(quarters) =>
+            enter('set', format.editable(levelAt(quarters, size), numberFields.amount.decimals))
+          }
+        />
+      ) : null}
+      <FormField
+        control={control}
+        name="reason"
+        label="Reason"
+        aside="Optional"
+        enterKeyHint="done"
+        onSubmitEditing={() => save()}
+      />
+      {tracked ? (
+        <BalanceChange label="Balance" from={balance} to={newBalance ?? null} />
+      ) : (
+        <Text preset="meta">
+          {needsLevel
+            ? 'Set the balance once, and the amount is tracked from then on.'
+            : 'The amount is tracked once this container has a size and a level.'}
+        </Text>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { useGoBack } from '@/features/shell/use-go-back';
+import { getContainers } from '@/store/queries/containers';
+import { listLedger } from '@/store/queries/ledger';
+import { useLiveQuery, usePagedQuery } from '@/store/use-live-query';
+import { Loading } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+
+import { DetailView } from './parts/detail-view';
+import { FragranceGone } from './parts/fragrance-gone';
+
+interface Props {
+  id: string;
+  /** In a split view, which supplies the way back. */
+  pane?: boolean;
+  /** Shows another container of the same scent. */
+  onOpen: (id: string) => void;
+  onDeleted: () => void;
+}
+
+/** When `id` changes, the last fragrance stays on screen until the next has been read. */
+export function FragranceDetail({ id, pane, ...events }: Props): ReactElement {
+  const containers = useLiveQuery(getContainers, id);
+  const { rows, loadMore } = usePagedQuery(listLedger, id);
+  const goBack = useGoBack('/');
+  const back = pane ? undefined : { label: 'Back', onPress: goBack };
+  if (!containers) {
+    return <Screen back={back}>{containers === null ? <FragranceGone /> : <Loading />}</Screen>;
+  }
+
+  const shownId = containers.fragrance.id;
+  return (
+    <DetailView
+      key={shownId}
+      {...containers}
+      {...events}
+      back={back}
+      rows={rows?.[0]?.fragranceId === shownId ? rows : undefined}
+      onEndReached={loadMore}
+    />
+  );
+}

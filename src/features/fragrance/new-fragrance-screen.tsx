@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import type { FragranceDraft } from '@/domain/fragrances';
+import { useGoBack } from '@/features/shell/use-go-back';
+import { newId } from '@/platform/ids';
+import { addFragrance } from '@/store/commands/fragrances';
+import { useFormat, useSettings } from '@/store/settings-provider';
+import { useCommands } from '@/store/use-commands';
+import { toast } from '@/ui/toast';
+import { useWide } from '@/ui/use-wide';
+
+import { BLANK_DETAILS, formValues } from './parts/form-schema';
+import { FragranceForm } from './parts/fragrance-form';
+
+export function NewFragranceScreen(): ReactElement {
+  const [id, setId] = useState(newId);
+  const { run, failure } = useCommands();
+  const format = useFormat();
+  const sprayRate = useSettings().defaultMlPerSpray;
+  const wide = useWide();
+  const goBack = useGoBack('/');
+
+  async function save(draft: FragranceDraft): Promise<boolean> {
+    const { ok } = await run(addFragrance, id, draft);
+    if (ok) toast('Saved');
+    return ok;
+  }
+
+  return (
+    <FragranceForm
+      id={id}
+      initialValues={formValues({ ...BLANK_DETAILS, sprayRate }, format)}
+      failure={failure?.message}
+      onSave={save}
+      onSaved={() =>
+        wide ? router.dismissTo(`/?selected=${id}`) : router.replace(`/fragrances/${id}`)
+      }
+      onAddAnother={() => setId(newId())}
+      onCancel={goBack}
+    />
+  );
+}

@@ -1,0 +1,162 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import * as z from 'zod';
+
+import { fields, numberFields, typedNumber } from '@/domain/fields';
+import { FORMAT_LABELS } from '@/domain/labels';
+import { FORMATS, type Format } from '@/domain/model';
+import { FragranceRow } from '@/features/collection/fragrance-row';
+import { FragrancePicker } from '@/features/wears/fragrance-picker';
+import { newId } from '@/platform/ids';
+import { useToday } from '@/platform/use-clock';
+import { decant, type DecantDraft } from '@/store/commands/decant';
+import type { FragranceSummary } from '@/store/queries/summary';
+import { useFormat } from '@/store/settings-provider';
+import { useCommands } from '@/store/use-commands';
+import { ChipGroup } from '@/ui/chip-group';
+import { Icon } from '@/ui/icon';
+import { Column } from '@/ui/layout';
+import { toast } from '@/ui/toast';
+
+import { BalanceChange } from './balance-change';
+import { FormSheet } from './form-sheet';
+import { PresetField } from './preset-field';
+import { sizePresets } from './size-presets';
+import { typedValue } from './typed-value';
+
+const decantForm = z.object({
+  amount: typedNumber(numberFields.amount).pipe(z.number('Enter the amount.')).pipe(fields.change),
+});
+
+type Destination =
+  | { type: 'new'; format: Format }
+  | { type: 'existing'; container: FragranceSummary }
+  | { type: 'givenAway' };
+
+const NEW_DECANT: Destination = { type: 'new', format: 'decant' };
+const DESTINATIONS = [
+  { value: 'new', label: 'New container' },
+  { value: 'existing', label: 'Existing' },
+  { value: 'givenAway', label: 'Given away' },
+] as const;
+const FORMAT_OPTIONS = FORMATS.map((value) => ({ value, label: FORMAT_LABELS[value] }));
+
+function into(destination: Destination): DecantDraft['into'] {
+  if (destination.type === 'existing') return { type: 'existing', id: destination.container.id };
+  return destination.type === 'new' ? { ...destination, id: newId() } : destination;
+}
+
+interface Props {
+  open: boolean;
+  source: FragranceSummary;
+  /** The other containers of its scent. */
+  others: FragranceSummary[];
+  onClose: () => void;
+}
+
+export function DecantSheet({ open, source, others, onClose }: Props): ReactElement {
+  const format = useFormat();
+  const today = useToday();
+  const { run, failure } = useCommands();
+  const [id, setId] = useState(newId);
+  const [destination, setDestination] = useState<Destination>(NEW_DECANT);
+  const [picking, setPicking] = useState(false);
+  // The picker can lead on to the fragrance form, which this sheet must not cover.
+  const inFront = useIsFocused();
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(decantForm),
+    defaultValues: { amount: '' },
+  });
+  const poured = typedValue(useWatch({ control, name: 'amount' }), numberFields.amount);
+  const target = destination.type === 'existing' ? destination.container : null;
+
+  const save = handleSubmit(async ({ amount }) => {
+    if (!(await run(decant, id, { sourceId: source.id, amount, into: into(destination) })).ok)
+      return;
+    onClose();
+    toast('Decanted');
+    setId(newId());
+    setDestination(NEW_DECANT);
+    reset();
+  });
+
+  function choose(type: Destination['type']): void {
+    if (type !== 'existing') return setDestination(type === 'new' ? NEW_DECANT : { type });
+    // With just one other container in use, that is the one to top up.
+    const [only, ...more] = others.filter(({ status }) => status === 'owned');
+    if (only && more.length === 0) setDestination({ type, container: only });
+    else setPicking(true);
+  }
+
+  return (
+    <>
+      <FormSheet
+        open={open && !picking && inFront}
+        title="Decant"
+        failure={failure?.message}
+        onSave={save}
+        onClose={onClose}
+      >
+        <PresetField
+          control={control}
+          name="amount"
+          label="Amount"
+          rule={numberFields.amount}
+          presets={sizePresets('decant', format)}
+        />
+        <ChipGroup
+          label="Into"
+          fill
+          options={DESTINATIONS}
+          value={destination.type}
+          onChange={choose}
+        />
+        {destination.type === 'new' && (
+          <ChipGroup
+            label="Format"
+            columns={3}
+            options={FORMAT_OPTIONS}
+            value={destination.format}
+            onChange={(chosen) => setDestination({ type: 'new', format: chosen })}
+          />
+        )}
+        {target && (
+          <FragranceRow
+            bleed
+            divider={false}
+            fragrance={target}
+            today={today}
+            accessibilityHint="Chooses another container"
+            trailing={<Icon name="down" tone="accent" />}
+            onPress={() => setPicking(true)}
+          />
+        )}
+        <Column gap="sm">
+          {source.tracked && (
+            <BalanceChange
+              label="Left here"
+              from={source.balance}
+              to={poured ? source.balance - poured : null}
+            />
+          )}
+          {target?.tracked && (
+            <BalanceChange
+              label="In the other"
+              from={target.balance}
+              to={poured ? target.balance + poured : null}
+            />
+          )}
+        </Column>
+      </FormSheet>
+      <FragrancePicker
+        open={picking}
+        title="Decant into"
+        exclude={[source.id]}
+        onPick={(container) => setDestination({ type: 'existing', container })}
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import type { LedgerRow } from '@/domain/ledger-view';
+import type { Containers } from '@/store/queries/containers';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import type { ScreenHeaderProps } from '@/ui/screen-header';
+import { usePane } from '@/ui/split-view';
+
+import { DetailSheets, type SheetName } from './detail-sheets';
+import { Ledger } from './ledger';
+import { Overview } from './overview';
+
+interface Props extends Containers {
+  rows: LedgerRow[] | undefined;
+  back: ScreenHeaderProps['back'];
+  onEndReached: () => void;
+  onOpen: (id: string) => void;
+  onDeleted: () => void;
+}
+
+export function DetailView(props: Props): ReactElement {
+  const { fragrance, others, rows, back, onEndReached, onOpen, onDeleted } = props;
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const edit = (): void => router.push(`/fragrances/${fragrance.id}/edit`);
+  const inPane = usePane().besideList;
+  const menu = (
+    <IconButton icon="more" label="More actions" tonal={inPane} onPress={() => setSheet('menu')} />
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      back={back}
+      actions={
+        !inPane && (
+          <>
+            <Button variant="text" label="Edit" onPress={edit} />
+            {menu}
+          </>
+        )
+      }
+    >
+      <Ledger
+        rows={rows}
+        fragrance={fragrance}
+        onEndReached={onEndReached}
+        header={
+          <Overview
+            fragrance={fragrance}
+            others={others}
+            menu={inPane ? menu : undefined}
+            onEdit={edit}
+            onOpen={onOpen}
+            onCorrect={() => setSheet('correction')}
+            onDecant={() => setSheet('decant')}
+          />
+        }
+      />
+      <DetailSheets
+        fragrance={fragrance}
+        others={others}
+        shown={sheet}
+        onShow={setSheet}
+        onDeleted={onDeleted}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { usePane } from '@/ui/split-view';
+import { Vessel } from '@/ui/vessel';
+
+export function FragranceGone(): ReactElement {
+  const { besideList } = usePane();
+  return (
+    <EmptyState
+      picture={<Vessel format="bottle" level={null} gone height={88} />}
+      title="This fragrance isn’t here"
+      message="It has been deleted, or was never on this device."
+    >
+      {!besideList && (
+        <Button label="Go to Collection" onPress={() => router.dismissTo('/')} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { deduction, fillFraction } from '@/domain/amounts';
+import { FragranceMeta } from '@/features/collection/fragrance-meta';
+import { FragranceVessel } from '@/features/collection/fragrance-vessel';
+import { balanceText, isGone, stockWarning } from '@/features/collection/fragrance-words';
+import type { FragranceSummary } from '@/store/queries/summary';
+import { useFormat } from '@/store/settings-provider';
+import { Column, Row } from '@/ui/layout';
+import { LevelBar } from '@/ui/level-bar';
+import { Span, Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { scalable } from '@/ui/typography';
+
+/** A longer name is set smaller, to leave the balance on the first screen. */
+const LONG_NAME = 28;
+
+interface Props {
+  fragrance: FragranceSummary;
+  large: boolean;
+  corner: ReactNode;
+}
+
+export function Hero({ fragrance, large, corner }: Props): ReactElement {
+  const { house, name } = fragrance;
+  return (
+    <Row gap={large ? 'xxl' : 'lg'}>
+      <FragranceVessel fragrance={fragrance} height={large ? 200 : 148} marks />
+      <Column style={styles.words}>
+        <Row wrap={false} style={styles.titleLine}>
+          <View style={styles.title}>
+            <Text preset={large ? 'body' : 'meta'} tone="secondary">
+              {house}
+            </Text>
+            <Text preset={name.length > LONG_NAME && !large ? 'heading' : 'title'} heading={1}>
+              {name}
+            </Text>
+            <FragranceMeta fragrance={fragrance} />
+          </View>
+          {corner}
+        </Row>
+        <Balance fragrance={fragrance} />
+      </Column>
+    </Row>
+  );
+}
+
+function Balance({ fragrance }: Pick<Props, 'fragrance'>): ReactElement {
+  const format = useFormat();
+  const { balance, capacity, usualSprays, sprayRate } = fragrance;
+  if (!fragrance.tracked) {
+    return (
+      <Text preset="name" tone="secondary" testID="balance">
+        {balanceText(fragrance, format)}
+      </Text>
+    );
+  }
+
+  const fraction = fillFraction(fragrance);
+  const warning = stockWarning(fragrance);
+  const wearsLeft = isGone(fragrance)
+    ? 0
+    : Math.floor(-balance / deduction(usualSprays, sprayRate));
+  return (
+    <Column gap="xs">
+      <Text preset="figure" tone={balance < 0 ? 'danger' : 'ink'} testID="balance">
+        {format.figure(balance)}
+        <Span preset="heading" tone="secondary">{` ${format.unit}`}</Span>
+      </Text>
+      {fraction !== null && <LevelBar label="Amount left" fraction={fraction} />}
+      <Row spread style={styles.captions}>
+        <Text preset="meta">
+          {warning && <Span tone="danger" strong>{`${warning} `}</Span>}
+          {fraction !== null && (
+            <>
+              <Span tone="ink" strong>{`${format.number(fraction * 100, 0)}%`}</Span>
+              {` of ${format.size(capacity)}`}
+            </>
+          )}
+        </Text>
+        {wearsLeft > 0 && <Text preset="meta">{`about ${format.count(wearsLeft, 'wear')}`}</Text>}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With large text the words drop below the drawing.
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: scalable(150),
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+  },
+  titleLine: { alignItems: 'flex-start' },
+  title: { flex: 1, gap: 2 },
+  captions: { rowGap: 0, paddingTop: space.xs / 2 },
+});

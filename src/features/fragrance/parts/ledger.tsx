@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+
+import { foldEdits, type LedgerLine, type LedgerRow } from '@/domain/ledger-view';
+import { useToday } from '@/platform/use-clock';
+import type { FragranceSummary } from '@/store/queries/summary';
+import { List } from '@/ui/list';
+import { size } from '@/ui/tokens';
+
+import { EditsLine, EntryLine, LedgerHeading, useLedgerTable } from './ledger-lines';
+import { ReverseSheet } from './reverse-sheet';
+
+interface Props {
+  rows: LedgerRow[] | undefined;
+  fragrance: FragranceSummary;
+  /** Scrolls away above the ledger. */
+  header: ReactElement;
+  onEndReached: () => void;
+}
+
+/** An unfolded line is followed by its entries, each a row of the list. */
+function visibleLines(rows: LedgerRow[], unfolded: readonly string[]): LedgerLine[] {
+  return foldEdits(rows).flatMap((line) =>
+    line.type === 'edits' && unfolded.includes(line.key)
+      ? [line, ...line.rows.map((row) => ({ type: 'entry' as const, key: row.id, row }))]
+      : line,
+  );
+}
+
+// A folded line has the key of its first entry, so the type tells them apart.
+const keyOf = (line: LedgerLine): string => line.type + line.key;
+
+export function Ledger({ rows, fragrance, header, onEndReached }: Props): ReactElement {
+  const today = useToday();
+  const table = useLedgerTable();
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+  const [reversal, setReversal] = useState<{ row: LedgerRow; open: boolean }>();
+  const look = { today, table, tracked: fragrance.tracked };
+  const reverse = (row: LedgerRow): void => setReversal({ row, open: true });
+  const toggle = (key: string): void =>
+    setUnfolded((keys) =>
+      keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
+    );
+
+  const renderLine = (line: LedgerLine): ReactElement =>
+    line.type === 'entry' ? (
+      <EntryLine {...look} row={line.row} onReverse={reverse} />
+    ) : (
+      <EditsLine
+        {...look}
+        rows={line.rows}
+        unfolded={unfolded.includes(line.key)}
+        onToggle={() => toggle(line.key)}
+      />
+    );
+
+  return (
+    <>
+      <List
+        items={rows && visibleLines(rows, unfolded)}
+        keyOf={keyOf}
+        getItemType={(line) => line.type}
+        renderItem={renderLine}
+        extraData={renderLine}
+        rowHeight={size.ledgerRow + 1}
+        onEndReached={onEndReached}
+        header={
+          <>
+            {header}
+            <LedgerHeading {...look} />
+          </>
+        }
+      />
+      {reversal && (
+        <ReverseSheet
+          key={reversal.row.id}
+          {...reversal}
+          fragrance={fragrance}
+          onClose={() => setReversal({ ...reversal, open: false })}
+        />
+      )}
+    </>
+  );
+}

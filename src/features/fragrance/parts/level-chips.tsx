@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Format } from '@/domain/model';
+import { LEVEL_PRESETS } from '@/domain/presets';
+import { ChipGroup } from '@/ui/chip-group';
+import { Vessel } from '@/ui/vessel';
+
+interface Props {
+  container: Format;
+  quarters: number | undefined;
+  onChange: (quarters: number) => void;
+  aside?: ReactNode;
+}
+
+export function LevelChips({ container, quarters, ...rest }: Props): ReactElement {
+  const options = LEVEL_PRESETS.map(({ quarters: value, label }) => ({
+    value,
+    label,
+    leading: <Vessel format={container} level={value / 4} height={22} />,
+  }));
+  return (
+    <ChipGroup<number> {...rest} label="Level" columns={4} options={options} value={quarters} />
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FragranceRow } from '@/features/collection/fragrance-row';
+import { useToday } from '@/platform/use-clock';
+import type { Containers } from '@/store/queries/containers';
+import { Button, type ButtonProps } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { SectionHeading } from '@/ui/section-heading';
+import { space } from '@/ui/tokens';
+
+import { FragranceFacts } from './fragrance-facts';
+import { Hero } from './hero';
+import { StockNotice } from './stock-notice';
+
+interface Props extends Containers {
+  /** Given in a tablet's pane, which has no header to hold it and Edit. */
+  menu: ReactNode;
+  onEdit: () => void;
+  onCorrect: () => void;
+  onDecant: () => void;
+  onOpen: (id: string) => void;
+}
+
+/** All of a detail that stands above its ledger. */
+export function Overview(props: Props): ReactElement {
+  const { fragrance, others, menu, onEdit, onCorrect, onDecant, onOpen } = props;
+  const today = useToday();
+  const inPane = Boolean(menu);
+  const logWear = (): void => router.push(`/wears/new?fragranceId=${fragrance.id}`);
+  const actions: ButtonProps[] = [
+    { label: 'Log wear', icon: 'add', variant: 'primary', onPress: logWear },
+    { label: 'Add correction', icon: 'correction', onPress: onCorrect },
+    { label: 'Decant', icon: 'decant', onPress: onDecant },
+    ...(inPane ? [{ label: 'Edit', icon: 'edit', onPress: onEdit } as const] : []),
+  ];
+
+  return (
+    <Column gap="margin" style={[styles.overview, inPane && styles.inPane]}>
+      <Hero fragrance={fragrance} large={inPane} corner={menu} />
+      <Row>
+        {actions.map(({ icon, ...action }) => (
+          <Button
+            key={action.label}
+            grow
+            variant="tonal"
+            icon={inPane ? icon : undefined}
+            {...action}
+            style={styles.action}
+          />
+        ))}
+      </Row>
+      <StockNotice fragrance={fragrance} onCorrect={onCorrect} onEdit={onEdit} />
+      <FragranceFacts fragrance={fragrance} columns={inPane ? 4 : 3} />
+      {others.length > 0 && (
+        <View>
+          <SectionHeading large title="Other containers" />
+          {others.map((other, index) => (
+            <FragranceRow
+              key={other.id}
+              bleed
+              fragrance={other}
+              today={today}
+              divider={index < others.length - 1}
+              onPress={() => onOpen(other.id)}
+            />
+          ))}
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { paddingHorizontal: space.margin, paddingBottom: space.margin },
+  inPane: { paddingTop: space.xxl },
+  action: { paddingHorizontal: space.md },
+});

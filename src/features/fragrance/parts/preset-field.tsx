@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import type { NumberRule } from '@/domain/numbers';
+import { useFormat } from '@/store/settings-provider';
+import { Chip } from '@/ui/chip';
+import { ChipRow, type Option } from '@/ui/chip-group';
+import { Field } from '@/ui/field';
+import { Labelled } from '@/ui/labelled';
+import { space } from '@/ui/tokens';
+import { scalable } from '@/ui/typography';
+
+import { typedValue } from './typed-value';
+
+export interface BoundField<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+interface Props<Values extends FieldValues, Output> extends BoundField<Values, Output> {
+  label: string;
+  hint?: string;
+  rule: NumberRule;
+  presets: readonly Option<number>[];
+  /** A field whose rule depends on this one. */
+  affects?: FieldPath<Values>;
+}
+
+/** A number in ml, beside chips that fill it in. */
+export function PresetField<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactElement {
+  const { control, name, label, hint, rule, presets, affects } = props;
+  const format = useFormat();
+  const {
+    field: { ref, value: text, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules: { deps: affects } });
+  const typed = typedValue(text, rule);
+  return (
+    <Labelled label={`${label} (ml)`} hint={error ? undefined : hint}>
+      <ChipRow>
+        <Field
+          ref={ref}
+          label={`${label} (ml)`}
+          hideLabel
+          inputMode="decimal"
+          value={text}
+          onChangeText={onChange}
+          error={error?.message}
+          style={[styles.cell, styles.field, error && styles.wholeLine]}
+        />
+        {presets.map(({ value, ...preset }) => (
+          <Chip
+            key={preset.label}
+            {...preset}
+            selected={value === typed}
+            onPress={() => onChange(format.editable(value, rule.decimals))}
+            style={styles.cell}
+          />
+        ))}
+      </ChipRow>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: '21%' },
+  field: { width: scalable(64), paddingVertical: space.md / 2 },
+  // Leaves the message room to be read.
+  wholeLine: { width: '100%' },
+});

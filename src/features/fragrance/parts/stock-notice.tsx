@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { stockState } from '@/domain/amounts';
+import { isGone } from '@/features/collection/fragrance-words';
+import { changeStatus } from '@/store/commands/fragrances';
+import type { FragranceSummary } from '@/store/queries/summary';
+import { useCommands } from '@/store/use-commands';
+import { Notice } from '@/ui/notice';
+
+interface Props {
+  fragrance: FragranceSummary;
+  onCorrect: () => void;
+  onEdit: () => void;
+}
+
+/** What to do about a balance that is unknown, used up or below zero. */
+export function StockNotice({ fragrance, onCorrect, onEdit }: Props): ReactElement | null {
+  const { run, failure } = useCommands();
+  const state = stockState(fragrance);
+  const gone = isGone(fragrance);
+  const finish = {
+    label: 'Mark finished',
+    onPress: () => void run(changeStatus, [fragrance.id], 'finished'),
+  };
+  const correct = { label: 'Add correction', onPress: onCorrect };
+
+  if (failure && !gone && fragrance.balance <= 0) {
+    return <Notice tone="error" message={failure.message} actions={[finish]} />;
+  }
+  if (state === 'negative') {
+    return (
+      <Notice
+        tone="warning"
+        message="The balance is below zero: more has been taken out than the container held."
+        actions={gone ? [correct] : [correct, finish]}
+      />
+    );
+  }
+  if (gone) return null;
+  if (state === 'empty')
+    return <Notice message="Nothing is left in this one." actions={[finish]} />;
+  if (state !== 'untracked') return null;
+  return fragrance.size === null ? (
+    <Notice
+      message="To see how much is left, enter its size and level."
+      actions={[{ label: 'Enter size', onPress: onEdit }]}
+    />
+  ) : (
+    <Notice
+      message="To see how much is left, enter its level."
+      actions={[{ label: 'Set level', onPress: onCorrect }]}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Chip } from '@/ui/chip';
+import { ChipRow } from '@/ui/chip-group';
+
+interface Props {
+  words: readonly string[];
+  onPick: (word: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Suggestions({ words, onPick, style }: Props): ReactElement | null {
+  if (words.length === 0) return null;
+  return (
+    <ChipRow role="group" aria-label="Suggestions" style={style}>
+      {words.map((word) => (
+        <Chip key={word} icon="add" label={word} onPress={() => onPick(word)} />
+      ))}
+    </ChipRow>
+  );
+}

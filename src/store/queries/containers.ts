@@ -1,0 +1,15 @@
+import type { Db } from '../driver';
+import { getFragrance, listSameScent, type FragranceDetail } from './fragrance';
+import type { FragranceSummary } from './summary';
+
+export interface Containers {
+  fragrance: FragranceDetail;
+  /** The other bottles, decants and samples of its scent. */
+  others: FragranceSummary[];
+}
+
+/** Read together, so that a detail paints once and nothing on it moves afterwards. */
+export async function getContainers(db: Db, id: string): Promise<Containers | null> {
+  const fragrance = await getFragrance(db, id);
+  return fragrance && { fragrance, others: await listSameScent(db, fragrance) };
+}

@@ -1,0 +1,29 @@
+import { handReversal } from '@/domain/corrections';
+import { balanceOf } from '@/domain/ledger';
+import type { Amount, LedgerEntry } from '@/domain/model';
+import { RuleError } from '@/domain/rule-error';
+
+import type { Db } from '../driver';
+import { getHistory } from './history';
+import { getOtherSide, type OtherSide } from './ledger';
+
+export interface ReversalPreview {
+  /** What the balance would move by. A Set balance takes its level fixes with it. */
+  change: Amount;
+  otherSide: OtherSide | null;
+}
+
+/** Null for an entry that has been reversed since it was read, or is gone. */
+export async function previewReversal(
+  db: Db,
+  { id, fragranceId, at }: LedgerEntry,
+): Promise<ReversalPreview | null> {
+  const history = await getHistory(db, fragranceId);
+  try {
+    const change = balanceOf(handReversal(history, id, at));
+    return { change, otherSide: await getOtherSide(db, id) };
+  } catch (error) {
+    if (error instanceof RuleError) return null;
+    throw error;
+  }
+}
