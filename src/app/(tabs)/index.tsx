@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { CollectionScreen as default } from '@/features/collection/collection-screen';

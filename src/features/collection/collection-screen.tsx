@@ -1,0 +1,59 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { getShelf } from '@/store/queries/shelf';
+import { useLiveQuery } from '@/store/use-live-query';
+import { EmptyState, Loading } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+import { SplitView } from '@/ui/split-view';
+import { useWide } from '@/ui/use-wide';
+
+import { EmptyCollection } from './parts/empty-collection';
+import { Shelf } from './parts/shelf';
+
+function select(id: string | undefined): void {
+  router.setParams({ selected: id });
+}
+
+function deselect(): void {
+  select(undefined);
+}
+
+function openFullScreen(id: string): void {
+  router.navigate(`/fragrances/${id}`);
+}
+
+export function CollectionScreen(): ReactElement {
+  const { selected } = useLocalSearchParams<{ selected?: string }>();
+  const wide = useWide();
+  const shelf = useLiveQuery(getShelf);
+  if (!shelf) {
+    return (
+      <Screen title="Collection">
+        <Loading />
+      </Screen>
+    );
+  }
+  if (shelf.empty) return <EmptyCollection />;
+  return (
+    <SplitView
+      list={
+        <Shelf
+          savedSort={shelf.sort}
+          currentId={selected}
+          onOpen={wide ? select : openFullScreen}
+        />
+      }
+      detail={
+        selected ? null : (
+          <EmptyState
+            icon="bottle"
+            title="Choose a fragrance"
+            message="Its level, wears and ledger appear here."
+          />
+        )
+      }
+      closeDetail={selected ? { label: 'Collection', onPress: deselect } : undefined}
+    />
+  );
+}

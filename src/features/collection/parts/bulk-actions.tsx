@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Status } from '@/domain/model';
+import { changeStatus, changeTags } from '@/store/commands/fragrances';
+import { listTagsOf } from '@/store/queries/shelf';
+import { useFormat } from '@/store/settings-provider';
+import { useCommands, type Attempt } from '@/store/use-commands';
+import { useLiveQuery } from '@/store/use-live-query';
+import { Button } from '@/ui/button';
+import { ChipGroup } from '@/ui/chip-group';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { toast } from '@/ui/toast';
+
+import { STATUS_OPTIONS } from './options';
+import { TagChoices } from './tag-choices';
+
+interface Props {
+  ids: string[];
+  /** Called once a change is saved and its sheet has left. */
+  onDone: () => void;
+}
+
+export function BulkActions({ ids, onDone }: Props): ReactElement {
+  const subject = useFormat().count(ids.length, 'fragrance');
+  const [sheet, setSheet] = useState<'status' | 'tags' | 'saved' | null>(null);
+  const none = ids.length === 0;
+  const closing = {
+    onClose: () => setSheet(null),
+    onClosed: () => sheet === 'saved' && onDone(),
+  };
+
+  function finish({ ok }: Attempt<void>): void {
+    if (!ok) return;
+    setSheet('saved');
+    toast(`${subject} changed`);
+  }
+
+  return (
+    <>
+      <Row>
+        <Button
+          grow
+          variant="tonal"
+          label="Change status"
+          disabled={none}
+          onPress={() => setSheet('status')}
+        />
+        <Button
+          grow
+          variant="tonal"
+          label="Change tags"
+          disabled={none}
+          onPress={() => setSheet('tags')}
+        />
+      </Row>
+      <Sheet open={sheet === 'status'} title={`Status of ${subject}`} {...closing}>
+        <StatusForm ids={ids} onAttempt={finish} />
+      </Sheet>
+      <Sheet open={sheet === 'tags'} title={`Tags of ${subject}`} {...closing}>
+        <TagsForm ids={ids} onAttempt={finish} />
+      </Sheet>
+    </>
+  );
+}
+
+interface FormProps {
+  ids: string[];
+  onAttempt: (attempt: Attempt<void>) => void;
+}
+
+function StatusForm({ ids, onAttempt }: FormProps): ReactElement {
+  const { run, failure } = useCommands();
+  const [status, setStatus] = useState<Status>();
+  return (
+    <>
+      <ChipGroup
+        hideLabel
+        label="Status"
+        options={STATUS_OPTIONS}
+        value={status}
+        onChange={setStatus}
+      />
+      {failure && <Notice tone="error" message={failure.message} />}
+      <Button
+        label="Save"
+        disabled={!status}
+        onPress={() => status && run(changeStatus, ids, status).then(onAttempt)}
+      />
+    </>
+  );
+}
+
+function TagsForm({ ids, onAttempt }: FormProps): ReactElement {
+  const { run, failure } = useCommands();
+  const present = useLiveQuery(listTagsOf, ids);
+  const [added, setAdded] = useState<string[]>([]);
+  const [typed, setTyped] = useState('');
+  const [remove, setRemove] = useState<string[]>([]);
+  const add = typed.trim() ? [...added, typed] : added;
+  return (
+    <>
+      <TagChoices label="Remove tags" tags={present ?? []} chosen={remove} onChange={setRemove} />
+      {failure && <Notice tone="error" message={failure.message} />}
+      <Button
+        label="Save"
+        disabled={add.length + remove.length === 0}
+        onPress={() => run(changeTags, ids, { add, remove }).then(onAttempt)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { TodayCard } from '@/features/today/today-card';
+import {
+  listMatchingIds,
+  type CollectionCounts,
+  type CollectionFilter,
+} from '@/store/queries/collection';
+import type { ShelfSort } from '@/store/queries/shelf';
+import { useFormat } from '@/store/settings-provider';
+import { useStore } from '@/store/store-provider';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { ActiveFilters } from '@/ui/search-bar';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { NO_FILTERS, type AppliedFilter, type Filters } from './filters';
+import { SORT_LABELS } from './options';
+import type { Selection } from './use-selection';
+
+interface Props {
+  filter: CollectionFilter;
+  applied: AppliedFilter[];
+  sort: ShelfSort;
+  counts: CollectionCounts | undefined;
+  selection: Selection;
+  onChangeFilters: (filters: Filters) => void;
+}
+
+export function ShelfHeader({
+  filter,
+  applied,
+  sort,
+  counts,
+  selection,
+  onChangeFilters,
+}: Props): ReactElement {
+  const store = useStore();
+  const format = useFormat();
+  const narrowed = filter.search !== '' || applied.length > 0;
+  const share =
+    counts && counts.matching !== counts.all ? `${format.number(counts.matching)} of ` : '';
+
+  async function selectAll(): Promise<void> {
+    const matching = await store.read((db) => listMatchingIds(db, filter));
+    const chosen = selection.ids ?? new Set<string>();
+    selection.replace([...chosen, ...matching]);
+  }
+
+  return (
+    <Column gap="lg" style={styles.header}>
+      <TodayCard hidden={narrowed} />
+
+      <ActiveFilters
+        filters={applied.map(({ label, without }) => ({
+          label,
+          onRemove: () => onChangeFilters(without),
+        }))}
+        onClear={() => onChangeFilters(NO_FILTERS)}
+      />
+      <Row spread>
+        <Text preset="meta" role="status">
+          {counts ? share + format.count(counts.all, 'fragrance') : ' '}
+        </Text>
+        {selection.ids ? (
+          <Button
+            variant="text"
+            small
+            label="Select all"
+            onPress={selectAll}
+            style={styles.selectAll}
+          />
+        ) : (
+          <Text preset="meta">{SORT_LABELS[sort]}</Text>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.margin, paddingTop: space.sm, paddingBottom: space.xs },
+  // Its target overhangs the line, so that the rows stay under the finger that long-pressed one.
+  selectAll: { marginVertical: -15 },
+});

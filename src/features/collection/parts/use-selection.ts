@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { useAndroidBack } from '@/ui/use-android-back';
+
+export interface Selection {
+  /** Null unless several are being selected. */
+  ids: ReadonlySet<string> | null;
+  replace: (ids: string[]) => void;
+  toggle: (id: string) => void;
+  end: () => void;
+}
+
+export function useSelection(): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const end = (): void => setIds(null);
+  useAndroidBack(ids ? end : undefined);
+  return {
+    ids,
+    end,
+    replace: (all) => setIds(new Set(all)),
+    toggle: (id) =>
+      setIds((current) => {
+        const next = new Set(current);
+        if (!next.delete(id)) next.add(id);
+        return next;
+      }),
+  };
+}

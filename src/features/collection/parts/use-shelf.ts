@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { rememberOnDevice } from '@/store/commands/device-state';
+import {
+  countCollection,
+  listCollection,
+  type CollectionCounts,
+  type CollectionFilter,
+} from '@/store/queries/collection';
+import { SORT_KEY, type ShelfSort } from '@/store/queries/shelf';
+import type { FragranceSummary } from '@/store/queries/summary';
+import { useCommands } from '@/store/use-commands';
+import { useLiveQuery, usePagedQuery } from '@/store/use-live-query';
+
+export interface ShelfRows {
+  rows: FragranceSummary[] | undefined;
+  /** The order that `rows` are in, which follows the chosen one once they have been read. */
+  shownSort: ShelfSort;
+  counts: CollectionCounts | undefined;
+  loadMore: () => void;
+}
+
+/** Reads the rows, and remembers their order for the next launch. */
+export function useShelf(filter: CollectionFilter, sort: ShelfSort): ShelfRows {
+  const { run } = useCommands();
+  const { rows, outdated, loadMore } = usePagedQuery(listCollection, { ...filter, sort });
+  const counts = useLiveQuery(countCollection, filter);
+  const [shown, setShown] = useState({ sort, changed: false });
+  if (!outdated && shown.sort !== sort) setShown({ sort, changed: true });
+
+  // Written after the rows are shown, so that they never wait for the disk.
+  const remember = useEffectEvent(() => void run(rememberOnDevice, SORT_KEY, shown.sort));
+  useEffect(() => {
+    if (shown.changed) remember();
+  }, [shown]);
+
+  return { rows, shownSort: shown.sort, counts, loadMore };
+}

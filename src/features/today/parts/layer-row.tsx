@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { numberFields } from '@/domain/fields';
+import { STATUS_LABELS } from '@/domain/labels';
+import { FragranceVessel } from '@/features/collection/fragrance-vessel';
+import { balanceText, isGone, stockWarning } from '@/features/collection/fragrance-words';
+import type { TodayLayer } from '@/store/queries/today';
+import { useFormat } from '@/store/settings-provider';
+import { Row } from '@/ui/layout';
+import { Stepper } from '@/ui/stepper';
+import { Span, Text } from '@/ui/text';
+import { scalable } from '@/ui/typography';
+
+const { min, max } = numberFields.sprays;
+
+interface Props {
+  layer: TodayLayer;
+  /** Names the fragrance in the stepper's labels, where there are several. */
+  layered: boolean;
+  /** Resolves to false if nothing was written. */
+  onDose: (sprays: number) => Promise<boolean>;
+}
+
+export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Props): ReactElement {
+  const format = useFormat();
+  const [text, setText] = useState(String(sprays));
+  const [saved, setSaved] = useState(sprays);
+  const [saving, setSaving] = useState(0);
+  // The stepper runs ahead of the database while taps are being saved, and follows it otherwise.
+  if (saved !== sprays) {
+    setSaved(sprays);
+    if (saving === 0) setText(String(sprays));
+  }
+
+  async function commit(count: number): Promise<void> {
+    setSaving((writes) => writes + 1);
+    const written = await onDose(count);
+    setSaving((writes) => writes - 1);
+    // No dose is 0, so the next render goes back to the stored one.
+    if (!written) setSaved(0);
+  }
+
+  const warning = stockWarning(fragrance);
+  const left = balanceText(fragrance, format) + (fragrance.tracked ? ' left' : '');
+  return (
+    <Row spread>
+      <Row gap="md" wrap={false} style={styles.scent}>
+        <FragranceVessel fragrance={fragrance} />
+        <View style={styles.words}>
+          <Text preset="meta">{fragrance.house}</Text>
+          <Text preset="name">{fragrance.name}</Text>
+          <Text preset="meta" tabular>
+            {warning && <Span tone="danger" strong>{`${warning} `}</Span>}
+            {isGone(fragrance) ? STATUS_LABELS[fragrance.status] : left}
+          </Text>
+        </View>
+      </Row>
+      <Stepper
+        label="Sprays"
+        subject={layered ? fragrance.name : undefined}
+        unit={['spray', 'sprays']}
+        min={min}
+        max={max}
+        value={text}
+        onChange={setText}
+        onCommit={commit}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  scent: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(116) },
+  words: { flex: 1 },
+});

@@ -1,0 +1,151 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MAX_LAYERS, numberFields } from '@/domain/fields';
+import type { Day, WearLayer } from '@/domain/model';
+import type { WearDraft } from '@/domain/wears';
+import { FragrancePicker } from '@/features/wears/fragrance-picker';
+import type { FragranceSummary } from '@/store/queries/summary';
+import type { TodayWear } from '@/store/queries/today';
+import { useFormat } from '@/store/settings-provider';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Column, Divider, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { CardSection } from './card-section';
+import { LayerRow } from './layer-row';
+import { Review, type ReviewProps } from './review';
+import { StockNotice } from './stock-notice';
+import { whenText } from './wear-words';
+
+const MAX_SPRAYS = numberFields.sprays.max;
+
+interface Props extends ReviewProps {
+  wear: TodayWear;
+  today: Day;
+  onUndo: () => void;
+  onCollapse: () => void;
+  onAnother: () => void;
+}
+
+export function OpenWear({
+  wear,
+  today,
+  edit,
+  onReview,
+  onUndo,
+  onCollapse,
+  onAnother,
+}: Props): ReactElement {
+  const format = useFormat();
+  const [adding, setAdding] = useState(false);
+  const { id, layers } = wear;
+
+  function changeLayers(change: (saved: WearLayer[]) => WearDraft['layers']): Promise<boolean> {
+    return edit(id, (saved) => ({ layers: change(saved.layers) }));
+  }
+
+  function setDose(fragranceId: string, sprays: number): Promise<boolean> {
+    return changeLayers((saved) =>
+      saved.map((layer) => (layer.fragranceId === fragranceId ? { ...layer, sprays } : layer)),
+    );
+  }
+
+  function addLayer(fragrance: FragranceSummary): void {
+    void changeLayers((saved) => [
+      ...saved,
+      { fragranceId: fragrance.id, sprays: fragrance.usualSprays },
+    ]);
+  }
+
+  function respray(): void {
+    void changeLayers((saved) => saved.map((layer) => ({ ...layer, sprays: layer.sprays + 1 })));
+  }
+
+  return (
+    <>
+      <Row spread gap="xs" style={styles.header}>
+        <Text preset="overline" heading={2}>
+          {whenText(wear, format, today)}
+        </Text>
+        <Row gap="xs" style={styles.headerActions}>
+          <Button variant="text" icon="undo" label="Undo" onPress={onUndo} />
+          <IconButton icon="up" label="Collapse" aria-expanded onPress={onCollapse} />
+        </Row>
+      </Row>
+      <Column style={styles.body}>
+        {layers.map((layer) => (
+          <LayerRow
+            key={layer.fragranceId}
+            layer={layer}
+            layered={layers.length > 1}
+            onDose={(sprays) => setDose(layer.fragranceId, sprays)}
+          />
+        ))}
+        <Column gap="xs">
+          <Divider />
+          <Review wear={wear} edit={edit} onReview={onReview} />
+        </Column>
+      </Column>
+      <CardSection style={styles.actions}>
+        <Button
+          variant="text"
+          small
+          icon="layers"
+          label="Add layer"
+          disabled={layers.length >= MAX_LAYERS}
+          onPress={() => setAdding(true)}
+        />
+        <Button
+          variant="text"
+          small
+          icon="repeat"
+          label="Re-spray"
+          accessibilityHint="Adds one spray to each layer"
+          disabled={layers.some((layer) => layer.sprays >= MAX_SPRAYS)}
+          onPress={respray}
+        />
+        <Button
+          variant="text"
+          small
+          icon="edit"
+          label="Edit"
+          onPress={() => router.navigate(`/wears/${id}/edit`)}
+        />
+        <Button
+          variant="text"
+          small
+          icon="add"
+          label="Another"
+          aria-label="Log another wear"
+          onPress={onAnother}
+        />
+      </CardSection>
+      {layers.map(({ fragrance }) => (
+        <StockNotice key={fragrance.id} fragrance={fragrance} />
+      ))}
+      <FragrancePicker
+        open={adding}
+        title="Add a layer"
+        exclude={layers.map((layer) => layer.fragranceId)}
+        onPick={addLayer}
+        onClose={() => setAdding(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: space.lg, paddingRight: 2 },
+  headerActions: { marginLeft: 'auto' },
+  body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

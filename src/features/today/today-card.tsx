@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from 'react';
+
+import { localTimeIn } from '@/domain/days';
+import type { Day } from '@/domain/model';
+import { useWearCommands } from '@/features/wears/use-wear-commands';
+import { deviceZone } from '@/platform/clock';
+import { newId } from '@/platform/ids';
+import { useClock, useToday } from '@/platform/use-clock';
+import { rememberOnDevice } from '@/store/commands/device-state';
+import { COLLAPSED_KEY, getToday, type Today, type TodayWear } from '@/store/queries/today';
+import { useCommands } from '@/store/use-commands';
+import { useLiveQuery } from '@/store/use-live-query';
+import { Card } from '@/ui/layout';
+
+import { CardNotice } from './parts/card-section';
+import { cardView, choose, type Choice } from './parts/card-view';
+import { Invitation } from './parts/invitation';
+import { OpenWear } from './parts/open-wear';
+import { TapShield } from './parts/tap-shield';
+import { UndoneNotice } from './parts/undone-notice';
+import { WearLine } from './parts/wear-line';
+import { YesterdaysWear } from './parts/yesterdays-wear';
+
+/** While `hidden` it keeps its data, so it is back at once when a search ends. */
+export function TodayCard({ hidden }: { hidden: boolean }): ReactElement | null {
+  const today = useToday();
+  const data = useLiveQuery(getToday, today);
+  return data && !hidden ? <DayCard key={today} today={today} data={data} /> : null;
+}
+
+function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
+  const morning = useClock(({ time }) => time < '12:00');
+  const commands = useWearCommands();
+  const { run } = useCommands();
+  const [choice, setChoice] = useState<Choice>();
+  const [collapsedId, setCollapsedId] = useState(data.collapsedId);
+  const [ratedIds, setRatedIds] = useState<string[]>([]);
+  const [undone, setUndone] = useState<{ wear: TodayWear; nextId: string }>();
+
+  const wears = data.wears.filter(({ id }) => id !== undone?.wear.id);
+  const { open, toRate, others } = cardView(wears, { today, morning, choice, ratedIds });
+  const collapsed = open !== undefined && open.id === collapsedId;
+
+  function show(id: string | null): void {
+    setChoice(choose(id, wears));
+    setUndone(undefined);
+    if (id && id === collapsedId) collapse('');
+  }
+
+  function collapse(id: string): void {
+    setCollapsedId(id);
+    void run(rememberOnDevice, COLLAPSED_KEY, id);
+  }
+
+  function keepOnCard(id: string): void {
+    setRatedIds((ids) => [...ids, id]);
+  }
+
+  async function undo(wear: TodayWear): Promise<void> {
+    if (!(await commands.remove(wear.id))) return;
+    // Never the wear before it, whose Undo would then lie under the finger.
+    show(null);
+    setUndone({ wear, nextId: newId() });
+  }
+
+  function putBack(wear: TodayWear, id: string): void {
+    void commands.log(id, { ...wear, when: localTimeIn(deviceZone, wear.wornAt) });
+  }
+
+  return (
+    <Card raised padded={false} role="region" aria-label="Today">
+      {!open ? (
+        <Invitation
+          recents={data.recents}
+          another={others.some(({ day }) => day >= today)}
+          onLog={commands.log}
+        />
+      ) : collapsed ? (
+        <WearLine prominent wear={open} today={today} onPress={() => collapse('')} />
+      ) : (
+        <OpenWear
+          key={open.id}
+          wear={open}
+          today={today}
+          edit={commands.edit}
+          onReview={() => keepOnCard(open.id)}
+          onUndo={() => undo(open)}
+          onCollapse={() => collapse(open.id)}
+          onAnother={() => show(null)}
+        />
+      )}
+      {commands.failure && <CardNotice tone="error" message={commands.failure.message} />}
+      {undone && !open && (
+        <UndoneNotice wear={undone.wear} onPutBack={() => putBack(undone.wear, undone.nextId)} />
+      )}
+      {toRate && (
+        <YesterdaysWear
+          key={toRate.id}
+          wear={toRate}
+          today={today}
+          edit={commands.edit}
+          onReview={() => keepOnCard(toRate.id)}
+          onOpen={() => show(toRate.id)}
+        />
+      )}
+      {!collapsed &&
+        others.map((wear) => (
+          <WearLine key={wear.id} wear={wear} today={today} onPress={() => show(wear.id)} />
+        ))}
+      <TapShield layout={`${open?.id} ${collapsed}`} />
+      {commands.levelSheet}
+    </Card>
+  );
+}

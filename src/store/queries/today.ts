@@ -1,0 +1,78 @@
+import { gte, sql } from 'drizzle-orm';
+
+import { addDays } from '@/domain/days';
+import type { Day, Wear, WearLayer } from '@/domain/model';
+import { recentsOf, type PastLayer, type Recent } from '@/domain/recents';
+
+import type { Db } from '../driver';
+import { parsed, wearRecord } from '../records';
+import { wears } from '../schema';
+import { listSummaries } from './collection';
+import { getDeviceState } from './preferences';
+import { usualSprays, type FragranceSummary } from './summary';
+import { newestWearFirst } from './wears';
+
+// Each read takes a fixed number of rows off the end of an index, so it costs the same at any size.
+const WEARS_ON_CARD = 8;
+const WEARS_FOR_RECENTS = 60;
+
+export const COLLAPSED_KEY = 'collapsedWear';
+
+export interface TodayLayer extends WearLayer {
+  fragrance: FragranceSummary;
+}
+
+export interface TodayWear extends Wear {
+  day: Day;
+  layers: TodayLayer[];
+}
+
+export interface Today {
+  /** From yesterday on, newest first. */
+  wears: TodayWear[];
+  recents: Recent[];
+  /** The wear that the person folded away. */
+  collapsedId: unknown;
+}
+
+async function listLatestWears(db: Db, from: Day): Promise<TodayWear[]> {
+  const rows = await db
+    .select({ ...wearRecord, day: wears.day })
+    .from(wears)
+    .where(gte(wears.day, from))
+    .orderBy(...newestWearFirst)
+    .limit(WEARS_ON_CARD);
+  const ids = rows.flatMap((wear) => wear.layers.map((layer) => layer.fragranceId));
+  const summaries = ids.length > 0 ? await listSummaries(db, ids) : [];
+  return rows.map((wear) => ({
+    ...wear,
+    layers: wear.layers.map((layer) => ({
+      ...layer,
+      fragrance: summaries.find(({ id }) => id === layer.fragranceId)!,
+    })),
+  }));
+}
+
+async function listRecents(db: Db): Promise<Recent[]> {
+  const rows = await db
+    .select({
+      layers: parsed<PastLayer[]>(sql`(
+        select json_group_array(json_object('fragranceId', fragrances.id, 'house', house,
+          'name', name, 'format', format, 'status', status, 'sprays', worn.sprays,
+          'usualSprays', ${usualSprays}) order by worn.position)
+        from wear_layers worn join fragrances on fragrances.id = worn.fragranceId
+        where worn.wearId = wears.id)`),
+    })
+    .from(wears)
+    .orderBy(...newestWearFirst)
+    .limit(WEARS_FOR_RECENTS);
+  return recentsOf(rows.map((row) => row.layers));
+}
+
+export async function getToday(db: Db, today: Day): Promise<Today> {
+  return {
+    wears: await listLatestWears(db, addDays(today, -1)),
+    recents: await listRecents(db),
+    collapsedId: await getDeviceState(db, COLLAPSED_KEY),
+  };
+}
