@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { WearLogScreen as default } from '@/features/wears/wear-log-screen';

@@ -1,0 +1,1 @@
+export { EditWearScreen as default } from '@/features/wears/edit-wear-screen';

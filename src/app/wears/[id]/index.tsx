@@ -1,0 +1,1 @@
+export { WearDetailScreen as default } from '@/features/wears/wear-detail-screen';

@@ -1,0 +1,1 @@
+export { NewWearScreen as default } from '@/features/wears/new-wear-screen';

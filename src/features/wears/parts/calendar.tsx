@@ -1,0 +1,156 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sameMonth, turnPage, weeksOf, type CalendarSpan } from '@/domain/calendar';
+import type { Day } from '@/domain/model';
+import { useRegion } from '@/platform/region';
+import { readMarks } from '@/store/queries/diary';
+import { useFormat } from '@/store/settings-provider';
+import { useLiveQuery } from '@/store/use-live-query';
+import { Button } from '@/ui/button';
+import { DateField } from '@/ui/date-field';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { size, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { CalendarDay } from './calendar-day';
+import { countFilters, type LogFilters } from './log-filters';
+import { monthName } from './wear-words';
+
+interface Props {
+  hidden: boolean;
+  today: Day;
+  /** The day that the log starts at. */
+  chosen: Day;
+  filters: LogFilters;
+  onJump: (day: Day) => void;
+  onStartWear: (day: Day) => void;
+}
+
+export function Calendar({
+  hidden,
+  today,
+  chosen,
+  filters,
+  onJump,
+  onStartWear,
+}: Props): ReactElement {
+  const format = useFormat();
+  const { firstWeekday } = useRegion();
+  const [span, setSpan] = useState<CalendarSpan>('week');
+  // A turned page lasts until another day is chosen.
+  const [turned, setTurned] = useState<{ from: Day; to: Day } | null>(null);
+  const page = turned?.from === chosen ? turned.to : chosen;
+  const weeks = weeksOf(page, span, firstWeekday);
+  const first = weeks[0]![0]!;
+  const last = weeks.at(-1)!.at(-1)!;
+  const marks = useLiveQuery(readMarks, filters, first, last);
+  const showsToday = span === 'week' ? first <= today && today <= last : sameMonth(page, today);
+  const filtered = countFilters(filters) > 0;
+
+  function turn(by: 1 | -1): void {
+    const next = turnPage(page, span, by);
+    setTurned({ from: chosen, to: next < today ? next : today });
+  }
+
+  function jump(day: Day): void {
+    setTurned(null);
+    setSpan('week');
+    onJump(day);
+  }
+
+  return (
+    <View style={[styles.calendar, hidden && styles.hidden]}>
+      <Row gap="xs" style={styles.bar}>
+        <Touchable
+          aria-expanded={span === 'month'}
+          accessibilityHint="Switches between week and month"
+          onPress={() => setSpan(span === 'week' ? 'month' : 'week')}
+          style={styles.title}
+        >
+          <Text preset="button">{monthName(page, format)}</Text>
+          <Icon name={span === 'week' ? 'down' : 'up'} size={16} tone="accent" />
+        </Touchable>
+        {(chosen !== today || !showsToday) && (
+          <Button small variant="text" label="Today" onPress={() => jump(today)} />
+        )}
+        <View style={styles.week}>
+          <IconButton icon="left" label={`Previous ${span}`} onPress={() => turn(-1)} />
+          <IconButton
+            icon="right"
+            label={`Next ${span}`}
+            disabled={showsToday}
+            onPress={() => turn(1)}
+          />
+        </View>
+      </Row>
+      {span === 'month' && (
+        <View aria-hidden style={styles.week}>
+          {weeks[0]!.map((day) => (
+            <Text key={day} preset="caption" align="center" style={styles.cell}>
+              {format.date(day, { weekday: 'narrow' })}
+            </Text>
+          ))}
+        </View>
+      )}
+      {weeks.map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((day, column) => {
+            if (span === 'month' && !sameMonth(day, page))
+              return <View key={column} style={styles.cell} />;
+            const wears =
+              marks?.first === first && marks.last === last ? (marks.counts[day] ?? 0) : undefined;
+            const missed = wears === 0 && !filtered && day <= today;
+            return (
+              <CalendarDay
+                key={column}
+                day={day}
+                today={today}
+                wears={wears}
+                missed={missed}
+                chosen={day === chosen}
+                withWeekday={span === 'week'}
+                onPress={missed ? onStartWear : jump}
+              />
+            );
+          })}
+        </View>
+      ))}
+      {span === 'month' && <GoToDate today={today} onJump={jump} />}
+    </View>
+  );
+}
+
+/** A date is typed digit by digit in a browser, so the jump waits for the button. */
+function GoToDate({ today, onJump }: Pick<Props, 'today' | 'onJump'>): ReactElement {
+  const [day, setDay] = useState<Day | null>(null);
+  return (
+    <Row style={styles.goTo}>
+      <DateField
+        hideLabel
+        label="Go to date"
+        placeholder="Go to date"
+        value={day}
+        max={today}
+        onChange={setDay}
+        style={styles.grow}
+      />
+      <Button variant="tonal" label="Go" disabled={!day} onPress={() => day && onJump(day)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Narrower than the margins, so that seven days stay 44 wide on a small phone.
+  calendar: { paddingHorizontal: 6, paddingBottom: space.md },
+  hidden: { display: 'none' },
+  bar: { paddingLeft: space.margin - 6, marginTop: -space.xs },
+  title: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: size.touch },
+  week: { flexDirection: 'row' },
+  cell: { flex: 1 },
+  goTo: { paddingHorizontal: space.margin - 6, paddingTop: space.sm },
+  grow: { flexGrow: 1 },
+});

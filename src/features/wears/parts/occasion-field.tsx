@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { listOccasions } from '@/store/queries/preferences';
+import { useLiveQuery } from '@/store/use-live-query';
+import { ChipGroup } from '@/ui/chip-group';
+
+import type { WearControl } from './wear-values';
+
+interface Props {
+  control: WearControl;
+  /** It stays on offer, in its own spelling, even if Settings no longer lists it. */
+  initial: string | null;
+}
+
+export function OccasionField({ control, initial }: Props): ReactElement | null {
+  const { field } = useController({ control, name: 'occasion' });
+  const occasions = useLiveQuery(listOccasions);
+  const labels = new Set(
+    occasions?.map(({ label }) =>
+      label.toLowerCase() === initial?.toLowerCase() ? initial : label,
+    ),
+  );
+  if (initial) labels.add(initial);
+  if (occasions && labels.size === 0) return null;
+  return (
+    <ChipGroup
+      label="Occasion"
+      options={[...labels].map((label) => ({ value: label, label }))}
+      value={field.value}
+      onChange={field.onChange}
+      onClear={() => field.onChange(null)}
+    />
+  );
+}

@@ -1,0 +1,145 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { localTime } from '@/domain/days';
+import { getWear, type WearDetail as Wear } from '@/store/queries/wears';
+import { useFormat } from '@/store/settings-provider';
+import { useLiveQuery } from '@/store/use-live-query';
+import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { Loading } from '@/ui/empty-state';
+import { Facts } from '@/ui/facts';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import type { ScreenHeaderProps } from '@/ui/screen-header';
+import { usePane } from '@/ui/split-view';
+import { Stars } from '@/ui/stars';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { space } from '@/ui/tokens';
+
+import { useWearCommands } from '../use-wear-commands';
+import { WearNames } from '../wear-names';
+import { MissingWear } from './missing-wear';
+import { foreignZone, longDay, totalSprays, wornTime } from './wear-words';
+import { WornLayers } from './worn-layers';
+
+interface Props {
+  id: string;
+  back?: ScreenHeaderProps['back'];
+  onDeleted: () => void;
+}
+
+export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
+  const wear = useLiveQuery(getWear, id);
+  const wears = useWearCommands();
+  const { besideList } = usePane();
+  const [confirming, setConfirming] = useState(false);
+
+  async function remove(): Promise<void> {
+    if (!(await wears.remove(id))) return;
+    setConfirming(false);
+    onDeleted();
+    toast('Wear deleted');
+  }
+
+  if (wear === undefined)
+    return (
+      <Screen back={back}>
+        <Loading />
+      </Screen>
+    );
+  if (wear === null) return <MissingWear />;
+  return (
+    <Screen back={back}>
+      <Heading wear={wear} style={besideList && styles.besideList} />
+      <Row>
+        <Button
+          grow
+          icon="edit"
+          label="Edit"
+          onPress={() => router.navigate(`/wears/${id}/edit`)}
+        />
+        <Button
+          grow
+          variant="tonal"
+          icon="repeat"
+          label="Wear again"
+          onPress={() => router.navigate(`/wears/new?again=${id}`)}
+        />
+      </Row>
+      <Impressions wear={wear} />
+      <WornLayers layers={wear.layers} />
+      <Button
+        variant="dangerText"
+        icon="delete"
+        label="Delete wear"
+        onPress={() => setConfirming(true)}
+        style={styles.delete}
+      />
+      <ConfirmSheet
+        danger
+        open={confirming}
+        title="Delete this wear?"
+        message="Its deductions are reversed in the ledger. This can’t be undone."
+        confirmLabel="Delete"
+        error={wears.failure?.message}
+        onConfirm={remove}
+        onClose={() => setConfirming(false)}
+      >
+        {wears.levelSheet}
+      </ConfirmSheet>
+    </Screen>
+  );
+}
+
+function Heading({ wear, style }: { wear: Wear; style: object | false }): ReactElement {
+  const format = useFormat();
+  const zone = foreignZone(wear);
+  const time = wornTime(wear, format) + (zone ? ` (${zone})` : '');
+  return (
+    <Column gap="xs" style={style}>
+      <Text preset="callout" tone="secondary">
+        {longDay(localTime(wear.wornAt, wear.utcOffset).day, format)}
+      </Text>
+      <WearNames
+        preset="title"
+        heading={1}
+        names={wear.layers.map((layer) => layer.fragrance.name)}
+      />
+      <Text preset="callout" tone="secondary">
+        {time} · {totalSprays(wear.layers, format)}
+      </Text>
+    </Column>
+  );
+}
+
+function Impressions({ wear }: { wear: Wear }): ReactElement {
+  const format = useFormat();
+  const { occasion, rating, longevityHours, notes } = wear;
+  const stars = rating && (
+    <View role="img" aria-label={format.count(rating, 'star')} style={styles.stars}>
+      <Stars value={rating} size={18} />
+    </View>
+  );
+  return (
+    <Facts
+      facts={[
+        { label: 'Occasion', value: occasion ?? 'Not set' },
+        { label: 'Rating', value: stars ?? 'Not rated' },
+        {
+          label: 'Longevity',
+          value: longevityHours === null ? 'Not noted' : `${format.number(longevityHours)} h`,
+        },
+        ...(notes ? [{ label: 'Notes', value: notes, wide: true }] : []),
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  besideList: { paddingTop: space.lg },
+  stars: { paddingVertical: 1 },
+  delete: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,77 @@
+import type { Control } from 'react-hook-form';
+import * as z from 'zod';
+
+import { DEFAULT_SPRAYS } from '@/domain/amounts';
+import { isDay } from '@/domain/days';
+import { fields, numberFields, typedNumber } from '@/domain/fields';
+import type { Day } from '@/domain/model';
+import { wearDraft, type WearDraft } from '@/domain/wears';
+import type { FragranceSummary } from '@/store/queries/summary';
+import type { WearDetail } from '@/store/queries/wears';
+
+/** A missed day starts at midday, which is the least wrong about a time that nobody noted. */
+const MISSED_DAY_TIME = '12:00';
+
+export const typedSprays = typedNumber(numberFields.sprays)
+  .transform((sprays) => sprays ?? 0)
+  .pipe(fields.sprays);
+
+const slot = z
+  .object({
+    fragrance: z.custom<FragranceSummary | null>().refine(Boolean, 'Choose a fragrance.'),
+    sprays: typedSprays,
+    /** The dose is the person's own, so choosing a fragrance leaves it alone. */
+    doseChosen: z.boolean(),
+  })
+  .transform(({ fragrance, sprays }) => ({ fragranceId: fragrance!.id, sprays }));
+
+export const wearFormSchema = wearDraft.extend({ layers: z.array(slot).pipe(fields.layers) });
+
+export type Slot = z.input<typeof slot>;
+export type WearValues = z.input<typeof wearFormSchema>;
+export type WearControl = Control<WearValues, unknown, WearDraft>;
+
+export const EMPTY_SLOT: Slot = {
+  fragrance: null,
+  sprays: String(DEFAULT_SPRAYS),
+  doseChosen: false,
+};
+
+export function withFragrance(old: Slot, fragrance: FragranceSummary): Slot {
+  return { ...old, fragrance, sprays: old.doseChosen ? old.sprays : String(fragrance.usualSprays) };
+}
+
+function slotsOf({ layers }: WearDetail): Slot[] {
+  return layers.map(({ fragrance, sprays }) => ({
+    fragrance,
+    sprays: String(sprays),
+    doseChosen: true,
+  }));
+}
+
+export function savedWearValues(wear: WearDetail): WearValues {
+  const { occasion, rating, longevityHours, notes } = wear;
+  return { when: null, layers: slotsOf(wear), occasion, rating, longevityHours, notes };
+}
+
+interface Start {
+  fragrance: FragranceSummary | undefined;
+  /** The wear to repeat. How it went that time is not carried over. */
+  model: WearDetail | null;
+  /** From a link, so it may be anything. */
+  day: string | undefined;
+  today: Day;
+}
+
+export function newWearValues({ fragrance, model, day, today }: Start): WearValues {
+  return {
+    when: day && isDay(day) && day < today ? { day, time: MISSED_DAY_TIME } : null,
+    layers: model
+      ? slotsOf(model)
+      : [fragrance ? withFragrance(EMPTY_SLOT, fragrance) : EMPTY_SLOT],
+    occasion: model?.occasion ?? null,
+    rating: null,
+    longevityHours: null,
+    notes: '',
+  };
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FORMAT_LABELS } from '@/domain/labels';
+import { balanceText } from '@/features/collection/fragrance-words';
+import type { WornLayer } from '@/store/queries/wears';
+import { useFormat } from '@/store/settings-provider';
+import { Column, Divider } from '@/ui/layout';
+import { SectionHeading } from '@/ui/section-heading';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { size, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { LayerTitle } from './layer-summary';
+
+export function WornLayers({ layers }: { layers: WornLayer[] }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionHeading large title="Layers" />
+      <View>
+        <Divider />
+        {layers.map((layer) => (
+          <LayerLink key={layer.fragranceId} layer={layer} />
+        ))}
+      </View>
+    </Column>
+  );
+}
+
+function LayerLink({ layer }: { layer: WornLayer }): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const { fragrance } = layer;
+  const dose = format.count(layer.sprays, 'spray');
+  const used = layer.reversed ? 'Reversed' : format.volume(layer.delta);
+  const left = balanceText(fragrance, format) + (fragrance.tracked ? ' left' : '');
+  return (
+    <Touchable
+      aria-label={[
+        fragrance.house,
+        fragrance.name,
+        FORMAT_LABELS[fragrance.format],
+        dose,
+        used,
+        left,
+      ].join(', ')}
+      onPress={() => router.navigate(`/fragrances/${fragrance.id}`)}
+      style={styles.row}
+    >
+      <LayerTitle fragrance={fragrance} icon="right" detail={left} />
+      <View style={styles.figures}>
+        <Text preset="amount" align="right">
+          {dose}
+        </Text>
+        <Text preset="meta" tabular align="right">
+          {used}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.collectionRow,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  figures: { maxWidth: '35%', gap: 2 },
+}));
