@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { FEEDBACK_SUBJECT, feedbackBody, feedbackProblem } from '@/domain/feedback';
+import { useGoBack } from '@/features/shell/use-go-back';
+import { useLeaveGuard } from '@/features/shell/use-leave-guard';
+import { appVersion, deviceModel, feedbackRecipient } from '@/platform/app-info';
+import { composeMail, type Mail, type MailOutcome } from '@/platform/mail';
+import { getTotals } from '@/store/queries/totals';
+import { useLiveQuery } from '@/store/use-live-query';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { CheckboxRow } from '@/ui/toggle-row';
+import { MailPreview } from './parts/mail-preview';
+
+type Outcome = MailOutcome | 'failed';
+
+const OUTCOMES = {
+  sent: { tone: 'success', message: 'Sent. Thank you.' },
+  saved: { tone: 'success', message: 'Saved as a draft in your mail app.' },
+  cancelled: { tone: 'info', message: 'Nothing was sent. Your text is still here.' },
+  handedOver: {
+    tone: 'info',
+    message: 'Passed on for you to send. Your text stays here in case it didn’t go.',
+  },
+  failed: {
+    tone: 'error',
+    message: 'The mail couldn’t be opened or sent. Try again, or copy the text from the preview.',
+  },
+} as const satisfies Record<Outcome, object>;
+
+export function FeedbackScreen(): ReactElement {
+  const goBack = useGoBack('/settings');
+  const totals = useLiveQuery(getTotals);
+  const [text, setText] = useState('');
+  const [withVersion, setWithVersion] = useState(false);
+  const [withModel, setWithModel] = useState(false);
+  const [withCounts, setWithCounts] = useState(false);
+  const [step, setStep] = useState<'writing' | 'refused' | 'sending' | Outcome>('writing');
+  const guard = useLeaveGuard(text.trim() !== '' && step !== 'handedOver' && step !== 'saved');
+  const problem = feedbackProblem(text);
+  const mail: Mail = {
+    recipient: feedbackRecipient(),
+    subject: FEEDBACK_SUBJECT,
+    body: feedbackBody(text, {
+      appVersion: withVersion ? appVersion() : undefined,
+      deviceModel: withModel ? deviceModel() : undefined,
+      totals: withCounts ? totals : undefined,
+    }),
+  };
+
+  async function send(): Promise<void> {
+    if (problem) return setStep('refused');
+    setStep('sending');
+    const outcome = await composeMail(mail).catch((): Outcome => 'failed');
+    if (outcome === 'sent') setText('');
+    setStep(outcome);
+  }
+
+  return (
+    <Screen
+      title="Send feedback"
+      back={{ label: 'Settings', onPress: goBack }}
+      footer={
+        <>
+          {step in OUTCOMES && <Notice {...OUTCOMES[step as Outcome]} />}
+          <Button label="Send" icon="mail" busy={step === 'sending'} onPress={send} />
+        </>
+      }
+    >
+      <Field
+        label="Your feedback"
+        multiline
+        value={text}
+        onChangeText={(typed) => {
+          setText(typed);
+          if (step in OUTCOMES) setStep('writing');
+        }}
+        error={step === 'refused' ? problem : undefined}
+      />
+      <View>
+        <CheckboxRow label="Include app version" value={withVersion} onChange={setWithVersion} />
+        <CheckboxRow label="Include device model" value={withModel} onChange={setWithModel} />
+        <CheckboxRow
+          label="Include collection counts"
+          value={withCounts}
+          onChange={setWithCounts}
+        />
+      </View>
+      <MailPreview mail={mail} />
+      {guard.sheet}
+    </Screen>
+  );
+}

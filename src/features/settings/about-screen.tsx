@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useGoBack } from '@/features/shell/use-go-back';
+import { appVersion } from '@/platform/app-info';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { Vessel } from '@/ui/vessel';
+
+const STORAGE = Platform.select({
+  ios: 'Your records are in a database on this device, which the app keeps out of iCloud and computer backups. It asks for no permissions.',
+  android:
+    'Your records are in a database on this device, which the app keeps out of Google’s backups and device transfers. It has no permissions, not even for the internet.',
+  default:
+    'Your records are in this browser’s storage, under this address. The app downloads only its own files from there, and uploads nothing. Clearing the site’s data erases your records.',
+});
+
+const TOPICS = [
+  ['Everything stays here', `There is no account, advertising, analytics or cloud. ${STORAGE}`],
+  [
+    'Only you send anything',
+    'Data leaves the app only when you export, create a backup or send feedback, and goes only where you send it. Those files aren’t encrypted: whoever has one can read it.',
+  ],
+  [
+    'No backup, no way back',
+    'Nobody else has a copy. If you lose this device or remove the app without a backup, your data is lost. Create one in Backup & Restore, and keep it somewhere else.',
+  ],
+  [
+    'What it doesn’t do',
+    'It doesn’t identify fragrances, estimate their value, recommend purchases or connect to a store.',
+  ],
+] as const;
+
+export function AboutScreen(): ReactElement {
+  const goBack = useGoBack('/settings');
+  return (
+    <Screen title="About and privacy" back={{ label: 'Settings', onPress: goBack }}>
+      <Row gap="lg">
+        <Vessel format="bottle" level={0.7} height={64} />
+        <Column gap="xs" style={{ flex: 1 }}>
+          <Text preset="name">Fragrance Wear Log</Text>
+          <Text preset="meta">Version {appVersion()}</Text>
+        </Column>
+      </Row>
+      {TOPICS.map(([title, text]) => (
+        <Column key={title} gap="xs">
+          <Text preset="heading" heading={2}>
+            {title}
+          </Text>
+          <Text tone="secondary">{text}</Text>
+        </Column>
+      ))}
+      <Text preset="meta">
+        Set in Newsreader (SIL Open Font License), with icons from Lucide (ISC License).
+      </Text>
+    </Screen>
+  );
+}

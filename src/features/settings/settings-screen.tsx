@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { changeSetting } from '@/store/commands/preferences';
+import { useSettings } from '@/store/settings-provider';
+import { useCommands } from '@/store/use-commands';
+import { Column, Divider } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { SectionHeading } from '@/ui/section-heading';
+import { Segmented } from '@/ui/segmented';
+import { DefaultRateRow } from './parts/default-rate-row';
+import { EraseRow } from './parts/erase-row';
+
+const UNITS = [
+  { value: 'ml', label: 'ml' },
+  { value: 'floz', label: 'fl oz' },
+] as const;
+
+const APPEARANCES = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function SettingsScreen(): ReactElement {
+  const { volumeUnit, appearance } = useSettings();
+  const { run, failure } = useCommands();
+  return (
+    <Screen title="Settings" toolbar={failure && <Notice tone="error" message={failure.message} />}>
+      <Section title="Your data">
+        <ListRow
+          icon="backup"
+          label="Backup & Restore"
+          detail="Keep a copy, or move to another device"
+          onPress={() => router.navigate('/settings/backup')}
+        />
+        <Divider />
+        <ListRow
+          icon="share"
+          label="Export"
+          detail="CSV files or a text summary"
+          onPress={() => router.navigate('/settings/export')}
+        />
+        <Divider />
+        <ListRow
+          icon="import"
+          label="Import"
+          detail="From a spreadsheet or a pasted list"
+          onPress={() => router.navigate('/import')}
+        />
+      </Section>
+      <Section title="Logging">
+        <DefaultRateRow />
+        <Divider />
+        <ListRow
+          icon="tag"
+          label="Occasions"
+          onPress={() => router.navigate('/settings/occasions')}
+        />
+      </Section>
+      <Section title="Volume unit">
+        <Segmented
+          label="Volume unit"
+          options={UNITS}
+          value={volumeUnit}
+          onChange={(unit) => run((store) => changeSetting(store, 'volumeUnit', unit))}
+        />
+      </Section>
+      <Section title="Appearance">
+        <Segmented
+          label="Appearance"
+          options={APPEARANCES}
+          value={appearance}
+          onChange={(look) => run((store) => changeSetting(store, 'appearance', look))}
+        />
+      </Section>
+      <Section title="The app">
+        <ListRow
+          icon="mail"
+          label="Send feedback"
+          onPress={() => router.navigate('/settings/feedback')}
+        />
+        <Divider />
+        <ListRow
+          icon="lock"
+          label="About and privacy"
+          onPress={() => router.navigate('/settings/about')}
+        />
+        <Divider />
+        <EraseRow />
+      </Section>
+    </Screen>
+  );
+}
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionHeading title={title} />
+      <View>{children}</View>
+    </Column>
+  );
+}

@@ -1,0 +1,15 @@
+import Constants from 'expo-constants';
+import { modelName } from 'expo-device';
+
+export function appVersion(): string {
+  return Constants.expoConfig?.version ?? 'unknown';
+}
+
+export function deviceModel(): string {
+  return modelName ?? 'unknown';
+}
+
+/** While it is unset, the person chooses the recipient. */
+export function feedbackRecipient(): string | undefined {
+  return Constants.expoConfig?.extra?.feedbackRecipient || undefined;
+}

@@ -1,0 +1,21 @@
+import { sql } from 'drizzle-orm';
+
+import { defaultOccasions } from '@/domain/occasions';
+import { sweepCachedFiles } from '@/platform/files';
+
+import { applyChanges, eraseDataset } from '../apply-changes';
+import { deviceState, undoCopies, undoCopyParts } from '../schema';
+import type { Store } from '../store';
+
+/** Leaves the app as it was when first opened. */
+export async function eraseAllData(store: Store): Promise<void> {
+  await store.write(async (tx) => {
+    await eraseDataset(tx);
+    await applyChanges(tx, { occasions: defaultOccasions() });
+    for (const table of [undoCopyParts, undoCopies, deviceState]) await tx.delete(table);
+  });
+  sweepCachedFiles();
+  // Old pages stay in the log and the file until a checkpoint. If this one fails, the data is
+  // erased all the same, and SQLite's next checkpoint overwrites them.
+  await store.read((db) => db.values(sql`pragma wal_checkpoint(truncate)`)).catch(() => undefined);
+}
