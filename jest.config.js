@@ -37,9 +37,7 @@ const compileFor = (platform) => ({
 });
 
 const shared = {
-  roots: ['src', 'test', 'bin', 'scripts', 'plugins', 'bench'].filter(
-    require('node:fs').existsSync,
-  ),
+  roots: ['src', 'test', 'bin', 'scripts', 'plugins', 'bench'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',

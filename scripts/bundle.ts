@@ -29,8 +29,11 @@ async function bundle(options: BuildOptions): Promise<string> {
 }
 
 /** One script for a page or a worker. */
-export function bundleForBrowser(entry: string): Promise<string> {
-  return bundle({ entryPoints: [entry] });
+export function bundleForBrowser(
+  entry: string,
+  define: Record<string, string> = {},
+): Promise<string> {
+  return bundle({ entryPoints: [entry], minify: true, define });
 }
 
 /** One CommonJS module in which the app's rules and store run on plain Node. */

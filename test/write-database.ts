@@ -14,10 +14,6 @@ export async function writeDatabase(records: Changes, target: string) {
   const store = await openStore(name, { now: Date.now, newId: randomUUID, zone: deviceZone });
   await store.write((tx) => applyChanges(tx, records));
   await store.close();
-  // The browser's SQLite can't open a file that is in WAL mode.
-  const file = new (process.getBuiltinModule('node:sqlite').DatabaseSync)(databaseFile(name));
-  file.exec('pragma journal_mode = delete');
-  file.close();
   copyFileSync(databaseFile(name), target);
   removeDatabaseFiles();
 }
