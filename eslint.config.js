@@ -123,7 +123,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['{src,scripts,bench,plugins}/**/*.{ts,tsx}'],
+    files: ['{src,scripts,bench,web}/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

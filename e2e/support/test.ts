@@ -20,9 +20,11 @@ async function watch(context: BrowserContext, origin: string, faults: string[]) 
   });
   // The content security policy stops a request before it is made.
   await context.addInitScript(() => {
-    document.addEventListener('securitypolicyviolation', (event) =>
-      reportError(new Error(`${event.violatedDirective} blocked ${event.blockedURI}`)),
-    );
+    document.addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) => {
+      // zod tries eval, and does without it.
+      if (blockedURI !== 'eval')
+        reportError(new Error(`${violatedDirective} blocked ${blockedURI}`));
+    });
   });
 }
 
