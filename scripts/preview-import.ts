@@ -1,0 +1,50 @@
+// Prints what the app would import from a file into an empty collection, with its default guesses.
+import { randomUUID } from 'node:crypto';
+import { readFileSync, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { draftOf, firstDraft, type ImportDraft } from '@/domain/import/draft';
+import { openFile, type Source } from '@/domain/import/files/open-file';
+import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
+import { planImport } from '@/domain/import/plan-import';
+import { reportOf } from '@/domain/import/report';
+import { defaultOccasions } from '@/domain/occasions';
+import { deviceZone, now } from '@/platform/clock';
+
+const USAGE = 'Usage: npm run -s preview-import -- FILE [--sheet NAME] [--encoding NAME]';
+
+function chosenDraft(source: Source, sheetName: string | undefined): ImportDraft {
+  if (sheetName === undefined) return firstDraft(source);
+  const sheet = source.sheets.find(({ name }) => name === sheetName);
+  if (!sheet) throw new Error(`The file has no sheet named "${sheetName}".`);
+  return draftOf(sheet);
+}
+
+async function preview(): Promise<string> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { sheet: { type: 'string' }, encoding: { type: 'string' } },
+  });
+  if (positionals.length !== 1) throw new Error(USAGE);
+  // npm runs scripts in the project's root, wherever it was called.
+  const path = resolve(process.env.INIT_CWD ?? '', positionals[0]!);
+  if (statSync(path).size > MAX_FILE_BYTES) throw new Error(FILE_TOO_LARGE);
+
+  const source = await openFile(readFileSync(path), values.encoding);
+  const draft = chosenDraft(source, values.sheet);
+  const records = { fragrances: [], entries: [], wears: [], settings: [], tombstones: [] };
+  const data = { ...records, occasions: defaultOccasions() };
+  const plan = planImport(draft, data, { now: now(), zone: deviceZone, newId: randomUUID });
+  const others = source.sheets.map(({ name }) => name).filter((name) => name !== draft.sheetName);
+  if (others.length) {
+    const message = `This is the sheet "${draft.sheetName}". Use --sheet for: ${others.join(', ')}.`;
+    plan.problems.unshift({ row: null, outcome: 'note', message });
+  }
+  return JSON.stringify(reportOf(plan), null, 2);
+}
+
+preview().then(console.log, (error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,110 @@
+import { numberFields } from '../../fields';
+import type { Heading } from '../headings';
+import { optionsOf, type Ask } from '../questions';
+import { isCountWord } from '../vocabulary/value-words';
+import { shareOf, unreadable, type Cell, type CellReader } from './cell';
+import { readMeasures } from './measures';
+
+export const MAX_QUANTITY = 25;
+
+interface Figure {
+  value: number;
+  /** False for "about 4", "8+" and "6-8", which gives its middle. */
+  exact: boolean;
+}
+
+function readFigure(text: string): Figure | null {
+  const { measures, words, rough } = readMeasures(text);
+  const [first, second] = measures;
+  if (!first || measures.length > 2 || first.outOf !== null) return null;
+  if (!second) return { value: first.value, exact: !rough && words.every(isCountWord) };
+  const isRange = /\d\s*\p{L}*\s*(-|–|to|bis|à|a)\s*\d/u.test(text) && first.value < second.value;
+  return isRange ? { value: (first.value + second.value) / 2, exact: false } : null;
+}
+
+function wholeNumber(text: string, max: number, refusal: string): Cell<number> {
+  const figure = /ml|oz|%/i.test(text) ? null : readFigure(text);
+  const value = Math.round(figure?.value ?? NaN);
+  if (!figure || !(value >= 1 && value <= max)) return unreadable(refusal);
+  return figure.exact && value === figure.value ? { value } : { value, doubt: `became ${value}.` };
+}
+
+export function readQuantity(text: string): Cell<number> {
+  const refusal = `is not a quantity from 1 to ${MAX_QUANTITY}, so the row makes one container.`;
+  return wholeNumber(text, MAX_QUANTITY, refusal);
+}
+
+/** One number, or one for each layer: "3 + 2". */
+export function readSprays(text: string): Cell<number[]> {
+  const refusal = 'is not from 1 to 50 sprays, so the usual dose is taken.';
+  const parts = text.split(/\s*(?:[+/;&]|, )\s*(?=\d)/);
+  const doses = parts.map((part) => wholeNumber(part, numberFields.sprays.max, refusal));
+  if (doses.some(({ value }) => value === null)) return unreadable(refusal);
+  return {
+    value: doses.map(({ value }) => value!),
+    doubt: doses.find(({ doubt }) => doubt)?.doubt,
+  };
+}
+
+export function longevityReader({ unit }: Heading): CellReader<number> {
+  return (text) => {
+    const clock = /^(\d+)\s*(?::|h(?:rs?|ours?)?)\s*([0-5]?\d)\s*(?::00|m(?:ins?)?)?$/i.exec(text);
+    const figure = clock ? { value: +clock[1]! + +clock[2]! / 60, exact: true } : readFigure(text);
+    const stated = clock ? 'hours' : (readMeasures(text).measures.at(-1)?.unit ?? unit);
+    const hours = (figure?.value ?? NaN) / (stated === 'minutes' ? 60 : 1);
+    if (!(hours >= 0 && hours * 100 <= numberFields.longevity.max) || /day|tag|jour/i.test(text)) {
+      return unreadable('is not a number of hours.');
+    }
+    const value = Math.round(hours * 100) / 100;
+    return figure!.exact ? { value } : { value, doubt: `became ${value} hours.` };
+  };
+}
+
+interface Score {
+  points: number;
+  outOf: number | null;
+  exact: boolean;
+}
+
+export function readScore(text: string): Score | null {
+  if (/^[★⭐*][★⭐*☆½\s\uFE0F]*$/.test(text)) {
+    const points = text.match(/[★⭐*]/g)!.length + (text.includes('½') ? 0.5 : 0);
+    return { points, outOf: points > 5 ? 10 : 5, exact: true };
+  }
+  const { measures, words, rough } = readMeasures(text);
+  const [measure] = measures;
+  if (!measure || measures.length > 1) return null;
+  const outOf = measure.unit === 'percent' ? 100 : measure.outOf;
+  return { points: measure.value, outOf, exact: !rough && words.every(isCountWord) };
+}
+
+/** A stray 7 among ratings out of 5 must not halve them all, so a few high ones are asked about. */
+export function ratingScale(texts: readonly string[], heading: Heading, ask: Ask): number {
+  const points = texts.flatMap((text) => {
+    const score = readScore(text);
+    return score && score.outOf === null ? [score.points] : [];
+  });
+  if (heading.scale) return heading.scale;
+  if (shareOf(points, (value) => value > 20) > 0.5) return 100;
+  const high = points.filter((value) => value > 5 && value <= 10);
+  if (!high.length) return 5;
+  if (high.length * 2 >= points.length) return 10;
+  const scale = ask({
+    id: 'ratingScale',
+    text: `Most ratings are 5 or less, but one is ${high[0]}. What are they out of?`,
+    options: optionsOf({ 5: 'Out of 5', 10: 'Out of 10' } as Record<string, string>),
+    assumed: '10',
+  });
+  return Number(scale);
+}
+
+export function ratingReader(scale: number): CellReader<number> {
+  return (text) => {
+    const score = readScore(text);
+    const outOf = score?.outOf ?? scale;
+    const stars = ((score?.points ?? NaN) * 5) / outOf;
+    if (!(stars > 0 && stars <= 5)) return unreadable(`is not a rating from 1 to ${outOf}.`);
+    const value = Math.max(1, Math.round(stars));
+    return score!.exact && value === stars ? { value } : { value, doubt: `became ${value} of 5.` };
+  };
+}

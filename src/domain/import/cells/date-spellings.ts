@@ -1,0 +1,112 @@
+import { addDays } from '../../days';
+import { isDateFiller, monthsOfWord } from '../vocabulary/date-words';
+
+export type Order = 'dmy' | 'mdy' | 'ymd';
+
+/** A year is null where none was typed, and below 100 where it was typed with two digits. */
+export interface DateParts {
+  year: number | null;
+  month: number | null;
+  day: number | null;
+}
+
+export interface Clock {
+  /** HH:mm */
+  time: string;
+  /** Minutes east of UTC, where the cell names a zone. */
+  utcOffset: number | null;
+}
+
+export interface SpelledDate {
+  /** One reading, or one for each order that the numbers could be in. */
+  readings: { fixed: DateParts } | Partial<Record<Order, DateParts>>;
+  clock: Clock | null;
+}
+
+const LONGEST_DATE = 70;
+const CLOCK =
+  /(?:^|[\sT,])(\d\d?)(?:[:h](\d\d)(?::\d\d(?:\.\d+)?)?|(?=\s*[ap]\.?m))\s*(?:([ap])\.?m\b\.?)?\s*(z|utc|gmt)?\s*([+-]\d\d:?\d\d|[+-]\d\d?)?$/i;
+/** A spreadsheet counts days from here, and shows the count in a cell that lost its format. */
+const SERIAL_DAY_ZERO = '1899-12-30';
+
+export function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function readOffset(text: string): number | null {
+  const [, sign, hours, minutes = 0] = /^([+-])?(\d\d?)(?::?([0-5]\d))?$/.exec(text) ?? [];
+  if (!hours || +hours > 18) return null;
+  return 0 + (sign === '-' ? -1 : 1) * (+hours * 60 + +minutes);
+}
+
+/** Takes a time of day off the end of a text. */
+export function splitClock(text: string): { rest: string; clock: Clock | null } {
+  const match = CLOCK.exec(text);
+  if (!match) return { rest: text, clock: null };
+  const [, typedHour, minute = '00', half, utc, offset] = match;
+  const hour = half ? (+typedHour! % 12) + (/p/i.test(half) ? 12 : 0) : +typedHour!;
+  if (+typedHour! > 23 || +minute > 59) return { rest: text, clock: null };
+  const utcOffset = offset ? readOffset(offset) : utc ? 0 : null;
+  const clock = { time: `${twoDigits(hour)}:${minute}`, utcOffset };
+  return { rest: text.slice(0, match.index), clock };
+}
+
+function fixed(
+  year: number | null,
+  month: number | null,
+  day: number | null,
+): { fixed: DateParts } {
+  return { fixed: { year, month, day } };
+}
+
+function withMonthName(month: number, digits: string[], monthFirst: boolean): DateParts | null {
+  const [a, b] = digits.map(Number);
+  if (a === undefined || digits.length > 2) return null;
+  if (b !== undefined) return a > 31 ? { year: a, month, day: b } : { year: b, month, day: a };
+  // Excel shows July 2025 as "Jul-25".
+  return a > 31 || monthFirst ? { year: a, month, day: null } : { year: null, month, day: a };
+}
+
+function singleNumber(digits: string): SpelledDate['readings'] | null {
+  if (/^(19|20)\d\d$/.test(digits)) return fixed(+digits, null, null);
+  const day = /^[2-5]\d{4}$/.test(digits) ? addDays(SERIAL_DAY_ZERO, +digits) : digits;
+  const packed = /^((?:19|20)\d\d)-?(\d\d)-?(\d\d)$/.exec(day);
+  return packed && fixed(+packed[1]!, +packed[2]!, +packed[3]!);
+}
+
+function numbersOnly(digits: string[], text: string): SpelledDate['readings'] | null {
+  const [a, b, c = null] = digits.map(Number) as [number, number, number?];
+  const shape = digits.map(({ length }) => (length <= 2 ? 'n' : length === 4 ? 'Y' : '?')).join('');
+  if (shape === 'Yn' || shape === 'Ynn') return fixed(a, b, c);
+  if (shape === 'nY') return fixed(b, a, null);
+  // "4.5" is a number, where "4.5." is a German date.
+  if (!/^nn[nY]?$/.test(shape) || /^\d+[.,]\d+$/.test(text)) return null;
+  const readings = { dmy: { year: c, month: b, day: a }, mdy: { year: c, month: a, day: b } };
+  const mayBeShortIso = /^\d\d-\d\d-\d\d$/.test(text);
+  return mayBeShortIso ? { ...readings, ymd: { year: a, month: b, day: c } } : readings;
+}
+
+function readingsOf(text: string): SpelledDate['readings'] | null {
+  const serial = /^([2-5]\d{4})[.,]\d+$/.exec(text)?.[1];
+  const tokens = (serial ?? text).match(/\d+|\p{L}+/gu) ?? [];
+  const digits = tokens.filter((token) => /\d/.test(token));
+  const words = tokens.filter((token) => !/\d/.test(token) && !isDateFiller(token));
+  if (!words.length) {
+    return digits.length === 1 ? singleNumber(digits[0]!) : numbersOnly(digits, text);
+  }
+  // "mar" is Tuesday too, in "mar. 3 mars 2026".
+  const [month] = words.every((word) => monthsOfWord(word).length)
+    ? monthsOfWord(words.at(-1)!)
+    : [];
+  if (!month || (words.length > 1 && !/^mar$/i.test(words[0]!))) return null;
+  const parts = withMonthName(Number(month), digits, /^\p{L}+\.?(-| ?['’])\d\d$/u.test(text));
+  return parts && { fixed: parts };
+}
+
+/** What a text says of a date, before anything is known of the file's habits. */
+export function spellDate(original: string): SpelledDate | null {
+  if (original.length > LONGEST_DATE) return null;
+  const { rest, clock } = splitClock(original.normalize('NFKC'));
+  const readings = readingsOf(rest.trim());
+  return readings && { readings, clock };
+}

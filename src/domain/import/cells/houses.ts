@@ -1,0 +1,91 @@
+import { quoted } from '../problems';
+import { optionsOf, type Ask } from '../questions';
+import { remembered } from '../remembered';
+import { isWellKnownHouse } from '../vocabulary/house-names';
+import { wordKey } from '../vocabulary/word-table';
+import { shareOf } from './cell';
+import { readName } from './names';
+
+export interface HouseAndName {
+  house: string | null;
+  name: string;
+}
+
+const LONGEST_HOUSE_WORDS = 5;
+const DASH = /^(.+?)(?:\s+[-–—|]\s+|\t+)(.+)$/;
+const COLON_OR_DASH = /^(.+?)(?::\s+|\s*[–—]\s*)(.+)$/;
+const BY = /^(.+)\s+by\s+(.+)$/i;
+const BRACKETED = /^(.+?)\s*\(([^()]+)\)$/;
+
+/** The two sides of the first spaced dash, unless the second is only a detail: "Aventus - EDP". */
+function dashed(text: string): [string, string] | null {
+  const [, first, second] = DASH.exec(text) ?? [];
+  return first && readName(text).name !== first ? [first, second!] : null;
+}
+
+/** A house comes back again and again where a name doesn't, and many houses are known. */
+function housesSeemLast(pairs: [string, string][], isHouse: (text: string) => boolean): boolean {
+  const [first, last] = [0, 1].map((side) => {
+    const texts = pairs.map((pair) => readName(pair[side]!).name);
+    return shareOf(texts, isHouse) + 1 - new Set(texts).size / texts.length;
+  });
+  return last! > first! + 0.2;
+}
+
+/** For cells that hold both. `texts` are all such cells, and `ownHouses` the person's own. */
+export function houseSplitter(
+  texts: readonly string[],
+  ownHouses: Iterable<string>,
+  ask: Ask,
+): (text: string) => HouseAndName {
+  const houses = new Set([...new Set(ownHouses)].map(wordKey));
+  const isHouse = remembered((text) => houses.has(wordKey(text)) || isWellKnownHouse(text));
+  const pairs = [...new Set(texts)].slice(0, 300).flatMap((text) => {
+    const pair = dashed(text);
+    return pair ? [pair] : [];
+  });
+  const doubtful = housesSeemLast(pairs, isHouse);
+
+  function houseComesLast(text: string): boolean {
+    const options = optionsOf({ house: 'The house', name: 'The name' });
+    const question = `In ${quoted(text)}, which comes first?`;
+    return (
+      doubtful && ask({ id: 'houseOrder', text: question, options, assumed: 'name' }) === 'name'
+    );
+  }
+
+  function knownHouseFirst(text: string): HouseAndName | null {
+    const words = text.split(' ');
+    for (let count = Math.min(LONGEST_HOUSE_WORDS, words.length - 1); count > 0; count--) {
+      const house = words
+        .slice(0, count)
+        .join(' ')
+        .replace(/[,:/ -]+$/, '');
+      const name = words.slice(count).join(' ');
+      if (isHouse(house)) return { house, name };
+    }
+    return null;
+  }
+
+  /** In "Aventus by Creed (EDP)" the details follow the house, but belong to the name. */
+  function houseLast(name: string, rest: string): HouseAndName {
+    const house = readName(rest).name;
+    return { house, name: name + rest.slice(house.length) };
+  }
+
+  return (text) => {
+    const pair = dashed(text);
+    if (pair) return houseComesLast(text) ? houseLast(...pair) : { house: pair[0], name: pair[1] };
+    const [, name, rest] = BY.exec(text) ?? [];
+    const [, bare, bracketed] = BRACKETED.exec(text) ?? [];
+    if (rest && isHouse(readName(rest).name)) return houseLast(name!, rest);
+    if (bracketed && isHouse(bracketed)) return { house: bracketed, name: bare! };
+    const known = knownHouseFirst(text);
+    if (known) return known;
+    if (rest) return houseLast(name!, rest);
+    const [, house, after] = COLON_OR_DASH.exec(text) ?? [];
+    return house && readName(text).name !== house
+      ? { house, name: after! }
+      : { house: null, name: text };
+  };
+}

@@ -1,0 +1,80 @@
+import { CONCENTRATION_LABELS, STATUS_LABELS } from '../../labels';
+import type { Amount, Concentration, Format, Status } from '../../model';
+import { searchTerms } from '../../text';
+import { quoted } from '../problems';
+import { optionsOf, type Ask } from '../questions';
+import {
+  concentrationsOfWord,
+  formatsOfWord,
+  isOtherConcentration,
+  statusesOfWord,
+} from '../vocabulary/value-words';
+import { wordKey } from '../vocabulary/word-table';
+import { unreadable, type Cell, type CellReader } from './cell';
+
+const LONGEST_PHRASE = 4;
+
+/** The meaning of the longest run of words that has one: "Eau de Parfum Intense" is an EDP. */
+function meaningWithin<Meaning>(
+  text: string,
+  meaningsOf: (text: string) => readonly Meaning[],
+): Meaning | undefined {
+  const words = searchTerms(text.slice(0, 80));
+  for (let length = LONGEST_PHRASE; length > 0; length--) {
+    for (let start = 0; start + length <= words.length; start++) {
+      const phrase = words.slice(start, start + length).join(' ');
+      const [meaning] = phrase.length > 1 ? meaningsOf(phrase) : [];
+      if (meaning) return meaning;
+    }
+  }
+  return undefined;
+}
+
+export function looksLikeConcentration(text: string): boolean {
+  return concentrationsOfWord(text).length > 0 || isOtherConcentration(text);
+}
+
+export function readConcentration(text: string): Cell<Concentration> {
+  const [exact] = concentrationsOfWord(text);
+  if (exact) return { value: exact };
+  const value = meaningWithin(text, concentrationsOfWord) ?? 'other';
+  return { value, doubt: `became ${CONCENTRATION_LABELS[value]}.` };
+}
+
+export function readFormat(text: string): Cell<Format> {
+  const [exact] = formatsOfWord(text);
+  if (exact) return { value: exact };
+  const value = meaningWithin(text, formatsOfWord);
+  if (value) return { value, doubt: `was read as a ${value}.` };
+  return unreadable('is not a bottle, decant or sample.');
+}
+
+const LARGEST_SAMPLE: Amount = 300;
+const LARGEST_DECANT: Amount = 1000;
+export const FORMAT_RULE = 'up to 3 ml is a sample, up to 10 ml a decant, and the rest are bottles';
+
+export function formatOfSize(size: Amount | null): Format {
+  if (size === null || size > LARGEST_DECANT) return 'bottle';
+  return size > LARGEST_SAMPLE ? 'decant' : 'sample';
+}
+
+export interface StatusCell {
+  status: Status | 'skip';
+  /** Many sheets say "decant" or "full bottle" under Status. */
+  format?: Format;
+}
+
+export function statusReader(ask: Ask): CellReader<StatusCell> {
+  return (text) => {
+    const [known] = statusesOfWord(text);
+    const [format] = formatsOfWord(text);
+    if (known || format) return { value: { status: known ?? 'owned', format } };
+    const status = ask({
+      id: `status:${wordKey(text)}`,
+      text: `What is the status ${quoted(text)} here?`,
+      options: optionsOf({ ...STATUS_LABELS, skip: 'Skip these rows' }),
+      assumed: 'owned',
+    });
+    return { value: { status } };
+  };
+}

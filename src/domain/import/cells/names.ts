@@ -1,0 +1,70 @@
+import type { Concentration, Format } from '../../model';
+import { concentrationsOfWord, formatsOfWord } from '../vocabulary/value-words';
+
+/** A fragrance as one cell names it. */
+export interface Named {
+  name: string;
+  concentration?: Concentration;
+  format?: Format;
+  /** "100ml", still to be read. */
+  sizeText?: string;
+}
+
+export const UNKNOWN_HOUSE = 'Unknown house';
+
+const LONGEST_NAME = 200;
+const SIZE = String.raw`\d*[.,]?\d+\s*(?:ml|(?:fl\.? ?)?oz)\.?`;
+const IS_SIZE = new RegExp(`^${SIZE}$`, 'i');
+/** Set apart from the name by brackets, a dash or a comma. */
+const ASIDE = /^(.*\S)\s*(?:\(([^()]*)\)|\[([^[\]]*)\]|\s[-–—]\s+(.+)|,\s+(.+))$/;
+/** "Cologne", "Oil" and "Mini" end real names, so they count only when they are set apart. */
+const TRAILING = new RegExp(
+  String.raw`^(.*?\S)\s+(${SIZE}|ed[ptc]|eau de (?:parfum|toilette|cologne)|extrait(?: de parfum)?|parfum|perfume oil|sample|decant)$`,
+  'i',
+);
+/** "Le Parfum" and "Voile de Parfum" are names. */
+const NEEDS_MORE = /(^|\s)(le|la|les|l['’]?|un|mon|de|du|the|a|by|[-–—])$/i;
+
+function detailOf(text: string): Partial<Named> | null {
+  const [concentration] = text.length > 1 ? concentrationsOfWord(text) : [];
+  if (concentration && concentration !== 'other') return { concentration };
+  const [format] = formatsOfWord(text);
+  if (format) return { format };
+  return IS_SIZE.test(text) ? { sizeText: text } : null;
+}
+
+/** Null unless all of the text is details, such as "EDT, 100 ml" or "5ml decant". */
+function detailsOf(text: string): Partial<Named> | null {
+  const details = text.split(/,\s+/).flatMap((part) => {
+    const [, first, last] = TRAILING.exec(part) ?? [];
+    const whole = detailOf(part);
+    return whole || !first ? [whole] : [detailOf(first), detailOf(last!)];
+  });
+  return details.includes(null) ? null : Object.assign({}, ...details);
+}
+
+function lastDetail(name: string): { rest: string; details: Partial<Named> } | null {
+  const [, beforeAside, ...asides] = ASIDE.exec(name) ?? [];
+  const inAside = beforeAside && detailsOf(asides.join('').trim());
+  if (inAside) return { rest: beforeAside, details: inAside };
+  const [, rest, last] = TRAILING.exec(name) ?? [];
+  return rest && !NEEDS_MORE.test(rest) ? { rest, details: detailOf(last!) ?? {} } : null;
+}
+
+/** Takes a concentration, a format and a size off the end of a name. "Gold (Bold)" stays whole. */
+export function readName(text: string): Named {
+  let named: Named = { name: text };
+  if (text.length > LONGEST_NAME) return named;
+  for (let found = lastDetail(text); found; found = lastDetail(named.name)) {
+    // In "Le Male Parfum EDP" the last is the concentration and the other is the name.
+    if (Object.keys(found.details).some((key) => key in named)) break;
+    named = { ...named, ...found.details, name: found.rest };
+  }
+  return named;
+}
+
+const BULLET = /^(?:(?:[-*–—]|\d{1,4}[.)]|\[[ x]?\])\s+|[•◦▪·☐☑✓]\s*)+/i;
+
+export function withoutBullet(text: string): string {
+  return text.replace(BULLET, '');
+}

@@ -1,0 +1,107 @@
+import { ML_PER_FL_OZ, NOMINAL_SIZES } from '../../amounts';
+import { numberFields } from '../../fields';
+import type { Amount, Format, SprayRate } from '../../model';
+import { quoted } from '../problems';
+import { optionsOf, type Ask } from '../questions';
+import type { Unit } from '../vocabulary/heading-words';
+import { formatsOfWord } from '../vocabulary/value-words';
+import { unreadable, type Cell, type CellReader } from './cell';
+import { firstMeasures, readMeasures, type Measure } from './measures';
+
+const ML_PER_UNIT: Partial<Record<Unit, number>> = { ml: 1, cl: 10, oz: ML_PER_FL_OZ };
+
+/** "1/2 oz" is a fraction, where "30/100 ml" is what is left of a size. */
+export function isFraction({ outOf, unit }: Measure): boolean {
+  return outOf !== null && outOf <= 8 && unit !== 'ml';
+}
+
+export function inMl(value: number, unit: Unit): Amount {
+  const nominal = unit === 'oz' && NOMINAL_SIZES.find(({ ounces }) => ounces === value);
+  return nominal ? nominal.size : Math.round(value * (ML_PER_UNIT[unit] ?? NaN) * 100) + 0;
+}
+
+export function valueOf(measure: Measure, text: string, ask: Ask): number {
+  const { value, outOf, maybeThousands, unit } = measure;
+  if (isFraction(measure)) return value / outOf!;
+  if (!maybeThousands || unit === 'oz') return value;
+  const meaning = ask({
+    id: 'thousands',
+    text: `What does ${quoted(text)} mean?`,
+    options: optionsOf({ decimal: `${value} ml`, thousands: `${value * 1000} ml` }),
+    assumed: 'decimal',
+  });
+  return meaning === 'decimal' ? value : value * 1000;
+}
+
+/** The one volume that a cell names. A label often gives it twice: "100 ml / 3.4 oz". */
+export function statedVolume(measures: Measure[]): Measure | undefined {
+  if (measures.length < 2) return measures[0];
+  const twice = measures.length === 2 && measures.some(({ unit }) => unit === 'oz');
+  return twice ? measures.find(({ unit }) => unit === 'ml') : undefined;
+}
+
+export interface Size {
+  size: Amount | null;
+  format?: Format;
+  /** From "2 x 10 ml". */
+  quantity?: number;
+  /** From "30/100 ml". */
+  left?: Amount;
+}
+
+/** Labels in ounces are told by their odd figures. Alone, they make the whole column suspect. */
+function bareSizeUnit(texts: readonly string[], ask: Ask): (value: number) => Unit {
+  const bare = firstMeasures(texts).filter(({ unit }) => !unit);
+  const looksLikeOunces = (value: number): boolean =>
+    value * 2 !== Math.round(value * 2) && NOMINAL_SIZES.some(({ ounces }) => ounces === value);
+  const example = bare.find(({ value }) => looksLikeOunces(value));
+  const allSmall = bare.every(({ value }) => value < 10);
+  return (value) => {
+    if (!example || !(allSmall || looksLikeOunces(value))) return 'ml';
+    return ask({
+      id: 'sizeUnit',
+      text: `Sizes such as ${example.value} have no unit. Which is it?`,
+      options: optionsOf({ oz: 'Fl oz', ml: 'Ml' }),
+      assumed: 'oz',
+    });
+  };
+}
+
+export function sizeReader(
+  texts: readonly string[],
+  unit: Unit | null,
+  ask: Ask,
+): CellReader<Size> {
+  const unitOf = unit ? (): Unit => unit : bareSizeUnit(texts, ask);
+  return (text) => {
+    const [, times, rest = text] = /^([1-9]\d?)\s*[x×]\s*([\d.,].*)$/i.exec(text) ?? [];
+    const { measures, words, rough } = readMeasures(rest);
+    const format = words.length ? formatsOfWord(words.join(' '))[0] : undefined;
+    if (format && !measures.length) return { value: { size: null, format } };
+
+    const measure = statedVolume(measures);
+    // "5 sprays" and "15 g" have a number, but not of ml.
+    if (!measure || (words.length && !format && !measure.unit)) return unreadable('is not a size.');
+    const cellUnit = measure.unit ?? unitOf(measure.value);
+    const stated = inMl(valueOf(measure, text, ask), cellUnit);
+    const partial = measure.outOf !== null && !isFraction(measure);
+    const size = partial ? inMl(measure.outOf!, cellUnit) : stated;
+    if (!(size >= 0 && size <= numberFields.size.max && stated <= size)) {
+      return unreadable('is not a size from 0 to 1,000 ml.');
+    }
+    const value = {
+      size,
+      format,
+      quantity: times ? Number(times) : undefined,
+      left: partial ? stated : undefined,
+    };
+    const saysMore = rough || (words.length > 0 && !format);
+    return saysMore ? { value, doubt: `was read as ${size / 100} ml.` } : { value };
+  };
+}
+
+export function readSprayRate(text: string): Cell<SprayRate> {
+  const { min, max } = numberFields.sprayRate;
+  const rate = Math.round((readMeasures(text).measures[0]?.value ?? NaN) * 1000);
+  return rate >= min && rate <= max ? { value: rate } : unreadable('is not from 0.01 to 1 ml.');
+}

@@ -1,0 +1,52 @@
+import { RuleError } from '../rule-error';
+import type { Sheet, Source } from './files/open-file';
+import { guessLayout } from './guess-layout';
+import { HEADING_SEARCH_ROWS } from './limits';
+import type { Answers } from './questions';
+import { layoutGap, type Layout } from './roles';
+import { findTable, type Mends, type Table } from './table';
+import type { Targets } from './wear-matching';
+
+/** A sheet with all that the person has said about it. The preview and the import both follow from it. */
+export interface ImportDraft {
+  sheetName: string;
+  table: Table;
+  layout: Layout;
+  answers: Answers;
+  mends: Mends;
+  targets: Targets;
+  /** The fragrances whose measured level is not to be kept. */
+  changedLevels: ReadonlySet<string>;
+}
+
+export function draftOf({ name, rows }: Sheet, hasHeadings?: boolean): ImportDraft {
+  const table = findTable(rows, hasHeadings);
+  const layout = guessLayout(table);
+  const nothingSaid = { answers: {}, mends: {}, targets: {}, changedLevels: new Set<string>() };
+  return { sheetName: name, table, layout, ...nothingSaid };
+}
+
+export function filledSheets({ sheets }: Source): Sheet[] {
+  return sheets.filter(({ rows }) => rows.some((cells) => cells.some((cell) => cell.trim())));
+}
+
+/** A collection comes before its wears, and both before a cover sheet or a wish list. */
+function sheetRank({ name, rows }: Sheet): number {
+  const { table, layout } = draftOf({ name, rows: rows.slice(0, 2 * HEADING_SEARCH_ROWS) });
+  if (layoutGap(layout) || table.rows.every(({ aside }) => aside)) return 0;
+  if (/wish|want|wunsch|souhait|deseo|desider/i.test(name)) return 1;
+  return !table.hasHeadings ? 2 : layout.kind === 'wears' ? 3 : 4;
+}
+
+/** The draft to start from. Refuses a file that has nothing to import. */
+export function firstDraft(source: Source): ImportDraft {
+  const sheets = filledSheets(source);
+  const ranks = sheets.length > 1 ? sheets.map(sheetRank) : [0];
+  const sheet = sheets[ranks.indexOf(Math.max(...ranks))];
+  if (!sheet) throw new RuleError('This file is empty. Export it again, or choose another.');
+  const draft = draftOf(sheet);
+  if (draft.table.rows.every(({ aside }) => aside)) {
+    throw new RuleError('This file has headings but no rows. Export it again, or choose another.');
+  }
+  return draft;
+}

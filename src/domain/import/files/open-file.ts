@@ -1,0 +1,61 @@
+import { RuleError } from '../../rule-error';
+import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '../limits';
+import { decodeText, guessEncoding } from './encoding';
+import { splitRows } from './separated-text';
+import { readWorkbook } from './workbook';
+
+export interface Sheet {
+  name: string;
+  /** Empty rows included, so that an index gives the row's number. */
+  rows: string[][];
+}
+
+export interface Source {
+  sheets: Sheet[];
+  /** Null for a workbook and for pasted text. */
+  encoding: string | null;
+}
+
+const SAVE_AS = 'Open it in your spreadsheet app and save it as .xlsx or CSV.';
+const NOT_A_SPREADSHEET = 'This file is not a spreadsheet. Choose a CSV, text or .xlsx file.';
+const BACKUP = 'This is a backup, not a spreadsheet. Use Restore in Settings, Backup & Restore.';
+
+/** What other kinds of file start with, one character to a byte. */
+const OTHER_FILES: [RegExp, string][] = [
+  [
+    /^%PDF/,
+    'A PDF can’t be imported. Choose the spreadsheet that it was made from, or copy its list and paste it here.',
+  ],
+  [/^\xD0\xCF\x11\xE0/, `This is an old .xls file, or a workbook with a password. ${SAVE_AS}`],
+  [/^\{\\rtf/, 'This is a formatted document. Copy its list and paste it here.'],
+  [/^(\x89PNG|\xFF\xD8\xFF|GIF8|RIFF|.{4}ftyp|SQLite format)/s, NOT_A_SPREADSHEET],
+];
+
+const OTHER_TEXTS: [RegExp, string][] = [
+  [/^\s*\{[^]*"(fragrance-ledger-backup|ledgerEntries|schemaVersion)"/, BACKUP],
+  [/^\s*(\[\s*)?\{\s*"/, NOT_A_SPREADSHEET],
+  [/^\s*<(!doctype|html|\?xml|table)/i, `This is a web page or XML. ${SAVE_AS}`],
+  [/([\x01-\x08\x0E-\x1A][^]*?){8}/, NOT_A_SPREADSHEET],
+];
+
+function refuseOthers(start: string, others: [RegExp, string][]): void {
+  const other = others.find(([pattern]) => pattern.test(start));
+  if (other) throw new RuleError(other[1]);
+}
+
+export function openText(text: string): Source {
+  if (text.length > MAX_FILE_BYTES) throw new RuleError(FILE_TOO_LARGE);
+  if (!text.trim()) throw new RuleError('This file is empty. Export it again, or choose another.');
+  refuseOthers(text.slice(0, 2000), OTHER_TEXTS);
+  return { sheets: [{ name: '', rows: splitRows(text) }], encoding: null };
+}
+
+/** Goes by the content, since a file's name often lies. Refuses with a RuleError. */
+export async function openFile(bytes: Uint8Array, chosenEncoding?: string): Promise<Source> {
+  if (bytes.length > MAX_FILE_BYTES) throw new RuleError(FILE_TOO_LARGE);
+  const start = String.fromCharCode(...bytes.subarray(0, 16));
+  refuseOthers(start, OTHER_FILES);
+  if (start.startsWith('PK\x03\x04')) return { sheets: await readWorkbook(bytes), encoding: null };
+  const encoding = chosenEncoding ?? guessEncoding(bytes);
+  return { ...openText(decodeText(bytes, encoding)), encoding };
+}

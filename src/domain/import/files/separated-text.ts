@@ -1,0 +1,63 @@
+import Papa from 'papaparse';
+
+import { RuleError } from '../../rule-error';
+import { headingScore } from '../headings';
+import { HEADING_SEARCH_ROWS, MAX_ROWS, checkRowCount } from '../limits';
+
+const SEPARATORS = ['\t', '; ', ';', ', ', ',', '|'];
+/** Excel's `sep=;`, a code fence, and the rule under a Markdown table's headings. */
+const MARKUP_LINE = /^(?:"?sep=."?|```\w*|\|[-:| ]+\|) *$/gim;
+
+function firstRows(text: string, delimiter: string): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text.slice(0, 32_000), {
+    delimiter,
+    delimitersToGuess: ['\t', ';', ',', '|'],
+    preview: HEADING_SEARCH_ROWS,
+    skipEmptyLines: 'greedy',
+  });
+}
+
+/** Titles above a table mislead a count of separators, but its headings never do. */
+function separatorOfHeadings(text: string): string | undefined {
+  const tries = SEPARATORS.map((separator) => {
+    const rows = firstRows(text, separator).data;
+    const scores = rows.map(headingScore);
+    const score = Math.max(0, ...scores);
+    const width = rows[scores.indexOf(score)]?.length;
+    return { separator, score, fitting: rows.filter((row) => row.length === width).length };
+  });
+  const [best] = tries.sort((a, b) => b.score - a.score || b.fitting - a.fitting);
+  return best!.score > 1 ? best!.separator : undefined;
+}
+
+/** Null for a list with one entry to a line. */
+function separatorOf(text: string): string | null {
+  const separator = separatorOfHeadings(text);
+  if (separator) return separator;
+  const { meta, errors } = firstRows(text, '');
+  return errors.some(({ type }) => type === 'Delimiter') ? null : meta.delimiter;
+}
+
+function unquoted(line: string): string {
+  return /^"([^"]|"")*"$/.test(line) ? line.slice(1, -1).replace(/""/g, '"') : line;
+}
+
+export function splitRows(original: string): string[][] {
+  const text = original.replace(/\r\n?/g, '\n').replace(MARKUP_LINE, '');
+  const delimiter = separatorOf(text);
+  // Enough to tell that there are too many, without reading them all.
+  const preview = 2 * MAX_ROWS + HEADING_SEARCH_ROWS;
+  const { data, errors } = delimiter
+    ? Papa.parse<string[]>(text, { delimiter, newline: '\n', preview })
+    : { data: text.split('\n', preview).map((line) => [unquoted(line)]), errors: [] };
+  if (data.length === preview) checkRowCount(preview);
+
+  // The parser would take the rows that follow for part of that cell.
+  const broken = errors.find(({ type }) => type === 'Quotes');
+  if (broken) {
+    throw new RuleError(
+      `Row ${(broken.row ?? 0) + 1} has a quotation mark that is not closed at the end of its cell. Mend it, or save the file again from a spreadsheet app.`,
+    );
+  }
+  return data;
+}

@@ -1,0 +1,93 @@
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+
+import { RuleError } from '../../rule-error';
+import {
+  HEADING_SEARCH_ROWS,
+  MAX_UNPACKED_BYTES,
+  WORKBOOK_TOO_LARGE,
+  checkRowCount,
+} from '../limits';
+
+const SHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
+const SAVE_AGAIN = 'Open it in your spreadsheet app and save it as .xlsx or CSV.';
+
+function unpack(bytes: Uint8Array): Unzipped {
+  let unpackedBytes = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      unpackedBytes += originalSize;
+      return false;
+    },
+  });
+  if (unpackedBytes > MAX_UNPACKED_BYTES) throw new RuleError(WORKBOOK_TOO_LARGE);
+  const parts = unzipSync(bytes, { filter: ({ name }) => /^xl\/.*\.(xml|rels)$/.test(name) });
+  if (!parts['xl/workbook.xml']) {
+    throw new RuleError(`Numbers, OpenDocument, Word and zip files can’t be read. ${SAVE_AGAIN}`);
+  }
+  return parts;
+}
+
+/** The numbers of the cell styles that show 0.5 as 50%. Formats 9 and 10 are built in. */
+function percentStyles(styles: string): number[] {
+  const custom = (styles.match(/<numFmt [^>]*%[^>]*>/g) ?? []).map(formatId);
+  const cellStyles = /<cellXfs[^]*<\/cellXfs>/.exec(styles)?.[0].match(/<xf [^>]*>/g) ?? [];
+  return cellStyles.flatMap((tag, index) =>
+    ['9', '10', ...custom].includes(formatId(tag)) ? [index] : [],
+  );
+}
+
+function formatId(tag: string): string {
+  return /numFmtId="(\d+)"/.exec(tag)?.[1] ?? '';
+}
+
+/** The reader reports no formats, and would make half a bottle 0.5 ml. So the sign goes in. */
+function withPercentSigns(sheet: string, styles: number[]): string {
+  const cell = `<c (?![^>]*t="(?!n"))[^>]*s="(?:${styles.join('|')})"[^>/]*>`;
+  return sheet.replace(new RegExp(`${cell}(?:<f[^>]*>(?:[^<]*</f>)?)?<v>[^<]+`, 'g'), '$&%');
+}
+
+/** Without the noise of binary fractions, which turns 62.4 into 62.399999999999999. */
+function numberText(stored: string): string {
+  const percent = stored.endsWith('%');
+  const value = parseFloat(stored) * (percent ? 100 : 1);
+  return `${Number(value.toPrecision(12))}${percent ? '%' : ''}`;
+}
+
+function cellText(cell: unknown): string {
+  if (!(cell instanceof Date)) return String(cell ?? '');
+  if (Number.isNaN(cell.getTime())) return '#####';
+  const text = new Date(Math.round(cell.getTime() / 1000) * 1000).toISOString();
+  const [day, time] = [text.slice(0, 10), text.slice(11, 16)];
+  // A time of day alone is stored on the calendar's day zero.
+  if (day < '1904-01-03') return time;
+  return time === '00:00' ? day : `${day} ${time}`;
+}
+
+function prepared(parts: Unzipped): Uint8Array {
+  const styles = percentStyles(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+  for (const name of Object.keys(parts).filter((part) => SHEET_PART.test(part))) {
+    const sheet = strFromU8(parts[name]!);
+    const filledRows = sheet.match(/<\/(?:v|is)><\/c>(?:<c [^>]*\/>)*<\/row>/g)?.length ?? 0;
+    checkRowCount(filledRows - HEADING_SEARCH_ROWS);
+    if (styles.length) parts[name] = strToU8(withPercentSigns(sheet, styles));
+  }
+  // The reader inflates a large part in a Worker, which Hermes lacks. A stored part needs none.
+  return zipSync(parts, { level: 0 });
+}
+
+export async function readWorkbook(
+  bytes: Uint8Array,
+): Promise<{ name: string; rows: string[][] }[]> {
+  try {
+    const stored = prepared(unpack(bytes)).buffer as ArrayBuffer;
+    const sheets = await readXlsxFile(stored, { parseNumber: numberText });
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => row.map(cellText)),
+    }));
+  } catch (error) {
+    if (error instanceof RuleError) throw error;
+    throw new RuleError(`This workbook is damaged or incomplete. ${SAVE_AGAIN}`);
+  }
+}

@@ -1,0 +1,165 @@
+import { TAG_SEPARATOR } from '../export/columns';
+import { checked } from '../fields';
+import { fragranceDraft, type FragranceDraft } from '../fragrances';
+import type { Amount, Dataset, Format, Instant } from '../model';
+import { RuleError } from '../rule-error';
+import { readSettings } from '../settings';
+import { readQuantity } from './cells/counts';
+import { dateReader } from './cells/dates';
+import { formatOfSize, readConcentration, readFormat, statusReader } from './cells/kinds';
+import { levelReader, type Level } from './cells/levels';
+import { UNKNOWN_HOUSE } from './cells/names';
+import { readSprayRate, sizeReader } from './cells/volumes';
+import { checkRowCount } from './limits';
+import { readId, readInstant } from './own-export';
+import { quoted } from './problems';
+import { remembered } from './remembered';
+import { scentReader, type Scent } from './scent-reader';
+import type { RowReader, SheetReader } from './sheet-reader';
+import { formatsOfWord, isNo, isYes } from './vocabulary/value-words';
+
+/** One container. A row with a quantity of two gives two. */
+export interface FragranceRow {
+  row: number;
+  draft: FragranceDraft;
+  /** What was seen in the container, if the sheet says. */
+  left: Amount | null;
+  formatGuessed: boolean;
+  /** What the app's own export says besides. */
+  exported?: { id: string | null; createdAt: Instant | null; updatedAt: Instant | null };
+}
+
+function tagsOf(row: RowReader, sheet: SheetReader): string[] {
+  return sheet.columnsOf('tags').flatMap((column, nth) => {
+    const text = row.text('tags', nth);
+    if (sheet.ownExport) return text.split(TAG_SEPARATOR);
+    // A column of ticks under "Winter" is that tag.
+    if (!text || isNo(text)) return [];
+    return isYes(text) ? [sheet.columnName(column)] : text.split(/[;,|\n]|(?:^|\s)#/);
+  });
+}
+
+function amountOf(
+  row: RowReader,
+  role: 'left' | 'initial',
+  level: Level | null,
+  size: Amount | null,
+): Amount | null {
+  if (!level) return null;
+  if ('amount' in level) return level.amount;
+  if (size === null) row.doubt(role, 'can’t be turned into ml without a size.');
+  return size === null ? null : Math.round(size * level.share);
+}
+
+export function readFragranceRows(
+  sheet: SheetReader,
+  sheetName: string,
+  data: Dataset,
+): FragranceRow[] {
+  const { ask, ownExport } = sheet;
+  const { defaultMlPerSpray } = readSettings(data.settings);
+  const sheetFormat: Format | undefined = formatsOfWord(sheetName)[0];
+  const readScent = scentReader(sheet, data.fragrances);
+  const readSize = remembered(sizeReader(sheet.texts('size'), sheet.heading('size').unit, ask));
+  const [sizeColumn = -1] = sheet.columnsOf('size');
+  const levelsOf = (role: 'left' | 'initial'): ReturnType<typeof levelReader> => {
+    const [column = -1] = sheet.columnsOf(role);
+    const cells = sheet.rows
+      .filter((row) => !row.aside && row.cells[column])
+      .map(({ cells }) => ({
+        text: cells[column]!,
+        size: readSize(cells[sizeColumn] ?? '').value?.size ?? null,
+      }));
+    return remembered(levelReader({ heading: sheet.heading(role), cells }, ask));
+  };
+  const read = {
+    concentration: remembered(readConcentration),
+    format: remembered(readFormat),
+    status: remembered(statusReader(ask)),
+    quantity: remembered(readQuantity),
+    left: levelsOf('left'),
+    initial: levelsOf('initial'),
+    date: remembered(
+      dateReader([...sheet.texts('acquired'), ...sheet.texts('opened')], sheet.today, ask),
+    ),
+  };
+
+  function scentOf(row: RowReader): Scent {
+    const [house, name] = [row.text('house'), row.text('name')];
+    if (!name) throw new RuleError('It has no name.');
+    const scent = ownExport ? { house, name, typedName: name } : readScent(house, name);
+    if (!scent.house) row.report(`It has no house, so it goes under ${quoted(UNKNOWN_HOUSE)}.`);
+    return scent;
+  }
+
+  function readRow(row: RowReader): FragranceRow[] {
+    const { status = 'owned', format: statusFormat } = row.read('status', read.status) ?? {};
+    if (status === 'skip')
+      throw new RuleError(`You skip the status ${quoted(row.text('status'))}.`);
+    const scent = scentOf(row);
+    const concentration =
+      row.read('concentration', read.concentration) ?? scent.concentration ?? null;
+    const sizeInName = scent.sizeText ? readSize(scent.sizeText).value : null;
+    const sized = row.read('size', readSize) ?? sizeInName;
+    const size = sized?.size ?? null;
+    const format =
+      row.read('format', read.format) ??
+      sized?.format ??
+      statusFormat ??
+      scent.format ??
+      sheetFormat;
+    // Where the name and a column disagree, neither is thrown away.
+    const nameAgrees =
+      (scent.concentration ?? concentration) === concentration &&
+      (scent.format ?? format) === format &&
+      (!scent.sizeText || (size !== null && sizeInName?.size === size));
+
+    const left = amountOf(row, 'left', row.read('left', read.left), size) ?? sized?.left ?? null;
+    if (!ownExport && left !== null && left > (size ?? Infinity))
+      row.report('More is left than its size.');
+    const initialAmount = amountOf(row, 'initial', row.read('initial', read.initial), size);
+    const acquiredOn = row.read('acquired', read.date)?.day ?? null;
+    let openedOn = row.read('opened', read.date)?.day ?? null;
+    if (acquiredOn && openedOn && openedOn < acquiredOn) {
+      row.doubt('opened', 'is before the acquired date, so it is not set.');
+      openedOn = null;
+    }
+    const quantity = row.read('quantity', read.quantity) ?? sized?.quantity ?? 1;
+    const values = {
+      house: scent.house || UNKNOWN_HOUSE,
+      name: nameAgrees ? scent.name : scent.typedName,
+      concentration,
+      format: format ?? formatOfSize(size),
+      size,
+      status,
+      acquiredOn,
+      openedOn,
+      tags: tagsOf(row, sheet),
+      sprayRate: row.read('sprayRate', readSprayRate) ?? defaultMlPerSpray,
+      initialAmount,
+      notes: row.notes(),
+    };
+    // The form's limit on the initial amount held when it was typed. The size may have changed since.
+    const draft = ownExport
+      ? { ...checked(fragranceDraft, { ...values, initialAmount: null }), initialAmount }
+      : checked(fragranceDraft, values);
+    const exported = ownExport
+      ? {
+          id: readId(row.text('id')),
+          createdAt: readInstant(row.text('createdAt')),
+          updatedAt: readInstant(row.text('updatedAt')),
+        }
+      : undefined;
+    return Array.from({ length: quantity }, () => ({
+      row: row.number,
+      draft,
+      left,
+      formatGuessed: !format,
+      exported,
+    }));
+  }
+
+  const containers = sheet.readRows(readRow).flat();
+  checkRowCount(containers.length);
+  return containers;
+}

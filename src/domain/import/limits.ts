@@ -1,0 +1,24 @@
+import { RuleError } from '../rule-error';
+
+const MB = 1024 * 1024;
+
+export const MAX_FILE_BYTES = 20 * MB;
+export const MAX_UNPACKED_BYTES = 200 * MB;
+export const MAX_ROWS = 100_000;
+export const MAX_COLUMNS = 200;
+/** How far down a sheet the headings may stand, under titles and empty rows. */
+export const HEADING_SEARCH_ROWS = 30;
+
+const SPLIT_IT = 'Split it into smaller files and import them one after the other.';
+export const FILE_TOO_LARGE = `This file is larger than 20 MB. ${SPLIT_IT}`;
+export const WORKBOOK_TOO_LARGE = `This workbook unpacks to more than 200 MB. ${SPLIT_IT}`;
+
+export function checkRowCount(count: number): void {
+  if (count > MAX_ROWS) throw new RuleError(`This file has more than 100,000 rows. ${SPLIT_IT}`);
+}
+
+export function checkColumnCount(count: number): void {
+  if (count > MAX_COLUMNS) {
+    throw new RuleError('This file has more than 200 columns. Delete those that you don’t need.');
+  }
+}

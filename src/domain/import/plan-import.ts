@@ -1,0 +1,62 @@
+import { localTimeIn } from '../days';
+import { fullName } from '../labels';
+import type { Dataset } from '../model';
+import type { Moment } from '../moment';
+import { RuleError } from '../rule-error';
+import { FORMAT_RULE } from './cells/kinds';
+import type { ImportDraft } from './draft';
+import { matchFragrances } from './fragrance-matching';
+import { readFragranceRows } from './fragrance-rows';
+import type { ImportPlan } from './plan';
+import { planWears } from './plan-wears';
+import { counted, fileNote, quoted, type Problem } from './problems';
+import { inquiry } from './questions';
+import { layoutGap } from './roles';
+import { sheetReader, type SheetReader } from './sheet-reader';
+import { columnName, columnTexts } from './table';
+
+function planFragrances(sheet: SheetReader, sheetName: string, data: Dataset): Partial<ImportPlan> {
+  const rows = readFragranceRows(sheet, sheetName, data);
+  const { added, completed, present } = matchFragrances(rows, data.fragrances);
+  const guessed = added.filter(({ formatGuessed }) => formatGuessed).length;
+  if (guessed) {
+    sheet.problems.push(
+      fileNote(`The format of ${counted(guessed, 'fragrance')} is guessed: ${FORMAT_RULE}.`),
+    );
+  }
+  return {
+    fragrances: added,
+    completed,
+    present: present.map(({ row, draft }) => ({ row, label: fullName(draft) })),
+  };
+}
+
+function leftOutNote({ table, layout }: ImportDraft): Problem[] {
+  const names = layout.roles.flatMap((role, column) =>
+    !role && columnTexts(table.rows, column, 1).length ? [quoted(columnName(table, column))] : [],
+  );
+  return names.length ? [fileNote(`Left out: ${names.join(', ')}.`)] : [];
+}
+
+/** Reads every row and compares it with `data`. Nothing is written, and no id is drawn. */
+export function planImport(draft: ImportDraft, data: Dataset, moment: Moment): ImportPlan {
+  const gap = layoutGap(draft.layout);
+  if (gap) throw new RuleError(gap);
+  const { ask, asked } = inquiry(draft.answers);
+  const sheet = sheetReader(draft, localTimeIn(moment.zone, moment.now).day, ask);
+  const records =
+    draft.layout.kind === 'wears'
+      ? planWears(sheet, draft.targets, data, moment)
+      : planFragrances(sheet, draft.sheetName, data);
+  const problems = [...leftOutNote(draft), ...sheet.problems];
+  return {
+    fragrances: [],
+    completed: [],
+    wears: [],
+    present: [],
+    openNames: [],
+    ...records,
+    questions: asked(),
+    problems: problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
+  };
+}

@@ -1,0 +1,146 @@
+import { MAX_NAME_LENGTH, fields } from '../fields';
+import { fullName } from '../labels';
+import type { Dataset } from '../model';
+import type { Moment } from '../moment';
+import { readSettings } from '../settings';
+import { UNKNOWN_HOUSE } from './cells/names';
+import { indexCollection } from './collection-index';
+import type { FragranceRow } from './fragrance-rows';
+import type { ImportPlan, PlannedLayer, PlannedWear } from './plan';
+import { fixedIdOf, presentWears, withSignatures, type MatchedWear } from './present-wears';
+import { counted, fileNote, quoted } from './problems';
+import type { Scent } from './scent-reader';
+import type { SheetReader } from './sheet-reader';
+import { usualDoses } from './usual-doses';
+import { nameMatcher, type Targets, type WornName } from './wear-matching';
+import { readWearRows } from './wear-rows';
+
+export function scentLabel({ house, typedName }: Scent): string {
+  return house ? fullName({ house, name: typedName }) : typedName;
+}
+
+function containerKey({ key, target }: WornName): string {
+  return typeof target === 'string' ? key : target.id;
+}
+
+function refusalOf({ names }: MatchedWear): string | undefined {
+  const skipped = names.find(({ target }) => target === 'skip');
+  if (skipped) return `You skip ${quoted(scentLabel(skipped.scent))}.`;
+  if (names.length > 1 && new Set(names.map(containerKey)).size < names.length) {
+    return 'The same fragrance can’t be in one wear twice.';
+  }
+  return names
+    .filter(
+      ({ target, scent }) =>
+        target === 'create' &&
+        Math.max(scent.name.length, scent.house?.length ?? 0) > MAX_NAME_LENGTH,
+    )
+    .map(
+      ({ scent }) =>
+        (
+          fields.name.safeParse(scent.name).error ??
+          fields.house.safeParse(scent.house ?? UNKNOWN_HOUSE).error
+        )?.issues[0]?.message,
+    )
+    .find(Boolean);
+}
+
+/** A wear log says nothing of the container, so its amount is not tracked. */
+function created(
+  { house, name, concentration, format }: Scent,
+  row: number,
+  sprayRate: number,
+): FragranceRow {
+  const blank = {
+    size: null,
+    acquiredOn: null,
+    openedOn: null,
+    initialAmount: null,
+    tags: [],
+    notes: '',
+  };
+  const details = {
+    house: house ?? UNKNOWN_HOUSE,
+    name,
+    concentration: concentration ?? null,
+    format: format ?? 'bottle',
+  };
+  return {
+    row,
+    draft: { ...blank, ...details, status: 'owned', sprayRate },
+    left: null,
+    formatGuessed: !format,
+  };
+}
+
+function openNamesOf(wears: MatchedWear[]): ImportPlan['openNames'] {
+  const counts = new Map<WornName, number>();
+  for (const name of wears.flatMap(({ names }) => names)) {
+    if (name.containers.length !== 1) counts.set(name, (counts.get(name) ?? 0) + 1);
+  }
+  return [...counts].map(([name, count]) => ({ ...name, wears: count }));
+}
+
+export function planWears(
+  sheet: SheetReader,
+  targets: Targets,
+  data: Dataset,
+  moment: Moment,
+): Partial<ImportPlan> {
+  const index = indexCollection(data.fragrances);
+  const nameOf = nameMatcher(index, targets);
+  const rows = readWearRows(sheet, data, index, moment);
+  const matched = withSignatures(rows.map((row) => ({ row, names: row.layers.map(nameOf) })));
+  const present = presentWears(matched, data);
+  const missing = matched.filter((wear) => !present.has(wear));
+  const accepted = missing.filter((wear) => {
+    const message = refusalOf(wear);
+    if (message) sheet.problems.push({ row: wear.row.row, outcome: 'skipped', message });
+    return !message;
+  });
+
+  const undosed = accepted.filter(({ row }) =>
+    row.layers.some(({ sprays }) => sprays === null),
+  ).length;
+  if (undosed)
+    sheet.problems.push(
+      fileNote(`The usual dose is taken for ${counted(undosed, 'wear')} without sprays.`),
+    );
+  const usualDose = usualDoses([
+    ...data.wears.flatMap(({ layers, wornAt }) =>
+      layers.map(({ fragranceId, sprays }) => ({ of: fragranceId, wornAt, sprays })),
+    ),
+    ...accepted.flatMap(({ row: { layers, wornAt }, names }) =>
+      layers.flatMap(({ sprays }, nth) =>
+        sprays ? [{ of: containerKey(names[nth]!), wornAt, sprays }] : [],
+      ),
+    ),
+  ]);
+
+  const { defaultMlPerSpray } = readSettings(data.settings);
+  const fragrances = new Map<WornName, FragranceRow>();
+  function fragranceOf(name: WornName, row: number): PlannedLayer['fragrance'] {
+    if (typeof name.target !== 'string') return name.target;
+    if (!fragrances.has(name)) fragrances.set(name, created(name.scent, row, defaultMlPerSpray));
+    return fragrances.get(name)!;
+  }
+  const wears = accepted.map((wear): PlannedWear => {
+    const layers = wear.names.map((name, nth) => ({
+      fragrance: fragranceOf(name, wear.row.row),
+      sprays: wear.row.layers[nth]!.sprays ?? usualDose(containerKey(name)),
+    }));
+    return { ...wear.row, id: fixedIdOf(wear), layers };
+  });
+
+  return {
+    wears,
+    fragrances: [...fragrances.values()],
+    openNames: openNamesOf(missing),
+    present: matched
+      .filter((wear) => present.has(wear))
+      .map(({ row }) => ({
+        row: row.row,
+        label: row.layers.map(({ scent }) => scentLabel(scent)).join(' + '),
+      })),
+  };
+}

@@ -1,0 +1,23 @@
+export interface Problem {
+  /** As a spreadsheet numbers it. Null for a note about the whole file. */
+  row: number | null;
+  /** A `skipped` row is not imported. A `changed` one is, but not quite as it was typed. */
+  outcome: 'skipped' | 'changed' | 'note';
+  message: string;
+}
+
+export function fileNote(message: string): Problem {
+  return { row: null, outcome: 'note', message };
+}
+
+const LONGEST_QUOTE = 60;
+
+export function quoted(text: string): string {
+  const letters = [...text.slice(0, 4 * LONGEST_QUOTE).replace(/\s+/g, ' ')];
+  return `“${letters.slice(0, LONGEST_QUOTE).join('')}${letters.length > LONGEST_QUOTE ? '…' : ''}”`;
+}
+
+/** "1 row", "2 rows" */
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

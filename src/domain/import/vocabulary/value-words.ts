@@ -1,0 +1,68 @@
+import type { Concentration, Format, Status } from '../../model';
+import { wordList, wordTable } from './word-table';
+
+export const concentrationsOfWord = wordTable<Concentration>({
+  parfum: 'parfum, perfume, pure parfum, pure perfume, profumo, p',
+  extrait: `extrait, extrait de parfum, parfum extrait, extract, perfume extract, ext, exdp, xdp,
+    extrakt, extracto, estratto, estratto di profumo`,
+  edp: 'edp, eau de parfum, eau de perfume, agua de perfume, parfum de toilette, pdt',
+  edt: 'edt, eau de toilette, eau de toilet, toilette',
+  edc: 'edc, eau de cologne, agua de colonia, acqua di colonia, kölnisch wasser',
+  cologne: 'cologne, colonia, cologne intense, cologne absolue',
+  oil: `oil, perfume oil, parfum oil, fragrance oil, oil perfume, attar, cpo, öl, parfümöl, duftöl,
+    concentrated perfume oil, huile, huile de parfum, huile parfumée, aceite, olio, olio profumato`,
+  other: 'other, andere, sonstige, autre, otro, altro',
+});
+
+/** Known kinds that the app has no concentration for. They become Other. */
+export const isOtherConcentration = wordList(`aftershave, rasierwasser, après rasage, dopobarba,
+  body spray, body mist, hair mist, mist, eau fraîche, elixir, solid, solid perfume, absolu`);
+
+export const formatsOfWord = wordTable<Format>({
+  bottle: `bottle, bottles, full bottle, full bottles, fb, full size, retail, tester, partial, mini,
+    miniature, splash, flakon, flacon, flasche, miniatur, bouteille, frasco, botella, flacone,
+    bottiglia`,
+  decant: `decant, decants, split, travel, travel spray, travel size, atomizer, atomiser,
+    rollerball, roll on, purse spray, abfüllung, abfüllungen, taschenzerstäuber, décantation,
+    decantado, decantato`,
+  sample: `sample, samples, vial, official sample, carded sample, discovery set, probe, proben,
+    pröbchen, échantillon, échantillons, muestra, muestras, campione, campioni, campioncino`,
+});
+
+export const statusesOfWord = wordTable<Status>({
+  owned: `owned, own, have, have it, i have, in collection, collection, in use, using, active,
+    current, keep, open, opened, new, sealed, unopened, backup, in stock, for sale, yes, y, x, true,
+    ✓, ✔, vorhanden, besitze ich, habe ich, im besitz, ja, possédé, j’ai, oui, tengo, lo tengo,
+    en uso, sí, posseduto, in uso`,
+  finished: `finished, empty, emptied, used up, done, depleted, leer, aufgebraucht, fini, terminé,
+    vide, terminado, acabado, vacío, finito, vuoto`,
+  sold: 'sold, verkauft, vendu, vendido, venduto',
+  gifted: 'gifted, given away, gave away, donated, verschenkt, offert, donné, regalado, regalato',
+  swapped: 'swapped, traded, exchanged, getauscht, échangé, intercambiado, cambiado, scambiato',
+});
+
+/** The share of the container that is left, in percent. */
+export const levelsOfWord = wordTable({
+  100: 'full, new, sealed, unopened, unused, voll, neu, plein, neuf, lleno, nuevo, pieno, nuovo',
+  75: 'three quarters, dreiviertel, trois quarts, tres cuartos, tre quarti',
+  50: 'half, half full, half left, halb, halb voll, moitié, mitad, medio, metà',
+  25: 'quarter, a quarter, viertel, quart, un quart, cuarto, quarto',
+  0: 'empty, finished, used up, leer, vide, vacío, vuoto',
+});
+
+/** Words beside an amount that add nothing to it: "20 ml left", "4 sprays", "5 stars". */
+export const isLevelWord = wordList(
+  'left, full, remaining, voll, übrig, restant, restante, rimasti',
+);
+export const isCountWord = wordList(`x, spray, sprays, spritz, spritzes, sprüher, pschitts, spruzzi,
+  star, stars, sterne, étoiles, estrellas, stelle, bottle, bottles, pcs`);
+
+/** Written where there is nothing to say, so there is nothing to keep in the notes either. */
+export const isPlaceholder = wordList(`unknown, n/a, none, null, nan, tbd, not known, not sure, ?,
+  ??, ???, unbekannt, k.a., inconnu, desconocido, sconosciuto, #VALUE!, #REF!, #DIV/0!, #NAME?`);
+
+export const isYes = wordList('yes, y, x, true, ✓, ✔, ✅, ja, oui, sí');
+export const isNo = wordList('no, n, false, nein, non');
+export const isNothingWorn = wordList(
+  'nothing, no fragrance, no scent, nichts, rien, nada, niente',
+);

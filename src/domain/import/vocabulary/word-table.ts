@@ -1,0 +1,27 @@
+import { matchKey } from '../../text';
+
+/** Lists of spellings, parted by commas, for each meaning. */
+export type Spellings<Meaning extends string> = Partial<Record<Meaning, string>>;
+
+/** Equal whatever the case, accents, punctuation and spaces. */
+export function wordKey(text: string): string {
+  return matchKey(text).replace(/_/g, '');
+}
+
+/** Gives every meaning of a text, in the table's order. */
+export function wordTable<Meaning extends string>(
+  spellings: Spellings<Meaning>,
+): (text: string) => readonly Meaning[] {
+  const meanings = new Map<string, Meaning[]>();
+  for (const [meaning, list] of Object.entries(spellings) as [Meaning, string][]) {
+    for (const key of list.split(',').map((spelling) => wordKey(spelling.trim()))) {
+      meanings.set(key, [...(meanings.get(key) ?? []), meaning]);
+    }
+  }
+  return (text) => meanings.get(wordKey(text)) ?? [];
+}
+
+export function wordList(list: string): (text: string) => boolean {
+  const table = wordTable({ listed: list });
+  return (text) => table(text).length > 0;
+}
