@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { FragranceDetail } from '@/features/fragrance/fragrance-detail';
 import { getShelf } from '@/store/queries/shelf';
 import { useLiveQuery } from '@/store/use-live-query';
 import { EmptyState, Loading } from '@/ui/empty-state';
@@ -45,7 +46,9 @@ export function CollectionScreen(): ReactElement {
         />
       }
       detail={
-        selected ? null : (
+        selected ? (
+          <FragranceDetail id={selected} pane onOpen={select} onDeleted={deselect} />
+        ) : (
           <EmptyState
             icon="bottle"
             title="Choose a fragrance"

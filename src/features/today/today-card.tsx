@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { localTimeIn } from '@/domain/days';
 import type { Day } from '@/domain/model';
+import type { WearDraft } from '@/domain/wears';
 import { useWearCommands } from '@/features/wears/use-wear-commands';
 import { deviceZone } from '@/platform/clock';
 import { newId } from '@/platform/ids';
@@ -11,13 +12,15 @@ import { COLLAPSED_KEY, getToday, type Today, type TodayWear } from '@/store/que
 import { useCommands } from '@/store/use-commands';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Card } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { toast } from '@/ui/toast';
 
-import { CardNotice } from './parts/card-section';
+import { useCardStyles } from './parts/card-styles';
 import { cardView, choose, type Choice } from './parts/card-view';
 import { Invitation } from './parts/invitation';
 import { OpenWear } from './parts/open-wear';
 import { TapShield } from './parts/tap-shield';
-import { UndoneNotice } from './parts/undone-notice';
+import { UndoneLine } from './parts/undone-line';
 import { WearLine } from './parts/wear-line';
 import { YesterdaysWear } from './parts/yesterdays-wear';
 
@@ -29,6 +32,7 @@ export function TodayCard({ hidden }: { hidden: boolean }): ReactElement | null 
 }
 
 function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
+  const card = useCardStyles();
   const morning = useClock(({ time }) => time < '12:00');
   const commands = useWearCommands();
   const { run } = useCommands();
@@ -56,6 +60,12 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
     setRatedIds((ids) => [...ids, id]);
   }
 
+  async function log(id: string, draft: WearDraft): Promise<void> {
+    if (!(await commands.log(id, draft))) return;
+    setUndone(undefined);
+    toast('Wear logged');
+  }
+
   async function undo(wear: TodayWear): Promise<void> {
     if (!(await commands.remove(wear.id))) return;
     // Never the wear before it, whose Undo would then lie under the finger.
@@ -64,7 +74,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
   }
 
   function putBack(wear: TodayWear, id: string): void {
-    void commands.log(id, { ...wear, when: localTimeIn(deviceZone, wear.wornAt) });
+    void log(id, { ...wear, when: localTimeIn(deviceZone, wear.wornAt) });
   }
 
   return (
@@ -73,7 +83,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
         <Invitation
           recents={data.recents}
           another={others.some(({ day }) => day >= today)}
-          onLog={commands.log}
+          onLog={log}
         />
       ) : collapsed ? (
         <WearLine prominent wear={open} today={today} onPress={() => collapse('')} />
@@ -85,13 +95,15 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
           edit={commands.edit}
           onReview={() => keepOnCard(open.id)}
           onUndo={() => undo(open)}
-          onCollapse={() => collapse(open.id)}
+          onCollapse={() => (open.day < today ? setChoice(undefined) : collapse(open.id))}
           onAnother={() => show(null)}
         />
       )}
-      {commands.failure && <CardNotice tone="error" message={commands.failure.message} />}
+      {commands.failure && (
+        <Notice style={card.notice} tone="error" message={commands.failure.message} />
+      )}
       {undone && !open && (
-        <UndoneNotice wear={undone.wear} onPutBack={() => putBack(undone.wear, undone.nextId)} />
+        <UndoneLine wear={undone.wear} onPutBack={() => putBack(undone.wear, undone.nextId)} />
       )}
       {toRate && (
         <YesterdaysWear

@@ -2,14 +2,17 @@ import { sql } from 'drizzle-orm';
 
 import { matchKey } from '@/domain/text';
 
+import { isAmong } from '../bulk';
 import type { Db } from '../driver';
 
 // The person's own words, the most used first, in one spelling each.
 
-export async function listTags(db: Db): Promise<string[]> {
+/** Those of the whole collection, or of the fragrances in `ids`. */
+export async function listTags(db: Db, ids?: string[]): Promise<string[]> {
   const [tags] = await db.get<[string]>(sql`
     select json_group_array(tag) from (
       select min(tag.value) as tag from fragrances f, json_each(f.tags) tag
+      where ${ids ? isAmong(sql`f.id`, ids) : sql`true`}
       group by f.tagKeys->>tag.key order by count(*) desc, 1)`);
   return JSON.parse(tags) as string[];
 }

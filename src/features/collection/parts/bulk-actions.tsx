@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import type { Status } from '@/domain/model';
+import { TagsInput } from '@/features/fragrance/tags-input';
 import { changeStatus, changeTags } from '@/store/commands/fragrances';
-import { listTagsOf } from '@/store/queries/shelf';
+import { listTags } from '@/store/queries/vocabulary';
 import { useFormat } from '@/store/settings-provider';
 import { useCommands, type Attempt } from '@/store/use-commands';
 import { useLiveQuery } from '@/store/use-live-query';
@@ -13,7 +14,7 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { toast } from '@/ui/toast';
 
-import { STATUS_OPTIONS } from './options';
+import { STATUS_OPTIONS } from '../fragrance-options';
 import { TagChoices } from './tag-choices';
 
 interface Props {
@@ -94,13 +95,20 @@ function StatusForm({ ids, onAttempt }: FormProps): ReactElement {
 
 function TagsForm({ ids, onAttempt }: FormProps): ReactElement {
   const { run, failure } = useCommands();
-  const present = useLiveQuery(listTagsOf, ids);
+  const present = useLiveQuery(listTags, ids);
   const [added, setAdded] = useState<string[]>([]);
   const [typed, setTyped] = useState('');
   const [remove, setRemove] = useState<string[]>([]);
   const add = typed.trim() ? [...added, typed] : added;
   return (
     <>
+      <TagsInput
+        label="Add tags"
+        tags={added}
+        onChange={setAdded}
+        text={typed}
+        onChangeText={setTyped}
+      />
       <TagChoices label="Remove tags" tags={present ?? []} chosen={remove} onChange={setRemove} />
       {failure && <Notice tone="error" message={failure.message} />}
       <Button

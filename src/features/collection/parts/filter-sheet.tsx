@@ -10,7 +10,7 @@ import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 
 import { FLAGS, NO_FILTERS, type Filters } from './filters';
-import { CONCENTRATION_OPTIONS, FORMAT_OPTIONS, STATUS_OPTIONS } from './options';
+import { CONCENTRATION_OPTIONS, FORMAT_OPTIONS, STATUS_OPTIONS } from '../fragrance-options';
 import { TagChoices } from './tag-choices';
 
 interface ChoicesProps {

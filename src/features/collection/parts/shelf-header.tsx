@@ -17,7 +17,7 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
 import { NO_FILTERS, type AppliedFilter, type Filters } from './filters';
-import { SORT_LABELS } from './options';
+import { SORT_LABELS } from './sorts';
 import type { Selection } from './use-selection';
 
 interface Props {
@@ -45,8 +45,7 @@ export function ShelfHeader({
 
   async function selectAll(): Promise<void> {
     const matching = await store.read((db) => listMatchingIds(db, filter));
-    const chosen = selection.ids ?? new Set<string>();
-    selection.replace([...chosen, ...matching]);
+    selection.add(matching);
   }
 
   return (

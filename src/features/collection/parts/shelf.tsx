@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 
-import type { ShelfSort } from '@/store/queries/shelf';
+import { SHELF_SORTS, type ShelfSort } from '@/store/queries/shelf';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -15,9 +15,9 @@ import { SearchBar, ToolbarButton } from '@/ui/search-bar';
 import { BulkActions } from './bulk-actions';
 import { FilterSheet } from './filter-sheet';
 import { appliedFilters, NO_FILTERS, type Filters } from './filters';
-import { SORT_OPTIONS } from './options';
 import { ShelfHeader } from './shelf-header';
 import { ShelfList } from './shelf-list';
+import { SORT_LABELS } from './sorts';
 import { useSelection } from './use-selection';
 import { useShelf } from './use-shelf';
 
@@ -61,7 +61,7 @@ export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
           <Button variant="text" label="Done" onPress={selection.end} />
         ) : (
           <>
-            <IconButton icon="select" label="Select" onPress={() => selection.replace([])} />
+            <IconButton icon="select" label="Select" onPress={selection.begin} />
             <IconButton
               tonal
               icon="add"
@@ -128,8 +128,8 @@ export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
         open={sheet === 'sort'}
         title="Sort by"
         onClose={closeSheet}
-        items={SORT_OPTIONS.map(({ value, label }) => ({
-          label,
+        items={SHELF_SORTS.map((value) => ({
+          label: SORT_LABELS[value],
           selected: value === sort,
           onPress: () => change({ sort: value }),
         }))}

@@ -5,7 +5,8 @@ import { useAndroidBack } from '@/ui/use-android-back';
 export interface Selection {
   /** Null unless several are being selected. */
   ids: ReadonlySet<string> | null;
-  replace: (ids: string[]) => void;
+  begin: () => void;
+  add: (ids: string[]) => void;
   toggle: (id: string) => void;
   end: () => void;
 }
@@ -17,7 +18,8 @@ export function useSelection(): Selection {
   return {
     ids,
     end,
-    replace: (all) => setIds(new Set(all)),
+    begin: () => setIds(new Set()),
+    add: (more) => setIds((current) => current && new Set([...current, ...more])),
     toggle: (id) =>
       setIds((current) => {
         const next = new Set(current);

@@ -135,7 +135,7 @@ const useStyles = makeStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: 2,
-    maxWidth: scalable(280),
+    maxWidth: scalable(230),
     paddingHorizontal: space.md,
     paddingVertical: 10,
     backgroundColor: colors.selected,

@@ -44,7 +44,7 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
   const warning = stockWarning(fragrance);
   const left = balanceText(fragrance, format) + (fragrance.tracked ? ' left' : '');
   return (
-    <Row spread>
+    <Row gap="xs" style={styles.layer}>
       <Row gap="md" wrap={false} style={styles.scent}>
         <FragranceVessel fragrance={fragrance} />
         <View style={styles.words}>
@@ -71,6 +71,8 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
 }
 
 const styles = StyleSheet.create({
-  scent: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(116) },
+  // Where the stepper drops below the name, it stays under the right thumb.
+  layer: { justifyContent: 'flex-end' },
+  scent: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(136) },
   words: { flex: 1 },
 });

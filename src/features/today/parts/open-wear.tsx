@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_LAYERS, numberFields } from '@/domain/fields';
 import type { Day, WearLayer } from '@/domain/model';
 import type { WearDraft } from '@/domain/wears';
+import { EmptiedNotice } from '@/features/wears/emptied-notice';
 import { FragrancePicker } from '@/features/wears/fragrance-picker';
 import type { FragranceSummary } from '@/store/queries/summary';
 import type { TodayWear } from '@/store/queries/today';
@@ -15,10 +16,10 @@ import { Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { CardSection } from './card-section';
+import { CardAction } from './card-action';
+import { useCardStyles } from './card-styles';
 import { LayerRow } from './layer-row';
 import { Review, type ReviewProps } from './review';
-import { StockNotice } from './stock-notice';
 import { whenText } from './wear-words';
 
 const MAX_SPRAYS = numberFields.sprays.max;
@@ -40,6 +41,7 @@ export function OpenWear({
   onCollapse,
   onAnother,
 }: Props): ReactElement {
+  const card = useCardStyles();
   const format = useFormat();
   const [adding, setAdding] = useState(false);
   const { id, layers } = wear;
@@ -90,42 +92,30 @@ export function OpenWear({
           <Review wear={wear} edit={edit} onReview={onReview} />
         </Column>
       </Column>
-      <CardSection style={styles.actions}>
-        <Button
-          variant="text"
-          small
+      <View style={[card.band, styles.actions]}>
+        <CardAction
           icon="layers"
           label="Add layer"
           disabled={layers.length >= MAX_LAYERS}
           onPress={() => setAdding(true)}
         />
-        <Button
-          variant="text"
-          small
+        <CardAction
           icon="repeat"
           label="Re-spray"
           accessibilityHint="Adds one spray to each layer"
           disabled={layers.some((layer) => layer.sprays >= MAX_SPRAYS)}
           onPress={respray}
         />
-        <Button
-          variant="text"
-          small
-          icon="edit"
-          label="Edit"
-          onPress={() => router.navigate(`/wears/${id}/edit`)}
-        />
-        <Button
-          variant="text"
-          small
-          icon="add"
-          label="Another"
-          aria-label="Log another wear"
-          onPress={onAnother}
-        />
-      </CardSection>
+        <CardAction icon="edit" label="Edit" onPress={() => router.navigate(`/wears/${id}/edit`)} />
+        <CardAction icon="add" label="Another" aria-label="Log another wear" onPress={onAnother} />
+      </View>
       {layers.map(({ fragrance }) => (
-        <StockNotice key={fragrance.id} fragrance={fragrance} />
+        <EmptiedNotice
+          key={fragrance.id}
+          fragrance={fragrance}
+          left={fragrance.balance}
+          style={card.notice}
+        />
       ))}
       <FragrancePicker
         open={adding}
@@ -142,10 +132,5 @@ const styles = StyleSheet.create({
   header: { paddingLeft: space.lg, paddingRight: 2 },
   headerActions: { marginLeft: 'auto' },
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/domain/model';
 import { WearNames } from '@/features/wears/wear-names';
@@ -7,10 +7,10 @@ import type { TodayWear } from '@/store/queries/today';
 import { useFormat } from '@/store/settings-provider';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
+import { useCardStyles } from './card-styles';
 import { namesOf, totalSprays, whenText } from './wear-words';
 
 interface Props {
@@ -23,7 +23,7 @@ interface Props {
 
 /** A wear folded to one line, which opens it. */
 export function WearLine({ wear, today, prominent, onPress }: Props): ReactElement {
-  const styles = useStyles();
+  const card = useCardStyles();
   const format = useFormat();
   const facts = `${whenText(wear, format, today)} · ${format.count(totalSprays(wear), 'spray')}`;
   return (
@@ -32,7 +32,7 @@ export function WearLine({ wear, today, prominent, onPress }: Props): ReactEleme
       aria-expanded={false}
       aria-label={`${namesOf(wear).join(' + ')}, ${facts.replaceAll(' ·', ',')}`}
       onPress={onPress}
-      style={[styles.line, prominent ? styles.prominent : styles.ruled]}
+      style={[styles.line, prominent ? styles.prominent : [card.band, styles.compact]]}
     >
       <View style={styles.words}>
         <Text preset="overline">{facts}</Text>
@@ -43,9 +43,9 @@ export function WearLine({ wear, today, prominent, onPress }: Props): ReactEleme
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
   prominent: { paddingVertical: space.lg },
-  ruled: { paddingVertical: 10, borderTopWidth: 1, borderColor: colors.hairline },
+  compact: { paddingVertical: 10 },
   words: { flex: 1, gap: 2 },
-}));
+});

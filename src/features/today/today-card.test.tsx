@@ -1,0 +1,111 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { prepareApp, type TestDevice } from '@test/device';
+import { failStatement } from '@test/fakes/sqlite';
+import { renderApp } from '@test/render-app';
+
+const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const on = (day: string) => ({ when: { day, time: '19:00' } });
+const rating = () => screen.getByRole('adjustable', { name: 'Rating' });
+
+async function start<Result>(prepare: (device: TestDevice) => Promise<Result>) {
+  jest.useFakeTimers({ now: new Date('2026-03-10T09:00:00') });
+  await prepareApp(prepare);
+  await renderApp('/');
+}
+
+const wornLastWeek = (initialAmount?: number) => async (device: TestDevice) => {
+  const id = await device.add({ initialAmount });
+  await device.wear({ [id]: 4 }, on('2026-03-03'));
+};
+
+test('two quick taps on a recent log it once, at its usual dose', async () => {
+  await start(wornLastWeek());
+  const recent = await screen.findByRole('button', { name: 'Log Philosykos, 4 sprays' });
+  await act(() => {
+    recent.props.onClick({ currentTarget: recent, target: recent });
+    recent.props.onClick({ currentTarget: recent, target: recent });
+  });
+  expect(await screen.findByText('99.20 ml left')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sprays')).toHaveDisplayValue('4');
+});
+
+test('the dose follows the stepper and Re-spray, and Undo can be taken back', async () => {
+  await start(wornLastWeek());
+  await press(/^Log Philosykos/);
+  await press('One more');
+  await screen.findByText('99.10 ml left');
+  await press('Re-spray');
+  await screen.findByText('99.00 ml left');
+  expect(screen.getByLabelText('Sprays')).toHaveDisplayValue('6');
+  await press('4 stars', 'radio');
+
+  await press('Undo');
+  await screen.findByText('Wear removed: Philosykos');
+  await screen.findByText('99.60 ml');
+
+  await press('Put it back');
+  await screen.findByText('99.00 ml left');
+  expect(rating()).toHaveAccessibilityValue({ text: '4 of 5 stars' });
+});
+
+test('a second tap on a star keeps the rating, and a later one clears it', async () => {
+  await start(wornLastWeek());
+  await press(/^Log Philosykos/);
+  await press('4 stars', 'radio');
+  await screen.findByRole('radio', { name: '4 stars', checked: true });
+  await press('4 stars', 'radio');
+  await wait(2000);
+  expect(rating()).toHaveAccessibilityValue({ text: '4 of 5 stars' });
+
+  await press('4 stars', 'radio');
+  await waitFor(() => expect(rating()).toHaveAccessibilityValue({ text: 'Not rated' }));
+});
+
+test('yesterday’s unrated wear stays beside the recents until noon', async () => {
+  await start(async (device) => device.wear({ [await device.add()]: 4 }, on('2026-03-09')));
+  await screen.findByText(/^Yesterday · /);
+  expect(screen.getByTestId('quick-log')).toBeOnTheScreen();
+
+  jest.setSystemTime(new Date('2026-03-10T11:59:30'));
+  await wait(61_000);
+  expect(screen.queryByText(/^Yesterday · /)).toBeNull();
+});
+
+test('a wear that empties a container offers Mark finished, and one more spray warns', async () => {
+  await start(wornLastWeek(80));
+  await press(/^Log Philosykos/);
+  await screen.findByText('This wear empties Philosykos.');
+  await press('One more');
+  await screen.findByText('This wear takes Philosykos below zero.');
+  await press('Mark finished');
+  expect(await screen.findByRole('button', { name: /Bottle, Finished/ })).toBeOnTheScreen();
+});
+
+test('a failed write says so and changes nothing, and the next try works', async () => {
+  await start(wornLastWeek());
+  await screen.findByTestId('quick-log');
+  failStatement(1, { matching: /^insert/i });
+  await press(/^Log Philosykos/);
+  await screen.findByText(/nothing was changed/);
+  await press(/^Log Philosykos/);
+  await screen.findByText('99.20 ml left');
+
+  failStatement(1, { matching: /^insert/i });
+  await press('One more');
+  await screen.findByText(/nothing was changed/);
+  await waitFor(() => expect(screen.getByLabelText('Sprays')).toHaveDisplayValue('4'));
+});
+
+test('a bottle and its decant are told apart', async () => {
+  await start(async (device) => {
+    await device.wear({ [await device.add()]: 4 }, on('2026-03-03'));
+    await device.wear({ [await device.add({ format: 'decant' })]: 2 }, on('2026-03-04'));
+  });
+  await screen.findByRole('button', { name: 'Log Philosykos, Decant, 2 sprays' });
+  expect(
+    screen.getByRole('button', { name: 'Log Philosykos, Bottle, 4 sprays' }),
+  ).toBeOnTheScreen();
+});

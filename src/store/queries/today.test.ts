@@ -1,0 +1,50 @@
+import { openDevice } from '@test/device';
+import { queryPlan, recordStatements } from '@test/fakes/sqlite';
+import { sampleData } from '@test/sample-data';
+
+import { getToday } from './today';
+
+const on = (day: string, time: string) => ({ when: { day, time } });
+
+test('the card gets the wears from yesterday on, with what is left, and the usual doses', async () => {
+  const device = await openDevice({ now: Date.parse('2026-03-10T12:00:00Z') });
+  const fig = await device.add();
+  const iso = await device.add({ name: 'Molecule 01' });
+  await device.wear({ [fig]: 4 }, on('2026-03-07', '08:00'));
+  await device.wear({ [fig]: 4 }, on('2026-03-08', '23:59'));
+  await device.wear({ [iso]: 2, [fig]: 1 }, on('2026-03-09', '00:00'));
+  await device.wear({ [fig]: 7 }, on('2026-03-10', '08:00'));
+
+  const { wears, recents } = await device.store.read((db) => getToday(db, '2026-03-10'));
+
+  expect(wears).toMatchObject([
+    {
+      day: '2026-03-10',
+      layers: [{ sprays: 7, fragrance: { name: 'Philosykos', balance: 9840 } }],
+    },
+    { day: '2026-03-09', layers: [{ fragrance: { name: 'Molecule 01' } }, { sprays: 1 }] },
+  ]);
+  expect(recents).toMatchObject([
+    { layers: [{ fragranceId: fig, sprays: 4 }] },
+    {
+      layers: [
+        { fragranceId: iso, sprays: 2 },
+        { fragranceId: fig, sprays: 1 },
+      ],
+    },
+  ]);
+});
+
+test('it takes four statements, and none reads or sorts a whole table', async () => {
+  const device = await openDevice();
+  await device.load(sampleData({ fragrances: 50, wears: 300, now: device.clock.now }));
+  const statements = recordStatements();
+
+  await device.store.read((db) => getToday(db, '2026-03-09'));
+
+  expect(statements).toHaveLength(4);
+  const steps = [...statements].flatMap((statement) => queryPlan(statement));
+  const scans = steps.filter((step) => /^SCAN (?!recent|chain|json_each|\()/.test(step));
+  // This one walks the index backwards and stops at its limit.
+  expect(scans).toEqual([expect.stringMatching(/^SCAN wears USING .*INDEX wears_by_day/)]);
+});
