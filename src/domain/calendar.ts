@@ -29,7 +29,11 @@ export function weeksOf(day: Day, span: CalendarSpan, firstWeekday: number): Day
   );
 }
 
-/** A day of the week or month before or after that of `day`. */
-export function turnPage(day: Day, span: CalendarSpan, by: 1 | -1): Day {
-  return span === 'week' ? addDays(day, by * WEEK) : startOfMonth(day, by);
+/** The last day of the week or month before or after that of `day`. */
+export function turnPage(day: Day, span: CalendarSpan, by: 1 | -1, firstWeekday: number): Day {
+  const following =
+    span === 'week'
+      ? addDays(startOfWeek(day, firstWeekday), (by + 1) * WEEK)
+      : startOfMonth(day, by + 1);
+  return addDays(following, -1);
 }

@@ -2,7 +2,7 @@ import { sameMonth } from './calendar';
 import { addDays, daysBetween } from './days';
 import type { Day } from './model';
 
-/** A longer run of empty days takes one line. */
+/** So many empty days get a line each. A longer run shares one. */
 const MAX_EMPTY_LINES = 3;
 
 /** `days` without a wear, of which `day` is the latest. */
@@ -28,13 +28,14 @@ export interface DiaryFrame {
   withGaps: boolean;
 }
 
-function gapsBetween(day: Day, latest: Day): Gap[] {
+/** At the top the latest days keep their own lines, since they are the likeliest to be filled in. */
+function gapsBetween(day: Day, latest: Day, atTop: boolean): Gap[] {
   const days = Math.max(0, daysBetween(day, latest));
-  if (days > MAX_EMPTY_LINES) return [{ kind: 'gap', day: latest, days }];
-  return Array.from({ length: days }, (_, back) => ({
+  const single = days <= MAX_EMPTY_LINES ? days : atTop ? MAX_EMPTY_LINES - 1 : 0;
+  return Array.from({ length: Math.min(days, single + 1) }, (_, back) => ({
     kind: 'gap',
     day: addDays(latest, -back),
-    days: 1,
+    days: back < single ? 1 : days - single,
   }));
 }
 
@@ -53,7 +54,7 @@ export function placeInDiary(
     if (!sameMonth(shown, next)) lead.push({ kind: 'month', day: next });
     shown = next;
   };
-  for (const gap of withGaps ? gapsBetween(day, latestEmpty) : []) {
+  for (const gap of withGaps ? gapsBetween(day, latestEmpty, !dayAbove) : []) {
     reach(gap.day);
     lead.push(gap);
   }

@@ -23,7 +23,7 @@ import { monthName } from './wear-words';
 interface Props {
   hidden: boolean;
   today: Day;
-  /** The day that the log starts at. */
+  /** The day that the log starts at. Turning a page moves it too. */
   chosen: Day;
   filters: LogFilters;
   onJump: (day: Day) => void;
@@ -41,23 +41,18 @@ export function Calendar({
   const format = useFormat();
   const { firstWeekday } = useRegion();
   const [span, setSpan] = useState<CalendarSpan>('week');
-  // A turned page lasts until another day is chosen.
-  const [turned, setTurned] = useState<{ from: Day; to: Day } | null>(null);
-  const page = turned?.from === chosen ? turned.to : chosen;
-  const weeks = weeksOf(page, span, firstWeekday);
+  const weeks = weeksOf(chosen, span, firstWeekday);
   const first = weeks[0]![0]!;
   const last = weeks.at(-1)!.at(-1)!;
   const marks = useLiveQuery(readMarks, filters, first, last);
-  const showsToday = span === 'week' ? first <= today && today <= last : sameMonth(page, today);
+  const showsToday = span === 'week' ? today <= last : sameMonth(chosen, today);
   const filtered = countFilters(filters) > 0;
 
   function turn(by: 1 | -1): void {
-    const next = turnPage(page, span, by);
-    setTurned({ from: chosen, to: next < today ? next : today });
+    onJump(turnPage(chosen, span, by, firstWeekday));
   }
 
   function jump(day: Day): void {
-    setTurned(null);
     setSpan('week');
     onJump(day);
   }
@@ -71,10 +66,10 @@ export function Calendar({
           onPress={() => setSpan(span === 'week' ? 'month' : 'week')}
           style={styles.title}
         >
-          <Text preset="button">{monthName(page, format)}</Text>
+          <Text preset="button">{monthName(chosen, format)}</Text>
           <Icon name={span === 'week' ? 'down' : 'up'} size={16} tone="accent" />
         </Touchable>
-        {(chosen !== today || !showsToday) && (
+        {chosen !== today && (
           <Button small variant="text" label="Today" onPress={() => jump(today)} />
         )}
         <View style={styles.week}>
@@ -99,7 +94,7 @@ export function Calendar({
       {weeks.map((week, row) => (
         <View key={row} style={styles.week}>
           {week.map((day, column) => {
-            if (span === 'month' && !sameMonth(day, page))
+            if (span === 'month' && !sameMonth(day, chosen))
               return <View key={column} style={styles.cell} />;
             const wears =
               marks?.first === first && marks.last === last ? (marks.counts[day] ?? 0) : undefined;

@@ -4,7 +4,7 @@ import { useToday } from '@/platform/use-clock';
 import { useFormat } from '@/store/settings-provider';
 import { ActiveFilters, type ActiveFilter } from '@/ui/search-bar';
 
-import { NO_FILTERS, ratingLabel, type LogFilters } from './log-filters';
+import { NO_FILTERS, type LogFilters } from './log-filters';
 import { useFragranceLabel } from './use-fragrance-label';
 
 interface Props {
@@ -32,7 +32,9 @@ export function FilterChips({ filters, onChange }: Props): ReactElement {
         ...occasions.map((label) =>
           chip(label, { occasions: occasions.filter((other) => other !== label) }),
         ),
-        ...(minRating ? [chip(ratingLabel(minRating), { minRating: null })] : []),
+        ...(minRating
+          ? [chip(minRating === 5 ? '5 stars' : `${minRating}+ stars`, { minRating: null })]
+          : []),
         ...(fragranceId ? [chip(fragrance, { fragranceId: null })] : []),
       ]}
       onClear={() => onChange(NO_FILTERS)}

@@ -10,13 +10,18 @@ import { DateField } from '@/ui/date-field';
 import { FieldError, Labelled } from '@/ui/labelled';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
+import { Stars } from '@/ui/stars';
 import { scalable } from '@/ui/typography';
 
 import { FragrancePicker } from '../fragrance-picker';
-import { countFilters, NO_FILTERS, ratingLabel, type LogFilters } from './log-filters';
+import { countFilters, NO_FILTERS, type LogFilters } from './log-filters';
 import { useFragranceLabel } from './use-fragrance-label';
 
-const RATINGS = [1, 2, 3, 4, 5].map((value) => ({ value, label: ratingLabel(value) }));
+const RATINGS = [1, 2, 3, 4, 5].map((value) => ({
+  value,
+  label: value === 5 ? '5' : `${value}+`,
+  leading: <Stars value={1} of={1} />,
+}));
 
 interface ControlsProps {
   filters: LogFilters;
@@ -92,12 +97,14 @@ function Controls({ filters, onChange }: ControlsProps): ReactElement {
       {occasions.length > 0 && (
         <MultiChipGroup
           label="Occasion"
+          columns={3}
           options={occasions.map((label) => ({ value: label, label }))}
           values={filters.occasions}
           onChange={(chosen) => set({ occasions: chosen })}
         />
       )}
       <ChipGroup
+        fill
         label="Minimum rating"
         options={RATINGS}
         value={filters.minRating}

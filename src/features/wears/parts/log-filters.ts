@@ -13,7 +13,3 @@ export const NO_FILTERS: LogFilters = {
 export function countFilters({ from, to, occasions, minRating, fragranceId }: LogFilters): number {
   return [from ?? to, ...occasions, minRating, fragranceId].filter(Boolean).length;
 }
-
-export function ratingLabel(minRating: number): string {
-  return minRating === 5 ? '5 stars' : `${minRating}+ stars`;
-}

@@ -26,6 +26,7 @@ export function OccasionField({ control, initial }: Props): ReactElement | null 
   return (
     <ChipGroup
       label="Occasion"
+      columns={labels.size === 4 ? 4 : 3}
       options={[...labels].map((label) => ({ value: label, label }))}
       value={field.value}
       onChange={field.onChange}

@@ -13,6 +13,7 @@ import { Facts } from '@/ui/facts';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import type { ScreenHeaderProps } from '@/ui/screen-header';
+import { SectionHeading } from '@/ui/section-heading';
 import { usePane } from '@/ui/split-view';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
@@ -34,7 +35,6 @@ interface Props {
 export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
   const wear = useLiveQuery(getWear, id);
   const wears = useWearCommands();
-  const { besideList } = usePane();
   const [confirming, setConfirming] = useState(false);
 
   async function remove(): Promise<void> {
@@ -53,7 +53,7 @@ export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
   if (wear === null) return <MissingWear />;
   return (
     <Screen back={back}>
-      <Heading wear={wear} style={besideList && styles.besideList} />
+      <Heading wear={wear} />
       <Row>
         <Button
           grow
@@ -71,6 +71,12 @@ export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
       </Row>
       <Impressions wear={wear} />
       <WornLayers layers={wear.layers} />
+      {wear.notes !== '' && (
+        <Column gap="sm">
+          <SectionHeading large title="Notes" />
+          <Text selectable>{wear.notes}</Text>
+        </Column>
+      )}
       <Button
         variant="dangerText"
         icon="delete"
@@ -94,12 +100,13 @@ export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
   );
 }
 
-function Heading({ wear, style }: { wear: Wear; style: object | false }): ReactElement {
+function Heading({ wear }: { wear: Wear }): ReactElement {
+  const { besideList } = usePane();
   const format = useFormat();
   const zone = foreignZone(wear);
   const time = wornTime(wear, format) + (zone ? ` (${zone})` : '');
   return (
-    <Column gap="xs" style={style}>
+    <Column gap="xs" style={besideList && styles.besideList}>
       <Text preset="callout" tone="secondary">
         {longDay(localTime(wear.wornAt, wear.utcOffset).day, format)}
       </Text>
@@ -117,7 +124,7 @@ function Heading({ wear, style }: { wear: Wear; style: object | false }): ReactE
 
 function Impressions({ wear }: { wear: Wear }): ReactElement {
   const format = useFormat();
-  const { occasion, rating, longevityHours, notes } = wear;
+  const { occasion, rating, longevityHours } = wear;
   const stars = rating && (
     <View role="img" aria-label={format.count(rating, 'star')} style={styles.stars}>
       <Stars value={rating} size={18} />
@@ -132,7 +139,6 @@ function Impressions({ wear }: { wear: Wear }): ReactElement {
           label: 'Longevity',
           value: longevityHours === null ? 'Not noted' : `${format.number(longevityHours)} h`,
         },
-        ...(notes ? [{ label: 'Notes', value: notes, wide: true }] : []),
       ]}
     />
   );

@@ -35,7 +35,7 @@ export function WhenFields({ control, saved }: Props): ReactElement {
       <Row>
         <DateField
           hideLabel
-          label="Date"
+          label="Date worn"
           value={shown.day}
           max={untouched.day > today ? untouched.day : today}
           onChange={(day) => day && change({ ...shown, day })}
@@ -43,7 +43,7 @@ export function WhenFields({ control, saved }: Props): ReactElement {
         />
         <TimeField
           hideLabel
-          label="Time"
+          label="Time worn"
           value={shown.time}
           onChange={(time) => change({ ...shown, time })}
           style={styles.time}
