@@ -9,7 +9,7 @@ import { makeStyles } from '@/ui/theme';
 import { radius, size, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { dayNumber, longDay } from './wear-words';
+import { dayNumber, longDay } from '../wear-words';
 
 const MAX_DOTS = 3;
 /** Seven to a line leave no room for more. */

@@ -18,7 +18,7 @@ import { Touchable } from '@/ui/touchable';
 
 import { CalendarDay } from './calendar-day';
 import { countFilters, type LogFilters } from './log-filters';
-import { monthName } from './wear-words';
+import { monthName } from '../wear-words';
 
 interface Props {
   hidden: boolean;

@@ -14,7 +14,7 @@ import { Touchable } from '@/ui/touchable';
 import { scalable } from '@/ui/typography';
 
 import { WearNames } from '../wear-names';
-import { dayNumber, longDay, monthName, totalSprays, wornTime } from './wear-words';
+import { dayNumber, longDay, monthName, totalSprays, wornTime } from '../wear-words';
 
 interface WearRowProps {
   entry: DiaryEntry;

@@ -10,7 +10,6 @@ import { DateField } from '@/ui/date-field';
 import { FieldError, Labelled } from '@/ui/labelled';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
-import { Stars } from '@/ui/stars';
 import { scalable } from '@/ui/typography';
 
 import { FragrancePicker } from '../fragrance-picker';
@@ -20,7 +19,6 @@ import { useFragranceLabel } from './use-fragrance-label';
 const RATINGS = [1, 2, 3, 4, 5].map((value) => ({
   value,
   label: value === 5 ? '5' : `${value}+`,
-  leading: <Stars value={1} of={1} />,
 }));
 
 interface ControlsProps {
@@ -106,6 +104,7 @@ function Controls({ filters, onChange }: ControlsProps): ReactElement {
       <ChipGroup
         fill
         label="Minimum rating"
+        aside="Stars"
         options={RATINGS}
         value={filters.minRating}
         onChange={(minRating) => set({ minRating })}

@@ -23,7 +23,7 @@ import { space } from '@/ui/tokens';
 import { useWearCommands } from '../use-wear-commands';
 import { WearNames } from '../wear-names';
 import { MissingWear } from './missing-wear';
-import { foreignZone, longDay, totalSprays, wornTime } from './wear-words';
+import { foreignZone, longDay, totalSprays, wornTime } from '../wear-words';
 import { WornLayers } from './worn-layers';
 
 interface Props {

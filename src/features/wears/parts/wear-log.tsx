@@ -84,11 +84,7 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
       scroll={false}
       toolbar={
         <>
-          <SearchBar
-            placeholder="Search names and notes"
-            value={search}
-            onChangeText={changeSearch}
-          >
+          <SearchBar placeholder="Names and notes" value={search} onChangeText={changeSearch}>
             <ToolbarButton
               icon="filter"
               label="Filter"

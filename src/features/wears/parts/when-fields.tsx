@@ -10,7 +10,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import type { WearControl } from './wear-values';
-import { foreignZone } from './wear-words';
+import { foreignZone } from '../wear-words';
 
 interface Props {
   control: WearControl;
