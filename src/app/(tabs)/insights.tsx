@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { InsightsScreen as default } from '@/features/insights/insights-screen';

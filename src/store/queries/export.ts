@@ -1,12 +1,17 @@
 import { sql } from 'drizzle-orm';
 
 import type { ExportedFragrance, ExportedWear } from '@/domain/export/records';
+import type { SummaryFacts } from '@/domain/export/summary';
+import type { Overview, Rotation } from '@/domain/insights/figures';
+import type { Period, Scope } from '@/domain/insights/period';
 import { compareText } from '@/domain/text';
 
 import { jsonObject, readRows } from '../bulk';
 import type { Db } from '../driver';
 import { fragranceRecord, wearRecord } from '../records';
 import { fragrances, wears } from '../schema';
+import { readOverview } from './insights/overview';
+import { readRotation } from './insights/rotation';
 import { balance, tracked } from './summary';
 
 const exportedFragrance = jsonObject({
@@ -48,4 +53,23 @@ export async function readExportedFragrances(db: Db): Promise<KeyedFragrance[]> 
 export async function readExportedWears(db: Db): Promise<ExportedWear[]> {
   const rows = await readRows<ExportedWear>(db, wears, exportedWear);
   return rows.sort((a, b) => a.wornAt - b.wornAt || compareText(a.id, b.id));
+}
+
+export async function readSummaryFacts(
+  db: Db,
+  scope: Omit<Scope, 'period'>,
+): Promise<SummaryFacts> {
+  const figures = async (period: Period): Promise<Overview & Rotation> => ({
+    ...(await readOverview(db, { ...scope, period })),
+    ...(await readRotation(db, { ...scope, period })),
+  });
+  return {
+    fragrances: await readExportedFragrances(db),
+    recent: await figures({ kind: 'days', count: 30 }),
+    allTime: await figures({ kind: 'all' }),
+  };
+}
+
+export async function countExported(db: Db): Promise<{ fragrances: number; wears: number }> {
+  return { fragrances: await db.$count(fragrances), wears: await db.$count(wears) };
 }

@@ -53,8 +53,12 @@ function combinations(scope: Scope, limit: number, offset = 0): SQL {
   const scentIds = sql`
     select distinct coalesce(s.scentId, l.fragranceId) as id
     from wear_layers l left join siblings s on s.id = l.fragranceId where l.wearId = c.wearId`;
+  const withStandIn = sql`
+    select l.wearId from siblings s cross join wear_layers l on l.fragranceId = s.id
+    where s.id <> s.scentId and ${layerInPeriod(scope)}`;
   const ofScents = sql`
-    select (select group_concat(id, ' ' order by id) from (${scentIds})) as combination,
+    select iif(wearId in (${withStandIn}),
+        (select group_concat(id, ' ' order by id) from (${scentIds})), combination) as combination,
       sum(wears) as wears, max(latest) as latest, wearId
     from (${ofContainers}) c group by 1`;
   return sql`(

@@ -1,0 +1,1 @@
+export { CombinationsScreen as default } from '@/features/insights/list-screens';

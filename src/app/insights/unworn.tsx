@@ -1,0 +1,1 @@
+export { UnwornScreen as default } from '@/features/insights/list-screens';

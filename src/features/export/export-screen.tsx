@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { Fragment, useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useGoBack } from '@/features/shell/use-go-back';
+import { shareFile } from '@/platform/files';
+import { nextPaint } from '@/platform/next-paint';
+import { useToday } from '@/platform/use-clock';
+import { countExported } from '@/store/queries/export';
+import { useFormat, useSettings } from '@/store/settings-provider';
+import { useStore } from '@/store/store-provider';
+import { useLiveQuery } from '@/store/use-live-query';
+import { IconDisc } from '@/ui/empty-state';
+import { Icon } from '@/ui/icon';
+import { Divider } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+
+import { buildExport, type ExportKind } from './export-files';
+
+type Outcome = { name: string } | 'failed' | null;
+
+const ROW = { paddingVertical: space.lg };
+
+export function ExportScreen(): ReactElement {
+  const goBack = useGoBack('/settings');
+  const store = useStore();
+  const format = useFormat();
+  const { accent } = useColors();
+  const options = { today: useToday(), together: useSettings().countScentsTogether, format };
+  const counts = useLiveQuery(countExported);
+  const [busy, setBusy] = useState<ExportKind | null>(null);
+  const [outcome, setOutcome] = useState<Outcome>(null);
+
+  async function share(kind: ExportKind): Promise<Outcome> {
+    await nextPaint();
+    const file = await buildExport(store, kind, options);
+    await shareFile(file);
+    return { name: file.name };
+  }
+
+  async function start(kind: ExportKind): Promise<void> {
+    // Android throws if a second share sheet is asked for while one is open.
+    if (busy) return;
+    setBusy(kind);
+    setOutcome(null);
+    setOutcome(await share(kind).catch(() => 'failed' as const));
+    setBusy(null);
+  }
+
+  const files = [
+    {
+      kind: 'fragrances',
+      label: 'Fragrances CSV',
+      icon: 'bottle',
+      detail: counts && `${format.count(counts.fragrances, 'fragrance')}, with the amounts left`,
+    },
+    {
+      kind: 'wears',
+      label: 'Wears CSV',
+      icon: 'diary',
+      detail: counts && `${format.count(counts.wears, 'wear')}, with layers, ratings and notes`,
+    },
+    {
+      kind: 'summary',
+      label: 'Text summary',
+      icon: 'text',
+      detail: 'Your shelf and what you wear most, to read',
+    },
+  ] as const;
+
+  return (
+    <Screen title="Export" back={{ label: 'Settings', onPress: goBack }}>
+      <Text preset="callout" tone="secondary">
+        Each file is made on this device, and goes only where you send it.
+      </Text>
+      <View>
+        {files.map(({ kind, label, icon, detail }, index) => (
+          <Fragment key={kind}>
+            {index > 0 && <Divider />}
+            <ListRow
+              label={label}
+              detail={detail ?? ' '}
+              aria-busy={busy === kind}
+              leading={<IconDisc icon={icon} />}
+              trailing={
+                busy === kind ? (
+                  <ActivityIndicator aria-hidden color={accent} />
+                ) : (
+                  <Icon name="share" tone="accent" />
+                )
+              }
+              onPress={() => void start(kind)}
+              style={ROW}
+            />
+          </Fragment>
+        ))}
+      </View>
+      {outcome === 'failed' ? (
+        <Notice
+          tone="error"
+          title="The file couldn’t be exported"
+          message="Your records are unchanged. Check that this device has free space, then try again."
+        />
+      ) : (
+        outcome && <Notice tone="success" message={`Created ${outcome.name}`} />
+      )}
+      <Notice
+        message="An export leaves out the amount ledger. To keep everything, or to move to another device, make a backup."
+        actions={[
+          { label: 'Go to Backup & Restore', onPress: () => router.push('/settings/backup') },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { periodFromKey, type Scope } from '@/domain/insights/period';
+import { periodName } from '@/domain/insights/words';
+import { useGoBack } from '@/features/shell/use-go-back';
+import { useToday } from '@/platform/use-clock';
+import { usePagedQuery } from '@/store/use-live-query';
+import { EmptyState } from '@/ui/empty-state';
+import { Divider } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { COMBINATIONS, FAVORITES, UNWORN, type Ranking } from './parts/rankings';
+import { ROW_HEIGHT } from './parts/rows';
+import { useScope } from './parts/use-scope';
+
+function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
+  const goBack = useGoBack('/insights');
+  const params = useLocalSearchParams<{ period?: string }>();
+  const scope: Scope = useScope(periodFromKey(params.period, useToday()));
+  const { rows, loadMore } = usePagedQuery(ranking.list, scope);
+  return (
+    <Screen
+      title={ranking.title}
+      back={{ label: 'Insights', onPress: goBack }}
+      toolbar={<Text preset="meta">{`${periodName(scope.period)} · ${ranking.rule}`}</Text>}
+      scroll={false}
+    >
+      <List
+        items={rows}
+        keyOf={ranking.keyOf}
+        rowHeight={ROW_HEIGHT + 1}
+        renderItem={(row) => (
+          <View style={styles.row}>
+            <ranking.Row row={row} today={scope.today} />
+            <Divider />
+          </View>
+        )}
+        extraData={scope.today}
+        empty={<EmptyState title="Nothing here" message={ranking.empty} />}
+        onEndReached={loadMore}
+      />
+    </Screen>
+  );
+}
+
+export function FavoritesScreen(): ReactElement {
+  return <ListScreen ranking={FAVORITES} />;
+}
+
+export function UnwornScreen(): ReactElement {
+  return <ListScreen ranking={UNWORN} />;
+}
+
+export function CombinationsScreen(): ReactElement {
+  return <ListScreen ranking={COMBINATIONS} />;
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: space.margin } });
