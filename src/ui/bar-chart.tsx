@@ -12,7 +12,7 @@ interface BarChartProps {
   values: readonly number[];
   /** Evenly spaced up the axis, without 0. The last is its top. */
   ticks: readonly { value: number; label: string }[];
-  /** Spread evenly along the foot. */
+  /** One for each bar, or a few to spread from end to end. */
   footLabels: readonly string[];
   /** The bar that stands out, and that a screen reader is on. */
   marked: number | null;
@@ -103,7 +103,11 @@ export function BarChart({
         </View>
         <View aria-hidden style={styles.foot}>
           {footLabels.map((text, index) => (
-            <Text key={index} preset="caption" style={styles.footLabel}>
+            <Text
+              key={index}
+              preset="caption"
+              style={footLabels.length === values.length ? styles.underBar : styles.spread}
+            >
               {text}
             </Text>
           ))}
@@ -151,8 +155,9 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.accent,
     pointerEvents: 'none',
   },
-  foot: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
-  footLabel: { flexShrink: 1 },
+  foot: { flexDirection: 'row', justifyContent: 'space-between' },
+  underBar: { flex: 1, textAlign: 'center' },
+  spread: { flexShrink: 1 },
   axis: { flexDirection: 'column-reverse', minWidth: space.lg, marginTop: -space.sm },
   tick: { flex: 1 },
 }));

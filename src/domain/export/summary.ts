@@ -78,7 +78,7 @@ function wearing(figures: Overview & Rotation, format: Formatter): Paragraph[] {
 
 function shelves(fragrances: SummaryFacts['fragrances'], format: Formatter): Paragraph[] {
   const line = ({ balance, size, status, ...fragrance }: ExportedFragrance): string => {
-    const name = described({ ...fragrance, containers: 1 });
+    const name = `• ${described({ ...fragrance, containers: 1 })}`;
     if (status !== 'owned' || balance === null || size === null) return name;
     return `${name}: ${format.volume(balance)} of ${format.size(size)}`;
   };

@@ -19,6 +19,9 @@ const DATE_STYLES = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   month: { month: 'long', year: 'numeric' },
 } as const;
+const INITIAL_STYLES = { day: { weekday: 'narrow' }, month: { month: 'narrow' } } as const;
+/** Up to this many bars each have a letter under them. */
+const MOST_INITIALS = 12;
 
 export function chartWords({ scope, bars }: Overview, format: Formatter): ChartWords {
   const { period, today } = scope;
@@ -30,23 +33,23 @@ export function chartWords({ scope, bars }: Overview, format: Formatter): ChartW
     return `${isToday ? 'Today' : format.date(start, DATE_STYLES[unit])}: ${format.count(wears, 'wear')}`;
   };
   const footLabel = ({ start }: WearBar): string => {
-    if (unit === 'day' && start === today) return 'Today';
-    const day = unit === 'day' ? 'numeric' : undefined;
-    const year = period.kind === 'all' ? 'numeric' : undefined;
-    return format.date(start, { day, month: 'short', year });
+    if (unit === 'month') return format.date(start, { month: 'short', year: 'numeric' });
+    return start === today ? 'Today' : format.date(start, { day: 'numeric', month: 'short' });
   };
 
   const worn = bars.filter((bar) => bar.wears > 0);
   const busiest = worn.reduce((most, bar) => (bar.wears >= most.wears ? bar : most), bars[0]!);
   const spread = `${format.number(worn.length)} of ${format.count(bars.length, unit)} had a wear.`;
   const peak = worn.length > 0 ? ` The most was ${describe(busiest)}.` : '';
-  // Where the bars are few and wide, a label halfway would stand between two of them.
-  const middle = bars.length % 2 === 1 || bars.length > 12 ? [bars[bars.length >> 1]!] : [];
+  const footLabels =
+    bars.length <= MOST_INITIALS
+      ? bars.map(({ start }) => format.date(start, INITIAL_STYLES[unit]))
+      : [bars[0]!, bars[bars.length >> 1]!, bars.at(-1)!].map(footLabel);
 
   return {
     title,
     summary: `${title}. ${periodName(period)}: ${spread}${peak}`,
-    footLabels: [bars[0]!, ...middle, bars.at(-1)!].map(footLabel),
+    footLabels,
     presentBar: bars.find((bar) => bar.start === barStart(today, unit)),
     describe,
   };

@@ -10,9 +10,10 @@ import { countExported } from '@/store/queries/export';
 import { useFormat, useSettings } from '@/store/settings-provider';
 import { useStore } from '@/store/store-provider';
 import { useLiveQuery } from '@/store/use-live-query';
+import { Button } from '@/ui/button';
 import { IconDisc } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
-import { Divider } from '@/ui/layout';
+import { Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -24,7 +25,7 @@ import { buildExport, type ExportKind } from './export-files';
 
 type Outcome = { name: string } | 'failed' | null;
 
-const ROW = { paddingVertical: space.lg };
+const ROOMY = { paddingVertical: space.lg };
 
 export function ExportScreen(): ReactElement {
   const goBack = useGoBack('/settings');
@@ -69,7 +70,7 @@ export function ExportScreen(): ReactElement {
       kind: 'summary',
       label: 'Text summary',
       icon: 'text',
-      detail: 'Your shelf and what you wear most, to read',
+      detail: 'Your shelf and your most worn',
     },
   ] as const;
 
@@ -95,7 +96,7 @@ export function ExportScreen(): ReactElement {
                 )
               }
               onPress={() => void start(kind)}
-              style={ROW}
+              style={ROOMY}
             />
           </Fragment>
         ))}
@@ -109,12 +110,19 @@ export function ExportScreen(): ReactElement {
       ) : (
         outcome && <Notice tone="success" message={`Created ${outcome.name}`} />
       )}
-      <Notice
-        message="An export leaves out the amount ledger. To keep everything, or to move to another device, make a backup."
-        actions={[
-          { label: 'Go to Backup & Restore', onPress: () => router.push('/settings/backup') },
-        ]}
-      />
+      <View>
+        <Text preset="meta">
+          An export leaves out the amount ledger. To keep everything, or to move to another device,
+          make a backup.
+        </Text>
+        <Row>
+          <Button
+            variant="text"
+            label="Go to Backup & Restore"
+            onPress={() => router.push('/settings/backup')}
+          />
+        </Row>
+      </View>
     </Screen>
   );
 }

@@ -6,7 +6,9 @@ import { readOverview } from '@/store/queries/insights/overview';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
+import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { useWide } from '@/ui/use-wide';
 
 import { Figures } from './parts/figures';
 import { PeriodControl, YearStepper } from './parts/period-control';
@@ -16,23 +18,28 @@ export function InsightsScreen(): ReactElement {
   const [period, setPeriod] = useState<Period>({ kind: 'days', count: 30 });
   const scope = useScope(period);
   const overview = useLiveQuery(readOverview, scope);
+  const wide = useWide();
   const { today } = scope;
+  const years = period.kind === 'year' && (
+    <YearStepper
+      year={period.year}
+      firstDay={overview?.firstDay ?? today}
+      today={today}
+      onChange={setPeriod}
+    />
+  );
 
   return (
     <Screen
       title="Insights"
       fullWidth
-      actions={
-        period.kind === 'year' && (
-          <YearStepper
-            year={period.year}
-            firstDay={overview?.firstDay ?? today}
-            today={today}
-            onChange={setPeriod}
-          />
-        )
+      actions={!wide && years}
+      toolbar={
+        <Row gap="lg">
+          <PeriodControl period={period} today={today} onChange={setPeriod} />
+          {wide && years}
+        </Row>
       }
-      toolbar={<PeriodControl period={period} today={today} onChange={setPeriod} />}
     >
       {!overview ? (
         <Loading />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   DAY_COUNTS,
@@ -13,7 +13,12 @@ import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
-import { size, space } from '@/ui/tokens';
+import { space } from '@/ui/tokens';
+
+import { Cell } from './section';
+
+/** Narrower than this, five segments fit on one line only with a shorter word. */
+const ROOMY_WIDTH = 350;
 
 interface Props {
   today: Day;
@@ -25,21 +30,22 @@ export function PeriodControl({
   today,
   onChange,
 }: Props & { period: Period }): ReactElement {
+  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const year = period.kind === 'year' ? period.year : yearOf(today);
   const options = [
     ...DAY_COUNTS.map((count) => ({ value: String(count), label: `${count} days` })),
     { value: periodKey({ kind: 'year', year }), label: 'Year' },
-    { value: periodKey({ kind: 'all' }), label: 'All time' },
+    { value: periodKey({ kind: 'all' }), label: roomy ? 'All time' : 'All' },
   ];
   return (
-    <View style={styles.control}>
+    <Cell>
       <Segmented
         label="Period"
         options={options}
         value={periodKey(period)}
         onChange={(key) => onChange(periodFromKey(key, today))}
       />
-    </View>
+    </Cell>
   );
 }
 
@@ -71,6 +77,5 @@ export function YearStepper({
 }
 
 const styles = StyleSheet.create({
-  control: { maxWidth: size.readable },
   stepper: { marginRight: -space.md },
 });

@@ -31,23 +31,34 @@ interface ScentRowProps {
   scent: Scent;
   /** The figure beside the name, as a screen reader says it. */
   spoken: string;
+  /** Goes under the figure. */
+  note?: string;
   children: ReactNode;
 }
 
-function ScentRow({ scent, spoken, children }: ScentRowProps): ReactElement {
+function ScentRow({ scent, spoken, note, children }: ScentRowProps): ReactElement {
+  // Isolated, or an Arabic house would turn the whole line round.
+  const house = `\u2068${scent.house}\u2069`;
   return (
     <Touchable
       feedback="highlight"
       aria-label={`${spokenName(scent)}, ${spoken}`}
       testID="insight-row"
       onPress={() => open(scent)}
-      style={[styles.row, styles.pressable]}
+      style={styles.scent}
     >
-      <View style={styles.words}>
-        <Text preset="name">{scent.name}</Text>
-        <Text preset="meta">{[scent.house, ...containerWords(scent)].join(' · ')}</Text>
+      <View style={styles.line}>
+        <Text preset="name" style={styles.words}>
+          {scent.name}
+        </Text>
+        {children}
       </View>
-      {children}
+      <View style={styles.line}>
+        <Text preset="meta" style={styles.words}>
+          {[house, ...containerWords(scent)].join(' · ')}
+        </Text>
+        {note ? <Text preset="meta">{note}</Text> : null}
+      </View>
     </Touchable>
   );
 }
@@ -76,7 +87,7 @@ export function TopRow({ row, most }: { row: WornScent; most: number }): ReactEl
 
 export function TallyRow({ row, most }: { row: Tally; most: number }): ReactElement {
   return (
-    <View accessible style={[styles.row, styles.tally]}>
+    <View accessible style={[styles.line, styles.tally]}>
       <Text style={styles.words}>{row.label}</Text>
       <Share wears={row.wears} most={most} />
     </View>
@@ -88,15 +99,10 @@ export function FavoriteRow({ row }: RowProps<WornScent>): ReactElement {
   const rating = ratingText(row.averageRating!, format);
   const wears = format.count(row.wears, 'wear');
   return (
-    <ScentRow scent={row} spoken={`${rating} stars, ${wears}`}>
-      <View style={styles.aside}>
-        <Text preset="amount" align="right">
-          <Span tone="accent">★</Span> {rating}
-        </Text>
-        <Text preset="meta" align="right">
-          {wears}
-        </Text>
-      </View>
+    <ScentRow scent={row} spoken={`${rating} stars, ${wears}`} note={wears}>
+      <Text preset="amount">
+        <Span tone="accent">★</Span> {rating}
+      </Text>
     </ScentRow>
   );
 }
@@ -116,7 +122,7 @@ export function UnwornRow({ row, today }: RowProps<UnwornScent>): ReactElement {
 export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
   const { count } = useFormat();
   return (
-    <View testID="combination-row" style={[styles.row, styles.combination]}>
+    <View testID="combination-row" style={[styles.line, styles.combination]}>
       <View style={[styles.words, styles.layers]}>
         {row.scents.map((scent, index) => (
           <Touchable
@@ -125,11 +131,15 @@ export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
             onPress={() => open(scent)}
             style={styles.layer}
           >
-            <Text preset="name">
-              {index > 0 && <Span tone="secondary">+ </Span>}
-              {scent.name}
-            </Text>
-            <Text preset="meta">{containerWords(scent).join(' · ')}</Text>
+            {index > 0 && (
+              <Text preset="name" tone="secondary">
+                +
+              </Text>
+            )}
+            <View style={styles.shrink}>
+              <Text preset="name">{scent.name}</Text>
+              <Text preset="meta">{containerWords(scent).join(' · ')}</Text>
+            </View>
           </Touchable>
         ))}
       </View>
@@ -141,22 +151,26 @@ export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  scent: {
+    justifyContent: 'center',
     minHeight: ROW_HEIGHT,
     paddingVertical: 6,
+    paddingHorizontal: space.sm,
+    marginHorizontal: -space.sm,
+    borderRadius: space.sm,
   },
-  pressable: { paddingHorizontal: space.sm, marginHorizontal: -space.sm, borderRadius: space.sm },
   tally: { minHeight: size.chip },
-  combination: { paddingVertical: space.xs },
+  combination: { minHeight: ROW_HEIGHT, paddingVertical: space.xs },
+  shrink: { flexShrink: 1 },
   words: { flex: 1 },
-  bar: { width: '26%' },
+  bar: { width: '30%' },
   aside: { maxWidth: '36%' },
   layers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   layer: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingVertical: 3,
     minHeight: size.touch,
     minWidth: size.touch,
     maxWidth: '100%',
