@@ -1,0 +1,50 @@
+import * as z from 'zod';
+
+import type { Instant } from '../model';
+
+const REMINDER_DELAY = 30 * 86_400_000;
+/** Fragrances and wears: about as many as a person would hate to mend a second time. */
+export const LARGE_IMPORT = 25;
+
+/** What this device knows of its backups. `changes` only ever counts up. */
+const backupLog = z.object({
+  changes: z.number().catch(0),
+  /** What `changes` was at the last backup. */
+  savedChanges: z.number().catch(0),
+  unsavedSince: z.number().catch(0),
+  lastBackupAt: z.number().nullable().catch(null),
+  /** What `changes` was after the last large import. */
+  importedChanges: z.number().catch(0),
+  dismissedAt: z.number().catch(0),
+});
+
+export type BackupLog = z.output<typeof backupLog>;
+
+/** The moment that a backup holds. */
+export interface BackupMark {
+  takenAt: Instant;
+  changes: number;
+}
+
+export function readBackupLog(stored: unknown): BackupLog {
+  return backupLog.parse(stored ?? {});
+}
+
+export function unsavedChanges({ changes, savedChanges }: BackupLog): number {
+  return Math.max(0, changes - savedChanges);
+}
+
+/** What changed while the share sheet was open is still unsaved. */
+export function afterBackup(log: BackupLog, { takenAt, changes }: BackupMark): BackupLog {
+  return { ...log, savedChanges: changes, unsavedSince: takenAt, lastBackupAt: takenAt };
+}
+
+export function afterDismissal(log: BackupLog, now: Instant): BackupLog {
+  return { ...log, importedChanges: 0, dismissedAt: now };
+}
+
+export function reminderReason(log: BackupLog, now: Instant): 'import' | 'time' | null {
+  if (unsavedChanges(log) === 0) return null;
+  if (log.importedChanges > log.savedChanges) return 'import';
+  return now - Math.max(log.unsavedSince, log.dismissedAt) >= REMINDER_DELAY ? 'time' : null;
+}

@@ -1,0 +1,3 @@
+declare module 'canonicalize' {
+  export default function canonicalize(value: unknown): string | undefined;
+}

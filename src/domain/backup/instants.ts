@@ -1,0 +1,39 @@
+import { isDay } from '../days';
+import type { Instant } from '../model';
+import type { Zone } from '../moment';
+
+const MINUTE = 60_000;
+const ISO_8601 =
+  /^(\d{4}-\d\d-(\d\d))[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:(Z)|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/i;
+
+export interface WrittenInstant {
+  instant: Instant;
+  /** Minutes east of UTC, if the text has an offset. `Z` is none. */
+  offset: number | null;
+}
+
+/** Null unless the text is an ISO 8601 date and time. One without a zone is the device's time. */
+export function parseInstant(text: string, zone: Zone): WrittenInstant | null {
+  const match = ISO_8601.exec(text);
+  if (!match) return null;
+  const [, day, dayOfMonth, time, seconds = '00', fraction = '', z, sign, hours, minutes] = match;
+  const clock = Date.parse(`${day}T${time}:${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}Z`);
+  // Date.parse rolls 30 February over into March.
+  if (Number.isNaN(clock) || (dayOfMonth! > '28' && !isDay(day!))) return null;
+  if (z) return { instant: clock, offset: null };
+  if (!sign) return { instant: zone.instantAt(day!, time!) + (clock % MINUTE), offset: null };
+  const size = Number(hours) * 60 + Number(minutes ?? 0);
+  const offset = sign === '-' ? 0 - size : size;
+  return { instant: clock - offset * MINUTE, offset };
+}
+
+export function instantText(instant: Instant): string {
+  return new Date(instant).toISOString();
+}
+
+/** "2026-03-10T08:00:00.000+09:00". UTC is "+00:00", since `Z` would mean the reader's zone. */
+export function zonedInstantText(instant: Instant, offset: number): string {
+  const clock = instantText(instant + offset * MINUTE).slice(0, -1);
+  const size = instantText(Math.abs(offset) * MINUTE).slice(11, 16);
+  return `${clock}${offset < 0 ? '-' : '+'}${size}`;
+}

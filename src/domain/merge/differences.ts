@@ -1,0 +1,95 @@
+import { localTime } from '../days';
+import { fullName } from '../labels';
+import type { Dataset, Day, Fragrance, Wear } from '../model';
+import { sameContent } from './same-content';
+
+export const ENTITIES = [
+  'fragrances',
+  'wears',
+  'layers',
+  'entries',
+  'occasions',
+  'settings',
+] as const;
+export type Entity = (typeof ENTITIES)[number];
+
+/** The ids of the records that one data set has added, edited and deleted against another. */
+export interface Difference {
+  added: string[];
+  edited: string[];
+  deleted: string[];
+}
+
+export type Differences = Record<Entity, Difference>;
+
+function differenceOf<Item>(
+  before: Item[],
+  after: Item[],
+  keyOf: (item: Item) => string,
+  shown: (item: Item) => unknown,
+): Difference {
+  const unmatched = new Map<string, Item>();
+  for (const item of before) unmatched.set(keyOf(item), item);
+  const difference: Difference = { added: [], edited: [], deleted: [] };
+  for (const item of after) {
+    const key = keyOf(item);
+    const old = unmatched.get(key);
+    unmatched.delete(key);
+    if (!old) difference.added.push(key);
+    else if (!sameContent(old, item) && !sameContent(shown(old), shown(item))) {
+      difference.edited.push(key);
+    }
+  }
+  return { ...difference, deleted: [...unmatched.keys()] };
+}
+
+const idOf = ({ id }: { id: string }): string => id;
+const unstamped = (record: object): object => ({ ...record, createdAt: 0, updatedAt: 0 });
+const shownOfWear = (wear: Wear): object => ({
+  ...unstamped(wear),
+  layers: wear.layers.map(({ fragranceId, sprays }) => [fragranceId, sprays]),
+});
+const layersOf = ({ wears }: Dataset): Wear['layers'] => wears.flatMap(({ layers }) => layers);
+
+/** A record counts as edited only if a person could see the difference. */
+export function differencesBetween(before: Dataset, after: Dataset): Differences {
+  return {
+    fragrances: differenceOf(before.fragrances, after.fragrances, idOf, unstamped),
+    wears: differenceOf(before.wears, after.wears, idOf, shownOfWear),
+    layers: differenceOf(layersOf(before), layersOf(after), idOf, unstamped),
+    entries: differenceOf(before.entries, after.entries, idOf, ({ delta }) => delta),
+    occasions: differenceOf(before.occasions, after.occasions, idOf, unstamped),
+    settings: differenceOf(before.settings, after.settings, ({ key }) => key, unstamped),
+  };
+}
+
+/** A wear's layers and entries are part of it, so they count only where nothing else changed. */
+export function countEdits({ layers: _, entries, ...records }: Differences): number {
+  const sizeOf = ({ added, edited, deleted }: Difference): number =>
+    added.length + edited.length + deleted.length;
+  return Object.values(records).reduce((sum, one) => sum + sizeOf(one), 0) || sizeOf(entries);
+}
+
+/** How a person knows a fragrance or a wear. */
+export interface RecordName {
+  id: string;
+  name: string;
+  /** The day of a wear. */
+  day: Day | null;
+}
+
+/** Names fragrances and wears by id, from the first of these data sets that has them. */
+export function namerOf(...datasets: Dataset[]): (id: string) => RecordName {
+  const fragrances = new Map<string, Fragrance>();
+  const wears = new Map<string, Wear>();
+  for (const dataset of [...datasets].reverse()) {
+    for (const fragrance of dataset.fragrances) fragrances.set(fragrance.id, fragrance);
+    for (const wear of dataset.wears) wears.set(wear.id, wear);
+  }
+  return (id) => {
+    const wear = wears.get(id);
+    if (!wear) return { id, name: fullName(fragrances.get(id)!), day: null };
+    const names = wear.layers.map(({ fragranceId }) => fragrances.get(fragranceId)!.name);
+    return { id, name: names.join(' + '), day: localTime(wear.wornAt, wear.utcOffset).day };
+  };
+}

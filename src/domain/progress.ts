@@ -1,0 +1,33 @@
+/** Hears how much of a long job is done, from 0 to 1. The job waits for it, so a screen can draw. */
+export type OnProgress = (fraction: number) => void | Promise<void>;
+
+export const unwatched: OnProgress = () => undefined;
+
+/** Lets one step report from 0 to 1 within its share of the whole. */
+export function share(onProgress: OnProgress, from: number, to: number): OnProgress {
+  return (fraction) => onProgress(from + (to - from) * fraction);
+}
+
+/** Turns counts of finished items into progress towards `total`. */
+export function counter(
+  onProgress: OnProgress,
+  total: number,
+): (finished: number) => void | Promise<void> {
+  let done = 0;
+  return (finished) => onProgress(Math.min(1, (done += finished) / Math.max(1, total)));
+}
+
+const BATCH_SIZE = 500;
+
+/** Calls `work` with one batch after another, and `onFinished` after each. */
+export async function inBatches<Item>(
+  items: readonly Item[],
+  work: (batch: Item[]) => void,
+  onFinished: (count: number) => void | Promise<void>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    const batch = items.slice(start, start + BATCH_SIZE);
+    work(batch);
+    await onFinished(batch.length);
+  }
+}

@@ -1,0 +1,97 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
+import { useGoBack } from '@/features/shell/use-go-back';
+import { pickFile } from '@/platform/files';
+import type { RestoreOutcome } from '@/store/commands/undo';
+import { useFormat } from '@/store/settings-provider';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { Progress } from '@/ui/level-bar';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { SectionHeading } from '@/ui/section-heading';
+import { Text } from '@/ui/text';
+
+import { CreateBackup } from './parts/create-backup';
+import { explainFailure, previewRestore, type RestorePreview } from './parts/jobs';
+import { PreviewScreen } from './parts/preview-screen';
+import { UndoCopies } from './parts/undo-copies';
+import { differenceLines } from './parts/words';
+import { UndoableResult } from './undoable-result';
+import { useLongJob } from './use-long-job';
+
+const UNREADABLE = 'The file couldn’t be opened. If it is in a cloud folder, download it first.';
+
+export function BackupScreen(): ReactElement {
+  const { restore } = useLocalSearchParams<{ restore?: string }>();
+  const goBack = useGoBack('/settings');
+  const format = useFormat();
+  const job = useLongJob();
+  const [preview, setPreview] = useState<RestorePreview | null>(null);
+  const [outcome, setOutcome] = useState<RestoreOutcome | 'undone' | null>(null);
+
+  async function pickBackup(): Promise<void> {
+    const limit = { maxBytes: MAX_BACKUP_BYTES, tooLarge: REFUSALS.tooLarge };
+    const picking = explainFailure(pickFile(limit), UNREADABLE);
+    // The job starts once the picker has closed, and is what reports its failure.
+    if ((await picking.catch(() => 'failed')) === null) return;
+    setOutcome(null);
+    setPreview(
+      await job.run('Checking the backup…', async (store, onProgress) =>
+        previewRestore(store, (await picking)!.bytes, onProgress),
+      ),
+    );
+  }
+
+  const pickOnArrival = useEffectEvent(() => {
+    router.setParams({ restore: undefined });
+    void pickBackup();
+  });
+  useEffect(() => {
+    if (restore) pickOnArrival();
+  }, [restore]);
+
+  if (preview) {
+    const finish = (result: RestoreOutcome | null): void => {
+      setOutcome(result);
+      setPreview(null);
+    };
+    return <PreviewScreen preview={preview} onFinish={finish} />;
+  }
+
+  return (
+    <Screen title="Backup & Restore" back={{ label: 'Settings', onPress: goBack }}>
+      {outcome === 'undone' ? (
+        <Notice tone="success" title="Undone" message="Your data is as it was in that copy." />
+      ) : (
+        outcome && (
+          <UndoableResult
+            key={outcome.copyId}
+            copyId={outcome.copyId}
+            title="Restore complete"
+            lines={differenceLines(outcome.differences, format)}
+          />
+        )
+      )}
+      <CreateBackup />
+      <Column>
+        <SectionHeading title="From a backup file" />
+        <Text preset="callout" tone="secondary">
+          You see what the file holds first, then choose to merge it or replace everything.
+        </Text>
+        {job.progress && <Progress {...job.progress} />}
+        {job.failure && <Notice tone="error" message={job.failure} />}
+        <Button
+          label="Restore"
+          icon="restore"
+          variant="tonal"
+          disabled={job.progress !== null}
+          onPress={pickBackup}
+        />
+      </Column>
+      <UndoCopies onUndone={() => setOutcome('undone')} />
+    </Screen>
+  );
+}

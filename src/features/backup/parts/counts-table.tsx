@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ENTITIES, type Differences, type Entity } from '@/domain/merge/differences';
+import type { Dataset } from '@/domain/model';
+import { useFormat } from '@/store/settings-provider';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { scalable } from '@/ui/typography';
+
+const LABELS: Record<Entity, string> = {
+  fragrances: 'Fragrances',
+  wears: 'Wears',
+  layers: 'Wear layers',
+  entries: 'Ledger entries',
+  occasions: 'Occasions',
+  settings: 'Settings',
+};
+const COLUMNS = ['In backup', 'New', 'Conflicts'];
+
+function countOf(data: Dataset, entity: Entity): number {
+  if (entity !== 'layers') return data[entity].length;
+  return data.wears.reduce((count, { layers }) => count + layers.length, 0);
+}
+
+interface Props {
+  data: Dataset;
+  differences: Differences;
+}
+
+export function CountsTable({ data, differences }: Props): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+
+  function renderRow(entity: Entity): ReactElement {
+    const { added, edited } = differences[entity];
+    const counts = [countOf(data, entity), added.length, edited.length];
+    const [total, fresh, conflicting] = counts.map((count) => format.number(count));
+    return (
+      <View
+        key={entity}
+        accessible
+        role="group"
+        aria-label={`${LABELS[entity]}: ${total} in backup, ${fresh} new, ${conflicting} in conflict`}
+        style={[styles.row, styles.ruled]}
+      >
+        <Text preset="callout" style={styles.label}>
+          {LABELS[entity]}
+        </Text>
+        <View style={styles.cells}>
+          {counts.map((count, column) => (
+            <Text
+              key={COLUMNS[column]}
+              preset="callout"
+              align="right"
+              tabular
+              strong={column > 0 && count > 0}
+              tone={column === 0 ? 'ink' : count > 0 ? 'accent' : 'secondary'}
+              style={styles.cell}
+            >
+              {format.number(count)}
+            </Text>
+          ))}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <Text preset="overline" heading={2} style={styles.label}>
+          Records
+        </Text>
+        <View aria-hidden style={styles.cells}>
+          {COLUMNS.map((title) => (
+            <Text key={title} preset="meta" align="right" style={styles.cell}>
+              {title}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {ENTITIES.map(renderRow)}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.sm },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline },
+  // With large text the figures drop to a line of their own.
+  label: { flexGrow: 1, flexBasis: scalable(98) },
+  cells: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: scalable(180) },
+  cell: { flex: 1 },
+}));

@@ -1,0 +1,153 @@
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollViewInstance } from 'react-native';
+
+import { BACKUP_VERSION } from '@/domain/backup/format';
+import { balancesAfter } from '@/domain/merge/balances';
+import { KEEP_EVERYTHING } from '@/domain/merge/plan';
+import { mergeBackup, replaceWithBackup } from '@/store/commands/restore';
+import type { RestoreOutcome } from '@/store/commands/undo';
+import { useFormat } from '@/store/settings-provider';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Progress } from '@/ui/level-bar';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Span, Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { useAndroidBack } from '@/ui/use-android-back';
+
+import { KeepLevelList } from '../keep-level-list';
+import { useLongJob } from '../use-long-job';
+import { BalanceChanges } from './balance-changes';
+import { Conflicts } from './conflicts';
+import { CountsTable } from './counts-table';
+import { DeletionQuestion } from './deletion-question';
+import type { RestorePreview } from './jobs';
+import { ReplaceSheet } from './replace-sheet';
+import { StatusCard } from './status-card';
+import { useDeletionChoices } from './use-deletion-choices';
+import { momentText } from './words';
+
+interface Props {
+  preview: RestorePreview;
+  /** With null if the person cancelled. */
+  onFinish: (outcome: RestoreOutcome | null) => void;
+}
+
+export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
+  const { backup, differences, nameOf } = preview;
+  const format = useFormat();
+  const job = useLongJob();
+  const { plan, questions, answers, deleted, answer } = useDeletionChoices(preview, job);
+  const [changedLevels, setChangedLevels] = useState(KEEP_EVERYTHING.changedLevels);
+  const [replacing, setReplacing] = useState(false);
+  const [triedMerge, setTriedMerge] = useState(false);
+  const scroll = useRef<ScrollViewInstance>(null);
+  const busy = job.progress !== null;
+  const unanswered = questions.some((side) => !answers[side]);
+
+  function cancel(): void {
+    if (!busy) onFinish(null);
+  }
+  useAndroidBack(cancel);
+
+  function finish(outcome: RestoreOutcome | null, title: string): void {
+    if (!outcome) return;
+    toast(title);
+    onFinish(outcome);
+  }
+
+  async function merge(): Promise<void> {
+    if (unanswered) {
+      setTriedMerge(true);
+      return scroll.current?.scrollTo({ y: 0 });
+    }
+    const outcome = await job.run('Merging…', (store, onProgress) =>
+      mergeBackup(store, backup.data, { deleted, changedLevels }, onProgress),
+    );
+    finish(outcome, 'Backup merged');
+  }
+
+  async function replace(): Promise<void> {
+    setReplacing(false);
+    const outcome = await job.run('Replacing your data…', (store, onProgress) =>
+      replaceWithBackup(store, backup.data, onProgress),
+    );
+    finish(outcome, 'Data replaced');
+  }
+
+  const problem =
+    job.failure ??
+    (triedMerge && unanswered && 'Before merging, choose what happens to the deleted records.');
+  const footer = (
+    <>
+      {problem && <Notice tone="error" message={problem} />}
+      {job.progress ? (
+        <Progress {...job.progress} />
+      ) : (
+        <Text preset="meta">
+          <Span tone="ink" strong>
+            Merge
+          </Span>{' '}
+          adds what is new and keeps the later edit.{'\n'}
+          <Span tone="ink" strong>
+            Replace
+          </Span>{' '}
+          erases this device’s data first.
+        </Text>
+      )}
+      <Row>
+        <Button
+          grow
+          variant="danger"
+          label="Replace…"
+          aria-label="Replace"
+          disabled={busy}
+          onPress={() => setReplacing(true)}
+        />
+        <Button grow label="Merge" disabled={busy || plan.refusal !== null} onPress={merge} />
+      </Row>
+    </>
+  );
+
+  const age = backup.schemaVersion === BACKUP_VERSION ? 'current' : 'older';
+  return (
+    <Screen title="Restore preview" onCancel={cancel} footer={footer} scrollRef={scroll}>
+      <StatusCard
+        icon="verified"
+        title="Checksum matches"
+        detail="The file is complete and unaltered."
+        facts={[
+          { label: 'Backup date', value: momentText(backup.createdAt, format) },
+          { label: 'Schema version', value: `${backup.schemaVersion} (${age})` },
+        ]}
+      />
+      {plan.refusal && <Notice tone="warning" message={plan.refusal} />}
+      {backup.mended > 0 && (
+        <Notice
+          message={`Restoring gives back ${format.count(backup.mended, 'deduction')} whose wear is no longer in the file.`}
+        />
+      )}
+      {questions.map((side) => (
+        <DeletionQuestion
+          key={side}
+          side={side}
+          dropped={preview.plan.dropped[side]}
+          nameOf={nameOf}
+          answer={answers[side]}
+          onAnswer={(given) => answer(side, given)}
+        />
+      ))}
+      <CountsTable data={backup.data} differences={differences} />
+      {!plan.refusal && <BalanceChanges changes={balancesAfter(plan, changedLevels)} />}
+      <KeepLevelList drifts={plan.drifts} changed={changedLevels} onChange={setChangedLevels} />
+      <Conflicts preview={preview} />
+      <ReplaceSheet
+        open={replacing}
+        preview={preview}
+        onConfirm={replace}
+        onClose={() => setReplacing(false)}
+      />
+    </Screen>
+  );
+}

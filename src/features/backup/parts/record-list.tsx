@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { RecordName } from '@/domain/merge/differences';
+import { useFormat } from '@/store/settings-provider';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { ShortList } from '../short-list';
+
+interface Props {
+  ids: readonly string[];
+  nameOf: (id: string) => RecordName;
+  noteOf?: (id: string) => string;
+}
+
+/** Fragrances and wears by name. */
+export function RecordList({ ids, nameOf, noteOf }: Props): ReactElement {
+  const format = useFormat();
+  function renderRecord(id: string): ReactElement {
+    const { name, day } = nameOf(id);
+    const kind = day ? `Worn ${format.fullDay(day)}` : 'Fragrance';
+    return (
+      <Row key={id} accessible spread gap="xs" style={styles.row}>
+        <Text preset="nameSmall" style={styles.name}>
+          {name}
+        </Text>
+        <Text preset="meta">{noteOf ? `${kind} · ${noteOf(id)}` : kind}</Text>
+      </Row>
+    );
+  }
+  return <ShortList items={ids} renderItem={renderRecord} />;
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 6, alignItems: 'baseline' },
+  name: { flexShrink: 1, marginRight: space.sm },
+});

@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm';
+
+import type { Changes } from '@/domain/model';
+import { now } from '@/platform/clock';
+
+import type { Db } from './driver';
+
+/** The key in `device_state` of the `BackupLog`. */
+export const BACKUP_LOG = 'backupLog';
+
+/** Things that a person did. The entries of a wear or a new fragrance are part of it. */
+export function countChanges({ entries = [], ...records }: Changes): number {
+  const count = Object.values(records).reduce((sum, list) => sum + list.length, 0);
+  return count || Math.min(entries.length, 1);
+}
+
+/** Counted as they are written, since stamps say nothing of when a merged record arrived. */
+export async function addUnsavedChanges(tx: Db, count: number): Promise<void> {
+  if (count === 0) return;
+  const at = now();
+  await tx.run(sql`
+    insert into device_state (key, value)
+    values (${BACKUP_LOG}, ${JSON.stringify({ changes: count, savedChanges: 0, unsavedSince: at })})
+    on conflict (key) do update set value = json_set(value,
+      '$.changes', value->>'changes' + ${count},
+      '$.unsavedSince', iif(value->>'changes' > value->>'savedChanges', value->>'unsavedSince', ${at}))`);
+}
+
+export function noteChanges(tx: Db, changes: Changes): Promise<void> {
+  return addUnsavedChanges(tx, countChanges(changes));
+}

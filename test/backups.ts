@@ -1,0 +1,55 @@
+import { createHash } from 'node:crypto';
+
+import canonicalize from 'canonicalize';
+
+import { readBackup, writeBackup } from '@/domain/backup/backup-file';
+import type { MergeChoices } from '@/domain/merge/plan';
+import type { Dataset } from '@/domain/model';
+import { mergeBackup } from '@/store/commands/restore';
+
+import { namedZone, type TestDevice } from './device';
+
+const hash = (text: string) => createHash('sha256').update(text).digest('hex');
+export const tools = {
+  sha256: async (text: string) => hash(text),
+  zone: namedZone('Europe/Paris'),
+};
+
+export const BACKUP_TIME = Date.parse('2026-03-11T09:30:00Z');
+export const write = (data: Dataset) => writeBackup(data, BACKUP_TIME, tools);
+export const read = (file: string | Uint8Array) => readBackup(file, tools);
+
+/** A well-hashed file around any data, made as the format's documentation says. */
+export function sealed(data: unknown, schemaVersion: number) {
+  const header = {
+    format: 'fragrance-ledger-backup',
+    schemaVersion,
+    createdAt: '2026-03-11T09:30:00Z',
+    sha256: hash(canonicalize(data)!),
+  };
+  const headerSha256 = schemaVersion > 1 ? hash(canonicalize(header)!) : undefined;
+  return JSON.stringify({ ...header, data, headerSha256 }, null, 2);
+}
+
+/** The same records in one order, to compare two data sets. */
+export function sorted(data: Dataset) {
+  const keyOf = (record: { id?: string; key?: string }) => (record.id ?? record.key)!;
+  const inOrder = (records: object[]) =>
+    [...records].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+  const lists = Object.entries(data).map(([name, records]) => [name, inOrder(records)]);
+  return Object.fromEntries(lists) as Dataset;
+}
+
+export interface Answers {
+  deleted?: Iterable<string>;
+  changedLevels?: Iterable<string>;
+}
+
+/** Merges by way of a real backup file. */
+export async function mergeInto(device: TestDevice, data: Dataset, answers: Answers = {}) {
+  const choices: MergeChoices = {
+    deleted: new Set(answers.deleted),
+    changedLevels: new Set(answers.changedLevels),
+  };
+  return mergeBackup(device.store, (await read(await write(data))).data, choices);
+}
