@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { Chip, CHIP_BLEED } from './chip';
+import { Chip, CHIP_BLEED, StretchedChips } from './chip';
 import { Labelled, type LabelledProps } from './labelled';
 
 const GAP = 6;
@@ -90,23 +90,25 @@ function Choices<Value>({
       : undefined;
   return (
     <Labelled {...labelled}>
-      <ChipRow
-        role={role === 'radio' ? 'radiogroup' : 'group'}
-        aria-label={labelled.label}
-        style={columns ? styles.grid : undefined}
-      >
-        {options.map(({ value, ...option }) => (
-          <Chip
-            key={String(value)}
-            {...option}
-            role={role}
-            selected={chosen.includes(value)}
-            onPress={() => onPress(value)}
-            style={stretch}
-          />
-        ))}
-        {children}
-      </ChipRow>
+      <StretchedChips value={stretch !== undefined}>
+        <ChipRow
+          role={role === 'radio' ? 'radiogroup' : 'group'}
+          aria-label={labelled.label}
+          style={columns ? styles.grid : undefined}
+        >
+          {options.map(({ value, ...option }) => (
+            <Chip
+              key={String(value)}
+              {...option}
+              role={role}
+              selected={chosen.includes(value)}
+              onPress={() => onPress(value)}
+              style={stretch}
+            />
+          ))}
+          {children}
+        </ChipRow>
+      </StretchedChips>
     </Labelled>
   );
 }

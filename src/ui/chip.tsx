@@ -1,10 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, size, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
+
+/** Among chips that are stretched to fill a line, short ones need little padding of their own. */
+export const StretchedChips = createContext(false);
+const SHORT_LABEL = 6;
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'feedback'> {
   label: string;
@@ -29,6 +33,7 @@ export function Chip({
   ...rest
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const snug = use(StretchedChips) && label.length <= SHORT_LABEL;
   const marked = selected || removable;
   const glyph = selected ? 'check' : icon;
   const name = detail ? `${label} / ${detail}` : label;
@@ -49,7 +54,7 @@ export function Chip({
       aria-checked={selected}
       aria-label={removable ? `Remove ${name}` : name}
       {...rest}
-      style={[styles.target, style]}
+      style={[styles.target, snug && styles.snugTarget, style]}
     >
       <View
         style={[
@@ -57,6 +62,7 @@ export function Chip({
           Boolean(detail) && styles.tall,
           marked && styles.marked,
           selected && styles.selected,
+          snug && styles.snug,
         ]}
       >
         {glyph && <Icon name={glyph} size={14} tone="accent" />}
@@ -106,5 +112,7 @@ const useStyles = makeStyles((colors) => ({
   marked: { backgroundColor: colors.selected, borderColor: colors.selected },
   // The tick takes its room from the padding, so that choosing hardly moves the other chips.
   selected: { borderColor: colors.accent, paddingHorizontal: 6 },
+  snugTarget: { minWidth: size.touch - space.sm },
+  snug: { paddingHorizontal: space.xs, gap: 2 },
   shrink: { flexShrink: 1 },
 }));

@@ -71,7 +71,7 @@ export function ConfirmSheet({
             label={confirmLabel}
             disabled={!allowed}
             busy={busy}
-            onPress={confirm}
+            onPress={() => void confirm()}
           />
         </Row>
       }

@@ -140,6 +140,7 @@ describe('Sheet', () => {
     const goBack = () => fireEvent(screen.getByText('Sure?'), 'requestClose');
     await press('Yes');
     await press('Yes');
+
     await goBack();
     expect(onConfirm).toHaveBeenCalledTimes(1);
     expect(onClose).not.toHaveBeenCalled();

@@ -87,9 +87,13 @@ export function Stepper({
           onChangeText={onChange}
           onFocus={() => setTextAtFocus(value)}
           onBlur={finishTyping}
-          style={[styles.number, { width: scalable(30 * fontScale) }]}
+          style={[styles.number, { width: scalable(24 * fontScale) }]}
         />
-        <Text preset="chip" aria-hidden style={styles.unit}>
+        <Text
+          preset="chip"
+          aria-hidden
+          style={[styles.unit, { minWidth: scalable(45 * fontScale) }]}
+        >
           {unitText}
         </Text>
         <IconButton
@@ -115,10 +119,11 @@ const useStyles = makeStyles((colors) => ({
   invalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
   number: {
     flex: undefined,
-    marginLeft: -6,
+    marginLeft: -12,
     fontSize: typography.amount.fontSize,
     fontWeight: '600',
     textAlign: 'center',
   },
-  unit: { marginLeft: -4, pointerEvents: 'none' },
+  // As wide for one as for many, so that no button moves under the finger.
+  unit: { marginRight: -12, pointerEvents: 'none' },
 }));
