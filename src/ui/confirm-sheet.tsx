@@ -42,12 +42,10 @@ export function ConfirmSheet({
     if (!allowed || running.current) return;
     running.current = true;
     setBusy(true);
-    try {
-      await onConfirm();
-    } finally {
+    await Promise.resolve(onConfirm()).finally(() => {
       running.current = false;
       setBusy(false);
-    }
+    });
   }
 
   function close(): void {

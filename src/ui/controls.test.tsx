@@ -127,7 +127,7 @@ describe('Sheet', () => {
 
     await screen.findByText('About Second');
     expect(screen.queryByText('First', hidden)).toBeNull();
-    expect(onClosed).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(onClosed).toHaveBeenCalledTimes(1));
   });
 
   test('Android’s Back closes it, but not while a confirmed step runs', async () => {

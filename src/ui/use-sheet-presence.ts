@@ -4,12 +4,14 @@ import { Platform } from 'react-native';
 export const SLIDE_MS = 200;
 // iOS refuses to present anything until the last modal's dismissal has gone through.
 const DISMISSAL_MS = Platform.OS === 'ios' ? 80 : 0;
+const EXIT_MS = SLIDE_MS + DISMISSAL_MS;
 
-/** Settles when the sheet that is sliding away has gone. */
-let departure: Promise<void> | undefined;
+let lastExitAt = 0;
 
-function wait(ms: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, ms));
+/** How long the sheet that is leaving will still be in the way. On the web none is. */
+function timeUntilClear(): number {
+  const elapsed = Date.now() - lastExitAt;
+  return Platform.OS === 'web' || elapsed < 0 ? 0 : Math.max(0, EXIT_MS - elapsed);
 }
 
 /** Whether a sheet is on screen: it waits for another to leave, and stays for its own exit. */
@@ -21,24 +23,27 @@ export function useSheetPresence(open: boolean, onClosed: (() => void) | undefin
     const wasOpen = latest.current.open;
     latest.current = { open, onClosed };
     if (open || !wasOpen) return;
-    const leaving = (async (): Promise<void> => {
-      await wait(SLIDE_MS);
+    markExit();
+    // Not cancelled on unmount: what was confirmed may have removed the sheet's owner.
+    setTimeout(() => {
       if (latest.current.open) return;
       setPresent(false);
-      await wait(DISMISSAL_MS);
-      latest.current.onClosed?.();
-    })().finally(() => {
-      if (departure === leaving) departure = undefined;
-    });
-    departure = leaving;
+      setTimeout(() => latest.current.onClosed?.(), DISMISSAL_MS);
+    }, SLIDE_MS);
   });
 
   useEffect(() => {
     if (!open) return;
-    const show = (): void => setPresent(latest.current.open);
-    if (departure && Platform.OS !== 'web') void departure.then(show);
-    else show();
+    const show = (): void => setPresent(true);
+    const delay = timeUntilClear();
+    if (delay === 0) return show();
+    const timer = setTimeout(show, delay);
+    return () => clearTimeout(timer);
   }, [open]);
 
   return present;
+}
+
+function markExit(): void {
+  lastExitAt = Date.now();
 }
