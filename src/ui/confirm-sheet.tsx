@@ -6,6 +6,7 @@ import { Notice } from './notice';
 import { Sheet } from './sheet';
 import type { SheetProps } from './sheet-panel';
 import { Text } from './text';
+import { useOpenings } from './use-openings';
 
 interface ConfirmSheetProps extends Pick<SheetProps, 'open' | 'title' | 'onClose' | 'onClosed'> {
   message?: string;
@@ -30,10 +31,11 @@ export function ConfirmSheet({
   error,
   children,
   onClose,
-  onClosed,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
-  const [typed, setTyped] = useState('');
+  const opening = useOpenings(sheet.open);
+  const [entry, setEntry] = useState({ opening, text: '' });
+  const typed = entry.opening === opening ? entry.text : '';
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
   const allowed = !typedWord || typed.trim() === typedWord;
@@ -56,10 +58,6 @@ export function ConfirmSheet({
     <Sheet
       {...sheet}
       onClose={close}
-      onClosed={() => {
-        setTyped('');
-        onClosed?.();
-      }}
       footer={
         <Row>
           <Button grow variant="tonal" label={cancelLabel} onPress={close} />
@@ -80,7 +78,7 @@ export function ConfirmSheet({
         <Field
           label={`Type ${typedWord} to confirm`}
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={(text) => setEntry({ opening, text })}
           onSubmitEditing={confirm}
           autoCapitalize="characters"
           autoCorrect={false}

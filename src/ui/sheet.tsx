@@ -7,6 +7,7 @@ import { SheetPanel, type SheetProps } from './sheet-panel';
 import { SheetWindow } from './sheet-window';
 import { makeStyles } from './theme';
 import { radius, size, space } from './tokens';
+import { useOpenings } from './use-openings';
 import { SLIDE_MS, useSheetPresence } from './use-sheet-presence';
 
 const HANDLE_HEIGHT = 20;
@@ -21,6 +22,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 function PresentSheet(props: SheetProps): ReactElement {
   const { open, title, onClose, full } = props;
   const styles = useStyles();
+  const opening = useOpenings(open);
   const sheet = useRef<BottomSheet>(null);
   const position = useSharedValue(-1);
   const scrim = useAnimatedStyle(() => ({ opacity: Math.min(1, position.get() + 1) }));
@@ -69,7 +71,7 @@ function PresentSheet(props: SheetProps): ReactElement {
           onClose={handleSlidAway}
         >
           <BottomSheetView style={full ? { height } : { maxHeight: height }}>
-            <SheetPanel {...props} />
+            <SheetPanel key={opening} {...props} />
           </BottomSheetView>
         </BottomSheet>
       </View>
