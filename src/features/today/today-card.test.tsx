@@ -16,10 +16,12 @@ async function start<Result>(prepare: (device: TestDevice) => Promise<Result>) {
   await renderApp('/');
 }
 
-const wornLastWeek = (initialAmount?: number) => async (device: TestDevice) => {
-  const id = await device.add({ initialAmount });
-  await device.wear({ [id]: 4 }, on('2026-03-03'));
-};
+const wornLastWeek =
+  (initialAmount: number | null = null) =>
+  async (device: TestDevice) => {
+    const id = await device.add({ initialAmount });
+    await device.wear({ [id]: 4 }, on('2026-03-03'));
+  };
 
 test('two quick taps on a recent log it once, at its usual dose', async () => {
   await start(wornLastWeek());
@@ -41,6 +43,7 @@ test('the dose follows the stepper and Re-spray, and Undo can be taken back', as
   await screen.findByText('99.00 ml left');
   expect(screen.getByLabelText('Sprays')).toHaveDisplayValue('6');
   await press('4 stars', 'radio');
+  await screen.findByRole('radio', { name: '4 stars', checked: true });
 
   await press('Undo');
   await screen.findByText('Wear removed: Philosykos');

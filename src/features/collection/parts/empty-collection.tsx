@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RestoreButton } from '@/features/backup/restore-button';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
@@ -33,6 +34,7 @@ export function EmptyCollection(): ReactElement {
           label="Import a spreadsheet"
           onPress={() => router.navigate('/import')}
         />
+        <RestoreButton variant="text" />
       </EmptyState>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BackupReminder } from '@/features/backup/backup-reminder';
 import { TodayCard } from '@/features/today/today-card';
 import {
   listMatchingIds,
@@ -51,6 +52,7 @@ export function ShelfHeader({
   return (
     <Column gap="lg" style={styles.header}>
       <TodayCard hidden={narrowed} />
+      <BackupReminder style={narrowed ? styles.hidden : styles.reminder} />
 
       <ActiveFilters
         filters={applied.map(({ label, without }) => ({
@@ -81,6 +83,8 @@ export function ShelfHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.margin, paddingTop: space.sm, paddingBottom: space.xs },
+  hidden: { display: 'none' },
+  reminder: { marginVertical: -space.md },
   // Its target overhangs the line, so that the rows stay under the finger that long-pressed one.
   selectAll: { marginVertical: -15 },
 });

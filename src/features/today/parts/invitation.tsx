@@ -6,6 +6,7 @@ import type { Recent } from '@/domain/recents';
 import type { WearDraft } from '@/domain/wears';
 import { FragrancePicker } from '@/features/wears/fragrance-picker';
 import { WearNames } from '@/features/wears/wear-names';
+import { totalSprays } from '@/features/wears/wear-words';
 import { newId } from '@/platform/ids';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
@@ -15,8 +16,6 @@ import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { scalable } from '@/ui/typography';
-
-import { totalSprays } from './wear-words';
 
 interface Props {
   recents: Recent[];
@@ -97,7 +96,7 @@ interface ChipProps {
 
 function RecentChip({ recent, twins, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
-  const dose = useFormat().count(totalSprays(recent), 'spray');
+  const dose = totalSprays(recent.layers, useFormat());
   const sameFormat = twins.some((twin) => formats(twin) === formats(recent));
   const houses = recent.layers.map((layer) => layer.house).join(' + ');
   const which = twins.length === 0 ? [] : [sameFormat ? houses : formats(recent)];

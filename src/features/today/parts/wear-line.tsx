@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/domain/model';
 import { WearNames } from '@/features/wears/wear-names';
+import { totalSprays } from '@/features/wears/wear-words';
 import type { TodayWear } from '@/store/queries/today';
 import { useFormat } from '@/store/settings-provider';
 import { Icon } from '@/ui/icon';
@@ -11,7 +12,7 @@ import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { useCardStyles } from './card-styles';
-import { namesOf, totalSprays, whenText } from './wear-words';
+import { namesOf, whenText } from './wear-words';
 
 interface Props {
   wear: TodayWear;
@@ -25,7 +26,7 @@ interface Props {
 export function WearLine({ wear, today, prominent, onPress }: Props): ReactElement {
   const card = useCardStyles();
   const format = useFormat();
-  const facts = `${whenText(wear, format, today)} · ${format.count(totalSprays(wear), 'spray')}`;
+  const facts = `${whenText(wear, format, today)} · ${totalSprays(wear.layers, format)}`;
   return (
     <Touchable
       feedback="highlight"
