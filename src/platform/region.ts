@@ -1,27 +1,20 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
 
 import type { Region } from '@/domain/format';
+
+import { weekStart } from './week-start';
 
 export interface DeviceRegion extends Region {
   /** 0 is Sunday, as in `Date`. */
   firstWeekday: number;
 }
 
-const MONDAY = 1;
-
-/** Phones count weekdays from Sunday as 1; browsers count from Monday as 1. */
-function weekdayIndex(reported: number | null): number {
-  if (reported === null) return MONDAY;
-  return Platform.OS === 'web' ? reported % 7 : reported - 1;
-}
-
 export function useRegion(): DeviceRegion {
   const [{ languageTag: locale }] = useLocales();
-  const [{ uses24hourClock, firstWeekday }] = useCalendars();
+  const [{ uses24hourClock }] = useCalendars();
   return useMemo(
-    () => ({ locale, uses24HourClock: uses24hourClock, firstWeekday: weekdayIndex(firstWeekday) }),
-    [locale, uses24hourClock, firstWeekday],
+    () => ({ locale, uses24HourClock: uses24hourClock, firstWeekday: weekStart(locale) }),
+    [locale, uses24hourClock],
   );
 }

@@ -15,7 +15,7 @@ type State = { store: Store; queries: QueryClient } | { problem: StoreProblem } 
 const StoreContext = createContext<Store | null>(null);
 
 // The default waits for a timer, which can cost a frame.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 function createQueries(store: Store): QueryClient {
   const queries = new QueryClient({

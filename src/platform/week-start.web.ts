@@ -1,0 +1,7 @@
+type LocaleWithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } };
+
+/** expo-localization reads `weekInfo`, which Chromium no longer has. Browsers count from Monday. */
+export function weekStart(locale: string): number {
+  const week = (new Intl.Locale(locale) as LocaleWithWeek).getWeekInfo?.();
+  return (week?.firstDay ?? 1) % 7;
+}
