@@ -8,6 +8,7 @@ import { draftOf, firstDraft, type ImportDraft } from '@/domain/import/draft';
 import { openFile, type Source } from '@/domain/import/files/open-file';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan-import';
+import { fileNote } from '@/domain/import/problems';
 import { reportOf } from '@/domain/import/report';
 import { defaultOccasions } from '@/domain/occasions';
 import { deviceZone, now } from '@/platform/clock';
@@ -19,6 +20,16 @@ function chosenDraft(source: Source, sheetName: string | undefined): ImportDraft
   const sheet = source.sheets.find(({ name }) => name === sheetName);
   if (!sheet) throw new Error(`The file has no sheet named "${sheetName}".`);
   return draftOf(sheet);
+}
+
+/** The choices that the app shows beside the columns. */
+function sourceNotes({ sheets, encoding }: Source, { sheetName }: ImportDraft): string[] {
+  const others = sheets.map(({ name }) => name).filter((name) => name !== sheetName);
+  const guessed = encoding && !encoding.name.startsWith('utf-');
+  return [
+    others.length && `This is the sheet "${sheetName}". Use --sheet for: ${others.join(', ')}.`,
+    guessed && `Read as ${encoding.name}. If "${encoding.example}" is wrong, use --encoding.`,
+  ].filter((note) => typeof note === 'string');
 }
 
 async function preview(): Promise<string> {
@@ -36,11 +47,7 @@ async function preview(): Promise<string> {
   const records = { fragrances: [], entries: [], wears: [], settings: [], tombstones: [] };
   const data = { ...records, occasions: defaultOccasions() };
   const plan = planImport(draft, data, { now: now(), zone: deviceZone, newId: randomUUID });
-  const others = source.sheets.map(({ name }) => name).filter((name) => name !== draft.sheetName);
-  if (others.length) {
-    const message = `This is the sheet "${draft.sheetName}". Use --sheet for: ${others.join(', ')}.`;
-    plan.problems.unshift({ row: null, outcome: 'note', message });
-  }
+  plan.problems.unshift(...sourceNotes(source, draft).map(fileNote));
   return JSON.stringify(reportOf(plan), null, 2);
 }
 

@@ -49,6 +49,9 @@ export function fitOfHeading({ heading, texts }: Column, role: Role): number {
   // "Longevity (1-10)" is a mark, not hours.
   if (role === 'longevity' && heading.scale) return 0;
   if (role === 'quantity' && (heading.unit || texts.some((text) => +text > MAX_QUANTITY))) return 0;
+  // In French, Spanish and German a "note" can be a mark.
+  const isMark = heading.roles.includes('rating') && shareOf(texts, isScore) > 0.8;
+  if (role === 'notes' && isMark) return 0;
   const test = TESTS[role];
   if (!test || !texts.length) return 0.6;
   const share = shareOf(texts, test);
@@ -96,5 +99,9 @@ export function roleOfValues({ heading, texts }: Column, unheaded: boolean): Rol
 
 /** Short words, as houses and names are. */
 export function holdsNames({ heading, texts }: Column): boolean {
-  return !heading.foreign && shareOf(texts, (text) => isWords(text) && text.length <= 120) >= 0.5;
+  return (
+    !heading.foreign &&
+    !heading.whole &&
+    shareOf(texts, (text) => isWords(text) && text.length <= 120) >= 0.5
+  );
 }

@@ -1,10 +1,11 @@
 import { RuleError } from '../rule-error';
 import type { Sheet, Source } from './files/open-file';
 import { guessLayout } from './guess-layout';
-import { HEADING_SEARCH_ROWS } from './limits';
+import { EMPTY_FILE, HEADING_SEARCH_ROWS } from './limits';
 import type { Answers } from './questions';
 import { layoutGap, type Layout } from './roles';
-import { findTable, type Mends, type Table } from './table';
+import type { Mends } from './row';
+import { findTable, type Table } from './table';
 import type { Targets } from './wear-matching';
 
 /** A sheet with all that the person has said about it. The preview and the import both follow from it. */
@@ -15,15 +16,12 @@ export interface ImportDraft {
   answers: Answers;
   mends: Mends;
   targets: Targets;
-  /** The fragrances whose measured level is not to be kept. */
-  changedLevels: ReadonlySet<string>;
 }
 
 export function draftOf({ name, rows }: Sheet, hasHeadings?: boolean): ImportDraft {
   const table = findTable(rows, hasHeadings);
   const layout = guessLayout(table);
-  const nothingSaid = { answers: {}, mends: {}, targets: {}, changedLevels: new Set<string>() };
-  return { sheetName: name, table, layout, ...nothingSaid };
+  return { sheetName: name, table, layout, answers: {}, mends: {}, targets: {} };
 }
 
 export function filledSheets({ sheets }: Source): Sheet[] {
@@ -43,7 +41,7 @@ export function firstDraft(source: Source): ImportDraft {
   const sheets = filledSheets(source);
   const ranks = sheets.length > 1 ? sheets.map(sheetRank) : [0];
   const sheet = sheets[ranks.indexOf(Math.max(...ranks))];
-  if (!sheet) throw new RuleError('This file is empty. Export it again, or choose another.');
+  if (!sheet) throw new RuleError(EMPTY_FILE);
   const draft = draftOf(sheet);
   if (draft.table.rows.every(({ aside }) => aside)) {
     throw new RuleError('This file has headings but no rows. Export it again, or choose another.');

@@ -9,6 +9,8 @@ export const MAX_COLUMNS = 200;
 /** How far down a sheet the headings may stand, under titles and empty rows. */
 export const HEADING_SEARCH_ROWS = 30;
 
+export const EMPTY_FILE = 'This file is empty. Export it again, or choose another.';
+export const SAVE_AGAIN = 'Open it in your spreadsheet app and save it as .xlsx or CSV.';
 const SPLIT_IT = 'Split it into smaller files and import them one after the other.';
 export const FILE_TOO_LARGE = `This file is larger than 20 MB. ${SPLIT_IT}`;
 export const WORKBOOK_TOO_LARGE = `This workbook unpacks to more than 200 MB. ${SPLIT_IT}`;

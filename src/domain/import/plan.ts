@@ -1,7 +1,7 @@
 import type { Fragrance } from '../model';
 import type { FragranceRow } from './fragrance-rows';
 import type { Problem } from './problems';
-import type { Question } from './questions';
+import type { Answers, Question } from './questions';
 import type { WornName } from './wear-matching';
 import type { WearRow } from './wear-rows';
 
@@ -31,4 +31,28 @@ export interface ImportPlan {
 
 export function detailsOf({ fragrance }: PlannedLayer): Pick<Fragrance, 'house' | 'name'> {
   return 'draft' in fragrance ? fragrance.draft : fragrance;
+}
+
+export interface Tally {
+  fragrances: number;
+  completed: number;
+  wears: number;
+  /** The three above together. */
+  changes: number;
+  present: number;
+  skipped: number;
+  unanswered: number;
+}
+
+export function tallyOf(plan: ImportPlan, answers: Answers): Tally {
+  const { fragrances, completed, wears, present, problems, questions } = plan;
+  return {
+    fragrances: fragrances.length,
+    completed: completed.length,
+    wears: wears.length,
+    changes: fragrances.length + completed.length + wears.length,
+    present: present.length,
+    skipped: problems.filter(({ outcome }) => outcome === 'skipped').length,
+    unanswered: questions.filter(({ id }) => !(id in answers)).length,
+  };
 }

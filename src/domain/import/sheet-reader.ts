@@ -9,7 +9,8 @@ import { quoted, type Problem } from './problems';
 import { optionsOf, type Ask } from './questions';
 import { remembered } from './remembered';
 import type { Role } from './roles';
-import { columnName, columnTexts, type Row } from './table';
+import type { Row } from './row';
+import { columnName, columnTexts } from './table';
 import { isPlaceholder } from './vocabulary/value-words';
 
 const ASIDE_REASONS: Record<NonNullable<Row['aside']>, string> = {
@@ -48,12 +49,11 @@ export interface SheetReader {
   readRows<Result>(read: (row: RowReader) => Result): Result[];
 }
 
-function mendedRows({ table, layout, mends }: ImportDraft): Row[] {
-  return table.rows.map((row) => {
-    const mended = mends[row.number];
-    const own = layout.ownExport ? { ...row, cells: row.cells.map(unguardFormula) } : row;
-    return mended ? { number: row.number, cells: mended.map(cleanText) } : own;
-  });
+/** A row with the person's mends, and without the formula guards of an export. */
+export function mendedRow({ layout, mends }: ImportDraft, row: Row): Row {
+  const mended = mends[row.number];
+  if (mended) return { number: row.number, cells: mended.map(cleanText) };
+  return layout.ownExport ? { ...row, cells: row.cells.map(unguardFormula) } : row;
 }
 
 /** Merged cells, and the habit of naming a house or a day once, leave blanks that mean "the same". */
@@ -62,12 +62,13 @@ function fillDown(rows: Row[], column: number, name: string, ask: Ask): Row[] {
   const texts = columnTexts(records, column);
   const blanks = records.length - texts.length;
   const neverRepeats = texts.every((text, index) => text !== texts[index - 1]);
-  if (!records[0]?.cells[column] || !neverRepeats || blanks * 5 < records.length) return rows;
+  const many = blanks * 5 >= records.length;
+  if (!records[0]?.cells[column] || !neverRepeats || !(many || blanks > 1)) return rows;
   const meaning = ask({
     id: `blank:${column}`,
     text: `Some rows have nothing under ${quoted(name)}. What does that mean?`,
     options: optionsOf({ above: 'The same as above', unknown: 'It is not known' }),
-    assumed: blanks > 1 ? 'above' : 'unknown',
+    assumed: many && blanks > 1 ? 'above' : 'unknown',
   });
   if (meaning === 'unknown') return rows;
   let above = '';
@@ -86,7 +87,7 @@ export function sheetReader(draft: ImportDraft, today: Day, ask: Ask): SheetRead
   );
   const nameOf = (column: number): string => columnName(table, column);
   const [grouped] = columnsOf(layout.kind === 'wears' ? 'day' : 'house');
-  const mended = mendedRows(draft);
+  const mended = table.rows.map((row) => mendedRow(draft, row));
   const rows = grouped === undefined ? mended : fillDown(mended, grouped, nameOf(grouped), ask);
   // A column that the person added to the notes needs its heading there to make sense.
   const noteLabels = columnsOf('notes').map((column) => {

@@ -2,19 +2,10 @@ import { cleanText } from '../text';
 import { shareOf } from './cells/cell';
 import { headingScore, readHeading } from './headings';
 import { HEADING_SEARCH_ROWS, checkColumnCount, checkRowCount } from './limits';
+import { shapeList } from './lists';
+import type { Row } from './row';
 import { isTotalsWord, unitsOfWord } from './vocabulary/heading-words';
 import { isWellKnownHouse } from './vocabulary/house-names';
-
-export interface Row {
-  /** As a spreadsheet numbers it. */
-  number: number;
-  /** One for each column. */
-  cells: string[];
-  /** Why the row seems to be no record. */
-  aside?: 'title' | 'headings' | 'totals';
-  /** It had more cells than there are columns. The last cell holds the rest. */
-  overflows?: boolean;
-}
 
 export interface Table {
   /** One for each column, and blank where there is none. */
@@ -25,8 +16,6 @@ export interface Table {
 }
 
 const SAMPLE_ROWS = 200;
-const LIST_TITLE =
-  /^(#+ .*|.*:|(my|meine|ma|mi|la mia) .*(collec?tion|list|perfumes|fragrances|sammlung|colección|collezione))$/i;
 const isFigure = (text: string): boolean => /^\W*\d/.test(text);
 const filled = (cells: readonly string[]): string[] => cells.filter(Boolean);
 
@@ -84,9 +73,8 @@ function fitted(row: Row, width: number): Row {
   return { ...row, cells, overflows: true };
 }
 
-function asideOf({ cells }: Row, headings: string[], isList: boolean): Row['aside'] {
+function asideOf({ cells }: Row, headings: string[]): Row['aside'] {
   if (cells.every((cell, column) => cell === headings[column])) return 'headings';
-  if (isList && LIST_TITLE.test(cells[0]!)) return 'title';
   return isTotalsRow(cells) ? 'totals' : undefined;
 }
 
@@ -101,8 +89,10 @@ export function findTable(sheet: readonly string[][], hasHeadings?: boolean): Ta
   const found = rows.length && hasHeadings !== false ? headingIndex(rows) : -1;
   const at = hasHeadings && rows.length ? Math.max(0, found) : found;
   const units = at >= 0 && rows[at + 1] && isUnitsRow(rows[at + 1]!) ? rows[at + 1]!.cells : null;
-  const body = rows.slice(at + (units ? 2 : 1));
-  checkRowCount(body.length);
+  const lines = rows.slice(at + (units ? 2 : 1));
+  checkRowCount(lines.length);
+  const isList = at < 0 && lines.every(({ cells }) => !cells.slice(1).some(Boolean));
+  const body = isList ? shapeList(lines) : lines;
 
   const typed = rows[at]?.cells ?? [];
   const used = ({ cells }: Row): number => cells.findLastIndex(Boolean) + 1;
@@ -128,7 +118,7 @@ export function findTable(sheet: readonly string[][], hasHeadings?: boolean): Ta
     .map((row): Row => ({ ...fitted(row, width), aside: 'title' }));
   const records = body.map((original) => {
     const row = fitted(original, width);
-    return { ...row, aside: asideOf(row, headings, width === 1) };
+    return { ...row, aside: row.aside ?? asideOf(row, headings) };
   });
   return { headings, hasHeadings: at >= 0, rows: [...titles, ...records] };
 }
@@ -150,6 +140,3 @@ export function columnName({ headings }: Table, column: number): string {
     `Column ${column < 26 ? '' : letter(Math.floor(column / 26) - 1)}${letter(column)}`
   );
 }
-
-/** By row number: the cells as the person mended them, or null for a row to leave out. */
-export type Mends = Readonly<Record<number, string[] | null>>;

@@ -64,7 +64,8 @@ export function dateReader(texts: readonly string[], today: Day, ask: Ask): Cell
     return readings[order];
   }
 
-  function fullYear(text: string, year: number | null): number {
+  function fullYear(text: string, parts: DateParts): number {
+    const { year } = parts;
     if (year !== null)
       return year >= 100 ? year : year + (2000 + year > thisYear + 1 ? 1900 : 2000);
     const years = Array.from({ length: YEARS_OFFERED }, (_, back) => String(thisYear - back));
@@ -72,14 +73,14 @@ export function dateReader(texts: readonly string[], today: Day, ask: Ask): Cell
       id: 'year',
       text: `Dates such as ${quoted(text)} have no year. Which is it?`,
       options: years.map((value) => ({ value, label: value })),
-      assumed: years[0]!,
+      assumed: years[(dayOf(parts, thisYear) ?? '') > today ? 1 : 0]!,
     });
   }
 
   return (text) => {
     const { readings, clock = null } = spell(text) ?? {};
     const parts = readings && ('fixed' in readings ? readings.fixed : choose(text, readings));
-    const day = parts && dayOf(parts) && dayOf(parts, fullYear(text, parts.year));
+    const day = parts && dayOf(parts) && dayOf(parts, fullYear(text, parts));
     if (!day) return unreadable('is not a date.');
     const partial = parts.day === null;
     return { value: { day, clock, partial }, doubt: partial ? `became ${day}.` : undefined };

@@ -37,6 +37,7 @@ function plain(text: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/⁄/g, '/')
+    .replace(/^(about|approx|around|ca|circa|environ|etwa)\b\.?/, '~')
     .replace(/[−–]/g, '-')
     .replace(/\b(\d+) ([1-7])\/([2348])\b/, (_, whole, part, of) => `${+whole + part / of}`);
 }

@@ -34,6 +34,15 @@ export function guessEncoding(bytes: Uint8Array): string {
   return best?.name ?? 'windows-1252';
 }
 
+/** A word that shows whether the encoding is right. Null where any would give the same text. */
+export function tellingWord(text: string): string | null {
+  return (
+    /[^\s,;"|]{0,20}[^\0-\x7F][^\s,;"|]{0,20}/.exec(
+      text.slice(Math.max(0, text.search(/[^\0-\x7F]/) - 20)),
+    )?.[0] ?? null
+  );
+}
+
 export function decodeText(bytes: Uint8Array, encoding: string): string {
   return new TextDecoder(encoding).decode(bytes);
 }

@@ -1,6 +1,6 @@
 import { RuleError } from '../../rule-error';
-import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '../limits';
-import { decodeText, guessEncoding } from './encoding';
+import { EMPTY_FILE, FILE_TOO_LARGE, MAX_FILE_BYTES, SAVE_AGAIN } from '../limits';
+import { decodeText, guessEncoding, tellingWord } from './encoding';
 import { splitRows } from './separated-text';
 import { readWorkbook } from './workbook';
 
@@ -12,11 +12,10 @@ export interface Sheet {
 
 export interface Source {
   sheets: Sheet[];
-  /** Null for a workbook and for pasted text. */
-  encoding: string | null;
+  /** Null where the encoding can't be wrong: a workbook, pasted text and plain ASCII. */
+  encoding: { name: string; example: string } | null;
 }
 
-const SAVE_AS = 'Open it in your spreadsheet app and save it as .xlsx or CSV.';
 const NOT_A_SPREADSHEET = 'This file is not a spreadsheet. Choose a CSV, text or .xlsx file.';
 const BACKUP = 'This is a backup, not a spreadsheet. Use Restore in Settings, Backup & Restore.';
 
@@ -26,7 +25,7 @@ const OTHER_FILES: [RegExp, string][] = [
     /^%PDF/,
     'A PDF can’t be imported. Choose the spreadsheet that it was made from, or copy its list and paste it here.',
   ],
-  [/^\xD0\xCF\x11\xE0/, `This is an old .xls file, or a workbook with a password. ${SAVE_AS}`],
+  [/^\xD0\xCF\x11\xE0/, `This is an old .xls file, or a workbook with a password. ${SAVE_AGAIN}`],
   [/^\{\\rtf/, 'This is a formatted document. Copy its list and paste it here.'],
   [/^(\x89PNG|\xFF\xD8\xFF|GIF8|RIFF|.{4}ftyp|SQLite format)/s, NOT_A_SPREADSHEET],
 ];
@@ -34,7 +33,7 @@ const OTHER_FILES: [RegExp, string][] = [
 const OTHER_TEXTS: [RegExp, string][] = [
   [/^\s*\{[^]*"(fragrance-ledger-backup|ledgerEntries|schemaVersion)"/, BACKUP],
   [/^\s*(\[\s*)?\{\s*"/, NOT_A_SPREADSHEET],
-  [/^\s*<(!doctype|html|\?xml|table)/i, `This is a web page or XML. ${SAVE_AS}`],
+  [/^\s*<(!doctype|html|\?xml|table)/i, `This is a web page or XML. ${SAVE_AGAIN}`],
   [/([\x01-\x08\x0E-\x1A][^]*?){8}/, NOT_A_SPREADSHEET],
 ];
 
@@ -45,7 +44,7 @@ function refuseOthers(start: string, others: [RegExp, string][]): void {
 
 export function openText(text: string): Source {
   if (text.length > MAX_FILE_BYTES) throw new RuleError(FILE_TOO_LARGE);
-  if (!text.trim()) throw new RuleError('This file is empty. Export it again, or choose another.');
+  if (!text.trim()) throw new RuleError(EMPTY_FILE);
   refuseOthers(text.slice(0, 2000), OTHER_TEXTS);
   return { sheets: [{ name: '', rows: splitRows(text) }], encoding: null };
 }
@@ -56,6 +55,8 @@ export async function openFile(bytes: Uint8Array, chosenEncoding?: string): Prom
   const start = String.fromCharCode(...bytes.subarray(0, 16));
   refuseOthers(start, OTHER_FILES);
   if (start.startsWith('PK\x03\x04')) return { sheets: await readWorkbook(bytes), encoding: null };
-  const encoding = chosenEncoding ?? guessEncoding(bytes);
-  return { ...openText(decodeText(bytes, encoding)), encoding };
+  const name = chosenEncoding ?? guessEncoding(bytes);
+  const text = decodeText(bytes, name);
+  const example = tellingWord(text);
+  return { ...openText(text), encoding: example === null ? null : { name, example } };
 }

@@ -4,14 +4,14 @@ import { RuleError } from '../../rule-error';
 import { headingScore } from '../headings';
 import { HEADING_SEARCH_ROWS, MAX_ROWS, checkRowCount } from '../limits';
 
-const SEPARATORS = ['\t', '; ', ';', ', ', ',', '|'];
+const SEPARATORS = ['\t', ';', ',', '|'];
 /** Excel's `sep=;`, a code fence, and the rule under a Markdown table's headings. */
 const MARKUP_LINE = /^(?:"?sep=."?|```\w*|\|[-:| ]+\|) *$/gim;
 
 function firstRows(text: string, delimiter: string): Papa.ParseResult<string[]> {
   return Papa.parse<string[]>(text.slice(0, 32_000), {
     delimiter,
-    delimitersToGuess: ['\t', ';', ',', '|'],
+    delimitersToGuess: SEPARATORS,
     preview: HEADING_SEARCH_ROWS,
     skipEmptyLines: 'greedy',
   });
@@ -34,8 +34,15 @@ function separatorOfHeadings(text: string): string | undefined {
 function separatorOf(text: string): string | null {
   const separator = separatorOfHeadings(text);
   if (separator) return separator;
-  const { meta, errors } = firstRows(text, '');
-  return errors.some(({ type }) => type === 'Delimiter') ? null : meta.delimiter;
+  const { data, meta, errors } = firstRows(text, '');
+  // In "Kilian - Love, Don't Be Shy" the comma is part of the name.
+  const isList = meta.delimiter === ',' && data.every(([first]) => / [-–—] /.test(first!));
+  return isList || errors.some(({ type }) => type === 'Delimiter') ? null : meta.delimiter;
+}
+
+/** People type a space after each comma, and the parser sees no quotes behind one. */
+function tightened(text: string, separator: string): string {
+  return text.replace(new RegExp(`([${separator}]) +"(?!")`, 'g'), '$1"');
 }
 
 function unquoted(line: string): string {
@@ -48,7 +55,7 @@ export function splitRows(original: string): string[][] {
   // Enough to tell that there are too many, without reading them all.
   const preview = 2 * MAX_ROWS + HEADING_SEARCH_ROWS;
   const { data, errors } = delimiter
-    ? Papa.parse<string[]>(text, { delimiter, newline: '\n', preview })
+    ? Papa.parse<string[]>(tightened(text, delimiter), { delimiter, newline: '\n', preview })
     : { data: text.split('\n', preview).map((line) => [unquoted(line)]), errors: [] };
   if (data.length === preview) checkRowCount(preview);
 

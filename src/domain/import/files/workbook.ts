@@ -5,12 +5,12 @@ import { RuleError } from '../../rule-error';
 import {
   HEADING_SEARCH_ROWS,
   MAX_UNPACKED_BYTES,
+  SAVE_AGAIN,
   WORKBOOK_TOO_LARGE,
   checkRowCount,
 } from '../limits';
 
 const SHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
-const SAVE_AGAIN = 'Open it in your spreadsheet app and save it as .xlsx or CSV.';
 
 function unpack(bytes: Uint8Array): Unzipped {
   let unpackedBytes = 0;

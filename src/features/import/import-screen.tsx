@@ -1,0 +1,23 @@
+import { Suspense, lazy, type ReactElement } from 'react';
+
+import { Loading } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+
+// The parsers and their tables are large, and most launches never need them.
+const ImportFlow = lazy(async () => ({
+  default: (await import('./parts/import-flow')).ImportFlow,
+}));
+
+export function ImportScreen(): ReactElement {
+  return (
+    <Suspense
+      fallback={
+        <Screen>
+          <Loading />
+        </Screen>
+      }
+    >
+      <ImportFlow />
+    </Suspense>
+  );
+}

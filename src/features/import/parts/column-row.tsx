@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ROLE_LABELS, type Role } from '@/domain/import/roles';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius, size, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { scalable } from '@/ui/typography';
+
+export interface ShownColumn {
+  index: number;
+  name: string;
+  role: Role | null;
+  samples: string[];
+}
+
+export function sampleLine({ samples }: ShownColumn): string {
+  return samples
+    .slice(0, 4)
+    .map((text) => text.slice(0, 60).replace(/\s+/g, ' '))
+    .join(' · ');
+}
+
+export function ColumnRow({
+  column,
+  onPress,
+}: {
+  column: ShownColumn;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  const { name, role } = column;
+  return (
+    <Touchable
+      aria-label={`${name}: ${role ? ROLE_LABELS[role] : 'left out'}`}
+      accessibilityHint={sampleLine(column)}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        <Text>{name}</Text>
+        <Text preset="meta" numberOfLines={1}>
+          {sampleLine(column)}
+        </Text>
+      </View>
+      <View style={[styles.pill, role ? styles.used : styles.unused]}>
+        <Text preset="chip" tone={role ? 'accent' : 'secondary'} strong={!!role}>
+          {role ? ROLE_LABELS[role] : 'Use as'}
+        </Text>
+        <Icon name="down" size={14} tone={role ? 'accent' : 'secondary'} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(110), minWidth: 0 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.chip,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+  },
+  used: { backgroundColor: colors.selected },
+  unused: { borderWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { draftOf, filledSheets } from '@/domain/import/draft';
+import { ENCODING_LABELS } from '@/domain/import/files/encoding';
+import type { Sheet } from '@/domain/import/files/open-file';
+import { quoted } from '@/domain/import/problems';
+import { useLongJob } from '@/features/backup/use-long-job';
+import { useFormat } from '@/store/settings-provider';
+import { IconDisc } from '@/ui/empty-state';
+import { Card, Divider, Row } from '@/ui/layout';
+import { Progress } from '@/ui/level-bar';
+import { ListRow } from '@/ui/list-row';
+import { MenuSheet } from '@/ui/menu-sheet';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { SwitchRow } from '@/ui/toggle-row';
+import { space } from '@/ui/tokens';
+
+import { openPicked, type OpenedFile } from './opened-file';
+
+interface Props {
+  opened: OpenedFile;
+  onChange: (opened: OpenedFile) => void;
+}
+
+/** The file, and how it was read. */
+export function FileCard({ opened, onChange }: Props): ReactElement {
+  const { file, source, draft } = opened;
+  const { encoding } = source;
+  const format = useFormat();
+  const job = useLongJob();
+  const [menu, setMenu] = useState<'sheet' | 'encoding' | null>(null);
+  const sheets = filledSheets(source);
+
+  async function reopen(open: () => Promise<OpenedFile>): Promise<void> {
+    const reopened = await job.run('Reading the file…', open);
+    if (reopened) onChange(reopened);
+  }
+
+  function readSheet(sheet: Sheet, hasHeadings?: boolean): void {
+    void reopen(async () => ({ ...opened, draft: draftOf(sheet, hasHeadings) }));
+  }
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <Row gap="md" wrap={false} style={styles.file}>
+          <IconDisc icon={file ? 'spreadsheet' : 'paste'} />
+          <View style={styles.words}>
+            <Text preset="name">{file?.name ?? 'Pasted list'}</Text>
+            <Text preset="meta">
+              {format.count(draft.table.rows.filter(({ aside }) => !aside).length, 'row')}
+            </Text>
+          </View>
+        </Row>
+        <Divider />
+        {sheets.length > 1 && (
+          <ListRow label="Sheet" value={draft.sheetName} onPress={() => setMenu('sheet')} />
+        )}
+        {encoding && (
+          <ListRow
+            label="Text encoding"
+            detail={`Change it if ${quoted(encoding.example)} looks wrong.`}
+            value={ENCODING_LABELS[encoding.name] ?? encoding.name}
+            onPress={() => setMenu('encoding')}
+          />
+        )}
+        <SwitchRow
+          label="Columns have headings"
+          value={draft.table.hasHeadings}
+          onChange={(hasHeadings) =>
+            readSheet(
+              sheets.find(({ name }) => name === draft.sheetName)!,
+              hasHeadings,
+            )
+          }
+        />
+      </Card>
+      {job.progress && <Progress {...job.progress} />}
+      {job.failure ? <Notice tone="error" message={job.failure} /> : null}
+      <MenuSheet
+        open={menu === 'sheet'}
+        title="Sheet"
+        onClose={() => setMenu(null)}
+        items={sheets.map((sheet) => ({
+          label: sheet.name,
+          selected: sheet.name === draft.sheetName,
+          onPress: () => readSheet(sheet),
+        }))}
+      />
+      <MenuSheet
+        open={menu === 'encoding'}
+        title="Text encoding"
+        onClose={() => setMenu(null)}
+        items={Object.entries(ENCODING_LABELS).map(([name, label]) => ({
+          label,
+          selected: name === encoding?.name,
+          onPress: () => void reopen(() => openPicked(file!, name)),
+        }))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.xs },
+  file: { paddingBottom: space.md },
+  words: { flex: 1 },
+});

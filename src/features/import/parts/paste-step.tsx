@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+
+import { useLongJob } from '@/features/backup/use-long-job';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { Screen } from '@/ui/screen';
+import { useAndroidBack } from '@/ui/use-android-back';
+
+import { openPasted, type OpenedFile } from './opened-file';
+
+interface Props {
+  text: string;
+  onChangeText: (text: string) => void;
+  onOpen: (opened: OpenedFile) => void;
+  onBack: () => void;
+}
+
+export function PasteStep({ text, onChangeText, onOpen, onBack }: Props): ReactElement {
+  const job = useLongJob();
+  const [tried, setTried] = useState(false);
+  const blank = !text.trim();
+  useAndroidBack(onBack);
+
+  async function read(): Promise<void> {
+    setTried(true);
+    const opened = !blank && (await job.run('Reading the list…', async () => openPasted(text)));
+    if (opened) onOpen(opened);
+  }
+
+  return (
+    <Screen
+      title="Paste a list"
+      back={{ label: 'Import', onPress: onBack }}
+      footer={<Button label="Continue" busy={!!job.progress} onPress={read} />}
+    >
+      <Field
+        label="Your list"
+        hint="One fragrance to a line, or cells copied from a spreadsheet."
+        placeholder={'Diptyque - Philosykos EDT 100 ml\nLe Labo - Santal 33 (sample)'}
+        multiline
+        autoFocus
+        autoCorrect={false}
+        value={text}
+        onChangeText={onChangeText}
+        error={tried && blank ? 'Paste or type at least one line.' : job.failure}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,181 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ImportDraft } from '@/domain/import/draft';
+import { tallyOf } from '@/domain/import/plan';
+import { KeepLevelList } from '@/features/backup/keep-level-list';
+import { useLongJob } from '@/features/backup/use-long-job';
+import { importSheet, type ImportOutcome } from '@/store/commands/import';
+import { useFormat } from '@/store/settings-provider';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { Progress } from '@/ui/level-bar';
+import { List, type ListRef } from '@/ui/list';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { size, space } from '@/ui/tokens';
+import { useAndroidBack } from '@/ui/use-android-back';
+
+import { MendSheet } from './mend-sheet';
+import { NamesStep } from './names-step';
+import { previewItems, type PreviewItem, type PreviewTab } from './preview-items';
+import { PreviewRow } from './preview-row';
+import { PreviewSummary } from './preview-summary';
+import { rowFinder, typedName } from './typed-rows';
+import { usePreview } from './use-preview';
+import { additions } from './words';
+
+const TAB_LABELS: Record<PreviewTab, string> = {
+  added: 'New',
+  problems: 'To check',
+  present: 'Already here',
+};
+const TABS = Object.keys(TAB_LABELS) as PreviewTab[];
+
+interface Props {
+  draft: ImportDraft;
+  onChange: (draft: ImportDraft) => void;
+  onImported: (outcome: ImportOutcome) => void;
+  onBack: () => void;
+}
+
+export function PreviewStep({ draft, onChange, onImported, onBack }: Props): ReactElement {
+  const format = useFormat();
+  const job = useLongJob();
+  const { preview, progress, failure } = usePreview(draft);
+  const list = useRef<ListRef>(null);
+  const [chosenTab, setTab] = useState<PreviewTab>('added');
+  const [changedLevels, setChangedLevels] = useState<ReadonlySet<string>>(new Set());
+  const [mending, setMending] = useState<number | null>(null);
+  const [matching, setMatching] = useState(false);
+  const [insisting, setInsisting] = useState(false);
+
+  const plan = preview?.plan;
+  const items = plan && previewItems(plan);
+  const tally = plan && tallyOf(plan, draft.answers);
+  const rowOf = rowFinder(draft);
+  const tabs = TABS.filter((name) => items?.[name].length);
+  const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0];
+
+  function back(): void {
+    if (matching) setMatching(false);
+    else if (!job.progress) onBack();
+  }
+  useAndroidBack(back);
+
+  function change(changes: Partial<ImportDraft>): void {
+    if (!job.progress) onChange({ ...draft, ...changes });
+  }
+
+  async function importRows(): Promise<void> {
+    if (tally?.unanswered) {
+      setInsisting(true);
+      return list.current?.scrollToOffset({ offset: 0 });
+    }
+    const outcome = await job.run('Importing…', (store, onProgress) =>
+      importSheet(store, draft, { changedLevels, onProgress }),
+    );
+    if (outcome) onImported(outcome);
+  }
+
+  if (matching && plan) {
+    return (
+      <NamesStep
+        names={plan.openNames}
+        onChoose={(targets) => change({ targets: { ...draft.targets, ...targets } })}
+        onBack={back}
+      />
+    );
+  }
+
+  const unanswered =
+    insisting && tally?.unanswered
+      ? `Answer ${format.count(tally.unanswered, 'question')} above first.`
+      : null;
+  const problem = failure ?? job.failure ?? unanswered;
+  const footer = (
+    <>
+      {problem ? <Notice tone="error" message={problem} /> : null}
+      {job.progress && <Progress {...job.progress} />}
+      {!preview && progress !== null && <Progress label="Reading the rows…" fraction={progress} />}
+      <Button
+        label={tally && additions(tally, format) ? `Import ${additions(tally, format)}` : 'Import'}
+        busy={!!job.progress || (!!preview && progress !== null)}
+        disabled={!!failure || !tally || tally.changes + tally.unanswered === 0}
+        onPress={importRows}
+      />
+    </>
+  );
+
+  const header = preview && tally && items && (
+    <Column gap="lg" style={styles.header}>
+      <PreviewSummary
+        plan={preview.plan}
+        tally={tally}
+        answers={draft.answers}
+        insisting={insisting}
+        onAnswer={(id, value) => change({ answers: { ...draft.answers, [id]: value } })}
+        onOpenNames={() => setMatching(!job.progress)}
+      />
+      <KeepLevelList drifts={preview.drifts} changed={changedLevels} onChange={setChangedLevels} />
+      {tab && tabs.join() !== 'added' && (
+        <Segmented
+          label="Rows to show"
+          options={tabs.map((value) => ({
+            value,
+            label: `${TAB_LABELS[value]} ${format.number(items[value].length)}`,
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen
+      title="Preview"
+      back={{ label: 'Columns', onPress: back }}
+      scroll={false}
+      footer={footer}
+    >
+      {items && (
+        <List
+          ref={list}
+          items={tab ? items[tab] : []}
+          keyOf={keyOf}
+          getItemType={typeOf}
+          rowHeight={size.collectionRow}
+          header={header}
+          renderItem={(item) => (
+            <PreviewRow
+              item={item}
+              typedName={item.type === 'problem' ? typedName(draft, rowOf(item.row)) : ''}
+              onPress={() => setMending(item.row)}
+            />
+          )}
+        />
+      )}
+      <MendSheet
+        draft={draft}
+        row={mending === null ? null : rowOf(mending)}
+        problems={plan?.problems.filter(({ row }) => row !== null && row === mending) ?? []}
+        onMend={(row, cells) => change({ mends: { ...draft.mends, [row]: cells } })}
+        onClose={() => setMending(null)}
+      />
+    </Screen>
+  );
+}
+
+function keyOf({ key }: PreviewItem): string {
+  return key;
+}
+
+function typeOf({ type }: PreviewItem): string {
+  return type;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.margin, paddingVertical: space.sm },
+});
