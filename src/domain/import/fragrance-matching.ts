@@ -1,46 +1,53 @@
 import type { Fragrance } from '../model';
 import { matchKey } from '../text';
-import { readName } from './cells/names';
+import { UNKNOWN_HOUSE, readName } from './cells/names';
 import type { FragranceRow } from './fragrance-rows';
 import { pairOff } from './pair-off';
+import type { ImportPlan } from './plan';
 import { remembered } from './remembered';
 
-export interface FragranceMatches {
+interface FragranceMatches extends Pick<ImportPlan, 'completed'> {
   added: FragranceRow[];
-  /** Records that lacked a size, such as those a wear log made, with the rows that give one. */
-  completed: { record: Fragrance; row: FragranceRow }[];
   present: FragranceRow[];
 }
 
-function sameDetails({ draft }: FragranceRow, record: Fragrance): boolean {
-  const { concentration, format, size } = record;
-  return draft.concentration === concentration && draft.format === format && draft.size === size;
+function agree<Value>(a: Value, b: Value, unknown: Value | null = null): boolean {
+  return a === b || a === unknown || b === unknown;
 }
 
-/** A row of a plain list says less than the record, and is the same fragrance all the same. */
-function saysNothingElse({ draft, formatGuessed }: FragranceRow, record: Fragrance): boolean {
-  const concentration = record.concentration ?? readName(record.name).concentration ?? null;
-  return (
-    (draft.concentration === null ||
-      concentration === null ||
-      draft.concentration === concentration) &&
-    (draft.size === null || record.size === null || draft.size === record.size) &&
-    (formatGuessed ||
-      draft.format === record.format ||
-      (record.size === null && record.format === 'bottle' && draft.size !== null))
-  );
+function givesSize({ draft }: FragranceRow, record: Fragrance): boolean {
+  return record.size === null && draft.size !== null;
 }
 
 export function matchFragrances(
   rows: FragranceRow[],
   collection: readonly Fragrance[],
 ): FragranceMatches {
-  const [houseKey, nameKey] = [
-    remembered(matchKey),
-    remembered((name) => matchKey(readName(name).name)),
-  ];
-  const keyOf = ({ house, name }: Pick<Fragrance, 'house' | 'name'>): string =>
-    `${houseKey(house)} ${nameKey(name)}`;
+  const houseKey = remembered(matchKey);
+  const named = remembered(readName);
+  const nameKey = remembered((name) => matchKey(named(name).name));
+
+  const isSame = ({ draft }: FragranceRow, record: Fragrance): boolean =>
+    houseKey(draft.house) === houseKey(record.house) &&
+    draft.concentration === record.concentration &&
+    draft.format === record.format &&
+    draft.size === record.size;
+
+  /** A row of a plain list says less than the record, and is the same fragrance all the same. */
+  function saysNothingElse(row: FragranceRow, record: Fragrance): boolean {
+    const { draft, formatGuessed } = row;
+    // "Bottle" is what a record gets when nothing is known of its container.
+    const formatOpen = formatGuessed || (givesSize(row, record) && record.format === 'bottle');
+    return (
+      agree(houseKey(draft.house), houseKey(record.house), houseKey(UNKNOWN_HOUSE)) &&
+      agree(
+        draft.concentration,
+        record.concentration ?? named(record.name).concentration ?? null,
+      ) &&
+      agree(draft.size, record.size) &&
+      (formatOpen || draft.format === record.format)
+    );
+  }
 
   const byId = pairOff(rows, collection, {
     keyOfItem: ({ exported }) => exported?.id ?? '',
@@ -52,9 +59,9 @@ export function matchFragrances(
     rows.filter((row) => !byId.has(row)),
     collection.filter((record) => !claimed.has(record)),
     {
-      keyOfItem: ({ draft }) => keyOf(draft),
-      keyOfExisting: keyOf,
-      tests: [sameDetails, saysNothingElse],
+      keyOfItem: ({ draft }) => nameKey(draft.name),
+      keyOfExisting: ({ name }) => nameKey(name),
+      tests: [isSame, saysNothingElse],
     },
   );
 
@@ -62,8 +69,7 @@ export function matchFragrances(
   for (const row of rows) {
     const record = byId.get(row) ?? byContent.get(row);
     if (!record) matches.added.push(row);
-    else if (record.size === null && row.draft.size !== null)
-      matches.completed.push({ record, row });
+    else if (givesSize(row, record)) matches.completed.push({ record, row });
     else matches.present.push(row);
   }
   return matches;

@@ -76,9 +76,7 @@ export function presentWears(wears: MatchedWear[], data: Dataset): Set<MatchedWe
   const fragrances = new Map<string, Fragrance>(
     data.fragrances.map((record) => [record.id, record]),
   );
-  const scentOf = remembered((id) =>
-    matchKey(`${fragrances.get(id)?.house} ${fragrances.get(id)?.name}`),
-  );
+  const scentOf = remembered((id) => matchKey(fragrances.get(id)!.name));
   const keyOf = (day: string, ids: string[]): string => [day, ...ids.map(scentOf).sort()].join(' ');
   const claimed = new Set(byId.values());
   const byContent = pairOff(

@@ -12,6 +12,7 @@ import {
 import type { Changes, Dataset, Fragrance, LedgerEntry, Wear } from '../model';
 import { nextStamp, type Moment } from '../moment';
 import { layerTimesOf, writeWear } from '../wears';
+import { UNKNOWN_HOUSE } from './cells/names';
 import type { FragranceRow } from './fragrance-rows';
 import { groupBy } from './pair-off';
 import type { ImportPlan } from './plan';
@@ -45,6 +46,7 @@ function completed(record: Fragrance, { draft }: FragranceRow, now: number): Fra
     : `${record.notes}\n${draft.notes}`;
   return {
     ...record,
+    house: (record.house === UNKNOWN_HOUSE ? draft : record).house,
     size: draft.size,
     format: record.format === 'bottle' ? draft.format : record.format,
     status: record.status === 'owned' ? draft.status : record.status,
