@@ -1,4 +1,5 @@
-import canonicalize from 'canonicalize';
+import { isDeepStrictEqual } from 'node:util';
+
 import fc from 'fast-check';
 
 import { read, sorted, write } from '@test/backups';
@@ -6,15 +7,19 @@ import { HOUR, openDevice, type TestDevice } from '@test/device';
 import { balances, expectConsistent, expectEntriesKept } from '@test/invariants';
 import { anyStep, nth, runStep } from '@test/random-commands';
 
+import { occasionId } from '@/domain/ids';
 import { balancesAfter } from '@/domain/merge/balances';
 import { idsOfDropped } from '@/domain/merge/keep';
 import { mergeDatasets as m } from '@/domain/merge/merge';
 import { planMerge } from '@/domain/merge/plan';
 import type { Dataset } from '@/domain/model';
 
+import { addOccasion, removeOccasion } from './occasions';
 import { mergeBackup } from './restore';
 
-const numRuns = Number(process.env.HISTORIES ?? 40);
+const HISTORIES = Number(process.env.HISTORIES ?? 40);
+/** A long run is cut into tests of this many, each with its own seed, to be repeated alone. */
+const PER_SEED = 500;
 
 const answers = fc.record({ device: fc.boolean(), backup: fc.boolean(), levels: fc.boolean() });
 const KEEP = { device: true, backup: true, levels: true };
@@ -23,22 +28,37 @@ const DELETE = { device: false, backup: false, levels: true };
 const anyEvent = fc.record({
   on: fc.nat(5),
   action: fc.oneof(
-    { weight: 5, arbitrary: fc.record({ step: anyStep }) },
+    { weight: 15, arbitrary: fc.record({ step: anyStep }) },
+    {
+      weight: 1,
+      arbitrary: fc.record({ occasion: fc.constantFrom('Work', 'work', 'Gym', 'GYM') }),
+    },
     // The backup is of any device, and may be several steps old.
-    { weight: 1, arbitrary: fc.record({ from: fc.nat(5), age: fc.nat(3), keep: answers }) },
+    { weight: 4, arbitrary: fc.record({ from: fc.nat(5), age: fc.nat(3), keep: answers }) },
   ),
 });
 
-const json = (data: Dataset) => canonicalize(sorted(data));
+type Event = typeof anyEvent extends fc.Arbitrary<infer Value> ? Value : never;
+
 function expectSame(actual: Dataset, expected: Dataset) {
-  if (json(actual) !== json(expected)) expect(sorted(actual)).toEqual(sorted(expected));
+  // Jest's own comparison is slow, and is needed only to show a difference.
+  const [left, right] = [sorted(actual), sorted(expected)];
+  if (!isDeepStrictEqual(left, right)) expect(left).toEqual(right);
 }
 
-/** Merges as a person does: through a file and a preview, which must come true. */
-async function merge(device: TestDevice, source: Dataset, keep: typeof KEEP) {
-  const backup = (await read(await write(source))).data;
-  expectSame(backup, source);
-  const before = await device.data();
+async function throughFile(source: Dataset) {
+  const { data } = await read(await write(source));
+  expectSame(data, source);
+  return data;
+}
+
+function toggleOccasion({ store }: TestDevice, { occasions }: Dataset, label: string) {
+  const saved = occasions.find(({ id }) => id === occasionId(label));
+  return saved ? removeOccasion(store, saved.id) : addOccasion(store, label);
+}
+
+/** Merges as a person does, after a preview, which must come true. Returns the new data. */
+async function merge(device: TestDevice, before: Dataset, backup: Dataset, keep: typeof KEEP) {
   const moment = { ...device.clock, now: device.clock.now + 1000, newId: device.newId };
   const preview = (deleted: Set<string>) => planMerge({ device: before, backup }, deleted, moment);
   const { dropped } = await preview(new Set());
@@ -60,6 +80,7 @@ async function merge(device: TestDevice, source: Dataset, keep: typeof KEEP) {
   }
   const actual = balances(after);
   for (const { id, size } of after.fragrances) if (size) expect(actual[id]).toBe(promised[id]);
+  return after;
 }
 
 function without(data: Dataset, ids: Set<string>): Dataset {
@@ -80,11 +101,7 @@ function expectMergeLaws([a, b, c = a]: Dataset[], everDeleted: Set<string>) {
   for (const other of others) expectSame(without(other, everDeleted), without(first, everDeleted));
 }
 
-async function play(
-  clocks: number[],
-  events: (typeof anyEvent extends fc.Arbitrary<infer E> ? E : never)[],
-  keep: boolean,
-) {
+async function play(clocks: number[], events: Event[], keep: boolean) {
   const start = Date.parse('2026-03-10T12:00:00Z');
   const devices = await Promise.all(
     clocks.map((hours, index) =>
@@ -103,7 +120,11 @@ async function play(
     const [device, past] = [nth(devices, on)!, nth(pasts, on)!];
     const before = past[0];
     if ('step' in action) await runStep(device, action.step, before);
-    else await merge(device, nth(nth(pasts, action.from)!, action.age)!, action.keep);
+    else if ('occasion' in action) await toggleOccasion(device, before, action.occasion);
+    else {
+      const backup = await throughFile(nth(nth(pasts, action.from)!, action.age)!);
+      await merge(device, before, backup, action.keep);
+    }
     const after = await device.data();
     past.unshift(after);
 
@@ -121,22 +142,25 @@ async function play(
 
   for (const device of devices) device.clock.now = start + 5000 * HOUR;
   for (let round = 0; round < 2; round++) {
-    for (const device of devices) {
-      for (const other of devices) {
-        if (other !== device) await merge(device, await other.data(), keep ? KEEP : DELETE);
+    for (const [index, device] of devices.entries()) {
+      for (const backup of latest.filter((_, other) => other !== index)) {
+        latest[index] = await merge(device, latest[index], backup, keep ? KEEP : DELETE);
       }
     }
   }
-  for (const device of devices) expectSame(await device.data(), await devices[0].data());
+  for (const data of latest) expectSame(data, latest[0]);
   for (const device of devices) await device.store.close();
 }
 
-test(
-  'two or three devices with wrong clocks keep the invariants, and agree after exchanging backups',
-  () => {
+const seeds = Array.from({ length: Math.ceil(HISTORIES / PER_SEED) }, (_, index) => index + 1);
+
+test.each(seeds)(
+  'devices with wrong clocks keep the invariants, and agree after exchanging backups (seed %i)',
+  (seed) => {
     const clocks = fc.array(fc.integer({ min: -30, max: 30 }), { minLength: 2, maxLength: 3 });
     const events = fc.array(anyEvent, { size: 'max', maxLength: 50 });
-    return fc.assert(fc.asyncProperty(clocks, events, fc.boolean(), play), { seed: 3, numRuns });
+    const numRuns = Math.min(PER_SEED, HISTORIES);
+    return fc.assert(fc.asyncProperty(clocks, events, fc.boolean(), play), { seed, numRuns });
   },
-  numRuns * 3000,
+  PER_SEED * 3000,
 );
