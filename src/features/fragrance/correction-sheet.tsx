@@ -87,11 +87,13 @@ export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
         inputMode="decimal"
         onSubmitEditing={() => save()}
       />
-      {mode === 'set' && size ? (
+      {size ? (
         <LevelChips
           container={fragrance.format}
           quarters={
-            LEVEL_PRESETS.find(({ quarters }) => levelAt(quarters, size) === newBalance)?.quarters
+            LEVEL_PRESETS.find(
+              ({ quarters }) => mode === 'set' && levelAt(quarters, size) === newBalance,
+            )?.quarters
           }
           onChange={(quarters) =>
             enter('set', format.editable(levelAt(quarters, size), numberFields.amount.decimals))

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useGoBack } from '@/features/shell/use-go-back';
@@ -19,12 +20,20 @@ interface Props {
   onDeleted: () => void;
 }
 
+/** A detail also opens from Insights, from a wear and from another detail. */
+function useBackLabel(): string {
+  const behind = useNavigation().getState()?.routes.at(-2);
+  const tab = behind?.state?.routes[behind.state.index ?? 0]?.name ?? 'index';
+  return !behind || (behind.name === '(tabs)' && tab === 'index') ? 'Collection' : 'Back';
+}
+
 /** When `id` changes, the last fragrance stays on screen until the next has been read. */
 export function FragranceDetail({ id, pane, ...events }: Props): ReactElement {
   const containers = useLiveQuery(getContainers, id);
   const { rows, loadMore } = usePagedQuery(listLedger, id);
   const goBack = useGoBack('/');
-  const back = pane ? undefined : { label: 'Back', onPress: goBack };
+  const backLabel = useBackLabel();
+  const back = pane ? undefined : { label: backLabel, onPress: goBack };
   if (!containers) {
     return <Screen back={back}>{containers === null ? <FragranceGone /> : <Loading />}</Screen>;
   }

@@ -100,7 +100,7 @@ export function TagsInput({
           ))}
         </ChipRow>
       )}
-      <Suggestions words={suggested} onPick={(tag) => confirm([tag])} />
+      <Suggestions icon="add" words={suggested} onPick={(tag) => confirm([tag])} />
     </Column>
   );
 }

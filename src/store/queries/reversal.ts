@@ -1,3 +1,4 @@
+import { negate } from '@/domain/amounts';
 import { handReversal } from '@/domain/corrections';
 import { balanceOf } from '@/domain/ledger';
 import type { Amount, LedgerEntry } from '@/domain/model';
@@ -13,11 +14,13 @@ export interface ReversalPreview {
   otherSide: OtherSide | null;
 }
 
-/** Null for an entry that has been reversed since it was read, or is gone. */
+/** Null for a correction that can no longer be reversed. */
 export async function previewReversal(
   db: Db,
-  { id, fragranceId, at }: LedgerEntry,
+  { id, fragranceId, at, delta, wearLayerId }: LedgerEntry,
 ): Promise<ReversalPreview | null> {
+  // Spares the commonest case the reading of a long history.
+  if (wearLayerId) return { change: negate(delta), otherSide: null };
   const history = await getHistory(db, fragranceId);
   try {
     const change = balanceOf(handReversal(history, id, at));

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { CONCENTRATION_LABELS, FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
+import {
+  CONCENTRATION_OPTIONS,
+  FORMAT_OPTIONS,
+  STATUS_OPTIONS,
+} from '@/features/collection/fragrance-options';
 import { ChipGroup } from '@/ui/chip-group';
 
 import type { FormControl } from './form-schema';
 
 const CHOICES = {
-  concentration: { label: 'Concentration', labels: CONCENTRATION_LABELS, columns: 4 },
-  format: { label: 'Format', labels: FORMAT_LABELS, columns: 3 },
-  status: { label: 'Status', labels: STATUS_LABELS, columns: 3 },
+  concentration: { label: 'Concentration', options: CONCENTRATION_OPTIONS, columns: 4 },
+  format: { label: 'Format', options: FORMAT_OPTIONS, columns: 3 },
+  status: { label: 'Status', options: STATUS_OPTIONS, columns: 3 },
 };
 
 interface Props {
@@ -21,11 +25,10 @@ interface Props {
 
 export function ChoiceField({ control, name, optional }: Props): ReactElement {
   const { value, onChange } = useController({ control, name }).field;
-  const { labels, ...group } = CHOICES[name];
+
   return (
     <ChipGroup<string>
-      {...group}
-      options={Object.entries(labels).map(([key, label]) => ({ value: key, label }))}
+      {...CHOICES[name]}
       value={value}
       onChange={onChange}
       onClear={optional ? () => onChange(null) : undefined}

@@ -5,8 +5,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
 import { fields, numberFields, typedNumber } from '@/domain/fields';
-import { FORMAT_LABELS } from '@/domain/labels';
-import { FORMATS, type Format } from '@/domain/model';
+import type { Format } from '@/domain/model';
+import { FORMAT_OPTIONS } from '@/features/collection/fragrance-options';
 import { FragranceRow } from '@/features/collection/fragrance-row';
 import { FragrancePicker } from '@/features/wears/fragrance-picker';
 import { newId } from '@/platform/ids';
@@ -41,7 +41,6 @@ const DESTINATIONS = [
   { value: 'existing', label: 'Existing' },
   { value: 'givenAway', label: 'Given away' },
 ] as const;
-const FORMAT_OPTIONS = FORMATS.map((value) => ({ value, label: FORMAT_LABELS[value] }));
 
 function into(destination: Destination): DecantDraft['into'] {
   if (destination.type === 'existing') return { type: 'existing', id: destination.container.id };

@@ -32,7 +32,7 @@ export function DeleteSheet({ fragrance, onDeleted, ...sheet }: Props): ReactEle
   async function finish(): Promise<void> {
     if (!(await run(changeStatus, [id], 'finished')).ok) return;
     sheet.onClose();
-    toast('Marked finished');
+    toast('Marked as finished');
   }
 
   if (wearCount === 0) {

@@ -8,10 +8,14 @@ import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import type { ScreenHeaderProps } from '@/ui/screen-header';
 import { usePane } from '@/ui/split-view';
+import { space } from '@/ui/tokens';
 
 import { DetailSheets, type SheetName } from './detail-sheets';
 import { Ledger } from './ledger';
 import { Overview } from './overview';
+
+// Its glyph, not its touch target, lines up with the margin.
+const AT_MARGIN = { marginRight: -space.md };
 
 interface Props extends Containers {
   rows: LedgerRow[] | undefined;
@@ -27,7 +31,13 @@ export function DetailView(props: Props): ReactElement {
   const edit = (): void => router.push(`/fragrances/${fragrance.id}/edit`);
   const inPane = usePane().besideList;
   const menu = (
-    <IconButton icon="more" label="More actions" tonal={inPane} onPress={() => setSheet('menu')} />
+    <IconButton
+      icon="more"
+      label="More actions"
+      tonal={inPane}
+      style={!inPane && AT_MARGIN}
+      onPress={() => setSheet('menu')}
+    />
   );
 
   return (

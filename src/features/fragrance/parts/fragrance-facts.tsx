@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { fillFraction } from '@/domain/amounts';
 import { useToday } from '@/platform/use-clock';
 import type { FragranceDetail } from '@/store/queries/fragrance';
 import { useFormat } from '@/store/settings-provider';
 import { Badge } from '@/ui/badge';
 import { Facts, type Fact } from '@/ui/facts';
 import { Row } from '@/ui/layout';
+
+/** In characters. */
+const TAGS_IN_A_CELL = 12;
 
 interface Props {
   fragrance: FragranceDetail;
@@ -18,6 +22,7 @@ export function FragranceFacts({ fragrance, columns }: Props): ReactElement {
   const today = useToday();
   const { lastWornDay, averageRating, averageLongevity, size, acquiredOn, openedOn, tags, notes } =
     fragrance;
+  const sizeUnderBar = fillFraction(fragrance) !== null && size === fragrance.capacity;
   const badges = (
     <Row gap="xs">
       {tags.map((tag) => (
@@ -37,10 +42,10 @@ export function FragranceFacts({ fragrance, columns }: Props): ReactElement {
       label: 'Avg. longevity',
       value: averageLongevity !== null && `${format.number(averageLongevity, 1)} h`,
     },
-    { label: 'Size', value: size !== null && format.size(size) },
+    { label: 'Size', value: size !== null && !sizeUnderBar && format.size(size) },
     { label: 'Acquired', value: acquiredOn && format.fullDay(acquiredOn) },
     { label: 'Opened', value: openedOn && format.fullDay(openedOn) },
-    { label: 'Tags', value: tags.length > 0 && badges, wide: true },
+    { label: 'Tags', value: tags.length > 0 && badges, wide: tags.join().length > TAGS_IN_A_CELL },
     { label: 'Notes', value: notes, wide: true },
   ];
   return <Facts columns={columns} facts={facts.filter(({ value }) => value)} />;

@@ -14,9 +14,7 @@ export function FragranceGone(): ReactElement {
       title="This fragrance isn’t here"
       message="It has been deleted, or was never on this device."
     >
-      {!besideList && (
-        <Button label="Go to Collection" onPress={() => router.dismissTo('/')} />
-      )}
+      {!besideList && <Button label="Go to Collection" onPress={() => router.dismissTo('/')} />}
     </EmptyState>
   );
 }

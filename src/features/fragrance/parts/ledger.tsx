@@ -76,6 +76,7 @@ export function Ledger({ rows, fragrance, header, onEndReached }: Props): ReactE
           {...reversal}
           fragrance={fragrance}
           onClose={() => setReversal({ ...reversal, open: false })}
+          onClosed={() => setReversal((last) => (last?.open ? last : undefined))}
         />
       )}
     </>

@@ -87,5 +87,5 @@ function TagsField({ control }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   dates: { alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: scalable(168) },
+  date: { flexGrow: 1, flexBasis: scalable(200) },
 });

@@ -22,9 +22,10 @@ interface Props {
   row: LedgerRow;
   fragrance: FragranceSummary;
   onClose: () => void;
+  onClosed: () => void;
 }
 
-export function ReverseSheet({ open, row, fragrance, onClose }: Props): ReactElement {
+export function ReverseSheet({ open, row, fragrance, onClose, onClosed }: Props): ReactElement {
   const format = useFormat();
   const { run, failure } = useCommands();
   const preview = useLiveQuery(previewReversal, row);
@@ -52,6 +53,7 @@ export function ReverseSheet({ open, row, fragrance, onClose }: Props): ReactEle
       error={failure?.message}
       onConfirm={reverse}
       onClose={onClose}
+      onClosed={onClosed}
     >
       {preview && fragrance.tracked && (
         <BalanceChange

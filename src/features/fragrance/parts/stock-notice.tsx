@@ -5,6 +5,7 @@ import { isGone } from '@/features/collection/fragrance-words';
 import { changeStatus } from '@/store/commands/fragrances';
 import type { FragranceSummary } from '@/store/queries/summary';
 import { useCommands } from '@/store/use-commands';
+import { FieldError } from '@/ui/labelled';
 import { Notice } from '@/ui/notice';
 
 interface Props {
@@ -24,22 +25,23 @@ export function StockNotice({ fragrance, onCorrect, onEdit }: Props): ReactEleme
   };
   const correct = { label: 'Add correction', onPress: onCorrect };
 
-  if (failure && !gone && fragrance.balance <= 0) {
-    return <Notice tone="error" message={failure.message} actions={[finish]} />;
-  }
-  if (state === 'negative') {
+  if (state === 'negative' || (state === 'empty' && !gone)) {
+    const belowZero = state === 'negative';
     return (
       <Notice
-        tone="warning"
-        message="The balance is below zero: more has been taken out than the container held."
-        actions={gone ? [correct] : [correct, finish]}
-      />
+        tone={belowZero ? 'warning' : 'info'}
+        message={
+          belowZero
+            ? 'The balance is below zero: more has been taken out than the container held.'
+            : 'Nothing is left in this one.'
+        }
+        actions={[...(belowZero ? [correct] : []), ...(gone ? [] : [finish])]}
+      >
+        <FieldError message={failure?.message} />
+      </Notice>
     );
   }
-  if (gone) return null;
-  if (state === 'empty')
-    return <Notice message="Nothing is left in this one." actions={[finish]} />;
-  if (state !== 'untracked') return null;
+  if (gone || state !== 'untracked') return null;
   return fragrance.size === null ? (
     <Notice
       message="To see how much is left, enter its size and level."

@@ -3,19 +3,21 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Chip } from '@/ui/chip';
 import { ChipRow } from '@/ui/chip-group';
+import type { IconName } from '@/ui/icon';
 
 interface Props {
   words: readonly string[];
   onPick: (word: string) => void;
+  icon?: IconName;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Suggestions({ words, onPick, style }: Props): ReactElement | null {
+export function Suggestions({ words, onPick, icon, style }: Props): ReactElement | null {
   if (words.length === 0) return null;
   return (
     <ChipRow role="group" aria-label="Suggestions" style={style}>
       {words.map((word) => (
-        <Chip key={word} icon="add" label={word} onPress={() => onPick(word)} />
+        <Chip key={word} icon={icon} label={word} onPress={() => onPick(word)} />
       ))}
     </ChipRow>
   );
