@@ -74,7 +74,9 @@ export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
       {wear.notes !== '' && (
         <Column gap="sm">
           <SectionHeading large title="Notes" />
-          <Text selectable>{wear.notes}</Text>
+          <Text selectable testID="wear-notes">
+            {wear.notes}
+          </Text>
         </Column>
       )}
       <Button

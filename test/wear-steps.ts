@@ -1,0 +1,24 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+export const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label: string, text: string, nth = 0) =>
+  fireEvent.changeText((await screen.findAllByLabelText(label))[nth]!, text);
+
+export const sheetGone = (title: string) =>
+  waitFor(() => expect(screen.queryByRole('heading', { name: title })).toBeNull());
+
+/** Opens the picker with the `opener` button, and takes the row whose spoken label starts so. */
+export async function pick(start: string, opener: string | RegExp = 'Choose a fragrance') {
+  await press(opener);
+  await press(new RegExp(`^${start}.*worn`));
+  await sheetGone('Choose a fragrance');
+}
+
+/** In any order, as the list recycles its rows. */
+export const expectWears = (...names: string[]) =>
+  waitFor(() => {
+    const labels = screen.queryAllByTestId('wear-row').map((row) => row.props.accessibilityLabel);
+    expect(labels.map((label) => label.split(', ')[0]).sort()).toEqual(names.sort());
+  });
