@@ -109,32 +109,37 @@ test('a time in the future is refused beside the field, and can be mended', asyn
   await expect(balance(page)).toHaveText('99.70 ml');
 });
 
-test('08:00 on 10 March in Tokyo stays so in Los Angeles, even after an edit', async ({
-  page,
-  context,
-}) => {
-  const device = await context.newCDPSession(page);
-  const flyTo = (timezoneId: string) =>
-    device.send('Emulation.setTimezoneOverride', { timezoneId });
-  await flyTo('Asia/Tokyo');
-  await page.clock.setSystemTime('2026-03-10T08:00:00+09:00');
-  await addBottle(page);
-  await button(page, 'Log wear').click();
-  await page.getByLabel('Time worn').fill('07:30');
-  await button(page, 'Save').click();
-  await expect(balance(page)).toHaveText('99.70 ml');
+test.describe('travel', () => {
+  // A zone that Playwright sets can't be changed later.
+  test.use({ timezoneId: '' });
 
-  await flyTo('America/Los_Angeles');
-  await page.goto('/wears');
-  await expect(page.getByRole('button', { name: /^Today, Monday, March 9/ })).toBeVisible();
-  await expect(button(page, 'Tuesday, March 10, 2026, 1 wear')).toBeEnabled();
-  await wearRows(page).click();
-  await button(page, 'Edit').click();
-  await expect(page.getByText('Local time where it was logged (UTC+9)')).toBeVisible();
-  await page.getByLabel('Time worn').fill('08:00');
-  await button(page, 'Save').click();
-  await button(page, 'Back').click();
-  await expect(wearRows(page)).toHaveAccessibleName(/Tuesday, March 10, 2026, 8:00\sAM/);
+  test('a morning of 10 March in Tokyo stays so in Los Angeles, even after an edit', async ({
+    page,
+    context,
+  }) => {
+    const device = await context.newCDPSession(page);
+    const flyTo = (timezoneId: string) =>
+      device.send('Emulation.setTimezoneOverride', { timezoneId });
+    await flyTo('Asia/Tokyo');
+    await page.clock.setSystemTime('2026-03-10T08:00:00+09:00');
+    await addBottle(page);
+    await button(page, 'Log wear').click();
+    await page.getByLabel('Time worn').fill('07:30');
+    await button(page, 'Save').click();
+    await expect(balance(page)).toHaveText('99.70 ml');
+
+    await flyTo('America/Los_Angeles');
+    await page.goto('/wears');
+    await expect(page.getByRole('button', { name: /^Today, Monday, March 9/ })).toBeVisible();
+    await expect(button(page, 'Tuesday, March 10, 2026, 1 wear')).toBeEnabled();
+    await wearRows(page).click();
+    await button(page, 'Edit').click();
+    await expect(page.getByText('Local time where it was logged (UTC+9)')).toBeVisible();
+    await page.getByLabel('Time worn').fill('08:00');
+    await button(page, 'Save').click();
+    await button(page, 'Back').click();
+    await expect(wearRows(page)).toHaveAccessibleName(/Tuesday, March 10, 2026, 8:00\sAM/);
+  });
 });
 
 test('a draft outlasts a rotation, and a detour to add a fragrance', async ({ page }) => {

@@ -90,7 +90,7 @@ export function LayerSlot(props: Props): ReactElement {
           error={errors?.sprays?.message}
         />
       </Row>
-      {fragrance && preview && preview.delta !== 0 && (
+      {fragrance && preview && preview.left < fragrance.balance && (
         <EmptiedNotice fragrance={fragrance} left={preview.left} style={styles.notice} />
       )}
     </View>
