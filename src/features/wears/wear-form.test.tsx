@@ -223,9 +223,10 @@ test('each measured layer gets its question, and backing out of one writes nothi
   await sheetGone('Keep the measured level?');
 
   await press('Save');
-  for (const _ of ['first', 'second']) {
-    await press(/^Keep 80\.00 ml|^Change to 4\.77 ml/);
-  }
+  // The questions come in no set order.
+  const answer = /^Keep 80\.00 ml|^Change to 4\.77 ml/;
+  await press(answer);
+  await press(answer);
   await expectWears('Philosykos and Molecule 01');
   await press('Collection', 'tab');
   await screen.findByRole('button', { name: /^Diptyque, Philosykos.*80\.00 ml/ });
