@@ -15,6 +15,7 @@ import {
   wearLayers,
   wears,
 } from './schema';
+import { addUnsavedChanges, countChanges } from './unsaved-changes';
 
 function nameSearchOf({ house, name }: Fragrance): string {
   return fold(`${house} ${name}`);
@@ -111,6 +112,7 @@ export async function applyChanges(tx: Db, changes: Changes, onRows?: OnRows): P
   await upsertRows(tx, occasions, changes.occasions ?? [], { onRows });
   await upsertRows(tx, settings, changes.settings ?? [], { onRows });
   await bury(tx, changes.tombstones ?? [], onRows);
+  await addUnsavedChanges(tx, countChanges(changes));
 }
 
 /** Leaves no record, occasion, setting or tombstone. Device state and undo copies stay. */

@@ -25,7 +25,3 @@ export async function addUnsavedChanges(tx: Db, count: number): Promise<void> {
       '$.changes', value->>'changes' + ${count},
       '$.unsavedSince', iif(value->>'changes' > value->>'savedChanges', value->>'unsavedSince', ${at}))`);
 }
-
-export function noteChanges(tx: Db, changes: Changes): Promise<void> {
-  return addUnsavedChanges(tx, countChanges(changes));
-}

@@ -1,3 +1,0 @@
-declare module 'canonicalize' {
-  export default function canonicalize(value: unknown): string | undefined;
-}
