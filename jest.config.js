@@ -25,6 +25,8 @@ const compileFor = (platform) => ({
   '\\.([jt]sx?|mjs|sql)$': [
     'babel-jest',
     {
+      // Jest can't run import() in a CommonJS module.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
       caller: {
         name: 'metro',
         bundler: 'jest',
