@@ -60,6 +60,9 @@ const core = {
   testMatch: ['**/*.test.ts'],
   transform: compileFor('ios'),
   setupFilesAfterEnv: ['<rootDir>/test/setup-core.ts'],
+  // Looking a global up in Jest's sandbox is slow enough to double a property test's time.
+  sandboxInjectedGlobals:
+    'Array JSON Map Math Number Object Promise Reflect Set String Symbol Uint8Array'.split(' '),
 };
 
 /** Screens, under React Native's preset for one platform. */
