@@ -17,7 +17,7 @@ it.each([
   ['Text summary', /^fragrance-summary-[\d-]{10}\.txt$/, 'text/plain', '99.60 ml of 100 ml'],
 ])('hands %s to the share sheet', async (label, name, mimeType, text) => {
   await press(label);
-  await screen.findByText(/^Created /);
+  await screen.findByText('File created');
   expect(deviceFiles.shared).toEqual([
     { name: expect.stringMatching(name), mimeType, text: expect.stringContaining(text) },
   ]);
@@ -26,7 +26,7 @@ it.each([
 it('opens one share sheet at a time', async () => {
   await press('Wears CSV');
   await fireEvent.press(screen.getByRole('button', { name: 'Fragrances CSV' }));
-  await screen.findByText(/^Created wears/);
+  await screen.findByText(/^wears-/);
   expect(deviceFiles.shared).toHaveLength(1);
 });
 
@@ -38,5 +38,5 @@ it('says when the file can’t be written, and can try again', async () => {
 
   deviceFiles.writeFault = null;
   await press('Wears CSV');
-  expect(await screen.findByText(/^Created wears/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^wears-/)).toBeOnTheScreen();
 });

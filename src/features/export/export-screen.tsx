@@ -108,7 +108,7 @@ export function ExportScreen(): ReactElement {
           message="Your records are unchanged. Check that this device has free space, then try again."
         />
       ) : (
-        outcome && <Notice tone="success" message={`Created ${outcome.name}`} />
+        outcome && <Notice tone="success" title="File created" message={outcome.name} />
       )}
       <View>
         <Text preset="meta">

@@ -77,5 +77,6 @@ export function YearStepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { marginRight: -space.md },
+  // Its targets overhang, so that the title beside it stays where it was.
+  stepper: { marginRight: -space.md, marginVertical: -5 },
 });
