@@ -72,7 +72,7 @@ export function BarChart({
             // A tab that is out of sight measures 0, and must not lose its canvas for that.
             if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);
           }}
-          onStartShouldSetResponder={() => width > 0}
+          onStartShouldSetResponder={() => true}
           onResponderGrant={touch}
           onResponderMove={touch}
           style={[styles.plot, { height }]}

@@ -1,5 +1,5 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import '@shopify/react-native-skia/jestSetup';
@@ -12,6 +12,7 @@ it('draws each bar in its slot, and the marked one in its own colour', async () 
       <VictoryBars {...bars} width={400} height={100} />
     </GestureHandlerRootView>,
   );
+  await act(() => new Promise((settled) => setTimeout(settled, 50)));
   const drawn = (color: string) => {
     const [bar] = screen.container.queryAll(({ props }) => props.path && props.color === color);
     const { x, y, width, height } = bar!.props.path.getBounds();
