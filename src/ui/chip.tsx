@@ -33,7 +33,7 @@ export function Chip({
   ...rest
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const snug = use(StretchedChips) && label.length <= SHORT_LABEL;
+  const snug = use(StretchedChips) && label.length <= SHORT_LABEL && !leading;
   const marked = selected || removable;
   const glyph = selected ? 'check' : icon;
   const name = detail ? `${label} / ${detail}` : label;

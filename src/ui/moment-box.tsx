@@ -36,6 +36,7 @@ export function MomentBox({
   children,
   ...labelled
 }: MomentBoxProps): ReactElement {
+  const canClear = clearable && value !== null;
   const box = useInputStyles();
   return (
     <Labelled {...labelled}>
@@ -48,13 +49,13 @@ export function MomentBox({
         ]}
       >
         <View style={styles.face}>
-          <Icon name={mode === 'date' ? 'calendar' : 'clock'} size={18} />
+          {!canClear && <Icon name={mode === 'date' ? 'calendar' : 'clock'} size={18} />}
           <Text aria-hidden tone={value ? 'ink' : 'secondary'} style={styles.text}>
             {text}
           </Text>
           {children}
         </View>
-        {clearable && value ? (
+        {canClear ? (
           <IconButton
             icon="close"
             label={`Clear ${labelled.label.toLowerCase()}`}

@@ -47,7 +47,7 @@ export function Notice({
         {actions?.length ? (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="text" {...action} />
+              <Button key={action.label} variant="text" {...action} style={styles.action} />
             ))}
           </View>
         ) : null}
@@ -83,5 +83,6 @@ const useStyles = makeStyles((colors) => ({
     marginTop: -space.xs,
     marginBottom: -space.md,
   },
+  action: { justifyContent: 'flex-start' },
   dismiss: { margin: -14, marginLeft: -space.sm },
 }));

@@ -45,6 +45,8 @@ export function Stepper({
   const editing = textAtFocus !== null;
   const problem = error ?? (valid || editing ? undefined : `Enter ${min} to ${max}.`);
   const unitText = count === 1 ? unit[0] : unit[1];
+  // The field is wider than its digits. Allowing for that centres number and unit as one.
+  const slack = value.length > 1 ? 2 : 7;
   const name = subject ? `${subject}: ${unit[1]}` : `Number of ${unit[1]}`;
 
   function step(by: 1 | -1): void {
@@ -72,30 +74,28 @@ export function Stepper({
           disabled={count !== undefined && count <= min}
           onPress={() => step(-1)}
         />
-        <Input
-          aria-label={label}
-          aria-invalid={Boolean(problem)}
-          {...(Platform.OS === 'web' && {
-            role: 'spinbutton',
-            'aria-valuemin': min,
-            'aria-valuemax': max,
-            'aria-valuenow': count,
-          })}
-          inputMode="numeric"
-          selectTextOnFocus
-          value={value}
-          onChangeText={onChange}
-          onFocus={() => setTextAtFocus(value)}
-          onBlur={finishTyping}
-          style={[styles.number, { width: scalable(24 * fontScale) }]}
-        />
-        <Text
-          preset="chip"
-          aria-hidden
-          style={[styles.unit, { minWidth: scalable(45 * fontScale) }]}
-        >
-          {unitText}
-        </Text>
+        <View style={[styles.reading, { minWidth: scalable(76 * fontScale), paddingRight: slack }]}>
+          <Input
+            aria-label={label}
+            aria-invalid={Boolean(problem)}
+            {...(Platform.OS === 'web' && {
+              role: 'spinbutton',
+              'aria-valuemin': min,
+              'aria-valuemax': max,
+              'aria-valuenow': count,
+            })}
+            inputMode="numeric"
+            selectTextOnFocus
+            value={value}
+            onChangeText={onChange}
+            onFocus={() => setTextAtFocus(value)}
+            onBlur={finishTyping}
+            style={[styles.number, { width: scalable(24 * fontScale) }]}
+          />
+          <Text preset="chip" aria-hidden style={[styles.unit, { marginLeft: space.xs - slack }]}>
+            {unitText}
+          </Text>
+        </View>
         <IconButton
           icon="add"
           label={subject ? `One more, ${subject}` : 'One more'}
@@ -119,11 +119,18 @@ const useStyles = makeStyles((colors) => ({
   invalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
   number: {
     flex: undefined,
-    marginLeft: -12,
     fontSize: typography.amount.fontSize,
     fontWeight: '600',
     textAlign: 'center',
   },
-  // As wide for one as for many, so that no button moves under the finger.
-  unit: { marginRight: -12, pointerEvents: 'none' },
+  // One width for any count, so that no button moves under the finger.
+  reading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: -13,
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+  unit: { pointerEvents: 'none' },
 }));

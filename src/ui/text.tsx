@@ -17,6 +17,8 @@ interface TextProps extends SpanProps {
   align?: 'left' | 'center' | 'right';
   /** Makes it a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;
+  /** For a line of several names, which would otherwise run the way of its first letter. */
+  ltr?: boolean;
 }
 
 const QUIET_PRESETS: ReadonlySet<Preset> = new Set(['label', 'meta', 'caption', 'overline']);
@@ -27,6 +29,7 @@ export function Text({
   // Explicit, or an Arabic name would jump to the other side of its row.
   align = 'left',
   heading,
+  ltr,
   strong,
   tabular,
   style,
@@ -41,6 +44,7 @@ export function Text({
       style={[
         styles[preset],
         styles[align],
+        ltr && styles.ltr,
         tones[tone],
         strong && styles.strong,
         tabular && styles.tabular,
@@ -69,6 +73,7 @@ export function Span({ preset, tone, strong, tabular, style, ...rest }: SpanProp
 
 const styles = StyleSheet.create({
   ...typography,
+  ltr: { writingDirection: 'ltr' },
   left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
