@@ -90,11 +90,11 @@ function Choices<Value>({
       : undefined;
   return (
     <Labelled {...labelled}>
-      <StretchedChips value={stretch !== undefined}>
+      <StretchedChips value={Boolean(fill) && !columns}>
         <ChipRow
           role={role === 'radio' ? 'radiogroup' : 'group'}
           aria-label={labelled.label}
-          style={columns ? styles.grid : undefined}
+          style={columns ? styles.grid : fill && styles.filled}
         >
           {options.map(({ value, ...option }) => (
             <Chip
@@ -117,5 +117,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, marginVertical: -CHIP_BLEED },
   // Padding parts these chips, so that their widths can be plain fractions.
   grid: { columnGap: 0, marginHorizontal: -GAP / 2 },
+  filled: { columnGap: GAP - 2 },
   grow: { flexGrow: 1 },
 });

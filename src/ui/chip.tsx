@@ -5,6 +5,7 @@ import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, size, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
+import { scalable } from './typography';
 
 /** Among chips that are stretched to fill a line, short ones need little padding of their own. */
 export const StretchedChips = createContext(false);
@@ -113,6 +114,6 @@ const useStyles = makeStyles((colors) => ({
   // The tick takes its room from the padding, so that choosing hardly moves the other chips.
   selected: { borderColor: colors.accent, paddingHorizontal: 6 },
   snugTarget: { minWidth: size.touch - space.sm },
-  snug: { paddingHorizontal: space.xs, gap: 2 },
+  snug: { paddingHorizontal: scalable(space.xs), gap: 2 },
   shrink: { flexShrink: 1 },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { makeStyles, useColors, useScheme } from './theme';
 import { radius, size, space } from './tokens';
 import { sansFamily, typography } from './typography';
@@ -16,6 +16,7 @@ export function Input({ style, ...rest }: InputProps): ReactElement {
       placeholderTextColor={colors.secondary}
       cursorColor={colors.accent}
       keyboardAppearance={useScheme()}
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       autoComplete="off"
       {...rest}
       style={[useInputStyles().input, style]}

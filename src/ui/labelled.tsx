@@ -62,7 +62,7 @@ export function Labelled({
 }
 
 const styles = StyleSheet.create({
-  block: { gap: 6 },
+  block: { gap: 6, maxWidth: '100%' },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewInstance } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollViewInstance } from 'react-native';
 import { useScreenInsets } from './insets';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { Scroller } from './scroller';
 import { usePane } from './split-view';
 import { makeStyles } from './theme';
 import { size, space } from './tokens';
@@ -48,9 +49,8 @@ export function Screen({
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       </View>
       {scroll ? (
-        <ScrollView
+        <Scroller
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
             column,
@@ -58,7 +58,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <View style={[styles.fill, column]}>{children}</View>
       )}

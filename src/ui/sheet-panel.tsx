@@ -1,7 +1,8 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
+import { Scroller } from './scroller';
 import { Text } from './text';
 import { size, space } from './tokens';
 
@@ -44,13 +45,9 @@ export const SheetPanel = memo(
         {full ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <Scroller alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </Scroller>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { makeStyles } from './theme';
-import { typography, type Preset } from './typography';
+import { MAX_GROWTH, typography, type Preset } from './typography';
 
 export type Tone = 'ink' | 'secondary' | 'accent' | 'danger' | 'page';
 
@@ -40,6 +40,7 @@ export function Text({
     <NativeText
       role={heading && 'heading'}
       aria-level={heading}
+      maxFontSizeMultiplier={MAX_GROWTH[preset]}
       {...rest}
       style={[
         styles[preset],
@@ -59,6 +60,7 @@ export function Span({ preset, tone, strong, tabular, style, ...rest }: SpanProp
   const tones = useTones();
   return (
     <NativeText
+      maxFontSizeMultiplier={preset && (MAX_GROWTH[preset] ?? 0)}
       {...rest}
       style={[
         preset && styles[preset],

@@ -20,15 +20,28 @@ function sans(size: number, line: number, fontWeight: '400' | '500' | '600' = '4
   return { ...sansFamily, fontSize: scalable(size), lineHeight: scalable(line), fontWeight };
 }
 
-function serif(size: number, line: number): TextStyle {
-  const fontFamily = Platform.OS === 'web' ? `${SERIF_FONT}, Georgia, serif` : SERIF_FONT;
-  return { ...sans(size, line), fontFamily };
+/** As in the systems' own type, what is large already grows less than the body text does. */
+export const MAX_GROWTH: Partial<Record<string, number>> = {
+  figure: 1.25,
+  title: 1.35,
+  heading: 1.75,
+};
+
+function serif(size: number, line: number, maxGrowth = 10): TextStyle {
+  if (Platform.OS !== 'web') return { fontFamily: SERIF_FONT, fontSize: size, lineHeight: line };
+  const capped = (points: number): number =>
+    `min(${scalable(points)}, ${points * maxGrowth}px)` as unknown as number;
+  return {
+    fontFamily: `${SERIF_FONT}, Georgia, serif`,
+    fontSize: capped(size),
+    lineHeight: capped(line),
+  };
 }
 
 export const typography = {
-  figure: serif(44, 48),
-  title: serif(32, 38),
-  heading: serif(22, 28),
+  figure: serif(44, 48, MAX_GROWTH.figure),
+  title: serif(32, 38, MAX_GROWTH.title),
+  heading: serif(22, 28, MAX_GROWTH.heading),
   name: serif(19, 24),
   nameSmall: serif(16, 20),
   body: sans(16, 22),

@@ -22,7 +22,6 @@ const TITLES: Record<string, string> = {
   'settings/export': 'Export',
   'settings/feedback': 'Send feedback',
   'settings/occasions': 'Occasions',
-  'settings/restore': 'Restore preview',
   import: 'Import',
 };
 
