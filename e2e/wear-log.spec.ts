@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
 import { expectAccessible } from './support/accessibility';
 import { addBottle, button, choice, sheet } from './support/fragrance-steps';
@@ -5,13 +6,19 @@ import { seed } from './support/seed';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 import { PHONE, TABLET } from './support/viewports';
-import { expectLeft, pick, sprays, wearRows } from './support/wear-steps';
+import { expectLeft, pick, sprays, tab, wearRows } from './support/wear-steps';
 
 const NOW = Date.parse('2025-10-17T20:15:00Z');
 const years = sampleData({ fragrances: 14, wears: 1500, now: NOW });
 const dayOf = (wear: { wornAt: number }) => new Date(wear.wornAt).toISOString().slice(0, 10);
 const spokenDay = (day: string) =>
   new Date(day).toLocaleDateString('en-US', { dateStyle: 'full', timeZone: 'UTC' });
+
+async function scrollPastCalendar(page: Page) {
+  await wearRows(page).first().hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(button(page, 'October 2025')).not.toBeInViewport();
+}
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(NOW));
 
@@ -95,9 +102,7 @@ test('a date range and a rating leave exactly the wears that match', async ({ pa
 
 test('a search from far down the log shows its newest match first', async ({ page }) => {
   await seed(page, years, '/wears');
-  await wearRows(page).first().hover();
-  await page.mouse.wheel(0, 1500);
-  await expect(button(page, 'October 2025')).not.toBeInViewport();
+  await scrollPastCalendar(page);
 
   const { id } = years.fragrances.find(({ name }) => name === 'Sycomore')!;
   const newest = years.wears.findLast(({ layers }) =>
@@ -110,6 +115,13 @@ test('a search from far down the log shows its newest match first', async ({ pag
       .and(page.getByLabel(spokenDay(dayOf(newest))))
       .first(),
   ).toBeInViewport();
+});
+
+test('pressing the tab again brings the calendar back into view', async ({ page }) => {
+  await seed(page, years, '/wears');
+  await scrollPastCalendar(page);
+  await tab(page, 'Wear Log').click();
+  await expect(button(page, 'October 2025')).toBeInViewport();
 });
 
 test('a tablet shows the detail beside the log, and keeps it through rotation', async ({

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { newId } from '@/platform/ids';
 import { useToday } from '@/platform/use-clock';
 import { listSummaries } from '@/store/queries/collection';
+import { listOccasions } from '@/store/queries/preferences';
 import { getWear } from '@/store/queries/wears';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Loading } from '@/ui/empty-state';
@@ -21,8 +22,9 @@ export function NewWearScreen(): ReactElement {
   const today = useToday();
   const preselected = useLiveQuery(listSummaries, fragranceId ? [String(fragranceId)] : []);
   const model = useLiveQuery(getWear, String(again ?? ''));
+  const occasions = useLiveQuery(listOccasions);
 
-  if (preselected === undefined || model === undefined) {
+  if (!preselected || !occasions || model === undefined) {
     return (
       <Screen>
         <Loading />
@@ -31,6 +33,10 @@ export function NewWearScreen(): ReactElement {
   }
   if (again && !model) return <MissingWear />;
   return (
-    <WearForm id={id} initial={newWearValues({ fragrance: preselected[0], model, day, today })} />
+    <WearForm
+      occasions={occasions}
+      id={id}
+      initial={newWearValues({ fragrance: preselected[0], model, day, today })}
+    />
   );
 }

@@ -69,10 +69,10 @@ export function Calendar({
           <Text preset="button">{monthName(chosen, format)}</Text>
           <Icon name={span === 'week' ? 'down' : 'up'} size={16} tone="accent" />
         </Touchable>
-        {chosen !== today && (
-          <Button small variant="text" label="Today" onPress={() => jump(today)} />
-        )}
-        <View style={styles.week}>
+        <View style={styles.turns}>
+          {chosen !== today && (
+            <Button small variant="text" label="Today" onPress={() => jump(today)} />
+          )}
           <IconButton icon="left" label={`Previous ${span}`} onPress={() => turn(-1)} />
           <IconButton
             icon="right"
@@ -144,6 +144,7 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   bar: { paddingLeft: space.margin - 6, marginTop: -space.xs },
   title: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: size.touch },
+  turns: { flexDirection: 'row', marginLeft: 'auto' },
   week: { flexDirection: 'row' },
   cell: { flex: 1 },
   goTo: { paddingHorizontal: space.margin - 6, paddingTop: space.sm },

@@ -34,11 +34,12 @@ function Question({ question, onAnswer }: Props<LevelQuestion>): ReactElement {
   return (
     <>
       <Text tone="secondary">
-        This wear is from before you measured{' '}
+        This reaches back to before you measured{' '}
         <Span tone="ink" strong>
           {name}
         </Span>{' '}
-        at {format.volume(measurement.level)}, so that level already allows for it.
+        at {format.volume(measurement.level)}. Keep what you measured, or let the balance follow the
+        wear?
       </Text>
       <Column gap="sm">
         <Button

@@ -1,28 +1,27 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { listOccasions } from '@/store/queries/preferences';
-import { useLiveQuery } from '@/store/use-live-query';
+import type { Occasion } from '@/domain/model';
 import { ChipGroup } from '@/ui/chip-group';
 
 import type { WearControl } from './wear-values';
 
 interface Props {
   control: WearControl;
+  occasions: Occasion[];
   /** It stays on offer, in its own spelling, even if Settings no longer lists it. */
   initial: string | null;
 }
 
-export function OccasionField({ control, initial }: Props): ReactElement | null {
+export function OccasionField({ control, occasions, initial }: Props): ReactElement | null {
   const { field } = useController({ control, name: 'occasion' });
-  const occasions = useLiveQuery(listOccasions);
   const labels = new Set(
-    occasions?.map(({ label }) =>
+    occasions.map(({ label }) =>
       label.toLowerCase() === initial?.toLowerCase() ? initial : label,
     ),
   );
   if (initial) labels.add(initial);
-  if (occasions && labels.size === 0) return null;
+  if (labels.size === 0) return null;
   return (
     <ChipGroup
       label="Occasion"

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Controller, useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import type { ScrollViewInstance } from 'react-native';
 
+import type { Occasion } from '@/domain/model';
 import type { WearDraft } from '@/domain/wears';
 import { useGoBack } from '@/features/shell/use-go-back';
 import { useLeaveGuard } from '@/features/shell/use-leave-guard';
@@ -27,11 +28,12 @@ const resolver = zodResolver(wearFormSchema);
 interface Props {
   id: string;
   initial: WearValues;
+  occasions: Occasion[];
   /** The wear that is being edited. */
   saved?: WearDetail;
 }
 
-export function WearForm({ id, initial, saved }: Props): ReactElement {
+export function WearForm({ id, initial, occasions, saved }: Props): ReactElement {
   const { control, handleSubmit, setError } = useForm<WearValues, unknown, WearDraft>({
     resolver,
     defaultValues: initial,
@@ -82,7 +84,7 @@ export function WearForm({ id, initial, saved }: Props): ReactElement {
     >
       <WhenFields control={control} saved={saved} />
       <LayerFields control={control} saved={saved} />
-      <OccasionField control={control} initial={initial.occasion} />
+      <OccasionField control={control} occasions={occasions} initial={initial.occasion} />
       <Column gap="xs">
         <Controller
           control={control}

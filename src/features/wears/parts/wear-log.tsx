@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 
 import type { Day } from '@/domain/model';
@@ -28,6 +28,7 @@ interface Props {
 export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElement {
   const today = useToday();
   const list = useRef<ListRef>(null);
+  useScrollToTop(list);
   const [search, setSearch] = useState('');
   const [ownFilters, setOwnFilters] = useState(NO_FILTERS);
   const [filtering, setFiltering] = useState(false);
