@@ -2,7 +2,8 @@ import {
   Component,
   lazy,
   Suspense,
-  useDeferredValue,
+  useEffect,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -35,12 +36,13 @@ class UnlessItFails extends Component<{ fallback: ReactNode; children: ReactNode
 
 /** Skia is loaded, and draws, only after the rest of the screen has been painted. */
 export function LazyBars(props: BarsProps): ReactElement {
-  const deferred = useDeferredValue(props);
+  const [painted, setPainted] = useState(props);
+  useEffect(() => void nextPaint().then(() => setPainted(props)), [props]);
   const plain = <PlainBars {...props} />;
   return (
     <UnlessItFails fallback={plain}>
       <Suspense fallback={plain}>
-        <VictoryBars {...deferred} />
+        <VictoryBars {...painted} />
       </Suspense>
     </UnlessItFails>
   );

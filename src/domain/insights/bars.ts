@@ -45,7 +45,7 @@ function barStarts({ period, today }: Scope, firstWorn: Day): Day[] {
   }
 }
 
-/** Every bar of the period, empty ones too, from the counts of those that have wears. */
+/** Every bar of the period, empty ones too, from counts that may leave some out. */
 export function fillBars(scope: Scope, wearsByStart: Record<Day, number>): WearBar[] {
   const firstWorn = Object.keys(wearsByStart).sort()[0] ?? scope.today;
   return barStarts(scope, firstWorn).map((start) => ({ start, wears: wearsByStart[start] ?? 0 }));

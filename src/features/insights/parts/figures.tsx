@@ -30,8 +30,8 @@ const MOST_OCCASIONS = 8;
  * for the rest, nor a new period for more than one read of the old.
  */
 export function Figures({ overview }: { overview: Overview }): ReactElement {
-  const { top, favorites, scope } = overview;
-  const drawn = useDeferredValue<Scope | null>(scope, null);
+  const { top } = overview;
+  const drawn = useDeferredValue<Overview | null>(overview, null);
   return (
     <Grid>
       <Cell>
@@ -46,8 +46,12 @@ export function Figures({ overview }: { overview: Overview }): ReactElement {
           <TopRow key={place} row={row} most={top[0]!.wears} />
         ))}
       </Section>
-      <RankingPreview ranking={FAVORITES} rows={favorites} scope={scope} />
-      {drawn && <RotationFigures scope={drawn} />}
+      {drawn && (
+        <>
+          <RankingPreview ranking={FAVORITES} rows={drawn.favorites} scope={drawn.scope} />
+          <RotationFigures scope={drawn.scope} />
+        </>
+      )}
     </Grid>
   );
 }

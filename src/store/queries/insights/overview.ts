@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { barUnit, fillBars } from '@/domain/insights/bars';
+import { barStart, barUnit, fillBars } from '@/domain/insights/bars';
 import {
   FAVORITE_RATING,
   FAVORITE_WEARS,
@@ -8,21 +8,23 @@ import {
   type Overview,
   type WornScent,
 } from '@/domain/insights/figures';
-import type { Scope } from '@/domain/insights/period';
+import { rangeOf, type Scope } from '@/domain/insights/period';
 import type { Day } from '@/domain/model';
 
 import type { Db } from '../../driver';
 import type { Page } from '../page';
 import { layerInPeriod, readJson, scentFields, siblings, wearInPeriod } from './scope';
 
+const AFTER_ANY_DAY = '9999-99-99';
+
 /** The table `worn`: a row for each scent worn in the period. */
 function worn(scope: Scope): SQL {
-  // Both sides are read from their indexes alone, already in the order of the groups.
+  // Layers are read from their index alone, already in the order of the groups.
   const containers = sql`
     select f.houseKey, f.nameKey, f.id, count(*) as wears, sum(l.sprays) as sprays,
       total(l.rating) as stars, count(l.rating) as ratings
     from fragrances f cross join wear_layers l on l.fragranceId = f.id and ${layerInPeriod(scope)}
-    group by f.houseKey, f.nameKey, f.id`;
+    group by f.id`;
   if (!scope.together) return sql`${siblings(scope)}, worn as materialized (${containers})`;
 
   // A bottle layered over its own decant is one wear of the scent.
@@ -71,14 +73,20 @@ function used(scope: Scope): SQL {
     where ${wearInPeriod(scope)})`;
 }
 
+/** Counts a range of the index for each bar, which is quicker than sorting the wears into groups. */
 function wearsByBar(scope: Scope): SQL {
-  const day = sql`min(day, ${scope.today})`;
-  const start = barUnit(scope.period) === 'day' ? day : sql`substr(${day}, 1, 8) || '01'`;
+  const unit = barUnit(scope.period);
+  const { from, to } = rangeOf(scope);
+  const last = barStart(to ?? scope.today, unit);
+  const first = from ?? sql`min(${last}, (select substr(min(day), 1, 8) || '01' from wears))`;
+  const next = sql`date(start, ${`+1 ${unit}`})`;
+  // Today's bar has no end.
+  const end = to ? next : sql`iif(start < ${last}, ${next}, ${AFTER_ANY_DAY})`;
   return sql`(
-    select json_group_object(start, wears) from (
-      select ${start} as start, sum(wears) as wears from (
-        select w.day, count(*) as wears from wears w where ${wearInPeriod(scope)} group by w.day)
-      group by 1))`;
+    with recursive bars(start) as (
+      select ${first} union all select ${next} from bars where start < ${last})
+    select json_group_object(start, (select count(*) from wears w where w.day >= start and w.day < ${end}))
+    from bars where start is not null)`;
 }
 
 type OverviewRow = Omit<Overview, 'scope' | 'wears' | 'bars'> & { byBar: Record<Day, number> };
