@@ -37,8 +37,6 @@ interface ScentRowProps {
 }
 
 function ScentRow({ scent, spoken, note, children }: ScentRowProps): ReactElement {
-  // Isolated, or an Arabic house would turn the whole line round.
-  const house = `\u2068${scent.house}\u2069`;
   return (
     <Touchable
       feedback="highlight"
@@ -54,8 +52,8 @@ function ScentRow({ scent, spoken, note, children }: ScentRowProps): ReactElemen
         {children}
       </View>
       <View style={styles.line}>
-        <Text preset="meta" style={styles.words}>
-          {[house, ...containerWords(scent)].join(' · ')}
+        <Text preset="meta" ltr style={styles.words}>
+          {[scent.house, ...containerWords(scent)].join(' · ')}
         </Text>
         {note ? <Text preset="meta">{note}</Text> : null}
       </View>
