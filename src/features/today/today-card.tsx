@@ -13,12 +13,12 @@ import { useCommands } from '@/store/use-commands';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Card } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { toast } from '@/ui/toast';
 
 import { useCardStyles } from './parts/card-styles';
 import { cardView, choose, type Choice } from './parts/card-view';
 import { Invitation } from './parts/invitation';
 import { OpenWear } from './parts/open-wear';
+import { SpokenStatus } from './parts/spoken-status';
 import { TapShield } from './parts/tap-shield';
 import { UndoneLine } from './parts/undone-line';
 import { WearLine } from './parts/wear-line';
@@ -39,6 +39,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
   const [choice, setChoice] = useState<Choice>();
   const [collapsedId, setCollapsedId] = useState(data.collapsedId);
   const [ratedIds, setRatedIds] = useState<string[]>([]);
+  const [loggedId, setLoggedId] = useState<string>();
   const [undone, setUndone] = useState<{ wear: TodayWear; nextId: string }>();
 
   const wears = data.wears.filter(({ id }) => id !== undone?.wear.id);
@@ -63,7 +64,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
   async function log(id: string, draft: WearDraft): Promise<void> {
     if (!(await commands.log(id, draft))) return;
     setUndone(undefined);
-    toast('Wear logged');
+    setLoggedId(id);
   }
 
   async function undo(wear: TodayWear): Promise<void> {
@@ -119,6 +120,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
         others.map((wear) => (
           <WearLine key={wear.id} wear={wear} today={today} onPress={() => show(wear.id)} />
         ))}
+      <SpokenStatus message={open && open.id === loggedId ? 'Wear logged' : ''} />
       <TapShield layout={`${open?.id} ${collapsed}`} />
       {commands.levelSheet}
     </Card>
