@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
 import { PHONE, TABLET } from './support/viewports';
 
@@ -47,6 +48,7 @@ test('a second tab waits for the first to close', async ({ page, context }) => {
   const second = await context.newPage();
   await second.goto('/settings');
   await expect(second.getByText('Already open in another tab')).toBeVisible();
+  await expectAccessible(second);
   await page.close();
   await expect(second.getByRole('radio', { name: 'fl oz' })).toBeChecked();
 });

@@ -43,6 +43,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_GROWTH[preset]}
       {...rest}
       style={[
+        styles.base,
         styles[preset],
         styles[align],
         ltr && styles.ltr,
@@ -75,6 +76,8 @@ export function Span({ preset, tone, strong, tabular, style, ...rest }: SpanProp
 
 const styles = StyleSheet.create({
   ...typography,
+  // On the web a long word would otherwise push its neighbours out of a row.
+  base: { minWidth: 0 },
   ltr: { writingDirection: 'ltr' },
   left: { textAlign: 'left' },
   center: { textAlign: 'center' },

@@ -6,6 +6,8 @@ import { useColors } from './theme';
 import { radius, space } from './tokens';
 import { sansFamily } from './typography';
 
+const ACROSS_WINDOW: CSSProperties = { left: 0, top: space.sm, width: '100%', transform: 'none' };
+
 export function toast(title: string, preset: 'done' | 'error' = 'done'): void {
   burntToast({ title, preset, duration: 2 });
 }
@@ -28,7 +30,12 @@ export function ToastHost(): ReactElement {
     pointerEvents: 'none',
   };
   return createPortal(
-    <Toaster position="top-center" visibleToasts={1} toastOptions={{ style }} />,
+    <Toaster
+      position="top-center"
+      visibleToasts={1}
+      style={ACROSS_WINDOW}
+      toastOptions={{ style }}
+    />,
     document.body,
   );
 }

@@ -1,0 +1,187 @@
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { sampleData } from '@test/sample-data';
+import { seed } from './seed';
+import { expect, test } from './test';
+
+/** A screen or sheet in one state. Without a `url` it goes on from the scene before it. */
+interface Scene {
+  name: string;
+  url?: string;
+  steps?: Step[];
+  /** Text that shows the scene has arrived. */
+  shows: string | RegExp;
+}
+
+type Step = (page: Page) => Promise<unknown>;
+
+const press =
+  (name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button'): Step =>
+  (page) =>
+    page.getByRole(role, { name, exact: true }).first().click();
+const type =
+  (name: string, text: string): Step =>
+  (page) =>
+    page.getByRole('textbox', { name, exact: true }).fill(text);
+const tap =
+  (testId: string, nth = 0): Step =>
+  (page) =>
+    page.getByTestId(testId).filter({ visible: true }).nth(nth).click();
+const close = press('Close');
+
+let backupFile = '';
+const createBackup: Step = async (page) => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press('Create backup')(page),
+  ]);
+  backupFile = await download.path();
+};
+const pick =
+  (button: string, file: () => Parameters<Page['setInputFiles']>[1]): Step =>
+  async (page) => {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(button)(page)]);
+    await chooser.setFiles(file());
+  };
+
+const data = sampleData({ fragrances: 36, wears: 160 });
+const fragrance = (name: string) => data.fragrances.find((f) => f.name.startsWith(name))!.id;
+const philosykos = `/fragrances/${fragrance('Philosykos')}`;
+const { id: layeredWear, layers } = data.wears.findLast(
+  (wear) => wear.layers.length === 3 && wear.notes,
+)!;
+const spreadsheet = path.join(__dirname, '../../test/fixtures/import/workbook.xlsx');
+
+// prettier-ignore
+export const TOURS: Record<string, Scene[]> = {
+  empty: [
+    { name: 'collection', url: '/', shows: 'No fragrances yet' },
+    { name: 'wear-log', url: '/wears', shows: 'No wears logged' },
+    { name: 'insights', url: '/insights', shows: 'Log wears to see insights' },
+    { name: 'not-found', url: '/nowhere', shows: 'Nothing here' },
+    { name: 'fragrance-gone', url: '/fragrances/gone', shows: 'This fragrance isn’t here' },
+    { name: 'wear-gone', url: '/wears/gone', shows: 'Wear not found' },
+  ],
+  collection: [
+    { name: 'list', url: '/', shows: 'What are you wearing?' },
+    { name: 'sort', steps: [press('Sort')], shows: 'Sort by' },
+    { name: 'filter', steps: [close, press('Filter'), press('Bottle', 'checkbox')], shows: 'Reset' },
+    { name: 'filtered', steps: [close, type('Search', 'o')], shows: 'Philosykos' },
+    { name: 'no-match', steps: [type('Search', 'zzz')], shows: 'No matches' },
+    { name: 'selecting', url: '/', steps: [press('Select'), tap('fragrance-row')], shows: 'Change status' },
+    { name: 'bulk-status', steps: [press('Change status')], shows: /^Status of/ },
+    { name: 'bulk-tags', steps: [close, press('Change tags')], shows: /^Tags of/ },
+    { name: 'selected', url: `/?selected=${fragrance('Philosykos')}`, shows: 'Add correction' },
+    { name: 'find', url: '/', steps: [press('Find…')], shows: 'What are you wearing?' },
+    { name: 'today', steps: [close, tap('quick-log'), press('4 stars', 'radio'), press('6 h', 'radio')], shows: 'Undo' },
+    { name: 'longevity', steps: [press('Other', 'radio')], shows: 'How long did it last?' },
+  ],
+  fragrance: [
+    { name: 'new', url: '/fragrances/new', shows: 'New fragrance' },
+    { name: 'refused', steps: [type('House', 'Di'), type('Size (ml)', '5000'), press('Save')], shows: 'Enter the name.' },
+    { name: 'discard', steps: [press('Cancel')], shows: 'Discard changes?' },
+    { name: 'edit', url: `${philosykos}/edit`, shows: 'Concentration' },
+    { name: 'long-name', url: `/fragrances/${fragrance('Eau Triple')}`, shows: 'Add correction' },
+    { name: 'arabic', url: `/fragrances/${fragrance('عود')}`, shows: 'Add correction' },
+    { name: 'chinese', url: `/fragrances/${fragrance('昆仑')}`, shows: 'Add correction' },
+    { name: 'detail', url: philosykos, shows: 'Add correction' },
+    { name: 'correction', steps: [press('Add correction'), press('Set balance', 'radio')], shows: 'Reason' },
+    { name: 'decant', steps: [close, press('Decant')], shows: 'Given away' },
+    { name: 'reverse', steps: [close, press(/^Reverse/)], shows: 'Reverse this entry?' },
+    { name: 'menu', steps: [close, press('More actions')], shows: 'Delete fragrance' },
+    { name: 'spray-rate', steps: [press('Change spray rate')], shows: 'Dab' },
+    { name: 'delete', steps: [close, press('More actions'), press('Delete fragrance')], shows: 'Mark finished' },
+  ],
+  wears: [
+    { name: 'log', url: '/wears', shows: /sprays/ },
+    { name: 'month', steps: [(page) => page.getByRole('button', { expanded: false }).click()], shows: /sprays/ },
+    { name: 'filter', url: '/wears', steps: [press('Filter')], shows: 'Minimum rating' },
+    { name: 'selected', url: `/wears?selected=${layeredWear}`, shows: 'Wear again' },
+    { name: 'detail', url: `/wears/${layeredWear}`, shows: 'Wear again' },
+    { name: 'delete', steps: [press('Delete wear')], shows: 'Delete this wear?' },
+    { name: 'edit', url: `/wears/${layeredWear}/edit`, shows: '3 of 3' },
+    { name: 'new', url: '/wears/new', shows: 'Choose a fragrance' },
+    { name: 'picker', steps: [press('Choose a fragrance')], shows: /Bottle/ },
+    { name: 'measured', url: `/fragrances/${layers[0]!.fragranceId}`, steps: [press('Add correction'), press('Set balance', 'radio'), type('Amount (ml)', '1'), press('Save')], shows: /^1\.00/ },
+    { name: 'keep-level', url: `/wears/${layeredWear}`, steps: [press('Delete wear'), press('Delete')], shows: 'Keep the measured level?' },
+  ],
+  insights: [
+    { name: 'month', url: '/insights', steps: [press('30 days', 'radio')], shows: 'Top five' },
+    { name: 'all-time', steps: [press('All time', 'radio')], shows: 'Top five' },
+    { name: 'unworn', url: '/insights/unworn?period=7', shows: 'Unworn' },
+    { name: 'favorites', url: '/insights/favorites', shows: 'Favorites' },
+    { name: 'combinations', url: '/insights/combinations', shows: 'Combinations' },
+  ],
+  settings: [
+    { name: 'list', url: '/settings', shows: 'Appearance' },
+    { name: 'default-spray', steps: [press(/^Default ml per spray/)], shows: 'Default spray' },
+    { name: 'erase', steps: [close, press('Erase all data')], shows: 'Type ERASE to confirm' },
+    { name: 'occasions', url: '/settings/occasions', shows: 'Evening' },
+    { name: 'rename-occasion', steps: [press('Rename Work')], shows: 'Rename occasion' },
+    { name: 'remove-occasion', steps: [close, press('Remove Work')], shows: 'It is no longer offered' },
+    { name: 'about', url: '/settings/about', shows: 'Everything stays here' },
+    { name: 'export', url: '/settings/export', shows: 'Wears CSV' },
+    { name: 'feedback', url: '/settings/feedback', steps: [type('Your feedback', 'A widget would be lovely.'), press('Include app version', 'checkbox')], shows: /App version/ },
+  ],
+  backup: [
+    { name: 'start', url: '/settings/backup', shows: 'Not backed up' },
+    { name: 'created', steps: [createBackup], shows: 'Did you save the file?' },
+    { name: 'after-a-change', url: `/wears/${layeredWear}`, steps: [press('Delete wear'), press('Delete')], shows: 'Wear Log' },
+    { name: 'preview', url: '/settings/backup', steps: [pick('Restore', () => backupFile)], shows: 'Checksum matches' },
+    { name: 'replace', steps: [press('Replace'), type('Type REPLACE to confirm', 'REPLACE')], shows: 'Replace all data?' },
+    { name: 'restored', steps: [press('Replace everything')], shows: 'Restore complete' },
+    { name: 'undo', steps: [press(/^Undo/)], shows: 'Go back to this copy?' },
+  ],
+  import: [
+    { name: 'paste', url: '/import', steps: [press('Paste a list')], shows: 'Your list' },
+    { name: 'start', url: '/import', shows: 'Choose a file' },
+    { name: 'columns', steps: [pick('Choose a file', () => spreadsheet)], shows: 'Check the columns' },
+    { name: 'column', steps: [press(/: House$/)], shows: 'Leave out' },
+    { name: 'preview', steps: [close, press('Preview')], shows: /^Import \d/ },
+    { name: 'mend', steps: [press(/^The same as above/, 'radio'), tap('import-row')], shows: /^Row \d+$/ },
+    { name: 'done', steps: [close, press(/^Import \d/)], shows: 'Import complete' },
+    { name: 'wears', steps: [press('Wears'), press('Preview')], shows: /to match/ },
+    { name: 'names', steps: [press(/to match/)], shows: 'Match names' },
+  ],
+};
+
+/** Waits for fonts, and until nothing has moved or changed for a few frames. */
+export async function settle(page: Page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise<void>((resolve) => {
+      const finish = () => (observer.disconnect(), resolve());
+      let timer = setTimeout(finish, 200);
+      const observer = new MutationObserver(() => {
+        clearTimeout(timer);
+        timer = setTimeout(finish, 200);
+      });
+      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    });
+  });
+}
+
+/** What a browser's own text size setting does. */
+export async function setTextScale(page: Page, scale: number) {
+  await page.evaluate(
+    (percent) => (document.documentElement.style.fontSize = percent),
+    `${scale * 100}%`,
+  );
+}
+
+/** Walks through a tour's scenes and calls `look` at each. */
+export async function walk(page: Page, tour: string, look: (scene: string) => Promise<void>) {
+  const scenes = TOURS[tour]!;
+  test.setTimeout(60_000 * scenes.length);
+  if (tour !== 'empty') await seed(page, data, '/manifest.json');
+  for (const { name, url, steps = [], shows } of scenes) {
+    await test.step(name, async () => {
+      if (url) await page.goto(url);
+      for (const step of steps) await step(page);
+      await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
+      await page.mouse.move(0, 0);
+      await expect(page.locator('[data-sonner-toast]')).toHaveCount(0);
+      await look(`${tour}-${name}`);
+    });
+  }
+}
