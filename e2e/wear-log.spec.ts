@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
 import { expectAccessible } from './support/accessibility';
 import { addBottle, button, choice, sheet } from './support/fragrance-steps';
+import { newRecords } from './support/records';
 import { seed } from './support/seed';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
@@ -115,6 +116,21 @@ test('a search from far down the log shows its newest match first', async ({ pag
       .and(page.getByLabel(spokenDay(dayOf(newest))))
       .first(),
   ).toBeInViewport();
+});
+
+test('layers keep their order when their names are written right to left', async ({ page }) => {
+  const { records, add, wear } = newRecords();
+  wear(500, { [add('Amouage', 'عود')]: 1, [add('Amouage', 'ورد')]: 1, [add('Chanel', 'No 5')]: 1 });
+  await seed(page, records, `/wears/${records.wears[0]!.id}`);
+  const lefts = await page.getByRole('heading', { level: 1 }).evaluate((heading) =>
+    [...heading.childNodes].map((node) => {
+      const range = new Range();
+      range.selectNode(node);
+      return range.getBoundingClientRect().left;
+    }),
+  );
+  expect(lefts).toHaveLength(5);
+  expect(lefts).toEqual([...lefts].sort((a, b) => a - b));
 });
 
 test('pressing the tab again brings the calendar back into view', async ({ page }) => {

@@ -102,7 +102,7 @@ function Controls({ filters, onChange }: ControlsProps): ReactElement {
         />
       )}
       <ChipGroup
-        fill
+        columns={RATINGS.length}
         label="Minimum rating"
         aside="Stars"
         options={RATINGS}

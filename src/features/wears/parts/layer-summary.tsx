@@ -26,7 +26,9 @@ export function LayerTitle({ fragrance, icon, detail }: TitleProps): ReactElemen
     <>
       <FragranceVessel fragrance={fragrance} />
       <View style={styles.words}>
-        <Text preset="meta">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text ltr preset="meta">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
         <Row gap="xs" wrap={false}>
           <Text preset="name" style={styles.name}>
             {name}
