@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Combination, Scent, Tally, UnwornScent, WornScent } from '@/domain/insights/figures';
 import { containerWords, ratingText } from '@/domain/insights/words';
@@ -27,6 +27,14 @@ function spokenName(scent: Scent): string {
   return [scent.name, scent.house, ...containerWords(scent)].join(', ');
 }
 
+const NAME_ROOM = 110;
+
+/** Turns points into a width that grows with the text, so that at 200% a figure wraps under its name. */
+function useRoom(): (points: number) => { minWidth: number } {
+  const scale = Math.min(2, useWindowDimensions().fontScale);
+  return (points) => ({ minWidth: scalable(points * scale) });
+}
+
 interface ScentRowProps {
   scent: Scent;
   /** The figure beside the name, as a screen reader says it. */
@@ -37,6 +45,7 @@ interface ScentRowProps {
 }
 
 function ScentRow({ scent, spoken, note, children }: ScentRowProps): ReactElement {
+  const words = [styles.words, useRoom()(NAME_ROOM)];
   return (
     <Touchable
       feedback="highlight"
@@ -46,13 +55,13 @@ function ScentRow({ scent, spoken, note, children }: ScentRowProps): ReactElemen
       style={styles.scent}
     >
       <View style={styles.line}>
-        <Text preset="name" style={styles.words}>
+        <Text preset="name" style={words}>
           {scent.name}
         </Text>
         {children}
       </View>
       <View style={styles.line}>
-        <Text preset="meta" ltr style={styles.words}>
+        <Text preset="meta" ltr style={words}>
           {[scent.house, ...containerWords(scent)].join(' · ')}
         </Text>
         {note ? <Text preset="meta">{note}</Text> : null}
@@ -64,14 +73,14 @@ function ScentRow({ scent, spoken, note, children }: ScentRowProps): ReactElemen
 /** A count, with a bar that compares it with the greatest of its list. */
 function Share({ wears, most }: { wears: number; most: number }): ReactElement {
   const { number } = useFormat();
-  const minWidth = scalable(number(most).length * 10);
+  const room = useRoom();
   return (
-    <>
+    <View style={[styles.share, room(NAME_ROOM)]}>
       <LevelBar bare fraction={wears / most} style={styles.bar} />
-      <Text preset="amount" align="right" style={{ minWidth }}>
+      <Text preset="amount" align="right" style={room(number(most).length * 10)}>
         {number(wears)}
       </Text>
-    </>
+    </View>
   );
 }
 
@@ -84,9 +93,10 @@ export function TopRow({ row, most }: { row: WornScent; most: number }): ReactEl
 }
 
 export function TallyRow({ row, most }: { row: Tally; most: number }): ReactElement {
+  const room = useRoom();
   return (
     <View accessible style={[styles.line, styles.tally]}>
-      <Text style={styles.words}>{row.label}</Text>
+      <Text style={[styles.words, room(NAME_ROOM)]}>{row.label}</Text>
       <Share wears={row.wears} most={most} />
     </View>
   );
@@ -110,7 +120,7 @@ export function UnwornRow({ row, today }: RowProps<UnwornScent>): ReactElement {
   const ago = row.lastWornDay && daysAgo(row.lastWornDay, today);
   return (
     <ScentRow scent={row} spoken={ago ? `last worn ${ago.toLowerCase()}` : 'never worn'}>
-      <Text preset="meta" align="right" style={styles.aside}>
+      <Text preset="meta" align="right">
         {ago ?? 'Never worn'}
       </Text>
     </ScentRow>
@@ -119,9 +129,10 @@ export function UnwornRow({ row, today }: RowProps<UnwornScent>): ReactElement {
 
 export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
   const { count } = useFormat();
+  const room = useRoom();
   return (
     <View testID="combination-row" style={[styles.line, styles.combination]}>
-      <View style={[styles.words, styles.layers]}>
+      <View style={[styles.words, styles.layers, room(NAME_ROOM)]}>
         {row.scents.map((scent, index) => (
           <Touchable
             key={index}
@@ -141,7 +152,7 @@ export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
           </Touchable>
         ))}
       </View>
-      <Text preset="meta" align="right" style={styles.aside}>
+      <Text preset="meta" align="right">
         {count(row.wears, 'wear')}
       </Text>
     </View>
@@ -149,7 +160,13 @@ export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.md,
+  },
   scent: {
     justifyContent: 'center',
     minHeight: ROW_HEIGHT,
@@ -162,8 +179,8 @@ const styles = StyleSheet.create({
   combination: { minHeight: ROW_HEIGHT, paddingVertical: space.xs },
   shrink: { flexShrink: 1 },
   words: { flex: 1 },
-  bar: { width: '30%' },
-  aside: { maxWidth: '36%' },
+  share: { flexDirection: 'row', alignItems: 'center', gap: space.md, width: '40%' },
+  bar: { flex: 1 },
   layers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   layer: {
     flexDirection: 'row',
