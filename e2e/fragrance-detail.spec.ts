@@ -171,6 +171,18 @@ test('a new spray rate applies to later wears only', async ({ page }) => {
   await expect(balance(page)).toHaveText('99.37 ml');
 });
 
+test('a detail leads to its wears, singly and in the log', async ({ page }) => {
+  await addBottle(page, { name: 'Tam Dao' });
+  await wearFromDetail(page, 2);
+  await addBottle(page);
+  await wearFromDetail(page, 4);
+  await page.getByRole('button', { name: /^Wear, Today, 4 sprays/ }).click();
+  await expect(page).toHaveURL(/\/wears\/./);
+  await button(page, 'Back').click();
+  await chooseAction(page, 'Show its wears');
+  await expect(page.getByTestId('wear-row')).toHaveText([/Philosykos/]);
+});
+
 test('a long ledger is read as it is scrolled, down to the initial entry', async ({ page }) => {
   const data = sampleData({ fragrances: 1, wears: 200 });
   await seed(page, data, `/fragrances/${data.fragrances[0]!.id}`);

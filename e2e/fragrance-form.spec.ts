@@ -91,6 +91,12 @@ test('houses and tags are suggested, and a duplicate is noted but saved', async 
   await button(page, 'More details').click();
   await button(page, 'Winter').click();
   await expect(button(page, 'Remove Winter')).toBeVisible();
+  await page.getByLabel('Tags').fill('WINTER');
+  for (const next of ['smoke', '']) {
+    await page.keyboard.press('Enter');
+    await page.keyboard.type(next);
+  }
+  await expect(page.getByRole('button', { name: /^Remove/ })).toHaveText(['Winter', 'smoke']);
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Other containers' })).toBeVisible();
 });
@@ -169,10 +175,20 @@ test('giving an untracked container a size leads on to its level', async ({ page
   await expect(balance(page)).toBeVisible();
 });
 
-test('on a tablet a new fragrance opens beside the list', async ({ page }) => {
+test('on a tablet a fragrance is added, edited and deleted beside the list', async ({ page }) => {
   await page.setViewportSize(TABLET);
   await addBottle(page);
   await expect(page.getByTestId('fragrance-row')).toBeVisible();
   await expect(balance(page)).toHaveText('100.00 ml');
   await expectAccessible(page);
+
+  await button(page, 'Edit').click();
+  await page.getByLabel('Name').fill('Tam Dao');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Tam Dao' })).toBeVisible();
+  await button(page, 'More actions').click();
+  await button(page, 'Delete fragrance').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('No fragrances yet')).toBeVisible();
+  await expect(page.getByText('It has been deleted')).toBeHidden();
 });

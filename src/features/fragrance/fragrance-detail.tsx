@@ -1,4 +1,5 @@
-import { useNavigation } from 'expo-router';
+import { useRoute } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 
 import { useGoBack } from '@/features/shell/use-go-back';
@@ -22,9 +23,12 @@ interface Props {
 
 /** A detail also opens from Insights, from a wear and from another detail. */
 function useBackLabel(): string {
-  const behind = useNavigation().getState()?.routes.at(-2);
-  const tab = behind?.state?.routes[behind.state.index ?? 0]?.name ?? 'index';
-  return !behind || (behind.name === '(tabs)' && tab === 'index') ? 'Collection' : 'Back';
+  const { key } = useRoute();
+  return useNavigationState(({ routes }) => {
+    const behind = routes[routes.findIndex((route) => route.key === key) - 1];
+    const tab = behind?.state?.routes[behind.state.index ?? 0]?.name ?? 'index';
+    return !behind || (behind.name === '(tabs)' && tab === 'index') ? 'Collection' : 'Back';
+  });
 }
 
 /** When `id` changes, the last fragrance stays on screen until the next has been read. */

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DAY, prepareApp, wearDraft } from '@test/device';
 import { setDeviceLocale } from '@test/fakes/localization';
-import { failStatement, recordStatements } from '@test/fakes/sqlite';
+import { failStatement, queryPlan, recordStatements } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';
 
 import { decant } from '@/store/commands/decant';
@@ -187,7 +187,7 @@ describe('the detail', () => {
     await expectBalance('100.00 ml');
   });
 
-  test('opens on one page of a long ledger', async () => {
+  test('opens on one page of a long ledger, read by its index', async () => {
     const id = await prepareApp(async ({ add, wear }) => {
       const id = await add();
       for (let count = 0; count < 100; count++) await wear({ [id]: 1 });
@@ -196,7 +196,7 @@ describe('the detail', () => {
     const statements = recordStatements();
     await renderApp(`/fragrances/${id}`);
     expect((await screen.findAllByTestId('ledger-row')).length).toBeLessThanOrEqual(30);
-    const pages = statements.filter(({ sql }) => sql.includes('"reversals"'));
-    expect(pages[0]?.sql).toMatch(/limit/);
+    const firstPage = statements.find(({ sql }) => sql.includes('"reversals"'))!;
+    expect(queryPlan(firstPage).join()).not.toMatch(/SCAN|TEMP B-TREE FOR ORDER BY/);
   });
 });

@@ -13,6 +13,7 @@ import { space } from '@/ui/tokens';
 import { DetailSheets, type SheetName } from './detail-sheets';
 import { Ledger } from './ledger';
 import { Overview } from './overview';
+import { useRoomy } from './use-roomy';
 
 // Its glyph, not its touch target, lines up with the margin.
 const AT_MARGIN = { marginRight: -space.md };
@@ -29,13 +30,14 @@ export function DetailView(props: Props): ReactElement {
   const { fragrance, others, rows, back, onEndReached, onOpen, onDeleted } = props;
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const edit = (): void => router.push(`/fragrances/${fragrance.id}/edit`);
-  const inPane = usePane().besideList;
+  const { besideList } = usePane();
+  const large = useRoomy() && besideList;
   const menu = (
     <IconButton
       icon="more"
       label="More actions"
-      tonal={inPane}
-      style={!inPane && AT_MARGIN}
+      tonal={large}
+      style={!large && AT_MARGIN}
       onPress={() => setSheet('menu')}
     />
   );
@@ -45,7 +47,7 @@ export function DetailView(props: Props): ReactElement {
       scroll={false}
       back={back}
       actions={
-        !inPane && (
+        !large && (
           <>
             <Button variant="text" label="Edit" onPress={edit} />
             {menu}
@@ -61,7 +63,7 @@ export function DetailView(props: Props): ReactElement {
           <Overview
             fragrance={fragrance}
             others={others}
-            menu={inPane ? menu : undefined}
+            menu={large ? menu : undefined}
             onEdit={edit}
             onOpen={onOpen}
             onCorrect={() => setSheet('correction')}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { deduction, fillFraction } from '@/domain/amounts';
 import { FragranceMeta } from '@/features/collection/fragrance-meta';
@@ -10,11 +10,12 @@ import { useFormat } from '@/store/settings-provider';
 import { Column, Row } from '@/ui/layout';
 import { LevelBar } from '@/ui/level-bar';
 import { Span, Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+
 import { scalable } from '@/ui/typography';
 
-/** A longer name is set smaller, to leave the balance on the first screen. */
-const LONG_NAME = 28;
+/** Set smaller, so that the balance stays on the first screen and no word is broken. */
+const LONG_NAME = /.{29}|\S{13}/;
+const SMALL_PHONE_WIDTH = 360;
 
 interface Props {
   fragrance: FragranceSummary;
@@ -24,16 +25,17 @@ interface Props {
 
 export function Hero({ fragrance, large, corner }: Props): ReactElement {
   const { house, name } = fragrance;
+  const small = useWindowDimensions().width < SMALL_PHONE_WIDTH;
   return (
     <Row gap={large ? 'xxl' : 'lg'}>
-      <FragranceVessel fragrance={fragrance} height={large ? 200 : 148} marks />
+      <FragranceVessel fragrance={fragrance} height={large ? 200 : small ? 104 : 148} marks />
       <Column style={styles.words}>
         <Row wrap={false} style={styles.titleLine}>
           <View style={styles.title}>
             <Text preset={large ? 'body' : 'meta'} tone="secondary">
               {house}
             </Text>
-            <Text preset={name.length > LONG_NAME && !large ? 'heading' : 'title'} heading={1}>
+            <Text preset={LONG_NAME.test(name) && !large ? 'heading' : 'title'} heading={1}>
               {name}
             </Text>
             <FragranceMeta fragrance={fragrance} />
@@ -69,9 +71,14 @@ function Balance({ fragrance }: Pick<Props, 'fragrance'>): ReactElement {
         <Span preset="heading" tone="secondary">{` ${format.unit}`}</Span>
       </Text>
       {fraction !== null && <LevelBar label="Amount left" fraction={fraction} />}
-      <Row spread style={styles.captions}>
+      <Row spread gap="xs">
         <Text preset="meta">
-          {warning && <Span tone="danger" strong>{`${warning} `}</Span>}
+          {warning && (
+            <Span tone="danger" strong>
+              {warning}
+            </Span>
+          )}
+          {warning && fraction !== null && ' · '}
           {fraction !== null && (
             <>
               <Span tone="ink" strong>{`${format.number(fraction * 100, 0)}%`}</Span>
@@ -96,5 +103,4 @@ const styles = StyleSheet.create({
   },
   titleLine: { alignItems: 'flex-start' },
   title: { flex: 1, gap: 2 },
-  captions: { rowGap: 0, paddingTop: space.xs / 2 },
 });

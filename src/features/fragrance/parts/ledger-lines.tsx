@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { reversalRefusal } from '@/domain/ledger';
 import type { LedgerRow } from '@/domain/ledger-view';
@@ -16,14 +16,6 @@ import { Touchable } from '@/ui/touchable';
 import { scalable } from '@/ui/typography';
 
 import { entryWords, type EntryWords } from './entry-words';
-
-/** From this window width a tablet's pane has room for a column for each part of an entry. */
-const TABLE_WIDTH = 1100;
-
-export function useLedgerTable(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width >= TABLE_WIDTH * fontScale;
-}
 
 interface Look {
   today: Day;
@@ -224,10 +216,10 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.xs,
   },
   figures: { minWidth: scalable(56) },
-  cells: { flexDirection: 'row', alignItems: 'center', columnGap: space.md },
-  dayCell: { width: 96 },
-  titleCell: { width: 104 },
-  noteCell: { flex: 1 },
-  figureCell: { minWidth: 72 },
-  action: { minWidth: 64, alignItems: 'flex-end' },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  dayCell: { width: scalable(104) },
+  titleCell: { width: scalable(104) },
+  noteCell: { flexGrow: 1, flexBasis: scalable(96) },
+  figureCell: { minWidth: scalable(72) },
+  action: { minWidth: scalable(64), alignItems: 'flex-end' },
 }));

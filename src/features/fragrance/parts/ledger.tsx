@@ -6,8 +6,9 @@ import type { FragranceSummary } from '@/store/queries/summary';
 import { List } from '@/ui/list';
 import { size } from '@/ui/tokens';
 
-import { EditsLine, EntryLine, LedgerHeading, useLedgerTable } from './ledger-lines';
+import { EditsLine, EntryLine, LedgerHeading } from './ledger-lines';
 import { ReverseSheet } from './reverse-sheet';
+import { useRoomy } from './use-roomy';
 
 interface Props {
   rows: LedgerRow[] | undefined;
@@ -16,6 +17,8 @@ interface Props {
   header: ReactElement;
   onEndReached: () => void;
 }
+
+const ROW_CONTEXT = ['id', 'balanceAfter', 'reversed', 'superseded', 'wearId'] as const;
 
 /** An unfolded line is followed by its entries, each a row of the list. */
 function visibleLines(rows: LedgerRow[], unfolded: readonly string[]): LedgerLine[] {
@@ -29,9 +32,16 @@ function visibleLines(rows: LedgerRow[], unfolded: readonly string[]): LedgerLin
 // A folded line has the key of its first entry, so the type tells them apart.
 const keyOf = (line: LedgerLine): string => line.type + line.key;
 
+/** An entry never changes, but what surrounds it does. */
+function looksTheSame(a: LedgerLine, b: LedgerLine): boolean {
+  if (a.type === 'edits')
+    return b.type === 'edits' && a.key === b.key && a.rows.length === b.rows.length;
+  return b.type === 'entry' && ROW_CONTEXT.every((fact) => a.row[fact] === b.row[fact]);
+}
+
 export function Ledger({ rows, fragrance, header, onEndReached }: Props): ReactElement {
   const today = useToday();
-  const table = useLedgerTable();
+  const table = useRoomy();
   const [unfolded, setUnfolded] = useState<string[]>([]);
   const [reversal, setReversal] = useState<{ row: LedgerRow; open: boolean }>();
   const look = { today, table, tracked: fragrance.tracked };
@@ -59,6 +69,7 @@ export function Ledger({ rows, fragrance, header, onEndReached }: Props): ReactE
         items={rows && visibleLines(rows, unfolded)}
         keyOf={keyOf}
         getItemType={(line) => line.type}
+        itemsAreEqual={looksTheSame}
         renderItem={renderLine}
         extraData={renderLine}
         rowHeight={size.ledgerRow + 1}

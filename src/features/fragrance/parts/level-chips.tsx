@@ -18,7 +18,5 @@ export function LevelChips({ container, quarters, ...rest }: Props): ReactElemen
     label,
     leading: <Vessel format={container} level={value / 4} height={22} />,
   }));
-  return (
-    <ChipGroup<number> {...rest} label="Level" columns={4} options={options} value={quarters} />
-  );
+  return <ChipGroup<number> {...rest} label="Level" fill options={options} value={quarters} />;
 }

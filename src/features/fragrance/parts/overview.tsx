@@ -15,7 +15,7 @@ import { Hero } from './hero';
 import { StockNotice } from './stock-notice';
 
 interface Props extends Containers {
-  /** Given in a tablet's pane, which has no header to hold it and Edit. */
+  /** Given for the large layout, which has no header to hold it and Edit. */
   menu: ReactNode;
   onEdit: () => void;
   onCorrect: () => void;
@@ -27,32 +27,32 @@ interface Props extends Containers {
 export function Overview(props: Props): ReactElement {
   const { fragrance, others, menu, onEdit, onCorrect, onDecant, onOpen } = props;
   const today = useToday();
-  const inPane = Boolean(menu);
+  const large = Boolean(menu);
   const logWear = (): void => router.push(`/wears/new?fragranceId=${fragrance.id}`);
   const actions: ButtonProps[] = [
     { label: 'Log wear', icon: 'add', variant: 'primary', onPress: logWear },
     { label: 'Add correction', icon: 'correction', onPress: onCorrect },
     { label: 'Decant', icon: 'decant', onPress: onDecant },
-    ...(inPane ? [{ label: 'Edit', icon: 'edit', onPress: onEdit } as const] : []),
+    ...(large ? [{ label: 'Edit', icon: 'edit', onPress: onEdit } as const] : []),
   ];
 
   return (
-    <Column gap="margin" style={[styles.overview, inPane && styles.inPane]}>
-      <Hero fragrance={fragrance} large={inPane} corner={menu} />
+    <Column gap="margin" style={[styles.overview, large && styles.large]}>
+      <Hero fragrance={fragrance} large={large} corner={menu} />
       <Row>
         {actions.map(({ icon, ...action }) => (
           <Button
             key={action.label}
             grow
             variant="tonal"
-            icon={inPane ? icon : undefined}
+            icon={large ? icon : undefined}
             {...action}
             style={styles.action}
           />
         ))}
       </Row>
       <StockNotice fragrance={fragrance} onCorrect={onCorrect} onEdit={onEdit} />
-      <FragranceFacts fragrance={fragrance} columns={inPane ? 4 : 3} />
+      <FragranceFacts fragrance={fragrance} columns={large ? 4 : 3} />
       {others.length > 0 && (
         <View>
           <SectionHeading large title="Other containers" />
@@ -74,6 +74,6 @@ export function Overview(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   overview: { paddingHorizontal: space.margin, paddingBottom: space.margin },
-  inPane: { paddingTop: space.xxl },
+  large: { paddingTop: space.xxl },
   action: { paddingHorizontal: space.md },
 });

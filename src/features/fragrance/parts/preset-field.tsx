@@ -45,12 +45,13 @@ export function PresetField<Values extends FieldValues, Output>(
   } = useController({ control, name, rules: { deps: affects } });
   const typed = typedValue(text, rule);
   return (
-    <Labelled label={`${label} (ml)`} hint={error ? undefined : hint}>
+    <Labelled label={label} hint={error ? undefined : hint}>
       <ChipRow>
         <Field
           ref={ref}
           label={`${label} (ml)`}
           hideLabel
+          unit="ml"
           inputMode="decimal"
           value={text}
           onChangeText={onChange}
@@ -72,8 +73,8 @@ export function PresetField<Values extends FieldValues, Output>(
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '21%' },
-  field: { width: scalable(64), paddingVertical: space.md / 2 },
+  cell: { flexGrow: 1, minWidth: '20%' },
+  field: { width: scalable(88), paddingVertical: space.md / 2 },
   // Leaves the message room to be read.
   wholeLine: { width: '100%' },
 });
