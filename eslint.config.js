@@ -1,4 +1,4 @@
-const { globSync } = require('node:fs');
+const { readdirSync } = require('node:fs');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
@@ -39,7 +39,7 @@ const OWNS = {
 
 const src = (folder) => `./src/${folder}`;
 const allBut = (names, ...left) => names.filter((name) => !left.includes(name));
-const features = globSync('*', { cwd: `${__dirname}/src/features` });
+const features = readdirSync(`${__dirname}/src/features`);
 
 const zones = [
   ...LAYERS.flatMap((layer) =>

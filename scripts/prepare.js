@@ -2,8 +2,9 @@
 // It also runs it after installing a checkout's own dependencies, where a build is wasted time.
 const { execSync } = require('node:child_process');
 
-const { npm_command: command, npm_config_local_prefix: project } = process.env;
-const isOwnInstall = project === process.cwd() && !['pack', 'publish'].includes(command);
+const isOwnInstall =
+  process.env.npm_config_local_prefix === process.cwd() &&
+  !['pack', 'publish'].includes(process.env.npm_command);
 
 // To standard error, so that `npm pack` still prints only the tarball's name.
 if (!isOwnInstall) execSync('npm run -s build:web', { stdio: ['ignore', 2, 2] });
