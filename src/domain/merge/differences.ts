@@ -72,8 +72,8 @@ export function countEdits({ layers: _, entries, ...records }: Differences): num
 
 /** How a person knows a fragrance or a wear. */
 export interface RecordName {
-  id: string;
-  name: string;
+  /** One for each layer of a wear. */
+  names: string[];
   /** The day of a wear. */
   day: Day | null;
 }
@@ -88,8 +88,8 @@ export function namerOf(...datasets: Dataset[]): (id: string) => RecordName {
   }
   return (id) => {
     const wear = wears.get(id);
-    if (!wear) return { id, name: fullName(fragrances.get(id)!), day: null };
+    if (!wear) return { names: [fullName(fragrances.get(id)!)], day: null };
     const names = wear.layers.map(({ fragranceId }) => fragrances.get(fragranceId)!.name);
-    return { id, name: names.join(' + '), day: localTime(wear.wornAt, wear.utcOffset).day };
+    return { names, day: localTime(wear.wornAt, wear.utcOffset).day };
   };
 }

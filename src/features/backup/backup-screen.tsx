@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import type { ScrollViewInstance } from 'react-native';
 
 import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
 import { useGoBack } from '@/features/shell/use-go-back';
@@ -29,6 +30,7 @@ export function BackupScreen(): ReactElement {
   const goBack = useGoBack('/settings');
   const format = useFormat();
   const job = useLongJob();
+  const scroll = useRef<ScrollViewInstance>(null);
   const [preview, setPreview] = useState<RestorePreview | null>(null);
   const [outcome, setOutcome] = useState<RestoreOutcome | 'undone' | null>(null);
 
@@ -53,6 +55,11 @@ export function BackupScreen(): ReactElement {
     if (restore) pickOnArrival();
   }, [restore]);
 
+  function showUndone(): void {
+    setOutcome('undone');
+    scroll.current?.scrollTo({ y: 0 });
+  }
+
   if (preview) {
     const finish = (result: RestoreOutcome | null): void => {
       setOutcome(result);
@@ -62,7 +69,11 @@ export function BackupScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Backup & Restore" back={{ label: 'Settings', onPress: goBack }}>
+    <Screen
+      title="Backup & Restore"
+      back={{ label: 'Settings', onPress: goBack }}
+      scrollRef={scroll}
+    >
       {outcome === 'undone' ? (
         <Notice tone="success" title="Undone" message="Your data is as it was in that copy." />
       ) : (
@@ -91,7 +102,7 @@ export function BackupScreen(): ReactElement {
           onPress={pickBackup}
         />
       </Column>
-      <UndoCopies onUndone={() => setOutcome('undone')} />
+      <UndoCopies onUndone={showUndone} />
     </Screen>
   );
 }

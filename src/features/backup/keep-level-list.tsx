@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { localTimeIn } from '@/domain/days';
 import type { Drift } from '@/domain/measurement';
 import { deviceZone } from '@/platform/clock';
-import { useToday } from '@/platform/use-clock';
 import { useFormat } from '@/store/settings-provider';
 import { Column } from '@/ui/layout';
 import { SectionHeading } from '@/ui/section-heading';
@@ -24,11 +23,10 @@ interface Props {
 /** A switch for each balance that a merge or an import would move away from what was measured. */
 export function KeepLevelList({ drifts, changed, onChange }: Props): ReactElement | null {
   const format = useFormat();
-  const today = useToday();
   if (drifts.length === 0) return null;
 
   function renderDrift({ fragranceId, name, measurement, ...drift }: NamedDrift): ReactElement {
-    const measured = format.day(localTimeIn(deviceZone, measurement.measuredAt).day, today);
+    const measured = format.fullDay(localTimeIn(deviceZone, measurement.measuredAt).day);
     const toggle = (): void => {
       const next = new Set(changed);
       if (!next.delete(fragranceId)) next.add(fragranceId);
@@ -38,7 +36,7 @@ export function KeepLevelList({ drifts, changed, onChange }: Props): ReactElemen
       <SwitchRow
         key={fragranceId}
         label={`Keep measured level: ${name}`}
-        detail={`On: ${format.volume(drift.keptBalance)} (measured ${measured}). Off: ${format.volume(drift.changedBalance)}.`}
+        detail={`On: ${format.volume(drift.keptBalance)} (measured ${measured})\nOff: ${format.volume(drift.changedBalance)}`}
         value={!changed.has(fragranceId)}
         onChange={toggle}
       />

@@ -8,6 +8,7 @@ import { failStatement, recordStatements } from '@test/fakes/sqlite';
 
 import { localTime } from '@/domain/days';
 import { occasionId } from '@/domain/ids';
+import { draftOf } from '@/domain/import/draft';
 import { KEEP_EVERYTHING } from '@/domain/merge/plan';
 
 import { dismissReminder, recordBackup } from './backup-log';
@@ -15,6 +16,7 @@ import { decant } from './decant';
 import { rememberOnDevice } from './device-state';
 import { eraseAllData } from './erase';
 import * as fragrances from './fragrances';
+import { importSheet } from './import';
 import { addCorrection, reverseEntry } from './ledger';
 import { addOccasion, moveOccasion, removeOccasion, renameOccasion } from './occasions';
 import { changeSetting } from './preferences';
@@ -84,6 +86,17 @@ const COMMANDS: Record<string, (scene: Scene) => Promise<unknown>> = {
   moveOccasion: (s) => moveOccasion(s.store, work, 1),
   removeOccasion: (s) => removeOccasion(s.store, work),
   eraseAllData: (s) => eraseAllData(s.store),
+  importSheet: (s) =>
+    importSheet(
+      s.store,
+      draftOf({
+        name: '',
+        rows: [
+          ['House', 'Name', 'Size'],
+          ['Dior', 'Homme', '100 ml'],
+        ],
+      }),
+    ),
   recordBackup: (s) => recordBackup(s.store, { takenAt: 1, changes: 1 }),
   dismissReminder: (s) => dismissReminder(s.store),
   mergeBackup: (s) =>

@@ -25,7 +25,8 @@ export async function mergeBackup(
         share(onProgress, 0.2, 0.3),
       );
       const changes = changesOfPlan(plan, device, changedLevels);
-      differences = differencesBetween(device, plan.merged);
+      const entries = [...new Set(plan.merged.entries.concat(changes.entries))];
+      differences = differencesBetween(device, { ...plan.merged, entries });
       return changes;
     },
   });

@@ -18,6 +18,7 @@ const LABELS: Record<Entity, string> = {
   settings: 'Settings',
 };
 const COLUMNS = ['In backup', 'New', 'Conflicts'];
+const COLUMN_WIDTHS = [9, 7, 9];
 
 function countOf(data: Dataset, entity: Entity): number {
   if (entity !== 'layers') return data[entity].length;
@@ -57,7 +58,7 @@ export function CountsTable({ data, differences }: Props): ReactElement {
               tabular
               strong={column > 0 && count > 0}
               tone={column === 0 ? 'ink' : count > 0 ? 'accent' : 'secondary'}
-              style={styles.cell}
+              style={{ flex: COLUMN_WIDTHS[column] }}
             >
               {format.number(count)}
             </Text>
@@ -74,8 +75,8 @@ export function CountsTable({ data, differences }: Props): ReactElement {
           Records
         </Text>
         <View aria-hidden style={styles.cells}>
-          {COLUMNS.map((title) => (
-            <Text key={title} preset="meta" align="right" style={styles.cell}>
+          {COLUMNS.map((title, column) => (
+            <Text key={title} preset="meta" align="right" style={{ flex: COLUMN_WIDTHS[column] }}>
               {title}
             </Text>
           ))}
@@ -90,7 +91,6 @@ const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.sm },
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
   // With large text the figures drop to a line of their own.
-  label: { flexGrow: 1, flexBasis: scalable(98) },
-  cells: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: scalable(180) },
-  cell: { flex: 1 },
+  label: { flexGrow: 1, flexBasis: scalable(102) },
+  cells: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: scalable(176) },
 }));

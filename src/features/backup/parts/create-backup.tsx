@@ -75,7 +75,7 @@ export function CreateBackup(): ReactElement {
         <Notice
           tone="warning"
           title="Did you save the file?"
-          message={`The app can’t tell whether ${file.name} was saved. It counts as a backup once you say so.`}
+          message={`It counts as a backup once you say so.\n${file.name}`}
           actions={[
             { label: 'Yes', onPress: () => confirmSaved(unconfirmed) },
             { label: 'No', onPress: () => setFile(null) },

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import type { ScrollViewInstance } from 'react-native';
+import type { ScrollViewInstance, TextProps } from 'react-native';
 
 import { BACKUP_VERSION } from '@/domain/backup/format';
 import { balancesAfter } from '@/domain/merge/balances';
@@ -28,6 +28,24 @@ import { StatusCard } from './status-card';
 import { useDeletionChoices } from './use-deletion-choices';
 import { momentText } from './words';
 
+/** Any taller, as with large text, and the footer would leave the preview no room. */
+const MAX_FOOTER_TEXT = 60;
+
+function Explanation({ onLayout }: Pick<TextProps, 'onLayout'>): ReactElement {
+  return (
+    <Text preset="meta" onLayout={onLayout}>
+      <Span tone="ink" strong>
+        Merge
+      </Span>{' '}
+      adds what is new and keeps the later edit.{'\n'}
+      <Span tone="ink" strong>
+        Replace
+      </Span>{' '}
+      erases this device’s data first.
+    </Text>
+  );
+}
+
 interface Props {
   preview: RestorePreview;
   /** With null if the person cancelled. */
@@ -42,6 +60,7 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
   const [changedLevels, setChangedLevels] = useState(KEEP_EVERYTHING.changedLevels);
   const [replacing, setReplacing] = useState(false);
   const [triedMerge, setTriedMerge] = useState(false);
+  const [crowded, setCrowded] = useState(false);
   const scroll = useRef<ScrollViewInstance>(null);
   const busy = job.progress !== null;
   const unanswered = questions.some((side) => !answers[side]);
@@ -85,16 +104,11 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
       {job.progress ? (
         <Progress {...job.progress} />
       ) : (
-        <Text preset="meta">
-          <Span tone="ink" strong>
-            Merge
-          </Span>{' '}
-          adds what is new and keeps the later edit.{'\n'}
-          <Span tone="ink" strong>
-            Replace
-          </Span>{' '}
-          erases this device’s data first.
-        </Text>
+        !crowded && (
+          <Explanation
+            onLayout={({ nativeEvent }) => setCrowded(nativeEvent.layout.height > MAX_FOOTER_TEXT)}
+          />
+        )
       )}
       <Row>
         <Button
@@ -142,6 +156,7 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
       {!plan.refusal && <BalanceChanges changes={balancesAfter(plan, changedLevels)} />}
       <KeepLevelList drifts={plan.drifts} changed={changedLevels} onChange={setChangedLevels} />
       <Conflicts preview={preview} />
+      {crowded && <Explanation />}
       <ReplaceSheet
         open={replacing}
         preview={preview}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RecordName } from '@/domain/merge/differences';
+import { WearNames } from '@/features/wears/wear-names';
 import { useFormat } from '@/store/settings-provider';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -19,13 +20,11 @@ interface Props {
 export function RecordList({ ids, nameOf, noteOf }: Props): ReactElement {
   const format = useFormat();
   function renderRecord(id: string): ReactElement {
-    const { name, day } = nameOf(id);
+    const { names, day } = nameOf(id);
     const kind = day ? `Worn ${format.fullDay(day)}` : 'Fragrance';
     return (
       <Row key={id} accessible spread gap="xs" style={styles.row}>
-        <Text preset="nameSmall" style={styles.name}>
-          {name}
-        </Text>
+        <WearNames names={names} preset="nameSmall" style={styles.name} />
         <Text preset="meta">{noteOf ? `${kind} · ${noteOf(id)}` : kind}</Text>
       </Row>
     );

@@ -2,23 +2,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconDisc } from '@/ui/empty-state';
-import { Facts, type Fact } from '@/ui/facts';
 import type { IconName } from '@/ui/icon';
 import { Card, Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { scalable } from '@/ui/typography';
 
 interface Props {
   icon: IconName;
   title: string;
   detail: string;
-  facts: readonly Fact[];
+  facts: readonly { label: string; value: string }[];
 }
 
 export function StatusCard({ icon, title, detail, facts }: Props): ReactElement {
   return (
     <Card>
       <Column>
-        <Row gap="md" wrap={false}>
+        <Row gap="md">
           <IconDisc icon={icon} />
           <View style={styles.words}>
             <Text preset="heading" heading={2}>
@@ -28,10 +28,21 @@ export function StatusCard({ icon, title, detail, facts }: Props): ReactElement 
           </View>
         </Row>
         <Divider />
-        <Facts facts={facts} columns={2} />
+        <Row gap="md">
+          {facts.map(({ label, value }) => (
+            <View key={label} accessible style={styles.fact}>
+              <Text preset="meta">{label}</Text>
+              <Text preset="amount">{value}</Text>
+            </View>
+          ))}
+        </Row>
       </Column>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(160) },
+  // As wide as its text, so that a date and time stay on one line.
+  fact: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});

@@ -27,8 +27,9 @@ export function UndoCopies({ onUndone }: { onUndone: () => void }): ReactElement
         <ListRow
           key={id}
           icon="undo"
-          label={`Before the ${action} of ${momentText(createdAt, format)}`}
-          detail={countsText({ fragrances, wears }, format) || 'No fragrances'}
+          label={`Before the ${action}`}
+          aria-label={`Before the ${action} of ${momentText(createdAt, format)}`}
+          detail={`${momentText(createdAt, format)} · ${countsText({ fragrances, wears }, format) || 'No fragrances'}`}
           onPress={() => setChosen(id)}
         />
       ))}

@@ -1,0 +1,150 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { read, write } from '@test/backups';
+import { HOUR, openDevice, prepareApp } from '@test/device';
+import { deviceFiles, filesIn, PICKED_FOLDER, willPick } from '@test/fakes/files';
+import { failStatement } from '@test/fakes/sqlite';
+import { balances } from '@test/invariants';
+import { renderApp } from '@test/render-app';
+
+import { localTime } from '@/domain/days';
+import { addCorrection } from '@/store/commands/ledger';
+import { deleteWear } from '@/store/commands/wears';
+
+// A press waits for its handler, which would wait for a frame that fake timers never bring.
+jest.mock('@/platform/next-paint', () => ({ nextPaint: async () => {} }));
+
+const SCREEN = '/settings/backup';
+const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const shown = async (text: string | RegExp) =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+
+/** The balances in a backup that is made now. */
+async function backedUpBalances() {
+  deviceFiles.shared = [];
+  await press('Create backup');
+  await press('No');
+  return Object.values(balances((await read(deviceFiles.shared[0].text)).data));
+}
+
+async function strangersFile() {
+  const other = await openDevice();
+  await other.wear({ [await other.add({ name: 'Tam Dao', size: 5000 })]: 2 });
+  return write(await other.data());
+}
+
+async function replaceEverything() {
+  await press('Replace');
+  await fireEvent.changeText(await screen.findByLabelText('Type REPLACE to confirm'), 'REPLACE');
+  await press('Replace everything');
+}
+
+const wornBottle = () => prepareApp(async (device) => device.wear({ [await device.add()]: 4 }));
+
+test('a shared backup counts only after a Yes', async () => {
+  await wornBottle();
+  await renderApp(SCREEN);
+  await shown('2 changes');
+  expect(await backedUpBalances()).toEqual([9960]);
+  expect(deviceFiles.shared[0].mimeType).toBe('application/json');
+  await shown('No backup yet');
+
+  await press('Create backup');
+  await press('Yes');
+  await shown('Backed up today');
+  await shown('Nothing has changed since.');
+});
+
+test('a save to a folder counts once it reads back whole', async () => {
+  await wornBottle();
+  await renderApp(SCREEN);
+  deviceFiles.writeFault = 'short';
+  await press('Save to a folder');
+  await shown(/couldn’t be saved there/);
+  await press('Create backup');
+  await shown(/couldn’t be written/);
+  await shown('No backup yet');
+  expect([...deviceFiles.shared, ...filesIn(PICKED_FOLDER)]).toEqual([]);
+
+  deviceFiles.writeFault = null;
+  await press('Save to a folder');
+  await shown('Backed up today');
+  expect(filesIn(PICKED_FOLDER)).toHaveLength(1);
+});
+
+test('the empty Collection restores a backup', async () => {
+  willPick('backup.json', await strangersFile());
+  await renderApp('/');
+  await press('Restore');
+  await shown('Checksum matches');
+  expect(screen.getByLabelText('Wears: 1 in backup, 1 new, 0 in conflict')).toBeOnTheScreen();
+  await replaceEverything();
+  await shown('Restore complete');
+  expect(filesIn()).toEqual([]);
+  expect(await backedUpBalances()).toEqual([4980]);
+});
+
+test('a damaged or oversized file is refused', async () => {
+  await wornBottle();
+  const file = await strangersFile();
+  await renderApp(SCREEN);
+  willPick('backup.json', file.replace('Tam Dao', 'Tam Dai'));
+  await press('Restore');
+  await shown('Backup is damaged or altered; nothing was changed.');
+
+  deviceFiles.reads = [];
+  willPick('backup.json', file, 200_000_001);
+  await press('Restore');
+  await shown(/over 200 MB/);
+  expect(deviceFiles.reads).toEqual([]);
+  expect(await backedUpBalances()).toEqual([9960]);
+});
+
+test('a Replace that fails keeps the preview, and one that works can be undone', async () => {
+  await wornBottle();
+  willPick('backup.json', await strangersFile());
+  await renderApp(SCREEN);
+  await press('Restore');
+  failStatement(1, { matching: /insert into "wears"/ });
+  await replaceEverything();
+  await shown(/storage is full, so nothing was changed/);
+  await waitFor(() => expect(screen.queryByText('Replace all data?')).toBeNull());
+
+  await replaceEverything();
+  await shown(/Removed 1 fragrance, 1 wear and 2 ledger entries/);
+  await press('Undo');
+  await shown('1 fragrance, 1 wear and 2 ledger entries will come back.');
+  await shown('Diptyque – Tam Dao');
+  await press('Bring it back');
+  await shown('Undone');
+  expect(await backedUpBalances()).toEqual([9960]);
+});
+
+test('a merge waits for an answer about deletions, and keeps a measured level unless told', async () => {
+  const backup = await prepareApp(async (device) => {
+    const bottle = await device.add();
+    const wear = await device.wear({ [bottle]: 4 });
+    const other = await openDevice({ now: device.clock.now });
+    await other.load(await device.data());
+    await other.wear({ [bottle]: 10 }, { when: localTime(device.clock.now - HOUR, 0) });
+    await deleteWear(device.store, wear);
+    const correction = { fragranceId: bottle, reason: '', setBalance: 8000 };
+    await addCorrection(device.store, device.newId(), correction);
+    return other.data();
+  });
+  willPick('backup.json', await write(backup));
+  await renderApp(SCREEN);
+  await press('Restore');
+  await shown('The backup still has 1 wear:');
+  await press('Merge');
+  await shown(/choose what happens to the deleted records/);
+
+  await press('Keep them');
+  await shown(/On: 80.00 ml .* Off: 78.60 ml/);
+  await press(/Keep measured level/, 'switch');
+  expect(screen.getByLabelText(/from 80.00 ml to 78.60 ml/)).toBeOnTheScreen();
+  await press('Merge');
+  await shown('Restore complete');
+  expect(await backedUpBalances()).toEqual([7860]);
+});
