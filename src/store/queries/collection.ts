@@ -52,7 +52,7 @@ function matching(filter: CollectionFilter): SQL | undefined {
   const { search = '', statuses = [], formats = [], concentrations = [], tags = [] } = filter;
   const hasTag = sql`exists (select 1 from json_each(${fragrances.tagKeys}) tag
     where ${isAmong(sql`tag.value`, tags.map(matchKey))})`;
-  const isLow = sql`${tracked} and ${balance} * 100 <= ${capacity} * ${LOW_PERCENT}`;
+  const isLow = sql`${balance} * 100 <= ${capacity} * ${LOW_PERCENT} and ${tracked}`;
   return and(
     matchesSearch(search, fragrances.search),
     statuses.length > 0 ? inArray(fragrances.status, statuses) : undefined,

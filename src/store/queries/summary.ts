@@ -10,7 +10,7 @@ import { fragrances } from '../schema';
 export const balance = sql<Amount>`(
   select sum(e.delta) from ledger_entries e where e.fragranceId = fragrances.id)`;
 
-const initialLevel = sql`(
+export const initialLevel = sql`(
   select e.level from ledger_entries e
   where e.fragranceId = fragrances.id and e.kind = 'initial' and e.level is not null)`;
 

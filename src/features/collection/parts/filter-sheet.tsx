@@ -9,7 +9,7 @@ import { ChipRow, MultiChipGroup } from '@/ui/chip-group';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 
-import { FLAGS, NO_FILTERS, type Filters } from './filters';
+import { appliedFilters, FLAGS, NO_FILTERS, type Filters } from './filters';
 import { CONCENTRATION_OPTIONS, FORMAT_OPTIONS, STATUS_OPTIONS } from '../fragrance-options';
 import { TagChoices } from './tag-choices';
 
@@ -34,7 +34,12 @@ export function FilterSheet({ open, matching, onClose, filters, onChange }: Prop
       onClose={onClose}
       footer={
         <Row>
-          <Button variant="tonal" label="Reset" onPress={() => onChange(NO_FILTERS)} />
+          <Button
+            variant="tonal"
+            label="Clear all"
+            disabled={appliedFilters(filters).length === 0}
+            onPress={() => onChange(NO_FILTERS)}
+          />
           <Button grow label={`Show ${format.count(matching, 'fragrance')}`} onPress={onClose} />
         </Row>
       }

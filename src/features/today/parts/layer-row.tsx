@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { stockState } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
 import { STATUS_LABELS } from '@/domain/labels';
 import { FragranceVessel } from '@/features/collection/fragrance-vessel';
@@ -41,17 +42,18 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
     if (!written) setSaved(0);
   }
 
-  const warning = stockWarning(fragrance);
+  // Empty and below zero are said by a notice: a longer line here would wrap and move the controls.
+  const state = isGone(fragrance) ? undefined : stockState(fragrance);
   const left = balanceText(fragrance, format) + (fragrance.tracked ? ' left' : '');
   return (
     <Row gap="xs" style={styles.layer}>
-      <Row gap="md" wrap={false} style={styles.scent}>
+      <Row wrap={false} style={styles.scent}>
         <FragranceVessel fragrance={fragrance} />
         <View style={styles.words}>
           <Text preset="meta">{fragrance.house}</Text>
           <Text preset="name">{fragrance.name}</Text>
-          <Text preset="meta" tabular>
-            {warning && <Span tone="danger" strong>{`${warning} `}</Span>}
+          <Text preset="meta" tone={state === 'negative' ? 'danger' : 'secondary'} tabular>
+            {state === 'low' && <Span tone="danger" strong>{`${stockWarning(fragrance)} `}</Span>}
             {isGone(fragrance) ? STATUS_LABELS[fragrance.status] : left}
           </Text>
         </View>
@@ -73,6 +75,6 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
 const styles = StyleSheet.create({
   // Where the stepper drops below the name, it stays under the right thumb.
   layer: { justifyContent: 'flex-end' },
-  scent: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(136) },
+  scent: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(128) },
   words: { flex: 1 },
 });

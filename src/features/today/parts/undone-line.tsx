@@ -34,5 +34,5 @@ export function UndoneLine({
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: space.lg },
-  message: { flex: 1, paddingVertical: space.xs },
+  message: { flex: 1, paddingVertical: space.sm },
 });
