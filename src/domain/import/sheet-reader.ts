@@ -15,7 +15,7 @@ import { isPlaceholder } from './vocabulary/value-words';
 
 const ASIDE_REASONS: Record<NonNullable<Row['aside']>, string> = {
   title: 'This is a title, not a record.',
-  headings: 'This repeats the headings.',
+  headings: 'This belongs to the headings.',
   totals: 'This is a row of totals.',
 };
 const DASHES = /^[-–—]*$/;
@@ -53,7 +53,9 @@ export interface SheetReader {
 export function mendedRow({ layout, mends }: ImportDraft, row: Row): Row {
   const mended = mends[row.number];
   if (mended) return { number: row.number, cells: mended.map(cleanText) };
-  return layout.ownExport ? { ...row, cells: row.cells.map(unguardFormula) } : row;
+  return layout.ownExport
+    ? { ...row, cells: row.cells.map(unguardFormula), aside: undefined }
+    : row;
 }
 
 /** Merged cells, and the habit of naming a house or a day once, leave blanks that mean "the same". */

@@ -52,7 +52,9 @@ function headingIndex(rows: Row[]): number {
 
 function isUnitsRow({ cells }: Row): boolean {
   const isUnit = (cell: string): boolean => unitsOfWord(cell).length > 0;
-  return cells.some(isUnit) && !cells.some((cell) => /\d|\p{L}{9}/u.test(cell) && !isUnit(cell));
+  const isHint = (cell: string): boolean =>
+    /^([^\p{L}\d]*|\(.*\)|\[.*\]|[dmyjt./-]+)$/iu.test(cell);
+  return cells.some(isUnit) && cells.every((cell) => isUnit(cell) || isHint(cell));
 }
 
 function isTotalsRow(cells: string[]): boolean {
@@ -89,7 +91,8 @@ export function findTable(sheet: readonly string[][], hasHeadings?: boolean): Ta
   const found = rows.length && hasHeadings !== false ? headingIndex(rows) : -1;
   const at = hasHeadings && rows.length ? Math.max(0, found) : found;
   const units = at >= 0 && rows[at + 1] && isUnitsRow(rows[at + 1]!) ? rows[at + 1]!.cells : null;
-  const lines = rows.slice(at + (units ? 2 : 1));
+  const lines = rows.slice(at + 1);
+  if (units) lines[0] = { ...lines[0]!, aside: 'headings' };
   checkRowCount(lines.length);
   const isList = at < 0 && lines.every(({ cells }) => !cells.slice(1).some(Boolean));
   const body = isList ? shapeList(lines) : lines;

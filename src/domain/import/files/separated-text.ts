@@ -5,8 +5,9 @@ import { headingScore } from '../headings';
 import { HEADING_SEARCH_ROWS, MAX_ROWS, checkRowCount } from '../limits';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
-/** Excel's `sep=;`, a code fence, and the rule under a Markdown table's headings. */
-const MARKUP_LINE = /^(?:"?sep=."?|```\w*|\|[-:| ]+\|) *$/gim;
+/** Excel's `sep=;`, and a code fence around the text. Their lines stay, for the row numbers. */
+const WRAPPING = /^(?:"?sep=."?|```\w*) *(?=\n)|```(?=\s*$)/gi;
+const MARKDOWN_RULE = /^(\s*\|.*\n)\|[-:| ]+\|/;
 
 function firstRows(text: string, delimiter: string): Papa.ParseResult<string[]> {
   return Papa.parse<string[]>(text.slice(0, 32_000), {
@@ -45,18 +46,19 @@ function tightened(text: string, separator: string): string {
   return text.replace(new RegExp(`([${separator}]) +"(?!")`, 'g'), '$1"');
 }
 
-function unquoted(line: string): string {
+function lineText(line: string): string {
+  if (/^[,;|\s]*$/.test(line)) return '';
   return /^"([^"]|"")*"$/.test(line) ? line.slice(1, -1).replace(/""/g, '"') : line;
 }
 
 export function splitRows(original: string): string[][] {
-  const text = original.replace(/\r\n?/g, '\n').replace(MARKUP_LINE, '');
+  const text = original.replace(/\r\n?/g, '\n').replace(WRAPPING, '').replace(MARKDOWN_RULE, '$1');
   const delimiter = separatorOf(text);
   // Enough to tell that there are too many, without reading them all.
   const preview = 2 * MAX_ROWS + HEADING_SEARCH_ROWS;
   const { data, errors } = delimiter
     ? Papa.parse<string[]>(tightened(text, delimiter), { delimiter, newline: '\n', preview })
-    : { data: text.split('\n', preview).map((line) => [unquoted(line)]), errors: [] };
+    : { data: text.split('\n', preview).map((line) => [lineText(line)]), errors: [] };
   if (data.length === preview) checkRowCount(preview);
 
   // The parser would take the rows that follow for part of that cell.

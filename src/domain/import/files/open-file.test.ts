@@ -1,0 +1,160 @@
+import fc from 'fast-check';
+import { zipSync } from 'fflate';
+import writeXlsxFile from 'write-excel-file/node';
+
+import { RuleError } from '@/domain/rule-error';
+import { preview, reportFor, sampleFile } from '@test/imports';
+
+import { draftOf } from '../draft';
+import { openFile } from './open-file';
+
+const CLEAN = 'Brand,Name,Size,Notes\nHermès,Terre,100,"Warm, dry"\nLancôme,Trésor,7.5,\n';
+const SEMICOLONS = 'Brand;Name;Size;Notes\nHermès;Terre;100;Warm, dry\nLancôme;Trésor;7,5;\n';
+
+describe('a file as people save it', () => {
+  it.each<[string, string | Uint8Array]>([
+    ['semicolons and decimal commas', SEMICOLONS],
+    ['tabs', SEMICOLONS.replaceAll(';', '\t')],
+    ['a sep line', `sep=;\r\n${SEMICOLONS}`],
+    ['a byte-order mark', `\uFEFF${CLEAN}`],
+    ['Windows-1252', Buffer.from(CLEAN, 'latin1')],
+    ['UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le')],
+    ['big-endian UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le').swap16()],
+    ['decomposed accents', CLEAN.normalize('NFD')],
+    ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
+    ['mixed line ends', CLEAN.replace('\n', '\r\n')],
+    ['a space after each comma', CLEAN.replace(/,(?! )/g, ', ')],
+    ['titles without separators', `My perfumes\nExported 2026-01-02, 10:00\n\n${SEMICOLONS}`],
+    ['headings in capitals', CLEAN.replace(/^.*/, (line) => line.toUpperCase())],
+    ['a row of units', CLEAN.replace('\n', '\n,,ml,\n')],
+    ['a row of totals', `${CLEAN}Total,,107.5,\n`],
+    ['headings repeated', CLEAN.replace('Lancôme', 'Brand,Name,Size,Notes\nLancôme')],
+    ['rows of bare separators', `${CLEAN},,,\n  \n,,,\n`],
+    [
+      'a Markdown table',
+      `\`\`\`\n${SEMICOLONS.replace(/^.+$/gm, (line) => `| ${line.replaceAll(';', ' | ')} |`).replace('\n', '\n|---|---|---|---|\n')}\`\`\``,
+    ],
+  ])('with %s gives the same records', async (_, file) => {
+    const { fragrances, questions } = await preview(file);
+    expect(fragrances).toMatchObject([
+      { house: 'Hermès', name: 'Terre', sizeMl: 100, notes: 'Warm, dry' },
+      { house: 'Lancôme', name: 'Trésor', sizeMl: 7.5, notes: '' },
+    ]);
+    expect(questions).toEqual([]);
+  });
+
+  it('shows a word to check the encoding by, and takes another encoding', async () => {
+    const macRoman = Buffer.from('Brand,Name\nHerm\x8Fs,Terre\n', 'latin1');
+    expect((await openFile(macRoman, 'macintosh')).encoding).toEqual({
+      name: 'macintosh',
+      example: 'Hermès',
+    });
+    expect((await openFile(Buffer.from('Dior - Dune'))).encoding).toBeNull();
+  });
+});
+
+describe('a workbook saved by LibreOffice', () => {
+  it('starts with the collection, and reads percent, date and merged cells', async () => {
+    const answers = { 'blank:0': 'above' };
+    expect((await preview(sampleFile('workbook.xlsx'), { answers })).fragrances).toMatchObject([
+      { house: 'Diptyque', name: 'Philosykos', leftMl: 62.5, acquiredOn: '2025-03-04' },
+      { house: 'Diptyque', name: 'Tam Dao', leftMl: 37.5, acquiredOn: '2025-04-03' },
+      { house: 'Hermès', leftMl: 12.3 },
+      { house: '4711', sizeMl: 170 },
+    ]);
+  });
+
+  it('has its other sheets too', async () => {
+    const { sheets } = await openFile(sampleFile('workbook.xlsx'));
+    expect(sheets.map(({ name }) => name)).toEqual(['Wishlist', 'Collection', 'Wears']);
+    expect(sheets[2]!.rows[1]).toEqual(['2026-01-02', '08:10', 'Philosykos + Tam Dao', '3+2', '4']);
+    expect(reportFor(draftOf(sheets[2]!)).wears).toHaveLength(3);
+  });
+});
+
+it('reads a large workbook without a Worker, which Hermes lacks', async () => {
+  const rows = Array.from({ length: 8000 }, (_, n) => ['Dior', `No. ${n}`, 50]);
+  const bytes = await writeXlsxFile([['Brand', 'Name', 'Size'], ...rows]).toBuffer();
+  const worker = jest.spyOn(require('node:worker_threads'), 'Worker');
+  expect((await openFile(bytes)).sheets[0]!.rows).toHaveLength(8001);
+  expect(worker).not.toHaveBeenCalled();
+});
+
+describe('a refusal says what to do', () => {
+  const claiming = (size: number) => {
+    const zip = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(1000) }, { level: 0 }));
+    zip.writeUInt32LE(size, zip.indexOf('PK\x01\x02') + 24);
+    return zip;
+  };
+
+  it.each<[string, () => string | Uint8Array, RegExp]>([
+    ['an empty file', () => '', /is empty/],
+    ['bare separators', () => ';;;\n;;;\n', /is empty/],
+    ['headings alone', () => 'Brand,Name\n', /headings but no rows/],
+    ['a PDF', () => '%PDF-1.7\n', /PDF.*paste/],
+    ['an old .xls', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old \.xls.*save it as \.xlsx/],
+    ['a photo', () => Buffer.from('ffd8ffe000104a464946', 'hex'), /not a spreadsheet/],
+    ['a backup', () => '{"format":"fragrance-ledger-backup","data":{}}', /backup.*Use Restore/],
+    ['another zip', () => zipSync({ 'content.xml': new Uint8Array(9) }), /OpenDocument.*save it/],
+    ['half a workbook', () => sampleFile('workbook.xlsx').subarray(0, 3000), /damaged/],
+    ['an open quote', () => 'Brand,Name\nKilian,"Love\nDior,Dune\n', /Row 2 has a quotation mark/],
+    ['over 20 MB', () => new Uint8Array(20 * 1024 * 1024 + 1), /larger than 20 MB/],
+    ['over 200 MB unpacked', () => claiming(201 * 1024 * 1024), /more than 200 MB/],
+    ['over 100,000 rows', () => `Brand,Name\n${'a,b\n'.repeat(100_001)}`, /100,000 rows/],
+    ['over 200 columns', () => `Brand,Name${',x'.repeat(200)}\na,b\n`, /200 columns/],
+  ])('for %s', async (_, file, message) => {
+    await expect(preview(file())).rejects.toThrow(message);
+  });
+});
+
+it('reads or refuses any file, and accounts for every row', async () => {
+  const headings = [
+    'Brand',
+    'Name',
+    'Size',
+    'Left',
+    'Date',
+    'Time',
+    'Opened',
+    'Sprays',
+    'Rating',
+    'Longevity',
+    'Status',
+    'Tags',
+    'Notes',
+  ];
+  const pieces = [
+    ...'0123456789/.-:+%() ½★x',
+    '2025',
+    'ml',
+    'oz',
+    'e9',
+    'May',
+    'EDP',
+    'Dior',
+    ' - ',
+    ' by ',
+  ];
+  const cell = fc.string({ unit: fc.constantFrom(...pieces), maxLength: 7 });
+  const rows = fc.array(fc.array(cell, { minLength: 13, maxLength: 13 }), {
+    minLength: 1,
+    maxLength: 5,
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray(headings.slice(2)), rows, async (chosen, body) => {
+      const names = ['Brand', 'Name', ...chosen];
+      const filled = body
+        .map((cells) => cells.slice(0, names.length))
+        .filter((cells) => cells.join('').trim());
+      const file = [names, ...filled].map((cells) => cells.join(';')).join('\n');
+      const report = await preview(file).catch(
+        (error) => void expect(error).toBeInstanceOf(RuleError),
+      );
+      if (!report) return;
+      const skipped = report.problems.filter(({ outcome }) => outcome === 'skipped').length;
+      const records = report.wears.length || report.fragrances.length;
+      expect(records + skipped).toBeGreaterThanOrEqual(filled.length);
+    }),
+    { seed: 6, numRuns: 600 },
+  );
+});

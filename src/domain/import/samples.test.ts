@@ -1,0 +1,122 @@
+import { preview, sampleFile } from '@test/imports';
+
+const sample = (name: string, said = {}) => preview(sampleFile(name), said);
+const about = (row: number | null, text: string | RegExp) =>
+  expect.objectContaining({ row, message: expect.stringMatching(text) });
+
+it('reads a German Excel file with a title and empty rows', async () => {
+  const { fragrances, questions } = await sample('german-excel.csv');
+  expect(fragrances).toMatchObject([
+    {
+      house: 'Hermès',
+      name: 'Terre d’Hermès',
+      concentration: 'edt',
+      sizeMl: 100,
+      acquiredOn: '2024-08-21',
+    },
+    {
+      house: 'Lancôme',
+      name: 'Trésor',
+      concentration: 'edp',
+      sizeMl: 7.5,
+      acquiredOn: '2025-02-03',
+    },
+    {
+      house: '4711',
+      name: 'Echt Kölnisch Wasser',
+      concentration: 'edc',
+      sizeMl: 200,
+      acquiredOn: null,
+    },
+  ]);
+  expect(questions).toEqual([]);
+});
+
+describe('typed sizes', () => {
+  it('reads what it can and reports the rest', async () => {
+    const { fragrances, problems } = await sample('typed-sizes.csv');
+    expect(fragrances.map(({ sizeMl }) => sizeMl)).toEqual([100, 0.7, 10, null, null, null, 30]);
+    expect(fragrances[0]).toMatchObject({ notes: '- green, milky', acquiredOn: null });
+    expect(fragrances[2]).toMatchObject({ status: 'sold', format: 'decant' });
+    expect(fragrances[3].notes).toContain('a few sprays');
+    expect(fragrances[4].house).toBe('Unknown house');
+    expect(fragrances[6]).toMatchObject({ name: '02', status: 'owned' });
+    expect(problems).toEqual([
+      about(null, 'Left out: “acquired”'),
+      about(null, 'format of 6 fragrances is guessed'),
+      about(5, 'a few sprays'),
+      about(6, 'Unknown house'),
+    ]);
+  });
+
+  it('asks once about each unknown status, and follows the answers', async () => {
+    const answers = { 'status:sampled': 'finished', 'status:want': 'skip' };
+    const { fragrances, questions, problems } = await sample('typed-sizes.csv', { answers });
+    expect(questions.map(({ id }) => id)).toEqual(Object.keys(answers));
+    expect(fragrances.filter(({ status }) => status === 'finished')).toHaveLength(2);
+    expect(fragrances.map(({ name }) => name)).not.toContain('Oud Wood');
+    expect(problems).toContainEqual(about(7, 'skip the status “want”'));
+  });
+});
+
+it('reads Parfumo’s export, without the price', async () => {
+  const { fragrances } = await sample('parfumo-export.csv');
+  expect(fragrances).toMatchObject([
+    { house: 'Dior', name: 'Eau Sauvage', concentration: 'edt', sizeMl: 100, notes: 'Summer' },
+    { name: 'Shalimar', concentration: 'extrait', sizeMl: 30 },
+    { name: 'Shalimar', concentration: 'extrait', sizeMl: 30 },
+    { name: 'Gold (Bold)', concentration: null, sizeMl: null },
+  ]);
+});
+
+it('reads a wide sheet with line breaks in its cells', async () => {
+  const { fragrances, problems } = await sample('wide-sheet.csv');
+  expect(fragrances).toMatchObject([
+    {
+      name: 'N°5',
+      leftMl: 62.4,
+      concentration: 'edp',
+      openedOn: '2025-07-01',
+      tags: ['classic', 'evening'],
+    },
+    { house: 'Al Haramain / الحرمين', leftMl: null, concentration: 'oil', openedOn: null },
+    { name: 'No. 89', leftMl: 50, concentration: 'other' },
+  ]);
+  expect(problems).toEqual(expect.arrayContaining([about(2, '07/2025'), about(3, 'UNKNOWN')]));
+});
+
+it('reads a wear log whose one 3/19 shows that months come first', async () => {
+  const { wears, questions, problems } = await sample('wear-log.csv');
+  expect(wears).toMatchObject([
+    {
+      day: '2026-03-04',
+      layers: [{ name: 'Philosykos', sprays: 4 }],
+      occasion: 'Work',
+      rating: 4,
+      longevityHours: 6,
+    },
+    { day: '2026-03-05', layers: [{ name: "terre d'hermes", sprays: 3 }], rating: null },
+    { day: '2026-03-05', rating: 5, notes: 'Warm, sweet\nrating_today: 4.5' },
+    { day: '2026-03-19', layers: [{ name: 'Philosykos', sprays: 4 }] },
+  ]);
+  expect(questions.map(({ id }) => id)).toEqual(['names']);
+  expect(problems).toEqual([about(null, 'usual dose'), about(4, '“4.5” became 5')]);
+});
+
+it.each([
+  ['dmy', ['2026-04-03', '2026-04-05']],
+  ['mdy', ['2026-03-04', '2026-05-04']],
+])('asks once for the order of ambiguous dates, and takes %s', async (dateOrder, days) => {
+  const { wears, questions } = await sample('ambiguous-dates.csv', { answers: { dateOrder } });
+  expect(questions.filter(({ id }) => id === 'dateOrder')).toHaveLength(1);
+  expect(wears.map(({ day }) => day)).toEqual(days);
+});
+
+it('splits a plain list at the first spaced dash', async () => {
+  expect((await sample('plain-list.txt')).fragrances).toMatchObject([
+    { house: 'Maison Margiela', name: 'By the Fireplace' },
+    { house: 'Frédéric Malle', name: 'Portrait of a Lady' },
+    { house: 'Tauer', name: "№ 02 - L'Air du Désert Marocain" },
+    { house: 'Jean-Paul Gaultier', name: 'Le Male', concentration: 'edt' },
+  ]);
+});
