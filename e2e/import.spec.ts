@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { expectAccessible } from './support/accessibility';
+import { chooseSpreadsheet } from './support/import';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 
@@ -17,14 +18,9 @@ const tap = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).click();
 
-async function chooseFile(page: Page, file: File) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Choose a file');
-  await (
-    await chooser
-  ).setFiles(
-    typeof file === 'string' ? path.join(__dirname, '../test/fixtures/import', file) : file,
-  );
+function chooseFile(page: Page, file: File) {
+  const fixture = (name: string) => path.join(__dirname, '../test/fixtures/import', name);
+  return chooseSpreadsheet(page, typeof file === 'string' ? fixture(file) : file);
 }
 
 async function previewFile(page: Page, file: File) {
@@ -131,7 +127,9 @@ test('a file of another kind is refused with what to do instead', async ({ page 
   await expectAccessible(page);
 });
 
-test('the parsers are fetched only when Import opens', async ({ page }) => {
+test('the workbook reader and the encoding tables are fetched only when Import opens', async ({
+  page,
+}) => {
   const scripts: Promise<string>[] = [];
   page.on(
     'response',
@@ -139,7 +137,7 @@ test('the parsers are fetched only when Import opens', async ({ page }) => {
   );
   const loaded = async (mark: string) =>
     (await Promise.all(scripts)).some((code) => code.includes(mark));
-  const marks = ['UndetectableDelimiter', 'xl/workbook.xml', 'KOI8-R'];
+  const marks = ['xl/workbook.xml', 'KOI8-R'];
 
   await page.goto('/');
   await expect(page.getByText('No fragrances yet')).toBeVisible();

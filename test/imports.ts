@@ -30,8 +30,12 @@ export async function draftFrom(file: string | Uint8Array, said: Partial<ImportD
 }
 
 /** What an import into an empty collection would do on 15 June 2026. */
+export function planFor(draft: ImportDraft) {
+  return planImport(draft, EMPTY, MOMENT);
+}
+
 export function reportFor(draft: ImportDraft) {
-  return reportOf(planImport(draft, EMPTY, MOMENT)) as Record<string, any[]> as {
+  return reportOf(planFor(draft)) as Record<string, any[]> as {
     fragrances: any[];
     wears: any[];
     questions: any[];

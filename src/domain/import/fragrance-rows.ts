@@ -1,5 +1,5 @@
 import { TAG_SEPARATOR } from '../export/columns';
-import { checked } from '../fields';
+import { checked, fields } from '../fields';
 import { fragranceDraft, type FragranceDraft } from '../fragrances';
 import type { Amount, Dataset, Format, Instant } from '../model';
 import { RuleError } from '../rule-error';
@@ -10,6 +10,7 @@ import { formatOfSize, readConcentration, readFormat, statusReader } from './cel
 import { levelReader, type Level } from './cells/levels';
 import { UNKNOWN_HOUSE } from './cells/names';
 import { readSprayRate, sizeReader } from './cells/volumes';
+import { textChecks } from './checked-text';
 import { checkRowCount } from './limits';
 import { readId, readInstant } from './own-export';
 import { quoted } from './problems';
@@ -29,14 +30,16 @@ export interface FragranceRow {
   exported?: { id: string | null; createdAt: Instant | null; updatedAt: Instant | null };
 }
 
-function tagsOf(row: RowReader, sheet: SheetReader): string[] {
-  return sheet.columnsOf('tags').flatMap((column, nth) => {
-    const text = row.text('tags', nth);
+function tagReader(sheet: SheetReader): (row: RowReader) => string[] {
+  const columns = sheet.columnsOf('tags');
+  function tagsIn(text: string, nth: number): string[] {
     if (sheet.ownExport) return text.split(TAG_SEPARATOR);
     // A column of ticks under "Winter" is that tag.
     if (!text || isNo(text)) return [];
-    return isYes(text) ? [sheet.columnName(column)] : text.split(/[;,|\n]|(?:^|\s)#/);
-  });
+    return isYes(text) ? [sheet.columnName(columns[nth]!)] : text.split(/[;,|\n]|(?:^|\s)#/);
+  }
+  const read = remembered((cells) => checked(fields.tags, cells.split('\0').flatMap(tagsIn)));
+  return (row) => read(columns.map((_, nth) => row.text('tags', nth)).join('\0'));
 }
 
 function amountOf(
@@ -72,10 +75,12 @@ export function readFragranceRows(
       }));
     return remembered(levelReader({ heading: sheet.heading(role), cells }, ask));
   };
+  const check = textChecks();
   const read = {
     concentration: remembered(readConcentration),
     format: remembered(readFormat),
     status: remembered(statusReader(ask)),
+    tags: tagReader(sheet),
     quantity: remembered(readQuantity),
     left: levelsOf('left'),
     initial: levelsOf('initial'),
@@ -125,24 +130,23 @@ export function readFragranceRows(
       openedOn = null;
     }
     const quantity = row.read('quantity', read.quantity) ?? sized?.quantity ?? 1;
-    const values = {
-      house: scent.house || UNKNOWN_HOUSE,
-      name: nameAgrees ? scent.name : scent.typedName,
+    const draft = {
+      house: check.house(scent.house || UNKNOWN_HOUSE),
+      name: check.name(nameAgrees ? scent.name : scent.typedName),
       concentration,
       format: format ?? formatOfSize(size),
       size,
       status,
       acquiredOn,
       openedOn,
-      tags: tagsOf(row, sheet),
+      tags: read.tags(row),
       sprayRate: row.read('sprayRate', readSprayRate) ?? defaultMlPerSpray,
       initialAmount,
-      notes: row.notes(),
+      notes: check.notes(row.notes()),
     };
-    // The form's limit on the initial amount held when it was typed. The size may have changed since.
-    const draft = ownExport
-      ? { ...checked(fragranceDraft, { ...values, initialAmount: null }), initialAmount }
-      : checked(fragranceDraft, values);
+    // In an export the size may have been edited since the initial amount was held against it.
+    if (initialAmount !== null)
+      checked(fragranceDraft, ownExport ? { ...draft, size: null } : draft);
     const exported = ownExport
       ? {
           id: readId(row.text('id')),

@@ -35,7 +35,7 @@ function leftOutNote({ table, layout }: ImportDraft): Problem[] {
   const names = layout.roles.flatMap((role, column) =>
     !role && columnTexts(table.rows, column, 1).length ? [quoted(columnName(table, column))] : [],
   );
-  return names.length ? [fileNote(`Left out: ${names.join(', ')}.`)] : [];
+  return names.length ? [fileNote(`Columns left out: ${names.join(', ')}.`)] : [];
 }
 
 /** Reads every row and compares it with `data`. Nothing is written, and no id is drawn. */

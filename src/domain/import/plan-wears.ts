@@ -1,9 +1,10 @@
-import { MAX_NAME_LENGTH, fields } from '../fields';
 import { fullName } from '../labels';
 import type { Dataset } from '../model';
 import type { Moment } from '../moment';
+import { RuleError } from '../rule-error';
 import { readSettings } from '../settings';
 import { UNKNOWN_HOUSE } from './cells/names';
+import { textChecks } from './checked-text';
 import { indexCollection } from './collection-index';
 import type { FragranceRow } from './fragrance-rows';
 import type { ImportPlan, PlannedLayer, PlannedWear } from './plan';
@@ -23,26 +24,22 @@ function containerKey({ key, target }: WornName): string {
   return typeof target === 'string' ? key : target.id;
 }
 
-function refusalOf({ names }: MatchedWear): string | undefined {
+function refusalOf({ names }: MatchedWear, check: ReturnType<typeof textChecks>): string | null {
   const skipped = names.find(({ target }) => target === 'skip');
   if (skipped) return `You skip ${quoted(scentLabel(skipped.scent))}.`;
   if (names.length > 1 && new Set(names.map(containerKey)).size < names.length) {
     return 'The same fragrance can’t be in one wear twice.';
   }
-  return names
-    .filter(
-      ({ target, scent }) =>
-        target === 'create' &&
-        Math.max(scent.name.length, scent.house?.length ?? 0) > MAX_NAME_LENGTH,
-    )
-    .map(
-      ({ scent }) =>
-        (
-          fields.name.safeParse(scent.name).error ??
-          fields.house.safeParse(scent.house ?? UNKNOWN_HOUSE).error
-        )?.issues[0]?.message,
-    )
-    .find(Boolean);
+  try {
+    for (const { scent } of names.filter(({ target }) => target === 'create')) {
+      check.house(scent.house ?? UNKNOWN_HOUSE);
+      check.name(scent.name);
+    }
+    return null;
+  } catch (error) {
+    if (error instanceof RuleError) return error.message;
+    throw error;
+  }
 }
 
 /** A wear log says nothing of the container, so its amount is not tracked. */
@@ -93,8 +90,9 @@ export function planWears(
   const matched = withSignatures(rows.map((row) => ({ row, names: row.layers.map(nameOf) })));
   const present = presentWears(matched, data);
   const missing = matched.filter((wear) => !present.has(wear));
+  const check = textChecks();
   const accepted = missing.filter((wear) => {
-    const message = refusalOf(wear);
+    const message = refusalOf(wear, check);
     if (message) sheet.problems.push({ row: wear.row.row, outcome: 'skipped', message });
     return !message;
   });

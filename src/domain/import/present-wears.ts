@@ -4,7 +4,7 @@ import { localTime } from '../days';
 import { ID_NAMESPACE } from '../ids';
 import type { Dataset, Fragrance, Wear } from '../model';
 import { matchKey } from '../text';
-import { pairOff } from './pair-off';
+import { groupBy, pairOff } from './pair-off';
 import { remembered } from './remembered';
 import type { WornName } from './wear-matching';
 import type { WearRow } from './wear-rows';
@@ -61,11 +61,10 @@ function sameDetails({ row }: MatchedWear, wear: Wear): boolean {
 /** The rows that the log already has: by id, or as the same scents on the same day. */
 export function presentWears(wears: MatchedWear[], data: Dataset): Set<MatchedWear> {
   const dayOf = ({ wornAt, utcOffset }: Wear): string => localTime(wornAt, utcOffset).day;
-  const loggedDays = new Set(data.wears.map(dayOf));
+  const loggedOn = groupBy(data.wears, dayOf);
   const byId = pairOff(wears, data.wears, {
     keyOfItem({ row, names, signature }) {
-      const perhapsMapped =
-        loggedDays.has(row.day) && names.some((name) => !name.containers.length);
+      const perhapsMapped = loggedOn.has(row.day) && names.some((name) => !name.containers.length);
       return row.id ?? (perhapsMapped ? importedWearId(signature) : '');
     },
     keyOfExisting: ({ id }) => id,
@@ -83,7 +82,9 @@ export function presentWears(wears: MatchedWear[], data: Dataset): Set<MatchedWe
     wears.filter(
       (wear) => !byId.has(wear) && wear.names.every(({ target }) => typeof target !== 'string'),
     ),
-    data.wears.filter((wear) => !claimed.has(wear)),
+    [...new Set(wears.map(({ row }) => row.day))]
+      .flatMap((day) => loggedOn.get(day) ?? [])
+      .filter((wear) => !claimed.has(wear)),
     {
       keyOfItem: ({ row, names }) =>
         keyOf(

@@ -9,7 +9,7 @@ export const ROLE_LABELS = {
   size: 'Size',
   left: 'Amount left',
   initial: 'Initial amount',
-  sprayRate: 'Ml per spray',
+  sprayRate: 'Per spray',
   quantity: 'Quantity',
   status: 'Status',
   acquired: 'Acquired date',

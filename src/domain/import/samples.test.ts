@@ -42,7 +42,7 @@ describe('typed sizes', () => {
     expect(fragrances[4].house).toBe('Unknown house');
     expect(fragrances[6]).toMatchObject({ name: '02', status: 'owned' });
     expect(problems).toEqual([
-      about(null, 'Left out: “acquired”'),
+      about(null, 'Columns left out: “acquired”'),
       about(null, 'format of 6 fragrances is guessed'),
       about(5, 'a few sprays'),
       about(6, 'Unknown house'),

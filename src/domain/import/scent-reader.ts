@@ -30,9 +30,10 @@ export function scentReader(
     sheet.ask,
   );
 
+  const isNoHouse = remembered((text) => !text || isPlaceholder(text));
   const read = remembered((cells): Scent => {
     const [houseText = '', nameText = ''] = cells.split('\0').map(oneLine);
-    if (!houseText || isPlaceholder(houseText)) {
+    if (isNoHouse(houseText)) {
       const { house, name } = split(tidy(nameText));
       return { ...readName(name), house, typedName: name };
     }

@@ -58,13 +58,8 @@ function isUnitsRow({ cells }: Row): boolean {
 }
 
 function isTotalsRow(cells: string[]): boolean {
-  const label = cells.find((cell) => cell && !isFigure(cell));
-  if (!label || label.length > 24 || !/^[acdgimpst]/i.test(label)) return false;
-  const others = cells.filter((cell) => cell && cell !== label);
-  return (
-    isTotalsWord(label.replace(/[\d(].*/, '')) &&
-    others.every((cell) => isFigure(cell) || cell.length < 2)
-  );
+  const labels = cells.filter((cell) => cell.length > 1 && !isFigure(cell));
+  return labels.length === 1 && isTotalsWord(labels[0]!.replace(/[\d(].*/, ''));
 }
 
 function fitted(row: Row, width: number): Row {

@@ -1,14 +1,14 @@
 import { instantAtOffset, localTime, type ZonedInstant } from '../days';
-import { checked } from '../fields';
 import type { Dataset, Day } from '../model';
 import type { Moment } from '../moment';
 import { RuleError } from '../rule-error';
 import { matchKey } from '../text';
-import { wearContent, type WearContent } from '../wears';
+import type { WearContent } from '../wears';
 import { unreadable, type Cell } from './cells/cell';
 import { longevityReader, ratingReader, ratingScale } from './cells/counts';
 import { readOffset, splitClock, type Clock } from './cells/date-spellings';
 import { dateReader } from './cells/dates';
+import { textChecks } from './checked-text';
 import type { CollectionIndex } from './collection-index';
 import { layerReader, type LayerCell } from './layer-reader';
 import { readId, readInstant } from './own-export';
@@ -26,7 +26,6 @@ export interface WearRow extends ZonedInstant, Omit<WearContent, 'layers'> {
   layers: LayerCell[];
 }
 
-const wearDetails = wearContent.omit({ layers: true });
 const NOON = '12:00';
 
 function readTime(text: string): Cell<Clock> {
@@ -76,6 +75,7 @@ export function readWearRows(
     longevity: remembered(longevityReader(sheet.heading('longevity'))),
     layers: layerReader(sheet, data.fragrances, index),
   };
+  const check = textChecks();
   // One spelling for each occasion: that of the person's list, or else the first in the file.
   const occasions = new Map(data.occasions.map(({ label }) => [matchKey(label), label]));
   const occasionOf = remembered((text) => {
@@ -84,7 +84,7 @@ export function readWearRows(
     return occasions.get(matchKey(text))!;
   });
 
-  function timeOf(row: RowReader): ZonedInstant & { timed: boolean } {
+  function timeOf(row: RowReader): Pick<WearRow, 'wornAt' | 'utcOffset' | 'day' | 'timed'> {
     const text = row.text('day');
     if (!text) throw new RuleError('It has no date.');
     const date = read.date(text).value;
@@ -93,19 +93,27 @@ export function readWearRows(
     const instant =
       exportedInstant(row.text('exactTime'), date.day, clock) ?? instantOf(date.day, clock, moment);
     if (instant.wornAt > moment.now) throw new RuleError(`${quoted(text)} is in the future.`);
-    return { ...instant, timed: clock !== null };
+    const { wornAt, utcOffset } = instant;
+    const day = clock ? localTime(wornAt, utcOffset).day : date.day;
+    return { wornAt, utcOffset, day, timed: clock !== null };
   }
 
   return sheet.readRows((row) => {
     const layers = read.layers(row);
-    const time = timeOf(row);
-    const details = checked(wearDetails, {
-      occasion: occasionOf(row.text('occasion')),
+    const { wornAt, utcOffset, day, timed } = timeOf(row);
+    const occasion = occasionOf(row.text('occasion'));
+    return {
+      row: row.number,
+      id: readId(row.text('id')),
+      wornAt,
+      utcOffset,
+      day,
+      timed,
+      layers,
+      occasion: occasion && check.occasion(occasion),
       rating: row.read('rating', read.rating),
       longevityHours: row.read('longevity', read.longevity),
-      notes: row.notes(),
-    });
-    const { day } = localTime(time.wornAt, time.utcOffset);
-    return { ...details, ...time, row: row.number, id: readId(row.text('id')), day, layers };
+      notes: check.notes(row.notes()),
+    };
   });
 }

@@ -1,6 +1,7 @@
 import { numberFields } from '../../fields';
 import type { Heading } from '../headings';
 import { optionsOf, type Ask } from '../questions';
+import { remembered } from '../remembered';
 import { isCountWord } from '../vocabulary/value-words';
 import { shareOf, unreadable, type Cell, type CellReader } from './cell';
 import { readMeasures } from './measures';
@@ -80,11 +81,12 @@ export function readScore(text: string): Score | null {
 
 /** A stray 7 among ratings out of 5 must not halve them all, so a few high ones are asked about. */
 export function ratingScale(texts: readonly string[], heading: Heading, ask: Ask): number {
+  if (heading.scale) return heading.scale;
+  const scoreOf = remembered(readScore);
   const points = texts.flatMap((text) => {
-    const score = readScore(text);
+    const score = scoreOf(text);
     return score && score.outOf === null ? [score.points] : [];
   });
-  if (heading.scale) return heading.scale;
   if (shareOf(points, (value) => value > 20) > 0.5) return 100;
   const high = points.filter((value) => value > 5 && value <= 10);
   if (!high.length) return 5;

@@ -72,7 +72,7 @@ export function statusReader(ask: Ask): CellReader<StatusCell> {
     const status = ask({
       id: `status:${wordKey(text)}`,
       text: `What is the status ${quoted(text)} here?`,
-      options: optionsOf({ ...STATUS_LABELS, skip: 'Skip these rows' }),
+      options: optionsOf({ ...STATUS_LABELS, skip: 'Skip rows' }),
       assumed: 'owned',
     });
     return { value: { status } };

@@ -3,6 +3,7 @@ import type { Amount } from '../../model';
 import type { Heading } from '../headings';
 import { quoted } from '../problems';
 import { optionsOf, type Ask } from '../questions';
+import { remembered } from '../remembered';
 import type { Unit } from '../vocabulary/heading-words';
 import { isLevelWord, levelsOfWord } from '../vocabulary/value-words';
 import { unreadable, type CellReader } from './cell';
@@ -20,8 +21,9 @@ export interface LevelColumn {
 /** Bare numbers are ml, unless the column gives a reason to ask. */
 function bareLevelUnit({ heading, cells }: LevelColumn, ask: Ask): Unit | 'fraction' {
   if (heading.unit) return heading.unit;
+  const measuresOf = remembered(readMeasures);
   const bare = cells.flatMap(({ text, size }) => {
-    const [measure] = readMeasures(text).measures;
+    const [measure] = measuresOf(text).measures;
     const isBare = measure && !measure.unit && measure.outOf === null && size !== null;
     return isBare && measure.value > 0 ? [{ text, value: measure.value, ml: size / 100 }] : [];
   });
@@ -34,7 +36,7 @@ function bareLevelUnit({ heading, cells }: LevelColumn, ask: Ask): Unit | 'fract
   return ask({
     id: 'levelUnit',
     text: `The amount left is given as ${quoted(example.text)}, with no unit. What is it?`,
-    options: optionsOf({ ml: 'Ml', percent: 'Percent', fraction: 'A share, where 1 is full' }),
+    options: optionsOf({ ml: 'ml', percent: 'Percent', fraction: 'A share, where 1 is full' }),
     assumed: asFraction ? 'fraction' : 'percent',
   });
 }

@@ -61,7 +61,7 @@ function bareSizeUnit(texts: readonly string[], ask: Ask): (value: number) => Un
     return ask({
       id: 'sizeUnit',
       text: `Sizes such as ${example.value} have no unit. Which is it?`,
-      options: optionsOf({ oz: 'Fl oz', ml: 'Ml' }),
+      options: optionsOf({ oz: 'fl oz', ml: 'ml' }),
       assumed: 'oz',
     });
   };

@@ -21,7 +21,7 @@ export const ENCODING_LABELS: Record<string, string> = {
 
 /** A short list of names gives the detector little to go on, so the usual encodings weigh more. */
 const WEIGHTS: Record<string, number> = { 'utf-8': 3, 'windows-1252': 2 };
-const SAMPLE_BYTES = 16_384;
+const SAMPLE_BYTES = 6000;
 
 export function guessEncoding(bytes: Uint8Array): string {
   // Plain ASCII tells nothing. An even offset keeps UTF-16 in step.

@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import writeXlsxFile from 'write-excel-file/node';
 
+import { fragranceDraft } from '@/domain/fragrances';
 import { RuleError } from '@/domain/rule-error';
-import { preview, reportFor, sampleFile } from '@test/imports';
+import { wearContent } from '@/domain/wears';
+import { draftFrom, planFor, preview, reportFor, sampleFile } from '@test/imports';
 
 import { draftOf } from '../draft';
 import { openFile } from './open-file';
@@ -97,6 +99,15 @@ describe('a refusal says what to do', () => {
     ['a backup', () => '{"format":"fragrance-ledger-backup","data":{}}', /backup.*Use Restore/],
     ['another zip', () => zipSync({ 'content.xml': new Uint8Array(9) }), /OpenDocument.*save it/],
     ['half a workbook', () => sampleFile('workbook.xlsx').subarray(0, 3000), /damaged/],
+    [
+      'a stray cell far out',
+      () =>
+        zipSync({
+          'xl/workbook.xml': new Uint8Array(1),
+          'xl/worksheets/sheet1.xml': Buffer.from('<c r="XFD1048576"><v>1</v></c>'),
+        }),
+      /Cell XFD1048576/,
+    ],
     ['an open quote', () => 'Brand,Name\nKilian,"Love\nDior,Dune\n', /Row 2 has a quotation mark/],
     ['over 20 MB', () => new Uint8Array(20 * 1024 * 1024 + 1), /larger than 20 MB/],
     ['over 200 MB unpacked', () => claiming(201 * 1024 * 1024), /more than 200 MB/],
@@ -147,14 +158,21 @@ it('reads or refuses any file, and accounts for every row', async () => {
         .map((cells) => cells.slice(0, names.length))
         .filter((cells) => cells.join('').trim());
       const file = [names, ...filled].map((cells) => cells.join(';')).join('\n');
-      const report = await preview(file).catch(
-        (error) => void expect(error).toBeInstanceOf(RuleError),
+      const plan = await draftFrom(file)
+        .then(planFor)
+        .catch((error) => void expect(error).toBeInstanceOf(RuleError));
+      if (!plan) return;
+      const skipped = plan.problems.filter(({ outcome }) => outcome === 'skipped');
+      const rowsSeen = new Set(
+        [...plan.fragrances, ...plan.wears, ...skipped].map(({ row }) => row),
       );
-      if (!report) return;
-      const skipped = report.problems.filter(({ outcome }) => outcome === 'skipped').length;
-      const records = report.wears.length || report.fragrances.length;
-      expect(records + skipped).toBeGreaterThanOrEqual(filled.length);
+      expect(rowsSeen.size).toBe(filled.length);
+      for (const { draft } of plan.fragrances) expect(fragranceDraft.parse(draft)).toEqual(draft);
+      for (const wear of plan.wears) {
+        const layers = wear.layers.map(({ sprays }, nth) => ({ fragranceId: `${nth}`, sprays }));
+        expect({ ...wear, layers }).toMatchObject(wearContent.parse({ ...wear, layers }));
+      }
     }),
-    { seed: 6, numRuns: 600 },
+    { seed: 6, numRuns: 1500 },
   );
 });

@@ -11,6 +11,8 @@ import {
 } from '../limits';
 
 const SHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
+/** A filled cell from column HA or from row 200,000 on. */
+const FAR_CELL = /<c r="((?:[A-Z]{3}|[H-Z][A-Z])\d+|[A-Z]+(?:[2-9]\d{5}|\d{7}))"[^>/]*><[vif]/;
 
 function unpack(bytes: Uint8Array): Unzipped {
   let unpackedBytes = 0;
@@ -64,12 +66,23 @@ function cellText(cell: unknown): string {
   return time === '00:00' ? day : `${day} ${time}`;
 }
 
+/** The reader fills every gap up to the last cell, so one far out would exhaust the memory. */
+function checkExtent(sheet: string): void {
+  const filledRows = sheet.match(/<\/(?:v|is)><\/c>(?:<c [^>]*\/>)*<\/row>/g)?.length ?? 0;
+  checkRowCount(filledRows - HEADING_SEARCH_ROWS);
+  const [, address] = FAR_CELL.exec(sheet) ?? [];
+  if (address) {
+    throw new RuleError(
+      `Cell ${address} lies beyond 100,000 rows or 200 columns. Delete it, and save the file again.`,
+    );
+  }
+}
+
 function prepared(parts: Unzipped): Uint8Array {
   const styles = percentStyles(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
   for (const name of Object.keys(parts).filter((part) => SHEET_PART.test(part))) {
     const sheet = strFromU8(parts[name]!);
-    const filledRows = sheet.match(/<\/(?:v|is)><\/c>(?:<c [^>]*\/>)*<\/row>/g)?.length ?? 0;
-    checkRowCount(filledRows - HEADING_SEARCH_ROWS);
+    checkExtent(sheet);
     if (styles.length) parts[name] = strToU8(withPercentSigns(sheet, styles));
   }
   // The reader inflates a large part in a Worker, which Hermes lacks. A stored part needs none.

@@ -60,9 +60,8 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
         )}
         {encoding && (
           <ListRow
-            label="Text encoding"
-            detail={`Change it if ${quoted(encoding.example)} looks wrong.`}
-            value={ENCODING_LABELS[encoding.name] ?? encoding.name}
+            label={`Read as ${ENCODING_LABELS[encoding.name] ?? encoding.name}`}
+            detail={`Change the encoding if ${quoted(encoding.example)} looks wrong.`}
             onPress={() => setMenu('encoding')}
           />
         )}

@@ -41,7 +41,7 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
   function outcome({ target }: OpenName): string {
     if (typeof target !== 'string')
       return joined([fullName(target), containerText(target, format)]);
-    return target === 'create' ? 'Added to your collection' : 'Skipped';
+    return target === 'create' ? 'Will be added to your collection' : 'Will be skipped';
   }
 
   function choices(name: OpenName): MenuItem[] {

@@ -36,7 +36,7 @@ export function PasteStep({ text, onChangeText, onOpen, onBack }: Props): ReactE
       <Field
         label="Your list"
         hint="One fragrance to a line, or cells copied from a spreadsheet."
-        placeholder={'Diptyque - Philosykos EDT 100 ml\nLe Labo - Santal 33 (sample)'}
+        placeholder={'Dior - Dune EDT 50 ml\nLe Labo - Santal 33 (sample)'}
         multiline
         autoFocus
         autoCorrect={false}

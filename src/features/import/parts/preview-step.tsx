@@ -7,11 +7,8 @@ import { KeepLevelList } from '@/features/backup/keep-level-list';
 import { useLongJob } from '@/features/backup/use-long-job';
 import { importSheet, type ImportOutcome } from '@/store/commands/import';
 import { useFormat } from '@/store/settings-provider';
-import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { Progress } from '@/ui/level-bar';
 import { List, type ListRef } from '@/ui/list';
-import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { size, space } from '@/ui/tokens';
@@ -19,12 +16,12 @@ import { useAndroidBack } from '@/ui/use-android-back';
 
 import { MendSheet } from './mend-sheet';
 import { NamesStep } from './names-step';
+import { PreviewFooter } from './preview-footer';
 import { previewItems, type PreviewItem, type PreviewTab } from './preview-items';
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
 import { rowFinder, typedName } from './typed-rows';
 import { usePreview } from './use-preview';
-import { additions } from './words';
 
 const TAB_LABELS: Record<PreviewTab, string> = {
   added: 'New',
@@ -89,23 +86,15 @@ export function PreviewStep({ draft, onChange, onImported, onBack }: Props): Rea
     );
   }
 
-  const unanswered =
-    insisting && tally?.unanswered
-      ? `Answer ${format.count(tally.unanswered, 'question')} above first.`
-      : null;
-  const problem = failure ?? job.failure ?? unanswered;
   const footer = (
-    <>
-      {problem ? <Notice tone="error" message={problem} /> : null}
-      {job.progress && <Progress {...job.progress} />}
-      {!preview && progress !== null && <Progress label="Reading the rows…" fraction={progress} />}
-      <Button
-        label={tally && additions(tally, format) ? `Import ${additions(tally, format)}` : 'Import'}
-        busy={!!job.progress || (!!preview && progress !== null)}
-        disabled={!!failure || !tally || tally.changes + tally.unanswered === 0}
-        onPress={importRows}
-      />
-    </>
+    <PreviewFooter
+      tally={tally}
+      reading={progress}
+      importing={job.progress}
+      failure={failure ?? job.failure}
+      insisting={insisting}
+      onImport={importRows}
+    />
   );
 
   const header = preview && tally && items && (
@@ -124,7 +113,7 @@ export function PreviewStep({ draft, onChange, onImported, onBack }: Props): Rea
           label="Rows to show"
           options={tabs.map((value) => ({
             value,
-            label: `${TAB_LABELS[value]} ${format.number(items[value].length)}`,
+            label: `${TAB_LABELS[value]} (${format.number(items[value].length)})`,
           }))}
           value={tab}
           onChange={setTab}

@@ -5,9 +5,9 @@ import type { ImportPlan, Tally } from '@/domain/import/plan';
 import type { Answers } from '@/domain/import/questions';
 import { useFormat } from '@/store/settings-provider';
 import { ChipGroup } from '@/ui/chip-group';
-import { Card, Column } from '@/ui/layout';
+import { Icon } from '@/ui/icon';
+import { Card, Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
 import { Span, Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
@@ -109,6 +109,7 @@ export function PreviewSummary({
                   label={text}
                   hideLabel
                   fill
+                  columns={options.length > 3 ? 3 : undefined}
                   options={options}
                   value={answers[id]}
                   error={insisting && !(id in answers) ? 'Choose one.' : undefined}
@@ -120,11 +121,24 @@ export function PreviewSummary({
         </Card>
       )}
       {plan.openNames.length > 0 && <NamesRow plan={plan} onPress={onOpenNames} />}
-      {notes.length > 0 && <Notice message={notes.join('\n')} />}
+      {notes.length > 0 && (
+        <Column gap="sm">
+          {notes.map((note) => (
+            <Row key={note} wrap={false} style={styles.note}>
+              <Icon name="info" size={18} tone="accent" />
+              <Text preset="meta" style={styles.noteText}>
+                {note}
+              </Text>
+            </Row>
+          ))}
+        </Column>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  note: { alignItems: 'flex-start' },
+  noteText: { flex: 1 },
   names: { paddingVertical: space.xs },
 });

@@ -29,7 +29,7 @@ export function RoleSheet({ column, kind, onChoose, onClose }: Props): ReactElem
           </Text>
           <ChipGroup<Role | null>
             label="Import as"
-            fill
+            columns={2}
             options={options}
             value={column.role}
             onChange={(role) => {
