@@ -12,9 +12,14 @@ export function fileNote(message: string): Problem {
 
 const LONGEST_QUOTE = 60;
 
+/** On one line, and cut between code points. */
+export function excerpt(text: string, length = LONGEST_QUOTE): string {
+  const letters = [...text.slice(0, 4 * length).replace(/\s+/g, ' ')];
+  return letters.slice(0, length).join('') + (letters.length > length ? '…' : '');
+}
+
 export function quoted(text: string): string {
-  const letters = [...text.slice(0, 4 * LONGEST_QUOTE).replace(/\s+/g, ' ')];
-  return `“${letters.slice(0, LONGEST_QUOTE).join('')}${letters.length > LONGEST_QUOTE ? '…' : ''}”`;
+  return `“${excerpt(text)}”`;
 }
 
 /** "1 row", "2 rows" */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { prepareApp } from '@test/device';
 import { deviceFiles, willPick } from '@test/fakes/files';
@@ -7,7 +7,7 @@ import { sampleFile } from '@test/imports';
 import { renderApp } from '@test/render-app';
 
 const tap = async (name: string | RegExp, role: 'button' | 'radio' = 'button') =>
-  fireEvent.press(
+  userEvent.press(
     await screen.findByRole(role, { name, busy: false, disabled: false }, { timeout: 10_000 }),
   );
 const see = (text: string | RegExp) => screen.findByText(text, {}, { timeout: 10_000 });

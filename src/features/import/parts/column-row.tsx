@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { excerpt } from '@/domain/import/problems';
 import { ROLE_LABELS, type Role } from '@/domain/import/roles';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -16,11 +17,10 @@ export interface ShownColumn {
   samples: string[];
 }
 
-export function sampleLine({ samples }: ShownColumn): string {
-  return samples
-    .slice(0, 4)
-    .map((text) => text.slice(0, 60).replace(/\s+/g, ' '))
-    .join(' · ');
+const SAMPLE_LENGTH = 26;
+
+export function sampleLine({ samples }: ShownColumn, length = SAMPLE_LENGTH): string {
+  return excerpt(samples.join(' · '), length);
 }
 
 export function ColumnRow({
@@ -41,9 +41,7 @@ export function ColumnRow({
     >
       <View style={styles.words}>
         <Text>{name}</Text>
-        <Text preset="meta" numberOfLines={1}>
-          {sampleLine(column)}
-        </Text>
+        <Text preset="meta">{sampleLine(column)}</Text>
       </View>
       <View style={[styles.pill, role ? styles.used : styles.unused]}>
         <Text preset="chip" tone={role ? 'accent' : 'secondary'} strong={!!role}>

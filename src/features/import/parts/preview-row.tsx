@@ -133,11 +133,7 @@ export function PreviewRow({ item, typedName, onPress }: Props): ReactElement {
       <Text preset="meta" tone={item.skipped ? 'danger' : 'secondary'} strong={item.skipped}>
         {`Row ${item.row} · ${item.skipped ? 'Left out' : 'Imported with a change'}`}
       </Text>
-      {typedName ? (
-        <Text preset="name" numberOfLines={2}>
-          {typedName}
-        </Text>
-      ) : null}
+      {typedName ? <Text preset="name">{typedName}</Text> : null}
       <Text preset="callout" tone="secondary">
         {item.messages.join('\n')}
       </Text>

@@ -25,7 +25,7 @@ export function RoleSheet({ column, kind, onChoose, onClose }: Props): ReactElem
       {column && (
         <>
           <Text preset="callout" tone="secondary">
-            {sampleLine(column)}
+            {sampleLine(column, 120)}
           </Text>
           <ChipGroup<Role | null>
             label="Import as"

@@ -1,4 +1,5 @@
 import type { ImportDraft } from '@/domain/import/draft';
+import { excerpt } from '@/domain/import/problems';
 import type { Row } from '@/domain/import/row';
 import { mendedRow } from '@/domain/import/sheet-reader';
 
@@ -11,5 +12,5 @@ export function rowFinder(draft: ImportDraft): (number: number) => Row {
 /** Enough of a row to know it by. */
 export function typedName({ layout }: ImportDraft, { cells }: Row): string {
   const name = cells[layout.roles.indexOf('name')] || cells.filter(Boolean).slice(0, 3).join(', ');
-  return name.slice(0, 120);
+  return excerpt(name);
 }
