@@ -29,7 +29,7 @@ const isWords: Test = (text) => /\p{L}/u.test(text);
 const TESTS: Partial<Record<Role, Test>> = {
   concentration: looksLikeConcentration,
   format: isFormat,
-  size: (text) => hasNumber(text) && !text.includes('%'),
+  size: (text) => (hasNumber(text) && !text.includes('%')) || isFormat(text),
   left: (text) => hasNumber(text) || levelsOfWord(text).length > 0,
   initial: hasNumber,
   sprayRate: hasNumber,

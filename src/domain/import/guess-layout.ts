@@ -8,6 +8,7 @@ import { isPlaceholder } from './vocabulary/value-words';
 
 const SAMPLE_CELLS = 100;
 const LEAST_FIT = 0.3;
+const LEAST_NAMES = 8;
 const SIGNS: Record<SheetKind, readonly Role[]> = {
   fragrances: ['size', 'left', 'status', 'quantity', 'acquired', 'opened'],
   wears: ['sprays', 'time', 'occasion', 'longevity'],
@@ -81,8 +82,12 @@ function guessKind(guesses: Record<SheetKind, (Role | null)[]>, columns: Column[
     guesses[kind].filter(
       (role, column) => column !== dayColumn && role && SIGNS[kind].includes(role),
     ).length;
-  const sprayed = guesses.wears.includes('sprays');
-  return sprayed || signs('wears') >= signs('fragrances') ? 'wears' : 'fragrances';
+  if (guesses.wears.includes('sprays')) return 'wears';
+  // A log comes back to its favourites, where a collection names each once.
+  const names = columns[guesses.fragrances.indexOf('name')];
+  const neverRepeats = names && variety(names) >= Math.max(LEAST_NAMES, 0.9 * names.texts.length);
+  const collectionSigns = signs('fragrances') * (neverRepeats ? 3 : 1);
+  return signs('wears') >= collectionSigns ? 'wears' : 'fragrances';
 }
 
 /** Goes by the headings and the values. `chosenKind` is the person's word on what the rows are. */

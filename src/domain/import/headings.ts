@@ -32,6 +32,11 @@ const ROLES_OF_UNIT: Partial<Record<Unit, Role[]>> = {
 };
 /** As one word among others these say too little: "Fragrance type", "Bottle design". */
 const WHOLE_ONLY: readonly Role[] = ['name', 'house', 'format', 'quantity', 'time', 'initial'];
+/** "Sprays left" are not ml, and a "Longevity score" is neither hours nor the wear's rating. */
+const OTHER_MEASURES: readonly Role[][] = [
+  ['sprays', 'left'],
+  ['longevity', 'rating'],
+];
 
 function wordsOf(text: string): string[] {
   const spaced = text
@@ -59,8 +64,10 @@ export function readHeading(original: string): Heading {
   ].find((roles) => roles.length);
   if (whole) return { ...facts, roles: whole, whole: true, foreign: false };
 
-  const foreign = allWords.some(isForeignWord);
   const partial = telling.flatMap(rolesOfHeading).filter((role) => !WHOLE_ONLY.includes(role));
+  const foreign =
+    allWords.some(isForeignWord) ||
+    OTHER_MEASURES.some((pair) => pair.every((role) => partial.includes(role)));
   // "Fragrance notes" are the accords, and "Size left" is not the size.
   const roles = partial.filter((role) => role !== (partial.includes('left') ? 'size' : 'notes'));
   return { ...facts, roles: foreign ? [] : roles, whole: false, foreign };

@@ -28,6 +28,27 @@ describe('columns', () => {
     expect(layout.roles).toEqual(['name', 'house', 'concentration', 'format', 'size']);
   });
 
+  it('leave out what only looks like an amount or a rating', async () => {
+    const collection = await draftFrom('House,Name,Sprays left,Wears left\nDior,Dune,40,10');
+    const log = await draftFrom('Date,Name,Longevity score,Longevity (1-10)\n2026-01-02,Dune,4,8');
+    expect(collection.layout.roles).toEqual(['house', 'name', null, null]);
+    expect(log.layout.roles).toEqual(['day', 'name', null, null]);
+  });
+
+  it.each([
+    ['fragrances', 10],
+    ['wears', 3],
+  ])('make the rows %s where a dated sheet has %i different names', async (kind, names) => {
+    const rows = Array.from({ length: 10 }, (_, n) => `2026-01-02,No. ${n % names},50,Work,6`);
+    const { layout } = await draftFrom(`Date,Name,Size,Occasion,Longevity\n${rows.join('\n')}`);
+    expect(layout.kind).toBe(kind);
+  });
+
+  it('take a size column that mostly names formats', async () => {
+    const { fragrances } = await preview('House,Name,Size\nA,B,Sample\nA,C,Decant\nA,D,50ml');
+    expect(fragrances).toMatchObject([{ format: 'sample' }, { format: 'decant' }, { sizeMl: 50 }]);
+  });
+
   it('can be added to the notes or the tags', async () => {
     const draft = await draftFrom(
       'House,Name,Shop,Season,Office\nDior,Dune,Airport,"Spring, fall",x',

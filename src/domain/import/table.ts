@@ -77,7 +77,7 @@ function asideOf({ cells }: Row, headings: string[]): Row['aside'] {
 
 /** Finds the table in a sheet. `hasHeadings` is the person's word, where the guess was wrong. */
 export function findTable(sheet: readonly string[][], hasHeadings?: boolean): Table {
-  const rows = sheet
+  const rows: Row[] = sheet
     .map((cells, index) => ({
       number: index + 1,
       cells: cells.map((cell) => cell && cleanText(cell)),

@@ -72,7 +72,7 @@ export const isForeignWord = wordList(`price, cost, paid, value, retail, msrp, s
   middle, mid, base, key, main, breakdown, pyramid, accords, family, perfumer, nose, inspired,
   clone, dupe, similar, release, released, launch, launched, expiry, expires, last, times, total,
   average, avg, batch, code, url, link, image, photo, shop, store, seller, where, from, location,
-  country, gender, used, sold, sillage, projection, id, preis, prix, precio, prezzo, kopfnote,
+  country, gender, used, uses, wears, days, sold, sillage, projection, id, preis, prix, precio, prezzo, kopfnote,
   herznote, basisnote, tête, cœur, fond, salida, corazón, fondo, testa, cuore`);
 
 /** Under such a heading a bare 80 is as likely to be percent as ml. */
