@@ -178,7 +178,7 @@ describe('a well-hashed file with inconsistent records', () => {
     [/wornAt: Not an ISO/, (f) => (f.wears[0].wornAt = '2026-02-30T08:00:00Z')],
     [/deltaMl: /, (f) => (f.deduction.deltaMl = '-0.4')],
     [/“wears”: It is missing/, (f) => delete f.file.wears],
-    [/Fragrance: /, (f) => f.fragrances.push(null)],
+    [/Fragrance, id: It is missing/, (f) => f.fragrances.push(null)],
   ])('is refused, naming the record: %s', async (detail, edit) => {
     const message = await refusalOf(edited(edit));
     expect(message).toMatch(/^This backup passes its checksum, but .* Nothing was changed\.$/);

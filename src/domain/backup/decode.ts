@@ -3,11 +3,12 @@ import type { Zone } from '../moment';
 import { counter, inBatches, type OnProgress } from '../progress';
 import { SETTING_KEYS } from '../settings';
 import type { Envelope } from './envelope';
+import { FieldFault } from './field-readers';
 import { InconsistentData } from './format';
-import { recordSchemas, type FileLayer, type RecordSchemas } from './records';
+import { recordReaders, type FileLayer, type RecordReaders } from './records';
 
-type Section = keyof RecordSchemas;
-type RecordOf<Name extends Section> = ReturnType<RecordSchemas[Name]['parse']>;
+type Section = keyof RecordReaders;
+type RecordOf<Name extends Section> = ReturnType<RecordReaders[Name]>;
 
 const RECORD_NAMES: Record<Section, string> = {
   fragrances: 'Fragrance',
@@ -65,7 +66,7 @@ export async function decodeData(
   zone: Zone,
   onProgress: OnProgress,
 ): Promise<Dataset> {
-  const schemas = recordSchemas(envelope.schemaVersion, zone);
+  const readers = recordReaders(envelope.schemaVersion, zone);
   const lists = listsOf(envelope);
   const total = Object.values(lists).reduce((count, list) => count + list.length, 0);
   const onFinished = counter(onProgress, total);
@@ -73,11 +74,12 @@ export async function decodeData(
   async function decode<Name extends Section>(section: Name): Promise<RecordOf<Name>[]> {
     const decoded: RecordOf<Name>[] = [];
     const decodeRecord = (record: unknown): void => {
-      const { data, error } = schemas[section].safeParse(record);
-      if (!error) return void decoded.push(data as RecordOf<Name>);
-      const { path, message } = error.issues[0]!;
-      const place = [nameOf(section, record), ...path.slice(0, 1)].join(', ');
-      throw new InconsistentData(place, message.replace(/\.?$/, '.'));
+      try {
+        decoded.push(readers[section](Object(record)) as RecordOf<Name>);
+      } catch (error) {
+        if (!(error instanceof FieldFault)) throw error;
+        throw new InconsistentData(`${nameOf(section, record)}, ${error.field}`, error.message);
+      }
     };
     await inBatches(lists[section], (batch) => batch.forEach(decodeRecord), onFinished);
     return decoded;

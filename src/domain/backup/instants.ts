@@ -5,6 +5,8 @@ import type { Zone } from '../moment';
 const MINUTE = 60_000;
 const ISO_8601 =
   /^(\d{4}-\d\d-(\d\d))[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:(Z)|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/i;
+/** Nearly every instant of a file, on a day that every month has. It needs no taking apart. */
+const USUAL_FORM = /^\d{4}-\d\d-(?:[01]\d|2[0-8])T\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 export interface WrittenInstant {
   instant: Instant;
@@ -14,6 +16,9 @@ export interface WrittenInstant {
 
 /** Null unless the text is an ISO 8601 date and time. One without a zone is the device's time. */
 export function parseInstant(text: string, zone: Zone): WrittenInstant | null {
+  const usual = USUAL_FORM.test(text) ? Date.parse(text) : NaN;
+  if (!Number.isNaN(usual)) return { instant: usual, offset: null };
+
   const match = ISO_8601.exec(text);
   if (!match) return null;
   const [, day, dayOfMonth, time, seconds = '00', fraction = '', z, sign, hours, minutes] = match;
@@ -34,6 +39,6 @@ export function instantText(instant: Instant): string {
 /** "2026-03-10T08:00:00.000+09:00". UTC is "+00:00", since `Z` would mean the reader's zone. */
 export function zonedInstantText(instant: Instant, offset: number): string {
   const clock = instantText(instant + offset * MINUTE).slice(0, -1);
-  const size = instantText(Math.abs(offset) * MINUTE).slice(11, 16);
-  return `${clock}${offset < 0 ? '-' : '+'}${size}`;
+  const size = [Math.floor(Math.abs(offset) / 60), Math.abs(offset) % 60];
+  return `${clock}${offset < 0 ? '-' : '+'}${size.map((n) => String(n).padStart(2, '0')).join(':')}`;
 }

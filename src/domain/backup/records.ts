@@ -14,164 +14,128 @@ import type {
 } from '../model';
 import type { Zone } from '../moment';
 import { cleanText } from '../text';
-import { parseInstant } from './instants';
+import { byRule, id, mlTimes, optional, refuse, required, type Reader } from './field-readers';
+import { parseInstant, type WrittenInstant } from './instants';
 
 export type FileLayer = WearLayer & { wearId: string; position: number };
 
-export interface RecordSchemas {
-  fragrances: z.ZodType<Fragrance>;
-  ledgerEntries: z.ZodType<LedgerEntry>;
-  /** Without their layers. */
-  wears: z.ZodType<Wear>;
-  wearLayers: z.ZodType<FileLayer>;
-  occasions: z.ZodType<Occasion>;
-  settings: z.ZodType<Setting>;
-  tombstones: z.ZodType<Tombstone>;
+export interface RecordReaders {
+  fragrances(record: object): Fragrance;
+  ledgerEntries(record: object): LedgerEntry;
+  /** Without its layers. */
+  wears(record: object): Wear;
+  wearLayers(record: object): FileLayer;
+  occasions(record: object): Occasion;
+  settings(record: object): Setting;
+  tombstones(record: object): Tombstone;
 }
 
-/** Version 1 has no stamp on these. 1 beats a seeded default, and loses to any edit. */
+/** Version 1 has no stamp on occasions and settings. 1 beats a default, and loses to any edit. */
 const VERSION_1_STAMP = 1;
-/** A balance has no limit, so neither has a correction. This only keeps sums exact. */
-const MAX_ML = 10_000_000;
 
-const id = z.guid('Not a UUID.').toLowerCase();
+const amount = mlTimes(100);
+const rate = mlTimes(1000);
 
-/**
- * Rounds half away from zero, so that an entry and its reversal stay opposites. The allowance is
- * for floats: 0.145 × 100 is a little under 14.5.
- */
-function scaledBy(factor: number): z.ZodType<number> {
-  return z
-    .number()
-    .min(-MAX_ML)
-    .max(MAX_ML)
-    .overwrite((ml) => Math.sign(ml) * Math.round(Math.abs(ml) * factor + 1e-6) + 0);
-}
+const RULES = {
+  ...fields,
+  size: z.preprocess(amount, fields.size),
+  sprayRate: z.preprocess(rate, fields.sprayRate),
+  text: z.string().overwrite(cleanText),
+  integer: z.int(),
+  position: z.int().min(1).max(MAX_LAYERS),
+  entryKind: z.enum(ENTRY_KINDS),
+  cause: z.enum(ENTRY_CAUSES),
+  tombstoneKind: z.enum(TOMBSTONE_KINDS),
+};
 
-const amount = scaledBy(100);
-const sprayRate = scaledBy(1000).pipe(fields.sprayRate);
-const blank = z.string().refine((text) => !cleanText(text));
+type RuleReaders = { [Name in keyof typeof RULES]: Reader<z.output<(typeof RULES)[Name]>> };
 
-/** How each record of a file becomes the app's. An optional field may be null or absent. */
-export function recordSchemas(version: number, zone: Zone): RecordSchemas {
-  const written = z.string().transform((text, context) => {
-    const parsed = parseInstant(text, zone);
-    if (!parsed) context.addIssue({ code: 'custom', message: 'Not an ISO 8601 date and time.' });
-    return parsed ?? z.NEVER;
-  });
-  const stamp =
-    version === 1
-      ? z
-          .unknown()
-          .optional()
-          .transform(() => VERSION_1_STAMP)
-      : written.transform(({ instant }) => instant);
+/** How each record of one file becomes the app's. */
+export function recordReaders(version: number, zone: Zone): RecordReaders {
+  const as = Object.fromEntries(
+    Object.entries(RULES).map(([name, rule]) => [name, byRule<unknown>(rule)]),
+  ) as RuleReaders;
+  const written: Reader<WrittenInstant> = (text) =>
+    (typeof text === 'string' && parseInstant(text, zone)) ||
+    refuse('Not an ISO 8601 date and time.');
+  const instant: Reader<number> = (text) => written(text).instant;
+  const occasionOrBlank: Reader<string | null> = (text) =>
+    as.text(text) ? as.occasion(text) : null;
+  const stampOf = (record: object): number =>
+    version === 1 ? VERSION_1_STAMP : required(record, 'updatedAt', instant);
 
   return {
-    fragrances: z
-      .object({
-        id,
-        house: fields.house,
-        name: fields.name,
-        concentration: fields.concentration.optional(),
-        format: fields.format,
-        sizeMl: amount.nullable().pipe(fields.size).optional(),
-        status: fields.status,
-        acquiredOn: fields.day.nullish(),
-        openedOn: fields.day.nullish(),
-        tags: fields.tags.nullish(),
-        notes: fields.notes.nullish(),
-        mlPerSpray: sprayRate,
-        createdAt: written,
-        updatedAt: written,
-      })
-      .transform((record) => ({
-        id: record.id,
-        house: record.house,
-        name: record.name,
-        concentration: record.concentration ?? null,
-        format: record.format,
-        size: record.sizeMl ?? null,
-        status: record.status,
-        acquiredOn: record.acquiredOn ?? null,
-        openedOn: record.openedOn ?? null,
-        tags: record.tags ?? [],
-        notes: record.notes ?? '',
-        sprayRate: record.mlPerSpray,
-        createdAt: record.createdAt.instant,
-        updatedAt: record.updatedAt.instant,
-      })),
-    ledgerEntries: z
-      .object({
-        id,
-        fragranceId: id,
-        kind: z.enum(ENTRY_KINDS),
-        deltaMl: amount,
-        at: written,
-        reason: fields.reason.nullish(),
-        cause: z.enum(ENTRY_CAUSES).nullish(),
-        wearLayerId: id.nullish(),
-        reversesEntryId: id.nullish(),
-        sprays: fields.sprays.nullish(),
-        mlPerSpray: sprayRate.nullish(),
-        levelMl: amount.nullish(),
-        measuredAt: written.nullish(),
-        linkedEntryId: id.nullish(),
-      })
-      .transform((record) => ({
-        id: record.id,
-        fragranceId: record.fragranceId,
-        kind: record.kind,
-        delta: record.deltaMl,
-        at: record.at.instant,
-        reason: record.reason ?? null,
-        cause: record.cause ?? null,
-        wearLayerId: record.wearLayerId ?? null,
-        reversesEntryId: (record.kind === 'reversal' && record.reversesEntryId) || null,
-        sprays: record.sprays ?? null,
-        sprayRate: record.mlPerSpray ?? null,
-        level: record.levelMl ?? null,
-        measuredAt: record.measuredAt?.instant ?? null,
-        linkedEntryId: record.linkedEntryId ?? null,
-      })),
-    wears: z
-      .object({
-        id,
-        wornAt: written,
-        occasion: fields.occasion.or(blank).nullish(),
-        rating: fields.rating.optional(),
-        longevityHours: fields.longevityHours.optional(),
-        notes: fields.notes.nullish(),
-        createdAt: written,
-        updatedAt: written,
-      })
-      .transform((record) => ({
-        id: record.id,
-        wornAt: record.wornAt.instant,
-        utcOffset: record.wornAt.offset ?? zone.offsetAt(record.wornAt.instant),
+    fragrances: (record) => ({
+      id: required(record, 'id', id),
+      house: required(record, 'house', as.house),
+      name: required(record, 'name', as.name),
+      concentration: optional(record, 'concentration', as.concentration),
+      format: required(record, 'format', as.format),
+      size: optional(record, 'sizeMl', as.size),
+      status: required(record, 'status', as.status),
+      acquiredOn: optional(record, 'acquiredOn', as.day),
+      openedOn: optional(record, 'openedOn', as.day),
+      tags: optional(record, 'tags', as.tags) ?? [],
+      notes: optional(record, 'notes', as.notes) ?? '',
+      sprayRate: required(record, 'mlPerSpray', as.sprayRate),
+      createdAt: required(record, 'createdAt', instant),
+      updatedAt: required(record, 'updatedAt', instant),
+    }),
+    ledgerEntries(record) {
+      const kind = required(record, 'kind', as.entryKind);
+      return {
+        id: required(record, 'id', id),
+        fragranceId: required(record, 'fragranceId', id),
+        kind,
+        delta: required(record, 'deltaMl', amount),
+        at: required(record, 'at', instant),
+        reason: optional(record, 'reason', as.reason),
+        cause: optional(record, 'cause', as.cause),
+        wearLayerId: optional(record, 'wearLayerId', id),
+        reversesEntryId: kind === 'reversal' ? required(record, 'reversesEntryId', id) : null,
+        sprays: optional(record, 'sprays', as.sprays),
+        sprayRate: optional(record, 'mlPerSpray', as.sprayRate),
+        level: optional(record, 'levelMl', amount),
+        measuredAt: optional(record, 'measuredAt', instant),
+        linkedEntryId: optional(record, 'linkedEntryId', id),
+      };
+    },
+    wears(record) {
+      const worn = required(record, 'wornAt', written);
+      return {
+        id: required(record, 'id', id),
+        wornAt: worn.instant,
+        utcOffset: worn.offset ?? zone.offsetAt(worn.instant),
         layers: [],
-        occasion: record.occasion?.trim() || null,
-        rating: record.rating ?? null,
-        longevityHours: record.longevityHours ?? null,
-        notes: record.notes ?? '',
-        createdAt: record.createdAt.instant,
-        updatedAt: record.updatedAt.instant,
-      })),
-    wearLayers: z.object({
-      id,
-      wearId: id,
-      fragranceId: id,
-      position: z.int().min(1).max(MAX_LAYERS),
-      sprays: fields.sprays,
+        occasion: optional(record, 'occasion', occasionOrBlank),
+        rating: optional(record, 'rating', as.rating),
+        longevityHours: optional(record, 'longevityHours', as.longevityHours),
+        notes: optional(record, 'notes', as.notes) ?? '',
+        createdAt: required(record, 'createdAt', instant),
+        updatedAt: required(record, 'updatedAt', instant),
+      };
+    },
+    wearLayers: (record) => ({
+      id: required(record, 'id', id),
+      wearId: required(record, 'wearId', id),
+      fragranceId: required(record, 'fragranceId', id),
+      position: required(record, 'position', as.position),
+      sprays: required(record, 'sprays', as.sprays),
     }),
-    occasions: z
-      .object({ label: fields.occasion, sort: z.int(), updatedAt: stamp })
-      .transform((record) => ({ id: occasionId(record.label), ...record })),
-    settings: z.object({
-      key: z.string(),
-      value: z.string().overwrite(cleanText),
-      updatedAt: stamp,
+    occasions(record) {
+      const label = required(record, 'label', as.occasion);
+      const sort = required(record, 'sort', as.integer);
+      return { id: occasionId(label), label, sort, updatedAt: stampOf(record) };
+    },
+    settings: (record) => ({
+      key: required(record, 'key', as.text),
+      value: required(record, 'value', as.text),
+      updatedAt: stampOf(record),
     }),
-    tombstones: z.object({ id, kind: z.enum(TOMBSTONE_KINDS), deletedAt: stamp }),
+    tombstones: (record) => ({
+      id: required(record, 'id', id),
+      kind: required(record, 'kind', as.tombstoneKind),
+      deletedAt: required(record, 'deletedAt', instant),
+    }),
   };
 }

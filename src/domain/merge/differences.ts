@@ -26,7 +26,7 @@ function differenceOf<Item>(
   before: Item[],
   after: Item[],
   keyOf: (item: Item) => string,
-  shown: (item: Item) => unknown,
+  looksAlike: (a: Item, b: Item) => boolean,
 ): Difference {
   const unmatched = new Map<string, Item>();
   for (const item of before) unmatched.set(keyOf(item), item);
@@ -36,9 +36,7 @@ function differenceOf<Item>(
     const old = unmatched.get(key);
     unmatched.delete(key);
     if (!old) difference.added.push(key);
-    else if (!sameContent(old, item) && !sameContent(shown(old), shown(item))) {
-      difference.edited.push(key);
-    }
+    else if (old !== item && !looksAlike(old, item)) difference.edited.push(key);
   }
   return { ...difference, deleted: [...unmatched.keys()] };
 }
@@ -49,17 +47,21 @@ const shownOfWear = (wear: Wear): object => ({
   ...unstamped(wear),
   layers: wear.layers.map(({ fragranceId, sprays }) => [fragranceId, sprays]),
 });
+const sameRecord = (a: object, b: object): boolean =>
+  sameContent(a, b) || sameContent(unstamped(a), unstamped(b));
+const sameWear = (a: Wear, b: Wear): boolean =>
+  sameContent(a, b) || sameContent(shownOfWear(a), shownOfWear(b));
 const layersOf = ({ wears }: Dataset): Wear['layers'] => wears.flatMap(({ layers }) => layers);
 
 /** A record counts as edited only if a person could see the difference. */
 export function differencesBetween(before: Dataset, after: Dataset): Differences {
   return {
-    fragrances: differenceOf(before.fragrances, after.fragrances, idOf, unstamped),
-    wears: differenceOf(before.wears, after.wears, idOf, shownOfWear),
-    layers: differenceOf(layersOf(before), layersOf(after), idOf, unstamped),
-    entries: differenceOf(before.entries, after.entries, idOf, ({ delta }) => delta),
-    occasions: differenceOf(before.occasions, after.occasions, idOf, unstamped),
-    settings: differenceOf(before.settings, after.settings, ({ key }) => key, unstamped),
+    fragrances: differenceOf(before.fragrances, after.fragrances, idOf, sameRecord),
+    wears: differenceOf(before.wears, after.wears, idOf, sameWear),
+    layers: differenceOf(layersOf(before), layersOf(after), idOf, (a, b) => a.sprays === b.sprays),
+    entries: differenceOf(before.entries, after.entries, idOf, (a, b) => a.delta === b.delta),
+    occasions: differenceOf(before.occasions, after.occasions, idOf, sameRecord),
+    settings: differenceOf(before.settings, after.settings, ({ key }) => key, sameRecord),
   };
 }
 

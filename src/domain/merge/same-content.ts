@@ -4,7 +4,9 @@ export function sameContent(a: unknown, b: unknown): boolean {
   if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
   if (Array.isArray(a) && a.length !== (b as unknown[]).length) return false;
   for (const key in a) {
-    if (!sameContent(a[key as keyof object], b[key as keyof object])) return false;
+    const left: unknown = a[key as keyof object];
+    const right: unknown = b[key as keyof object];
+    if (left !== right && !sameContent(left, right)) return false;
   }
   return true;
 }

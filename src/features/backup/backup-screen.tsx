@@ -4,6 +4,7 @@ import type { ScrollViewInstance } from 'react-native';
 
 import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
 import { useGoBack } from '@/features/shell/use-go-back';
+import type { PickedFile } from '@/platform/file-types';
 import { pickFile } from '@/platform/files';
 import type { RestoreOutcome } from '@/store/commands/undo';
 import { useFormat } from '@/store/settings-provider';
@@ -16,7 +17,7 @@ import { SectionHeading } from '@/ui/section-heading';
 import { Text } from '@/ui/text';
 
 import { CreateBackup } from './parts/create-backup';
-import { explainFailure, previewRestore, type RestorePreview } from './parts/jobs';
+import { explainFailure, isCancelled, previewRestore, type RestorePreview } from './parts/jobs';
 import { PreviewScreen } from './parts/preview-screen';
 import { UndoCopies } from './parts/undo-copies';
 import { differenceLines } from './parts/words';
@@ -34,11 +35,7 @@ export function BackupScreen(): ReactElement {
   const [preview, setPreview] = useState<RestorePreview | null>(null);
   const [outcome, setOutcome] = useState<RestoreOutcome | 'undone' | null>(null);
 
-  async function pickBackup(): Promise<void> {
-    const limit = { maxBytes: MAX_BACKUP_BYTES, tooLarge: REFUSALS.tooLarge };
-    const picking = explainFailure(pickFile(limit), UNREADABLE);
-    // The job starts once the picker has closed, and is what reports its failure.
-    if ((await picking.catch(() => 'failed')) === null) return;
+  async function check(picking: Promise<PickedFile | null>): Promise<void> {
     setOutcome(null);
     setPreview(
       await job.run('Checking the backup…', async (store, onProgress) =>
@@ -47,9 +44,15 @@ export function BackupScreen(): ReactElement {
     );
   }
 
+  function pickBackup(): void {
+    const limit = { maxBytes: MAX_BACKUP_BYTES, tooLarge: REFUSALS.tooLarge };
+    const picking = explainFailure(pickFile(limit), UNREADABLE);
+    void isCancelled(picking).then((cancelled) => (cancelled ? undefined : check(picking)));
+  }
+
   const pickOnArrival = useEffectEvent(() => {
     router.setParams({ restore: undefined });
-    void pickBackup();
+    pickBackup();
   });
   useEffect(() => {
     if (restore) pickOnArrival();

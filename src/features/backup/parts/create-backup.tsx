@@ -12,7 +12,7 @@ import { toast } from '@/ui/toast';
 
 import { useLongJob } from '../use-long-job';
 import { BackupStatus } from './backup-status';
-import { backupFileLabel, explainFailure, takeBackup } from './jobs';
+import { backupFileLabel, explainFailure, isCancelled, takeBackup } from './jobs';
 
 const CREATING = 'Creating the backup…';
 const NOT_WRITTEN =
@@ -44,7 +44,7 @@ export function CreateBackup(): ReactElement {
   async function saveToFolder(): Promise<void> {
     const label = backupFileLabel();
     const choosing = explainFailure(chooseDestination(label), NOT_SAVED);
-    if ((await choosing.catch(() => 'failed')) === null) return;
+    if (await isCancelled(choosing)) return;
     setFile(null);
     const saved = await job.run(CREATING, async (store, onProgress) => {
       const save = (await choosing)!;

@@ -26,6 +26,14 @@ export function explainFailure<Result>(work: Promise<Result>, message: string): 
   });
 }
 
+/** Waits for a picker to close. A failure is left for the job that follows to report. */
+export function isCancelled(picking: Promise<unknown>): Promise<boolean> {
+  return picking.then(
+    (picked) => picked === null,
+    () => false,
+  );
+}
+
 /** Named to the second, because iOS won't write over a file in a chosen folder. */
 export function backupFileLabel(): FileLabel {
   const clock = zonedInstantText(now(), zone.offsetAt(now())).slice(0, 19);
