@@ -123,7 +123,7 @@ describe('the record of backups', () => {
     expect([await reminderAfter(60), await reminderAfter(62)]).toEqual([null, 'time']);
   });
 
-  test('a large import brings it at once, until the next backup', async () => {
+  test('a large import brings it at once, until it is undone or backed up', async () => {
     const bring = (fragrances: number) => {
       const data = sampleData({ fragrances, wears: 0, seed: fragrances });
       const plan = () => ({ fragrances: data.fragrances, entries: data.entries });
@@ -131,8 +131,11 @@ describe('the record of backups', () => {
     };
     await bring(3);
     expect(await reminderAfter(0)).toBeNull();
-    await bring(40);
+    const copyId = await bring(40);
     expect(await reminderAfter(0)).toBe('import');
+    await bringBackCopy(device.store, await copyOf(device, copyId));
+    expect(await reminderAfter(0)).toBeNull();
+    await bring(40);
     await recordBackup(device.store, await mark());
     await device.add();
     expect(await reminderAfter(0)).toBeNull();

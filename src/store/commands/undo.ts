@@ -101,6 +101,8 @@ export function replaceWithUndo(
     await applyChanges(tx, data, counter(share(onProgress, 0.45, 1), countRecords(data)));
     // Every record was written and counted, but only those that differ are changes.
     await addUnsavedChanges(tx, countEdits(differences) - countChanges(data));
+    // The import that the reminder speaks of may be what was just undone.
+    await updateBackupLog(tx, (log) => ({ ...log, importedChanges: 0 }));
     return { copyId, differences };
   });
 }
