@@ -8,6 +8,9 @@ import { RuleError } from '@/domain/rule-error';
 import type { Store } from '../store';
 import { changeWithUndo } from './undo';
 
+/** Within the stretch of the progress that `changeWithUndo` leaves to its plan. */
+const ROWS_READ = 0.25;
+
 export interface ImportOutcome {
   /** The copy of the data as it was before. */
   copyId: number;
@@ -30,11 +33,12 @@ export async function importSheet(
   const copyId = await changeWithUndo(store, {
     action: 'import',
     onProgress,
-    plan(current, moment) {
+    async plan(current, moment) {
       const plan = planImport(draft, current, moment);
       tally = tallyOf(plan, draft.answers);
       if (tally.unanswered) throw new RuleError('Answer the questions in the preview first.');
       if (!tally.changes) throw new RuleError('There is nothing new to import.');
+      await onProgress?.(ROWS_READ);
       return changesOf(plan, changedLevels, current, moment);
     },
   });

@@ -17,7 +17,7 @@ export interface ShownColumn {
   samples: string[];
 }
 
-const SAMPLE_LENGTH = 26;
+const SAMPLE_LENGTH = 32;
 
 export function sampleLine({ samples }: ShownColumn, length = SAMPLE_LENGTH): string {
   return excerpt(samples.join(' · '), length);

@@ -11,6 +11,7 @@ import type { OpenedFile } from './opened-file';
 import { PasteStep } from './paste-step';
 import { PickStep } from './pick-step';
 import { PreviewStep } from './preview-step';
+import { useDataset } from './use-dataset';
 
 type Step =
   | { name: 'pick' | 'paste' }
@@ -21,6 +22,7 @@ export function ImportFlow(): ReactElement {
   const leave = useGoBack('/');
   const [step, setStep] = useState<Step>({ name: 'pick' });
   const [pasted, setPasted] = useState('');
+  const readData = useDataset(step.name === 'columns');
   const mended = step.name === 'preview' && Object.keys(step.opened.draft.mends).length > 0;
   const guard = useLeaveGuard(mended || pasted.trim() !== '');
   const pick = (): void => setStep({ name: 'pick' });
@@ -51,6 +53,7 @@ export function ImportFlow(): ReactElement {
         return (
           <PreviewStep
             draft={step.opened.draft}
+            readData={readData}
             onChange={(draft: ImportDraft) =>
               setStep({ ...step, opened: { ...step.opened, draft } })
             }

@@ -21,6 +21,7 @@ import { previewItems, type PreviewItem, type PreviewTab } from './preview-items
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
 import { rowFinder, typedName } from './typed-rows';
+import type { DatasetSource } from './use-dataset';
 import { usePreview } from './use-preview';
 
 const TAB_LABELS: Record<PreviewTab, string> = {
@@ -32,15 +33,22 @@ const TABS = Object.keys(TAB_LABELS) as PreviewTab[];
 
 interface Props {
   draft: ImportDraft;
+  readData: DatasetSource;
   onChange: (draft: ImportDraft) => void;
   onImported: (outcome: ImportOutcome) => void;
   onBack: () => void;
 }
 
-export function PreviewStep({ draft, onChange, onImported, onBack }: Props): ReactElement {
+export function PreviewStep({
+  draft,
+  readData,
+  onChange,
+  onImported,
+  onBack,
+}: Props): ReactElement {
   const format = useFormat();
   const job = useLongJob();
-  const { preview, progress, failure } = usePreview(draft);
+  const { preview, progress, failure } = usePreview(draft, readData);
   const list = useRef<ListRef>(null);
   const [chosenTab, setTab] = useState<PreviewTab>('added');
   const [changedLevels, setChangedLevels] = useState<ReadonlySet<string>>(new Set());

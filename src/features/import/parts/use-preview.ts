@@ -8,9 +8,8 @@ import { RuleError } from '@/domain/rule-error';
 import { deviceZone, now } from '@/platform/clock';
 import { newId } from '@/platform/ids';
 import { nextPaint } from '@/platform/next-paint';
-import { readDatasetWatched } from '@/store/queries/backup';
-import type { Store } from '@/store/store';
-import { useStore } from '@/store/store-provider';
+
+import type { DatasetSource } from './use-dataset';
 
 export interface Preview {
   /** The draft that it was worked out from. */
@@ -28,29 +27,26 @@ interface PreviewState {
 }
 
 async function previewOf(
-  store: Store,
+  readData: DatasetSource,
   draft: ImportDraft,
   onProgress: (fraction: number) => void,
 ): Promise<Preview> {
-  const data = await store.read((db) =>
-    readDatasetWatched(db, async (fraction) => onProgress(fraction / 2)),
-  );
-  onProgress(0.5);
+  const data = await readData();
+  onProgress(0.6);
   await nextPaint();
   const moment = { now: now(), zone: deviceZone, newId };
   const plan = planImport(draft, data, moment);
   return { draft, plan, drifts: driftsOf(plan, data, moment) };
 }
 
-export function usePreview(draft: ImportDraft): PreviewState {
-  const store = useStore();
+export function usePreview(draft: ImportDraft, readData: DatasetSource): PreviewState {
   const [preview, setPreview] = useState<Preview | null>(null);
-  const [fraction, setFraction] = useState(0);
+  const [fraction, setFraction] = useState(0.2);
   const [failed, setFailed] = useState<{ draft: ImportDraft; message: string }>();
 
   useEffect(() => {
     let wanted = true;
-    previewOf(store, draft, setFraction).then(
+    previewOf(readData, draft, setFraction).then(
       (next) => wanted && setPreview(next),
       (error: unknown) => {
         const message =
@@ -63,7 +59,7 @@ export function usePreview(draft: ImportDraft): PreviewState {
     return () => {
       wanted = false;
     };
-  }, [store, draft]);
+  }, [readData, draft]);
 
   const failure = failed?.draft === draft ? failed.message : null;
   return { preview, failure, progress: preview?.draft === draft || failure ? null : fraction };

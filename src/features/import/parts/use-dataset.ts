@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+
+import type { Dataset } from '@/domain/model';
+import { readDataset } from '@/store/queries/dataset';
+import type { Store } from '@/store/store';
+import { useStore } from '@/store/store-provider';
+
+export type DatasetSource = () => Promise<Dataset>;
+
+function keptDataset(store: Store): { read: DatasetSource; forget: () => void } {
+  let kept: Promise<Dataset> | null = null;
+  function forget(): void {
+    kept = null;
+  }
+  function read(): Promise<Dataset> {
+    if (!kept) {
+      kept = store.read((db) => readDataset(db));
+      kept.catch(forget);
+    }
+    return kept;
+  }
+  return { read, forget };
+}
+
+/**
+ * The data that rows are compared with. It is read ahead while the person checks the columns, and
+ * kept until something changes, so that neither the preview nor an answer in it waits for it.
+ */
+export function useDataset(readAhead: boolean): DatasetSource {
+  const store = useStore();
+  const [{ read, forget }] = useState(() => keptDataset(store));
+  useEffect(() => store.subscribe(forget), [store, forget]);
+  useEffect(() => {
+    if (readAhead) void read();
+  }, [readAhead, read]);
+  return read;
+}
