@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon } from './icon';
-import { IconButton } from './icon-button';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
@@ -13,7 +12,6 @@ interface NoticeProps {
   title?: string;
   message?: string;
   actions?: readonly Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'aria-label'>[];
-  onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -23,7 +21,6 @@ export function Notice({
   title,
   message,
   actions,
-  onDismiss,
   style,
   children,
 }: NoticeProps): ReactElement {
@@ -52,15 +49,6 @@ export function Notice({
           </View>
         ) : null}
       </View>
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          label="Dismiss"
-          tone="secondary"
-          onPress={onDismiss}
-          style={styles.dismiss}
-        />
-      )}
     </View>
   );
 }
@@ -84,5 +72,4 @@ const useStyles = makeStyles((colors) => ({
     marginBottom: -space.md,
   },
   action: { justifyContent: 'flex-start' },
-  dismiss: { margin: -14, marginLeft: -space.sm },
 }));

@@ -8,7 +8,7 @@ interface Chamber {
   heel: number;
 }
 
-export interface VesselShape {
+interface VesselShape {
   outline: string;
   chamber: Chamber;
 }

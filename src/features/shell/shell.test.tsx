@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
 
 import { prepareApp } from '@test/device';
-import { failStatement } from '@test/fakes/sqlite';
+import { failStatement, recordStatements } from '@test/fakes/sqlite';
 import { databaseFile } from '@test/node-sqlite';
 import { renderApp } from '@test/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -39,6 +39,19 @@ test('going back from a changed form asks first, every time', async () => {
   await press('Discard');
   await waitFor(() => expect(screen.queryByLabelText('Your feedback')).toBeNull());
   expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+});
+
+test('hidden tabs read nothing after a change', async () => {
+  await prepareApp(async ({ add, wear }) => wear({ [await add()]: 2 }));
+  await renderApp();
+  await screen.findByTestId('fragrance-row');
+  await press('Wear Log', 'tab');
+  await screen.findByTestId('wear-row');
+  await press('Settings', 'tab');
+  const statements = recordStatements();
+  await press('fl oz', 'radio');
+  await screen.findByRole('radio', { name: 'fl oz', checked: true });
+  expect(statements.filter(({ sql }) => /from "?(fragrances|wears)/.test(sql))).toEqual([]);
 });
 
 test('a damaged database is reported and left as it is', async () => {

@@ -13,6 +13,8 @@ interface LeaveGuard {
 export function useLeaveGuard(dirty: boolean): LeaveGuard {
   const [released, setReleased] = useState(false);
   const [attempt, setAttempt] = useState<{ repeat: () => void }>();
+  // A screen that stays after a save is guarded again from its next change.
+  if (released && !dirty) setReleased(false);
   const allowLeaving = usePreventRemove(dirty && !released, setAttempt);
 
   function discard(): void {
