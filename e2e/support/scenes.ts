@@ -65,7 +65,7 @@ export const TOURS: Record<string, Scene[]> = {
   collection: [
     { name: 'list', url: '/', shows: 'What are you wearing?' },
     { name: 'sort', steps: [press('Sort')], shows: 'Sort by' },
-    { name: 'filter', steps: [close, press('Filter'), press('Bottle', 'checkbox')], shows: 'Reset' },
+    { name: 'filter', steps: [close, press('Filter'), press('Bottle', 'checkbox')], shows: 'Clear all' },
     { name: 'filtered', steps: [close, type('Search', 'o')], shows: 'Philosykos' },
     { name: 'no-match', steps: [type('Search', 'zzz')], shows: 'No matches' },
     { name: 'selecting', url: '/', steps: [press('Select'), tap('fragrance-row')], shows: 'Change status' },
