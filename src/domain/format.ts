@@ -42,13 +42,18 @@ export interface Formatter {
   time(time: string): string;
 }
 
-/** Building an Intl formatter costs far more than using one, above all on Hermes. */
-function cached<Options, Result>(build: (options: Options) => Result): (o: Options) => Result {
-  const built = new Map<string, Result>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    if (!built.has(key)) built.set(key, build(options));
-    return built.get(key)!;
+const MAX_REMEMBERED = 2000;
+
+/** Intl is slow to build and to call, above all on Hermes, and a list repeats its values. */
+function cached<Args extends unknown[], Result>(
+  work: (...args: Args) => Result,
+): (...args: Args) => Result {
+  const results = new Map<string, Result>();
+  return (...args) => {
+    const key = JSON.stringify(args);
+    if (results.size >= MAX_REMEMBERED) results.clear();
+    if (!results.has(key)) results.set(key, work(...args));
+    return results.get(key)!;
   };
 }
 
@@ -61,9 +66,11 @@ export function createFormatter({ locale, uses24HourClock }: Region, unit: Volum
   const unitLabel = unit === 'ml' ? 'ml' : 'fl oz';
   const hourCycle = uses24HourClock === null ? undefined : uses24HourClock ? 'h23' : 'h12';
 
-  const number: Formatter['number'] = (value, maximumFractionDigits = 2, minimum = 0) =>
-    (value < 0 ? '−' : '') +
-    numbers({ maximumFractionDigits, minimumFractionDigits: minimum }).format(Math.abs(value));
+  const number: Formatter['number'] = cached(
+    (value, maximumFractionDigits = 2, minimum = 0) =>
+      (value < 0 ? '−' : '') +
+      numbers({ maximumFractionDigits, minimumFractionDigits: minimum }).format(Math.abs(value)),
+  );
   const count: Formatter['count'] = (value, noun, plural = `${noun}s`) =>
     `${number(value)} ${value === 1 ? noun : plural}`;
   const ml: Formatter['ml'] = (amount) => number(amount / 100, 2, 2);
@@ -74,7 +81,7 @@ export function createFormatter({ locale, uses24HourClock }: Region, unit: Volum
     return number(Number(ounces.toFixed(decimals)), decimals, decimals);
   };
   const volume: Formatter['volume'] = (amount) => `${figure(amount)} ${unitLabel}`;
-  const date: Formatter['date'] = (day, style) => dates(style).format(dayAsUtc(day));
+  const date: Formatter['date'] = cached((day, style) => dates(style).format(dayAsUtc(day)));
   const fullDay: Formatter['fullDay'] = (day) =>
     date(day, { day: 'numeric', month: 'short', year: 'numeric' });
 

@@ -7,6 +7,7 @@ import { defaultOccasions } from '@/domain/occasions';
 import { upsertRows } from './bulk';
 import { createDriver, type Db } from './driver';
 import { migrate, needsMigration, schemaVersion } from './migrate';
+import { createQueue } from './queue';
 import { occasions } from './schema';
 
 export const DATABASE_NAME = 'fragrance-wear-log.db';
@@ -17,12 +18,15 @@ export interface Device {
   zone: Zone;
 }
 
-/** One connection behind one queue. Pass `db` down: a nested `read` or `write` never runs. */
+/** One connection behind one queue. Pass `db` down: a nested `read` or `write` can wait for ever. */
 export interface Store {
+  /** Overlaps with other reads, but never with a write. */
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
   /** One transaction, announced once to subscribers when it has committed. */
   write<Result>(command: (tx: Db, moment: Moment) => Promise<Result>): Promise<Result>;
   subscribe(onChange: () => void): () => void;
+  /** Empties the write-ahead log, in which old versions of pages linger. */
+  checkpoint(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -77,17 +81,12 @@ export async function openStore(name: string, device: Device): Promise<Store> {
   }
 
   const listeners = new Set<() => void>();
-  let last: Promise<unknown> = Promise.resolve();
-  function enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
-    const result = last.then(job);
-    last = result.catch(() => undefined);
-    return result;
-  }
+  const queue = createQueue();
 
   return {
-    read: (query) => enqueue(() => query(db)),
+    read: (query) => queue.shared(() => query(db)),
     async write(command) {
-      const result = await enqueue(() =>
+      const result = await queue.exclusive(() =>
         transaction(connection, () => command(db, { ...device, now: device.now() })),
       );
       listeners.forEach((listener) => listener());
@@ -97,6 +96,8 @@ export async function openStore(name: string, device: Device): Promise<Store> {
       listeners.add(onChange);
       return () => listeners.delete(onChange);
     },
-    close: () => enqueue(() => connection.closeAsync()),
+    checkpoint: () =>
+      queue.exclusive(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
+    close: () => queue.exclusive(() => connection.closeAsync()),
   };
 }

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useCallback, type ReactElement, type Ref } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loading } from './empty-state';
 import { useScreenInsets } from './insets';
@@ -9,19 +9,7 @@ export type ListRef = LegendListRef;
 
 type Tuning<Item> = Pick<
   LegendListProps<Item>,
-  | 'getItemType'
-  | 'getFixedItemSize'
-  | 'itemsAreEqual'
-  | 'extraData'
-  | 'recycleItems'
-  | 'drawDistance'
-  | 'initialScrollIndex'
-  | 'maintainVisibleContentPosition'
-  | 'onStartReached'
-  | 'onViewableItemsChanged'
-  | 'viewabilityConfig'
-  | 'onScroll'
-  | 'testID'
+  'getItemType' | 'itemsAreEqual' | 'extraData' | 'recycleItems' | 'testID'
 >;
 
 interface ListProps<Item> extends Tuning<Item> {
@@ -42,7 +30,24 @@ interface ListProps<Item> extends Tuning<Item> {
   ref?: Ref<ListRef>;
 }
 
+/** Does nothing at the top, where a scroll would still make the list lay itself out again. */
+export function scrollToTop(list: ListRef | null): void {
+  if (list && list.getState().scroll > 0) void list.scrollToOffset({ offset: 0, animated: false });
+}
+
 const NO_ITEMS: never[] = [];
+const DRAW_DISTANCE = 250;
+const SETTLE_MS = 250;
+
+/** False just after the rows have changed, and through a burst of keystrokes. */
+function useSettled(items: unknown): boolean {
+  const [settled, setSettled] = useState<unknown>(NO_ITEMS);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(items), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [items]);
+  return settled === items;
+}
 
 export function List<Item>({
   items,
@@ -56,6 +61,10 @@ export function List<Item>({
   ...rest
 }: ListProps<Item>): ReactElement {
   const paddingBottom = useScreenInsets().bottom + (floatingRoom ? size.floatingRoom : space.lg);
+  const [scrolled, setScrolled] = useState(false);
+  const settled = useSettled(items);
+  // At the top, new rows fill the window first. Those past it follow, and no page is read ahead.
+  const drawDistance = scrolled || settled ? DRAW_DISTANCE : 0;
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => renderItem(item, index),
     [renderItem],
@@ -67,7 +76,11 @@ export function List<Item>({
       renderItem={renderRow}
       estimatedItemSize={rowHeight}
       recycleItems
-      onEndReachedThreshold={2}
+      drawDistance={drawDistance}
+      // The list takes up a new distance only along with new data.
+      dataVersion={drawDistance}
+      onEndReachedThreshold={scrolled ? 3 : 0.5}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}

@@ -8,8 +8,11 @@ import { sansFamily } from './typography';
 
 const ACROSS_WINDOW: CSSProperties = { left: 0, top: space.sm, width: '100%', transform: 'none' };
 
+/** A toast forces a layout of the whole page, so it waits until what it reports has been drawn. */
+const AFTER_RESULT_MS = 150;
+
 export function toast(title: string, preset: 'done' | 'error' = 'done'): void {
-  burntToast({ title, preset, duration: 2 });
+  setTimeout(() => burntToast({ title, preset, duration: 2 }), AFTER_RESULT_MS);
 }
 
 /** Outside the app's root, so that a toast is still seen and heard over a sheet. */

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { FragranceDetail } from '@/features/fragrance/fragrance-detail';
+import { useReadDetail } from '@/features/fragrance/use-read-detail';
 import { getShelf } from '@/store/queries/shelf';
 import { useLiveQuery } from '@/store/use-live-query';
 import { EmptyState, Loading } from '@/ui/empty-state';
@@ -28,6 +29,9 @@ export function CollectionScreen(): ReactElement {
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   const wide = useWide();
   const shelf = useLiveQuery(getShelf);
+  const readDetail = useReadDetail();
+  const open = (id: string): void =>
+    void readDetail(id).then(() => (wide ? select : openFullScreen)(id));
   if (!shelf) {
     return (
       <Screen title="Collection">
@@ -38,13 +42,7 @@ export function CollectionScreen(): ReactElement {
   if (shelf.empty) return <EmptyCollection />;
   return (
     <SplitView
-      list={
-        <Shelf
-          savedSort={shelf.sort}
-          currentId={selected}
-          onOpen={wide ? select : openFullScreen}
-        />
-      }
+      list={<Shelf savedSort={shelf.sort} currentId={selected} onOpen={open} />}
       detail={
         selected ? (
           <FragranceDetail id={selected} pane onOpen={select} onDeleted={deselect} />

@@ -1,5 +1,8 @@
+import { useRoute } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useNavigationState } from 'expo-router/react-navigation';
+import type { ReactElement, ReactNode } from 'react';
+import { QueriesAwake } from '@/store/use-live-query';
 import { CoveredEdges } from '@/ui/insets';
 import { useWide } from '@/ui/use-wide';
 import { TabBar, TABS } from './parts/tab-bar';
@@ -7,12 +10,20 @@ import { TabBar, TABS } from './parts/tab-bar';
 const BESIDE_RAIL = { left: 0 };
 const ABOVE_BAR = { bottom: 0 };
 
+/** The chosen tab keeps up under other screens too, so that going back never shows old figures. */
+function TabContent({ children }: { children: ReactNode }): ReactElement {
+  const { key } = useRoute();
+  const chosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  return <QueriesAwake value={chosen}>{children}</QueriesAwake>;
+}
+
 export function TabsLayout(): ReactElement {
   const wide = useWide();
   return (
     <CoveredEdges value={wide ? BESIDE_RAIL : ABOVE_BAR}>
       <Tabs
         tabBar={(props) => <TabBar {...props} rail={wide} />}
+        screenLayout={({ children }) => <TabContent>{children}</TabContent>}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       >
         {TABS.map(({ name }) => (

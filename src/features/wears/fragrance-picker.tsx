@@ -9,7 +9,7 @@ import type { FragranceSummary } from '@/store/queries/summary';
 import { usePagedQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { List, type ListRef } from '@/ui/list';
+import { List, scrollToTop, type ListRef } from '@/ui/list';
 import { SearchBar } from '@/ui/search-bar';
 import { Sheet } from '@/ui/sheet';
 import { size, space } from '@/ui/tokens';
@@ -48,7 +48,7 @@ function Choices({ exclude, onPick, onClose }: ChoicesProps): ReactElement {
 
   function changeSearch(text: string): void {
     setSearch(text);
-    void list.current?.scrollToOffset({ offset: 0, animated: false });
+    scrollToTop(list.current);
   }
 
   function pick(fragrance: FragranceSummary): void {

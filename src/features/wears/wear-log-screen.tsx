@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { getWear } from '@/store/queries/wears';
+import { useReadAhead } from '@/store/use-live-query';
 import { EmptyState } from '@/ui/empty-state';
 import { SplitView } from '@/ui/split-view';
 import { useWide } from '@/ui/use-wide';
@@ -26,15 +28,13 @@ export function WearLogScreen(): ReactElement {
     fragranceId?: string;
   }>();
   const wide = useWide();
+  const ahead = useReadAhead();
+  // Read first, so that the detail is drawn once and never empty.
+  const open = (id: string): void =>
+    void ahead.whole(getWear, id).then(() => (wide ? select : push)(id));
   return (
     <SplitView
-      list={
-        <WearLog
-          selectedId={selected}
-          fragranceId={fragranceId || null}
-          onOpen={wide ? select : push}
-        />
-      }
+      list={<WearLog selectedId={selected} fragranceId={fragranceId || null} onOpen={open} />}
       detail={
         selected ? (
           <WearDetail id={String(selected)} onDeleted={deselect} />

@@ -1,5 +1,3 @@
-import { sql } from 'drizzle-orm';
-
 import { defaultOccasions } from '@/domain/occasions';
 import { sweepCachedFiles } from '@/platform/files';
 
@@ -17,5 +15,5 @@ export async function eraseAllData(store: Store): Promise<void> {
   sweepCachedFiles();
   // Old pages stay in the log and the file until a checkpoint. If this one fails, the data is
   // erased all the same, and SQLite's next checkpoint overwrites them.
-  await store.read((db) => db.values(sql`pragma wal_checkpoint(truncate)`)).catch(() => undefined);
+  await store.checkpoint().catch(() => undefined);
 }

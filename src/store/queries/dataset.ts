@@ -8,7 +8,7 @@ import type { Db } from '../driver';
 import { fragranceRecord, wearRecord } from '../records';
 import { fragrances, ledgerEntries, occasions, settings, tombstones, wears } from '../schema';
 
-/** A consistent snapshot, as nothing else runs on the queue during one `read` or `write`. */
+/** A consistent snapshot, as no write can come between the statements of one `read`. */
 export async function readDataset(db: Db, onRows?: OnRows): Promise<Dataset> {
   const whole = <Row>(table: SQLiteTable): Promise<Row[]> =>
     readRows(db, table, jsonObject(getTableColumns(table)), onRows);

@@ -70,9 +70,10 @@ async function listRecents(db: Db): Promise<Recent[]> {
 }
 
 export async function getToday(db: Db, today: Day): Promise<Today> {
-  return {
-    wears: await listLatestWears(db, addDays(today, -1)),
-    recents: await listRecents(db),
-    collapsedId: await getDeviceState(db, COLLAPSED_KEY),
-  };
+  const [latest, recents, collapsedId] = await Promise.all([
+    listLatestWears(db, addDays(today, -1)),
+    listRecents(db),
+    getDeviceState(db, COLLAPSED_KEY),
+  ]);
+  return { wears: latest, recents, collapsedId };
 }

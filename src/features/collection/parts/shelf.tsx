@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { SHELF_SORTS, type ShelfSort } from '@/store/queries/shelf';
 import { useFormat } from '@/store/settings-provider';
@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { FloatingButton } from '@/ui/floating-button';
 import { IconButton } from '@/ui/icon-button';
-import type { ListRef } from '@/ui/list';
+import { scrollToTop, type ListRef } from '@/ui/list';
 import { MenuSheet } from '@/ui/menu-sheet';
 import { Screen } from '@/ui/screen';
 import { SearchBar, ToolbarButton } from '@/ui/search-bar';
@@ -41,13 +41,13 @@ export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
   const [sheet, setSheet] = useState<'filter' | 'sort' | null>(null);
   const selection = useSelection();
   const { search, filters, sort } = view;
-  const filter = { ...filters, search };
+  const filter = useMemo(() => ({ ...filters, search }), [filters, search]);
   const shelf = useShelf(filter, sort);
   const applied = appliedFilters(filters);
 
   function change(part: Partial<View>): void {
     setView((current) => ({ ...current, ...part }));
-    void list.current?.scrollToOffset({ offset: 0, animated: false });
+    scrollToTop(list.current);
   }
   const changeFilters = (next: Filters): void => change({ filters: next });
   const closeSheet = (): void => setSheet(null);

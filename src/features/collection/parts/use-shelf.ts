@@ -24,7 +24,10 @@ export interface ShelfRows {
 export function useShelf(filter: CollectionFilter, sort: ShelfSort): ShelfRows {
   const { run } = useCommands();
   const { rows, outdated, loadMore } = usePagedQuery(listCollection, { ...filter, sort });
-  const counts = useLiveQuery(countCollection, filter);
+  // Counted once the rows are in, so that a keystroke waits for one query and not two.
+  const [counted, setCounted] = useState(filter);
+  if (!outdated && counted !== filter) setCounted(filter);
+  const counts = useLiveQuery(countCollection, counted);
   const [shown, setShown] = useState({ sort, changed: false });
   if (!outdated && shown.sort !== sort) setShown({ sort, changed: true });
 

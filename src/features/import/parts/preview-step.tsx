@@ -8,7 +8,7 @@ import { useLongJob } from '@/features/backup/use-long-job';
 import { importSheet, type ImportOutcome } from '@/store/commands/import';
 import { useFormat } from '@/store/settings-provider';
 import { Column } from '@/ui/layout';
-import { List, type ListRef } from '@/ui/list';
+import { List, scrollToTop, type ListRef } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { size, space } from '@/ui/tokens';

@@ -6,7 +6,7 @@ import { useToday } from '@/platform/use-clock';
 import { listDiary, type DiaryEntry } from '@/store/queries/diary';
 import { usePagedQuery } from '@/store/use-live-query';
 import { FloatingButton } from '@/ui/floating-button';
-import { List, type ListRef } from '@/ui/list';
+import { List, scrollToTop, type ListRef } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { SearchBar, ToolbarButton } from '@/ui/search-bar';
 import { size } from '@/ui/tokens';
@@ -46,13 +46,9 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
     withGaps: !narrowed,
   });
 
-  function toTop(): void {
-    void list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
   function changeSearch(text: string): void {
     setSearch(text);
-    toTop();
+    scrollToTop(list.current);
   }
 
   function changeFilters(next: LogFilters): void {
@@ -60,7 +56,7 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
     if (next.fragranceId !== fragranceId)
       router.setParams({ fragranceId: next.fragranceId ?? undefined });
     setJumpedTo(null);
-    toTop();
+    scrollToTop(list.current);
   }
 
   function jump(day: Day): void {

@@ -1,0 +1,9 @@
+import { getContainers } from '@/store/queries/containers';
+import { listLedger } from '@/store/queries/ledger';
+import { useReadAhead } from '@/store/use-live-query';
+
+/** Await it before opening a detail, which is then drawn once, whole, and not in three steps. */
+export function useReadDetail(): (id: string) => Promise<unknown> {
+  const ahead = useReadAhead();
+  return (id) => Promise.all([ahead.whole(getContainers, id), ahead.paged(listLedger, id)]);
+}
