@@ -103,7 +103,7 @@ const restrictedSyntax = [
 
 const restrictedImports = [
   ...['expo/fetch', 'expo-file-system/legacy'].map((name) => ({ name, message: OFFLINE })),
-  ...['lucide-react-native', 'date-fns', '@expo-google-fonts/newsreader'].map((name) => ({
+  ...['lucide-react-native', '@expo-google-fonts/newsreader'].map((name) => ({
     name,
     message: 'The root bundles the whole package. Import a subpath.',
     allowTypeImports: true,
