@@ -60,6 +60,18 @@ test.describe('a sheet', () => {
     await expect(opener(page)).toBeFocused();
   });
 
+  test('lets Tab pass through a message that scrolls', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 200 });
+    await page.goto('/settings/occasions');
+    await page.getByRole('button', { name: 'Remove Work' }).press('Enter');
+    const remove = page.getByRole('dialog').getByRole('button', { name: 'Remove' });
+    await expect(remove).toBeVisible();
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      await expect(remove).toBeFocused({ timeout: 100 });
+    }).toPass({ timeout: 15_000 });
+  });
+
   test('closes by its button, the backdrop and a drag', async ({ page }) => {
     await page.goto('/settings');
     const title = page.getByRole('heading', { name: 'Erase all data?' });

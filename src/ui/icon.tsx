@@ -17,7 +17,6 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
 import Diff from 'lucide-react-native/icons/diff';
 import Download from 'lucide-react-native/icons/download';
-import Droplet from 'lucide-react-native/icons/droplet';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -88,7 +87,6 @@ const glyphs = {
   delete: Trash,
   diary: BookOpen,
   down: ChevronDown,
-  drop: Droplet,
   edit: Pencil,
   error: CircleAlert,
   filter: ListFilter,

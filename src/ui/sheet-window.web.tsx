@@ -29,7 +29,7 @@ function wrapTab(dialog: HTMLElement, event: KeyboardEvent): void {
   const stops = [...dialog.querySelectorAll<HTMLElement>(TAB_STOPS)];
   if (event.shiftKey) stops.reverse();
   const focused = document.activeElement;
-  if (focused === stops.at(-1) || !stops.some((stop) => stop === focused)) {
+  if (focused === stops.at(-1) || focused === dialog || !dialog.contains(focused)) {
     event.preventDefault();
     stops[0]?.focus();
   }

@@ -6,7 +6,8 @@ import { useColors } from './theme';
 import { radius, space } from './tokens';
 import { sansFamily } from './typography';
 
-const ACROSS_WINDOW: CSSProperties = { left: 0, top: space.sm, width: '100%', transform: 'none' };
+// Above the tab bar and the floating button.
+const ACROSS_WINDOW: CSSProperties = { left: 0, bottom: 144, width: '100%', transform: 'none' };
 
 /** A toast forces a layout of the whole page, so it waits until what it reports has been drawn. */
 const AFTER_RESULT_MS = 150;
@@ -34,7 +35,7 @@ export function ToastHost(): ReactElement {
   };
   return createPortal(
     <Toaster
-      position="top-center"
+      position="bottom-center"
       visibleToasts={1}
       style={ACROSS_WINDOW}
       toastOptions={{ style }}
