@@ -87,6 +87,12 @@ describe('Android', () => {
   });
 });
 
+test('the English screens and the chart are not mirrored on a right-to-left device', async () => {
+  const { manifest } = await androidXml('main/AndroidManifest.xml');
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+  expect(iosFile('Info.plist')).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+});
+
 describe('iOS', () => {
   test("expo-sqlite's folder is excluded from backups before the app starts", () => {
     expect(read('node_modules/expo-sqlite/ios/SQLiteModule.swift')).toContain(

@@ -38,6 +38,7 @@ export function Figures({ overview }: { overview: Overview }): ReactElement {
         <Headline overview={overview} />
       </Cell>
       <Section
+        first
         title="Top five"
         aside="Wears"
         empty={top.length === 0 && 'Log wears to see insights'}

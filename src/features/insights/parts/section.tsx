@@ -22,14 +22,17 @@ interface SectionProps extends Pick<
 > {
   /** Stands in for the rows when there are none. */
   empty?: string | false;
+  /** Beside the headline on a tablet, where there is nothing above to part it from. */
+  first?: boolean;
   children: ReactNode;
 }
 
-export function Section({ empty, children, ...heading }: SectionProps): ReactElement {
+export function Section({ empty, first, children, ...heading }: SectionProps): ReactElement {
+  const topsColumn = useWide() && first;
   return (
     <Cell>
       <View role="group" aria-label={heading.title}>
-        <Divider />
+        {!topsColumn && <Divider />}
         <SectionHeading {...heading} style={styles.heading} />
         {empty ? (
           <Text preset="callout" tone="secondary" style={styles.empty}>
