@@ -5,7 +5,8 @@ import { RuleError } from '@/domain/rule-error';
 
 import { applyChanges } from '../apply-changes';
 import type { Db } from '../driver';
-import { findEntry, getHistory, getLedgerHead } from '../queries/history';
+import { getReversalHistory } from '../queries/chain';
+import { findEntry, getLedgerHead } from '../queries/history';
 import { getOtherSide } from '../queries/ledger';
 import type { Store } from '../store';
 import { FRAGRANCE_GONE } from './fragrances';
@@ -30,7 +31,7 @@ export function addCorrection(store: Store, id: string, draft: CorrectionDraft):
 }
 
 async function reverse(tx: Db, entry: LedgerEntry, now: Instant): Promise<void> {
-  const history = await getHistory(tx, entry.fragranceId);
+  const history = await getReversalHistory(tx, entry);
   await applyChanges(tx, { entries: handReversal(history, entry.id, now) });
 }
 

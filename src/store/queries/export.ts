@@ -12,14 +12,12 @@ import { fragranceRecord, wearRecord } from '../records';
 import { fragrances, wears } from '../schema';
 import { readOverview } from './insights/overview';
 import { readRotation } from './insights/rotation';
-import { balance, tracked } from './summary';
+import { balance, initialLevel, tracked } from './summary';
 
 const exportedFragrance = jsonObject({
   ...fragranceRecord,
   balance: sql`case when ${tracked} then ${balance} end`,
-  initialAmount: sql`(
-    select e.level from ledger_entries e
-    where e.fragranceId = fragrances.id and e.kind = 'initial' and e.level is not null)`,
+  initialAmount: initialLevel,
   houseKey: fragrances.houseKey,
   nameKey: fragrances.nameKey,
 });
