@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './text';
 import { space } from './tokens';
 import { scalable } from './typography';
+
+/** Holds a date with its year on one line. */
+const MIN_WIDTH = 110;
 
 export interface Fact {
   label: string;
@@ -19,13 +22,16 @@ interface FactsProps {
 }
 
 export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = Math.floor((width - 2 * space.margin) / (MIN_WIDTH * fontScale));
+  const perLine = Math.max(1, Math.min(columns, fitting));
   return (
     <View style={styles.grid}>
       {facts.map(({ label, value, wide, testID }) => (
         <View
           key={label}
           accessible
-          style={[styles.fact, { width: wide ? '100%' : `${Math.floor(1000 / columns) / 10}%` }]}
+          style={[styles.fact, { width: wide ? '100%' : `${Math.floor(1000 / perLine) / 10}%` }]}
         >
           <Text preset="meta">{label}</Text>
           {typeof value === 'object' ? (
@@ -43,5 +49,5 @@ export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  fact: { minWidth: scalable(104), paddingRight: space.sm, gap: 2 },
+  fact: { minWidth: scalable(MIN_WIDTH), paddingRight: space.sm, gap: 2 },
 });
