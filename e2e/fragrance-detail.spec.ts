@@ -43,7 +43,7 @@ test('Check 5: setting 99.60 to 80 records −19.60 with its reason', async ({ p
 
   await button(page, 'Add correction').click();
   await choice(page, 'Set balance').click();
-  await page.getByLabel('Amount (ml)').fill('80');
+  await page.getByLabel('New balance (ml)').fill('80');
   await page.getByLabel('Reason').fill('Weighed it');
   await expectAccessible(page);
   await button(page, 'Save').click();
@@ -104,7 +104,7 @@ test('10 ml is decanted into a new container in 3 taps, and reversed in both', a
   await expect(page.getByTestId('wear-count')).toHaveText('0');
 
   await page.getByRole('button', { name: /Philosykos, Decant, Owned, 10\.00 ml/ }).click();
-  await button(entry(page, 'Decanted from Philosykos (Bottle)'), 'Reverse').click();
+  await button(entry(page, 'Decanted from Philosykos (100 ml bottle)'), 'Reverse').click();
   await expect(page.getByRole('switch', { name: 'Correct the other container too' })).toBeChecked();
   await button(page, 'Reverse entry').click();
   await expect(balance(page)).toHaveText('0.00 ml');
@@ -123,7 +123,7 @@ test('a decant goes into an existing container, or is given away', async ({ page
     .click();
   await expect(sheet(page)).toContainText('10.00 → 12.50 ml');
   await button(page, 'Save').click();
-  await expect(entry(page, 'Decanted into Travel spray (Bottle)')).toContainText('−2.50');
+  await expect(entry(page, 'Decanted into Travel spray (10 ml bottle)')).toContainText('−2.50');
 
   await button(page, 'Decant').click();
   await choice(page, 'Given away').click();
@@ -138,7 +138,7 @@ test('a decant goes into an existing container, or is given away', async ({ page
 test('a typed sign picks Add or Remove, and closing the sheet keeps the text', async ({ page }) => {
   await addBottle(page, { size: '5' });
   await button(page, 'Add correction').click();
-  await page.getByLabel('Amount (ml)').fill('-5,4');
+  await page.getByLabel('New balance (ml)').fill('-5,4');
   await expect(choice(page, 'Remove')).toBeChecked();
   await page.keyboard.press('Escape');
   await button(page, 'Add correction').click();
@@ -154,6 +154,21 @@ test('a typed sign picks Add or Remove, and closing the sheet keeps the text', a
   await expect(balance(page)).toHaveText('0.00 ml');
   await button(page, 'Mark finished').click();
   await expect(page.getByText('Finished', { exact: true })).toBeVisible();
+});
+
+test('the new balance stays in view on a phone held sideways', async ({ page }) => {
+  await addBottle(page);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await button(page, 'Add correction').click();
+  await page.getByLabel('New balance (ml)').fill('80');
+  await expect(page.getByText('100.00 → 80.00 ml')).toBeInViewport({ ratio: 1 });
+});
+
+test('on a narrow phone the facts fill the width in two columns', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await addBottle(page);
+  const second = await page.getByText('Last worn', { exact: true }).boundingBox();
+  expect(second!.x).toBeCloseTo(160, 0);
 });
 
 test('a new spray rate applies to later wears only', async ({ page }) => {

@@ -71,7 +71,10 @@ test('the next sample of a box takes its name and 1 tap', async ({ page }) => {
   await expect(page.getByLabel('Name')).toHaveValue('');
   expect(await taps()).toBe(1);
 
-  await button(page, 'Cancel').click();
+  await button(page, 'Save and add another').click();
+  await expect(page.getByLabel('Name')).toBeFocused();
+  await expect(page.getByText('Enter the name.')).toHaveCount(0);
+  await button(page, 'Done').click();
   await expect(page.getByTestId('fragrance-row')).toHaveText([
     /Frédéric Malle.*Sample.*1\.50 ml/,
     /Frédéric Malle.*Sample.*1\.50 ml/,

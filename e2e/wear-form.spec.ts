@@ -78,7 +78,7 @@ for (const [answer, left] of [
     await addBottle(page);
     await button(page, 'Add correction').click();
     await choice(page, 'Set balance').click();
-    await page.getByLabel('Amount (ml)').fill('80');
+    await page.getByLabel('New balance (ml)').fill('80');
     await button(sheet(page), 'Save').click();
     await expect(balance(page)).toHaveText('80.00 ml');
 
@@ -152,10 +152,9 @@ test('a draft outlasts a rotation, and a detour to add a fragrance', async ({ pa
   await page.getByLabel('House').fill('Diptyque');
   await page.getByLabel('Name', { exact: true }).fill('Philosykos');
   await button(page, 'Save').click();
-  await page.getByRole('button', { name: /^Back/ }).click();
 
   await expect(page.getByLabel('Notes')).toHaveValue('First try');
-  await pick(page, 'Philosykos');
+  await expect(page.getByRole('button', { name: /^Change fragrance.*Philosykos/ })).toBeVisible();
   await button(page, 'Save').click();
   await tab(page, 'Wear Log').click();
   await expect(wearRows(page)).toHaveCount(1);

@@ -102,7 +102,7 @@ export const TOURS: Record<string, Scene[]> = {
     { name: 'edit', url: `/wears/${layeredWear}/edit`, shows: '3 of 3' },
     { name: 'new', url: '/wears/new', shows: 'Choose a fragrance' },
     { name: 'picker', steps: [press('Choose a fragrance')], shows: /Bottle/ },
-    { name: 'measured', url: `/fragrances/${layers[0]!.fragranceId}`, steps: [press('Add correction'), press('Set balance', 'radio'), type('Amount (ml)', '1'), press('Save')], shows: /^1\.00/ },
+    { name: 'measured', url: `/fragrances/${layers[0]!.fragranceId}`, steps: [press('Add correction'), press('Set balance', 'radio'), type('New balance (ml)', '1'), press('Save')], shows: /^1\.00/ },
     { name: 'keep-level', url: `/wears/${layeredWear}`, steps: [press('Delete wear'), press('Delete')], shows: 'Keep the measured level?' },
   ],
   insights: [

@@ -10,7 +10,7 @@ import {
   type Chain,
   type History,
 } from './ledger';
-import { answerDrift, findDrift } from './measurement';
+import { answerDrift, findDrift, measurementOf } from './measurement';
 import type { Amount, Fragrance, Instant, LedgerEntry } from './model';
 import { nextStamp, type Moment } from './moment';
 import { RuleError } from './rule-error';
@@ -52,13 +52,52 @@ export function measuredLevel(
   return { ...entry, level, measuredAt: moment.now };
 }
 
+/** For stored reasons, which are the same in every locale. */
+function plainMl(amount: Amount): string {
+  return `${amount / 100} ml`;
+}
+
+/** A container that was full when it was added, so that a wrong size made its balance wrong. */
+export interface FullStart {
+  initial: LedgerEntry;
+  /** Its level has been set since, which leaves the size out of the balance. */
+  measured: boolean;
+}
+
+/** Null unless the initial amount, with the corrections of earlier sizes, is this size. */
+export function fullStartOf(
+  entries: readonly LedgerEntry[],
+  size: Amount | null,
+): FullStart | null {
+  const initial = entries.find(({ kind }) => kind === 'initial');
+  if (!initial?.level) return null;
+  const resizes = chainsOf(entries)
+    .filter(({ root, counts }) => counts && root.linkedEntryId === initial.id && !root.cause)
+    .map(({ root }) => root);
+  if (initial.level + balanceOf(resizes) !== size) return null;
+  return { initial, measured: measurementOf(entries) !== undefined };
+}
+
+/** Linked to the initial entry, whose amount it mends. */
+export function sizeCorrection(
+  head: LedgerHead,
+  { initial }: FullStart,
+  { from, to }: { from: Amount; to: Amount },
+  moment: Moment,
+): LedgerEntry {
+  const reason = `Size changed from ${plainMl(from)} to ${plainMl(to)}`;
+  return { ...correction(head, to - from, reason, moment), linkedEntryId: initial.id };
+}
+
 export interface DecantSide {
-  fragrance: Pick<Fragrance, 'name' | 'format'>;
+  fragrance: Pick<Fragrance, 'name' | 'format' | 'size'>;
   head: LedgerHead;
 }
 
-function containerName({ fragrance }: DecantSide): string {
-  return `${fragrance.name} (${FORMAT_LABELS[fragrance.format]})`;
+/** "Santal 33 (10 ml decant)" */
+export function containerName({ name, format, size }: DecantSide['fragrance']): string {
+  const kind = FORMAT_LABELS[format].toLowerCase();
+  return `${name} (${size === null ? kind : `${plainMl(size)} ${kind}`})`;
 }
 
 /** Corrections, so that poured liquid never counts as use. With no target it was given away. */
@@ -69,10 +108,17 @@ export function decantEntries(
   amount: Amount,
   moment: Moment,
 ): LedgerEntry[] {
-  const reason = target ? `Decanted into ${containerName(target)}` : 'Decanted and given away';
+  const reason = target
+    ? `Decanted into ${containerName(target.fragrance)}`
+    : 'Decanted and given away';
   const taken = { ...correction(source.head, negate(amount), reason, moment), id };
   if (!target) return [{ ...taken, cause: 'decant' }];
-  const added = correction(target.head, amount, `Decanted from ${containerName(source)}`, moment);
+  const added = correction(
+    target.head,
+    amount,
+    `Decanted from ${containerName(source.fragrance)}`,
+    moment,
+  );
   return [
     { ...taken, cause: 'decant', linkedEntryId: added.id },
     { ...added, cause: 'decant', linkedEntryId: taken.id },

@@ -17,6 +17,7 @@ import { toast } from '@/ui/toast';
 
 import { BalanceChange } from './parts/balance-change';
 import {
+  balanceAfter,
   correctionForm,
   modeOf,
   readAdjustment,
@@ -43,14 +44,13 @@ export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
   const { run, failure } = useCommands();
   const [id, setId] = useState(newId);
   const { control, handleSubmit, setValue, clearErrors, reset } = useForm({
-    resolver: zodResolver(correctionForm),
+    resolver: zodResolver(correctionForm(fragrance)),
     defaultValues: { picked: null, amount: '', reason: '' },
   });
   const [picked, amount] = useWatch({ control, name: ['picked', 'amount'] });
   const mode = modeOf(picked, amount);
   const { data: adjustment } = readAdjustment(picked, amount);
-  const newBalance =
-    adjustment && ('change' in adjustment ? balance + adjustment.change : adjustment.setBalance);
+  const newBalance = adjustment && balanceAfter(adjustment, balance);
 
   const save = handleSubmit(async (draft) => {
     if (!(await run(addCorrection, id, { ...draft, fragranceId: fragrance.id })).ok) return;
@@ -72,6 +72,7 @@ export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
       {...sheet}
       title={needsLevel ? 'How much is left?' : 'Add correction'}
       failure={failure?.message}
+      preview={tracked && <BalanceChange label="Balance" from={balance} to={newBalance ?? null} />}
       onSave={save}
     >
       <Segmented<Mode>
@@ -83,7 +84,7 @@ export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
       <FormField
         control={control}
         name="amount"
-        label="Amount (ml)"
+        label={mode === 'set' ? 'New balance (ml)' : 'Amount (ml)'}
         inputMode="decimal"
         onSubmitEditing={() => save()}
       />
@@ -108,9 +109,7 @@ export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={() => save()}
       />
-      {tracked ? (
-        <BalanceChange label="Balance" from={balance} to={newBalance ?? null} />
-      ) : (
+      {!tracked && (
         <Text preset="meta">
           {needsLevel
             ? 'Set the balance once, and the amount is tracked from then on.'

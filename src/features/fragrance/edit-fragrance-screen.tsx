@@ -5,6 +5,7 @@ import type { FragranceDraft } from '@/domain/fragrances';
 import { useGoBack } from '@/features/shell/use-go-back';
 import { editFragrance } from '@/store/commands/fragrances';
 import { getFragrance, type FragranceDetail } from '@/store/queries/fragrance';
+import { getFullStart } from '@/store/queries/full-start';
 import { useFormat } from '@/store/settings-provider';
 import { useCommands } from '@/store/use-commands';
 import { useLiveQuery } from '@/store/use-live-query';
@@ -16,6 +17,7 @@ import { CorrectionSheet } from './correction-sheet';
 import { formValues } from './parts/form-schema';
 import { FragranceForm } from './parts/fragrance-form';
 import { FragranceGone } from './parts/fragrance-gone';
+import { ResizeOffer } from './parts/resize-offer';
 
 export function EditFragranceScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -35,9 +37,12 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
   const { run, failure } = useCommands();
   const format = useFormat();
   const [askingLevel, setAskingLevel] = useState(false);
+  const start = useLiveQuery(getFullStart, id, fragrance.size);
+  const [chosen, setChosen] = useState<boolean>();
+  const correctBalance = chosen ?? start?.measured === false;
 
   async function save(draft: FragranceDraft): Promise<boolean> {
-    const { ok } = await run(editFragrance, id, draft);
+    const { ok } = await run(editFragrance, id, draft, correctBalance);
     if (ok) toast('Saved');
     return ok;
   }
@@ -55,6 +60,15 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
       id={id}
       initialValues={formValues(fragrance, format)}
       failure={failure?.message}
+      underSize={(control) =>
+        start && (
+          <ResizeOffer
+            {...{ control, fragrance, start }}
+            value={correctBalance}
+            onChange={setChosen}
+          />
+        )
+      }
       onSave={save}
       onSaved={askLevelOrLeave}
       onCancel={onDone}

@@ -60,6 +60,20 @@ describe('the form', () => {
     expect(screen.getByText('fig')).toBeOnTheScreen();
   });
 
+  test('opened from the picker, it starts from the search and hands back what was added', async () => {
+    await prepareApp(({ add }) => add());
+    await renderApp('/wears/new');
+    await fireEvent.press(await screen.findByRole('button', { name: /^Choose/ }));
+    await type('Search', 'Tam Dao');
+    await press('Add fragrance');
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Tam Dao');
+    await type('House', 'Diptyque');
+    await press('Save');
+    expect(
+      await screen.findByRole('button', { name: /^Change fragrance.*Tam Dao/ }),
+    ).toBeOnTheScreen();
+  });
+
   test.each([
     ['Notes', 'n'.repeat(2001), 'Notes can have 2,000 characters at most.'],
     ['Tags', 't'.repeat(81), 'A tag can have 80 characters at most.'],
@@ -86,7 +100,59 @@ describe('the form', () => {
   });
 });
 
+describe('a changed size', () => {
+  const offer = () => screen.findByRole('switch', { name: /^Correct the balance too/ });
+
+  test('corrects the balance of a container that started full', async () => {
+    await openDetail(({ add }) => add({ size: 1000 }));
+    await press('Edit');
+    await type('Size (ml)', '100');
+    expect(await offer()).toBeChecked();
+    await press('Save');
+    await expectBalance('100.00 ml');
+    expect(await screen.findByText(/Size changed from 10 ml to 100 ml/)).toBeOnTheScreen();
+  });
+
+  test('leaves a measured balance alone, and says what the percentage goes by', async () => {
+    await openDetail(async ({ add, store, newId }) => {
+      const fragranceId = await add();
+      await addCorrection(store, newId(), { fragranceId, setBalance: 2000, reason: '' });
+      return fragranceId;
+    });
+    await press('Edit');
+    await type('Size (ml)', '50');
+    expect(await offer()).not.toBeChecked();
+    expect(screen.getByText(/still go by the initial amount, 100 ml/)).toBeOnTheScreen();
+    await press('Save');
+    await expectBalance('20.00 ml');
+  });
+});
+
 describe('the detail', () => {
+  test('a decant warns of more than is left, and offers all that is', async () => {
+    await openDetail(({ add }) => add({ initialAmount: 20 }));
+    await press('Decant');
+    await type('Amount (ml)', '10');
+    await screen.findByText('That is more than is left');
+    expect(screen.queryByRole('checkbox', { name: /^10 ml/ })).toBeNull();
+    await press('All that’s left', 'checkbox');
+    expect(screen.queryByText('That is more than is left')).toBeNull();
+    await press('Save');
+    await expectBalance('0.00 ml');
+  });
+
+  test('a decant is refused by a container that is far too small', async () => {
+    await openDetail(async ({ add }) => {
+      await add({ size: 200, format: 'sample' });
+      return add();
+    });
+    await press('Decant');
+    await type('Amount (ml)', '10');
+    await press('Existing', 'radio');
+    await press('Save');
+    expect(await screen.findByText(/three times its size/)).toBeOnTheScreen();
+  });
+
   test('shows the averages, and the wears left at the usual dose', async () => {
     await openDetail(async ({ add, wear }) => {
       const id = await add({ size: 1000 });
@@ -163,12 +229,12 @@ describe('the detail', () => {
   });
 
   test.each([
-    ['Add correction', '7.00 ml'],
-    ['Decant', '93.00 ml'],
-  ])('a full disk leaves %s open, to be saved again', async (action, balance) => {
+    ['Add correction', 'New balance (ml)', '7.00 ml'],
+    ['Decant', 'Amount (ml)', '93.00 ml'],
+  ])('a full disk leaves %s open, to be saved again', async (action, label, balance) => {
     await openDetail(({ add }) => add());
     await press(action);
-    await type('Amount (ml)', '7');
+    await type(label, '7');
     fillDisk();
     await press('Save');
     await screen.findByText(FULL_DISK);

@@ -10,6 +10,7 @@ import { useCommands } from '@/store/use-commands';
 import { toast } from '@/ui/toast';
 import { useWide } from '@/ui/use-wide';
 
+import { useFragranceRequest } from './fragrance-request';
 import { BLANK_DETAILS, formValues } from './parts/form-schema';
 import { FragranceForm } from './parts/fragrance-form';
 
@@ -18,6 +19,7 @@ export function NewFragranceScreen(): ReactElement {
   const { run, failure } = useCommands();
   const format = useFormat();
   const sprayRate = useSettings().defaultMlPerSpray;
+  const request = useFragranceRequest();
   const wide = useWide();
   const goBack = useGoBack('/');
 
@@ -27,16 +29,23 @@ export function NewFragranceScreen(): ReactElement {
     return ok;
   }
 
+  function leave(): void {
+    if (request) {
+      request.onAdded(id);
+      goBack();
+    } else if (wide) router.dismissTo(`/?selected=${id}`);
+    else router.replace(`/fragrances/${id}`);
+  }
+
   return (
     <FragranceForm
+      isNew
       id={id}
-      initialValues={formValues({ ...BLANK_DETAILS, sprayRate }, format)}
+      initialValues={formValues({ ...BLANK_DETAILS, name: request?.name ?? '', sprayRate }, format)}
       failure={failure?.message}
       onSave={save}
-      onSaved={() =>
-        wide ? router.dismissTo(`/?selected=${id}`) : router.replace(`/fragrances/${id}`)
-      }
-      onAddAnother={() => setId(newId())}
+      onSaved={leave}
+      onAddAnother={request ? undefined : () => setId(newId())}
       onCancel={goBack}
     />
   );

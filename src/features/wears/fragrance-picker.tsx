@@ -1,11 +1,13 @@
-import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FragranceRow } from '@/features/collection/fragrance-row';
+import { requestFragrance } from '@/features/fragrance/fragrance-request';
 import { useToday } from '@/platform/use-clock';
-import { listCollection } from '@/store/queries/collection';
+import { listCollection, listSummaries } from '@/store/queries/collection';
 import type { FragranceSummary } from '@/store/queries/summary';
+import { useCommands } from '@/store/use-commands';
 import { usePagedQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -14,7 +16,9 @@ import { SearchBar } from '@/ui/search-bar';
 import { Sheet } from '@/ui/sheet';
 import { size, space } from '@/ui/tokens';
 
-interface ChoicesProps {
+interface Props {
+  open: boolean;
+  title?: string;
   /** The ids of fragrances that can't be chosen. */
   exclude?: readonly string[];
   /** Called after `onClose`. */
@@ -22,43 +26,90 @@ interface ChoicesProps {
   onClose: () => void;
 }
 
-interface Props extends ChoicesProps {
-  open: boolean;
-  title?: string;
-}
-
 /** The whole collection: the last worn first, and what is gone last. */
 export function FragrancePicker({
   open,
   title = 'Choose a fragrance',
-  ...choices
+  exclude,
+  onPick,
+  onClose,
 }: Props): ReactElement {
-  return (
-    <Sheet full open={open} title={title} onClose={choices.onClose}>
-      <Choices {...choices} />
-    </Sheet>
-  );
-}
-
-function Choices({ exclude, onPick, onClose }: ChoicesProps): ReactElement {
-  const today = useToday();
-  const list = useRef<ListRef>(null);
-  const [search, setSearch] = useState('');
-  const { rows, outdated, loadMore } = usePagedQuery(listCollection, { search, sort: 'lastWorn' });
-
-  function changeSearch(text: string): void {
-    setSearch(text);
-    scrollToTop(list.current);
-  }
+  // The owner keeps the picker open meanwhile, and so remembers what it was opened for.
+  const [adding, setAdding] = useState<{ addedId?: string }>();
 
   function pick(fragrance: FragranceSummary): void {
     onClose();
     onPick(fragrance);
   }
 
-  function addFragrance(): void {
-    onClose();
-    router.push('/fragrances/new');
+  function add(name: string): void {
+    setAdding({});
+    requestFragrance({ name, onAdded: (addedId) => setAdding({ addedId }) });
+  }
+
+  function resume(added: FragranceSummary | undefined): void {
+    setAdding(undefined);
+    if (added) pick(added);
+  }
+
+  return (
+    <>
+      <Sheet full open={open && !adding} title={title} onClose={onClose}>
+        <Choices exclude={exclude} onPick={pick} onAdd={add} />
+      </Sheet>
+      {adding && <AwaitReturn addedId={adding.addedId} onReturn={resume} />}
+    </>
+  );
+}
+
+interface AwaitReturnProps {
+  addedId: string | undefined;
+  /** Gets nothing if the form was cancelled. */
+  onReturn: (added: FragranceSummary | undefined) => void;
+}
+
+/** Waits for this screen to go behind the fragrance form and come to the front again. */
+function AwaitReturn({ addedId, onReturn }: AwaitReturnProps): null {
+  const { run } = useCommands();
+  const inFront = useIsFocused();
+  const hasLeft = useRef(false);
+  const finish = useEffectEvent(async (): Promise<void> => {
+    const ids = addedId ? [addedId] : [];
+    const read = await run((store) => store.read((db) => listSummaries(db, ids)));
+    onReturn(read.ok ? read.result[0] : undefined);
+  });
+  useEffect(() => {
+    if (!inFront) hasLeft.current = true;
+    else if (hasLeft.current) void finish();
+  }, [inFront]);
+  return null;
+}
+
+interface ChoicesProps extends Pick<Props, 'exclude' | 'onPick'> {
+  onAdd: (name: string) => void;
+}
+
+function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
+  const { run } = useCommands();
+  const today = useToday();
+  const list = useRef<ListRef>(null);
+  const [search, setSearch] = useState('');
+  const filter = { search, sort: 'lastWorn' } as const;
+  const { rows, outdated, loadMore } = usePagedQuery(listCollection, filter);
+  const canChoose = ({ id }: FragranceSummary): boolean => !exclude.includes(id);
+
+  function changeSearch(text: string): void {
+    setSearch(text);
+    scrollToTop(list.current);
+  }
+
+  // Read afresh, since the rows on screen can be a keystroke behind.
+  async function pickFirstMatch(): Promise<void> {
+    if (!search.trim()) return;
+    const page = { limit: exclude.length + 1, offset: 0, last: null };
+    const read = await run((store) => store.read((db) => listCollection(db, filter, page)));
+    const first = read.ok && read.result.find(canChoose);
+    if (first) onPick(first);
   }
 
   const reason = rows?.length ? 'allChosen' : search ? 'noMatch' : 'none';
@@ -70,11 +121,12 @@ function Choices({ exclude, onPick, onClose }: ChoicesProps): ReactElement {
           placeholder="House or name"
           value={search}
           onChangeText={changeSearch}
+          onSubmitEditing={pickFirstMatch}
         />
       </View>
       <List
         ref={list}
-        items={rows?.filter(({ id }) => !exclude?.includes(id))}
+        items={rows?.filter(canChoose)}
         keyOf={idOf}
         rowHeight={size.collectionRow}
         onEndReached={loadMore}
@@ -83,13 +135,18 @@ function Choices({ exclude, onPick, onClose }: ChoicesProps): ReactElement {
             testID="picker-row"
             fragrance={fragrance}
             today={today}
-            onPress={() => pick(fragrance)}
+            onPress={() => onPick(fragrance)}
           />
         )}
         empty={
           outdated && !search ? null : (
             <EmptyState {...NOTHING_TO_CHOOSE[reason]}>
-              <Button variant="tonal" icon="add" label="Add fragrance" onPress={addFragrance} />
+              <Button
+                variant="tonal"
+                icon="add"
+                label="Add fragrance"
+                onPress={() => onAdd(search.trim())}
+              />
             </EmptyState>
           )
         }

@@ -176,8 +176,8 @@ test('a wear that goes below zero warns, and a correction keeps the draft', asyn
   await screen.findByText('This wear takes Philosykos below zero.');
   await press('Add correction');
   await press('Set balance', 'radio');
-  await type('Amount (ml)', '0.3');
-  await fireEvent(screen.getByLabelText('Amount (ml)'), 'submitEditing');
+  await type('New balance (ml)', '0.3');
+  await fireEvent(screen.getByLabelText('New balance (ml)'), 'submitEditing');
   await screen.findByText('This wear empties Philosykos.');
   await press('Mark finished');
   await screen.findByText('Diptyque · Bottle · Finished');

@@ -56,7 +56,7 @@ const keep = ({ bottle }: Scene) => ({ [bottle]: 'keep' as const });
 const COMMANDS: Record<string, (scene: Scene) => Promise<unknown>> = {
   addFragrance: (s) => fragrances.addFragrance(s.store, s.id, fragranceDraft()),
   editFragrance: (s) =>
-    fragrances.editFragrance(s.store, s.bottle, fragranceDraft({ name: 'New' })),
+    fragrances.editFragrance(s.store, s.bottle, fragranceDraft({ name: 'New', size: 5000 }), true),
   changeSprayRate: (s) => fragrances.changeSprayRate(s.store, s.bottle, 150),
   changeStatus: (s) => fragrances.changeStatus(s.store, [s.bottle, s.sample], 'sold'),
   changeTags: (s) => fragrances.changeTags(s.store, [s.bottle], { add: ['fig'], remove: [] }),

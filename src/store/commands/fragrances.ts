@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { sizeCorrection } from '@/domain/corrections';
 import { checked, fields } from '@/domain/fields';
 import {
   fragranceDraft,
@@ -8,14 +9,16 @@ import {
   type FragranceDetails,
   type FragranceDraft,
 } from '@/domain/fragrances';
-import type { Fragrance, SprayRate, Status } from '@/domain/model';
-import { nextStamp } from '@/domain/moment';
+import type { Amount, Fragrance, Instant, LedgerEntry, SprayRate, Status } from '@/domain/model';
+import { nextStamp, type Moment } from '@/domain/moment';
 import { RuleError } from '@/domain/rule-error';
 import { matchKey } from '@/domain/text';
 
 import { applyChanges } from '../apply-changes';
 import { isAmong } from '../bulk';
 import type { Db } from '../driver';
+import { getFullStart } from '../queries/full-start';
+import { getLedgerHead } from '../queries/history';
 import { fragranceRecord } from '../records';
 import { fragrances, wearLayers } from '../schema';
 import type { Store } from '../store';
@@ -35,6 +38,10 @@ export function addFragrance(store: Store, id: string, draft: FragranceDraft): P
   });
 }
 
+function revised(saved: Fragrance, change: Partial<Fragrance>, now: Instant): Fragrance {
+  return { ...saved, ...change, updatedAt: nextStamp(now, saved.updatedAt) };
+}
+
 function update(
   store: Store,
   ids: string[],
@@ -43,17 +50,37 @@ function update(
   return store.write(async (tx, { now }) => {
     const records = await readFragrances(tx, ids);
     if (records.length === 0) throw new RuleError(FRAGRANCE_GONE);
-    const changed = records.map((saved) => ({
-      ...saved,
-      ...change(saved),
-      updatedAt: nextStamp(now, saved.updatedAt),
-    }));
+    const changed = records.map((saved) => revised(saved, change(saved), now));
     await applyChanges(tx, { fragrances: changed });
   });
 }
 
-export function editFragrance(store: Store, id: string, details: FragranceDetails): Promise<void> {
-  return update(store, [id], () => checked(fragranceEdit, details));
+async function resizeEntries(
+  tx: Db,
+  { id, size: from }: Fragrance,
+  to: Amount | null,
+  moment: Moment,
+): Promise<LedgerEntry[]> {
+  if (from === null || to === null || from === to) return [];
+  const start = await getFullStart(tx, id, from);
+  const head = await getLedgerHead(tx, id);
+  return start && head ? [sizeCorrection(head, start, { from, to }, moment)] : [];
+}
+
+/** `correctBalance` moves the balance of a container that started full along with its size. */
+export function editFragrance(
+  store: Store,
+  id: string,
+  details: FragranceDetails,
+  correctBalance = false,
+): Promise<void> {
+  return store.write(async (tx, moment) => {
+    const [saved] = await readFragrances(tx, [id]);
+    if (!saved) throw new RuleError(FRAGRANCE_GONE);
+    const edited = revised(saved, checked(fragranceEdit, details), moment.now);
+    const entries = correctBalance ? await resizeEntries(tx, saved, edited.size, moment) : [];
+    await applyChanges(tx, { fragrances: [edited], entries });
+  });
 }
 
 /** For later wears only. */

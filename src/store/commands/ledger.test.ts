@@ -2,6 +2,7 @@ import { foldEdits } from '@/domain/ledger-view';
 import { getFragrance } from '@/store/queries/fragrance';
 import { getOtherSide, listLedger } from '@/store/queries/ledger';
 import { fragranceDraft, openDevice, wearDraft } from '@test/device';
+import { queryPlan, recordStatements } from '@test/fakes/sqlite';
 
 import { decant } from './decant';
 import { addFragrance, changeSprayRate, deleteFragrance, editFragrance } from './fragrances';
@@ -192,6 +193,35 @@ describe('measured levels', () => {
   });
 });
 
+describe('a changed size', () => {
+  test('corrects a full start each time, and once for a repeat', async () => {
+    const it = await wornBottle();
+    const resize = (size) => editFragrance(it.store, it.bottle, fragranceDraft({ size }), true);
+    await resize(20000);
+    await resize(20000);
+    expect(await it.left()).toBe(19960);
+    await resize(5000);
+    expect(await it.left()).toBe(4960);
+  });
+
+  test('leaves a container that came part-used alone', async () => {
+    const it = await wornBottle();
+    const used = await it.add({ initialAmount: 4000 });
+    await editFragrance(it.store, used, fragranceDraft({ size: 5000 }), true);
+    expect(await it.balance(used)).toBe(4000);
+  });
+});
+
+test('reversing a wear after the last measurement reads only its chain', async () => {
+  const it = await wornBottle();
+  const [deduction] = await it.ledger();
+  const statements = recordStatements();
+  await reverseEntry(it.store, deduction.id, true);
+  const reads = statements.filter(({ sql }) => sql.startsWith('select'));
+  expect(reads.flatMap(queryPlan).join()).not.toMatch(/_by_fragrance|SCAN (e|ledger_entries)\b/);
+  expect(await it.left()).toBe(10000);
+});
+
 describe('decanting', () => {
   async function decanted() {
     const it = await wornBottle();
@@ -203,8 +233,10 @@ describe('decanting', () => {
   test('moves the amount by corrections that name the other side', async () => {
     const it = await decanted();
     expect(await it.both()).toEqual([8960, 1000]);
-    expect((await it.ledger())[0].reason).toBe('Decanted into Philosykos (Decant)');
-    expect((await it.ledger('atomizer'))[0].reason).toBe('Decanted from Philosykos (Bottle)');
+    expect((await it.ledger())[0].reason).toBe('Decanted into Philosykos (10 ml decant)');
+    expect((await it.ledger('atomizer'))[0].reason).toBe(
+      'Decanted from Philosykos (100 ml bottle)',
+    );
   });
 
   test('both sides can be reversed together, but not one that already is', async () => {

@@ -1,4 +1,4 @@
-import { readAdjustment } from './correction-schema';
+import { correctionForm, readAdjustment } from './correction-schema';
 
 test.each([
   [null, '80', { setBalance: 8000 }],
@@ -25,4 +25,17 @@ test.each([
   ['set', '1.000', '1.000 could mean 1 or 1000. Type one of those.'],
 ] as const)('with %s picked, "%s" is refused', (picked, typed, message) => {
   expect(readAdjustment(picked, typed).error?.issues[0]?.message).toBe(message);
+});
+
+test.each([
+  ['set', '1.5', { size: 50, balance: 50 }, true],
+  ['set', '1.51', { size: 50, balance: 50 }, false],
+  ['add', '1.01', { size: 50, balance: 50 }, false],
+  ['remove', '1', { size: 50, balance: 50_000 }, true],
+  ['set', '500', { size: null, balance: 0 }, true],
+] as const)('%s %s with %j fits: %s', (picked, amount, container, fits) => {
+  const { error } = correctionForm(container).safeParse({ picked, amount, reason: '' });
+  expect(error?.issues[0]?.message).toEqual(
+    fits ? undefined : expect.stringContaining('edit its size'),
+  );
 });

@@ -4,6 +4,8 @@ import { negate } from '@/domain/amounts';
 import { fields, numberFields, typedNumber } from '@/domain/fields';
 import type { Amount } from '@/domain/model';
 
+import { overfillMessage } from './overfill';
+
 export const MODES = ['add', 'remove', 'set'] as const;
 export type Mode = (typeof MODES)[number];
 export type Adjustment = { change: Amount } | { setBalance: Amount };
@@ -37,11 +39,35 @@ export function readAdjustment(
   return ADJUSTMENTS[modeOf(picked, amount)].safeParse(amount);
 }
 
-export const correctionForm = z
-  .object({ picked: z.enum(MODES).nullable(), amount: z.string(), reason: fields.reason })
-  .transform(({ picked, amount, reason }, context) => {
+export function balanceAfter(adjustment: Adjustment, balance: Amount): Amount {
+  return 'change' in adjustment ? balance + adjustment.change : adjustment.setBalance;
+}
+
+interface Container {
+  size: Amount | null;
+  balance: Amount;
+}
+
+/** Taking some out is always allowed, however much the ledger says is there. */
+function refusal(adjustment: Adjustment, { size, balance }: Container): string | null {
+  if ('change' in adjustment && adjustment.change < 0) return null;
+  return overfillMessage(balanceAfter(adjustment, balance), size);
+}
+
+const typedCorrection = z.object({
+  picked: z.enum(MODES).nullable(),
+  amount: z.string(),
+  reason: fields.reason,
+});
+
+export function correctionForm(
+  container: Container,
+): z.ZodType<Adjustment & { reason: string }, z.input<typeof typedCorrection>> {
+  return typedCorrection.transform(({ picked, amount, reason }, context) => {
     const { data, error } = readAdjustment(picked, amount);
-    if (data) return { ...data, reason: reason ?? '' };
-    context.addIssue({ code: 'custom', path: ['amount'], message: error.issues[0]!.message });
+    const message = data ? refusal(data, container) : error.issues[0]!.message;
+    if (message === null) return { ...data!, reason: reason ?? '' };
+    context.addIssue({ code: 'custom', path: ['amount'], message });
     return z.NEVER;
   });
+}

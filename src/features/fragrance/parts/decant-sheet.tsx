@@ -1,10 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import * as z from 'zod';
 
-import { fields, numberFields, typedNumber } from '@/domain/fields';
+import { numberFields } from '@/domain/fields';
 import type { Format } from '@/domain/model';
 import { FORMAT_OPTIONS } from '@/features/collection/fragrance-options';
 import { FragranceRow } from '@/features/collection/fragrance-row';
@@ -17,18 +15,14 @@ import { useFormat } from '@/store/settings-provider';
 import { useCommands } from '@/store/use-commands';
 import { ChipGroup } from '@/ui/chip-group';
 import { Icon } from '@/ui/icon';
-import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { toast } from '@/ui/toast';
 
 import { BalanceChange } from './balance-change';
+import { decantForm, pourPresets } from './decant-amount';
 import { FormSheet } from './form-sheet';
 import { PresetField } from './preset-field';
-import { sizePresets } from './size-presets';
 import { typedValue } from './typed-value';
-
-const decantForm = z.object({
-  amount: typedNumber(numberFields.amount).pipe(z.number('Enter the amount.')).pipe(fields.change),
-});
 
 type Destination =
   | { type: 'new'; format: Format }
@@ -62,14 +56,13 @@ export function DecantSheet({ open, source, others, onClose }: Props): ReactElem
   const [id, setId] = useState(newId);
   const [destination, setDestination] = useState<Destination>(NEW_DECANT);
   const [picking, setPicking] = useState(false);
-  // The picker can lead on to the fragrance form, which this sheet must not cover.
-  const inFront = useIsFocused();
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(decantForm),
+  const target = destination.type === 'existing' ? destination.container : null;
+  const { control, handleSubmit, reset, clearErrors } = useForm({
+    resolver: zodResolver(decantForm(target)),
     defaultValues: { amount: '' },
   });
   const poured = typedValue(useWatch({ control, name: 'amount' }), numberFields.amount);
-  const target = destination.type === 'existing' ? destination.container : null;
+  const overdrawn = source.tracked && Boolean(poured) && poured! > source.balance;
 
   const save = handleSubmit(async ({ amount }) => {
     if (!(await run(decant, id, { sourceId: source.id, amount, into: into(destination) })).ok)
@@ -82,6 +75,7 @@ export function DecantSheet({ open, source, others, onClose }: Props): ReactElem
   });
 
   function choose(type: Destination['type']): void {
+    clearErrors();
     if (type !== 'existing') return setDestination(type === 'new' ? NEW_DECANT : { type });
     // With just one other container in use, that is the one to top up.
     const [only, ...more] = others.filter(({ status }) => status === 'owned');
@@ -92,9 +86,29 @@ export function DecantSheet({ open, source, others, onClose }: Props): ReactElem
   return (
     <>
       <FormSheet
-        open={open && !picking && inFront}
+        open={open && !picking}
         title="Decant"
         failure={failure?.message}
+        preview={
+          (source.tracked || target?.tracked) && (
+            <>
+              {source.tracked && (
+                <BalanceChange
+                  label="Left here"
+                  from={source.balance}
+                  to={poured ? source.balance - poured : null}
+                />
+              )}
+              {target?.tracked && (
+                <BalanceChange
+                  label="In the other"
+                  from={target.balance}
+                  to={poured ? target.balance + poured : null}
+                />
+              )}
+            </>
+          )
+        }
         onSave={save}
         onClose={onClose}
       >
@@ -103,8 +117,15 @@ export function DecantSheet({ open, source, others, onClose }: Props): ReactElem
           name="amount"
           label="Amount"
           rule={numberFields.amount}
-          presets={sizePresets('decant', format)}
+          presets={pourPresets(source, format)}
         />
+        {overdrawn && (
+          <Notice
+            tone="warning"
+            title="That is more than is left"
+            message={`The balance here is ${format.ml(source.balance)} ml. You can still save, and it goes below zero.`}
+          />
+        )}
         <ChipGroup
           label="Into"
           fill
@@ -132,22 +153,6 @@ export function DecantSheet({ open, source, others, onClose }: Props): ReactElem
             onPress={() => setPicking(true)}
           />
         )}
-        <Column gap="sm">
-          {source.tracked && (
-            <BalanceChange
-              label="Left here"
-              from={source.balance}
-              to={poured ? source.balance - poured : null}
-            />
-          )}
-          {target?.tracked && (
-            <BalanceChange
-              label="In the other"
-              from={target.balance}
-              to={poured ? target.balance + poured : null}
-            />
-          )}
-        </Column>
       </FormSheet>
       <FragrancePicker
         open={picking}

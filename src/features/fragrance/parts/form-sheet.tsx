@@ -1,25 +1,47 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import type { SheetProps } from '@/ui/sheet-panel';
+import { space } from '@/ui/tokens';
+
+/** A phone on its side has no height to spare, so the preview goes beside Save. */
+const LOW_WINDOW = 480;
 
 interface Props extends Omit<SheetProps, 'footer'> {
+  /** What saving would do. It stays in view with Save. */
+  preview?: ReactNode;
   onSave: () => void;
   failure: string | undefined;
 }
 
-export function FormSheet({ onSave, failure, ...sheet }: Props): ReactElement {
+export function FormSheet({ preview, onSave, failure, ...sheet }: Props): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const beside = Boolean(preview) && height < LOW_WINDOW && width > height;
   return (
     <Sheet
       {...sheet}
       footer={
         <>
           {failure ? <Notice tone="error" message={failure} /> : null}
-          <Button label="Save" onPress={onSave} />
+          <View style={beside ? styles.beside : styles.stacked}>
+            {preview ? (
+              <View style={[styles.preview, beside && styles.fill]}>{preview}</View>
+            ) : null}
+            <Button label="Save" onPress={onSave} style={beside && styles.save} />
+          </View>
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  stacked: { gap: space.md },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  preview: { gap: space.xs },
+  fill: { flex: 1 },
+  save: { minWidth: '30%' },
+});

@@ -15,17 +15,19 @@ import { space } from '@/ui/tokens';
 import { LevelField, SizeField } from './amount-fields';
 import { ChoiceField } from './choice-field';
 import { DuplicateNotice } from './duplicate-notice';
-import { fragranceForm, type FormValues } from './form-schema';
+import { fragranceForm, type FormControl, type FormValues } from './form-schema';
 import { DETAIL_FIELDS, MoreDetails } from './more-details';
 import { NameFields } from './name-fields';
 
 interface Props {
   id: string;
+  isNew?: boolean;
   initialValues: FormValues;
+  underSize?: (control: FormControl) => ReactNode;
   /** Resolves to whether it was written. */
   onSave: (draft: FragranceDraft) => Promise<boolean>;
   onSaved: () => void | Promise<void>;
-  /** Given only for a new fragrance. */
+  /** Offers "Save and add another". */
   onAddAnother?: () => void;
   onCancel: () => void;
   failure: string | undefined;
@@ -34,12 +36,14 @@ interface Props {
 
 export function FragranceForm(props: Props): ReactElement {
   const { id, initialValues, onSave, onSaved, onAddAnother, onCancel, failure, children } = props;
-  const isNew = onAddAnother !== undefined;
+  const { isNew = false, underSize } = props;
   const form = useForm({ resolver: zodResolver(fragranceForm), defaultValues: initialValues });
   const { control } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
   const guard = useLeaveGuard(isDirty);
   const [unfolded, setUnfolded] = useState(!isNew);
+  const [savedOne, setSavedOne] = useState(false);
+  const nothingToSave = savedOne && !isDirty;
   const scroller = useRef<ScrollViewInstance>(null);
   const detailsTop = useRef(0);
 
@@ -70,6 +74,7 @@ export function FragranceForm(props: Props): ReactElement {
   function startAnother(): void {
     form.reset({ ...form.getValues(), name: '', notes: '' }, { keepFieldsRef: true });
     form.setFocus('name');
+    setSavedOne(true);
     onAddAnother?.();
   }
 
@@ -86,15 +91,19 @@ export function FragranceForm(props: Props): ReactElement {
             <DuplicateNotice control={control} id={id} />
           )}
           <Row>
-            {isNew && (
+            {onAddAnother && (
               <Button
                 grow
                 variant="tonal"
                 label="Save and add another"
-                onPress={() => submit(startAnother)}
+                onPress={() => (nothingToSave ? form.setFocus('name') : submit(startAnother))}
               />
             )}
-            <Button grow label="Save" onPress={() => submit(leave)} />
+            <Button
+              grow
+              label={nothingToSave ? 'Done' : 'Save'}
+              onPress={nothingToSave ? onCancel : () => submit(leave)}
+            />
           </Row>
         </>
       }
@@ -103,6 +112,7 @@ export function FragranceForm(props: Props): ReactElement {
       <ChoiceField control={control} name="concentration" optional />
       <ChoiceField control={control} name="format" />
       <SizeField control={control} />
+      {underSize?.(control)}
       {isNew && (
         <LevelField
           control={control}

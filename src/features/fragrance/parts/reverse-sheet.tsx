@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { negate } from '@/domain/amounts';
-import { FORMAT_LABELS } from '@/domain/labels';
+import { containerName } from '@/domain/corrections';
 import type { LedgerRow } from '@/domain/ledger-view';
 import { useToday } from '@/platform/use-clock';
 import { reverseEntry } from '@/store/commands/ledger';
@@ -65,7 +65,7 @@ export function ReverseSheet({ open, row, fragrance, onClose, onClosed }: Props)
       {other && (
         <SwitchRow
           label="Correct the other container too"
-          detail={`${format.signedMl(negate(other.entry.delta))} ml in ${other.fragrance.name} (${FORMAT_LABELS[other.fragrance.format]})`}
+          detail={`${format.signedMl(negate(other.entry.delta))} ml in ${containerName(other.fragrance)}`}
           value={both}
           onChange={setBoth}
         />
