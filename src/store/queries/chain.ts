@@ -1,6 +1,6 @@
 import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
 
-import { chainsOf, type Chain, type History } from '@/domain/ledger';
+import { chainsOf, type History } from '@/domain/ledger';
 import type { LedgerEntry } from '@/domain/model';
 
 import type { Db } from '../driver';
@@ -8,7 +8,7 @@ import { ledgerEntries, wearLayers } from '../schema';
 import { getHistory, listMeasuredAfter } from './history';
 
 /** An entry with all that it reverses and all that reverses it. */
-function readChain(db: Db, id: string): Promise<LedgerEntry[]> {
+export function readChain(db: Db, id: string): Promise<LedgerEntry[]> {
   const ids = sql`
     with recursive chain(id) as (
       select ${id}
@@ -21,11 +21,7 @@ function readChain(db: Db, id: string): Promise<LedgerEntry[]> {
     .where(sql`${ledgerEntries.id} in (${ids})`);
 }
 
-export async function getChain(db: Db, entryId: string): Promise<Chain | undefined> {
-  return chainsOf(await readChain(db, entryId))[0];
-}
-
-/** Whether a correction is a measurement, follows one about, or was taken into one. */
+/** Whether a correction is a measurement, a fix to one, or came before one. */
 async function bearsOnLevel(db: Db, root: LedgerEntry): Promise<boolean> {
   if (root.cause === 'levelFix') return true;
   const { fragranceId, level, at } = ledgerEntries;
