@@ -125,6 +125,8 @@ test('a tablet has two columns, and keeps the period when it turns', async ({ pa
   await choice(page, 'All time').click();
   await expect(page.getByTestId('wear-count')).toHaveText('60');
   expect(await topOf('Unworn')).toBe(await topOf('Favorites'));
+  // No rule stands above the first section of the second column.
+  await expect(section(page, 'Top five').locator('> :first-child')).toContainText('Top five');
 
   await page.setViewportSize({ width: TABLET.height, height: TABLET.width });
   await expect.poll(async () => (await topOf('Unworn')) > (await topOf('Favorites'))).toBe(true);

@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { modelName } from 'expo-device';
 
 export function appVersion(): string {
@@ -12,4 +12,9 @@ export function deviceModel(): string {
 /** While it is unset, the person chooses the recipient. */
 export function feedbackRecipient(): string | undefined {
   return Constants.expoConfig?.extra?.feedbackRecipient || undefined;
+}
+
+/** There the app has Expo Go's permissions and backup rules, not its own. */
+export function runsInExpoGo(): boolean {
+  return Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
 }

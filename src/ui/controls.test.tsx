@@ -93,10 +93,17 @@ describe('the system’s pickers', () => {
     expect(onChange.mock.calls).toEqual([['2025-05-09'], [null]]);
   });
 
-  test('give the local time', async () => {
+  test('show and give a time in UTC, whatever the device’s zone once was', async () => {
     const onChange = jest.fn();
     await render(<TimeField label="Time" value="08:10" onChange={onChange} />);
-    await pick('Time', new Date(2001, 1, 1, 0, 5));
+    await press('Time');
+    const picker =
+      Platform.OS === 'android'
+        ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+        : (await screen.findByTestId('moment-picker')).props;
+    expect(picker.timeZoneName).toBe('UTC');
+    expect(picker.value.toISOString()).toContain('T08:10');
+    await pick('Time', new Date('2001-02-01T00:05:00Z'));
     expect(onChange.mock.calls).toEqual([['00:05']]);
   });
 });

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import { localTimeIn } from '@/domain/days';
+import { localTime, localTimeIn } from '@/domain/days';
 import { deviceZone, now } from '@/platform/clock';
 import { useRegion } from '@/platform/region';
 import { Button } from './button';
@@ -21,20 +21,21 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
   const scheme = useScheme();
   const { uses24HourClock } = useRegion();
   const [draft, setDraft] = useState<Date>();
-  const limits = {
+  const options = {
+    // Hermes and the system can differ on a zone's offset, so a bare time is picked in UTC.
+    timeZoneName: mode === 'time' ? 'UTC' : undefined,
     minimumDate: min ? localDate(min, '00:00') : undefined,
     maximumDate: max ? localDate(max, '23:59') : undefined,
   };
 
   function choose(date: Date): void {
-    const { day, time } = localTimeIn(deviceZone, date.getTime());
-    onChange(mode === 'date' ? day : time);
+    const instant = date.getTime();
+    onChange(mode === 'date' ? localTimeIn(deviceZone, instant).day : localTime(instant, 0).time);
     setDraft(undefined);
   }
 
   function startDate(): Date {
-    // No zone changed its clocks on this day, so it has every time.
-    if (mode === 'time') return localDate('2001-02-01', value ?? '12:00');
+    if (mode === 'time') return new Date(`2001-02-01T${value ?? '12:00'}:00Z`);
     const day = value ?? localTimeIn(deviceZone, now()).day;
     return localDate(min && day < min ? min : max && day > max ? max : day, '12:00');
   }
@@ -46,7 +47,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
       mode,
       value: startDate(),
       is24Hour: uses24HourClock ?? undefined,
-      ...limits,
+      ...options,
       onValueChange: (_, date) => choose(date),
     });
   }
@@ -71,7 +72,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
             value={draft}
-            {...limits}
+            {...options}
             accentColor={colors.accent}
             themeVariant={scheme}
             onValueChange={(_, date) => setDraft(date)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useGoBack } from '@/features/shell/use-go-back';
-import { appVersion } from '@/platform/app-info';
+import { appVersion, runsInExpoGo } from '@/platform/app-info';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -15,8 +15,10 @@ const STORAGE = Platform.select({
     'Your records are in this browser’s storage, under this address. The app downloads only its own files from there, and uploads nothing. Clearing the site’s data erases your records.',
 });
 
+const EXPO_GO_STORAGE =
+  'You are trying the app in Expo Go, which holds your records. Its permissions apply, and this device’s backups may include them. Only an installed build keeps them out.';
+
 const TOPICS = [
-  ['Everything stays here', `There is no account, advertising, analytics or cloud. ${STORAGE}`],
   [
     'Only you send anything',
     'Data leaves the app only when you export, create a backup or send feedback, and goes only where you send it. Those files aren’t encrypted: whoever has one can read it.',
@@ -33,6 +35,11 @@ const TOPICS = [
 
 export function AboutScreen(): ReactElement {
   const goBack = useGoBack('/settings');
+  const storage = runsInExpoGo() ? EXPO_GO_STORAGE : STORAGE;
+  const topics = [
+    ['Everything stays here', `There is no account, advertising, analytics or cloud. ${storage}`],
+    ...TOPICS,
+  ];
   return (
     <Screen title="About and privacy" back={{ label: 'Settings', onPress: goBack }}>
       <Row gap="lg">
@@ -42,7 +49,7 @@ export function AboutScreen(): ReactElement {
           <Text preset="meta">Version {appVersion()}</Text>
         </Column>
       </Row>
-      {TOPICS.map(([title, text]) => (
+      {topics.map(([title, text]) => (
         <Column key={title} gap="xs">
           <Text preset="heading" heading={2}>
             {title}

@@ -4,6 +4,8 @@ import { renderApp } from '@test/render-app';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
+import * as appInfo from '@/platform/app-info';
+
 const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label: string, text: string) =>
@@ -75,4 +77,13 @@ test('erasing needs the typed word, each time', async () => {
   await press('Erase all data');
   await screen.findByText(/0 fragrances and 0 wears/);
   expect(screen.getByRole('button', { name: 'Erase everything' })).toBeDisabled();
+});
+
+test.each([
+  [false, /which the app keeps out of/],
+  [true, /backups may include them/],
+])('the privacy text says what holds (in Expo Go: %s)', async (inExpoGo, text) => {
+  jest.spyOn(appInfo, 'runsInExpoGo').mockReturnValue(inExpoGo);
+  await renderApp('/settings/about');
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 });
