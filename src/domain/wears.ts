@@ -19,6 +19,8 @@ export const wearContent = z.object({
 /** A null `when` is the moment of saving for a new wear, and no change for an edit. */
 export const wearDraft = wearContent.extend({
   when: z.object({ day: fields.day, time: fields.time }).nullable(),
+  /** The ids of worn fragrances to mark as finished with this save. */
+  finished: z.array(z.string()).optional(),
 });
 
 export type WearContent = z.output<typeof wearContent>;
@@ -123,6 +125,19 @@ export function cancelWear(saved: SavedWear, now: Instant): LedgerEntry[] {
   return layerChains(saved)
     .filter((chain) => chain.counts)
     .map(({ tip }) => reversalOf(tip, 'delete', nextStamp(now, tip.at)));
+}
+
+/** A deleted wear as it was, amounts and hand reversals included, stamped above its tombstone. */
+export function restoreWear(
+  saved: SavedWear,
+  deletedAt: Instant,
+  rateOf: (fragranceId: string) => SprayRate,
+  moment: Moment,
+): { wear: Wear; entries: LedgerEntry[] } {
+  const buried = { ...saved, wear: { ...saved.wear, updatedAt: deletedAt } };
+  const { wear, entries } = writeWear(saved.wear, buried, rateOf, moment);
+  // Deleting has cancelled the old deductions already.
+  return { wear, entries: entries.filter((entry) => entry.cause !== 'edit') };
 }
 
 export function layerTimesOf(wears: readonly Wear[]): Map<string, Instant> {

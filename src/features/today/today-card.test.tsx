@@ -4,6 +4,8 @@ import { prepareApp, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';
 
+import { addCorrection } from '@/store/commands/ledger';
+
 const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -85,6 +87,25 @@ test('a wear that empties a container offers Mark finished, and one more spray w
   await screen.findByText('This wear takes Philosykos below zero.');
   await press('Mark finished');
   expect(await screen.findByRole('button', { name: /Bottle, Finished/ })).toBeOnTheScreen();
+  await press('Undo');
+  expect(await screen.findByRole('button', { name: /^Log Philosykos/ })).toBeOnTheScreen();
+});
+
+test('the measured level is asked about once for a wear', async () => {
+  await start(async (device) => {
+    const fragranceId = await device.add();
+    await device.wear({ [fragranceId]: 4 }, { when: { day: '2026-03-10', time: '00:00' } });
+    await addCorrection(device.store, device.newId(), {
+      fragranceId,
+      reason: '',
+      setBalance: 8000,
+    });
+  });
+  await press('One more');
+  await press('Change to 79.90 ml');
+  await screen.findByText('79.90 ml left');
+  await press('One more');
+  expect(await screen.findByText('79.80 ml left')).toBeOnTheScreen();
 });
 
 test('a failed write says so and changes nothing, and the next try works', async () => {

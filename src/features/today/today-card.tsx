@@ -1,13 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { localTimeIn } from '@/domain/days';
 import type { Day } from '@/domain/model';
-import type { WearDraft } from '@/domain/wears';
 import { useWearCommands } from '@/features/wears/use-wear-commands';
-import { deviceZone } from '@/platform/clock';
-import { newId } from '@/platform/ids';
 import { useClock, useToday } from '@/platform/use-clock';
 import { rememberOnDevice } from '@/store/commands/device-state';
+import type { UndoneWear } from '@/store/commands/wears';
 import { COLLAPSED_KEY, getToday, type Today, type TodayWear } from '@/store/queries/today';
 import { useCommands } from '@/store/use-commands';
 import { useLiveQuery } from '@/store/use-live-query';
@@ -40,7 +37,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
   const [collapsedId, setCollapsedId] = useState(data.collapsedId);
   const [ratedIds, setRatedIds] = useState<string[]>([]);
   const [loggedId, setLoggedId] = useState<string>();
-  const [undone, setUndone] = useState<{ wear: TodayWear; nextId: string }>();
+  const [undone, setUndone] = useState<{ wear: TodayWear; record: UndoneWear }>();
 
   const wears = data.wears.filter(({ id }) => id !== undone?.wear.id);
   const { open, toRate, others } = cardView(wears, { today, morning, choice, ratedIds });
@@ -61,21 +58,27 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
     setRatedIds((ids) => [...ids, id]);
   }
 
-  async function log(id: string, draft: WearDraft): Promise<void> {
-    if (!(await commands.log(id, draft))) return;
+  async function showOnceSaved(id: string, saving: Promise<boolean>): Promise<void> {
+    if (!(await saving)) return;
     setUndone(undefined);
     setLoggedId(id);
   }
 
   async function undo(wear: TodayWear): Promise<void> {
-    if (!(await commands.remove(wear.id))) return;
+    const record = await commands.undo(wear.id);
+    if (!record) return;
     // Never the wear before it, whose Undo would then lie under the finger.
-    show(null);
-    setUndone({ wear, nextId: newId() });
+    setChoice(
+      choose(
+        null,
+        wears.filter(({ id }) => id !== wear.id),
+      ),
+    );
+    setUndone({ wear, record });
   }
 
-  function putBack(wear: TodayWear, id: string): void {
-    void log(id, { ...wear, when: localTimeIn(deviceZone, wear.wornAt) });
+  function putBack(record: UndoneWear): void {
+    void showOnceSaved(record.wear.id, commands.putBack(record));
   }
 
   return (
@@ -84,7 +87,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
         <Invitation
           recents={data.recents}
           another={others.some(({ day }) => day >= today)}
-          onLog={log}
+          onLog={(id, draft) => showOnceSaved(id, commands.log(id, draft))}
         />
       ) : collapsed ? (
         <WearLine prominent wear={open} today={today} onPress={() => collapse('')} />
@@ -104,7 +107,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
         <Notice style={card.notice} tone="error" message={commands.failure.message} />
       )}
       {undone && !open && (
-        <UndoneLine wear={undone.wear} onPutBack={() => putBack(undone.wear, undone.nextId)} />
+        <UndoneLine wear={undone.wear} onPutBack={() => putBack(undone.record)} />
       )}
       {toRate && (
         <YesterdaysWear

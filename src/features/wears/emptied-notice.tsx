@@ -11,34 +11,48 @@ import { FieldError } from '@/ui/labelled';
 import { Notice } from '@/ui/notice';
 import { toast } from '@/ui/toast';
 
+export interface Finishing {
+  chosen: boolean;
+  onChange: (chosen: boolean) => void;
+}
+
 interface Props {
   fragrance: FragranceSummary;
   /** The balance with the wear taken out, whether or not it is saved yet. */
   left: Amount;
+  /** In a form, finishing is a choice that waits for Save. Without this it is written at once. */
+  finishing?: Finishing;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shown only where a wear uses up a container, or takes it below zero. */
-export function EmptiedNotice({ fragrance, left, style }: Props): ReactElement {
+export function EmptiedNotice({ fragrance, left, finishing, style }: Props): ReactElement {
   const { run, failure } = useCommands();
   const [sheet, setSheet] = useState<'open' | 'leaving' | null>(null);
   const { id, name, tracked } = fragrance;
   const belowZero = left < 0;
 
   async function finish(): Promise<void> {
-    if ((await run(changeStatus, [id], 'finished')).ok) toast('Marked as finished');
+    if (finishing) finishing.onChange(true);
+    else if ((await run(changeStatus, [id], 'finished')).ok) toast('Marked as finished');
   }
 
+  const chosen = finishing?.chosen;
+  const finishAction = chosen
+    ? { label: 'Keep as owned', onPress: () => finishing.onChange(false) }
+    : { label: 'Mark finished', onPress: finish };
+  const effect = belowZero ? `This wear takes ${name} below zero.` : `This wear empties ${name}.`;
+  const sentences = [left <= 0 && effect, chosen && `Saving marks ${name} as finished.`];
   const actions = [
     ...(belowZero ? [{ label: 'Add correction', onPress: () => setSheet('open') }] : []),
-    ...(isGone(fragrance) ? [] : [{ label: 'Mark finished', onPress: finish }]),
+    ...(isGone(fragrance) ? [] : [finishAction]),
   ];
   return (
     <>
-      {tracked && left <= 0 && actions.length > 0 && (
+      {tracked && (left <= 0 || chosen) && actions.length > 0 && (
         <Notice
           tone={belowZero ? 'warning' : 'info'}
-          message={belowZero ? `This wear takes ${name} below zero.` : `This wear empties ${name}.`}
+          message={sentences.filter(Boolean).join(' ')}
           actions={actions}
           style={style}
         >

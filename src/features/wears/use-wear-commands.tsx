@@ -7,8 +7,11 @@ import {
   deleteWear,
   editWear,
   logWear,
+  putWearBack,
+  undoWear,
   type LevelChoices,
   type LevelQuestion,
+  type UndoneWear,
   type WearOutcome,
 } from '@/store/commands/wears';
 import { useCommands, type Attempt, type Failure } from '@/store/use-commands';
@@ -20,6 +23,9 @@ export interface WearCommands {
   log(id: string, draft: WearDraft): Promise<boolean>;
   edit(id: string, change: (saved: Wear) => Partial<WearDraft>): Promise<boolean>;
   remove(id: string): Promise<boolean>;
+  /** Resolves to what `putBack` takes, if the wear was removed. */
+  undo(id: string): Promise<UndoneWear | undefined>;
+  putBack(undone: UndoneWear): Promise<boolean>;
   failure: Failure | null;
   /** Render it once. It asks about any measured level that a change would move. */
   levelSheet: ReactElement;
@@ -29,6 +35,8 @@ export function useWearCommands(): WearCommands {
   const { run, failure } = useCommands();
   const [question, setQuestion] = useState<LevelQuestion | null>(null);
   const reply = useRef<(choice: LevelChoice | null) => void>(null);
+  // An answer holds for later changes to the same wear, until the level is measured again.
+  const answers = useRef<Record<string, LevelChoice>>({});
 
   function ask(next: LevelQuestion): Promise<LevelChoice | null> {
     // A second tap's question takes the place of the first, so the change is made once.
@@ -44,24 +52,34 @@ export function useWearCommands(): WearCommands {
     reply.current?.(choice);
   }
 
-  async function settle(
-    attempt: (choices: LevelChoices) => Promise<Attempt<WearOutcome>>,
-  ): Promise<boolean> {
+  async function settle<Outcome extends WearOutcome>(
+    wearId: string,
+    attempt: (choices: LevelChoices) => Promise<Attempt<Outcome>>,
+  ): Promise<Outcome | undefined> {
     const choices: LevelChoices = {};
+    const given: Record<string, LevelChoice> = {};
     let outcome = await attempt(choices);
     while (outcome.ok && outcome.result.question) {
-      const choice = await ask(outcome.result.question);
-      if (!choice) return false;
-      choices[outcome.result.question.fragranceId] = choice;
+      const asked = outcome.result.question;
+      const key = `${wearId} ${asked.fragranceId} ${asked.measurement.measuredAt}`;
+      const choice = answers.current[key] ?? (await ask(asked));
+      if (!choice) return undefined;
+      choices[asked.fragranceId] = choice;
+      given[key] = choice;
       outcome = await attempt(choices);
     }
-    return outcome.ok;
+    if (!outcome.ok) return undefined;
+    Object.assign(answers.current, given);
+    return outcome.result;
   }
 
   return {
-    log: (id, draft) => settle((choices) => run(logWear, id, draft, choices)),
-    edit: (id, change) => settle((choices) => run(editWear, id, change, choices)),
-    remove: (id) => settle((choices) => run(deleteWear, id, choices)),
+    log: (id, draft) => settle(id, (choices) => run(logWear, id, draft, choices)).then(Boolean),
+    edit: (id, change) => settle(id, (choices) => run(editWear, id, change, choices)).then(Boolean),
+    remove: (id) => settle(id, (choices) => run(deleteWear, id, choices)).then(Boolean),
+    undo: async (id) => (await settle(id, (choices) => run(undoWear, id, choices)))?.undone,
+    putBack: (undone) =>
+      settle(undone.wear.id, (choices) => run(putWearBack, undone, choices)).then(Boolean),
     failure,
     levelSheet: <LevelSheet question={question} onAnswer={answer} />,
   };

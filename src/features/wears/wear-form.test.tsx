@@ -180,10 +180,16 @@ test('a wear that goes below zero warns, and a correction keeps the draft', asyn
   await fireEvent(screen.getByLabelText('New balance (ml)'), 'submitEditing');
   await screen.findByText('This wear empties Philosykos.');
   await press('Mark finished');
-  await screen.findByText('Diptyque · Bottle · Finished');
+  await screen.findByText(/Saving marks Philosykos as finished/);
+  await press('Keep as owned');
+  await press('Mark finished');
+  await expect(screen.findByText(/Bottle · Finished/, {}, { timeout: 500 })).rejects.toThrow();
   await press('Save');
   await expectWears('Philosykos');
-  expect((await stored()).wears).toMatchObject([{ notes: 'Rain' }]);
+  expect(await stored()).toMatchObject({
+    wears: [{ notes: 'Rain' }],
+    fragrances: [{ status: 'finished' }],
+  });
 });
 
 test('an edit shows kept amounts and a reversed layer, and keeps a removed occasion', async () => {

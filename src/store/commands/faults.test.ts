@@ -22,7 +22,7 @@ import { addOccasion, moveOccasion, removeOccasion, renameOccasion } from './occ
 import { changeSetting } from './preferences';
 import { bringBackCopy, mergeBackup, replaceWithBackup } from './restore';
 import { changeWithUndo } from './undo';
-import { deleteWear, editWear, logWear } from './wears';
+import { deleteWear, editWear, logWear, putWearBack, undoWear } from './wears';
 
 /** A worn and measured bottle, an unworn sample, five undo copies, and another device's backup. */
 async function prepare(device: TestDevice) {
@@ -41,11 +41,12 @@ async function prepare(device: TestDevice) {
   const backup = await other.data();
   await other.store.close();
 
+  const { undone } = await undoWear(store, await device.wear({ [bottle]: 1 }));
   const measurement = newId();
   await addCorrection(store, measurement, { fragranceId: bottle, reason: '', setBalance: 8000 });
   for (let n = 0; n < 5; n++) await changeWithUndo(store, { action: 'import', plan: () => ({}) });
   const earlier = localTime(device.clock.now - HOUR, 0);
-  return { store, id: newId(), bottle, sample, wear, measurement, backup, earlier };
+  return { store, id: newId(), bottle, sample, wear, undone, measurement, backup, earlier };
 }
 
 type Scene = Awaited<ReturnType<typeof prepare>>;
@@ -65,11 +66,13 @@ const COMMANDS: Record<string, (scene: Scene) => Promise<unknown>> = {
     logWear(
       s.store,
       s.id,
-      wearDraft({ [s.bottle]: 2, [s.sample]: 1 }, { when: s.earlier }),
+      wearDraft({ [s.bottle]: 2, [s.sample]: 1 }, { when: s.earlier, finished: [s.sample] }),
       keep(s),
     ),
   editWear: (s) => editWear(s.store, s.wear, () => wearDraft({ [s.sample]: 1 }), keep(s)),
   deleteWear: (s) => deleteWear(s.store, s.wear, keep(s)),
+  undoWear: (s) => undoWear(s.store, s.wear, keep(s)),
+  putWearBack: (s) => putWearBack(s.store, s.undone!, keep(s)),
   addCorrection: (s) =>
     addCorrection(s.store, s.id, { fragranceId: s.bottle, reason: 'Spilt', change: -100 }),
   reverseEntry: (s) => reverseEntry(s.store, s.measurement),

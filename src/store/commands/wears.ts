@@ -1,11 +1,20 @@
 import { checked } from '@/domain/fields';
 import { answerDrift, findDrift, type Drift, type LevelChoice } from '@/domain/measurement';
-import type { Changes, LedgerEntry, SprayRate, Wear } from '@/domain/model';
+import type {
+  Changes,
+  Fragrance,
+  Instant,
+  LedgerEntry,
+  SprayRate,
+  Status,
+  Wear,
+} from '@/domain/model';
 import { nextStamp, type Moment } from '@/domain/moment';
 import { RuleError } from '@/domain/rule-error';
 import {
   cancelWear,
   layerTimesOf,
+  restoreWear,
   timeOfWear,
   wearDraft,
   writeWear,
@@ -15,7 +24,7 @@ import {
 
 import { applyChanges } from '../apply-changes';
 import type { Db } from '../driver';
-import { getHistory, getSavedWear, listMeasuredAfter } from '../queries/history';
+import { getHistory, getLedgerHead, getSavedWear, listMeasuredAfter } from '../queries/history';
 import type { Store } from '../store';
 import { readFragrances } from './fragrances';
 
@@ -69,6 +78,31 @@ async function applyWearChange(
   return { question: null };
 }
 
+function readWorn(tx: Db, layers: WearDraft['layers']): Promise<Fragrance[]> {
+  return readFragrances(
+    tx,
+    layers.map((layer) => layer.fragranceId),
+  );
+}
+
+function ratesOf(worn: Fragrance[]): (fragranceId: string) => SprayRate {
+  return (fragranceId) => {
+    const fragrance = worn.find((record) => record.id === fragranceId);
+    if (!fragrance) throw new RuleError('One of these fragrances has been deleted.', 'layers');
+    return fragrance.sprayRate;
+  };
+}
+
+function withStatus(saved: Fragrance, status: Status, { now }: Moment): Fragrance {
+  return { ...saved, status, updatedAt: nextStamp(now, saved.updatedAt) };
+}
+
+function finish(worn: Fragrance[], ids: readonly string[], moment: Moment): Fragrance[] {
+  return worn
+    .filter(({ id, status }) => status === 'owned' && ids.includes(id))
+    .map((saved) => withStatus(saved, 'finished', moment));
+}
+
 async function planSave(
   tx: Db,
   id: string,
@@ -76,17 +110,19 @@ async function planSave(
   saved: SavedWear | null,
   moment: Moment,
 ): Promise<WearChange> {
-  const { when, ...content } = checked(wearDraft, draft);
+  const { when, finished = [], ...content } = checked(wearDraft, draft);
   const time = timeOfWear(when, moment, saved?.wear);
-  const fragranceIds = content.layers.map((layer) => layer.fragranceId);
-  const worn = await readFragrances(tx, fragranceIds);
-  const rateOf = (fragranceId: string): SprayRate => {
-    const fragrance = worn.find((record) => record.id === fragranceId);
-    if (!fragrance) throw new RuleError('One of these fragrances has been deleted.', 'layers');
-    return fragrance.sprayRate;
-  };
-  const { wear, entries } = writeWear({ ...content, ...time, id }, saved, rateOf, moment);
-  return { old: saved?.wear ?? null, changes: { wears: [wear], entries } };
+  const worn = await readWorn(tx, content.layers);
+  const { wear, entries } = writeWear({ ...content, ...time, id }, saved, ratesOf(worn), moment);
+  const fragrances = finish(worn, finished, moment);
+  return { old: saved?.wear ?? null, changes: { wears: [wear], entries, fragrances } };
+}
+
+function planDelete(saved: SavedWear, { now }: Moment): WearChange & { deletedAt: Instant } {
+  const { id, updatedAt } = saved.wear;
+  const deletedAt = nextStamp(now, updatedAt);
+  const tombstones = [{ id, kind: 'wear' as const, deletedAt }];
+  return { old: saved.wear, changes: { entries: cancelWear(saved, now), tombstones }, deletedAt };
 }
 
 /** A repeat with the same id writes nothing. */
@@ -125,11 +161,61 @@ export function deleteWear(
   return store.write(async (tx, moment) => {
     const saved = await getSavedWear(tx, id);
     if (!saved) return { question: null };
-    const deletedAt = nextStamp(moment.now, saved.wear.updatedAt);
-    const changes = {
-      entries: cancelWear(saved, moment.now),
-      tombstones: [{ id, kind: 'wear' as const, deletedAt }],
-    };
-    return applyWearChange(tx, { old: saved.wear, changes }, choices, moment);
+    return applyWearChange(tx, planDelete(saved, moment), choices, moment);
+  });
+}
+
+/** All that it takes to put an undone wear back. */
+export interface UndoneWear extends SavedWear {
+  deletedAt: Instant;
+  /** The fragrances that went from finished back to owned. */
+  reopenedIds: string[];
+}
+
+async function emptyAmong(tx: Db, fragrances: Fragrance[]): Promise<Fragrance[]> {
+  const heads = await Promise.all(fragrances.map(({ id }) => getLedgerHead(tx, id)));
+  return fragrances.filter((_, index) => heads[index]!.balance <= 0);
+}
+
+/** Deletes a wear. A container that it finished, and that holds liquid again, is owned again. */
+export function undoWear(
+  store: Store,
+  id: string,
+  choices: LevelChoices = {},
+): Promise<WearOutcome & { undone?: UndoneWear }> {
+  return store.write(async (tx, moment) => {
+    const saved = await getSavedWear(tx, id);
+    if (!saved) return { question: null };
+    const finishedSince = (await readWorn(tx, saved.wear.layers)).filter(
+      ({ status, updatedAt }) => status === 'finished' && updatedAt >= saved.wear.createdAt,
+    );
+    const emptied = await emptyAmong(tx, finishedSince);
+    const change = planDelete(saved, moment);
+    const { question } = await applyWearChange(tx, change, choices, moment);
+    if (question) return { question };
+
+    const stillEmpty = await emptyAmong(tx, emptied);
+    const fragrances = emptied
+      .filter((fragrance) => !stillEmpty.includes(fragrance))
+      .map((fragrance) => withStatus(fragrance, 'owned', moment));
+    if (fragrances.length > 0) await applyChanges(tx, { fragrances });
+    const reopenedIds = fragrances.map((fragrance) => fragrance.id);
+    return { question, undone: { ...saved, deletedAt: change.deletedAt, reopenedIds } };
+  });
+}
+
+/** A repeat writes nothing. */
+export function putWearBack(
+  store: Store,
+  undone: UndoneWear,
+  choices: LevelChoices = {},
+): Promise<WearOutcome> {
+  return store.write(async (tx, moment) => {
+    if (await getSavedWear(tx, undone.wear.id)) return { question: null };
+    const worn = await readWorn(tx, undone.wear.layers);
+    const { wear, entries } = restoreWear(undone, undone.deletedAt, ratesOf(worn), moment);
+    const fragrances = finish(worn, undone.reopenedIds, moment);
+    const changes = { wears: [wear], entries, fragrances };
+    return applyWearChange(tx, { old: null, changes }, choices, moment);
   });
 }

@@ -55,6 +55,10 @@ export function LayerFields({ control, saved }: Props): ReactElement {
               sprays={slot.sprays}
               saved={saved?.layers.find((layer) => layer.fragranceId === slot.fragrance?.id)}
               errors={errors?.[index]}
+              finishing={{
+                chosen: slot.finish,
+                onChange: (finish) => put(index, { ...slot, finish }),
+              }}
               onChoose={() => setPicking(index)}
               onChangeSprays={(sprays) => put(index, { ...slot, sprays, doseChosen: true })}
               onRemove={

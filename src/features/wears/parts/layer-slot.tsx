@@ -16,7 +16,7 @@ import { Touchable } from '@/ui/touchable';
 import { scalable } from '@/ui/typography';
 import { Vessel } from '@/ui/vessel';
 
-import { EmptiedNotice } from '../emptied-notice';
+import { EmptiedNotice, type Finishing } from '../emptied-notice';
 import { LayerAmounts, LayerTitle } from './layer-summary';
 import { typedSprays } from './wear-values';
 
@@ -28,13 +28,15 @@ interface Props {
   sprays: string;
   saved: SavedLayer | undefined;
   errors: Partial<Record<'fragrance' | 'sprays', { message?: string }>> | undefined;
+  finishing: Finishing;
   onChoose: () => void;
   onChangeSprays: (text: string) => void;
   onRemove: (() => void) | undefined;
 }
 
 export function LayerSlot(props: Props): ReactElement {
-  const { position, fragrance, sprays, saved, errors, onChoose, onChangeSprays, onRemove } = props;
+  const { position, fragrance, sprays, saved, errors, finishing } = props;
+  const { onChoose, onChangeSprays, onRemove } = props;
   const dose = typedSprays.safeParse(sprays).data;
   const preview = fragrance && dose ? previewLayer(fragrance, dose, saved) : null;
   const subject = fragrance?.name ?? `layer ${position}`;
@@ -90,8 +92,13 @@ export function LayerSlot(props: Props): ReactElement {
           error={errors?.sprays?.message}
         />
       </Row>
-      {fragrance && preview && preview.left < fragrance.balance && (
-        <EmptiedNotice fragrance={fragrance} left={preview.left} style={styles.notice} />
+      {fragrance && preview && (preview.left < fragrance.balance || finishing.chosen) && (
+        <EmptiedNotice
+          fragrance={fragrance}
+          left={preview.left}
+          finishing={finishing}
+          style={styles.notice}
+        />
       )}
     </View>
   );

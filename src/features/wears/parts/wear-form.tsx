@@ -20,7 +20,7 @@ import { LongevityChips } from '../longevity-chips';
 import { useWearCommands } from '../use-wear-commands';
 import { LayerFields } from './layer-fields';
 import { OccasionField } from './occasion-field';
-import { wearFormSchema, type WearValues } from './wear-values';
+import { finishedIds, wearFormSchema, type WearValues } from './wear-values';
 import { WhenFields } from './when-fields';
 
 const resolver = zodResolver(wearFormSchema);
@@ -34,7 +34,7 @@ interface Props {
 }
 
 export function WearForm({ id, initial, occasions, saved }: Props): ReactElement {
-  const { control, handleSubmit, setError } = useForm<WearValues, unknown, WearDraft>({
+  const { control, getValues, handleSubmit, setError } = useForm<WearValues, unknown, WearDraft>({
     resolver,
     defaultValues: initial,
   });
@@ -53,9 +53,10 @@ export function WearForm({ id, initial, occasions, saved }: Props): ReactElement
     scroll.current?.scrollTo({ y: 0 });
   }, [failure, setError]);
 
-  async function write(draft: WearDraft): Promise<void> {
+  async function write(values: WearDraft): Promise<void> {
     if (saving.current) return;
     saving.current = true;
+    const draft = { ...values, finished: finishedIds(getValues('layers')) };
     const done = saved
       ? !isDirty || (await wears.edit(id, () => draft))
       : await wears.log(id, draft);

@@ -22,6 +22,8 @@ const slot = z
     sprays: typedSprays,
     /** The dose is the person's own, so choosing a fragrance leaves it alone. */
     doseChosen: z.boolean(),
+    /** Mark the fragrance as finished on saving. */
+    finish: z.boolean(),
   })
   .transform(({ fragrance, sprays }) => ({ fragranceId: fragrance!.id, sprays }));
 
@@ -35,10 +37,16 @@ export const EMPTY_SLOT: Slot = {
   fragrance: null,
   sprays: String(DEFAULT_SPRAYS),
   doseChosen: false,
+  finish: false,
 };
 
 export function withFragrance(old: Slot, fragrance: FragranceSummary): Slot {
-  return { ...old, fragrance, sprays: old.doseChosen ? old.sprays : String(fragrance.usualSprays) };
+  const sprays = old.doseChosen ? old.sprays : String(fragrance.usualSprays);
+  return { ...old, fragrance, sprays, finish: old.finish && old.fragrance?.id === fragrance.id };
+}
+
+export function finishedIds(slots: Slot[]): string[] {
+  return slots.flatMap(({ fragrance, finish }) => (finish && fragrance ? fragrance.id : []));
 }
 
 function slotsOf({ layers }: WearDetail): Slot[] {
@@ -46,6 +54,7 @@ function slotsOf({ layers }: WearDetail): Slot[] {
     fragrance,
     sprays: String(sprays),
     doseChosen: true,
+    finish: false,
   }));
 }
 
