@@ -17,10 +17,12 @@ export interface ShownColumn {
   samples: string[];
 }
 
-const SAMPLE_LENGTH = 32;
+const SAMPLE_LENGTH = 28;
 
+/** As many whole samples as fit, and at least the start of the first. */
 export function sampleLine({ samples }: ShownColumn, length = SAMPLE_LENGTH): string {
-  return excerpt(samples.join(' · '), length);
+  const lines = samples.map((_, index) => samples.slice(0, index + 1).join(' · '));
+  return excerpt(lines.findLast((line) => line.length <= length) ?? samples[0] ?? '', length);
 }
 
 export function ColumnRow({

@@ -14,7 +14,7 @@ export type PreviewItem = { key: string; row: number } & (
 function addedItems({ fragrances, completed, wears }: ImportPlan): PreviewItem[] {
   // The fragrances that a wear log adds are shown with its names.
   if (wears.length)
-    return wears.map((wear) => ({ type: 'wear', key: `w${wear.row}`, row: wear.row, wear }));
+    return wears.map((wear, index) => ({ type: 'wear', key: `w${index}`, row: wear.row, wear }));
   const all = [...fragrances, ...completed.map(({ row }) => row)];
   return all
     .map((fragrance, index): PreviewItem => ({

@@ -131,7 +131,7 @@ export function PreviewRow({ item, typedName, onPress }: Props): ReactElement {
   return (
     <Frame onPress={onPress} trailing={<Icon name="edit" size={18} tone="accent" />}>
       <Text preset="meta" tone={item.skipped ? 'danger' : 'secondary'} strong={item.skipped}>
-        {`Row ${item.row} · ${item.skipped ? 'Left out' : 'Imported with a change'}`}
+        {`Row ${item.row} · ${item.skipped ? 'Left out' : 'Read with a change'}`}
       </Text>
       {typedName ? <Text preset="name">{typedName}</Text> : null}
       <Text preset="callout" tone="secondary">

@@ -76,7 +76,7 @@ export function PreviewStep({
   async function importRows(): Promise<void> {
     if (tally?.unanswered) {
       setInsisting(true);
-      return list.current?.scrollToOffset({ offset: 0 });
+      return scrollToTop(list.current);
     }
     const outcome = await job.run('Importing…', (store, onProgress) =>
       importSheet(store, draft, { changedLevels, onProgress }),
