@@ -1,13 +1,14 @@
 import { shareOf } from './cells/cell';
 import { MAX_QUANTITY, readQuantity, readScore, readSprays } from './cells/counts';
-import { splitClock } from './cells/date-spellings';
+import { readTime } from './cells/date-spellings';
 import { looksLikeDate } from './cells/dates';
 import { looksLikeConcentration } from './cells/kinds';
 import { readMeasures } from './cells/measures';
+import { groupOf } from './groups';
 import type { Heading } from './headings';
 import type { Role } from './roles';
 import { isWellKnownHouse } from './vocabulary/house-names';
-import { formatsOfWord, levelsOfWord, statusesOfWord } from './vocabulary/value-words';
+import { formatsOfWord, isNo, isYes, levelsOfWord, statusesOfWord } from './vocabulary/value-words';
 
 export interface Column {
   heading: Heading;
@@ -38,7 +39,7 @@ const TESTS: Partial<Record<Role, Test>> = {
   day: looksLikeDate,
   acquired: looksLikeDate,
   opened: looksLikeDate,
-  time: (text) => splitClock(text).clock !== null,
+  time: (text) => readTime(text).value !== null,
   sprays: (text) => readSprays(text).value !== null,
   rating: isScore,
   longevity: hasNumber,
@@ -95,6 +96,14 @@ export function roleOfValues({ heading, texts }: Column, unheaded: boolean): Rol
   const small = texts.every((text) => +text <= 10);
   const tests = unheaded && !small ? [...TELLING, ...LIKELY] : TELLING;
   return tests.find(([, test, share]) => shareOf(texts, test) >= share)?.[0];
+}
+
+/** For a column of ticks under a heading such as "Sample", "Sold?" or "Wishlist". */
+export function roleOfTicks(heading: string, { texts }: Column): Role | undefined {
+  const word = groupOf(heading);
+  const ticked = texts.some(isYes) && texts.every((text) => isYes(text) || isNo(text));
+  if (!word || !ticked || statusesOfWord(word).includes('owned')) return undefined;
+  return isFormat(word) ? 'format' : 'status';
 }
 
 /** Short words, as houses and names are. */

@@ -1,23 +1,24 @@
 import { TAG_SEPARATOR } from '../export/columns';
 import { checked, fields } from '../fields';
 import { fragranceDraft, type FragranceDraft } from '../fragrances';
-import type { Amount, Dataset, Format, Instant } from '../model';
+import type { Amount, Dataset, Day, Instant } from '../model';
 import { RuleError } from '../rule-error';
 import { readSettings } from '../settings';
 import { readQuantity } from './cells/counts';
 import { dateReader } from './cells/dates';
-import { formatOfSize, readConcentration, readFormat, statusReader } from './cells/kinds';
+import { formatAmongConcentrations, formatOfSize, readConcentration } from './cells/kinds';
 import { levelReader, type Level } from './cells/levels';
 import { UNKNOWN_HOUSE } from './cells/names';
 import { readSprayRate, sizeReader } from './cells/volumes';
 import { textChecks } from './checked-text';
+import { kindReader } from './container-kind';
 import { checkRowCount } from './limits';
 import { readId, readInstant } from './own-export';
 import { quoted } from './problems';
 import { remembered } from './remembered';
 import { scentReader, type Scent } from './scent-reader';
 import type { RowReader, SheetReader } from './sheet-reader';
-import { formatsOfWord, isNo, isYes } from './vocabulary/value-words';
+import { isNo, isYes } from './vocabulary/value-words';
 
 /** One container. A row with a quantity of two gives two. */
 export interface FragranceRow {
@@ -42,16 +43,20 @@ function tagReader(sheet: SheetReader): (row: RowReader) => string[] {
   return (row) => read(columns.map((_, nth) => row.text('tags', nth)).join('\0'));
 }
 
+function amountAt(level: Level, size: Amount | null): Amount | null {
+  if ('amount' in level) return level.amount;
+  return size === null ? null : Math.round(size * level.share);
+}
+
 function amountOf(
   row: RowReader,
   role: 'left' | 'initial',
   level: Level | null,
   size: Amount | null,
 ): Amount | null {
-  if (!level) return null;
-  if ('amount' in level) return level.amount;
-  if (size === null) row.doubt(role, 'can’t be turned into ml without a size.');
-  return size === null ? null : Math.round(size * level.share);
+  const amount = level && amountAt(level, size);
+  if (level && amount === null) row.doubt(role, 'can’t be turned into ml without a size.');
+  return amount;
 }
 
 export function readFragranceRows(
@@ -61,7 +66,6 @@ export function readFragranceRows(
 ): FragranceRow[] {
   const { ask, ownExport } = sheet;
   const { defaultMlPerSpray } = readSettings(data.settings);
-  const sheetFormat: Format | undefined = formatsOfWord(sheetName)[0];
   const readScent = scentReader(sheet, data.fragrances);
   const readSize = remembered(sizeReader(sheet.texts('size'), sheet.heading('size').unit, ask));
   const [sizeColumn = -1] = sheet.columnsOf('size');
@@ -78,8 +82,8 @@ export function readFragranceRows(
   const check = textChecks();
   const read = {
     concentration: remembered(readConcentration),
-    format: remembered(readFormat),
-    status: remembered(statusReader(ask)),
+    typeFormat: remembered(formatAmongConcentrations),
+    kind: kindReader(sheet, sheetName),
     tags: tagReader(sheet),
     quantity: remembered(readQuantity),
     left: levelsOf('left'),
@@ -97,10 +101,15 @@ export function readFragranceRows(
     return scent;
   }
 
+  function pastDay(row: RowReader, role: 'acquired' | 'opened'): Day | null {
+    const day = row.read(role, read.date)?.day ?? null;
+    if (ownExport || !day || day <= sheet.today) return day;
+    row.doubt(role, 'is in the future, so it is not set.');
+    return null;
+  }
+
   function readRow(row: RowReader): FragranceRow[] {
-    const { status = 'owned', format: statusFormat } = row.read('status', read.status) ?? {};
-    if (status === 'skip')
-      throw new RuleError(`You skip the status ${quoted(row.text('status'))}.`);
+    const { status, ...kind } = read.kind(row);
     const scent = scentOf(row);
     const concentration =
       row.read('concentration', read.concentration) ?? scent.concentration ?? null;
@@ -108,23 +117,29 @@ export function readFragranceRows(
     const sized = row.read('size', readSize) ?? sizeInName;
     const size = sized?.size ?? null;
     const format =
-      row.read('format', read.format) ??
+      kind.format ??
       sized?.format ??
-      statusFormat ??
+      read.typeFormat(row.text('concentration')) ??
       scent.format ??
-      sheetFormat;
+      kind.groupFormat;
+    const levelInName =
+      scent.leftText && !row.text('left') ? read.left(scent.leftText).value : null;
+    const leftInName = levelInName && amountAt(levelInName, size);
     // Where the name and a column disagree, neither is thrown away.
     const nameAgrees =
       (scent.concentration ?? concentration) === concentration &&
       (scent.format ?? format) === format &&
-      (!scent.sizeText || (size !== null && sizeInName?.size === size));
+      (!scent.sizeText || (size !== null && sizeInName?.size === size)) &&
+      (!scent.leftText || leftInName !== null);
 
-    const left = amountOf(row, 'left', row.read('left', read.left), size) ?? sized?.left ?? null;
+    const left =
+      amountOf(row, 'left', row.read('left', read.left), size) ?? sized?.left ?? leftInName;
     if (!ownExport && left !== null && left > (size ?? Infinity))
       row.report('More is left than its size.');
+    if (!ownExport && left !== null && left < 0) row.report('The amount left is below zero.');
     const initialAmount = amountOf(row, 'initial', row.read('initial', read.initial), size);
-    const acquiredOn = row.read('acquired', read.date)?.day ?? null;
-    let openedOn = row.read('opened', read.date)?.day ?? null;
+    const acquiredOn = pastDay(row, 'acquired');
+    let openedOn = pastDay(row, 'opened');
     if (acquiredOn && openedOn && openedOn < acquiredOn) {
       row.doubt('opened', 'is before the acquired date, so it is not set.');
       openedOn = null;

@@ -1,10 +1,10 @@
-import { fitOfHeading, holdsNames, roleOfValues, type Column } from './column-fit';
-import { readHeading } from './headings';
+import { fitOfHeading, holdsNames, roleOfTicks, roleOfValues, type Column } from './column-fit';
+import { namesPartOfDay, readHeading } from './headings';
 import { ownExportLayout } from './own-export';
 import { ROLES_OF_KIND, canRepeat, type Layout, type Role, type SheetKind } from './roles';
 import { columnTexts, type Table } from './table';
 import { isLayerWord } from './vocabulary/heading-words';
-import { isPlaceholder } from './vocabulary/value-words';
+import { isFormulaError, isPlaceholder, isYes } from './vocabulary/value-words';
 
 const SAMPLE_CELLS = 100;
 const LEAST_FIT = 0.3;
@@ -18,7 +18,7 @@ function columnsOf({ headings, rows }: Table): Column[] {
   return headings.map((heading, column) => ({
     heading: readHeading(heading),
     texts: columnTexts(rows, column, SAMPLE_CELLS).filter(
-      (text) => !isPlaceholder(text) && /[^\s\-–—]/.test(text),
+      (text) => !isPlaceholder(text) && !isFormulaError(text) && /[^\s\-–—]/.test(text),
     ),
   }));
 }
@@ -32,10 +32,12 @@ function guessRoles(table: Table, columns: Column[], kind: SheetKind): (Role | n
   const give = (column: number, role: Role): void => {
     // "Name" beside "Fragrance" is no second layer, but "Fragrance 2" is.
     const heading = table.headings[column]!;
-    const isLayer = /\d/.test(heading) || heading.split(' ').some(isLayerWord);
+    const isLayer =
+      /\d/.test(heading) || heading.split(' ').some(isLayerWord) || namesPartOfDay(heading);
     const free =
       !roles.includes(role) ||
-      (canRepeat(kind, role) && (isLayer || role === 'notes' || role === 'tags'));
+      (canRepeat(kind, role) &&
+        ((isLayer && kind === 'wears') || role === 'notes' || role === 'tags'));
     if (free && !roles[column] && ROLES_OF_KIND[kind].includes(role)) roles[column] = role;
   };
 
@@ -49,6 +51,18 @@ function guessRoles(table: Table, columns: Column[], kind: SheetKind): (Role | n
       })),
   );
   for (const { index, role } of claims.sort((a, b) => b.rank - a.rank)) give(index, role);
+
+  columns.forEach((column, index) => {
+    if (kind === 'fragrances') roles[index] ??= roleOfTicks(table.headings[index]!, column) ?? null;
+  });
+  // Beside a column of names, a bare "Evening" is as likely to say where the person went.
+  const hasNames = roles.includes('name');
+  columns.forEach((column, index) => {
+    const heading = table.headings[index]!;
+    const namesScent = namesPartOfDay(heading) && (!hasNames || heading.includes(' '));
+    const holdsScents = namesScent && holdsNames(column) && !column.texts.some(isYes);
+    if (kind === 'wears' && holdsScents) give(index, 'name');
+  });
 
   const unheaded = !roles.includes('name');
   columns.forEach((column, index) => {

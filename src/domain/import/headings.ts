@@ -4,6 +4,7 @@ import {
   isFillerWord,
   isForeignWord,
   isFullnessWord,
+  isPartOfDay,
   rolesOfHeading,
   unitsOfWord,
   type Unit,
@@ -73,10 +74,20 @@ export function readHeading(original: string): Heading {
   return { ...facts, roles: foreign ? [] : roles, whole: false, foreign };
 }
 
+/** "AM" or "Evening scent": such a column holds a wear of its own, not a layer. */
+export function namesPartOfDay(heading: string): boolean {
+  const words = wordsOf(heading.slice(0, LONGEST_HEADING));
+  const others = words.filter((word) => !isPartOfDay(word));
+  return (
+    others.length < words.length && others.every((word) => rolesOfHeading(word).includes('name'))
+  );
+}
+
 /** How many different things a row names, if it is read as headings. */
 export function headingScore(cells: readonly string[]): number {
   const headings = cells.slice(0, 60).map(readHeading);
   // "100 ml" would pass for a heading with a unit.
   const named = headings.filter(({ whole }, column) => whole && !/^\W*\d/.test(cells[column]!));
-  return new Set(named.map(({ roles }) => roles[0])).size;
+  const roles = named.map((heading) => heading.roles[0]);
+  return new Set(cells.slice(0, 60).some(namesPartOfDay) ? [...roles, 'name'] : roles).size;
 }

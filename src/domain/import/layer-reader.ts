@@ -4,6 +4,7 @@ import { RuleError } from '../rule-error';
 import { readSprays } from './cells/counts';
 import { readConcentration, readFormat } from './cells/kinds';
 import type { CollectionIndex } from './collection-index';
+import { namesPartOfDay } from './headings';
 import { readId } from './own-export';
 import { remembered } from './remembered';
 import { scentReader, type Scent } from './scent-reader';
@@ -39,12 +40,15 @@ function shares(total: number, count: number): number[] {
   );
 }
 
-/** Reads a wear's layers, whether they stand in one cell or in several columns. */
+/** Reads the layers of each wear in a row, whether they stand in one cell or in several columns. */
 export function layerReader(
   sheet: SheetReader,
   collection: readonly Fragrance[],
   index: CollectionIndex,
-): (row: RowReader) => LayerCell[] {
+): (row: RowReader) => LayerCell[][] {
+  const nameHeadings = sheet.columnsOf('name').map(sheet.columnName);
+  const wearToAColumn = nameHeadings.some(namesPartOfDay);
+  const layerToAColumn = nameHeadings.length > 1 && !wearToAColumn;
   const readScent = scentReader(sheet, collection);
   const read = {
     sprays: remembered(readSprays),
@@ -74,8 +78,11 @@ export function layerReader(
     const whole = partOf(house, text);
     if (isKnown(whole) || text.length > 600) return [whole];
     const layered = partsAt(LAYERED, house, text);
-    // "Molecule 01 + Iris" beside one house is one name, unless a side of it is known.
-    const isOneName = house && !LAYERED.test(house) && !layered.some(isKnown);
+    // "Molecule 01 + Iris" beside one house or as "Layer 1" is one name, unless a side is known.
+    const hasOneHouse = house
+      ? !LAYERED.test(house)
+      : layerToAColumn && layered.slice(1).every(({ scent }) => !scent.house);
+    const isOneName = hasOneHouse && !layered.some(isKnown);
     if (layered.length > 1 && !isOneName) return layered;
     const perhaps = partsAt(PERHAPS_LAYERED, house, text);
     return perhaps.length > 1 && perhaps.every(isKnown) ? perhaps : [whole];
@@ -108,14 +115,16 @@ export function layerReader(
     return parts.map((part, position) => ({ ...part, sprays: part.sprays ?? given[position]! }));
   }
 
-  function typedLayers(row: RowReader, filled: number[]): LayerCell[] {
+  function typedLayers(row: RowReader, filled: number[], isFirst: boolean): LayerCell[] {
     const cells = filled.map((nth) =>
       partsOf(`${row.text('house', nth)}\0${row.text('name', nth)}`),
     );
     const parts =
       sheet.columnsOf('sprays').length > 1
         ? cells.flatMap((cell, position) => dosed(row, cell, filled[position]!))
-        : dosed(row, cells.flat(), 0);
+        : isFirst
+          ? dosed(row, cells.flat(), 0)
+          : cells.flat();
     const [concentration, format] = [
       row.read('concentration', read.concentration),
       row.read('format', read.format),
@@ -144,10 +153,12 @@ export function layerReader(
       .columnsOf('name')
       .flatMap((_, nth) => (namesNothing(row.text('name', nth)) ? [] : [nth]));
     if (!filled.length) throw new RuleError('It names no fragrance.');
-    const layers = sheet.ownExport
-      ? filled.map((nth) => exportedLayer(row, nth))
-      : typedLayers(row, filled);
-    if (layers.length > MAX_LAYERS) throw new RuleError('A wear has three layers at most.');
-    return layers;
+    return (wearToAColumn ? filled.map((nth) => [nth]) : [filled]).map((columns, position) => {
+      const layers = sheet.ownExport
+        ? columns.map((nth) => exportedLayer(row, nth))
+        : typedLayers(row, columns, position === 0);
+      if (layers.length > MAX_LAYERS) throw new RuleError('A wear has three layers at most.');
+      return layers;
+    });
   };
 }

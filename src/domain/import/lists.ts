@@ -26,6 +26,10 @@ function grouped(rows: Row[]): Row[] | null {
   if (rows.slice(0, SAMPLE_LINES).filter(isHouse).length < 2) return null;
   let house = '';
   return rows.map((row, index): Row => {
+    if (row.aside) {
+      house = '';
+      return { ...row, cells: [textOf(row), ''] };
+    }
     const followsGap =
       row.number - (rows[index - 1]?.number ?? 0) > 1 && !isHouse(rows[index - 1] ?? row);
     const leadsGroup = followsGap && rows[index + 1]?.number === row.number + 1;
@@ -40,7 +44,7 @@ function grouped(rows: Row[]): Row[] | null {
 /** Gives a list from a notes app the columns that it has in all but form. */
 export function shapeList(rows: Row[]): Row[] {
   const titled = rows.map((row): Row =>
-    TITLE.test(textOf(row)) ? { ...row, aside: 'title' } : row,
+    !row.aside && TITLE.test(textOf(row)) ? { ...row, aside: 'title' } : row,
   );
   if (shareOf(rows.slice(0, SAMPLE_LINES), dated) > 0.5) {
     return titled.map((row) => ({ ...row, cells: dated(row) ?? ['', textOf(row)] }));

@@ -48,11 +48,18 @@ export function planImport(draft: ImportDraft, data: Dataset, moment: Moment): I
     draft.layout.kind === 'wears'
       ? planWears(sheet, draft.targets, data, moment)
       : planFragrances(sheet, draft.sheetName, data);
-  const problems = [...leftOutNote(draft), ...sheet.problems];
+  const { fragrances = [], completed = [], wears = [] } = records;
+  const imported = new Set(
+    [...fragrances, ...completed.map(({ row }) => row), ...wears].map(({ row }) => row),
+  );
+  // A row that is here already, or left out after all, changes nothing.
+  const problems = [...leftOutNote(draft), ...sheet.problems].filter(
+    ({ row, outcome }) => outcome !== 'changed' || imported.has(row!),
+  );
   return {
-    fragrances: [],
-    completed: [],
-    wears: [],
+    fragrances,
+    completed,
+    wears,
     present: [],
     openNames: [],
     ...records,

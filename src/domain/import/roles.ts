@@ -65,9 +65,9 @@ export const ROLES_OF_KIND: Record<SheetKind, readonly Role[]> = {
   ],
 };
 
-/** A wear's layers can stand side by side, each with its own house, name and sprays. */
+/** A wear's layers can stand side by side, and so can columns of ticks such as "Sold". */
 const REPEATING: Record<SheetKind, readonly Role[]> = {
-  fragrances: ['tags', 'notes'],
+  fragrances: ['format', 'status', 'tags', 'notes'],
   wears: ['house', 'name', 'sprays', 'notes'],
 };
 

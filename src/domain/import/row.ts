@@ -4,7 +4,9 @@ export interface Row {
   /** One for each column. */
   cells: string[];
   /** Why the row seems to be no record. */
-  aside?: 'title' | 'headings' | 'totals';
+  aside?: 'title' | 'headings' | 'totals' | 'group';
+  /** The status or format of the heading above it, such as "Samples" or "Sold". */
+  group?: string;
   /** It had more cells than there are columns. The last cell holds the rest. */
   overflows?: boolean;
 }

@@ -11,18 +11,20 @@ import { remembered } from './remembered';
 import type { Role } from './roles';
 import type { Row } from './row';
 import { columnName, columnTexts } from './table';
-import { isPlaceholder } from './vocabulary/value-words';
+import { isDitto, isFormulaError, isPlaceholder } from './vocabulary/value-words';
 
 const ASIDE_REASONS: Record<NonNullable<Row['aside']>, string> = {
   title: 'This is a title, not a record.',
   headings: 'This belongs to the headings.',
   totals: 'This is a row of totals.',
+  group: 'This is a heading for the rows beneath it.',
 };
 const DASHES = /^[-–—]*$/;
 
 /** One row being read. What its cells say beyond their values is gathered on the way. */
 export interface RowReader {
   number: number;
+  group: Row['group'];
   /** The cell in the `nth` column of a role, or ''. */
   text(role: Role, nth?: number): string;
   /** Null for a blank cell. A doubt is reported, and the cell's text is kept in the notes. */
@@ -52,10 +54,26 @@ export interface SheetReader {
 /** A row with the person's mends, and without the formula guards of an export. */
 export function mendedRow({ layout, mends }: ImportDraft, row: Row): Row {
   const mended = mends[row.number];
-  if (mended) return { number: row.number, cells: mended.map(cleanText) };
+  if (mended) return { number: row.number, group: row.group, cells: mended.map(cleanText) };
   return layout.ownExport
-    ? { ...row, cells: row.cells.map(unguardFormula), aside: undefined }
+    ? { ...row, cells: row.cells.map(unguardFormula), aside: undefined, group: undefined }
     : row;
+}
+
+function withCell(row: Row, column: number, text: string): Row {
+  return { ...row, cells: row.cells.map((cell, index) => (index === column ? text : cell)) };
+}
+
+function withoutDittos(rows: Row[], column: number): Row[] {
+  const repeats = remembered((text) => /^("|''|[”„〃])$/.test(text) || isDitto(text));
+  let above = '';
+  return rows.map((row) => {
+    const text = row.cells[column];
+    if (row.aside || !text) return row;
+    if (above && repeats(text)) return withCell(row, column, above);
+    above = text;
+    return row;
+  });
 }
 
 /** Merged cells, and the habit of naming a house or a day once, leave blanks that mean "the same". */
@@ -77,7 +95,7 @@ function fillDown(rows: Row[], column: number, name: string, ask: Ask): Row[] {
   return rows.map((row) => {
     if (row.aside) return row;
     above = row.cells[column] || above;
-    return { ...row, cells: row.cells.map((cell, index) => (index === column ? above : cell)) };
+    return withCell(row, column, above);
   });
 }
 
@@ -90,14 +108,22 @@ export function sheetReader(draft: ImportDraft, today: Day, ask: Ask): SheetRead
   const nameOf = (column: number): string => columnName(table, column);
   const [grouped] = columnsOf(layout.kind === 'wears' ? 'day' : 'house');
   const mended = table.rows.map((row) => mendedRow(draft, row));
-  const rows = grouped === undefined ? mended : fillDown(mended, grouped, nameOf(grouped), ask);
+  const rows =
+    grouped === undefined || layout.ownExport
+      ? mended
+      : fillDown(withoutDittos(mended, grouped), grouped, nameOf(grouped), ask);
   // A column that the person added to the notes needs its heading there to make sense.
   const noteLabels = columnsOf('notes').map((column) => {
     const heading = table.headings[column]!;
     return !heading || readHeading(heading).roles.includes('notes') ? '' : `${heading}: `;
   });
 
-  function rowReader({ number, cells }: Row, reports: string[]): RowReader {
+  function rowReader({ number, group, cells: typed }: Row, reports: string[]): RowReader {
+    const cells = typed.map((cell, column) => {
+      if (layout.ownExport || !layout.roles[column] || !isFormulaError(cell)) return cell;
+      reports.push(`${nameOf(column)}: ${quoted(cell)} is a formula’s error, so it is left blank.`);
+      return '';
+    });
     const kept: string[] = [];
     const text: RowReader['text'] = (role, nth = 0) => {
       const cell = cells[columnsOf(role)[nth] ?? -1] ?? '';
@@ -111,6 +137,7 @@ export function sheetReader(draft: ImportDraft, today: Day, ask: Ask): SheetRead
     };
     return {
       number,
+      group,
       text,
       doubt,
       report: (message) => void reports.push(message),
@@ -120,10 +147,10 @@ export function sheetReader(draft: ImportDraft, today: Day, ask: Ask): SheetRead
         return cell?.value ?? null;
       },
       notes() {
-        const typed = noteLabels.map(
+        const written = noteLabels.map(
           (label, nth) => text('notes', nth) && label + text('notes', nth),
         );
-        return [...typed, ...kept].filter(Boolean).join('\n');
+        return [...written, ...kept].filter(Boolean).join('\n');
       },
     };
   }

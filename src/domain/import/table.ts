@@ -1,5 +1,6 @@
 import { cleanText } from '../text';
 import { shareOf } from './cells/cell';
+import { withGroups } from './groups';
 import { headingScore, readHeading } from './headings';
 import { HEADING_SEARCH_ROWS, checkColumnCount, checkRowCount } from './limits';
 import { shapeList } from './lists';
@@ -70,9 +71,23 @@ function fitted(row: Row, width: number): Row {
   return { ...row, cells, overflows: true };
 }
 
-function asideOf({ cells }: Row, headings: string[]): Row['aside'] {
-  if (cells.every((cell, column) => cell === headings[column])) return 'headings';
-  return isTotalsRow(cells) ? 'totals' : undefined;
+/** Marks totals and repeated headings. A second table may have its columns in another order. */
+function withAsides(rows: Row[], headings: string[]): Row[] {
+  const names = headings.map((heading) => heading.toLowerCase());
+  const isHeading = (cell: string): boolean => !cell || names.includes(cell.toLowerCase());
+  let order: number[] | null = null;
+  return rows.map((row): Row => {
+    if (row.aside) return row;
+    if (row.cells.every(isHeading) && (names.length < 2 || filled(row.cells).length > 1)) {
+      const again = row.cells.map((cell) => cell.toLowerCase());
+      const moved = again.some((name, column) => name && name !== names[column]);
+      const found = names.map((name) => again.indexOf(name));
+      order = moved && new Set([-1, ...found]).size > found.length ? found : null;
+      return { ...row, aside: 'headings' };
+    }
+    const cells = order?.map((column) => row.cells[column]!) ?? row.cells;
+    return { ...row, cells, aside: isTotalsRow(cells) ? 'totals' : undefined };
+  });
 }
 
 /** Finds the table in a sheet. `hasHeadings` is the person's word, where the guess was wrong. */
@@ -84,13 +99,15 @@ export function findTable(sheet: readonly string[][], hasHeadings?: boolean): Ta
     }))
     .filter(({ cells }) => cells.some(Boolean));
   const found = rows.length && hasHeadings !== false ? headingIndex(rows) : -1;
-  const at = hasHeadings && rows.length ? Math.max(0, found) : found;
+  const isList = !hasHeadings && rows.every(({ cells }) => !cells.slice(1).some(Boolean));
+  // What would be the one heading of a list is its title.
+  if (isList && found >= 0) rows[found] = { ...rows[found]!, aside: 'title' };
+  const at = isList ? -1 : hasHeadings && rows.length ? Math.max(0, found) : found;
   const units = at >= 0 && rows[at + 1] && isUnitsRow(rows[at + 1]!) ? rows[at + 1]!.cells : null;
   const lines = rows.slice(at + 1);
   if (units) lines[0] = { ...lines[0]!, aside: 'headings' };
   checkRowCount(lines.length);
-  const isList = at < 0 && lines.every(({ cells }) => !cells.slice(1).some(Boolean));
-  const body = isList ? shapeList(lines) : lines;
+  const body = isList ? shapeList(withGroups(lines)) : withGroups(lines);
 
   const typed = rows[at]?.cells ?? [];
   const used = ({ cells }: Row): number => cells.findLastIndex(Boolean) + 1;
@@ -114,10 +131,10 @@ export function findTable(sheet: readonly string[][], hasHeadings?: boolean): Ta
   const titles = rows
     .slice(0, Math.max(0, at))
     .map((row): Row => ({ ...fitted(row, width), aside: 'title' }));
-  const records = body.map((original) => {
-    const row = fitted(original, width);
-    return { ...row, aside: row.aside ?? asideOf(row, headings) };
-  });
+  const records = withAsides(
+    body.map((row) => fitted(row, width)),
+    headings,
+  );
   return { headings, hasHeadings: at >= 0, rows: [...titles, ...records] };
 }
 

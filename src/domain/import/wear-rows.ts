@@ -4,9 +4,8 @@ import type { Moment } from '../moment';
 import { RuleError } from '../rule-error';
 import { matchKey } from '../text';
 import type { WearContent } from '../wears';
-import { unreadable, type Cell } from './cells/cell';
 import { longevityReader, ratingReader, ratingScale } from './cells/counts';
-import { readOffset, splitClock, type Clock } from './cells/date-spellings';
+import { readOffset, readTime, type Clock } from './cells/date-spellings';
 import { dateReader } from './cells/dates';
 import { textChecks } from './checked-text';
 import type { CollectionIndex } from './collection-index';
@@ -27,16 +26,7 @@ export interface WearRow extends ZonedInstant, Omit<WearContent, 'layers'> {
 }
 
 const NOON = '12:00';
-
-function readTime(text: string): Cell<Clock> {
-  const { clock } = splitClock(
-    text
-      .normalize('NFKC')
-      .replace(/\s*uhr$/i, '')
-      .replace(/^(\d\d?)\.(\d\d)\b/, '$1:$2'),
-  );
-  return clock ? { value: clock } : unreadable('is not a time of day.');
-}
+const NO_DETAILS = { id: null, occasion: null, rating: null, longevityHours: null, notes: '' };
 
 function instantOf(day: Day, clock: Clock | null, { zone, now }: Moment): ZonedInstant {
   if (clock && clock.utcOffset !== null) {
@@ -98,22 +88,26 @@ export function readWearRows(
     return { wornAt, utcOffset, day, timed: clock !== null };
   }
 
-  return sheet.readRows((row) => {
-    const layers = read.layers(row);
+  function readRow(row: RowReader): WearRow[] {
+    const worn = read.layers(row);
     const { wornAt, utcOffset, day, timed } = timeOf(row);
     const occasion = occasionOf(row.text('occasion'));
-    return {
+    const wear = {
       row: row.number,
       id: readId(row.text('id')),
       wornAt,
       utcOffset,
       day,
       timed,
-      layers,
       occasion: occasion && check.occasion(occasion),
       rating: row.read('rating', read.rating),
       longevityHours: row.read('longevity', read.longevity),
       notes: check.notes(row.notes()),
     };
-  });
+    const hasDetails = occasion || wear.rating || wear.longevityHours || wear.notes;
+    if (worn.length > 1 && hasDetails) row.report('Its details go with the first of its wears.');
+    return worn.map((layers, nth) => ({ ...wear, ...(nth > 0 && NO_DETAILS), layers }));
+  }
+
+  return sheet.readRows(readRow).flat();
 }

@@ -1,5 +1,6 @@
 import { addDays } from '../../days';
 import { isDateFiller, monthsOfWord } from '../vocabulary/date-words';
+import { unreadable, type Cell } from './cell';
 
 export type Order = 'dmy' | 'mdy' | 'ymd';
 
@@ -49,6 +50,18 @@ export function splitClock(text: string): { rest: string; clock: Clock | null } 
   const utcOffset = offset ? readOffset(offset) : utc ? 0 : null;
   const clock = { time: `${twoDigits(hour)}:${minute}`, utcOffset };
   return { rest: text.slice(0, match.index), clock };
+}
+
+/** A cell that holds a time alone, where "7.30" and "19 Uhr" can mean nothing else. */
+export function readTime(text: string): Cell<Clock> {
+  const { clock } = splitClock(
+    text
+      .normalize('NFKC')
+      .replace(/^(\d\d?) ?(uhr|h)$/i, '$1:00')
+      .replace(/\s*uhr$/i, '')
+      .replace(/^(\d\d?)\.(\d\d)\b/, '$1:$2'),
+  );
+  return clock ? { value: clock } : unreadable('is not a time of day.');
 }
 
 function fixed(

@@ -7,6 +7,7 @@ import {
   concentrationsOfWord,
   formatsOfWord,
   isOtherConcentration,
+  isWishList,
   statusesOfWord,
 } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';
@@ -37,8 +38,14 @@ export function looksLikeConcentration(text: string): boolean {
 export function readConcentration(text: string): Cell<Concentration> {
   const [exact] = concentrationsOfWord(text);
   if (exact) return { value: exact };
+  if (formatsOfWord(text).length) return { value: null };
   const value = meaningWithin(text, concentrationsOfWord) ?? 'other';
   return { value, doubt: `became ${CONCENTRATION_LABELS[value]}.` };
+}
+
+/** A column such as "Type" may hold "EDP" in one row and "Decant" or "EDT sample" in the next. */
+export function formatAmongConcentrations(text: string): Format | undefined {
+  return looksLikeConcentration(text) ? undefined : meaningWithin(text, formatsOfWord);
 }
 
 export function readFormat(text: string): Cell<Format> {
@@ -59,7 +66,7 @@ export function formatOfSize(size: Amount | null): Format {
 }
 
 export interface StatusCell {
-  status: Status | 'skip';
+  status?: Status | 'skip';
   /** Many sheets say "decant" or "full bottle" under Status. */
   format?: Format;
 }
@@ -68,12 +75,12 @@ export function statusReader(ask: Ask): CellReader<StatusCell> {
   return (text) => {
     const [known] = statusesOfWord(text);
     const [format] = formatsOfWord(text);
-    if (known || format) return { value: { status: known ?? 'owned', format } };
+    if (known || format) return { value: { status: known, format } };
     const status = ask({
       id: `status:${wordKey(text)}`,
       text: `What is the status ${quoted(text)} here?`,
       options: optionsOf({ ...STATUS_LABELS, skip: 'Skip rows' }),
-      assumed: 'owned',
+      assumed: isWishList(text) ? 'skip' : 'owned',
     });
     return { value: { status } };
   };

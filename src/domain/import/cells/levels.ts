@@ -5,7 +5,7 @@ import { quoted } from '../problems';
 import { optionsOf, type Ask } from '../questions';
 import { remembered } from '../remembered';
 import type { Unit } from '../vocabulary/heading-words';
-import { isLevelWord, levelsOfWord } from '../vocabulary/value-words';
+import { isLevelWord, isUsedWord, levelsOfWord } from '../vocabulary/value-words';
 import { unreadable, type CellReader } from './cell';
 import { readMeasures } from './measures';
 import { inMl, isFraction, statedVolume, valueOf } from './volumes';
@@ -53,18 +53,22 @@ export function levelReader(column: LevelColumn, ask: Ask): CellReader<Level> {
       return unreadable('is not an amount.');
     }
 
-    const value = valueOf(measure, text, ask);
-    const unit =
-      measure.unit ?? (isFraction(measure) ? 'fraction' : measure.outOf ? 'ml' : bareUnit);
+    // "8/10" is 8 ml of a 10 ml decant and 80 ml of a 100 ml bottle.
+    const value =
+      measure.outOf && !measure.unit ? measure.value / measure.outOf : valueOf(measure, text, ask);
+    const unit = measure.unit ?? (measure.outOf ? 'fraction' : bareUnit);
+    const isUsed = words.some(isUsedWord);
     const saysMore = rough || otherWords;
     if (unit === 'percent' || unit === 'fraction') {
-      const share = unit === 'percent' ? value / 100 : value;
+      const stated = unit === 'percent' ? value / 100 : value;
+      const share = isUsed ? 1 - stated : stated;
       if (!(share >= 0 && share <= 1)) return unreadable('is not a share from 0 to 100%.');
       return {
         value: { share },
-        doubt: saysMore ? `was read as ${Math.round(share * 100)}%.` : undefined,
+        doubt: saysMore ? `was read as ${Math.round(share * 100)}% left.` : undefined,
       };
     }
+    if (isUsed) return unreadable('says what was used, not what is left.');
     const amount = inMl(value, unit);
     if (!(Math.abs(amount) <= numberFields.amount.max)) {
       return unreadable('is not an amount up to 1,000 ml.');

@@ -39,6 +39,7 @@ function plain(text: string): string {
     .replace(/⁄/g, '/')
     .replace(/^(about|approx|around|ca|circa|environ|etwa)\b\.?/, '~')
     .replace(/[−–]/g, '-')
+    .replace(/(\d)\+ ?(%|\p{L}+)/u, '$1$2+')
     .replace(/\b(\d+) ([1-7])\/([2348])\b/, (_, whole, part, of) => `${+whole + part / of}`);
 }
 

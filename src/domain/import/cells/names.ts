@@ -8,6 +8,8 @@ export interface Named {
   format?: Format;
   /** "100ml", still to be read. */
   sizeText?: string;
+  /** "half left" or "80% full", still to be read. */
+  leftText?: string;
 }
 
 export const UNKNOWN_HOUSE = 'Unknown house';
@@ -15,6 +17,7 @@ export const UNKNOWN_HOUSE = 'Unknown house';
 const LONGEST_NAME = 200;
 const SIZE = String.raw`\d*[.,]?\d+\s*(?:ml|(?:fl\.? ?)?oz)\.?`;
 const IS_SIZE = new RegExp(`^${SIZE}$`, 'i');
+const IS_LEFT = /^(?:~?\d[\d.,/]* ?(?:%|ml)?|half|[¼½¾]) (?:left|full|remaining|voll|übrig)$/i;
 /** Set apart from the name by brackets, a dash or a comma. */
 const ASIDE = /^(.*\S)\s*(?:\(([^()]*)\)|\[([^[\]]*)\]|\s[-–—]\s+(.+)|,\s+(.+))$/;
 /** "Cologne", "Oil" and "Mini" end real names, so they count only when they are set apart. */
@@ -30,6 +33,7 @@ function detailOf(text: string): Partial<Named> | null {
   if (concentration && concentration !== 'other') return { concentration };
   const [format] = formatsOfWord(text);
   if (format) return { format };
+  if (IS_LEFT.test(text)) return { leftText: text };
   return IS_SIZE.test(text) ? { sizeText: text } : null;
 }
 
@@ -51,7 +55,7 @@ function lastDetail(name: string): { rest: string; details: Partial<Named> } | n
   return rest && !NEEDS_MORE.test(rest) ? { rest, details: detailOf(last!) ?? {} } : null;
 }
 
-/** Takes a concentration, a format and a size off the end of a name. "Gold (Bold)" stays whole. */
+/** Takes a concentration, a format, a size and a level off the end of a name. "Gold (Bold)" stays whole. */
 export function readName(text: string): Named {
   let named: Named = { name: text };
   if (text.length > LONGEST_NAME) return named;

@@ -11,8 +11,8 @@ import { firstMeasures, readMeasures, type Measure } from './measures';
 const ML_PER_UNIT: Partial<Record<Unit, number>> = { ml: 1, cl: 10, oz: ML_PER_FL_OZ };
 
 /** "1/2 oz" is a fraction, where "30/100 ml" is what is left of a size. */
-export function isFraction({ outOf, unit }: Measure): boolean {
-  return outOf !== null && outOf <= 8 && unit !== 'ml';
+export function isFraction({ value, outOf, unit }: Measure): boolean {
+  return outOf !== null && outOf <= 8 && unit !== 'ml' && [value, outOf].every(Number.isInteger);
 }
 
 export function inMl(value: number, unit: Unit): Amount {

@@ -9,6 +9,7 @@ import {
   WORKBOOK_TOO_LARGE,
   checkRowCount,
 } from '../limits';
+import { numberText, shownValues } from './shown-values';
 
 const SHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
 /** A filled cell from column HA or from row 200,000 on. */
@@ -28,32 +29,6 @@ function unpack(bytes: Uint8Array): Unzipped {
     throw new RuleError(`Numbers, OpenDocument, Word and zip files can’t be read. ${SAVE_AGAIN}`);
   }
   return parts;
-}
-
-/** The numbers of the cell styles that show 0.5 as 50%. Formats 9 and 10 are built in. */
-function percentStyles(styles: string): number[] {
-  const custom = (styles.match(/<numFmt [^>]*%[^>]*>/g) ?? []).map(formatId);
-  const cellStyles = /<cellXfs[^]*<\/cellXfs>/.exec(styles)?.[0].match(/<xf [^>]*>/g) ?? [];
-  return cellStyles.flatMap((tag, index) =>
-    ['9', '10', ...custom].includes(formatId(tag)) ? [index] : [],
-  );
-}
-
-function formatId(tag: string): string {
-  return /numFmtId="(\d+)"/.exec(tag)?.[1] ?? '';
-}
-
-/** The reader reports no formats, and would make half a bottle 0.5 ml. So the sign goes in. */
-function withPercentSigns(sheet: string, styles: number[]): string {
-  const cell = `<c (?![^>]*t="(?!n"))[^>]*s="(?:${styles.join('|')})"[^>/]*>`;
-  return sheet.replace(new RegExp(`${cell}(?:<f[^>]*>(?:[^<]*</f>)?)?<v>[^<]+`, 'g'), '$&%');
-}
-
-/** Without the noise of binary fractions, which turns 62.4 into 62.399999999999999. */
-function numberText(stored: string): string {
-  const percent = stored.endsWith('%');
-  const value = parseFloat(stored) * (percent ? 100 : 1);
-  return `${Number(value.toPrecision(12))}${percent ? '%' : ''}`;
 }
 
 function cellText(cell: unknown): string {
@@ -79,11 +54,12 @@ function checkExtent(sheet: string): void {
 }
 
 function prepared(parts: Unzipped): Uint8Array {
-  const styles = percentStyles(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+  const asShown = shownValues(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
   for (const name of Object.keys(parts).filter((part) => SHEET_PART.test(part))) {
     const sheet = strFromU8(parts[name]!);
     checkExtent(sheet);
-    if (styles.length) parts[name] = strToU8(withPercentSigns(sheet, styles));
+    const shown = asShown(sheet);
+    if (shown !== sheet) parts[name] = strToU8(shown);
   }
   // The reader inflates a large part in a Worker, which Hermes lacks. A stored part needs none.
   return zipSync(parts, { level: 0 });
@@ -94,7 +70,7 @@ export async function readWorkbook(
 ): Promise<{ name: string; rows: string[][] }[]> {
   try {
     const stored = prepared(unpack(bytes)).buffer as ArrayBuffer;
-    const sheets = await readXlsxFile(stored, { parseNumber: numberText });
+    const sheets = await readXlsxFile(stored, { parseNumber: (text) => numberText(text) });
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map((row) => row.map(cellText)),

@@ -9,7 +9,7 @@ export const rolesOfHeading = wordTable<Role>({
     maison, marca, casa, fabricante, produttore, merk, marka`,
   name: `name, fragrance, perfume, scent, cologne, frag, title, product, item, fragrance name,
     perfume name, scent name, product name, item name, cologne name, fragrances, perfumes, scents,
-    colognes, sotd, scent day, fragrance worn, perfume worn, scent worn, worn, wore, wearing,
+    colognes, sotd, sote, sotn, scent day, fragrance worn, perfume worn, scent worn, worn, wore, wearing,
     layer, layers, layered with, layering, combo, combination, house and name, brand and name,
     brand name and fragrance, duft, düfte, duftname, parfum, parfums, parfümname, bezeichnung,
     nom, nom parfum, nombre, nombre perfume, fragancia, nome, nome profumo, profumo, fragranza,
@@ -93,5 +93,9 @@ export const unitsOfWord = wordTable<Unit>({
 
 export const isTotalsWord = wordList(`total, totals, grand total, subtotal, sum, count, average,
   avg, mean, summe, gesamt, insgesamt, durchschnitt, somme, moyenne, suma, promedio, totale, media`);
+
+export const isPartOfDay =
+  wordList(`am, pm, morning, afternoon, evening, night, bedtime, sote, sotn,
+  morgens, abends, morgen, abend, matin, soir, mañana, tarde, noche, mattina, sera`);
 
 export const isLayerWord = wordList('layer, layered, layering, second, third');

@@ -34,18 +34,24 @@ export const statusesOfWord = wordTable<Status>({
     current, keep, open, opened, new, sealed, unopened, backup, in stock, for sale, yes, y, x, true,
     ✓, ✔, vorhanden, besitze ich, habe ich, im besitz, ja, possédé, j’ai, oui, tengo, lo tengo,
     en uso, sí, posseduto, in uso`,
-  finished: `finished, empty, emptied, used up, done, depleted, leer, aufgebraucht, fini, terminé,
+  finished: `finished, empty, empties, emptied, used up, done, depleted, leer, aufgebraucht, fini, terminé,
     vide, terminado, acabado, vacío, finito, vuoto`,
   sold: 'sold, verkauft, vendu, vendido, venduto',
   gifted: 'gifted, given away, gave away, donated, verschenkt, offert, donné, regalado, regalato',
   swapped: 'swapped, traded, exchanged, getauscht, échangé, intercambiado, cambiado, scambiato',
 });
 
+/** These are plainly not in the collection. */
+export const isWishList = wordList(`wishlist, want list, to buy, to try, not owned, wunschliste,
+  merkliste, à acheter, liste d’envies, liste de souhaits, lista de deseos, por comprar,
+  lista dei desideri, da comprare`);
+export const isWantWord = wordList('want, wants, wanted');
+
 /** The share of the container that is left, in percent. */
 export const levelsOfWord = wordTable({
   100: 'full, new, sealed, unopened, unused, voll, neu, plein, neuf, lleno, nuevo, pieno, nuovo',
   75: 'three quarters, dreiviertel, trois quarts, tres cuartos, tre quarti',
-  50: 'half, half full, half left, halb, halb voll, moitié, mitad, medio, metà',
+  50: 'half, half full, half left, halb, halb voll, hälfte, die hälfte, moitié, la moitié, à moitié, mitad, la mitad, medio, metà, a metà',
   25: 'quarter, a quarter, viertel, quart, un quart, cuarto, quarto',
   0: 'empty, finished, used up, leer, vide, vacío, vuoto',
 });
@@ -54,13 +60,20 @@ export const levelsOfWord = wordTable({
 export const isLevelWord = wordList(
   'left, full, remaining, voll, übrig, restant, restante, rimasti',
 );
+export const isUsedWord = wordList('used, gone, verbraucht, benutzt, utilisé, usado, usato');
 export const isCountWord = wordList(`x, spray, sprays, spritz, spritzes, sprüher, pschitts, spruzzi,
   star, stars, sterne, étoiles, estrellas, stelle, bottle, bottles, pcs`);
 
 /** Written where there is nothing to say, so there is nothing to keep in the notes either. */
 export const isPlaceholder = wordList(`unknown, n/a, none, null, nan, tbd, not known, not sure, ?,
-  ??, ???, unbekannt, k.a., inconnu, desconocido, sconosciuto, #VALUE!, #REF!, #DIV/0!, #NAME?`);
+  ??, ???, unbekannt, k.a., inconnu, desconocido, sconosciuto`);
 
+/** What a formula that failed shows, in any language: #N/A, #DIV/0!, #WERT!, #¿NOMBRE? */
+export function isFormulaError(text: string): boolean {
+  return /^#(N\/[AD]|NV|#{2,}|[¡¿]?[A-ZÜ/0]+[!?])$/.test(text);
+}
+
+export const isDitto = wordList('ditto, dito, idem, same, same as above');
 export const isYes = wordList('yes, y, x, true, ✓, ✔, ✅, ja, oui, sí');
 export const isNo = wordList('no, n, false, nein, non');
 export const isNothingWorn = wordList(

@@ -1,0 +1,126 @@
+import { preview } from '@test/imports';
+
+const described = ({ fragrances }: { fragrances: any[] }) =>
+  fragrances.map(({ name, format, status }) => `${name}: ${format}, ${status}`);
+
+describe('format and status', () => {
+  it.each([
+    [
+      'headings in a list',
+      'My fragrances 2026\n\nSamples (1):\n- Dior - Dune\n\nSOLD\n- Caron - Infini\n\nWishlist:\n- Creed - Viking',
+    ],
+    [
+      'headings in a table',
+      'House,Name\nSAMPLES,\nDior,Dune\nSold,\nCaron,Infini\nWish list,\nCreed,Viking',
+    ],
+    [
+      'columns of ticks',
+      'House,Name,Full bottle,Sample,Sold?,Wishlist\nDior,Dune,,x,no,\nCaron,Infini,x,,yes,\nCreed,Viking,,,,TRUE',
+    ],
+  ])('are read from %s, and a wish list is asked about', async (_, file) => {
+    const report = await preview(file);
+    expect(described(report)).toEqual(['Dune: sample, owned', 'Infini: bottle, sold']);
+    expect(report.questions).toMatchObject([{ id: 'status:wishlist', assumed: 'skip' }]);
+  });
+
+  it('go by a row’s own cells before the heading above it', async () => {
+    const file = 'House,Name,Format,Status\nSold,,,\nDior,Dune,Decant,Owned\nDior,Homme,,';
+    expect(described(await preview(file))).toEqual(['Dune: decant, owned', 'Homme: bottle, sold']);
+  });
+
+  it('stay with a row that is mended', async () => {
+    const mends = { 3: ['Dior', 'Dune'] };
+    const report = await preview('House,Name\nSold,\nDior,Dnue', { mends });
+    expect(described(report)).toEqual(['Dune: bottle, sold']);
+  });
+
+  it('are found among concentrations', async () => {
+    const { fragrances } = await preview('House,Name,Type\nA,B,EDP\nA,C,EDT\nA,D,Decant');
+    expect(fragrances[2]).toMatchObject({ concentration: null, format: 'decant' });
+  });
+});
+
+it.each([
+  ['90+%', 90],
+  ['75% used', 25],
+  ['10 ml used', null],
+  ['8/10', 80],
+  ['1.7/3.4 oz', 50],
+  ['la moitié', 50],
+])('reads %j of 100 ml as %s ml left', async (left, leftMl) => {
+  const { fragrances } = await preview(`House,Name,Size,Left\nDior,Dune,100,${left}`);
+  expect(fragrances).toMatchObject([{ leftMl }]);
+});
+
+it('takes a level off a line, and keeps it in the name where no size gives it meaning', async () => {
+  const { fragrances } = await preview(
+    'Aventus by Creed - 50ml, half left\nDior - Dune (80% full)',
+  );
+  expect(fragrances).toMatchObject([
+    { house: 'Creed', name: 'Aventus', sizeMl: 50, leftMl: 25 },
+    { house: 'Dior', name: 'Dune (80% full)', leftMl: null },
+  ]);
+});
+
+it('repeats the house above a ditto mark', async () => {
+  const { fragrances } = await preview('House,Name\nDior,Dune\n"""",Homme\nditto,Jules');
+  expect(fragrances.map(({ house }) => house)).toEqual(['Dior', 'Dior', 'Dior']);
+});
+
+it('follows a second table whose columns are in another order', async () => {
+  const { fragrances } = await preview(
+    'House,Name,Size\nDior,Dune,50\n\nHOUSE,SIZE,NAME\nCaron,30,Infini',
+  );
+  expect(fragrances).toMatchObject([{ name: 'Dune' }, { name: 'Infini', sizeMl: 30 }]);
+});
+
+it('reports an acquired date in the future, and keeps it in the notes', async () => {
+  const { fragrances } = await preview('House,Name,Bought\nDior,Dune,2062-01-01');
+  expect(fragrances).toMatchObject([{ acquiredOn: null, notes: 'Bought: 2062-01-01' }]);
+});
+
+it('takes no formula’s error for a name', async () => {
+  const { fragrances, problems } = await preview('House,Name\nDior,Dune\nDior,#WERT!');
+  expect(fragrances).toHaveLength(1);
+  expect(problems).toContainEqual(expect.objectContaining({ row: 3, outcome: 'skipped' }));
+});
+
+describe('a wear log', () => {
+  const worn = ({ wears }: { wears: any[] }) =>
+    wears.map(({ layers }) => layers.map(({ name }: any) => name).join(' | '));
+
+  it.each(['AM,PM', 'SOTD,SOTE', 'Morning scent,Evening scent'])(
+    'has a wear under each of %s',
+    async (headings) => {
+      const report = await preview(
+        `Date,${headings},Sprays,Rating\n2026-01-05,Dior Dune,Creed Viking,5,4\n2026-01-06,Dior Homme,,,`,
+      );
+      expect(worn(report)).toEqual(['Dune', 'Viking', 'Homme']);
+      expect(report.wears.slice(0, 2)).toMatchObject([
+        { rating: 4, layers: [{ sprays: 5 }] },
+        { rating: null, layers: [{ sprays: 3 }] },
+      ]);
+    },
+  );
+
+  it('takes no evening’s plans for a scent', async () => {
+    expect(worn(await preview('Date,Fragrance,Evening\n2026-01-05,Dune,Dinner'))).toEqual(['Dune']);
+  });
+
+  it('keeps a name with a plus whole where layers have columns', async () => {
+    const file = 'Date,Scent 1,Scent 2\n2026-01-05,Escentric - Molecule 01 + Iris,Dior - Dune';
+    expect(worn(await preview(file))).toEqual(['Molecule 01 + Iris | Dune']);
+  });
+
+  it('has its times read as Germans write them', async () => {
+    const { problems } = await preview(
+      'Datum;Uhrzeit;Duft;Sprüher\n13.03.2026;7.30 Uhr;Dune;2\n14.03.2026;19 Uhr;Dune;2',
+    );
+    expect(problems).toEqual([]);
+  });
+
+  it('reports no change to a row that is not imported', async () => {
+    const { problems } = await preview('Date,Name,Rating\n2026-01-05,Dune + Dune,4.5');
+    expect(problems).toMatchObject([{ row: 2, outcome: 'skipped' }]);
+  });
+});
