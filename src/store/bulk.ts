@@ -67,7 +67,7 @@ export async function readRows<Row>(
   const rows: Row[] = [];
   for (let after = 0; ;) {
     const [json, last] = await db.get<[string, number]>(sql`
-      select json_group_array(json(item)), max(position) from (
+      select '[' || coalesce(group_concat(item), '') || ']', max(position) from (
         select rowid as position, ${row} as item from ${table}
         where rowid > ${after} order by rowid limit ${BATCH_SIZE})`);
     const batch = JSON.parse(json) as Row[];

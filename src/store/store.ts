@@ -25,14 +25,17 @@ export interface Store {
   /** One transaction, announced once to subscribers when it has committed. */
   write<Result>(command: (tx: Db, moment: Moment) => Promise<Result>): Promise<Result>;
   subscribe(onChange: () => void): () => void;
-  /** Empties the write-ahead log, in which old versions of pages linger. */
+  /** Empties the write-ahead log, in which old pages linger. If it can't, a later one will. */
   checkpoint(): Promise<void>;
   close(): Promise<void>;
 }
 
-// Deleted text is overwritten, so that erasing leaves nothing in the file.
+// Each page is a file operation of its own, so large ones make a restore several times faster. A
+// short log is quick to replay at launch. Deleted text is overwritten, so that erasing leaves none.
 const PRAGMAS = `
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
+  PRAGMA wal_autocheckpoint = 200;
   PRAGMA journal_size_limit = 0;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
@@ -97,7 +100,9 @@ export async function openStore(name: string, device: Device): Promise<Store> {
       return () => listeners.delete(onChange);
     },
     checkpoint: () =>
-      queue.exclusive(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
+      queue
+        .exclusive(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'))
+        .catch(() => undefined),
     close: () => queue.exclusive(() => connection.closeAsync()),
   };
 }

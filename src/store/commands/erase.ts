@@ -13,7 +13,5 @@ export async function eraseAllData(store: Store): Promise<void> {
     for (const table of [undoCopyParts, undoCopies, deviceState]) await tx.delete(table);
   });
   sweepCachedFiles();
-  // Old pages stay in the log and the file until a checkpoint. If this one fails, the data is
-  // erased all the same, and SQLite's next checkpoint overwrites them.
-  await store.checkpoint().catch(() => undefined);
+  await store.checkpoint();
 }

@@ -57,6 +57,16 @@ async function keepCopy(
   return copy!.id;
 }
 
+/** The log of a large write would be replayed at each launch, so it is emptied afterwards. */
+async function writeInBulk<Result>(
+  store: Store,
+  command: (tx: Db, moment: Moment) => Promise<Result>,
+): Promise<Result> {
+  const result = await store.write(command);
+  await store.checkpoint();
+  return result;
+}
+
 export interface UndoableChange {
   action: UndoableAction;
   /** Runs inside the transaction, on the data as it is then. */
@@ -67,7 +77,7 @@ export interface UndoableChange {
 /** Keeps a copy of the data and changes it, in one transaction. Returns the copy's id. */
 export function changeWithUndo(store: Store, change: UndoableChange): Promise<number> {
   const { action, plan, onProgress = unwatched } = change;
-  return store.write(async (tx, moment) => {
+  return writeInBulk(store, async (tx, moment) => {
     const current = await readDatasetWatched(tx, share(onProgress, 0, 0.2));
     const changes = await plan(current, moment);
     const stamp = { action, createdAt: moment.now };
@@ -93,7 +103,7 @@ export function replaceWithUndo(
   data: Dataset,
   onProgress: OnProgress = unwatched,
 ): Promise<RestoreOutcome> {
-  return store.write(async (tx, { now: createdAt }) => {
+  return writeInBulk(store, async (tx, { now: createdAt }) => {
     const current = await readDatasetWatched(tx, share(onProgress, 0, 0.2));
     const differences = differencesBetween(current, data);
     const copyId = await keepCopy(tx, current, { action, createdAt }, share(onProgress, 0.2, 0.4));
