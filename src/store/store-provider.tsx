@@ -37,12 +37,12 @@ function createQueries(store: Store): QueryClient {
   return queries;
 }
 
-/** A tab that has just closed can hold the files a little longer than its lock. */
+/** A tab that has just closed, or the app before Android remounted it, may still hold the files. */
 async function openWhenReleased(attemptsLeft = 5): Promise<Store> {
   try {
     return await openStore(DATABASE_NAME, { now, newId, zone: deviceZone });
   } catch (error) {
-    if (attemptsLeft === 0 || !/access handle/i.test(String(error))) throw error;
+    if (attemptsLeft === 0 || !/access handle|database is locked/i.test(String(error))) throw error;
     await new Promise((resolve) => setTimeout(resolve, 300));
     return openWhenReleased(attemptsLeft - 1);
   }

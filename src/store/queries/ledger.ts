@@ -7,7 +7,7 @@ import type { Amount, LedgerEntry } from '@/domain/model';
 
 import type { Db } from '../driver';
 import { fragrances, ledgerEntries, wearLayers, wears } from '../schema';
-import { findEntry, getHistory } from './history';
+import { readChain } from './chain';
 import type { Page } from './page';
 import { balance, fragranceSummary, type FragranceSummary } from './summary';
 
@@ -73,22 +73,15 @@ export interface OtherSide {
   entry: LedgerEntry;
 }
 
-async function correctionChain(
-  db: Db,
-  id: string,
-  end: 'root' | 'tip',
-): Promise<Chain | undefined> {
-  const entry = await findEntry(db, id);
-  if (!entry || entry.wearLayerId) return undefined;
-  const { entries } = await getHistory(db, entry.fragranceId);
-  return chainsOf(entries).find((chain) => chain[end].id === id);
+async function chainAt(db: Db, id: string, end: 'root' | 'tip'): Promise<Chain | undefined> {
+  return chainsOf(await readChain(db, id)).find((chain) => chain[end].id === id);
 }
 
 /** The other container of a decant, if reversing this entry alone would leave the two at odds. */
 export async function getOtherSide(db: Db, entryId: string): Promise<OtherSide | null> {
-  const chain = await correctionChain(db, entryId, 'tip');
+  const chain = await chainAt(db, entryId, 'tip');
   if (chain?.root.cause !== 'decant' || !chain.root.linkedEntryId) return null;
-  const other = await correctionChain(db, chain.root.linkedEntryId, 'root');
+  const other = await chainAt(db, chain.root.linkedEntryId, 'root');
   if (!other || other.counts !== chain.counts) return null;
   const fragrance = await db
     .select(fragranceSummary)

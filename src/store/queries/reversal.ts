@@ -5,7 +5,7 @@ import type { Amount, LedgerEntry } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 
 import type { Db } from '../driver';
-import { getHistory } from './history';
+import { getReversalHistory } from './chain';
 import { getOtherSide, type OtherSide } from './ledger';
 
 export interface ReversalPreview {
@@ -15,13 +15,11 @@ export interface ReversalPreview {
 }
 
 /** Null for a correction that can no longer be reversed. */
-export async function previewReversal(
-  db: Db,
-  { id, fragranceId, at, delta, wearLayerId }: LedgerEntry,
-): Promise<ReversalPreview | null> {
+export async function previewReversal(db: Db, entry: LedgerEntry): Promise<ReversalPreview | null> {
+  const { id, at, delta, wearLayerId } = entry;
   // Spares the commonest case the reading of a long history.
   if (wearLayerId) return { change: negate(delta), otherSide: null };
-  const history = await getHistory(db, fragranceId);
+  const history = await getReversalHistory(db, entry);
   try {
     const change = balanceOf(handReversal(history, id, at));
     return { change, otherSide: await getOtherSide(db, id) };
