@@ -1,4 +1,4 @@
-import { addDays, dayAsUtc, daysBetween } from './days';
+import { addDays, dayAsUtc, daysBetween, startOfMonth } from './days';
 import type { Day } from './model';
 
 export type CalendarSpan = 'week' | 'month';
@@ -12,12 +12,6 @@ export function sameMonth(a: Day, b: Day): boolean {
 /** `firstWeekday` is 0 for Sunday. */
 function startOfWeek(day: Day, firstWeekday: number): Day {
   return addDays(day, -((dayAsUtc(day).getUTCDay() - firstWeekday + WEEK) % WEEK));
-}
-
-function startOfMonth(day: Day, monthsLater = 0): Day {
-  const date = dayAsUtc(day);
-  date.setUTCMonth(date.getUTCMonth() + monthsLater, 1);
-  return date.toISOString().slice(0, 10);
 }
 
 /** The whole weeks that cover the week or month of `day`. */

@@ -1,8 +1,8 @@
 import type { Day, Instant } from './model';
 import type { Zone } from './moment';
 
-const MINUTE = 60_000;
-const DAY = 86_400_000;
+export const MINUTE = 60_000;
+export const DAY = 86_400_000;
 
 /** What the wall calendar and clock showed. `time` is HH:mm. */
 export interface LocalTime {
@@ -40,6 +40,16 @@ export function isDay(text: string): boolean {
 
 export function addDays(day: Day, count: number): Day {
   return localTime(dayAsUtc(day).getTime() + count * DAY, 0).day;
+}
+
+export function yearOf(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
+export function startOfMonth(day: Day, monthsLater = 0): Day {
+  const date = dayAsUtc(day);
+  date.setUTCMonth(date.getUTCMonth() + monthsLater, 1);
+  return date.toISOString().slice(0, 10);
 }
 
 export function daysBetween(from: Day, to: Day): number {

@@ -7,7 +7,7 @@ import { RuleError } from './rule-error';
 import { cleanText, codePointLength, matchKey } from './text';
 
 export const MAX_LAYERS = 3;
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 export const MAX_NOTES_LENGTH = 2000;
 
 export interface NumberField extends NumberRule {
@@ -92,7 +92,7 @@ export const fields = {
     ),
 };
 
-export function numberMessage(problem: NumberProblem, typed: string, field: NumberField): string {
+function numberMessage(problem: NumberProblem, typed: string, field: NumberField): string {
   switch (problem) {
     case 'notANumber':
       return field.decimals ? 'Enter a number, such as 7.5.' : 'Enter a whole number.';

@@ -1,8 +1,7 @@
+import { DAY, MINUTE } from '@/domain/days';
 import type { Instant } from '@/domain/model';
 import type { Zone } from '@/domain/moment';
 
-const MINUTE = 60_000;
-const DAY = 86_400_000;
 /** Building a formatter is slow, and an import asks for thousands of offsets. */
 const RECHECK_MS = 1000;
 

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { Text, type Tone } from './text';
+import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius } from './tokens';
 
 interface BadgeProps {
   label: string;
-  tone?: Tone;
   /** For a badge on a selected row, whose colour it would otherwise share. */
   onSelected?: boolean;
 }
 
-export function Badge({ label, tone = 'ink', onSelected }: BadgeProps): ReactElement {
+export function Badge({ label, onSelected }: BadgeProps): ReactElement {
   const styles = useStyles();
   return (
-    <Text preset="caption" tone={tone} style={[styles.badge, onSelected && styles.onSelected]}>
+    <Text preset="caption" tone="ink" style={[styles.badge, onSelected && styles.onSelected]}>
       {label}
     </Text>
   );

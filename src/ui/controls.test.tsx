@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { press } from '@test/steps';
 import { toast as burntToast } from 'burnt';
 import * as expo from 'expo';
 import { useState } from 'react';
@@ -19,8 +20,6 @@ jest.mock('expo', () => ({
 }));
 jest.useFakeTimers();
 
-const press = async (name: string, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const swipe = (actionName: string) =>
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 

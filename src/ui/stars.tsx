@@ -10,6 +10,7 @@ import { Touchable } from './touchable';
 
 const RATINGS = [1, 2, 3, 4, 5];
 const CELL = 24;
+const LABEL = 'Rating';
 
 function starPath(from: number, to: number): string {
   let path = '';
@@ -51,23 +52,22 @@ export const Stars = memo(function Stars({
 });
 
 interface StarsInputProps {
-  label?: string;
   value: number | null;
   /** Pressing the chosen star again clears the rating. */
   onChange: (rating: number | null) => void;
 }
 
-export function StarsInput({ label = 'Rating', value, onChange }: StarsInputProps): ReactElement {
+export function StarsInput({ value, onChange }: StarsInputProps): ReactElement {
   function step(by: 1 | -1): void {
     const next = Math.min(RATINGS.length, Math.max(0, (value ?? 0) + by)) || null;
     if (next !== value) onChange(next);
   }
   return (
     <Row spread style={styles.line}>
-      <Text preset="label">{label}</Text>
+      <Text preset="label">{LABEL}</Text>
       <View
-        {...(Platform.OS === 'web' && { role: 'radiogroup', 'aria-label': label })}
-        {...adjustable(label, value ? `${value} of 5 stars` : 'Not rated', step)}
+        {...(Platform.OS === 'web' && { role: 'radiogroup', 'aria-label': LABEL })}
+        {...adjustable(LABEL, value ? `${value} of 5 stars` : 'Not rated', step)}
         style={styles.stars}
       >
         {RATINGS.map((rating) => (

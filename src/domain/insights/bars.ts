@@ -1,6 +1,6 @@
-import { addDays } from '../days';
+import { addDays, startOfMonth, yearOf } from '../days';
 import type { Day } from '../model';
-import { newYearsDay, yearOf, type Period, type Scope } from './period';
+import { newYearsDay, type Period, type Scope } from './period';
 
 export type BarUnit = 'day' | 'month';
 
@@ -17,18 +17,15 @@ export function barUnit(period: Period): BarUnit {
 }
 
 export function barStart(day: Day, unit: BarUnit): Day {
-  return unit === 'day' ? day : `${day.slice(0, 8)}01`;
+  return unit === 'day' ? day : startOfMonth(day);
 }
 
 function monthNumber(day: Day): number {
   return yearOf(day) * MONTHS + Number(day.slice(5, 7)) - 1;
 }
 
-function monthStarts(first: number, count: number): Day[] {
-  return Array.from({ length: count }, (_, index) => {
-    const year = newYearsDay(Math.floor((first + index) / MONTHS)).slice(0, 4);
-    return `${year}-${String(((first + index) % MONTHS) + 1).padStart(2, '0')}-01`;
-  });
+function monthStarts(first: Day, count: number): Day[] {
+  return Array.from({ length: count }, (_, index) => startOfMonth(first, index));
 }
 
 function barStarts({ period, today }: Scope, firstWorn: Day): Day[] {
@@ -36,11 +33,11 @@ function barStarts({ period, today }: Scope, firstWorn: Day): Day[] {
     case 'days':
       return Array.from({ length: period.count }, (_, n) => addDays(today, n + 1 - period.count));
     case 'year':
-      return monthStarts(period.year * MONTHS, MONTHS);
+      return monthStarts(newYearsDay(period.year), MONTHS);
     case 'all': {
       // A year at least, so that a new diary is not one bar as wide as the screen.
       const count = Math.max(MONTHS, monthNumber(today) - monthNumber(firstWorn) + 1);
-      return monthStarts(monthNumber(today) - count + 1, count);
+      return monthStarts(startOfMonth(today, 1 - count), count);
     }
   }
 }

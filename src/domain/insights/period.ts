@@ -1,4 +1,4 @@
-import { addDays } from '../days';
+import { addDays, yearOf } from '../days';
 import type { Day } from '../model';
 
 export const DAY_COUNTS = [7, 30, 90] as const;
@@ -20,10 +20,6 @@ export interface Scope {
 export interface DayRange {
   from: Day | null;
   to: Day | null;
-}
-
-export function yearOf(day: Day): number {
-  return Number(day.slice(0, 4));
 }
 
 export function newYearsDay(year: number): Day {

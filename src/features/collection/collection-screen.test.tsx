@@ -3,9 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { prepareApp } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';
+import { press } from '@test/steps';
 
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const labels = () =>
   screen.queryAllByTestId('fragrance-row').map((row) => row.props.accessibilityLabel as string);
 

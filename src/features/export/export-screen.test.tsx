@@ -3,8 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { prepareApp } from '@test/device';
 import { deviceFiles } from '@test/fakes/files';
 import { renderApp } from '@test/render-app';
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+import { press } from '@test/steps';
 
 beforeEach(async () => {
   await prepareApp(async (device) => device.wear({ [await device.add()]: 4 }));

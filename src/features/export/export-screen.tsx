@@ -6,7 +6,7 @@ import { useGoBack } from '@/features/shell/use-go-back';
 import { shareFile } from '@/platform/files';
 import { nextPaint } from '@/platform/next-paint';
 import { useToday } from '@/platform/use-clock';
-import { countExported } from '@/store/queries/export';
+import { getTotals } from '@/store/queries/totals';
 import { useFormat, useSettings } from '@/store/settings-provider';
 import { useStore } from '@/store/store-provider';
 import { useLiveQuery } from '@/store/use-live-query';
@@ -33,7 +33,7 @@ export function ExportScreen(): ReactElement {
   const format = useFormat();
   const { accent } = useColors();
   const options = { today: useToday(), together: useSettings().countScentsTogether, format };
-  const counts = useLiveQuery(countExported);
+  const counts = useLiveQuery(getTotals);
   const [busy, setBusy] = useState<ExportKind | null>(null);
   const [outcome, setOutcome] = useState<Outcome>(null);
 

@@ -1,15 +1,11 @@
 import { prepareApp } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press, type } from '@test/steps';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
 import * as appInfo from '@/platform/app-info';
-
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('the default spray refuses a wrong rate, keeps it as typed, and takes a comma', async () => {
   await renderApp('/settings');

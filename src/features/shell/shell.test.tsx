@@ -5,13 +5,11 @@ import { prepareApp } from '@test/device';
 import { failStatement, recordStatements } from '@test/fakes/sqlite';
 import { databaseFile } from '@test/node-sqlite';
 import { renderApp } from '@test/render-app';
+import { press } from '@test/steps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { DATABASE_NAME } from '@/store/store';
-
-const press = async (name: string, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 test('a link to nowhere offers the way home', async () => {
   await renderApp('/no/such/page');

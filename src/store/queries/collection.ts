@@ -13,6 +13,7 @@ import {
   balance,
   capacity,
   fragranceSummary,
+  goneLast,
   lastWornAt,
   tracked,
   type FragranceSummary,
@@ -31,7 +32,6 @@ export interface CollectionFilter {
 }
 
 const byName = [asc(fragrances.houseKey), asc(fragrances.nameKey), asc(fragrances.id)];
-const goneLast = sql`${fragrances.status} <> 'owned'`;
 
 const ORDERS = {
   house: byName,

@@ -67,7 +67,3 @@ export async function readSummaryFacts(
     allTime: await figures({ kind: 'all' }),
   };
 }
-
-export async function countExported(db: Db): Promise<{ fragrances: number; wears: number }> {
-  return { fragrances: await db.$count(fragrances), wears: await db.$count(wears) };
-}

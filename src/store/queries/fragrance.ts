@@ -6,7 +6,7 @@ import { matchKey } from '@/domain/text';
 import type { Db } from '../driver';
 import { fragranceRecord } from '../records';
 import { fragrances, wearLayers } from '../schema';
-import { fragranceSummary, type FragranceSummary } from './summary';
+import { fragranceSummary, goneLast, type FragranceSummary } from './summary';
 
 export interface FragranceDetail extends Fragrance, FragranceSummary {
   wearCount: number;
@@ -51,5 +51,5 @@ export async function listSameScent(
         ne(fragrances.id, id),
       ),
     )
-    .orderBy(sql`${fragrances.status} <> 'owned'`, asc(fragrances.createdAt));
+    .orderBy(goneLast, asc(fragrances.createdAt));
 }

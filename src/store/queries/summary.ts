@@ -31,7 +31,7 @@ export const tracked = sql`case
 export const lastWornAt = sql<Instant | null>`(
   select max(l.wornAt) from wear_layers l where l.fragranceId = fragrances.id)`;
 
-export const lastWornDay = sql<Day | null>`(
+const lastWornDay = sql<Day | null>`(
   select l.day from wear_layers l where l.fragranceId = fragrances.id
   order by l.wornAt desc limit 1)`;
 
@@ -42,6 +42,9 @@ export const usualSprays = sql<number>`coalesce((
     order by l.wornAt desc limit 5) recent
   group by recent.sprays order by count(*) desc, max(recent.wornAt) desc limit 1),
   ${sql.raw(String(DEFAULT_SPRAYS))})`;
+
+/** As an order: what is owned comes first. */
+export const goneLast = sql`${fragrances.status} <> 'owned'`;
 
 type Shown = 'id' | 'house' | 'name' | 'concentration' | 'format' | 'size' | 'status' | 'sprayRate';
 

@@ -4,17 +4,20 @@ import { matchKey } from '@/domain/text';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../driver';
+import { readJson } from './read-json';
 
 // The person's own words, the most used first, in one spelling each.
 
 /** Those of the whole collection, or of the fragrances in `ids`. */
-export async function listTags(db: Db, ids?: string[]): Promise<string[]> {
-  const [tags] = await db.get<[string]>(sql`
+export function listTags(db: Db, ids?: string[]): Promise<string[]> {
+  return readJson(
+    db,
+    sql`
     select json_group_array(tag) from (
       select min(tag.value) as tag from fragrances f, json_each(f.tags) tag
       where ${ids ? isAmong(sql`f.id`, ids) : sql`true`}
-      group by f.tagKeys->>tag.key order by count(*) desc, 1)`);
-  return JSON.parse(tags) as string[];
+      group by f.tagKeys->>tag.key order by count(*) desc, 1)`,
+  );
 }
 
 /** Houses that hold the typed text, those that start with it first. */

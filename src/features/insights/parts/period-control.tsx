@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import {
-  DAY_COUNTS,
-  periodFromKey,
-  periodKey,
-  yearOf,
-  type Period,
-} from '@/domain/insights/period';
+import { yearOf } from '@/domain/days';
+import { DAY_COUNTS, periodFromKey, periodKey, type Period } from '@/domain/insights/period';
 import type { Day } from '@/domain/model';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';

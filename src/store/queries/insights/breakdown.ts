@@ -5,7 +5,8 @@ import type { Scope } from '@/domain/insights/period';
 import { compareText } from '@/domain/text';
 
 import type { Db } from '../../driver';
-import { layerInPeriod, readJson, wearInPeriod } from './scope';
+import { readJson } from '../read-json';
+import { layerInPeriod, wearInPeriod } from './scope';
 
 /**
  * A wear counts once for a house, however many of its layers come from there. Telling that takes a

@@ -13,7 +13,8 @@ import type { Day } from '@/domain/model';
 
 import type { Db } from '../../driver';
 import type { Page } from '../page';
-import { layerInPeriod, readJson, scentFields, siblings, wearInPeriod } from './scope';
+import { readJson } from '../read-json';
+import { layerInPeriod, scentFields, siblings, wearInPeriod } from './scope';
 
 const AFTER_ANY_DAY = '9999-99-99';
 

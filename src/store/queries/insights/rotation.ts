@@ -10,7 +10,8 @@ import type { Scope } from '@/domain/insights/period';
 
 import type { Db } from '../../driver';
 import type { Page } from '../page';
-import { layerInPeriod, readJson, scentFields, siblings, wearInPeriod } from './scope';
+import { readJson } from '../read-json';
+import { layerInPeriod, scentFields, siblings, wearInPeriod } from './scope';
 
 /** The table `owned`: a row for each scent that has an owned container. */
 function owned(scope: Scope): SQL {

@@ -1,13 +1,9 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 
-import { dayAsUtc } from '@/domain/days';
+import { DAY, dayAsUtc } from '@/domain/days';
 import { rangeOf, type Scope } from '@/domain/insights/period';
 
-import type { Db } from '../../driver';
-
 // The pieces of SQL that the figures share. `w` is a wear, `l` a layer and `f` a fragrance.
-
-const DAY = 86_400_000;
 
 export function wearInPeriod(scope: Scope): SQL {
   const { from, to } = rangeOf(scope);
@@ -52,9 +48,3 @@ export function siblings({ together }: Scope): SQL {
 export const scentFields = sql`
   'id', f.id, 'house', f.house, 'name', f.name, 'concentration', f.concentration,
   'format', f.format, 'containers', max(1, (select count(*) from siblings where scentId = f.id))`;
-
-/** Runs a query whose one value is JSON, so that a result crosses the bridge as one string. */
-export async function readJson<Result>(db: Db, query: SQL): Promise<Result> {
-  const [json] = await db.get<[string]>(query);
-  return JSON.parse(json) as Result;
-}
