@@ -1,12 +1,10 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { localTimeIn, type LocalTime } from '@/domain/days';
+import { localTimeIn, MINUTE, type LocalTime } from '@/domain/days';
 import type { Day } from '@/domain/model';
 
 import { deviceZone, now } from './clock';
-
-const MINUTE = 60_000;
 
 /** Timers stop in the background, so coming back to the front is a tick as well. */
 function onEachMinute(tick: () => void): () => void {

@@ -5,7 +5,7 @@ const MB = 1024 * 1024;
 export const MAX_FILE_BYTES = 20 * MB;
 export const MAX_UNPACKED_BYTES = 200 * MB;
 export const MAX_ROWS = 100_000;
-export const MAX_COLUMNS = 200;
+const MAX_COLUMNS = 200;
 /** How far down a sheet the headings may stand, under titles and empty rows. */
 export const HEADING_SEARCH_ROWS = 30;
 

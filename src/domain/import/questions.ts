@@ -1,7 +1,4 @@
-export interface Option<Value extends string = string> {
-  value: Value;
-  label: string;
-}
+import type { Option } from '../options';
 
 export interface Question<Value extends string = string> {
   id: string;
@@ -16,10 +13,6 @@ export type Answers = Readonly<Record<string, string>>;
 
 /** Gives the answer, or the assumption. However many cells ask, the person is asked once. */
 export type Ask = <Value extends string>(question: Question<Value>) => Value;
-
-export function optionsOf<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
-}
 
 export function inquiry(answers: Answers): { ask: Ask; asked(): Question[] } {
   const questions = new Map<string, Question>();

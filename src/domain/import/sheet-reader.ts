@@ -1,12 +1,13 @@
 import { unguardFormula } from '../export/formula-guard';
 import type { Day } from '../model';
+import { optionsOf } from '../options';
 import { RuleError } from '../rule-error';
 import { cleanText } from '../text';
 import type { CellReader } from './cells/cell';
 import type { ImportDraft } from './draft';
 import { readHeading, type Heading } from './headings';
 import { quoted, type Problem } from './problems';
-import { optionsOf, type Ask } from './questions';
+import type { Ask } from './questions';
 import { remembered } from './remembered';
 import type { Role } from './roles';
 import type { Row } from './row';

@@ -1,6 +1,7 @@
 import { numberFields } from '../../fields';
+import { optionsOf } from '../../options';
 import type { Heading } from '../headings';
-import { optionsOf, type Ask } from '../questions';
+import type { Ask } from '../questions';
 import { remembered } from '../remembered';
 import { isCountWord } from '../vocabulary/value-words';
 import { shareOf, unreadable, type Cell, type CellReader } from './cell';

@@ -41,7 +41,7 @@ export function readOffset(text: string): number | null {
 }
 
 /** Takes a time of day off the end of a text. */
-export function splitClock(text: string): { rest: string; clock: Clock | null } {
+function splitClock(text: string): { rest: string; clock: Clock | null } {
   const match = CLOCK.exec(text);
   if (!match) return { rest: text, clock: null };
   const [, typedHour, minute = '00', half, utc, offset] = match;

@@ -1,4 +1,4 @@
-import { isDay } from '../../days';
+import { isDay, yearOf } from '../../days';
 import type { Day } from '../../model';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
@@ -39,7 +39,7 @@ export function looksLikeDate(text: string): boolean {
 /** `texts` are all the dates of the file: a single 3/19 settles the order of the rest. */
 export function dateReader(texts: readonly string[], today: Day, ask: Ask): CellReader<DateCell> {
   const spell = remembered(spellDate);
-  const thisYear = Number(today.slice(0, 4));
+  const thisYear = yearOf(today);
   let fileOrders = ORDERS;
   for (const text of new Set(texts)) {
     const readings = spell(text)?.readings;

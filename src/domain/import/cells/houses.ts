@@ -1,5 +1,6 @@
+import { optionsOf } from '../../options';
 import { quoted } from '../problems';
-import { optionsOf, type Ask } from '../questions';
+import type { Ask } from '../questions';
 import { remembered } from '../remembered';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import { wordKey } from '../vocabulary/word-table';

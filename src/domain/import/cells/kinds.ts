@@ -1,8 +1,9 @@
 import { CONCENTRATION_LABELS, STATUS_LABELS } from '../../labels';
 import type { Amount, Concentration, Format, Status } from '../../model';
+import { optionsOf } from '../../options';
 import { searchTerms } from '../../text';
 import { quoted } from '../problems';
-import { optionsOf, type Ask } from '../questions';
+import type { Ask } from '../questions';
 import {
   concentrationsOfWord,
   formatsOfWord,

@@ -1,8 +1,9 @@
 import { numberFields } from '../../fields';
 import type { Amount } from '../../model';
+import { optionsOf } from '../../options';
 import type { Heading } from '../headings';
 import { quoted } from '../problems';
-import { optionsOf, type Ask } from '../questions';
+import type { Ask } from '../questions';
 import { remembered } from '../remembered';
 import type { Unit } from '../vocabulary/heading-words';
 import { isLevelWord, isUsedWord, levelsOfWord } from '../vocabulary/value-words';

@@ -1,8 +1,9 @@
 import { ML_PER_FL_OZ, NOMINAL_SIZES } from '../../amounts';
 import { numberFields } from '../../fields';
 import type { Amount, Format, SprayRate } from '../../model';
+import { optionsOf } from '../../options';
 import { quoted } from '../problems';
-import { optionsOf, type Ask } from '../questions';
+import type { Ask } from '../questions';
 import type { Unit } from '../vocabulary/heading-words';
 import { formatsOfWord } from '../vocabulary/value-words';
 import { unreadable, type Cell, type CellReader } from './cell';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { ImportDraft } from '@/domain/import/draft';
 import { guessLayout } from '@/domain/import/guess-layout';
-import { optionsOf } from '@/domain/import/questions';
 import { layoutGap, withRole } from '@/domain/import/roles';
 import { columnName, columnTexts } from '@/domain/import/table';
+import { optionsOf } from '@/domain/options';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';

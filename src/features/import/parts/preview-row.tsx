@@ -118,8 +118,9 @@ interface Props {
 }
 
 export function PreviewRow({ item, typedName, onPress }: Props): ReactElement {
-  if (item.type === 'fragrance')
+  if (item.type === 'fragrance') {
     return <NewFragrance fragrance={item.fragrance} completes={item.completes} onPress={onPress} />;
+  }
   if (item.type === 'wear') return <NewWear wear={item.wear} onPress={onPress} />;
   if (item.type === 'present') {
     return (
