@@ -42,3 +42,11 @@ test('days and times are shown as stored, whatever the device’s zone', () => {
   expect(format.time('23:30')).toBe('23:30');
   expect(formatter('en-US').time('23:30')).toMatch(/^11:30\sPM$/);
 });
+
+test('Arabic times, dates and numbers keep their place in a line, and others get no marks', () => {
+  const parts = (format) => [format.time('07:11'), format.fullDay('2026-03-10'), format.ml(40)];
+  for (const part of parts(formatter('ar-EG'))) expect(part).toMatch(/^\u200E\u2068.+\u2069$/);
+  for (const locale of ['en-US', 'de-DE', 'ja-JP']) {
+    expect(parts(formatter(locale)).join()).not.toMatch(/\p{Cf}/u);
+  }
+});

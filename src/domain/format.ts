@@ -42,6 +42,16 @@ export interface Formatter {
   time(time: string): string;
 }
 
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/**
+ * Keeps Arabic or Hebrew letters and digits in their place in an English line. The leading mark is
+ * for browsers, which take a line's direction from its first letter even inside an isolate.
+ */
+export function isolated(text: string): string {
+  return RIGHT_TO_LEFT.test(text) ? `\u200E\u2068${text}\u2069` : text;
+}
+
 const MAX_REMEMBERED = 2000;
 
 /** Intl is slow to build and to call, above all on Hermes, and a list repeats its values. */
@@ -69,7 +79,9 @@ export function createFormatter({ locale, uses24HourClock }: Region, unit: Volum
   const number: Formatter['number'] = cached(
     (value, maximumFractionDigits = 2, minimum = 0) =>
       (value < 0 ? '−' : '') +
-      numbers({ maximumFractionDigits, minimumFractionDigits: minimum }).format(Math.abs(value)),
+      isolated(
+        numbers({ maximumFractionDigits, minimumFractionDigits: minimum }).format(Math.abs(value)),
+      ),
   );
   const count: Formatter['count'] = (value, noun, plural = `${noun}s`) =>
     `${number(value)} ${value === 1 ? noun : plural}`;
@@ -81,7 +93,9 @@ export function createFormatter({ locale, uses24HourClock }: Region, unit: Volum
     return number(Number(ounces.toFixed(decimals)), decimals, decimals);
   };
   const volume: Formatter['volume'] = (amount) => `${figure(amount)} ${unitLabel}`;
-  const date: Formatter['date'] = cached((day, style) => dates(style).format(dayAsUtc(day)));
+  const date: Formatter['date'] = cached((day, style) =>
+    isolated(dates(style).format(dayAsUtc(day))),
+  );
   const fullDay: Formatter['fullDay'] = (day) =>
     date(day, { day: 'numeric', month: 'short', year: 'numeric' });
 
@@ -119,8 +133,10 @@ export function createFormatter({ locale, uses24HourClock }: Region, unit: Volum
       return `${count(Math.floor(days / 365.25), 'year')} ago`;
     },
     time: (time) =>
-      dates({ hour: 'numeric', minute: '2-digit', hourCycle }).format(
-        new Date(`2000-01-01T${time}:00Z`),
+      isolated(
+        dates({ hour: 'numeric', minute: '2-digit', hourCycle }).format(
+          new Date(`2000-01-01T${time}:00Z`),
+        ),
       ),
   };
 }

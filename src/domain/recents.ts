@@ -1,6 +1,6 @@
 import type { Fragrance } from './model';
 
-const MAX_RECENTS = 8;
+export const MAX_RECENTS = 8;
 const DOSES_COMPARED = 5;
 
 export interface RecentLayer extends Pick<Fragrance, 'house' | 'name' | 'format'> {

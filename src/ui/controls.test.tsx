@@ -38,6 +38,14 @@ describe('Stepper', () => {
     );
   }
 
+  test('it reads Arabic digits', async () => {
+    const onCommit = jest.fn();
+    await render(<Sprays onCommit={onCommit} />);
+    await fireEvent.changeText(screen.getByLabelText('Sprays'), '١٢');
+    await fireEvent(screen.getByLabelText('Sprays'), 'blur');
+    expect(onCommit.mock.calls).toEqual([[12]]);
+  });
+
   test('a screen reader steps it, up to its limit', async () => {
     const onCommit = jest.fn();
     await render(<Sprays onCommit={onCommit} />);

@@ -35,6 +35,27 @@ function wrapTab(dialog: HTMLElement, event: KeyboardEvent): void {
   }
 }
 
+declare const CloseWatcher: (new () => EventTarget & { destroy(): void }) | undefined;
+
+/** Runs `onBack` in place of going back, in browsers that allow it. Returns how to stop. */
+function takeOverBack(onBack: () => void): () => void {
+  const taken = new AbortController();
+  // Android's Back, which would otherwise quit the installed app from its first screen.
+  const watcher = typeof CloseWatcher === 'undefined' ? undefined : new CloseWatcher();
+  watcher?.addEventListener('close', onBack);
+  const cancelBack = (event: NavigateEvent): void => {
+    // The app's own steps through history are not user-initiated, so they pass.
+    if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    onBack();
+  };
+  window.navigation?.addEventListener('navigate', cancelBack, { signal: taken.signal });
+  return () => {
+    watcher?.destroy();
+    taken.abort();
+  };
+}
+
 /** Unlike the web's Modal, this frees the page as soon as the sheet starts to leave. */
 export function SheetWindow({ title, active, onClose, children }: SheetWindowProps): ReactElement {
   const ref = useRef<HTMLDivElement>(null);
@@ -63,6 +84,8 @@ export function SheetWindow({ title, active, onClose, children }: SheetWindowPro
     if (!ref.current || dialogs.at(-1) !== ref.current) return;
     if (event.key === 'Tab') wrapTab(ref.current, event);
     if (event.key === 'Escape' && !event.isComposing) {
+      // Or the close watcher would close a second sheet.
+      event.preventDefault();
       event.stopImmediatePropagation();
       onClose();
     }
@@ -72,6 +95,11 @@ export function SheetWindow({ title, active, onClose, children }: SheetWindowPro
     document.addEventListener('keydown', listener, true);
     return () => document.removeEventListener('keydown', listener, true);
   }, []);
+
+  const handleBack = useEffectEvent((): void => {
+    if (dialogs.at(-1) === ref.current) onClose();
+  });
+  useEffect(() => (active ? takeOverBack(() => handleBack()) : undefined), [active]);
 
   return createPortal(
     <div

@@ -1,13 +1,15 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useReducer, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useReducer, useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetPanel, type SheetProps } from './sheet-panel';
 import { SheetWindow } from './sheet-window';
+import { coverLastPress, TapShield } from './tap-shield';
 import { makeStyles } from './theme';
 import { radius, size, space } from './tokens';
 import { useOpenings } from './use-openings';
+import { useSheetCounted } from './use-sheet-hold';
 import { SLIDE_MS, useSheetPresence } from './use-sheet-presence';
 
 const HANDLE_HEIGHT = 20;
@@ -22,6 +24,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 function PresentSheet(props: SheetProps): ReactElement {
   const { open, title, onClose, full } = props;
   const styles = useStyles();
+  useSheetCounted();
   const opening = useOpenings(open);
   const sheet = useRef<BottomSheet>(null);
   const position = useSharedValue(-1);
@@ -30,6 +33,13 @@ function PresentSheet(props: SheetProps): ReactElement {
   const window = useWindowDimensions();
   const [room, setRoom] = useState(window.height - marginTop);
   const [drags, countDrag] = useReducer((count: number) => count + 1, 0);
+
+  // On opening, and on closing or being removed.
+  useLayoutEffect(() => {
+    if (!open) return;
+    coverLastPress();
+    return coverLastPress;
+  }, [open]);
 
   // A sheet that was dragged away comes back if its owner keeps it open.
   useEffect(() => {
@@ -75,6 +85,7 @@ function PresentSheet(props: SheetProps): ReactElement {
           </BottomSheetView>
         </BottomSheet>
       </View>
+      <TapShield />
     </SheetWindow>
   );
 }

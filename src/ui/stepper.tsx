@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
+import { parseNumber } from '@/domain/numbers';
 import { IconButton } from './icon-button';
 import { Input, useInputStyles } from './input';
 import { adjustable } from './keys';
@@ -8,6 +9,9 @@ import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
 import { scalable, typography } from './typography';
+
+// Past the stepper's own limits too, so that a step from 51 leads to 50.
+const ANY_COUNT = { decimals: 0, min: 0, max: Infinity };
 
 interface StepperProps {
   /** The name of the number field, such as "Sprays". */
@@ -40,7 +44,8 @@ export function Stepper({
   const box = useInputStyles();
   const { fontScale } = useWindowDimensions();
   const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
-  const count = /^\s*\d+\s*$/.test(value) ? Number(value) : undefined;
+  const typed = parseNumber(value, ANY_COUNT);
+  const count = 'value' in typed ? typed.value : undefined;
   const valid = count !== undefined && count >= min && count <= max;
   const editing = textAtFocus !== null;
   const problem = error ?? (valid || editing ? undefined : `Enter ${min} to ${max}.`);

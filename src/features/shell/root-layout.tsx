@@ -1,10 +1,17 @@
-import { DefaultTheme, SplashScreen, Stack, ThemeProvider as NavigationTheme } from 'expo-router';
+import {
+  DefaultTheme,
+  SplashScreen,
+  Stack,
+  ThemeProvider as NavigationTheme,
+  usePathname,
+} from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { sweepCachedFiles } from '@/platform/files';
 import { SettingsProvider, useSettings } from '@/store/settings-provider';
 import { StoreProvider } from '@/store/store-provider';
+import { TapArea, useTapShield } from '@/ui/tap-shield';
 import { useColors, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { PageTitle } from './parts/page-title';
@@ -31,11 +38,20 @@ export function RootLayout(): ReactElement {
 function App(): ReactElement {
   return (
     <Themed appearance={useSettings().appearance}>
-      <Screens />
+      <TapArea>
+        <Screens />
+      </TapArea>
+      <RouteShield />
       <ToastHost />
       {Platform.OS === 'web' && <PageTitle />}
     </Themed>
   );
+}
+
+/** Apart from the screens, so that a change of route renders only this. */
+function RouteShield(): null {
+  useTapShield(usePathname());
+  return null;
 }
 
 function Screens(): ReactElement {

@@ -133,3 +133,30 @@ test('a bottle and its decant are told apart', async () => {
     screen.getByRole('button', { name: 'Log Philosykos, Bottle, 4 sprays' }),
   ).toBeOnTheScreen();
 });
+
+test('midnight waits for an open sheet, and what was typed in it is saved', async () => {
+  await start(wornLastWeek());
+  await press(/^Log Philosykos/);
+  await press('Other', 'radio');
+  await fireEvent.changeText(await screen.findByLabelText('Longevity (hours)'), '7.5');
+
+  jest.setSystemTime(new Date('2026-03-10T23:59:30'));
+  await wait(61_000);
+  await press('Done');
+
+  await press(/^Philosykos, Yesterday/);
+  expect(await screen.findByRole('radio', { name: 'Other, 7.5 h' })).toBeOnTheScreen();
+});
+
+test('the spot of a press is covered for a moment, in a sheet’s own window too', async () => {
+  await start(wornLastWeek());
+  const find = await screen.findByRole('button', { name: 'Find…' });
+  await fireEvent(find, 'touchEndCapture', { nativeEvent: { pageX: 300, pageY: 200 } });
+  await fireEvent.press(find);
+
+  const shields = () => screen.queryAllByTestId('tap-shield', { includeHiddenElements: true });
+  expect(shields()).toHaveLength(2);
+  for (const shield of shields()) expect(shield).toHaveStyle({ left: 272, top: 172, width: 56 });
+  await wait(350);
+  expect(shields()).toHaveLength(0);
+});

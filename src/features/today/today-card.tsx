@@ -10,27 +10,30 @@ import { useCommands } from '@/store/use-commands';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Card } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { useTapShield } from '@/ui/tap-shield';
+import { useSheetHold } from '@/ui/use-sheet-hold';
 
 import { useCardStyles } from './parts/card-styles';
 import { cardView, choose, type Choice } from './parts/card-view';
 import { Invitation } from './parts/invitation';
 import { OpenWear } from './parts/open-wear';
 import { SpokenStatus } from './parts/spoken-status';
-import { TapShield } from './parts/tap-shield';
 import { UndoneLine } from './parts/undone-line';
 import { WearLine } from './parts/wear-line';
 import { YesterdaysWear } from './parts/yesterdays-wear';
 
+const SLEEPY_DOUBLE_TAP_MS = 500;
+
 /** While `hidden` it keeps its data, so it is back at once when a search ends. */
 export function TodayCard({ hidden }: { hidden: boolean }): ReactElement | null {
-  const today = useToday();
+  const today = useSheetHold(useToday());
   const data = useLiveQuery(getToday, today);
   return data && !hidden ? <DayCard key={today} today={today} data={data} /> : null;
 }
 
 function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
   const card = useCardStyles();
-  const morning = useClock(({ time }) => time < '12:00');
+  const morning = useSheetHold(useClock(({ time }) => time < '12:00'));
   const commands = useWearCommands();
   const { run } = useCommands();
   const [choice, setChoice] = useState<Choice>();
@@ -42,6 +45,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
   const wears = data.wears.filter(({ id }) => id !== undone?.wear.id);
   const { open, toRate, others } = cardView(wears, { today, morning, choice, ratedIds });
   const collapsed = open !== undefined && open.id === collapsedId;
+  useTapShield(`${open?.id} ${collapsed}`, SLEEPY_DOUBLE_TAP_MS);
 
   function show(id: string | null): void {
     setChoice(choose(id, wears));
@@ -124,7 +128,6 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
           <WearLine key={wear.id} wear={wear} today={today} onPress={() => show(wear.id)} />
         ))}
       <SpokenStatus message={open && open.id === loggedId ? 'Wear logged' : ''} />
-      <TapShield layout={`${open?.id} ${collapsed}`} />
       {commands.levelSheet}
     </Card>
   );

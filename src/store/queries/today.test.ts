@@ -35,6 +35,22 @@ test('the card gets the wears from yesterday on, with what is left, and the usua
   ]);
 });
 
+test('the newest owned fragrances fill up the recents', async () => {
+  const device = await openDevice();
+  const ids = [];
+  for (let n = 0; n < 10; n++) {
+    device.clock.now += 1000;
+    ids.push(await device.add({ name: `No. ${n}`, status: n === 8 ? 'sold' : 'owned' }));
+  }
+  await device.wear({ [ids[7]]: 5 });
+
+  const { recents } = await device.store.read((db) => getToday(db, '2026-03-10'));
+
+  expect(recents.map(({ layers }) => layers)).toMatchObject(
+    [7, 9, 6, 5, 4, 3, 2, 1].map((n) => [{ fragranceId: ids[n], sprays: n === 7 ? 5 : 3 }]),
+  );
+});
+
 test('it takes four statements, and none reads or sorts a whole table', async () => {
   const device = await openDevice();
   await device.load(sampleData({ fragrances: 50, wears: 300, now: device.clock.now }));

@@ -1,12 +1,12 @@
-import { gte, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, notInArray, sql } from 'drizzle-orm';
 
 import { addDays } from '@/domain/days';
 import type { Day, Wear, WearLayer } from '@/domain/model';
-import { recentsOf, type PastLayer, type Recent } from '@/domain/recents';
+import { MAX_RECENTS, recentsOf, type PastLayer, type Recent } from '@/domain/recents';
 
 import type { Db } from '../driver';
 import { parsed, wearRecord } from '../records';
-import { wears } from '../schema';
+import { fragrances, wears } from '../schema';
 import { listSummaries } from './collection';
 import { getDeviceState } from './preferences';
 import { usualSprays, type FragranceSummary } from './summary';
@@ -53,6 +53,19 @@ async function listLatestWears(db: Db, from: Day): Promise<TodayWear[]> {
   }));
 }
 
+/** Fills the places that recent wears leave, so that a first wear is one tap too. */
+async function listNewest(db: Db, recents: Recent[]): Promise<Recent[]> {
+  const { id, house, name, format, status, createdAt } = fragrances;
+  const offered = recents.flatMap(({ layers }) => layers.map((layer) => layer.fragranceId));
+  const rows = await db
+    .select({ fragranceId: id, house, name, format, sprays: usualSprays })
+    .from(fragrances)
+    .where(and(eq(status, 'owned'), notInArray(id, offered)))
+    .orderBy(desc(createdAt), desc(id))
+    .limit(MAX_RECENTS - recents.length);
+  return rows.map((layer) => ({ key: layer.fragranceId, layers: [layer] }));
+}
+
 async function listRecents(db: Db): Promise<Recent[]> {
   const rows = await db
     .select({
@@ -66,7 +79,8 @@ async function listRecents(db: Db): Promise<Recent[]> {
     .from(wears)
     .orderBy(...newestWearFirst)
     .limit(WEARS_FOR_RECENTS);
-  return recentsOf(rows.map((row) => row.layers));
+  const recents = recentsOf(rows.map((row) => row.layers));
+  return recents.length < MAX_RECENTS ? [...recents, ...(await listNewest(db, recents))] : recents;
 }
 
 export async function getToday(db: Db, today: Day): Promise<Today> {

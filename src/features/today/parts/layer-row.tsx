@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { stockState } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
@@ -15,6 +15,15 @@ import { scalable } from '@/ui/typography';
 
 const { min, max } = numberFields.sprays;
 
+const VESSEL_WIDTH = 40;
+const LETTER_WIDTH = 10.5;
+
+/** Room for the longest word. With less, the stepper drops below the name and no word is broken. */
+function widthFor(name: string): number {
+  const letters = Math.max(...name.split(/[\s-]/).map((word) => word.length));
+  return Math.max(128, VESSEL_WIDTH + letters * LETTER_WIDTH);
+}
+
 interface Props {
   layer: TodayLayer;
   /** Names the fragrance in the stepper's labels, where there are several. */
@@ -25,6 +34,7 @@ interface Props {
 
 export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Props): ReactElement {
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const [text, setText] = useState(String(sprays));
   const [saved, setSaved] = useState(sprays);
   const [saving, setSaving] = useState(0);
@@ -47,7 +57,10 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
   const left = balanceText(fragrance, format) + (fragrance.tracked ? ' left' : '');
   return (
     <Row gap="xs" style={styles.layer}>
-      <Row wrap={false} style={styles.scent}>
+      <Row
+        wrap={false}
+        style={[styles.scent, { flexBasis: scalable(widthFor(fragrance.name) * fontScale) }]}
+      >
         <FragranceVessel fragrance={fragrance} />
         <View style={styles.words}>
           <Text preset="meta">{fragrance.house}</Text>
@@ -75,6 +88,6 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
 const styles = StyleSheet.create({
   // Where the stepper drops below the name, it stays under the right thumb.
   layer: { justifyContent: 'flex-end' },
-  scent: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(128) },
+  scent: { flexGrow: 1, flexShrink: 1 },
   words: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -33,9 +34,11 @@ interface Props extends ControlsProps {
 }
 
 export function FilterSheet({ open, filters, onChange, onClose }: Props): ReactElement {
+  // The picker inside can lead to the fragrance form, which this sheet would cover.
+  const focused = useIsFocused();
   return (
     <Sheet
-      open={open}
+      open={open && focused}
       title="Filter"
       onClose={onClose}
       footer={
