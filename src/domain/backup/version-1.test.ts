@@ -5,6 +5,7 @@ import { balances, expectConsistent } from '@test/invariants';
 import { deleteWear, editWear } from '@/store/commands/wears';
 
 import { occasionId, reversalId } from '../ids';
+import { differencesBetween } from '../merge/differences';
 
 // Upper case and of no UUID version, as another program may write them.
 const uuid = (n: number) => `ABCDEF00-0000-0000-0000-${String(n).padStart(12, '0')}`;
@@ -142,4 +143,32 @@ test('files from before and after edits merge in any order', async () => {
     expectConsistent(await device.data());
     expect(await device.balance(bottle)).toBe(9940);
   }
+});
+
+describe.each([
+  ['in the file', 0, 1],
+  ['on the device', 1, 0],
+])('a wear deleted %s, with no tombstone', (_, first, second) => {
+  const files = [file(edited, 2), file([...edited, reversal(4, 3, 0.2)], null)];
+
+  test.each([
+    ['kept', [], 1, 9980],
+    ['deleted', [WEAR.toLowerCase()], 0, 10000],
+  ])('is %s with its deduction', async (_, deleted, wears, balance) => {
+    const device = await openDevice();
+    await device.load((await read(files[first])).data);
+    for (const index of [second, first, second]) {
+      await mergeInto(device, (await read(files[index])).data, { deleted });
+      const data = await device.data();
+      expectConsistent(data);
+      expect(data.wears).toHaveLength(wears);
+      expect(await device.balance(bottle)).toBe(balance);
+    }
+  });
+});
+
+test('an edited layer counts as a conflict, not as new', async () => {
+  const [before, after] = await Promise.all([read(file(worn, 4)), read(file(edited, 2))]);
+  const { added, edited: conflicts } = differencesBetween(before.data, after.data).layers;
+  expect([added.length, conflicts.length]).toEqual([0, 1]);
 });

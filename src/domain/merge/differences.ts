@@ -51,7 +51,11 @@ const sameRecord = (a: object, b: object): boolean =>
   sameContent(a, b) || sameContent(unstamped(a), unstamped(b));
 const sameWear = (a: Wear, b: Wear): boolean =>
   sameContent(a, b) || sameContent(shownOfWear(a), shownOfWear(b));
-const layersOf = ({ wears }: Dataset): Wear['layers'] => wears.flatMap(({ layers }) => layers);
+/** Every save gives a layer a new id, so it is known by its wear and its fragrance. */
+const layersOf = ({ wears }: Dataset): { id: string; sprays: number }[] =>
+  wears.flatMap(({ id, layers }) =>
+    layers.map(({ fragranceId, sprays }) => ({ id: id + fragranceId, sprays })),
+  );
 
 /** A record counts as edited only if a person could see the difference. */
 export function differencesBetween(before: Dataset, after: Dataset): Differences {

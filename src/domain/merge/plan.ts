@@ -5,6 +5,7 @@ import type { Moment } from '../moment';
 import { unwatched, type OnProgress } from '../progress';
 import { RuleError } from '../rule-error';
 import { compareBalances, type BalanceChange, type LevelDrift } from './balances';
+import { withImpliedDeletions } from './implied-deletions';
 import { droppedFrom, idsOfDropped, savedAgain, type Dropped } from './keep';
 import { mergeDatasets } from './merge';
 
@@ -42,11 +43,13 @@ function refusalOf(merged: Dataset): string | null {
 }
 
 export async function planMerge(
-  { device, backup }: Record<Side, Dataset>,
+  sides: Record<Side, Dataset>,
   deleted: MergeChoices['deleted'],
   moment: Moment,
   onProgress: OnProgress = unwatched,
 ): Promise<MergePlan> {
+  const device = withImpliedDeletions(sides.device, sides.backup);
+  const backup = withImpliedDeletions(sides.backup, sides.device);
   let merged = mergeDatasets(device, backup);
   await onProgress(0.3);
   const dropped = { device: droppedFrom(device, merged), backup: droppedFrom(backup, merged) };
