@@ -81,6 +81,14 @@ test('a tampered, foreign or huge file is refused and changes nothing', async ({
   expect(await dataOf(page)).toEqual(before);
 });
 
+test('a refusal is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  writeFileSync(fileNamed('empty.json'), '');
+  await chooseBackup(page, fileNamed('empty.json'));
+  await expect(page.getByText(/This file is empty/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a merge asks about deletions, shows its balances, and is undone after a restart', async ({
   page,
 }) => {

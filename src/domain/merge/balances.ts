@@ -87,6 +87,18 @@ export function compareBalances(
   return { balances, drifts };
 }
 
+/** The balances that move when `next` takes the place of `present`. */
+export function balancesBetween(present: Dataset, next: Dataset): BalanceChange[] {
+  const [old, fresh] = [historiesOf(present), historiesOf(next)];
+  return next.fragrances.flatMap((fragrance) => {
+    const history = old.get(fragrance.id);
+    if (!history) return [];
+    const before = balanceOf(history.entries);
+    const after = stockOf(fragrance, fresh.get(fragrance.id)!);
+    return after.tracked && after.balance !== before ? { fragrance, before, after } : [];
+  });
+}
+
 /** The balances that will really move, once the measured levels are kept or not. */
 export function balancesAfter(
   { balances, drifts }: { balances: BalanceChange[]; drifts: LevelDrift[] },

@@ -83,6 +83,8 @@ test('the empty Collection restores a backup', async () => {
   await shown('Restore complete');
   expect(filesIn()).toEqual([]);
   expect(await backedUpBalances()).toEqual([4980]);
+  await press('View collection');
+  expect(await screen.findByTestId('fragrance-row')).toBeOnTheScreen();
 });
 
 test('a damaged or oversized file is refused', async () => {
@@ -95,7 +97,7 @@ test('a damaged or oversized file is refused', async () => {
 
   deviceFiles.reads = [];
   willPick('backup.json', file, 200_000_001);
-  await press('Restore');
+  await press('Choose another file');
   await shown(/over 200 MB/);
   expect(deviceFiles.reads).toEqual([]);
   expect(await backedUpBalances()).toEqual([9960]);
@@ -147,4 +149,7 @@ test('a merge waits for an answer about deletions, and keeps a measured level un
   await press('Merge');
   await shown('Restore complete');
   expect(await backedUpBalances()).toEqual([7860]);
+
+  await press('Undo');
+  expect(await screen.findByLabelText(/from 78.60 ml to 80.00 ml/)).toBeOnTheScreen();
 });

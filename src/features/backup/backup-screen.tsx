@@ -28,7 +28,8 @@ const UNREADABLE = 'The file couldn’t be opened. If it is in a cloud folder, d
 
 export function BackupScreen(): ReactElement {
   const { restore } = useLocalSearchParams<{ restore?: string }>();
-  const goBack = useGoBack('/settings');
+  const [fromCollection] = useState(restore !== undefined);
+  const goBack = useGoBack(fromCollection ? '/' : '/settings');
   const format = useFormat();
   const job = useLongJob();
   const scroll = useRef<ScrollViewInstance>(null);
@@ -37,6 +38,7 @@ export function BackupScreen(): ReactElement {
 
   async function check(picking: Promise<PickedFile | null>): Promise<void> {
     setOutcome(null);
+    scroll.current?.scrollTo({ y: 0 });
     setPreview(
       await job.run('Checking the backup…', async (store, onProgress) =>
         previewRestore(store, (await picking)!.bytes, onProgress),
@@ -74,9 +76,18 @@ export function BackupScreen(): ReactElement {
   return (
     <Screen
       title="Backup & Restore"
-      back={{ label: 'Settings', onPress: goBack }}
+      back={{ label: fromCollection ? 'Collection' : 'Settings', onPress: goBack }}
+      footer={fromCollection && outcome && <Button label="View collection" onPress={goBack} />}
       scrollRef={scroll}
     >
+      {job.progress && <Progress {...job.progress} />}
+      {job.failure && (
+        <Notice
+          tone="error"
+          message={job.failure}
+          actions={[{ label: 'Choose another file', onPress: pickBackup }]}
+        />
+      )}
       {outcome === 'undone' ? (
         <Notice tone="success" title="Undone" message="Your data is as it was in that copy." />
       ) : (
@@ -95,8 +106,6 @@ export function BackupScreen(): ReactElement {
         <Text preset="callout" tone="secondary">
           You see what the file holds first, then choose to merge it or replace everything.
         </Text>
-        {job.progress && <Progress {...job.progress} />}
-        {job.failure && <Notice tone="error" message={job.failure} />}
         <Button
           label="Restore"
           icon="restore"

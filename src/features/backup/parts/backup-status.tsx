@@ -22,7 +22,7 @@ export function BackupStatus(): ReactElement {
 
   const age = at !== null && format.daysAgo(localTimeIn(deviceZone, at).day, today).toLowerCase();
   const detail = !age
-    ? 'Your records are only on this device.'
+    ? 'None has been made on this device.'
     : unsaved > 0
       ? 'Later changes are only on this device.'
       : 'Nothing has changed since.';

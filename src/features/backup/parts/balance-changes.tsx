@@ -16,7 +16,12 @@ import { Vessel } from '@/ui/vessel';
 
 import { ShortList } from '../short-list';
 
-export function BalanceChanges({ changes }: { changes: BalanceChange[] }): ReactElement {
+interface Props {
+  changes: BalanceChange[];
+  aside?: string;
+}
+
+export function BalanceChanges({ changes, aside }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
 
@@ -50,7 +55,7 @@ export function BalanceChanges({ changes }: { changes: BalanceChange[] }): React
 
   return (
     <Column gap="xs">
-      <SectionHeading title="Balances that will change" aside="On merge" />
+      <SectionHeading title="Balances that will change" aside={aside} />
       {changes.length === 0 && (
         <Text preset="callout" tone="secondary">
           None on this device.

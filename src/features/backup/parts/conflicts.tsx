@@ -16,7 +16,7 @@ export function Conflicts({ preview }: { preview: RestorePreview }): ReactElemen
   const merged = [...plan.merged.fragrances, ...plan.merged.wears];
   const kept = new Set(merged.filter((record) => own.has(record)).map(({ id }) => id));
   const noteOf = (id: string): string =>
-    kept.has(id) ? 'keeps this device’s' : 'takes the backup’s';
+    kept.has(id) ? 'this device’s edit stays' : 'the backup’s edit wins';
   return (
     <Column gap="xs">
       <SectionHeading title="Different in the backup" aside="On merge" />

@@ -1,6 +1,7 @@
 import { readBackup, writeBackup, type Backup } from '@/domain/backup/backup-file';
 import type { BackupMark } from '@/domain/backup/backup-log';
 import { zonedInstantText } from '@/domain/backup/instants';
+import { balancesBetween, type BalanceChange } from '@/domain/merge/balances';
 import {
   differencesBetween,
   namerOf,
@@ -89,6 +90,7 @@ export interface UndoPreview {
   copy: Dataset;
   /** The present data against the copy. */
   since: Differences;
+  balances: BalanceChange[];
   nameOf(id: string): RecordName;
 }
 
@@ -99,5 +101,10 @@ export async function previewUndo(
 ): Promise<UndoPreview> {
   const copy = await readUndoCopy(store, copyId, zone, share(onProgress, 0, 0.65));
   const present = await store.read((db) => readDatasetWatched(db, share(onProgress, 0.65, 0.95)));
-  return { copy, since: differencesBetween(copy, present), nameOf: namerOf(present, copy) };
+  return {
+    copy,
+    since: differencesBetween(copy, present),
+    balances: balancesBetween(present, copy),
+    nameOf: namerOf(present, copy),
+  };
 }

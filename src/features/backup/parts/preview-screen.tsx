@@ -124,6 +124,9 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
     </>
   );
 
+  // The choices and the balances that follow from them stay together, ahead of the counts.
+  const hasChoices = questions.length > 0 || plan.drifts.length > 0;
+  const counts = <CountsTable data={backup.data} differences={differences} />;
   const age = backup.schemaVersion === BACKUP_VERSION ? 'current' : 'older';
   return (
     <Screen title="Restore preview" onCancel={cancel} footer={footer} scrollRef={scroll}>
@@ -152,9 +155,12 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
           onAnswer={(given) => answer(side, given)}
         />
       ))}
-      <CountsTable data={backup.data} differences={differences} />
-      {!plan.refusal && <BalanceChanges changes={balancesAfter(plan, changedLevels)} />}
+      {!hasChoices && counts}
       <KeepLevelList drifts={plan.drifts} changed={changedLevels} onChange={setChangedLevels} />
+      {!plan.refusal && (
+        <BalanceChanges changes={balancesAfter(plan, changedLevels)} aside="On merge" />
+      )}
+      {hasChoices && counts}
       <Conflicts preview={preview} />
       {crowded && <Explanation />}
       <ReplaceSheet

@@ -11,6 +11,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
 import { useLongJob } from '../use-long-job';
+import { BalanceChanges } from './balance-changes';
 import { previewUndo, type UndoPreview } from './jobs';
 import { RecordList } from './record-list';
 import { CHANGE_KINDS, changeText } from './words';
@@ -21,7 +22,7 @@ const WORDS = {
   deleted: { title: 'Deleted since', fate: 'will come back' },
 };
 
-function ChangesSince({ since, nameOf }: UndoPreview): ReactElement {
+function ChangesSince({ since, balances, nameOf }: UndoPreview): ReactElement {
   const format = useFormat();
   const kinds = CHANGE_KINDS.filter((kind) => changeText(since, kind, format));
   return (
@@ -34,6 +35,7 @@ function ChangesSince({ since, nameOf }: UndoPreview): ReactElement {
           <RecordList ids={[...since.fragrances[kind], ...since.wears[kind]]} nameOf={nameOf} />
         </Column>
       ))}
+      {balances.length > 0 && <BalanceChanges changes={balances} />}
       <Text preset="meta">The present data is copied first, so you can return to it.</Text>
     </Column>
   );
