@@ -33,8 +33,9 @@ export const wearRecord = {
   wornAt: wears.wornAt,
   utcOffset: wears.utcOffset,
   layers: parsed<WearLayer[]>(sql`json((
-    select json_group_array(json_object('id', l.id, 'fragranceId', l.fragranceId, 'sprays', l.sprays))
-    from (select * from wear_layers where wearId = wears.id order by position) l))`),
+    select json_group_array(
+      json_object('id', l.id, 'fragranceId', l.fragranceId, 'sprays', l.sprays) order by l.position)
+    from wear_layers l where l.wearId = wears.id))`),
   occasion: wears.occasion,
   rating: wears.rating,
   longevityHours: wears.longevityHours,

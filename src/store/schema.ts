@@ -38,7 +38,7 @@ export const fragrances = sqliteTable(
   },
   (table) => [
     index('fragrances_by_name').on(table.houseKey, table.nameKey, table.id),
-    index('fragrances_by_added').on(table.createdAt, table.id),
+    index('fragrances_by_added').on(table.createdAt),
   ],
 );
 

@@ -26,7 +26,7 @@ CREATE TABLE `fragrances` (
 );
 --> statement-breakpoint
 CREATE INDEX `fragrances_by_name` ON `fragrances` (`houseKey`,`nameKey`,`id`);--> statement-breakpoint
-CREATE INDEX `fragrances_by_added` ON `fragrances` (`createdAt`,`id`);--> statement-breakpoint
+CREATE INDEX `fragrances_by_added` ON `fragrances` (`createdAt`);--> statement-breakpoint
 CREATE TABLE `ledger_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`fragranceId` text NOT NULL,

@@ -35,7 +35,8 @@ const byName = [asc(fragrances.houseKey), asc(fragrances.nameKey), asc(fragrance
 
 const ORDERS = {
   house: byName,
-  recent: [desc(fragrances.createdAt), desc(fragrances.id)],
+  // An import adds all its rows at one instant.
+  recent: [desc(fragrances.createdAt), sql`rowid desc`],
   lowest: [sql`case when ${tracked} then ${balance} end nulls last`, ...byName],
   unworn: [goneLast, sql`${lastWornAt} nulls first`, asc(fragrances.createdAt), ...byName],
   /** For choosing what to wear. */

@@ -84,6 +84,14 @@ test('the ledger’s running balance goes from the current balance to the initia
   expect(rows.at(-1)).toMatchObject({ kind: 'initial', balanceAfter: rows.at(-1).delta });
 });
 
+test('fragrances added at one instant are listed from the last to the first', async () => {
+  const together = await openDevice();
+  const fragrances = data.fragrances.slice(0, 17).map((one) => ({ ...one, createdAt: 0 }));
+  await together.load({ fragrances });
+  const rows = await together.store.read((db) => listCollection(db, { sort: 'recent' }, firstPage));
+  expect(ids(rows)).toEqual(ids(fragrances).reverse());
+});
+
 describe('cost', () => {
   async function plansOf(action) {
     const statements = recordStatements();
