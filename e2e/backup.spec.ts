@@ -34,7 +34,7 @@ async function expectBalances(page: Page, balances: string[]) {
   for (const balance of balances) await expect(rows.filter({ hasText: balance })).toBeVisible();
 }
 
-test('a backup brings everything to a fresh install', async ({ page, newDevice }) => {
+test('Check 10: a backup brings everything to a fresh install', async ({ page, newDevice }) => {
   await seed(page, smallCollection().records, SCREEN);
   await expect(page.getByText('No backup yet')).toBeVisible();
   const file = fileNamed('backup.json');
@@ -61,7 +61,9 @@ test('a backup brings everything to a fresh install', async ({ page, newDevice }
   expect(await dataOf(fresh)).toEqual(await dataOf(page));
 });
 
-test('a tampered, foreign or huge file is refused and changes nothing', async ({ page }) => {
+test('Check 11: a tampered, foreign or huge file is refused and changes nothing', async ({
+  page,
+}) => {
   await seed(page, smallCollection().records, SCREEN);
   const before = await dataOf(page);
   const text = readFileSync(fileNamed('now.json'), 'utf8');
