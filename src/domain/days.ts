@@ -28,6 +28,17 @@ export function instantAtOffset({ day, time }: LocalTime, utcOffset: number): In
   return Date.parse(`${day}T${time}:00Z`) - utcOffset * MINUTE;
 }
 
+export function instantText(instant: Instant): string {
+  return new Date(instant).toISOString();
+}
+
+/** "2026-03-10T08:00:00.000+09:00". UTC is "+00:00", since `Z` would mean the reader's zone. */
+export function zonedInstantText(instant: Instant, offset: number): string {
+  const clock = instantText(instant + offset * MINUTE).slice(0, -1);
+  const size = [Math.floor(Math.abs(offset) / 60), Math.abs(offset) % 60];
+  return `${clock}${offset < 0 ? '-' : '+'}${size.map((n) => String(n).padStart(2, '0')).join(':')}`;
+}
+
 /** Midnight UTC, where every day has 24 hours. Read it with UTC getters only. */
 export function dayAsUtc(day: Day): Date {
   return new Date(`${day}T00:00:00Z`);

@@ -19,3 +19,7 @@ export function levelAnswerId(
 ): string {
   return v5([cause, amount, ...[...entryIds].sort()].join(' '), ID_NAMESPACE);
 }
+
+export function idOf({ id }: { id: string }): string {
+  return id;
+}

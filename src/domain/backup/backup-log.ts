@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
+import { DAY } from '../days';
 import type { Instant } from '../model';
 
-const REMINDER_DELAY = 30 * 86_400_000;
+const REMINDER_DELAY = 30 * DAY;
 /** Fragrances and wears: about as many as a person would hate to mend a second time. */
 export const LARGE_IMPORT = 25;
 

@@ -1,6 +1,6 @@
+import { instantText, zonedInstantText } from '../days';
 import type { Dataset, Fragrance, LedgerEntry, Wear } from '../model';
 import { counter, inBatches, type OnProgress } from '../progress';
-import { instantText, zonedInstantText } from './instants';
 
 // Every key here is in alphabetical order, which makes JSON.stringify write the RFC 8785 form.
 

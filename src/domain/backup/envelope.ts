@@ -1,8 +1,8 @@
+import { instantText } from '../days';
 import type { Instant } from '../model';
 import { RuleError } from '../rule-error';
 import { canonicalJson } from './canonical-json';
 import { BACKUP_FORMAT, BACKUP_VERSION, REFUSALS, type Sha256 } from './format';
-import { instantText } from './instants';
 
 /** A file whose hashes are right and whose version this app reads. */
 export interface Envelope {

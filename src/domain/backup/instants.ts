@@ -1,8 +1,7 @@
-import { isDay } from '../days';
+import { isDay, MINUTE } from '../days';
 import type { Instant } from '../model';
 import type { Zone } from '../moment';
 
-const MINUTE = 60_000;
 const ISO_8601 =
   /^(\d{4}-\d\d-(\d\d))[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:(Z)|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/i;
 /** Nearly every instant of a file, on a day that every month has. It needs no taking apart. */
@@ -30,15 +29,4 @@ export function parseInstant(text: string, zone: Zone): WrittenInstant | null {
   const size = Number(hours) * 60 + Number(minutes ?? 0);
   const offset = sign === '-' ? 0 - size : size;
   return { instant: clock - offset * MINUTE, offset };
-}
-
-export function instantText(instant: Instant): string {
-  return new Date(instant).toISOString();
-}
-
-/** "2026-03-10T08:00:00.000+09:00". UTC is "+00:00", since `Z` would mean the reader's zone. */
-export function zonedInstantText(instant: Instant, offset: number): string {
-  const clock = instantText(instant + offset * MINUTE).slice(0, -1);
-  const size = [Math.floor(Math.abs(offset) / 60), Math.abs(offset) % 60];
-  return `${clock}${offset < 0 ? '-' : '+'}${size.map((n) => String(n).padStart(2, '0')).join(':')}`;
 }

@@ -71,7 +71,7 @@ export function checkLedger({ fragrances, entries }: Dataset): void {
 }
 
 /** Every wear has one to three distinct fragrances, and every layer its one deduction. */
-export function checkWears({ fragrances, entries, wears }: Dataset): void {
+function checkWears({ fragrances, entries, wears }: Dataset): void {
   const fragranceIds = new Set(fragrances.map(({ id }) => id));
   byId('Wear', wears);
   const layersById = byId(

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
+import { instantText, zonedInstantText } from '../days';
 import { CONCENTRATION_LABELS, FORMAT_LABELS, fullName, STATUS_LABELS } from '../labels';
-import type { Amount, Instant } from '../model';
+import type { Amount } from '../model';
 import { FRAGRANCE_COLUMNS, TAG_SEPARATOR, WEAR_COLUMNS } from './columns';
 import { guardFormula } from './formula-guard';
 import type { ExportedFragrance, ExportedLayer, ExportedWear } from './records';
@@ -31,14 +32,6 @@ function ml(amount: Amount | null): Cell {
   return amount === null ? null : (amount / 100).toFixed(2);
 }
 
-function isoInstant(instant: Instant): string {
-  return new Date(instant).toISOString();
-}
-
-function isoOffset(minutes: number): string {
-  return (minutes < 0 ? '-' : '+') + isoInstant(Math.abs(minutes) * 60_000).slice(11, 16);
-}
-
 function layerText(layer: ExportedLayer | undefined): Cell {
   return layer ? guardFormula(`${fullName(layer)} (${layer.sprays} sprays)`) : null;
 }
@@ -61,8 +54,8 @@ export function fragrancesCsv(fragrances: readonly ExportedFragrance[]): string 
     tags: guardFormula(fragrance.tags.join(TAG_SEPARATOR)),
     notes: guardFormula(fragrance.notes),
     sprayRate: fragrance.sprayRate / 1000,
-    createdAt: isoInstant(fragrance.createdAt),
-    updatedAt: isoInstant(fragrance.updatedAt),
+    createdAt: instantText(fragrance.createdAt),
+    updatedAt: instantText(fragrance.updatedAt),
     balance: ml(fragrance.balance),
     id: idText(fragrance.id),
     initialAmount: ml(fragrance.initialAmount),
@@ -71,7 +64,7 @@ export function fragrancesCsv(fragrances: readonly ExportedFragrance[]): string 
 
 export function wearsCsv(wears: readonly ExportedWear[]): string {
   return toCsv(WEAR_COLUMNS, wears, ({ layers, ...wear }) => {
-    const local = isoInstant(wear.wornAt + wear.utcOffset * 60_000).slice(0, -1);
+    const local = zonedInstantText(wear.wornAt, wear.utcOffset);
     return {
       day: local.slice(0, 10),
       time: local.slice(11, 16),
@@ -82,7 +75,7 @@ export function wearsCsv(wears: readonly ExportedWear[]): string {
       rating: wear.rating,
       longevityHours: wear.longevityHours,
       notes: guardFormula(wear.notes),
-      wornAt: local + isoOffset(wear.utcOffset),
+      wornAt: local,
       id: idText(wear.id),
       layer1Id: idText(layers[0]?.fragranceId),
       layer2Id: idText(layers[1]?.fragranceId),

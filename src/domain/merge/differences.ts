@@ -1,4 +1,5 @@
 import { localTime } from '../days';
+import { idOf } from '../ids';
 import { fullName } from '../labels';
 import type { Dataset, Day, Fragrance, Wear } from '../model';
 import { sameContent } from './same-content';
@@ -41,7 +42,6 @@ function differenceOf<Item>(
   return { ...difference, deleted: [...unmatched.keys()] };
 }
 
-const idOf = ({ id }: { id: string }): string => id;
 const unstamped = (record: object): object => ({ ...record, createdAt: 0, updatedAt: 0 });
 const shownOfWear = (wear: Wear): object => ({
   ...unstamped(wear),

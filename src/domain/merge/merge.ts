@@ -1,4 +1,5 @@
 import { canonicalJson } from '../backup/canonical-json';
+import { idOf } from '../ids';
 import { chainsOf, newEntry, reversalOf } from '../ledger';
 import type { Dataset, Instant, LedgerEntry, Tombstone, Wear } from '../model';
 import { compareText } from '../text';
@@ -27,7 +28,6 @@ function union<Item>(
   return [...merged.values()];
 }
 
-const idOf = ({ id }: { id: string }): string => id;
 const laterStamp: Preference<{ updatedAt: Instant }> = (a, b) => a.updatedAt - b.updatedAt;
 
 /** Two devices give one reversal the same id, each with its own cause and time. */

@@ -1,3 +1,4 @@
+import { press } from '@test/steps';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { read, write } from '@test/backups';
@@ -15,8 +16,6 @@ import { deleteWear } from '@/store/commands/wears';
 jest.mock('@/platform/next-paint', () => ({ nextPaint: async () => {} }));
 
 const SCREEN = '/settings/backup';
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const shown = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 

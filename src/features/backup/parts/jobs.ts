@@ -1,6 +1,6 @@
 import { readBackup, writeBackup, type Backup } from '@/domain/backup/backup-file';
 import type { BackupMark } from '@/domain/backup/backup-log';
-import { zonedInstantText } from '@/domain/backup/instants';
+import { zonedInstantText } from '@/domain/days';
 import { balancesBetween, type BalanceChange } from '@/domain/merge/balances';
 import {
   differencesBetween,
