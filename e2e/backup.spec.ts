@@ -3,12 +3,12 @@ import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
 import { expectAccessible } from './support/accessibility';
 import { chooseBackup, createBackup, replaceEverything } from './support/backup';
+import { button } from './support/controls';
 import { newRecords } from './support/records';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
 const SCREEN = '/settings/backup';
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const fileNamed = (name: string) => test.info().outputPath(name);
 
 function smallCollection() {

@@ -1,6 +1,7 @@
 import { sampleData } from '@test/sample-data';
 import { expectAccessible } from './support/accessibility';
-import { button, expectRows, rowOf, sortBy } from './support/collection-steps';
+import { expectRows, rowOf, sortBy } from './support/collection-steps';
+import { button } from './support/controls';
 import { newRecords } from './support/records';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
+import { button } from './support/controls';
 import { downloadBy } from './support/exports';
-import { addBottle, button, wearFromDetail } from './support/fragrance-steps';
+import { addBottle, wearFromDetail } from './support/fragrance-steps';
 import { expect, test } from './support/test';
 
 function readCsv(file: Buffer) {

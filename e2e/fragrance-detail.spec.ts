@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
 import { expectAccessible } from './support/accessibility';
-import {
-  addBottle,
-  balance,
-  button,
-  choice,
-  ledger,
-  sheet,
-  wearFromDetail,
-} from './support/fragrance-steps';
+import { button, choice, sheet } from './support/controls';
+import { addBottle, balance, ledger, wearFromDetail } from './support/fragrance-steps';
 import { seed } from './support/seed';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';

@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/accessibility';
-import { addBottle, balance, button, choice, ledger, sheet } from './support/fragrance-steps';
+import { button, choice, sheet } from './support/controls';
+import { addBottle, balance, ledger } from './support/fragrance-steps';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 import { TABLET } from './support/viewports';

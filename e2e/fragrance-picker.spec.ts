@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { addBottle, button, sheet } from './support/fragrance-steps';
+import { button, sheet } from './support/controls';
+import { addBottle } from './support/fragrance-steps';
 import { expect, test } from './support/test';
 
 async function searchAndAdd(page: Page, text: string) {

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/controls';
 import { chooseSpreadsheet } from './support/import';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
@@ -14,8 +15,7 @@ const csv = (text: string) => ({
   mimeType: 'text/csv',
   buffer: Buffer.from(text),
 });
-const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+const tap = (page: Page, name: string | RegExp) => button(page, name).click();
 const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).click();
 
 function chooseFile(page: Page, file: File) {
@@ -49,7 +49,7 @@ test('a tidy file is imported in five taps, and only once', async ({ page }) => 
 
   await previewFile(page, 'german-excel.csv');
   await expect(page.getByText('Nothing new to import')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeDisabled();
+  await expect(button(page, 'Import')).toBeDisabled();
 });
 
 test('a workbook brings its collection, then its wears, and measured levels stay', async ({

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
 import { expectAccessible } from './support/accessibility';
-import { addBottle, balance, button, choice } from './support/fragrance-steps';
+import { button, choice } from './support/controls';
+import { addBottle, balance } from './support/fragrance-steps';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 import { TABLET } from './support/viewports';
-
-const DAY = 86_400_000;
+import { DAY } from '@/domain/days';
 
 const section = (page: Page, name: string) => page.getByRole('group', { name });
 const chart = (page: Page) => page.getByRole('slider', { name: /^Wears per/ });

@@ -2,11 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { chooseBackup, createBackup, replaceEverything } from './support/backup';
+import { button, choice, sheet, sprays, tab } from './support/controls';
 import { downloadBy } from './support/exports';
-import { addBottle, balance, button, choice, ledger, sheet } from './support/fragrance-steps';
+import { addBottle, balance, ledger } from './support/fragrance-steps';
 import { goOffline } from './support/offline';
 import { expect, test } from './support/test';
-import { expectLeft, pick, sprays, tab, wearRows } from './support/wear-steps';
+import { expectLeft, pick, wearRows } from './support/wear-steps';
 
 test.use({ serviceWorkers: 'allow' });
 

@@ -1,9 +1,7 @@
-import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
+import { button } from './support/controls';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('settings outlast a restart', async ({ page }) => {
   await page.goto('/settings');

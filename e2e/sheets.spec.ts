@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { addBottle, balance, button, sheet } from './support/fragrance-steps';
+import { button, sheet } from './support/controls';
+import { addBottle, balance } from './support/fragrance-steps';
 import { expect, test } from './support/test';
 import { wearRows } from './support/wear-steps';
 

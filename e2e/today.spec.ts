@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
-import { button, rowOf } from './support/collection-steps';
+import { rowOf } from './support/collection-steps';
+import { button, sprays } from './support/controls';
 import { newRecords } from './support/records';
 import { seed } from './support/seed';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 
 const card = (page: Page) => page.getByRole('region', { name: 'Today' });
-const sprays = (page: Page) => page.getByRole('spinbutton', { name: 'Sprays' });
 const PHILOSYKOS = 'Log Philosykos, 4 sprays';
 
 /** Philosykos has 99.60 ml, Santal 33 99.80, Molecule 01 99.90, and Sycomore was never worn. */

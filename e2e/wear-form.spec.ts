@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
-import { addBottle, balance, button, choice, sheet } from './support/fragrance-steps';
+import { button, choice, sheet, sprays, tab } from './support/controls';
+import { addBottle, balance } from './support/fragrance-steps';
 import { expect, test } from './support/test';
 import { PHONE, TABLET } from './support/viewports';
-import { expectLeft, pick, sprays, tab, wearRows } from './support/wear-steps';
+import { expectLeft, pick, wearRows } from './support/wear-steps';
 
 async function startWear(page: Page) {
   await page.goto('/wears');

@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
 import { expectAccessible } from './support/accessibility';
-import { addBottle, button, choice, sheet } from './support/fragrance-steps';
+import { button, choice, sheet, sprays, tab } from './support/controls';
+import { addBottle } from './support/fragrance-steps';
 import { newRecords } from './support/records';
 import { seed } from './support/seed';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 import { PHONE, TABLET } from './support/viewports';
-import { expectLeft, pick, sprays, tab, wearRows } from './support/wear-steps';
+import { expectLeft, pick, wearRows } from './support/wear-steps';
 
 const NOW = Date.parse('2025-10-17T20:15:00Z');
 const years = sampleData({ fragrances: 14, wears: 1500, now: NOW });

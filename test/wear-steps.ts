@@ -1,13 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-export const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
-export const type = async (label: string, text: string, nth = 0) =>
-  fireEvent.changeText((await screen.findAllByLabelText(label))[nth]!, text);
-
-export const sheetGone = (title: string) =>
-  waitFor(() => expect(screen.queryByRole('heading', { name: title })).toBeNull());
+import { press, sheetGone } from './steps';
 
 /** Opens the picker with the `opener` button, and takes the row whose spoken label starts so. */
 export async function pick(start: string, opener: string | RegExp = 'Choose a fragrance') {

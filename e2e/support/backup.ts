@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './controls';
 
 /** On Backup & Restore: downloads a backup to `file`, and returns the name it was offered under. */
 export async function createBackup(page: Page, file: string) {

@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
+import { button } from './controls';
 import { expect } from './test';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 export const rowOf = (page: Page, name: string) =>
   page.getByTestId('fragrance-row').filter({ hasText: name });

@@ -1,12 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { button } from './controls';
 
-type Scope = Page | Locator;
-
-export const button = (scope: Scope, name: string) =>
-  scope.getByRole('button', { name, exact: true });
-export const choice = (scope: Scope, name: string) =>
-  scope.getByRole('radio', { name, exact: true });
-export const sheet = (page: Page) => page.getByRole('dialog');
 export const balance = (page: Page) => page.getByTestId('balance').filter({ visible: true });
 /** In no particular order, as the list recycles its rows. */
 export const ledger = (page: Page) => page.getByTestId('ledger-row').filter({ visible: true });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { DAY } from '@/domain/days';
 import { newFragrance, type FragranceDraft } from '@/domain/fragrances';
 import type { Fragrance, LedgerEntry, Wear } from '@/domain/model';
 import { writeWear, type WearContent } from '@/domain/wears';
 import { deviceZone } from '@/platform/clock';
 
-const DAY = 86_400_000;
 const at = (now: number) => ({ now, zone: deviceZone, newId: randomUUID });
 
 /** Builds a few records for `seed`. Fragrances are full 100 ml bottles unless they say otherwise. */

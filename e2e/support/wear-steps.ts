@@ -1,10 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { button, sheet } from './fragrance-steps';
+import { button, sheet, tab } from './controls';
 
 /** In no particular order, as the list recycles its rows. */
 export const wearRows = (page: Page) => page.getByTestId('wear-row').filter({ visible: true });
-export const sprays = (page: Page) => page.getByRole('spinbutton', { name: 'Sprays' });
-export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 /** Opens the picker with the `opener` button, and chooses the fragrance of this name. */
 export async function pick(page: Page, name: string, opener = 'Choose a fragrance') {

@@ -1,3 +1,4 @@
+import { press } from '@test/steps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { prepareApp, type TestDevice } from '@test/device';
@@ -6,8 +7,6 @@ import { renderApp } from '@test/render-app';
 
 import { addCorrection } from '@/store/commands/ledger';
 
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const on = (day: string) => ({ when: { day, time: '19:00' } });
 const rating = () => screen.getByRole('adjustable', { name: 'Rating' });

@@ -1,3 +1,4 @@
+import { press, sheetGone, type } from '@test/steps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { localTimeIn } from '@/domain/days';
@@ -8,7 +9,7 @@ import { DAY, prepareApp, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { expectConsistent } from '@test/invariants';
 import { renderApp } from '@test/render-app';
-import { expectWears, pick, press, sheetGone, type } from '@test/wear-steps';
+import { expectWears, pick } from '@test/wear-steps';
 
 const MOLECULE = {
   house: 'Escentric Molecules',
@@ -204,7 +205,7 @@ test('an edit shows kept amounts and a reversed layer, and keeps a removed occas
   await renderApp(`/wears/${id}/edit`);
   await screen.findByText('−0.40 ml, 99.60 ml left');
   await screen.findByText('Deduction reversed, 10.00 ml left');
-  await type('Sprays', '6');
+  await fireEvent.changeText((await screen.findAllByLabelText('Sprays'))[0]!, '6');
   await screen.findByText('−0.60 ml, 99.40 ml left');
   await press('Work', 'radio');
   await press('Opera', 'radio');

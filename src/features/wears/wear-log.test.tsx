@@ -1,3 +1,4 @@
+import { press, sheetGone, type } from '@test/steps';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { localTimeIn } from '@/domain/days';
@@ -6,7 +7,7 @@ import { addCorrection } from '@/store/commands/ledger';
 import { DAY, prepareApp } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';
-import { expectWears, pick, press, sheetGone, type } from '@test/wear-steps';
+import { expectWears, pick } from '@test/wear-steps';
 
 const LAYERED = 'Philosykos and Terre d’Hermès';
 const ALL = [LAYERED, 'Terre d’Hermès', 'Philosykos'];
