@@ -119,6 +119,8 @@ export function usePagedQuery<Filter, Row>(
 export interface ReadAhead {
   whole<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<void>;
   paged<Filter, Row>(query: PagedQuery<Filter, Row>, filter: Filter): Promise<void>;
+  /** Resolves once the open screens have read what a write has just changed. */
+  caughtUp(): Promise<void>;
 }
 
 export function useReadAhead(): ReadAhead {
@@ -127,5 +129,6 @@ export function useReadAhead(): ReadAhead {
   return {
     whole: (query, ...args) => queries.prefetchQuery(wholeRead(store, query, args)),
     paged: (query, filter) => queries.prefetchInfiniteQuery(pagedRead(store, query, filter)),
+    caughtUp: () => queries.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false }),
   };
 }

@@ -23,7 +23,6 @@ interface ListProps<Item> extends Tuning<Item> {
   /** The empty or no-match state, shown only once loaded. */
   empty?: ReactElement | null;
   header?: ReactElement | null;
-  footer?: ReactElement | null;
   onEndReached?: () => void;
   /** Leaves room at the end for a FloatingButton. */
   floatingRoom?: boolean;
@@ -56,7 +55,6 @@ export function List<Item>({
   rowHeight,
   empty,
   header,
-  footer,
   floatingRoom,
   ...rest
 }: ListProps<Item>): ReactElement {
@@ -84,7 +82,6 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
       ListEmptyComponent={items ? empty : <Loading />}
       style={styles.list}
       contentContainerStyle={{ paddingBottom }}

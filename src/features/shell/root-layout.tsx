@@ -15,6 +15,7 @@ import { TapArea, useTapShield } from '@/ui/tap-shield';
 import { useColors, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { PageTitle } from './parts/page-title';
+import { stacking } from './parts/stacking';
 import { StoreProblemScreen } from './parts/store-problem-screen';
 import { Themed, useSerifSettled } from './parts/themed';
 
@@ -62,7 +63,10 @@ function Screens(): ReactElement {
     <NavigationTheme
       value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }}
     >
-      <Stack screenOptions={{ headerShown: false, animation }} />
+      <Stack
+        screenLayout={stacking.layout}
+        screenOptions={{ headerShown: false, animation, ...stacking.options }}
+      />
     </NavigationTheme>
   );
 }

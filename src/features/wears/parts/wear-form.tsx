@@ -8,6 +8,7 @@ import type { WearDraft } from '@/domain/wears';
 import { useGoBack } from '@/features/shell/use-go-back';
 import { useLeaveGuard } from '@/features/shell/use-leave-guard';
 import type { WearDetail } from '@/store/queries/wears';
+import { useReadAhead } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Column } from '@/ui/layout';
@@ -41,6 +42,7 @@ export function WearForm({ id, initial, occasions, saved }: Props): ReactElement
   const { isDirty } = useFormState({ control });
   const wears = useWearCommands();
   const guard = useLeaveGuard(isDirty);
+  const ahead = useReadAhead();
   const goBack = useGoBack('/wears');
   const scroll = useRef<ScrollViewInstance>(null);
   const saving = useRef(false);
@@ -62,6 +64,8 @@ export function WearForm({ id, initial, occasions, saved }: Props): ReactElement
       : await wears.log(id, draft);
     saving.current = done;
     if (!done) return;
+    // So that the screen underneath comes back with the wear already on it.
+    await ahead.caughtUp();
     guard.release();
     goBack();
     toast('Saved');
