@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { FragranceDetail } from '@/features/fragrance/fragrance-detail';
 import { useReadDetail } from '@/features/fragrance/use-read-detail';
+import { deselect, select } from '@/features/shell/split-selection';
 import { getShelf } from '@/store/queries/shelf';
 import { useLiveQuery } from '@/store/use-live-query';
 import { EmptyState, Loading } from '@/ui/empty-state';
@@ -12,14 +13,6 @@ import { useWide } from '@/ui/use-wide';
 
 import { EmptyCollection } from './parts/empty-collection';
 import { Shelf } from './parts/shelf';
-
-function select(id: string | undefined): void {
-  router.setParams({ selected: id });
-}
-
-function deselect(): void {
-  select(undefined);
-}
 
 function openFullScreen(id: string): void {
   router.navigate(`/fragrances/${id}`);

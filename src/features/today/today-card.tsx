@@ -4,7 +4,7 @@ import type { Day } from '@/domain/model';
 import { useWearCommands } from '@/features/wears/use-wear-commands';
 import { useClock, useToday } from '@/platform/use-clock';
 import { rememberOnDevice } from '@/store/commands/device-state';
-import type { UndoneWear } from '@/store/commands/wears';
+import type { UndoneWear } from '@/store/commands/undo-wear';
 import { COLLAPSED_KEY, getToday, type Today, type TodayWear } from '@/store/queries/today';
 import { useCommands } from '@/store/use-commands';
 import { useLiveQuery } from '@/store/use-live-query';

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { idOf } from '@/domain/ids';
 import { FragranceRow } from '@/features/collection/fragrance-row';
 import { requestFragrance } from '@/features/fragrance/fragrance-request';
 import { useToday } from '@/platform/use-clock';
@@ -153,10 +154,6 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
       />
     </>
   );
-}
-
-function idOf({ id }: FragranceSummary): string {
-  return id;
 }
 
 const NOTHING_TO_CHOOSE = {

@@ -3,17 +3,9 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { LevelChoice } from '@/domain/measurement';
 import type { Wear } from '@/domain/model';
 import type { WearDraft } from '@/domain/wears';
-import {
-  deleteWear,
-  editWear,
-  logWear,
-  putWearBack,
-  undoWear,
-  type LevelChoices,
-  type LevelQuestion,
-  type UndoneWear,
-  type WearOutcome,
-} from '@/store/commands/wears';
+import { putWearBack, undoWear, type UndoneWear } from '@/store/commands/undo-wear';
+import type { LevelChoices, LevelQuestion, WearOutcome } from '@/store/commands/wear-change';
+import { deleteWear, editWear, logWear } from '@/store/commands/wears';
 import { useCommands, type Attempt, type Failure } from '@/store/use-commands';
 
 import { LevelSheet } from './parts/level-sheet';

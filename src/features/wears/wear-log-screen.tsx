@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { deselect, select } from '@/features/shell/split-selection';
 import { getWear } from '@/store/queries/wears';
 import { useReadAhead } from '@/store/use-live-query';
 import { EmptyState } from '@/ui/empty-state';
@@ -9,14 +10,6 @@ import { useWide } from '@/ui/use-wide';
 
 import { WearDetail } from './parts/wear-detail';
 import { WearLog } from './parts/wear-log';
-
-function select(id: string | undefined): void {
-  router.setParams({ selected: id });
-}
-
-function deselect(): void {
-  select(undefined);
-}
 
 function push(id: string): void {
   router.navigate(`/wears/${id}`);

@@ -22,7 +22,8 @@ import { addOccasion, moveOccasion, removeOccasion, renameOccasion } from './occ
 import { changeSetting } from './preferences';
 import { bringBackCopy, mergeBackup, replaceWithBackup } from './restore';
 import { changeWithUndo } from './undo';
-import { deleteWear, editWear, logWear, putWearBack, undoWear } from './wears';
+import { putWearBack, undoWear } from './undo-wear';
+import { deleteWear, editWear, logWear } from './wears';
 
 /** A worn and measured bottle, an unworn sample, five undo copies, and another device's backup. */
 async function prepare(device: TestDevice) {

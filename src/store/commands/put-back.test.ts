@@ -4,7 +4,8 @@ import { balanceOf } from '@/domain/ledger';
 
 import { changeSprayRate, changeStatus } from './fragrances';
 import { reverseEntry } from './ledger';
-import { logWear, putWearBack, undoWear } from './wears';
+import { putWearBack, undoWear } from './undo-wear';
+import { logWear } from './wears';
 
 test('a wear comes back with its instant, offset, amounts and hand reversal', async () => {
   const device = await openDevice({ now: Date.parse('2026-03-10T08:00:42.123Z') });

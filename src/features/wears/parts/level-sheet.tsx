@@ -4,7 +4,7 @@ import { localTimeIn } from '@/domain/days';
 import type { LevelChoice } from '@/domain/measurement';
 import { deviceZone } from '@/platform/clock';
 import { useToday } from '@/platform/use-clock';
-import type { LevelQuestion } from '@/store/commands/wears';
+import type { LevelQuestion } from '@/store/commands/wear-change';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';

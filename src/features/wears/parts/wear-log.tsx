@@ -1,9 +1,10 @@
 import { router, useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { idOf } from '@/domain/ids';
 import type { Day } from '@/domain/model';
 import { useToday } from '@/platform/use-clock';
-import { listDiary, type DiaryEntry } from '@/store/queries/diary';
+import { listDiary } from '@/store/queries/diary';
 import { usePagedQuery } from '@/store/use-live-query';
 import { FloatingButton } from '@/ui/floating-button';
 import { List, scrollToTop, type ListRef } from '@/ui/list';
@@ -135,8 +136,4 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
       />
     </Screen>
   );
-}
-
-function idOf({ id }: DiaryEntry): string {
-  return id;
 }
