@@ -161,3 +161,14 @@ test('a tablet shows the detail beside the log, and keeps it through rotation', 
   await button(sheet(page), 'Delete').click();
   await expect(page.getByText('Choose a wear')).toBeVisible();
 });
+
+test('a log that was opened upright shows a wear beside it once the tablet is turned', async ({
+  page,
+}) => {
+  await seed(page, years, '/wears');
+  await expect(wearRows(page).first()).toBeVisible();
+  await page.setViewportSize(TABLET);
+  await expect(page.getByText('Choose a wear')).toBeVisible();
+  await wearRows(page).first().click();
+  await expect(page).toHaveURL(/\/wears\?selected=/);
+});

@@ -9,14 +9,14 @@ export type ListRef = LegendListRef;
 
 type Tuning<Item> = Pick<
   LegendListProps<Item>,
-  'getItemType' | 'itemsAreEqual' | 'extraData' | 'recycleItems' | 'testID'
+  'getItemType' | 'itemsAreEqual' | 'recycleItems' | 'testID'
 >;
 
 interface ListProps<Item> extends Tuning<Item> {
   /** Undefined while loading. */
   items: readonly Item[] | undefined;
   keyOf: (item: Item) => string;
-  /** Rows are recycled, and draw again only when their item or extraData changes. */
+  /** Rows are recycled, and draw again only when their item or this function changes. */
   renderItem: (item: Item, index: number) => ReactElement | null;
   /** The usual height of a row. Rows may grow. */
   rowHeight: number;
@@ -72,6 +72,7 @@ export function List<Item>({
       data={items ?? NO_ITEMS}
       keyExtractor={keyOf}
       renderItem={renderRow}
+      extraData={renderRow}
       estimatedItemSize={rowHeight}
       recycleItems
       drawDistance={drawDistance}

@@ -40,7 +40,6 @@ function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
             <Divider />
           </View>
         )}
-        extraData={scope.today}
         empty={<EmptyState title="Nothing here" message={ranking.empty} />}
         onEndReached={loadMore}
       />

@@ -71,7 +71,6 @@ export function Ledger({ rows, fragrance, header, onEndReached }: Props): ReactE
         getItemType={(line) => line.type}
         itemsAreEqual={looksTheSame}
         renderItem={renderLine}
-        extraData={renderLine}
         rowHeight={size.ledgerRow + 1}
         onEndReached={onEndReached}
         header={

@@ -101,7 +101,6 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
         keyOf={idOf}
         rowHeight={size.diaryRow}
         onEndReached={loadMore}
-        extraData={`${selectedId} ${today} ${jumpedTo}`}
         renderItem={(entry) => (
           <DiaryItem
             entry={entry}
