@@ -73,7 +73,10 @@ export interface LedgerEntry {
   level: Amount | null;
   /** The clock time of a measurement. `at` can be later, to keep measurements in order. */
   measuredAt: Instant | null;
-  /** A level fix or accepted level names its Set balance. One side of a decant names the other. */
+  /**
+   * A level fix or accepted level names its Set balance, one side of a decant names the other, and
+   * a correction for a changed size names the initial entry.
+   */
   linkedEntryId: string | null;
 }
 

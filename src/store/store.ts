@@ -30,7 +30,7 @@ export interface Store {
   close(): Promise<void>;
 }
 
-// Each page is a file operation of its own, so large ones make a restore several times faster. A
+// Each page is a file operation of its own, so large ones shorten a restore's commit. A
 // short log is quick to replay at launch. Deleted text is overwritten, so that erasing leaves none.
 const PRAGMAS = `
   PRAGMA page_size = 16384;

@@ -115,7 +115,7 @@ export function usePagedQuery<Filter, Row>(
   };
 }
 
-/** Starts, from a tap or a key, the reads that the next render will ask for. */
+/** Starts, from a tap, the reads that the next render will ask for. */
 export interface ReadAhead {
   whole<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<void>;
   paged<Filter, Row>(query: PagedQuery<Filter, Row>, filter: Filter): Promise<void>;

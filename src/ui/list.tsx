@@ -7,10 +7,7 @@ import { size, space } from './tokens';
 
 export type ListRef = LegendListRef;
 
-type Tuning<Item> = Pick<
-  LegendListProps<Item>,
-  'getItemType' | 'itemsAreEqual' | 'recycleItems' | 'testID'
->;
+type Tuning<Item> = Pick<LegendListProps<Item>, 'getItemType' | 'itemsAreEqual' | 'testID'>;
 
 interface ListProps<Item> extends Tuning<Item> {
   /** Undefined while loading. */
