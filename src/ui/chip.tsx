@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './host';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -57,7 +57,7 @@ export function Chip({
       {...rest}
       style={[styles.target, snug && styles.snugTarget, style]}
     >
-      <View
+      <Box
         style={[
           styles.pill,
           Boolean(detail) && styles.tall,
@@ -69,17 +69,17 @@ export function Chip({
         {glyph && <Icon name={glyph} size={14} tone="accent" />}
         {leading}
         {detail ? (
-          <View style={styles.shrink}>
+          <Box style={styles.shrink}>
             {title}
             <Text preset="caption" tone={marked ? 'accent' : 'secondary'} align="center">
               {detail}
             </Text>
-          </View>
+          </Box>
         ) : (
           title
         )}
         {removable && <Icon name="close" size={14} tone="accent" />}
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import { Box } from './host';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { makeStyles, useColors } from './theme';
@@ -24,9 +25,9 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       {picture ?? (icon && <IconDisc icon={icon} size={64} />)}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text preset="heading" heading={2} align="center">
           {title}
         </Text>
@@ -35,17 +36,17 @@ export function EmptyState({
             {message}
           </Text>
         ) : null}
-      </View>
-      {children ? <View style={styles.actions}>{children}</View> : null}
-    </View>
+      </Box>
+      {children ? <Box style={styles.actions}>{children}</Box> : null}
+    </Box>
   );
 }
 
 export function IconDisc({ icon, size = 44 }: { icon: IconName; size?: number }): ReactElement {
   return (
-    <View style={[useStyles().disc, { width: size, height: size, borderRadius: size / 2 }]}>
+    <Box style={[useStyles().disc, { width: size, height: size, borderRadius: size / 2 }]}>
       <Icon name={icon} size={Math.round(size * 0.45)} tone="accent" />
-    </View>
+    </Box>
   );
 }
 
@@ -60,9 +61,9 @@ export function Loading(): ReactElement {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View style={useStyles().state}>
+    <Box style={useStyles().state}>
       {slow && <ActivityIndicator aria-label="Loading" color={colors.liquid} />}
-    </View>
+    </Box>
   );
 }
 

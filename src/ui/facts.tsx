@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Box } from './host';
 import { Text } from './text';
 import { space } from './tokens';
 import { scalable } from './typography';
@@ -26,9 +27,9 @@ export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
   const fitting = Math.floor((width - 2 * space.margin) / (MIN_WIDTH * fontScale));
   const perLine = Math.max(1, Math.min(columns, fitting));
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {facts.map(({ label, value, wide, testID }) => (
-        <View
+        <Box
           key={label}
           accessible
           style={[styles.fact, { width: wide ? '100%' : `${Math.floor(1000 / perLine) / 10}%` }]}
@@ -41,9 +42,9 @@ export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
               {value}
             </Text>
           )}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

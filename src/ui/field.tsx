@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { Box } from './host';
 import { Input, useInputStyles, type InputProps } from './input';
 import { FieldError, Labelled, type LabelledProps } from './labelled';
 import { Card, Divider } from './layout';
@@ -71,24 +71,24 @@ export function Field({
 
   if (grouped) {
     return (
-      <View style={[styles.groupRow, focused && styles.groupFocus, style]}>
-        <View style={styles.groupLine}>
+      <Box style={[styles.groupRow, focused && styles.groupFocus, style]}>
+        <Box style={styles.groupLine}>
           <Text preset="label" tone={focused ? 'accent' : 'secondary'} style={styles.groupLabel}>
             {label}
           </Text>
           {entry}
-        </View>
+        </Box>
         {error ? (
-          <View style={styles.groupError}>
+          <Box style={styles.groupError}>
             <FieldError id={messageId} message={error} />
-          </View>
+          </Box>
         ) : null}
-      </View>
+      </Box>
     );
   }
   return (
     <Labelled {...{ label, hideLabel, aside, hint, error, style, messageId }}>
-      <View style={[box.box, focused && box.focused, Boolean(error) && box.invalid]}>{entry}</View>
+      <Box style={[box.box, focused && box.focused, Boolean(error) && box.invalid]}>{entry}</Box>
     </Labelled>
   );
 }

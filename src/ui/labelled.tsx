@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box } from './host';
 import { Text } from './text';
 import { space } from './tokens';
 import { useAnnouncement } from './use-announcement';
@@ -43,12 +44,12 @@ export function Labelled({
   children,
 }: LabelledProps & { messageId?: string; children: ReactNode }): ReactElement {
   return (
-    <View style={[styles.block, style]}>
+    <Box style={[styles.block, style]}>
       {!hideLabel && (
-        <View style={styles.labelLine}>
+        <Box style={styles.labelLine}>
           <Text preset="label">{label}</Text>
           {typeof aside === 'string' ? <Text preset="meta">{aside}</Text> : aside}
-        </View>
+        </Box>
       )}
       {children}
       {error ? <FieldError id={messageId} message={error} /> : null}
@@ -57,7 +58,7 @@ export function Labelled({
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

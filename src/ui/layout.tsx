@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box, type BoxProps } from './host';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
 
-interface ColumnProps extends ViewProps {
+interface ColumnProps extends BoxProps {
   gap?: keyof typeof space;
 }
 
 export function Column({ gap = 'md', style, ...rest }: ColumnProps): ReactElement {
-  return <View {...rest} style={[{ gap: space[gap] }, style]} />;
+  return <Box {...rest} style={[gaps[gap], style]} />;
 }
 
 interface RowProps extends ColumnProps {
@@ -21,18 +22,18 @@ interface RowProps extends ColumnProps {
 export function Row({ gap = 'sm', spread, wrap = true, style, ...rest }: RowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View
+    <Box
       {...rest}
-      style={[styles.row, { gap: space[gap] }, spread && styles.spread, wrap && styles.wrap, style]}
+      style={[styles.row, gaps[gap], spread && styles.spread, wrap && styles.wrap, style]}
     />
   );
 }
 
-export function Divider({ style }: Pick<ViewProps, 'style'>): ReactElement {
-  return <View style={[useStyles().divider, style]} />;
+export function Divider({ style }: Pick<BoxProps, 'style'>): ReactElement {
+  return <Box style={[useStyles().divider, style]} />;
 }
 
-interface CardProps extends ViewProps {
+interface CardProps extends BoxProps {
   /** The rounder, softly shadowed card of the day's wear. */
   raised?: boolean;
   padded?: boolean;
@@ -41,12 +42,13 @@ interface CardProps extends ViewProps {
 export function Card({ raised, padded = true, style, ...rest }: CardProps): ReactElement {
   const styles = useStyles();
   return (
-    <View
-      {...rest}
-      style={[styles.card, raised && styles.raised, padded && styles.padded, style]}
-    />
+    <Box {...rest} style={[styles.card, raised && styles.raised, padded && styles.padded, style]} />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Box } from './host';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { space } from './tokens';
@@ -18,7 +19,7 @@ export function LevelBar({ fraction, label, bare, style }: LevelBarProps): React
   const styles = useStyles();
   const percent = Math.min(1, Math.max(0, fraction)) * 100;
   return (
-    <View
+    <Box
       {...(label && {
         accessible: true,
         role: 'progressbar',
@@ -29,20 +30,20 @@ export function LevelBar({ fraction, label, bare, style }: LevelBarProps): React
       })}
       style={[bare ? styles.bare : styles.track, style]}
     >
-      <View style={[styles.liquid, { width: `${percent}%` }]} />
-    </View>
+      <Box style={[styles.liquid, { width: `${percent}%` }]} />
+    </Box>
   );
 }
 
 /** A long step: what is happening, and how far it is. */
 export function Progress({ label, fraction }: { label: string; fraction: number }): ReactElement {
   return (
-    <View style={useStyles().progress}>
+    <Box style={useStyles().progress}>
       <Text preset="callout" aria-live="polite">
         {label}
       </Text>
       <LevelBar label={label} fraction={fraction} />
-    </View>
+    </Box>
   );
 }
 

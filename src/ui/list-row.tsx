@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './host';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { size, space } from './tokens';
@@ -39,10 +40,10 @@ export function ListRow({
     >
       {icon && <Icon name={icon} tone={danger ? 'danger' : 'accent'} />}
       {leading}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text tone={danger ? 'danger' : 'ink'}>{label}</Text>
         {detail ? <Text preset="meta">{detail}</Text> : null}
-      </View>
+      </Box>
       {value ? (
         <Text preset="callout" tone="secondary" align="right" style={styles.value}>
           {value}

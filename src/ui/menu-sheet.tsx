@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from './host';
 import { Icon } from './icon';
 import { ListRow, type ListRowProps } from './list-row';
 import { Sheet } from './sheet';
@@ -23,7 +23,7 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactElement {
   const isChoice = items.some((item) => item.selected !== undefined);
   return (
     <Sheet {...sheet}>
-      <View
+      <Box
         role={isChoice ? 'radiogroup' : undefined}
         aria-label={isChoice ? sheet.title : undefined}
       >
@@ -40,7 +40,7 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactElement {
             }}
           />
         ))}
-      </View>
+      </Box>
     </Sheet>
   );
 }

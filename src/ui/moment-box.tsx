@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './host';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { useInputStyles } from './input';
@@ -40,7 +41,7 @@ export function MomentBox({
   const box = useInputStyles();
   return (
     <Labelled {...labelled}>
-      <View
+      <Box
         style={[
           box.box,
           styles.box,
@@ -48,13 +49,13 @@ export function MomentBox({
           Boolean(labelled.error) && box.invalid,
         ]}
       >
-        <View style={styles.face}>
+        <Box style={styles.face}>
           {!canClear && <Icon name={mode === 'date' ? 'calendar' : 'clock'} size={18} />}
           <Text aria-hidden tone={value ? 'ink' : 'secondary'} style={styles.text}>
             {text}
           </Text>
           {children}
-        </View>
+        </Box>
         {canClear ? (
           <IconButton
             icon="close"
@@ -64,7 +65,7 @@ export function MomentBox({
             style={styles.clear}
           />
         ) : null}
-      </View>
+      </Box>
     </Labelled>
   );
 }

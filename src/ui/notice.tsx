@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Button, type ButtonProps } from './button';
+import { Box } from './host';
 import { Icon } from './icon';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -28,12 +29,9 @@ export function Notice({
   const failed = tone === 'error';
   useAnnouncement(tone === 'info' ? undefined : [title, message].filter(Boolean).join('. '));
   return (
-    <View
-      role={failed ? 'alert' : 'status'}
-      style={[styles.notice, failed && styles.failed, style]}
-    >
+    <Box role={failed ? 'alert' : 'status'} style={[styles.notice, failed && styles.failed, style]}>
       <Icon name={tone} tone={failed ? 'danger' : 'accent'} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {title ? (
           <Text preset="button" tone={failed ? 'danger' : 'ink'}>
             {title}
@@ -42,14 +40,14 @@ export function Notice({
         {message ? <Text preset="callout">{message}</Text> : null}
         {children}
         {actions?.length ? (
-          <View style={styles.actions}>
+          <Box style={styles.actions}>
             {actions.map((action) => (
               <Button key={action.label} variant="text" {...action} style={styles.action} />
             ))}
-          </View>
+          </Box>
         ) : null}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

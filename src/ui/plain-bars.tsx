@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from './svg';
 import { barShape, type BarsProps } from './bar-shape';
 
 /** The bars while Skia loads, and in a browser that can't run it. */

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './host';
 import { Icon } from './icon';
 import { Text } from './text';
 import { size, space } from './tokens';
@@ -31,9 +32,9 @@ export function ScreenHeader({
     </Text>
   ) : null;
   return (
-    <View style={styles.header}>
+    <Box style={styles.header}>
       {exit && (
-        <View style={styles.side}>
+        <Box style={styles.side}>
           <Touchable
             aria-label={back && back.label !== 'Back' ? `Back to ${back.label}` : undefined}
             onPress={exit.onPress}
@@ -42,14 +43,14 @@ export function ScreenHeader({
             {back && <Icon name="left" size={24} tone="accent" />}
             <Text tone="accent">{exit.label}</Text>
           </Touchable>
-        </View>
+        </Box>
       )}
       {!back && heading}
-      <View style={[styles.side, styles.actions, !actions && onCancel && styles.counterweight]}>
+      <Box style={[styles.side, styles.actions, !actions && onCancel && styles.counterweight]}>
         {actions}
-      </View>
+      </Box>
       {back && heading}
-    </View>
+    </Box>
   );
 }
 

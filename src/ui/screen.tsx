@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, View, type ScrollViewInstance } from 'react-native';
+import { KeyboardAvoidingView, type ScrollViewInstance } from 'react-native';
+import { Box } from './host';
 import { useScreenInsets } from './insets';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { Scroller } from './scroller';
@@ -44,10 +45,10 @@ export function Screen({
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <View style={column}>
+      <Box style={column}>
         <ScreenHeader {...header} back={header.back ?? back} />
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      </View>
+        {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
+      </Box>
       {scroll ? (
         <Scroller
           ref={scrollRef}
@@ -60,12 +61,12 @@ export function Screen({
           {children}
         </Scroller>
       ) : (
-        <View style={[styles.fill, column]}>{children}</View>
+        <Box style={[styles.fill, column]}>{children}</Box>
       )}
       {footer ? (
-        <View style={[styles.footerBar, { paddingBottom: bottom }]}>
-          <View style={[styles.footer, column]}>{footer}</View>
-        </View>
+        <Box style={[styles.footerBar, { paddingBottom: bottom }]}>
+          <Box style={[styles.footer, column]}>{footer}</Box>
+        </Box>
       ) : null}
     </KeyboardAvoidingView>
   );

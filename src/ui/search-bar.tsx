@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Chip } from './chip';
 import { ChipRow } from './chip-group';
+import { Box } from './host';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Input, useInputStyles, type InputProps } from './input';
@@ -24,7 +25,7 @@ export function SearchBar({ children, ...input }: SearchBarProps): ReactElement 
   const [focused, setFocused] = useState(false);
   return (
     <Row>
-      <View style={[box.box, styles.search, focused && box.focused]}>
+      <Box style={[box.box, styles.search, focused && box.focused]}>
         <Icon name="search" size={18} />
         <Input
           aria-label="Search"
@@ -45,7 +46,7 @@ export function SearchBar({ children, ...input }: SearchBarProps): ReactElement 
             style={styles.clear}
           />
         )}
-      </View>
+      </Box>
       {children}
     </Row>
   );

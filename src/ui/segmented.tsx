@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Option } from './chip-group';
+import { Box } from './host';
 import { Icon } from './icon';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -23,7 +23,7 @@ export function Segmented<Value>({
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <Box role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -34,16 +34,16 @@ export function Segmented<Value>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, chosen && styles.chosen]}>
+            <Box style={[styles.segment, chosen && styles.chosen]}>
               {chosen && <Icon name="check" size={14} tone="accent" />}
               <Text preset="chip" tone={chosen ? 'accent' : 'secondary'} strong={chosen}>
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

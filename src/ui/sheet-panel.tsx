@@ -1,6 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './host';
 import { IconButton } from './icon-button';
 import { Scroller } from './scroller';
 import { Text } from './text';
@@ -34,23 +35,23 @@ export const SheetPanel = memo(
   }: SheetProps): ReactElement {
     const { bottom } = useSafeAreaInsets();
     return (
-      <View style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
-        <View style={styles.header}>
+      <Box style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
+        <Box style={styles.header}>
           <Text preset="heading" heading={2} style={styles.fill}>
             {title}
           </Text>
           <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
-        </View>
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        </Box>
+        {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
         {full ? (
-          <View style={styles.fill}>{children}</View>
+          <Box style={styles.fill}>{children}</Box>
         ) : (
           <Scroller alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
           </Scroller>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
+      </Box>
     );
   },
   (_, next) => !next.open,

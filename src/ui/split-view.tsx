@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './host';
 import { CoveredEdges } from './insets';
 import type { ScreenHeaderProps } from './screen-header';
 import { makeStyles } from './theme';
@@ -37,18 +37,18 @@ export function SplitView({ list, detail, closeDetail }: SplitViewProps): ReactE
   const back = wide ? undefined : closeDetail;
   useAndroidBack(back?.onPress);
   return (
-    <View style={styles.split}>
-      <View style={wide ? styles.listPane : back ? styles.hidden : styles.whole}>
+    <Box style={styles.split}>
+      <Box style={wide ? styles.listPane : back ? styles.hidden : styles.whole}>
         <CoveredEdges value={wide ? { ...covered, right: 0 } : covered}>{list}</CoveredEdges>
-      </View>
+      </Box>
       {(wide || back) && (
-        <View style={wide ? styles.detailPane : styles.whole}>
+        <Box style={wide ? styles.detailPane : styles.whole}>
           <PaneContext value={wide ? BESIDE_LIST : { besideList: false, back }}>
             {detail}
           </PaneContext>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Platform, StyleSheet } from 'react-native';
+import { Box } from './host';
+import { Path, Svg } from './svg';
 import { adjustable } from './keys';
 import { Row } from './layout';
 import { Text } from './text';
@@ -11,6 +12,7 @@ import { Touchable } from './touchable';
 const RATINGS = [1, 2, 3, 4, 5];
 const CELL = 24;
 const LABEL = 'Rating';
+const FIXED_SIZE = { flexShrink: 0 };
 
 function starPath(from: number, to: number): string {
   let path = '';
@@ -43,7 +45,7 @@ export const Stars = memo(function Stars({
       viewBox={`0 0 ${CELL * of} ${CELL}`}
       strokeWidth={1.6}
       strokeLinejoin="round"
-      style={styles.fixed}
+      style={FIXED_SIZE}
     >
       {filled > 0 && <Path d={starPath(0, filled)} fill={colors.liquid} stroke={colors.liquid} />}
       {filled < of && <Path d={starPath(filled, of)} fill="none" stroke={colors.outline} />}
@@ -65,7 +67,7 @@ export function StarsInput({ value, onChange }: StarsInputProps): ReactElement {
   return (
     <Row spread style={styles.line}>
       <Text preset="label">{LABEL}</Text>
-      <View
+      <Box
         {...(Platform.OS === 'web' && { role: 'radiogroup', 'aria-label': LABEL })}
         {...adjustable(LABEL, value ? `${value} of 5 stars` : 'Not rated', step)}
         style={styles.stars}
@@ -82,13 +84,12 @@ export function StarsInput({ value, onChange }: StarsInputProps): ReactElement {
             <Stars value={rating <= (value ?? 0) ? 1 : 0} of={1} size={26} />
           </Touchable>
         ))}
-      </View>
+      </Box>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  fixed: { flexShrink: 0 },
   line: { rowGap: 0 },
   // The last star, not its target, lines up with the margin.
   stars: { flexDirection: 'row', marginRight: -10 },

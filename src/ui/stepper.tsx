@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { parseNumber } from '@/domain/numbers';
+import { Box } from './host';
 import { IconButton } from './icon-button';
 import { Input, useInputStyles } from './input';
 import { adjustable } from './keys';
@@ -68,8 +69,8 @@ export function Stepper({
   }
 
   return (
-    <View style={styles.block}>
-      <View
+    <Box style={styles.block}>
+      <Box
         {...adjustable(name, `${value} ${unitText}`, step)}
         style={[styles.pill, editing && box.focused, Boolean(problem) && styles.invalid]}
       >
@@ -79,7 +80,7 @@ export function Stepper({
           disabled={count !== undefined && count <= min}
           onPress={() => step(-1)}
         />
-        <View style={[styles.reading, { minWidth: scalable(76 * fontScale), paddingRight: slack }]}>
+        <Box style={[styles.reading, { minWidth: scalable(76 * fontScale), paddingRight: slack }]}>
           <Input
             aria-label={label}
             aria-invalid={Boolean(problem)}
@@ -100,16 +101,16 @@ export function Stepper({
           <Text preset="chip" aria-hidden style={[styles.unit, { marginLeft: space.xs - slack }]}>
             {unitText}
           </Text>
-        </View>
+        </Box>
         <IconButton
           icon="add"
           label={subject ? `One more, ${subject}` : 'One more'}
           disabled={count !== undefined && count >= max}
           onPress={() => step(1)}
         />
-      </View>
+      </Box>
       <FieldError message={problem} />
-    </View>
+    </Box>
   );
 }
 

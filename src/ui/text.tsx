@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { InnerWords, Words, type WordsProps } from './host';
 import { makeStyles } from './theme';
 import { MAX_GROWTH, typography, type Preset } from './typography';
 
 export type Tone = 'ink' | 'secondary' | 'accent' | 'danger' | 'page';
 
-interface SpanProps extends NativeTextProps {
+interface SpanProps extends WordsProps {
   preset?: Preset;
   tone?: Tone;
   /** Semibold, for the sans presets. The serif has one weight. */
@@ -37,7 +38,7 @@ export function Text({
 }: TextProps): ReactElement {
   const tones = useTones();
   return (
-    <NativeText
+    <Words
       role={heading && 'heading'}
       aria-level={heading}
       maxFontSizeMultiplier={MAX_GROWTH[preset]}
@@ -60,7 +61,7 @@ export function Text({
 export function Span({ preset, tone, strong, tabular, style, ...rest }: SpanProps): ReactElement {
   const tones = useTones();
   return (
-    <NativeText
+    <InnerWords
       maxFontSizeMultiplier={preset && (MAX_GROWTH[preset] ?? 0)}
       {...rest}
       style={[

@@ -1,7 +1,8 @@
 import { requireOptionalNativeModule } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './host';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
@@ -37,11 +38,11 @@ export function ToastHost(): ReactElement | null {
   }, [shown]);
   if (!shown) return null;
   return (
-    <View style={[styles.toast, { top }]}>
+    <Box style={[styles.toast, { top }]}>
       <Text preset="button" tone="page" align="center">
         {shown.title}
       </Text>
-    </View>
+    </Box>
   );
 }
 

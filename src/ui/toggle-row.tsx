@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Platform, Switch, View } from 'react-native';
+import { Platform, Switch } from 'react-native';
+import { Box } from './host';
 import { Icon } from './icon';
 import { ListRow } from './list-row';
 import { makeStyles, useColors } from './theme';
@@ -42,9 +43,9 @@ export function CheckboxRow({ value, onChange, ...rest }: ToggleRowProps): React
 export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.box, checked && styles.on]}>
+    <Box style={[styles.box, checked && styles.on]}>
       {checked && <Icon name="check" size={16} tone="page" />}
-    </View>
+    </Box>
   );
 }
 
@@ -54,20 +55,20 @@ function SwitchMark({ on }: { on: boolean }): ReactElement {
   // The web's Switch is an input, which may not sit inside another control.
   if (Platform.OS === 'web') {
     return (
-      <View style={[styles.track, on && styles.on, on && styles.trackOn]}>
-        <View style={[styles.thumb, on && styles.thumbOn]} />
-      </View>
+      <Box style={[styles.track, on && styles.on, on && styles.trackOn]}>
+        <Box style={[styles.thumb, on && styles.thumbOn]} />
+      </Box>
     );
   }
   return (
-    <View aria-hidden style={styles.passive}>
+    <Box aria-hidden style={styles.passive}>
       <Switch
         value={on}
         thumbColor={colors.surface}
         trackColor={{ false: colors.outline, true: colors.accent }}
         ios_backgroundColor={colors.outline}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from './svg';
 import { useColors } from './theme';
 import { levelHeight, liquidPath, vesselShapes, widen } from './vessel-shapes';
 
@@ -62,7 +62,7 @@ export const Vessel = memo(function Vessel({
         strokeWidth={stroke}
         strokeLinecap="round"
         strokeLinejoin="round"
-        strokeDasharray={gone ? [stroke * 1.6, stroke * 2] : undefined}
+        strokeDasharray={gone ? `${stroke * 1.6} ${stroke * 2}` : undefined}
       />
     </Svg>
   );

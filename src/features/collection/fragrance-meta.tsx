@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CONCENTRATION_LABELS, FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
 import type { Fragrance } from '@/domain/model';
 import { Badge } from '@/ui/badge';
+import { Box } from '@/ui/host';
 import { Text } from '@/ui/text';
 
 interface Props {
@@ -14,11 +15,11 @@ interface Props {
 export function FragranceMeta({ fragrance, onSelected }: Props): ReactElement {
   const { concentration, format, status } = fragrance;
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       {concentration && <Text preset="meta">{CONCENTRATION_LABELS[concentration]}</Text>}
       <Badge label={FORMAT_LABELS[format]} onSelected={onSelected} />
       <Text preset="meta">{STATUS_LABELS[status]}</Text>
-    </View>
+    </Box>
   );
 }
 

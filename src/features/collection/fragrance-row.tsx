@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Day } from '@/domain/model';
 import type { FragranceSummary } from '@/store/queries/summary';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { CheckMark } from '@/ui/toggle-row';
@@ -63,29 +63,29 @@ export function FragranceRow({
       ]}
     >
       {choosing ? (
-        <View style={styles.check}>
+        <Box style={styles.check}>
           <CheckMark checked={checked} />
-        </View>
+        </Box>
       ) : (
         <FragranceVessel fragrance={fragrance} />
       )}
-      <View style={[styles.body, divider && !marked && styles.divider]}>
-        <View style={styles.words}>
+      <Box style={[styles.body, divider && !marked && styles.divider]}>
+        <Box style={styles.words}>
           <Text preset="meta">{fragrance.house}</Text>
           <Text preset="name" tone={isGone(fragrance) ? 'secondary' : 'ink'}>
             {fragrance.name}
           </Text>
           <FragranceMeta fragrance={fragrance} onSelected={marked} />
-        </View>
+        </Box>
         {trailing ?? (
-          <View style={styles.figures}>
+          <Box style={styles.figures}>
             <FragranceBalance fragrance={fragrance} />
             <Text preset="meta" align="right">
               {lastWornText(fragrance.lastWornDay, format, today)}
             </Text>
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { periodFromKey, type Scope } from '@/domain/insights/period';
 import { periodName } from '@/domain/insights/words';
@@ -8,6 +8,7 @@ import { useGoBack } from '@/features/shell/use-go-back';
 import { useToday } from '@/platform/use-clock';
 import { usePagedQuery } from '@/store/use-live-query';
 import { EmptyState } from '@/ui/empty-state';
+import { Box } from '@/ui/host';
 import { Divider } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
@@ -35,10 +36,10 @@ function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
         keyOf={ranking.keyOf}
         rowHeight={ROW_HEIGHT + 1}
         renderItem={(row) => (
-          <View style={styles.row}>
+          <Box style={styles.row}>
             <ranking.Row row={row} today={scope.today} />
             <Divider />
-          </View>
+          </Box>
         )}
         empty={<EmptyState title="Nothing here" message={ranking.empty} />}
         onEndReached={loadMore}

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { idOf } from '@/domain/ids';
 import { FragranceRow } from '@/features/collection/fragrance-row';
@@ -12,6 +12,7 @@ import { useCommands } from '@/store/use-commands';
 import { usePagedQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Box } from '@/ui/host';
 import { List, scrollToTop, type ListRef } from '@/ui/list';
 import { SearchBar } from '@/ui/search-bar';
 import { Sheet } from '@/ui/sheet';
@@ -116,7 +117,7 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
   const reason = rows?.length ? 'allChosen' : search ? 'noMatch' : 'none';
   return (
     <>
-      <View style={styles.search}>
+      <Box style={styles.search}>
         <SearchBar
           autoFocus
           placeholder="House or name"
@@ -124,7 +125,7 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
           onChangeText={changeSearch}
           onSubmitEditing={pickFirstMatch}
         />
-      </View>
+      </Box>
       <List
         ref={list}
         items={rows?.filter(canChoose)}

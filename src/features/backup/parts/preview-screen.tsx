@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import type { ScrollViewInstance, TextProps } from 'react-native';
+import { View, type ScrollViewInstance, type ViewProps } from 'react-native';
 
 import { BACKUP_VERSION } from '@/domain/backup/format';
 import { balancesAfter } from '@/domain/merge/balances';
@@ -31,18 +31,20 @@ import { momentText } from './words';
 /** Any taller, as with large text, and the footer would leave the preview no room. */
 const MAX_FOOTER_TEXT = 60;
 
-function Explanation({ onLayout }: Pick<TextProps, 'onLayout'>): ReactElement {
+function Explanation({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactElement {
   return (
-    <Text preset="meta" onLayout={onLayout}>
-      <Span tone="ink" strong>
-        Merge
-      </Span>{' '}
-      adds what is new and keeps the later edit.{'\n'}
-      <Span tone="ink" strong>
-        Replace
-      </Span>{' '}
-      erases this device’s data first.
-    </Text>
+    <View onLayout={onLayout}>
+      <Text preset="meta">
+        <Span tone="ink" strong>
+          Merge
+        </Span>{' '}
+        adds what is new and keeps the later edit.{'\n'}
+        <Span tone="ink" strong>
+          Replace
+        </Span>{' '}
+        erases this device’s data first.
+      </Text>
+    </View>
   );
 }
 

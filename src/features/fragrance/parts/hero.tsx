@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { deduction, fillFraction } from '@/domain/amounts';
 import { FragranceMeta } from '@/features/collection/fragrance-meta';
@@ -7,6 +7,7 @@ import { FragranceVessel } from '@/features/collection/fragrance-vessel';
 import { balanceText, isGone, stockWarning } from '@/features/collection/fragrance-words';
 import type { FragranceSummary } from '@/store/queries/summary';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Column, Row } from '@/ui/layout';
 import { LevelBar } from '@/ui/level-bar';
 import { Span, Text } from '@/ui/text';
@@ -31,7 +32,7 @@ export function Hero({ fragrance, large, corner }: Props): ReactElement {
       <FragranceVessel fragrance={fragrance} height={large ? 200 : small ? 104 : 148} marks />
       <Column style={styles.words}>
         <Row wrap={false} style={styles.titleLine}>
-          <View style={styles.title}>
+          <Box style={styles.title}>
             <Text preset={large ? 'body' : 'meta'} tone="secondary">
               {house}
             </Text>
@@ -39,7 +40,7 @@ export function Hero({ fragrance, large, corner }: Props): ReactElement {
               {name}
             </Text>
             <FragranceMeta fragrance={fragrance} />
-          </View>
+          </Box>
           {corner}
         </Row>
         <Balance fragrance={fragrance} />

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { reversalRefusal } from '@/domain/ledger';
 import type { LedgerRow } from '@/domain/ledger-view';
 import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { SectionHeading } from '@/ui/section-heading';
 import { Text } from '@/ui/text';
@@ -27,7 +27,7 @@ interface Look {
 export function LedgerHeading({ table, tracked }: Look): ReactElement {
   const styles = useStyles();
   const columns = (
-    <View aria-hidden style={styles.cells}>
+    <Box aria-hidden style={styles.cells}>
       <Text preset="meta" align="right" style={styles.figureCell}>
         Change, ml
       </Text>
@@ -36,8 +36,8 @@ export function LedgerHeading({ table, tracked }: Look): ReactElement {
           Balance, ml
         </Text>
       )}
-      <View style={styles.action} />
-    </View>
+      <Box style={styles.action} />
+    </Box>
   );
   const caption = tracked ? 'Change and balance, ml' : 'Change, ml';
   return (
@@ -58,7 +58,7 @@ function Description({ title, day, note, table, quiet }: DescriptionProps): Reac
     </Text>
   );
   return table ? (
-    <View style={styles.cells}>
+    <Box style={styles.cells}>
       <Text preset="callout" tone="secondary" style={styles.dayCell}>
         {day}
       </Text>
@@ -66,7 +66,7 @@ function Description({ title, day, note, table, quiet }: DescriptionProps): Reac
       <Text preset="callout" tone="secondary" style={styles.noteCell}>
         {note}
       </Text>
-    </View>
+    </Box>
   ) : (
     <>
       {name}
@@ -100,7 +100,7 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
 
   const description = <Description {...words} table={table} quiet={quiet} />;
   const figures = (
-    <View aria-hidden style={table ? styles.cells : styles.figures}>
+    <Box aria-hidden style={table ? styles.cells : styles.figures}>
       <Text
         preset="amount"
         tone={quiet ? 'secondary' : 'ink'}
@@ -120,10 +120,10 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
           {balance}
         </Text>
       )}
-    </View>
+    </Box>
   );
   return (
-    <View testID="ledger-row" style={[styles.line, superseded && styles.superseded]}>
+    <Box testID="ledger-row" style={[styles.line, superseded && styles.superseded]}>
       {wearId ? (
         <Touchable
           aria-label={spoken}
@@ -134,12 +134,12 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
           {description}
         </Touchable>
       ) : (
-        <View accessible role="group" aria-label={spoken} style={styles.description}>
+        <Box accessible role="group" aria-label={spoken} style={styles.description}>
           {description}
-        </View>
+        </Box>
       )}
       {table && figures}
-      <View style={table && styles.action}>
+      <Box style={table && styles.action}>
         {reversalRefusal(row) === null ? (
           <Button
             variant="text"
@@ -155,9 +155,9 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
             </Text>
           )
         )}
-      </View>
+      </Box>
       {!table && figures}
-    </View>
+    </Box>
   );
 }
 
@@ -185,9 +185,9 @@ export function EditsLine({
       onPress={onToggle}
       style={styles.line}
     >
-      <View style={styles.description}>
+      <Box style={styles.description}>
         <Description title="Wear edited" day={day} note={note} table={table} quiet />
-      </View>
+      </Box>
       <Icon name={unfolded ? 'up' : 'down'} size={18} />
     </Touchable>
   );

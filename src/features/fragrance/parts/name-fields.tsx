@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { FragranceDraft } from '@/domain/fragrances';
 import { suggestHouses } from '@/store/queries/vocabulary';
 import { useLiveQuery } from '@/store/use-live-query';
 import { FieldGroup } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
+import { Box } from '@/ui/host';
 import { space } from '@/ui/tokens';
 
 import type { FormControl, FormValues } from './form-schema';
@@ -32,7 +33,7 @@ export function NameFields({ form, autoFocus }: Props): ReactElement {
 
   return (
     <FieldGroup>
-      <View>
+      <Box>
         <FormField
           control={control}
           name="house"
@@ -46,7 +47,7 @@ export function NameFields({ form, autoFocus }: Props): ReactElement {
           onSubmitEditing={() => setFocus('name')}
         />
         {suggesting && <HouseSuggestions control={control} onPick={pickHouse} />}
-      </View>
+      </Box>
       <FormField
         control={control}
         name="name"

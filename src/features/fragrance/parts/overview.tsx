@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FragranceRow } from '@/features/collection/fragrance-row';
 import { useToday } from '@/platform/use-clock';
 import type { Containers } from '@/store/queries/containers';
 import { Button, type ButtonProps } from '@/ui/button';
+import { Box } from '@/ui/host';
 import { Column, Row } from '@/ui/layout';
 import { SectionHeading } from '@/ui/section-heading';
 import { space } from '@/ui/tokens';
@@ -54,7 +55,7 @@ export function Overview(props: Props): ReactElement {
       <StockNotice fragrance={fragrance} onCorrect={onCorrect} onEdit={onEdit} />
       <FragranceFacts fragrance={fragrance} columns={large ? 4 : 3} />
       {others.length > 0 && (
-        <View>
+        <Box>
           <SectionHeading large title="Other containers" />
           {others.map((other, index) => (
             <FragranceRow
@@ -66,7 +67,7 @@ export function Overview(props: Props): ReactElement {
               onPress={() => onOpen(other.id)}
             />
           ))}
-        </View>
+        </Box>
       )}
     </Column>
   );

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Combination, Scent, Tally, UnwornScent, WornScent } from '@/domain/insights/figures';
 import { containerWords, ratingText } from '@/domain/insights/words';
 import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { LevelBar } from '@/ui/level-bar';
 import { Span, Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
@@ -54,18 +55,18 @@ function ScentRow({ scent, spoken, note, children }: ScentRowProps): ReactElemen
       onPress={() => open(scent)}
       style={styles.scent}
     >
-      <View style={styles.line}>
+      <Box style={styles.line}>
         <Text preset="name" style={words}>
           {scent.name}
         </Text>
         {children}
-      </View>
-      <View style={styles.line}>
+      </Box>
+      <Box style={styles.line}>
         <Text preset="meta" ltr style={words}>
           {[scent.house, ...containerWords(scent)].join(' · ')}
         </Text>
         {note ? <Text preset="meta">{note}</Text> : null}
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -75,12 +76,12 @@ function Share({ wears, most }: { wears: number; most: number }): ReactElement {
   const { number } = useFormat();
   const room = useRoom();
   return (
-    <View style={[styles.share, room(NAME_ROOM)]}>
+    <Box style={[styles.share, room(NAME_ROOM)]}>
       <LevelBar bare fraction={wears / most} style={styles.bar} />
       <Text preset="amount" align="right" style={room(number(most).length * 10)}>
         {number(wears)}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -95,10 +96,10 @@ export function TopRow({ row, most }: { row: WornScent; most: number }): ReactEl
 export function TallyRow({ row, most }: { row: Tally; most: number }): ReactElement {
   const room = useRoom();
   return (
-    <View accessible style={[styles.line, styles.tally]}>
+    <Box accessible style={[styles.line, styles.tally]}>
       <Text style={[styles.words, room(NAME_ROOM)]}>{row.label}</Text>
       <Share wears={row.wears} most={most} />
-    </View>
+    </Box>
   );
 }
 
@@ -131,8 +132,8 @@ export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
   const { count } = useFormat();
   const room = useRoom();
   return (
-    <View testID="combination-row" style={[styles.line, styles.combination]}>
-      <View style={[styles.words, styles.layers, room(NAME_ROOM)]}>
+    <Box testID="combination-row" style={[styles.line, styles.combination]}>
+      <Box style={[styles.words, styles.layers, room(NAME_ROOM)]}>
         {row.scents.map((scent, index) => (
           <Touchable
             key={index}
@@ -145,17 +146,17 @@ export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
                 +
               </Text>
             )}
-            <View style={styles.shrink}>
+            <Box style={styles.shrink}>
               <Text preset="name">{scent.name}</Text>
               <Text preset="meta">{containerWords(scent).join(' · ')}</Text>
-            </View>
+            </Box>
           </Touchable>
         ))}
-      </View>
+      </Box>
       <Text preset="meta" align="right">
         {count(row.wears, 'wear')}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/ui/host';
 import { Divider } from '@/ui/layout';
 import { SectionHeading } from '@/ui/section-heading';
 import { Text } from '@/ui/text';
@@ -9,11 +10,11 @@ import { useWide } from '@/ui/use-wide';
 
 /** One column, or two on a tablet. Its cells stay mounted when that changes. */
 export function Grid({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.grid}>{children}</View>;
+  return <Box style={styles.grid}>{children}</Box>;
 }
 
 export function Cell({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useWide() ? styles.half : styles.whole}>{children}</View>;
+  return <Box style={useWide() ? styles.half : styles.whole}>{children}</Box>;
 }
 
 interface SectionProps extends Pick<
@@ -31,7 +32,7 @@ export function Section({ empty, first, children, ...heading }: SectionProps): R
   const topsColumn = useWide() && first;
   return (
     <Cell>
-      <View role="group" aria-label={heading.title}>
+      <Box role="group" aria-label={heading.title}>
         {!topsColumn && <Divider />}
         <SectionHeading {...heading} style={styles.heading} />
         {empty ? (
@@ -41,7 +42,7 @@ export function Section({ empty, first, children, ...heading }: SectionProps): R
         ) : (
           children
         )}
-      </View>
+      </Box>
     </Cell>
   );
 }

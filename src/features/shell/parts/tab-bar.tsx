@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/ui/host';
 import { Icon, type IconName } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -26,7 +26,7 @@ export function TabBar({
     ? { paddingTop: insets.top + space.sm, paddingLeft: insets.left }
     : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <View role="tablist" style={[rail ? styles.rail : styles.bar, clearance]}>
+    <Box role="tablist" style={[rail ? styles.rail : styles.bar, clearance]}>
       {state.routes.map(({ key, name }, index) => {
         const tab = TABS.find((candidate) => candidate.name === name);
         if (!tab) return null;
@@ -45,9 +45,9 @@ export function TabBar({
             }}
             style={[styles.tab, rail ? styles.railTab : styles.barTab]}
           >
-            <View style={[styles.pill, current && styles.current]}>
+            <Box style={[styles.pill, current && styles.current]}>
               <Icon name={tab.icon} size={22} tone={tone} />
-            </View>
+            </Box>
             <Text
               preset="caption"
               tone={tone}
@@ -61,7 +61,7 @@ export function TabBar({
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { FORMAT_LABELS } from '@/domain/labels';
 import type { Recent } from '@/domain/recents';
@@ -10,6 +10,7 @@ import { totalSprays } from '@/features/wears/wear-words';
 import { newId } from '@/platform/ids';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
+import { Box } from '@/ui/host';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -42,8 +43,8 @@ export function Invitation({ recents, another, onLog }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.invitation}>
-      <View style={styles.words}>
+    <Box style={styles.invitation}>
+      <Box style={styles.words}>
         <Row spread>
           <Text preset="overline">Today</Text>
           <Button variant="text" icon="search" label="Find…" onPress={() => setFinding(true)} />
@@ -51,7 +52,7 @@ export function Invitation({ recents, another, onLog }: Props): ReactElement {
         <Text preset="heading" heading={2} style={styles.question}>
           {another ? 'What else are you wearing?' : 'What are you wearing?'}
         </Text>
-      </View>
+      </Box>
       {recents.length > 0 && (
         <ScrollView
           horizontal
@@ -75,7 +76,7 @@ export function Invitation({ recents, another, onLog }: Props): ReactElement {
         onClose={() => setFinding(false)}
         onPick={({ id: fragranceId, usualSprays }) => log([{ fragranceId, sprays: usualSprays }])}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { stockState } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
@@ -8,6 +8,7 @@ import { FragranceVessel } from '@/features/collection/fragrance-vessel';
 import { balanceText, isGone, stockWarning } from '@/features/collection/fragrance-words';
 import type { TodayLayer } from '@/store/queries/today';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Row } from '@/ui/layout';
 import { Stepper } from '@/ui/stepper';
 import { Span, Text } from '@/ui/text';
@@ -62,14 +63,14 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
         style={[styles.scent, { flexBasis: scalable(widthFor(fragrance.name) * fontScale) }]}
       >
         <FragranceVessel fragrance={fragrance} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text preset="meta">{fragrance.house}</Text>
           <Text preset="name">{fragrance.name}</Text>
           <Text preset="meta" tone={state === 'negative' ? 'danger' : 'secondary'} tabular>
             {state === 'low' && <Span tone="danger" strong>{`${stockWarning(fragrance)} `}</Span>}
             {isGone(fragrance) ? STATUS_LABELS[fragrance.status] : left}
           </Text>
-        </View>
+        </Box>
       </Row>
       <Stepper
         label="Sprays"

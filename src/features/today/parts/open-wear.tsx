@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MAX_LAYERS, numberFields } from '@/domain/fields';
 import type { Day, WearLayer } from '@/domain/model';
@@ -11,6 +11,7 @@ import type { FragranceSummary } from '@/store/queries/summary';
 import type { TodayWear } from '@/store/queries/today';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
+import { Box } from '@/ui/host';
 import { IconButton } from '@/ui/icon-button';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -92,7 +93,7 @@ export function OpenWear({
           <Review wear={wear} edit={edit} onReview={onReview} />
         </Column>
       </Column>
-      <View style={[card.band, styles.actions]}>
+      <Box style={[card.band, styles.actions]}>
         <CardAction
           icon="layers"
           label="Add layer"
@@ -108,7 +109,7 @@ export function OpenWear({
         />
         <CardAction icon="edit" label="Edit" onPress={() => router.navigate(`/wears/${id}/edit`)} />
         <CardAction icon="add" label="Another" aria-label="Log another wear" onPress={onAnother} />
-      </View>
+      </Box>
       {layers.map(({ fragrance }) => (
         <EmptiedNotice
           key={fragrance.id}

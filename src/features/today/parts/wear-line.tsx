@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Day } from '@/domain/model';
 import { WearNames } from '@/features/wears/wear-names';
 import { totalSprays } from '@/features/wears/wear-words';
 import type { TodayWear } from '@/store/queries/today';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -35,10 +36,10 @@ export function WearLine({ wear, today, prominent, onPress }: Props): ReactEleme
       onPress={onPress}
       style={[styles.line, prominent ? styles.prominent : [card.band, styles.compact]]}
     >
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text preset="overline">{facts}</Text>
         <WearNames names={namesOf(wear)} />
-      </View>
+      </Box>
       <Icon name="down" tone="accent" />
     </Touchable>
   );

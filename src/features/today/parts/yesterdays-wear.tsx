@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Day } from '@/domain/model';
 import type { TodayWear } from '@/store/queries/today';
+import { Box } from '@/ui/host';
 import { space } from '@/ui/tokens';
 
 import { Review, type ReviewProps } from './review';
@@ -20,9 +21,9 @@ export function YesterdaysWear({ today, onOpen, ...review }: Props): ReactElemen
   return (
     <>
       <WearLine wear={review.wear} today={today} onPress={onOpen} />
-      <View style={[styles.review, !unrated && styles.withHours]}>
+      <Box style={[styles.review, !unrated && styles.withHours]}>
         <Review {...review} starsOnly={unrated} />
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Gap } from '@/domain/diary';
 import type { Day } from '@/domain/model';
 import type { DiaryEntry } from '@/store/queries/diary';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
@@ -73,17 +73,17 @@ function WearRow({ entry, today, current, onOpen }: WearRowProps): ReactElement 
       {opensDay ? (
         <DateMark testID="wear-day" day={day} today={today} />
       ) : (
-        <View style={styles.date} />
+        <Box style={styles.date} />
       )}
-      <View style={[styles.cell, styles.wear]}>
+      <Box style={[styles.cell, styles.wear]}>
         <WearNames names={names} />
-        <View style={styles.line}>
+        <Box style={styles.line}>
           <Text preset="meta" style={styles.facts}>
             {facts.join(' · ')}
           </Text>
           {rating ? <Stars value={rating} /> : null}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Touchable>
   );
 }
@@ -109,7 +109,7 @@ function GapRow({
       style={styles.row}
     >
       <DateMark quiet day={gap.day} today={today} />
-      <View style={[styles.cell, styles.gap]}>
+      <Box style={[styles.cell, styles.gap]}>
         <Text preset="callout" tone="secondary" style={styles.facts}>
           {words}
         </Text>
@@ -117,7 +117,7 @@ function GapRow({
         <Text preset="label" tone="accent" strong>
           Add
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -134,7 +134,7 @@ function DateMark({ day, today, quiet, testID }: DateMarkProps): ReactElement {
   const format = useFormat();
   const isToday = day === today;
   return (
-    <View testID={testID} style={[styles.cell, styles.date, quiet && styles.quietDate]}>
+    <Box testID={testID} style={[styles.cell, styles.date, quiet && styles.quietDate]}>
       <Text
         preset="heading"
         tone={isToday ? 'accent' : quiet ? 'secondary' : 'ink'}
@@ -145,7 +145,7 @@ function DateMark({ day, today, quiet, testID }: DateMarkProps): ReactElement {
       <Text preset="meta" tone={isToday ? 'accent' : 'secondary'} strong={isToday}>
         {isToday ? 'Today' : format.date(day, { weekday: 'short' })}
       </Text>
-    </View>
+    </Box>
   );
 }
 

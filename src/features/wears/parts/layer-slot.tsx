@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { numberFields } from '@/domain/fields';
 import { FORMAT_LABELS } from '@/domain/labels';
 import { previewLayer, type SavedLayer } from '@/domain/layer-preview';
 import type { FragranceSummary } from '@/store/queries/summary';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { FieldError } from '@/ui/labelled';
@@ -41,7 +42,7 @@ export function LayerSlot(props: Props): ReactElement {
   const preview = fragrance && dose ? previewLayer(fragrance, dose, saved) : null;
   const subject = fragrance?.name ?? `layer ${position}`;
   return (
-    <View testID="layer" style={styles.slot}>
+    <Box testID="layer" style={styles.slot}>
       <Row wrap={false}>
         <Touchable
           aria-label={
@@ -78,9 +79,9 @@ export function LayerSlot(props: Props): ReactElement {
       </Row>
       <FieldError message={errors?.fragrance?.message} />
       <Row style={styles.dose}>
-        <View style={styles.amounts}>
+        <Box style={styles.amounts}>
           {fragrance && preview && <LayerAmounts {...preview} tracked={fragrance.tracked} />}
-        </View>
+        </Box>
         <Stepper
           label="Sprays"
           subject={subject}
@@ -100,7 +101,7 @@ export function LayerSlot(props: Props): ReactElement {
           style={styles.notice}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

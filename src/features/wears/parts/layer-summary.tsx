@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
 import type { LayerPreview } from '@/domain/layer-preview';
@@ -7,6 +7,7 @@ import { FragranceVessel } from '@/features/collection/fragrance-vessel';
 import { isGone } from '@/features/collection/fragrance-words';
 import type { FragranceSummary } from '@/store/queries/summary';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Icon, type IconName } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Span, Text } from '@/ui/text';
@@ -25,7 +26,7 @@ export function LayerTitle({ fragrance, icon, detail }: TitleProps): ReactElemen
   return (
     <>
       <FragranceVessel fragrance={fragrance} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text ltr preset="meta">
           {facts.filter(Boolean).join(' · ')}
         </Text>
@@ -36,7 +37,7 @@ export function LayerTitle({ fragrance, icon, detail }: TitleProps): ReactElemen
           <Icon name={icon} size={16} tone="accent" />
         </Row>
         {detail && <Text preset="meta">{detail}</Text>}
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { localTime } from '@/domain/days';
 import { getWear, type WearDetail as Wear } from '@/store/queries/wears';
@@ -10,6 +10,7 @@ import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Loading } from '@/ui/empty-state';
 import { Facts } from '@/ui/facts';
+import { Box } from '@/ui/host';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import type { ScreenHeaderProps } from '@/ui/screen-header';
@@ -128,9 +129,9 @@ function Impressions({ wear }: { wear: Wear }): ReactElement {
   const format = useFormat();
   const { occasion, rating, longevityHours } = wear;
   const stars = rating && (
-    <View role="img" aria-label={format.count(rating, 'star')} style={styles.stars}>
+    <Box role="img" aria-label={format.count(rating, 'star')} style={styles.stars}>
       <Stars value={rating} size={18} />
-    </View>
+    </Box>
   );
   return (
     <Facts

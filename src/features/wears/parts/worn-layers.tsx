@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { FORMAT_LABELS } from '@/domain/labels';
 import { balanceText } from '@/features/collection/fragrance-words';
 import type { WornLayer } from '@/store/queries/wears';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Column, Divider } from '@/ui/layout';
 import { SectionHeading } from '@/ui/section-heading';
 import { Text } from '@/ui/text';
@@ -19,12 +19,12 @@ export function WornLayers({ layers }: { layers: WornLayer[] }): ReactElement {
   return (
     <Column gap="sm">
       <SectionHeading large title="Layers" />
-      <View>
+      <Box>
         <Divider />
         {layers.map((layer) => (
           <LayerLink key={layer.fragranceId} layer={layer} />
         ))}
-      </View>
+      </Box>
     </Column>
   );
 }
@@ -50,14 +50,14 @@ function LayerLink({ layer }: { layer: WornLayer }): ReactElement {
       style={styles.row}
     >
       <LayerTitle fragrance={fragrance} icon="right" detail={left} />
-      <View style={styles.figures}>
+      <Box style={styles.figures}>
         <Text preset="amount" align="right">
           {dose}
         </Text>
         <Text preset="meta" tabular align="right">
           {used}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }
