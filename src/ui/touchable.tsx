@@ -1,21 +1,22 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewInstance,
-  type ViewStyle,
-} from 'react-native';
-import { onKeys } from './keys';
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+import type { BoxProps } from './host';
 import { makeStyles } from './theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  onPress?: () => void;
+/** What only a phone's screen reader or large content viewer takes. */
+type ForPhones =
+  | 'accessibilityHint'
+  | 'accessibilityLargeContentTitle'
+  | 'accessibilityShowsLargeContentViewer'
+  | 'accessibilityState';
+
+export interface TouchableProps extends BoxProps, Pick<PressableProps, ForPhones> {
+  'aria-current'?: boolean | string;
+  disabled?: boolean;
   /** Controls dim when pressed; rows are highlighted. */
   feedback?: 'dim' | 'highlight';
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-  ref?: Ref<ViewInstance>;
+  onPress?: () => void;
+  onLongPress?: () => void;
 }
 
 export function Touchable({
@@ -27,33 +28,19 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactElement {
   const styles = useStyles();
-  const dims = feedback === 'dim';
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onPress={onPress && (() => onPress())}
-      // A browser presses only buttons with the space bar.
-      {...(role !== 'button' && onPress && !disabled && onKeys({ ' ': onPress }))}
       {...rest}
-      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
-        styles.focusRing,
-        !dims && styles.ringInside,
-        style,
-        hovered && (dims ? styles.hovered : styles.highlighted),
-        pressed && (dims ? styles.pressed : styles.highlighted),
-        disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [style, pressed && styles[feedback], disabled && styles.disabled]}
     />
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  // Tints the ring that a browser draws for :focus-visible.
-  focusRing: { outlineColor: colors.accent, outlineOffset: 2 },
-  ringInside: { outlineOffset: -2 },
-  hovered: { opacity: 0.9 },
-  pressed: { opacity: 0.6 },
-  highlighted: { backgroundColor: colors.selected },
+  dim: { opacity: 0.6 },
+  highlight: { backgroundColor: colors.selected },
   disabled: { opacity: 0.4 },
 }));

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
-import { StyleSheet, type ScrollViewInstance } from 'react-native';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import type { FragranceDraft } from '@/domain/fragrances';
 import { useLeaveGuard } from '@/features/shell/use-leave-guard';
@@ -122,16 +122,17 @@ export function FragranceForm(props: Props): ReactElement {
           }}
         />
       )}
-      <Button
-        variant="text"
-        label="More details"
-        icon={unfolded ? 'up' : 'down'}
-        iconAfter
-        aria-expanded={unfolded}
-        onPress={() => setUnfolded(!unfolded)}
-        onLayout={({ nativeEvent }) => (detailsTop.current = nativeEvent.layout.y)}
-        style={styles.fold}
-      />
+      <View onLayout={({ nativeEvent }) => (detailsTop.current = nativeEvent.layout.y)}>
+        <Button
+          variant="text"
+          label="More details"
+          icon={unfolded ? 'up' : 'down'}
+          iconAfter
+          aria-expanded={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+          style={styles.fold}
+        />
+      </View>
       {unfolded && <MoreDetails control={control} isNew={isNew} />}
       {guard.sheet}
       {children}

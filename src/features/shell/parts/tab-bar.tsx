@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Box } from '@/ui/host';
 import { Icon, type IconName } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -7,7 +7,13 @@ import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-export const TABS: readonly { name: string; label: string; icon: IconName }[] = [
+interface TabName {
+  name: string;
+  label: string;
+  icon: IconName;
+}
+
+export const TABS: readonly TabName[] = [
   { name: 'index', label: 'Collection', icon: 'bottle' },
   { name: 'wears', label: 'Wear Log', icon: 'diary' },
   { name: 'insights', label: 'Insights', icon: 'chart' },
@@ -25,45 +31,70 @@ export function TabBar({
   const clearance = rail
     ? { paddingTop: insets.top + space.sm, paddingLeft: insets.left }
     : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+  const latest = useRef({ state, emitter, navigateToTab });
+  useLayoutEffect(() => void (latest.current = { state, emitter, navigateToTab }));
+  const press = useCallback((name: string): void => {
+    const { state, emitter, navigateToTab } = latest.current;
+    const index = state.routes.findIndex((route) => route.name === name);
+    const { key } = state.routes[index]!;
+    emitter.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (index !== state.index) navigateToTab(key);
+  }, []);
   return (
     <Box role="tablist" style={[rail ? styles.rail : styles.bar, clearance]}>
-      {state.routes.map(({ key, name }, index) => {
+      {state.routes.map(({ name }, index) => {
         const tab = TABS.find((candidate) => candidate.name === name);
         if (!tab) return null;
-        const current = index === state.index;
-        const tone = current ? 'accent' : 'secondary';
         return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={current}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={tab.label}
-            onPress={() => {
-              emitter.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-              if (!current) navigateToTab(key);
-            }}
-            style={[styles.tab, rail ? styles.railTab : styles.barTab]}
-          >
-            <Box style={[styles.pill, current && styles.current]}>
-              <Icon name={tab.icon} size={22} tone={tone} />
-            </Box>
-            <Text
-              preset="caption"
-              tone={tone}
-              strong={current}
-              align="center"
-              maxFontSizeMultiplier={1.3}
-              style={styles.label}
-            >
-              {tab.label}
-            </Text>
-          </Touchable>
+          <Tab key={name} {...tab} current={index === state.index} rail={rail} onPress={press} />
         );
       })}
     </Box>
   );
 }
+
+interface TabProps extends TabName {
+  current: boolean;
+  rail: boolean;
+  onPress: (name: string) => void;
+}
+
+/** The router renders the bar at every step through the app. */
+const Tab = memo(function Tab({
+  name,
+  label,
+  icon,
+  current,
+  rail,
+  onPress,
+}: TabProps): ReactElement {
+  const styles = useStyles();
+  const tone = current ? 'accent' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={current}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => onPress(name)}
+      style={[styles.tab, rail ? styles.railTab : styles.barTab]}
+    >
+      <Box style={[styles.pill, current && styles.current]}>
+        <Icon name={icon} size={22} tone={tone} />
+      </Box>
+      <Text
+        preset="caption"
+        tone={tone}
+        strong={current}
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = makeStyles((colors) => ({
   bar: {
