@@ -36,7 +36,12 @@ test('a collector edits the occasions', async ({ page }) => {
   await field.fill('work');
   await button(page, 'Save').click();
   await expect(page.getByText('“Work” is already in the list.')).toBeVisible();
-  await field.fill('Opéra');
+  await field.fill('Opé');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await expect(field).toBeFocused();
+  await page.keyboard.type('ra');
+  await expect(field).toHaveValue('Opéra');
   await button(page, 'Save').click();
   await button(page, 'Move Opéra up').click();
   await button(page, 'Remove Casual').click();

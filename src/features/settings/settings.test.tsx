@@ -1,7 +1,7 @@
 import { prepareApp } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';
-import { press, type } from '@test/steps';
+import { press, sheetGone, type } from '@test/steps';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
@@ -20,6 +20,31 @@ test('the default spray refuses a wrong rate, keeps it as typed, and takes a com
   expect(
     await screen.findByRole('button', { name: 'Default ml per spray, 0.075 ml' }),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ['/settings', 'Default ml per spray, 0.10 ml', 'Default ml per spray', /^0\.10?$/],
+  ['/settings/occasions', 'Rename Work', 'Occasion', 'Work'],
+  ['/settings/occasions', 'Add occasion', 'Occasion', ''],
+])('%s, %s: closing asks before typed text is dropped', async (url, opener, label, saved) => {
+  await renderApp(url);
+  await press(opener);
+  await type(label, '0.25');
+  await press('Close');
+  await press('Keep editing');
+  await screen.findByRole('button', { name: 'Save' });
+  expect(screen.getByDisplayValue('0.25')).toBeOnTheScreen();
+
+  await press('Close');
+  await press('Discard');
+  await sheetGone('Discard changes?');
+  await press(opener);
+  expect(await screen.findByLabelText(label)).toHaveDisplayValue(saved);
+
+  // Nothing is typed now, so nothing is asked.
+  await press('Close');
+  await expect(screen.findByText('Discard changes?', {}, { timeout: 1000 })).rejects.toThrow();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
 test('the appearance reaches the system’s own parts too', async () => {

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Store } from '@/store/store';
 import { useCommands } from '@/store/use-commands';
 import { Button } from '@/ui/button';
+import { DiscardSheet } from '@/ui/discard-sheet';
 import { Field, type FieldProps } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 
@@ -15,45 +16,53 @@ interface EditSheetProps {
   onClose: () => void;
 }
 
-/** Changes one value. */
-export function EditSheet({ title, initial, ...form }: EditSheetProps): ReactElement {
-  return (
-    <Sheet open={initial !== undefined} title={title} onClose={form.onClose}>
-      <EditForm initial={initial ?? ''} {...form} />
-    </Sheet>
-  );
-}
+/** Changes one value, and asks before a changed text is dropped. */
+export function EditSheet({ title, initial, field, save, onClose }: EditSheetProps): ReactElement {
+  const { run } = useCommands();
+  // Held out here, since the sheet makes way for the question.
+  const [typed, setTyped] = useState<string>();
+  const [error, setError] = useState<string>();
+  const [step, setStep] = useState<'editing' | 'saving' | 'asking'>('editing');
+  const text = typed ?? initial ?? '';
+  const changed = text.trim() !== '' && text.trim() !== initial;
 
-function EditForm({
-  initial,
-  field,
-  save,
-  onClose,
-}: Omit<EditSheetProps, 'title'> & { initial: string }): ReactElement {
-  const { run, failure } = useCommands();
-  const [text, setText] = useState(initial);
-  const [busy, setBusy] = useState(false);
+  function finish(): void {
+    onClose();
+    setTyped(undefined);
+    setError(undefined);
+    setStep('editing');
+  }
+
+  function close(): void {
+    if (step === 'saving') return;
+    if (changed) setStep('asking');
+    else finish();
+  }
 
   async function submit(): Promise<void> {
-    if (busy) return;
-    setBusy(true);
-    const { ok } = await run(save, text);
-    setBusy(false);
-    if (ok) onClose();
+    if (step === 'saving') return;
+    setStep('saving');
+    const attempt = await run(save, text);
+    if (attempt.ok) return finish();
+    setError(attempt.message);
+    setStep('editing');
   }
 
   return (
     <>
-      <Field
-        {...field}
-        autoFocus
-        selectTextOnFocus
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={submit}
-        error={failure?.message}
-      />
-      <Button label="Save" busy={busy} onPress={submit} />
+      <Sheet open={initial !== undefined && step !== 'asking'} title={title} onClose={close}>
+        <Field
+          {...field}
+          autoFocus
+          selectTextOnFocus={!changed}
+          value={text}
+          onChangeText={setTyped}
+          onSubmitEditing={submit}
+          error={error}
+        />
+        <Button label="Save" busy={step === 'saving'} onPress={submit} />
+      </Sheet>
+      <DiscardSheet open={step === 'asking'} onDiscard={finish} onKeep={() => setStep('editing')} />
     </>
   );
 }
