@@ -29,7 +29,7 @@ export function deduction(sprays: number, rate: SprayRate): Amount {
 
 export interface Stock {
   balance: Amount;
-  /** The greater of the size and the initial amount. */
+  /** The greater of the size and the initial amount. A correction of the size mends the latter. */
   capacity: Amount;
   /** False until the container has both a size and a level. */
   tracked: boolean;

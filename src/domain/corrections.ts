@@ -62,6 +62,15 @@ export interface FullStart {
   initial: LedgerEntry;
   /** Its level has been set since, which leaves the size out of the balance. */
   measured: boolean;
+  /** A correction of its size counts already. */
+  resized: boolean;
+}
+
+/** The corrections of a changed size that count. */
+function resizesOf(entries: readonly LedgerEntry[]): LedgerEntry[] {
+  return chainsOf(entries)
+    .filter(({ root, counts }) => counts && root.linkedEntryId !== null && !root.cause)
+    .map(({ root }) => root);
 }
 
 /** Null unless the initial amount, with the corrections of earlier sizes, is this size. */
@@ -71,22 +80,30 @@ export function fullStartOf(
 ): FullStart | null {
   const initial = entries.find(({ kind }) => kind === 'initial');
   if (!initial?.level) return null;
-  const resizes = chainsOf(entries)
-    .filter(({ root, counts }) => counts && root.linkedEntryId === initial.id && !root.cause)
-    .map(({ root }) => root);
+  const resizes = resizesOf(entries);
   if (initial.level + balanceOf(resizes) !== size) return null;
-  return { initial, measured: measurementOf(entries) !== undefined };
+  return { initial, measured: measurementOf(entries) !== undefined, resized: resizes.length > 0 };
 }
 
-/** Linked to the initial entry, whose amount it mends. */
+/** Whether the percentage would go by the initial amount, were this the size. */
+export function initialOutweighs({ initial, resized }: FullStart, size: Amount): boolean {
+  return !resized && initial.delta > size;
+}
+
+/**
+ * Linked to the initial entry, whose amount it mends. A measured balance is right as it is, so
+ * there a correction of 0 still stops the mistaken amount from counting as a full container.
+ */
 export function sizeCorrection(
   head: LedgerHead,
-  { initial }: FullStart,
-  { from, to }: { from: Amount; to: Amount },
+  start: FullStart,
+  { from, to, correctBalance }: { from: Amount; to: Amount; correctBalance: boolean },
   moment: Moment,
-): LedgerEntry {
+): LedgerEntry[] {
+  if (!correctBalance && !(start.measured && initialOutweighs(start, to))) return [];
   const reason = `Size changed from ${plainMl(from)} to ${plainMl(to)}`;
-  return { ...correction(head, to - from, reason, moment), linkedEntryId: initial.id };
+  const entry = correction(head, correctBalance ? to - from : 0, reason, moment);
+  return [{ ...entry, linkedEntryId: start.initial.id }];
 }
 
 export interface DecantSide {

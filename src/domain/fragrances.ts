@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { fields } from './fields';
 import { newEntry } from './ledger';
-import type { Amount, Day, Fragrance, LedgerEntry } from './model';
-import type { Moment } from './moment';
+import type { Amount, Day, Fragrance, Instant, LedgerEntry } from './model';
+import { nextStamp, type Moment } from './moment';
 
 /** What the edit form can change. */
 export const fragranceDetails = z.object({
@@ -60,4 +60,8 @@ export function newFragrance(
     fragrance: { ...details, id, createdAt: now, updatedAt: now },
     initial: newEntry({ id: newId(), fragranceId: id, kind: 'initial', delta, at: now, level }),
   };
+}
+
+export function revised(saved: Fragrance, change: Partial<Fragrance>, now: Instant): Fragrance {
+  return { ...saved, ...change, updatedAt: nextStamp(now, saved.updatedAt) };
 }

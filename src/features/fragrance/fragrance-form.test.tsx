@@ -98,7 +98,21 @@ describe('a changed size', () => {
     expect(await screen.findByText(/Size changed from 10 ml to 100 ml/)).toBeOnTheScreen();
   });
 
-  test('leaves a measured balance alone, and says what the percentage goes by', async () => {
+  test('leaves a full container full when it was smaller than typed', async () => {
+    await openDetail(({ add }) => add());
+    await press('Edit');
+    await type('Size (ml)', '10');
+    await fireEvent.press(await offer());
+    expect(screen.getByText(/still go by the initial amount, 100 ml/)).toBeOnTheScreen();
+    await fireEvent.press(await offer());
+    expect(screen.queryByText(/still go by/)).toBeNull();
+    await press('Save');
+    await expectBalance('10.00 ml');
+    expect(screen.getByText(/^100%.* of 10 ml/)).toBeOnTheScreen();
+    expect(screen.queryByText('Low')).toBeNull();
+  });
+
+  test('leaves a measured balance alone, and takes its percentage of the new size', async () => {
     await openDetail(async ({ add, store, newId }) => {
       const fragranceId = await add();
       await addCorrection(store, newId(), { fragranceId, setBalance: 2000, reason: '' });
@@ -107,8 +121,8 @@ describe('a changed size', () => {
     await press('Edit');
     await type('Size (ml)', '50');
     expect(await offer()).not.toBeChecked();
-    expect(screen.getByText(/still go by the initial amount, 100 ml/)).toBeOnTheScreen();
     await press('Save');
     await expectBalance('20.00 ml');
+    expect(await screen.findByText(/^40%.* of 50 ml/)).toBeOnTheScreen();
   });
 });

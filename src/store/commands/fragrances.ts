@@ -6,10 +6,11 @@ import {
   fragranceDraft,
   fragranceEdit,
   newFragrance,
+  revised,
   type FragranceDetails,
   type FragranceDraft,
 } from '@/domain/fragrances';
-import type { Amount, Fragrance, Instant, LedgerEntry, SprayRate, Status } from '@/domain/model';
+import type { Amount, Fragrance, LedgerEntry, SprayRate, Status } from '@/domain/model';
 import { nextStamp, type Moment } from '@/domain/moment';
 import { RuleError } from '@/domain/rule-error';
 import { matchKey } from '@/domain/text';
@@ -38,10 +39,6 @@ export function addFragrance(store: Store, id: string, draft: FragranceDraft): P
   });
 }
 
-function revised(saved: Fragrance, change: Partial<Fragrance>, now: Instant): Fragrance {
-  return { ...saved, ...change, updatedAt: nextStamp(now, saved.updatedAt) };
-}
-
 function update(
   store: Store,
   ids: string[],
@@ -59,12 +56,13 @@ async function resizeEntries(
   tx: Db,
   { id, size: from }: Fragrance,
   to: Amount | null,
+  correctBalance: boolean,
   moment: Moment,
 ): Promise<LedgerEntry[]> {
   if (from === null || to === null || from === to) return [];
   const start = await getFullStart(tx, id, from);
   const head = await getLedgerHead(tx, id);
-  return start && head ? [sizeCorrection(head, start, { from, to }, moment)] : [];
+  return start && head ? sizeCorrection(head, start, { from, to, correctBalance }, moment) : [];
 }
 
 /** `correctBalance` moves the balance of a container that started full along with its size. */
@@ -78,7 +76,7 @@ export function editFragrance(
     const [saved] = await readFragrances(tx, [id]);
     if (!saved) throw new RuleError(FRAGRANCE_GONE);
     const edited = revised(saved, checked(fragranceEdit, details), moment.now);
-    const entries = correctBalance ? await resizeEntries(tx, saved, edited.size, moment) : [];
+    const entries = await resizeEntries(tx, saved, edited.size, correctBalance, moment);
     await applyChanges(tx, { fragrances: [edited], entries });
   });
 }

@@ -1,4 +1,5 @@
 import { foldEdits } from '@/domain/ledger-view';
+import { countCollection } from '@/store/queries/collection';
 import { getFragrance } from '@/store/queries/fragrance';
 import { getOtherSide, listLedger } from '@/store/queries/ledger';
 import { fragranceDraft, openDevice, wearDraft } from '@test/device';
@@ -202,6 +203,40 @@ describe('a changed size', () => {
     expect(await it.left()).toBe(19960);
     await resize(5000);
     expect(await it.left()).toBe(4960);
+  });
+
+  async function shrunk(prepare, correctBalance) {
+    const it = await wornBottle();
+    await prepare?.(it);
+    await editFragrance(it.store, it.bottle, fragranceDraft({ size: 1000 }), correctBalance);
+    return { ...it, stock: () => it.store.read((db) => getFragrance(db, it.bottle)) };
+  }
+
+  test('takes the place of the mistaken initial amount, while its correction counts', async () => {
+    const it = await shrunk(null, true);
+    expect(await it.stock()).toMatchObject({ balance: 960, capacity: 1000 });
+    const low = await it.store.read((db) => countCollection(db, { runningLow: true }));
+    expect(low.matching).toBe(0);
+    await it.reverseNewest();
+    expect(await it.stock()).toMatchObject({ balance: 9960, capacity: 10000 });
+    await it.reverseNewest();
+    expect(await it.stock()).toMatchObject({ balance: 960, capacity: 1000 });
+  });
+
+  test('does so for a measured container too, whose balance stays', async () => {
+    const it = await shrunk((bottle) => bottle.setBalance(900), false);
+    expect(await it.stock()).toMatchObject({ balance: 900, capacity: 1000 });
+  });
+
+  test('writes nothing when the initial amount is said to be right', async () => {
+    const it = await shrunk(null, false);
+    expect(await it.ledger()).toHaveLength(2);
+    await decant(it.store, 'pour', {
+      sourceId: it.bottle,
+      amount: 60,
+      into: { type: 'new', id: 'vial', format: 'sample' },
+    });
+    expect(await it.stock()).toMatchObject({ balance: 9900, capacity: 10000 });
   });
 
   test('leaves a container that came part-used alone', async () => {

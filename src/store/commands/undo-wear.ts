@@ -1,3 +1,4 @@
+import { revised } from '@/domain/fragrances';
 import type { Fragrance, Instant } from '@/domain/model';
 import { restoreWear, type SavedWear } from '@/domain/wears';
 
@@ -11,7 +12,6 @@ import {
   planDelete,
   ratesOf,
   readWorn,
-  withStatus,
   type LevelChoices,
   type WearOutcome,
 } from './wear-change';
@@ -48,7 +48,7 @@ export function undoWear(
     const stillEmpty = await emptyAmong(tx, emptied);
     const fragrances = emptied
       .filter((fragrance) => !stillEmpty.includes(fragrance))
-      .map((fragrance) => withStatus(fragrance, 'owned', moment));
+      .map((fragrance) => revised(fragrance, { status: 'owned' }, moment.now));
     if (fragrances.length > 0) await applyChanges(tx, { fragrances });
     const reopenedIds = fragrances.map((fragrance) => fragrance.id);
     return { question, undone: { ...saved, deletedAt: change.deletedAt, reopenedIds } };

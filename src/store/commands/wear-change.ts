@@ -1,13 +1,6 @@
+import { revised } from '@/domain/fragrances';
 import { answerDrift, findDrift, type Drift, type LevelChoice } from '@/domain/measurement';
-import type {
-  Changes,
-  Fragrance,
-  Instant,
-  LedgerEntry,
-  SprayRate,
-  Status,
-  Wear,
-} from '@/domain/model';
+import type { Changes, Fragrance, Instant, LedgerEntry, SprayRate, Wear } from '@/domain/model';
 import { nextStamp, type Moment } from '@/domain/moment';
 import { RuleError } from '@/domain/rule-error';
 import { cancelWear, layerTimesOf, type SavedWear, type WearDraft } from '@/domain/wears';
@@ -84,10 +77,6 @@ export function ratesOf(worn: Fragrance[]): (fragranceId: string) => SprayRate {
   };
 }
 
-export function withStatus(saved: Fragrance, status: Status, { now }: Moment): Fragrance {
-  return { ...saved, status, updatedAt: nextStamp(now, saved.updatedAt) };
-}
-
 export function markFinished(
   worn: Fragrance[],
   ids: readonly string[],
@@ -95,7 +84,7 @@ export function markFinished(
 ): Fragrance[] {
   return worn
     .filter(({ id, status }) => status === 'owned' && ids.includes(id))
-    .map((saved) => withStatus(saved, 'finished', moment));
+    .map((saved) => revised(saved, { status: 'finished' }, moment.now));
 }
 
 export function planDelete(saved: SavedWear, { now }: Moment): WearChange & { deletedAt: Instant } {

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import { DEFAULT_SPRAYS, type Stock } from '@/domain/amounts';
 import type { Amount, Day, Fragrance, Instant } from '@/domain/model';
@@ -14,19 +14,27 @@ export const initialLevel = sql`(
   select e.level from ledger_entries e
   where e.fragranceId = fragrances.id and e.kind = 'initial' and e.level is not null)`;
 
-export const capacity = sql<Amount>`max(coalesce(fragrances.size, 0), coalesce(${initialLevel}, 0))`;
+/** Whether an entry `e` that meets the condition counts. */
+function hasCounting(condition: SQL): SQL {
+  return sql`(
+    with recursive chain(id, sign) as (
+      select e.id, 1 from ledger_entries e where e.fragranceId = fragrances.id and ${condition}
+      union all
+      select r.id, -chain.sign from chain join ledger_entries r on r.reversesEntryId = chain.id)
+    select total(sign) > 0 from chain)`;
+}
 
-const hasCountingMeasurement = sql`(
-  with recursive chain(id, sign) as (
-    select e.id, 1 from ledger_entries e where e.fragranceId = fragrances.id and e.level is not null
-    union all
-    select r.id, -chain.sign from chain join ledger_entries r on r.reversesEntryId = chain.id)
-  select total(sign) > 0 from chain)`;
+const resized = hasCounting(sql`e.linkedEntryId is not null and e.cause is null`);
+
+/** The ledger is read only for the rare container whose initial amount is above its size. */
+export const capacity = sql<Amount>`case
+  when ${initialLevel} > coalesce(fragrances.size, 0) and not ${resized} then ${initialLevel}
+  else coalesce(fragrances.size, 0) end`;
 
 export const tracked = sql`case
   when fragrances.size is null then 0
   when ${initialLevel} is not null then 1
-  else ${hasCountingMeasurement} end`.mapWith(Boolean);
+  else ${hasCounting(sql`e.level is not null`)} end`.mapWith(Boolean);
 
 export const lastWornAt = sql<Instant | null>`(
   select max(l.wornAt) from wear_layers l where l.fragranceId = fragrances.id)`;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { FullStart } from '@/domain/corrections';
+import { initialOutweighs, type FullStart } from '@/domain/corrections';
 import { numberFields } from '@/domain/fields';
 import type { FragranceSummary } from '@/store/queries/summary';
 import { useFormat } from '@/store/settings-provider';
@@ -40,7 +40,7 @@ export function ResizeOffer({ control, fragrance, start, ...choice }: Props): Re
         detail={`${why}. This adds a correction of ${format.signedMl(change)} ml.`}
       />
       <BalanceChange label="Balance" from={balance} to={choice.value ? balance + change : null} />
-      {size < start.initial.delta && (
+      {!choice.value && !start.measured && initialOutweighs(start, size) && (
         <Text preset="meta">
           {`The percentage and “Low” still go by the initial amount, ${format.size(start.initial.delta)}.`}
         </Text>
