@@ -102,6 +102,33 @@ test('a date range and a rating leave exactly the wears that match', async ({ pa
   await expect(button(page, 'Remove Feb 10, 2024 – Feb 19, 2024')).toBeVisible();
 });
 
+test('the calendar opens at the end of a date range, and keeps to it', async ({ page }) => {
+  const { records, add, wear } = newRecords();
+  const id = add('Diptyque', 'Philosykos');
+  const noon = (day: string) => (Date.now() - Date.parse(`${day}T12:00Z`)) / 86_400_000;
+  for (const day of ['09', '12', '19', '21']) wear(noon(`2024-02-${day}`), { [id]: 2 });
+  await seed(page, records, '/wears');
+  await button(page, 'Filter').click();
+  await page.getByLabel('From', { exact: true }).fill('2024-02-12');
+  await page.getByLabel('To', { exact: true }).fill('2024-02-20');
+  await button(page, 'Done').click();
+
+  await expect(button(page, /February 19.*, 1 wear$/)).toBeEnabled();
+  await expect(button(page, /February 21(, 2024)?$/)).toBeDisabled();
+  await expect(button(page, 'Next week')).toBeDisabled();
+
+  await button(page, 'Previous week').click();
+  await expect(button(page, /February 12.*, 1 wear$/)).toBeEnabled();
+  await expect(button(page, /February 11(, 2024)?$/)).toBeDisabled();
+  await expect(button(page, 'Previous week')).toBeDisabled();
+  await expect(wearRows(page)).toHaveCount(1);
+
+  await button(page, 'Latest').click();
+  await expect(wearRows(page)).toHaveCount(2);
+  await button(page, /^Remove Feb 12/).click();
+  await expect(button(page, /^Today, .*add a wear$/)).toHaveAttribute('aria-current', 'date');
+});
+
 test('a search from far down the log shows its newest match first', async ({ page }) => {
   await seed(page, years, '/wears');
   await scrollPastCalendar(page);

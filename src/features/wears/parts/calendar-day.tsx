@@ -22,6 +22,8 @@ interface Props {
   wears: number | undefined;
   /** Nothing is logged, and a press starts a wear. */
   missed: boolean;
+  /** In the future, or outside the filter's dates. */
+  outOfRange: boolean;
   chosen: boolean;
   withWeekday: boolean;
   onPress: (day: Day) => void;
@@ -32,6 +34,7 @@ export function CalendarDay({
   today,
   wears,
   missed,
+  outOfRange,
   chosen,
   withWeekday,
   onPress,
@@ -46,7 +49,7 @@ export function CalendarDay({
       aria-current={chosen ? 'date' : undefined}
       accessibilityState={{ selected: chosen }}
       // After a flight west, a day later than today can hold a wear.
-      disabled={day > today && !wears}
+      disabled={outOfRange && !wears}
       onPress={() => onPress(day)}
       style={styles.target}
     >

@@ -33,7 +33,7 @@ interface Props {
 export function Calendar({
   hidden,
   today,
-  chosen,
+  chosen: start,
   filters,
   onJump,
   onStartWear,
@@ -41,11 +41,16 @@ export function Calendar({
   const format = useFormat();
   const { firstWeekday } = useRegion();
   const [span, setSpan] = useState<CalendarSpan>('week');
+  const { from, to } = filters;
+  // The log starts at the end of a date range, and so must the calendar.
+  const latest = to && to < today ? to : today;
+  const chosen = start < latest ? start : latest;
   const weeks = weeksOf(chosen, span, firstWeekday);
   const first = weeks[0]![0]!;
   const last = weeks.at(-1)!.at(-1)!;
   const marks = useLiveQuery(readMarks, filters, first, last);
-  const showsToday = span === 'week' ? today <= last : sameMonth(chosen, today);
+  const showsLatest = span === 'week' ? latest <= last : sameMonth(chosen, latest);
+  const showsEarliest = from !== null && turnPage(chosen, span, -1, firstWeekday) < from;
   const filtered = countFilters(filters) > 0;
 
   function turn(by: 1 | -1): void {
@@ -70,14 +75,24 @@ export function Calendar({
           <Icon name={span === 'week' ? 'down' : 'up'} size={16} tone="accent" />
         </Touchable>
         <View style={styles.turns}>
-          {chosen !== today && (
-            <Button small variant="text" label="Today" onPress={() => jump(today)} />
+          {chosen !== latest && (
+            <Button
+              small
+              variant="text"
+              label={latest === today ? 'Today' : 'Latest'}
+              onPress={() => jump(today)}
+            />
           )}
-          <IconButton icon="left" label={`Previous ${span}`} onPress={() => turn(-1)} />
+          <IconButton
+            icon="left"
+            label={`Previous ${span}`}
+            disabled={showsEarliest}
+            onPress={() => turn(-1)}
+          />
           <IconButton
             icon="right"
             label={`Next ${span}`}
-            disabled={showsToday}
+            disabled={showsLatest}
             onPress={() => turn(1)}
           />
         </View>
@@ -106,6 +121,7 @@ export function Calendar({
                 today={today}
                 wears={wears}
                 missed={missed}
+                outOfRange={day > latest || day < (from ?? day)}
                 chosen={day === chosen}
                 withWeekday={span === 'week'}
                 onPress={missed ? onStartWear : jump}
