@@ -6,5 +6,9 @@ const isOwnInstall =
   process.env.npm_config_local_prefix === process.cwd() &&
   !['pack', 'publish'].includes(process.env.npm_command);
 
+// Before version 11, npm runs this script even for `npm pack --ignore-scripts`.
+const isIgnored =
+  process.env.npm_command === 'pack' && process.env.npm_config_ignore_scripts === 'true';
+
 // To standard error, so that `npm pack` still prints only the tarball's name.
-if (!isOwnInstall) execSync('npm run -s build:web', { stdio: ['ignore', 2, 2] });
+if (!isOwnInstall && !isIgnored) execSync('npm run -s build:web', { stdio: ['ignore', 2, 2] });
