@@ -82,4 +82,6 @@ module.exports = {
   testTimeout: 240_000,
   // Jest's default leaves one of two cores idle.
   maxWorkers: '100%',
+  // A worker ends with a gigabyte of heap, and freeing that can outlast the default half second.
+  workerGracefulExitTimeout: 5000,
 };

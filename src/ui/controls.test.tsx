@@ -151,7 +151,8 @@ describe('Sheet', () => {
     await render(
       <ConfirmSheet open title="Sure?" confirmLabel="Yes" {...{ onClose, onConfirm }} />,
     );
-    const goBack = () => fireEvent(screen.getByText('Sure?'), 'requestClose');
+    const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
+    const goBack = () => fireEvent(modal, 'requestClose');
     await press('Yes');
     await press('Yes');
 
