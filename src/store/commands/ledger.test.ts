@@ -1,5 +1,6 @@
 import { foldEdits } from '@/domain/ledger-view';
 import { countCollection } from '@/store/queries/collection';
+import { readExportedFragrances } from '@/store/queries/export';
 import { getFragrance } from '@/store/queries/fragrance';
 import { getOtherSide, listLedger } from '@/store/queries/ledger';
 import { fragranceDraft, openDevice, wearDraft } from '@test/device';
@@ -217,6 +218,9 @@ describe('a changed size', () => {
     expect(await it.stock()).toMatchObject({ balance: 960, capacity: 1000 });
     const low = await it.store.read((db) => countCollection(db, { runningLow: true }));
     expect(low.matching).toBe(0);
+    expect(await it.store.read((db) => readExportedFragrances(db))).toMatchObject([
+      { initialAmount: 1000 },
+    ]);
     await it.reverseNewest();
     expect(await it.stock()).toMatchObject({ balance: 9960, capacity: 10000 });
     await it.reverseNewest();
@@ -231,6 +235,7 @@ describe('a changed size', () => {
   test('writes nothing when the initial amount is said to be right', async () => {
     const it = await shrunk(null, false);
     expect(await it.ledger()).toHaveLength(2);
+    // A decant is linked to another entry too, and must not pass for a correction of the size.
     await decant(it.store, 'pour', {
       sourceId: it.bottle,
       amount: 60,

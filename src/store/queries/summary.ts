@@ -10,7 +10,7 @@ import { fragrances } from '../schema';
 export const balance = sql<Amount>`(
   select sum(e.delta) from ledger_entries e where e.fragranceId = fragrances.id)`;
 
-export const initialLevel = sql`(
+const enteredLevel = sql`(
   select e.level from ledger_entries e
   where e.fragranceId = fragrances.id and e.kind = 'initial' and e.level is not null)`;
 
@@ -28,12 +28,15 @@ const resized = hasCounting(sql`e.linkedEntryId is not null and e.cause is null`
 
 /** The ledger is read only for the rare container whose initial amount is above its size. */
 export const capacity = sql<Amount>`case
-  when ${initialLevel} > coalesce(fragrances.size, 0) and not ${resized} then ${initialLevel}
+  when ${enteredLevel} > coalesce(fragrances.size, 0) and not ${resized} then ${enteredLevel}
   else coalesce(fragrances.size, 0) end`;
+
+/** For CSV, which leaves out the ledger: without the mend, importing would bring the mistake back. */
+export const initialLevel = sql`min(${enteredLevel}, ${capacity})`;
 
 export const tracked = sql`case
   when fragrances.size is null then 0
-  when ${initialLevel} is not null then 1
+  when ${enteredLevel} is not null then 1
   else ${hasCounting(sql`e.level is not null`)} end`.mapWith(Boolean);
 
 export const lastWornAt = sql<Instant | null>`(
