@@ -1,4 +1,5 @@
 import { correction, measuredLevel, type LedgerHead } from '@/domain/corrections';
+import { DAY } from '@/domain/days';
 import { newFragrance } from '@/domain/fragrances';
 import { CONCENTRATIONS, type Dataset, type Fragrance, type LedgerEntry } from '@/domain/model';
 import type { Moment } from '@/domain/moment';
@@ -8,8 +9,7 @@ import { cancelWear, writeWear } from '@/domain/wears';
 import { seededRandom } from './random';
 import { HOUSE_WORDS, KNOWN_SCENTS, NAME_WORDS, SENTENCES, TAGS } from './sample-names';
 
-const HOUR = 3_600_000;
-const DAY = 24 * HOUR;
+const HOUR = DAY / 24;
 const SIZES = { bottle: [3000, 5000, 7500, 10000], decant: [500, 1000], sample: [150, 200] };
 
 export interface SampleOptions {

@@ -1,21 +1,16 @@
 import type { Page } from '@playwright/test';
 import { button } from './controls';
+import { pickBy, startDownload } from './files';
 
 /** On Backup & Restore: downloads a backup to `file`, and returns the name it was offered under. */
 export async function createBackup(page: Page, file: string) {
-  const downloading = page.waitForEvent('download');
-  await button(page, 'Create backup').click();
-  const download = await downloading;
+  const download = await startDownload(page, 'Create backup');
   await download.saveAs(file);
   return download.suggestedFilename();
 }
 
 /** On Backup & Restore or the empty Collection. */
-export async function chooseBackup(page: Page, file: string) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Restore').click();
-  await (await choosing).setFiles(file);
-}
+export const chooseBackup = (page: Page, file: string) => pickBy(page, 'Restore', file);
 
 /** On the preview. */
 export async function replaceEverything(page: Page) {

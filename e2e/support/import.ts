@@ -1,8 +1,6 @@
-import type { FileChooser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { pickBy, type PickedFile } from './files';
 
 /** On the Import screen. */
-export async function chooseSpreadsheet(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await chooser).setFiles(file);
-}
+export const chooseSpreadsheet = (page: Page, file: PickedFile) =>
+  pickBy(page, 'Choose a file', file);

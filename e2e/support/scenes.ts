@@ -1,6 +1,9 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
+import { chooseBackup } from './backup';
+import { startDownload } from './files';
+import { chooseSpreadsheet } from './import';
 import { seed } from './seed';
 import { expect, test } from './test';
 
@@ -31,18 +34,8 @@ const close = press('Close');
 
 let backupFile = '';
 const createBackup: Step = async (page) => {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    press('Create backup')(page),
-  ]);
-  backupFile = await download.path();
+  backupFile = await (await startDownload(page, 'Create backup')).path();
 };
-const pick =
-  (button: string, file: () => Parameters<Page['setInputFiles']>[1]): Step =>
-  async (page) => {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(button)(page)]);
-    await chooser.setFiles(file());
-  };
 
 const data = sampleData({ fragrances: 36, wears: 160 });
 const fragrance = (name: string) => data.fragrances.find((f) => f.name.startsWith(name))!.id;
@@ -127,7 +120,7 @@ export const TOURS: Record<string, Scene[]> = {
     { name: 'start', url: '/settings/backup', shows: 'Not backed up' },
     { name: 'created', steps: [createBackup], shows: 'Did you save the file?' },
     { name: 'after-a-change', url: `/wears/${layeredWear}`, steps: [press('Delete wear'), press('Delete')], shows: 'Wear Log' },
-    { name: 'preview', url: '/settings/backup', steps: [pick('Restore', () => backupFile)], shows: 'Checksum matches' },
+    { name: 'preview', url: '/settings/backup', steps: [(page) => chooseBackup(page, backupFile)], shows: 'Checksum matches' },
     { name: 'replace', steps: [press('Replace'), type('Type REPLACE to confirm', 'REPLACE')], shows: 'Replace all data?' },
     { name: 'restored', steps: [press('Replace everything')], shows: 'Restore complete' },
     { name: 'undo', steps: [press(/^Undo/)], shows: 'Go back to this copy?' },
@@ -135,7 +128,7 @@ export const TOURS: Record<string, Scene[]> = {
   import: [
     { name: 'paste', url: '/import', steps: [press('Paste a list')], shows: 'Your list' },
     { name: 'start', url: '/import', shows: 'Choose a file' },
-    { name: 'columns', steps: [pick('Choose a file', () => spreadsheet)], shows: 'Check the columns' },
+    { name: 'columns', steps: [(page) => chooseSpreadsheet(page, spreadsheet)], shows: 'Check the columns' },
     { name: 'column', steps: [press(/: House$/)], shows: 'Leave out' },
     { name: 'preview', steps: [close, press('Preview')], shows: /^Import \d/ },
     { name: 'mend', steps: [press(/^The same as above/, 'radio'), tap('import-row')], shows: /^Row \d+$/ },
