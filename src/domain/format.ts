@@ -67,7 +67,7 @@ function cached<Args extends unknown[], Result>(
   };
 }
 
-export function createFormatter({ locale, uses24HourClock }: Region, unit: VolumeUnit): Formatter {
+function buildFormatter({ locale, uses24HourClock }: Region, unit: VolumeUnit): Formatter {
   const numbers = cached((style: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, style));
   const dates = cached(
     (style: Intl.DateTimeFormatOptions) =>
@@ -140,3 +140,6 @@ export function createFormatter({ locale, uses24HourClock }: Region, unit: Volum
       ),
   };
 }
+
+/** One for each region and unit, so that its Intl objects are built once. */
+export const createFormatter = cached(buildFormatter);

@@ -16,18 +16,16 @@ function discard(statement: SQLiteStatement): Promise<void> {
  */
 export function createDriver(connection: SQLiteDatabase): Db {
   /** Least recently used first. One that is running is out of here, as it has only one cursor. */
-  const idle = new Map<string, SQLiteStatement>();
+  const idle: { source: string; statement: SQLiteStatement }[] = [];
 
   async function borrow(source: string): Promise<SQLiteStatement> {
-    const statement = idle.get(source);
-    idle.delete(source);
-    return statement ?? connection.prepareAsync(source);
+    const at = idle.findLastIndex((prepared) => prepared.source === source);
+    return at < 0 ? connection.prepareAsync(source) : idle.splice(at, 1)[0]!.statement;
   }
 
   async function giveBack(source: string, statement: SQLiteStatement): Promise<void> {
-    if (idle.has(source)) return discard(statement);
-    idle.set(source, statement);
-    if (idle.size > MAX_PREPARED) await discard(await borrow(idle.keys().next().value!));
+    idle.push({ source, statement });
+    if (idle.length > MAX_PREPARED) await discard(idle.shift()!.statement);
   }
 
   return drizzle(async (source, params: SQLiteBindValue[], method) => {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 
 import { createFormatter, type Formatter } from '@/domain/format';
 import type { Settings } from '@/domain/settings';
@@ -17,7 +17,7 @@ export function SettingsProvider({ children }: { children: ReactNode }): ReactNo
   const region = useRegion();
   const { data } = useQuery({ queryKey: ['settings'], queryFn: () => store.read(getSettings) });
   const unit = data?.volumeUnit ?? 'ml';
-  const format = useMemo(() => createFormatter(region, unit), [region, unit]);
+  const format = createFormatter(region, unit);
   if (!data) return null;
   return (
     <SettingsContext value={data}>

@@ -1,6 +1,7 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useCallback, useEffect, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Paging } from '@/domain/paging';
 import { Loading } from './empty-state';
 import { useScreenInsets } from './insets';
 import { size, space } from './tokens';
@@ -20,7 +21,8 @@ interface ListProps<Item> extends Tuning<Item> {
   /** The empty or no-match state, shown only once loaded. */
   empty?: ReactElement | null;
   header?: ReactElement | null;
-  onEndReached?: () => void;
+  /** For items that are read a page at a time. */
+  paging?: Paging;
   /** Leaves room at the end for a FloatingButton. */
   floatingRoom?: boolean;
   ref?: Ref<ListRef>;
@@ -53,6 +55,7 @@ export function List<Item>({
   empty,
   header,
   floatingRoom,
+  paging,
   ...rest
 }: ListProps<Item>): ReactElement {
   const paddingBottom = useScreenInsets().bottom + (floatingRoom ? size.floatingRoom : space.lg);
@@ -76,7 +79,16 @@ export function List<Item>({
       // The list takes up a new distance only along with new data.
       dataVersion={drawDistance}
       onEndReachedThreshold={scrolled ? 3 : 0.5}
-      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+      onEndReached={paging?.readLater}
+      onStartReachedThreshold={3}
+      onStartReached={scrolled ? paging?.readEarlier : undefined}
+      maintainVisibleContentPosition={scrolled && paging?.slides ? true : undefined}
+      onScroll={({ nativeEvent }) => {
+        const atTop = nativeEvent.contentOffset.y <= 0;
+        setScrolled(!atTop);
+        // Only a jump gets here before the earlier rows do, and it is meant for the real top.
+        if (atTop) paging?.readTop?.();
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useGoBack } from '@/features/shell/use-go-back';
 import { getContainers } from '@/store/queries/containers';
 import { listLedger } from '@/store/queries/ledger';
-import { useLiveQuery, usePagedQuery } from '@/store/use-live-query';
+import { useLiveQuery } from '@/store/use-live-query';
+import { usePagedQuery } from '@/store/use-paged-query';
 import { Loading } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
@@ -34,7 +35,7 @@ function useBackLabel(): string {
 /** When `id` changes, the last fragrance stays on screen until the next has been read. */
 export function FragranceDetail({ id, pane, ...events }: Props): ReactElement {
   const containers = useLiveQuery(getContainers, id);
-  const { rows, loadMore } = usePagedQuery(listLedger, id);
+  const { rows, paging } = usePagedQuery(listLedger, id);
   const goBack = useGoBack('/');
   const backLabel = useBackLabel();
   const back = pane ? undefined : { label: backLabel, onPress: goBack };
@@ -50,7 +51,7 @@ export function FragranceDetail({ id, pane, ...events }: Props): ReactElement {
       {...events}
       back={back}
       rows={rows?.[0]?.fragranceId === shownId ? rows : undefined}
-      onEndReached={loadMore}
+      paging={paging}
     />
   );
 }

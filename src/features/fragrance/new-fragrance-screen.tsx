@@ -13,6 +13,7 @@ import { useWide } from '@/ui/use-wide';
 import { useFragranceRequest } from './fragrance-request';
 import { BLANK_DETAILS, formValues } from './parts/form-schema';
 import { FragranceForm } from './parts/fragrance-form';
+import { useReadDetail } from './use-read-detail';
 
 export function NewFragranceScreen(): ReactElement {
   const [id, setId] = useState(newId);
@@ -22,6 +23,7 @@ export function NewFragranceScreen(): ReactElement {
   const request = useFragranceRequest();
   const wide = useWide();
   const goBack = useGoBack('/');
+  const readDetail = useReadDetail();
 
   async function save(draft: FragranceDraft): Promise<boolean> {
     const { ok } = await run(addFragrance, id, draft);
@@ -29,11 +31,13 @@ export function NewFragranceScreen(): ReactElement {
     return ok;
   }
 
-  function leave(): void {
+  async function leave(): Promise<void> {
     if (request) {
       request.onAdded(id);
-      goBack();
-    } else if (wide) router.dismissTo(`/?selected=${id}`);
+      return goBack();
+    }
+    await readDetail(id);
+    if (wide) router.dismissTo(`/?selected=${id}`);
     else router.replace(`/fragrances/${id}`);
   }
 

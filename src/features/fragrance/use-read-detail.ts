@@ -1,3 +1,4 @@
+import { FIRST_PAGE } from '@/domain/paging';
 import { getContainers } from '@/store/queries/containers';
 import { listLedger } from '@/store/queries/ledger';
 import { useReadAhead } from '@/store/use-live-query';
@@ -5,5 +6,6 @@ import { useReadAhead } from '@/store/use-live-query';
 /** Await it before opening a detail, which is then drawn once, whole, and not in three steps. */
 export function useReadDetail(): (id: string) => Promise<unknown> {
   const ahead = useReadAhead();
-  return (id) => Promise.all([ahead.whole(getContainers, id), ahead.paged(listLedger, id)]);
+  return (id) =>
+    Promise.all([ahead.read(getContainers, id), ahead.read(listLedger, id, FIRST_PAGE)]);
 }

@@ -6,7 +6,7 @@ import { periodFromKey, type Scope } from '@/domain/insights/period';
 import { periodName } from '@/domain/insights/words';
 import { useGoBack } from '@/features/shell/use-go-back';
 import { useToday } from '@/platform/use-clock';
-import { usePagedQuery } from '@/store/use-live-query';
+import { usePagedQuery } from '@/store/use-paged-query';
 import { EmptyState } from '@/ui/empty-state';
 import { Box } from '@/ui/host';
 import { Divider } from '@/ui/layout';
@@ -23,7 +23,7 @@ function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
   const goBack = useGoBack('/insights');
   const params = useLocalSearchParams<{ period?: string }>();
   const scope: Scope = useScope(periodFromKey(params.period, useToday()));
-  const { rows, loadMore } = usePagedQuery(ranking.list, scope);
+  const { rows, paging } = usePagedQuery(ranking.list, scope);
   return (
     <Screen
       title={ranking.title}
@@ -42,7 +42,7 @@ function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
           </Box>
         )}
         empty={<EmptyState title="Nothing here" message={ranking.empty} />}
-        onEndReached={loadMore}
+        paging={paging}
       />
     </Screen>
   );

@@ -15,6 +15,7 @@ import { TapArea, useTapShield } from '@/ui/tap-shield';
 import { useColors, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { PageTitle } from './parts/page-title';
+import { PromptNavigation } from './parts/prompt-navigation';
 import { stacking } from './parts/stacking';
 import { StoreProblemScreen } from './parts/store-problem-screen';
 import { Themed, useSerifSettled } from './parts/themed';
@@ -43,6 +44,7 @@ function App(): ReactElement {
         <Screens />
       </TapArea>
       <RouteShield />
+      <PromptNavigation />
       <ToastHost />
       {Platform.OS === 'web' && <PageTitle />}
     </Themed>

@@ -9,7 +9,7 @@ import { useToday } from '@/platform/use-clock';
 import { listCollection, listSummaries } from '@/store/queries/collection';
 import type { FragranceSummary } from '@/store/queries/summary';
 import { useCommands } from '@/store/use-commands';
-import { usePagedQuery } from '@/store/use-live-query';
+import { usePagedQuery } from '@/store/use-paged-query';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Box } from '@/ui/host';
@@ -97,7 +97,7 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
   const list = useRef<ListRef>(null);
   const [search, setSearch] = useState('');
   const filter = { search, sort: 'lastWorn' } as const;
-  const { rows, outdated, loadMore } = usePagedQuery(listCollection, filter);
+  const { rows, outdated, paging } = usePagedQuery(listCollection, filter);
   const canChoose = ({ id }: FragranceSummary): boolean => !exclude.includes(id);
 
   function changeSearch(text: string): void {
@@ -108,7 +108,7 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
   // Read afresh, since the rows on screen can be a keystroke behind.
   async function pickFirstMatch(): Promise<void> {
     if (!search.trim()) return;
-    const page = { limit: exclude.length + 1, offset: 0, last: null };
+    const page = { limit: exclude.length + 1, offset: 0 };
     const read = await run((store) => store.read((db) => listCollection(db, filter, page)));
     const first = read.ok && read.result.find(canChoose);
     if (first) onPick(first);
@@ -131,7 +131,7 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
         items={rows?.filter(canChoose)}
         keyOf={idOf}
         rowHeight={size.collectionRow}
-        onEndReached={loadMore}
+        paging={paging}
         renderItem={(fragrance) => (
           <FragranceRow
             testID="picker-row"

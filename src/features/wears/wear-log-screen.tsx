@@ -24,7 +24,7 @@ export function WearLogScreen(): ReactElement {
   const ahead = useReadAhead();
   // Read first, so that the detail is drawn once and never empty.
   const open = (id: string): void =>
-    void ahead.whole(getWear, id).then(() => (wide ? select : push)(id));
+    void ahead.read(getWear, id).then(() => (wide ? select : push)(id));
   return (
     <SplitView
       list={<WearLog selectedId={selected} fragranceId={fragranceId || null} onOpen={open} />}

@@ -2,13 +2,14 @@ import { and, asc, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm'
 
 import { LOW_PERCENT } from '@/domain/amounts';
 import type { Concentration, Format, Status } from '@/domain/model';
+import type { Page } from '@/domain/paging';
 import { matchKey } from '@/domain/text';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../driver';
 import { parsed } from '../records';
 import { fragrances } from '../schema';
-import { matchesSearch, type Page } from './page';
+import { matchesSearch } from './search';
 import {
   balance,
   capacity,
@@ -68,7 +69,7 @@ function matching(filter: CollectionFilter): SQL | undefined {
 export async function listCollection(
   db: Db,
   view: CollectionView,
-  { limit, offset }: Page<FragranceSummary>,
+  { limit, offset }: Page,
 ): Promise<FragranceSummary[]> {
   const order = ORDERS[view.sort];
   // Choosing the page first keeps SQLite from summing a balance for every row that it sorts.

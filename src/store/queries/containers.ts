@@ -1,5 +1,5 @@
 import type { Db } from '../driver';
-import { getFragrance, listSameScent, type FragranceDetail } from './fragrance';
+import { getFragrance, listOtherContainers, type FragranceDetail } from './fragrance';
 import type { FragranceSummary } from './summary';
 
 export interface Containers {
@@ -10,6 +10,9 @@ export interface Containers {
 
 /** Read together, so that a detail paints once and nothing on it moves afterwards. */
 export async function getContainers(db: Db, id: string): Promise<Containers | null> {
-  const fragrance = await getFragrance(db, id);
-  return fragrance && { fragrance, others: await listSameScent(db, fragrance) };
+  const [fragrance, others] = await Promise.all([
+    getFragrance(db, id),
+    listOtherContainers(db, id),
+  ]);
+  return fragrance && { fragrance, others };
 }

@@ -15,7 +15,7 @@ async function diaryOf(days: string[]) {
     const whole = { filter: {}, today: TODAY, jumpedTo: null, withGaps: true, ...view };
     const entries: DiaryEntry[] = [];
     for (let offset = 0; entries.length === offset; offset += 2) {
-      const page = { limit: 2, offset, last: entries.at(-1) ?? null };
+      const page = { limit: 2, offset };
       entries.push(...(await device.store.read((db) => listDiary(db, whole, page))));
     }
     return entries.flatMap(({ lead, day, opensDay }) => [

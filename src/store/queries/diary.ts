@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 
 import { placeInDiary, type DiaryPlace } from '@/domain/diary';
 import type { Day } from '@/domain/model';
+import type { Page } from '@/domain/paging';
 
 import type { Db } from '../driver';
-import type { Page } from './page';
 import { countWearsByDay, listWears, type WearFilter, type WearSummary } from './wears';
 
 export type DiaryEntry = WearSummary & DiaryPlace;
@@ -27,18 +27,18 @@ function within(filter: WearFilter, first: Day | null, last: Day | null): WearFi
   };
 }
 
-export async function listDiary(
-  db: Db,
-  view: DiaryView,
-  page: Page<DiaryEntry>,
-): Promise<DiaryEntry[]> {
+export async function listDiary(db: Db, view: DiaryView, page: Page): Promise<DiaryEntry[]> {
   const { filter, today, jumpedTo, withGaps } = view;
   const frame = { start: jumpedTo ?? today, withGaps };
-  const wears = await listWears(db, within(filter, null, jumpedTo), page);
-  return wears.map((wear, index) => ({
-    ...wear,
-    ...placeInDiary(wear.day, (wears[index - 1] ?? page.last)?.day, frame),
-  }));
+  // The wear above the page decides how its first one is headed.
+  const above = Math.min(1, page.offset);
+  const wears = await listWears(db, within(filter, null, jumpedTo), {
+    offset: page.offset - above,
+    limit: page.limit + above,
+  });
+  return wears
+    .map((wear, index) => ({ ...wear, ...placeInDiary(wear.day, wears[index - 1]?.day, frame) }))
+    .slice(above);
 }
 
 /** It names its days, so that a calendar can tell an empty day from one that is not read yet. */

@@ -1,11 +1,11 @@
-import { and, asc, count, eq, ne, sql } from 'drizzle-orm';
+import { and, asc, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Fragrance } from '@/domain/model';
 import { matchKey } from '@/domain/text';
 
 import type { Db } from '../driver';
 import { fragranceRecord } from '../records';
-import { fragrances, wearLayers } from '../schema';
+import { fragrances } from '../schema';
 import { fragranceSummary, goneLast, type FragranceSummary } from './summary';
 
 export interface FragranceDetail extends Fragrance, FragranceSummary {
@@ -14,23 +14,34 @@ export interface FragranceDetail extends Fragrance, FragranceSummary {
   averageLongevity: number | null;
 }
 
+const ofLayers = <Value>(aggregate: string): SQL<Value> =>
+  sql`(select ${sql.raw(aggregate)} from wear_layers l where l.fragranceId = fragrances.id)`;
+
+const fragranceDetail = {
+  ...fragranceRecord,
+  ...fragranceSummary,
+  wearCount: ofLayers<number>('count(*)'),
+  averageRating: ofLayers<number | null>('avg(l.rating)'),
+  averageLongevity: ofLayers<number | null>('avg(l.longevityHours)'),
+};
+
 export async function getFragrance(db: Db, id: string): Promise<FragranceDetail | null> {
-  const fragrance = await db
-    .select({ ...fragranceRecord, ...fragranceSummary })
+  return (
+    (await db.select(fragranceDetail).from(fragrances).where(eq(fragrances.id, id)).get()) ?? null
+  );
+}
+
+async function listNamed(db: Db, nameKeys: SQL, exceptId: string): Promise<FragranceSummary[]> {
+  const named = sql`(${fragrances.houseKey}, ${fragrances.nameKey}) = (${nameKeys})`;
+  return db
+    .select(fragranceSummary)
     .from(fragrances)
-    .where(eq(fragrances.id, id))
-    .get();
-  if (!fragrance) return null;
-  const use = await db
-    .select({
-      wearCount: count(),
-      averageRating: sql<number | null>`avg(${wearLayers.rating})`,
-      averageLongevity: sql<number | null>`avg(${wearLayers.longevityHours})`,
-    })
-    .from(wearLayers)
-    .where(eq(wearLayers.fragranceId, id))
-    .get();
-  return { ...fragrance, ...use! };
+    .where(and(named, ne(fragrances.id, exceptId)))
+    .orderBy(goneLast, asc(fragrances.createdAt));
+}
+
+export function listOtherContainers(db: Db, id: string): Promise<FragranceSummary[]> {
+  return listNamed(db, sql`select houseKey, nameKey from ${fragrances} where id = ${id}`, id);
 }
 
 /**
@@ -41,15 +52,5 @@ export async function listSameScent(
   db: Db,
   { house, name, id = '' }: { house: string; name: string; id?: string },
 ): Promise<FragranceSummary[]> {
-  return db
-    .select(fragranceSummary)
-    .from(fragrances)
-    .where(
-      and(
-        eq(fragrances.houseKey, matchKey(house.trim())),
-        eq(fragrances.nameKey, matchKey(name.trim())),
-        ne(fragrances.id, id),
-      ),
-    )
-    .orderBy(goneLast, asc(fragrances.createdAt));
+  return listNamed(db, sql`${matchKey(house.trim())}, ${matchKey(name.trim())}`, id);
 }

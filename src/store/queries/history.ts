@@ -44,14 +44,12 @@ export async function getLedgerHead(db: Db, fragranceId: string): Promise<Ledger
 }
 
 export async function getSavedWear(db: Db, id: string): Promise<SavedWear | null> {
-  const wear = await db.select(wearRecord).from(wears).where(eq(wears.id, id)).get();
-  if (!wear) return null;
-  const layerIds = wear.layers.map((layer) => layer.id);
-  const entries = await db
-    .select()
-    .from(ledgerEntries)
-    .where(isAmong(ledgerEntries.wearLayerId, layerIds));
-  return { wear, entries };
+  const layerIds = sql`(select id from ${wearLayers} where wearId = ${id})`;
+  const [wear, entries] = await Promise.all([
+    db.select(wearRecord).from(wears).where(eq(wears.id, id)).get(),
+    db.select().from(ledgerEntries).where(inArray(ledgerEntries.wearLayerId, layerIds)),
+  ]);
+  return wear ? { wear, entries } : null;
 }
 
 /** Those of the fragrances with a measurement that a wear at this time would come before. */

@@ -4,19 +4,22 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import { chainsOf, type Chain } from '@/domain/ledger';
 import type { LedgerRow } from '@/domain/ledger-view';
 import type { Amount, LedgerEntry } from '@/domain/model';
+import type { Page } from '@/domain/paging';
 
 import type { Db } from '../driver';
 import { fragrances, ledgerEntries, wearLayers, wears } from '../schema';
 import { readChain } from './chain';
-import type { Page } from './page';
-import { balance, fragranceSummary, type FragranceSummary } from './summary';
+import { fragranceSummary, type FragranceSummary } from './summary';
 
 const reversals = alias(ledgerEntries, 'reversals');
 
 type StoredRow = Omit<LedgerRow, 'balanceAfter' | 'layerGone'>;
 
-async function readEntries(db: Db, where: SQL, limit: number, offset = 0): Promise<StoredRow[]> {
-  const superseded = sql`${ledgerEntries.cause} is 'edit' or ${reversals.cause} is 'edit'`;
+const superseded = sql`${ledgerEntries.cause} is 'edit' or ${reversals.cause} is 'edit'`;
+const isReversal = eq(reversals.reversesEntryId, ledgerEntries.id);
+const newestFirst = sql`${ledgerEntries.at} desc, ledger_entries.rowid desc`;
+
+async function readEntries(db: Db, where: SQL, { limit, offset }: Page): Promise<StoredRow[]> {
   return db
     .select({
       ...getTableColumns(ledgerEntries),
@@ -26,29 +29,33 @@ async function readEntries(db: Db, where: SQL, limit: number, offset = 0): Promi
       utcOffset: wears.utcOffset,
     })
     .from(ledgerEntries)
-    .leftJoin(reversals, eq(reversals.reversesEntryId, ledgerEntries.id))
+    .leftJoin(reversals, isReversal)
     .leftJoin(wearLayers, eq(wearLayers.id, ledgerEntries.wearLayerId))
     .leftJoin(wears, eq(wears.id, wearLayers.wearId))
     .where(where)
-    .orderBy(sql`${ledgerEntries.at} desc, ledger_entries.rowid desc`)
+    .orderBy(newestFirst)
     .limit(limit)
     .offset(offset);
 }
 
 /** Newest first, with the initial entry last even where a wear is dated before it. */
-export async function listLedger(
-  db: Db,
-  fragranceId: string,
-  { limit, offset, last }: Page<LedgerRow>,
-): Promise<LedgerRow[]> {
-  if (last?.kind === 'initial') return [];
+export async function listLedger(db: Db, fragranceId: string, page: Page): Promise<LedgerRow[]> {
   const own = eq(ledgerEntries.fragranceId, fragranceId);
-  const isInitial = eq(ledgerEntries.kind, 'initial');
-  const entries = await readEntries(db, sql`${own} and not ${isInitial}`, limit, offset);
-  if (entries.length < limit)
-    entries.push(...(await readEntries(db, sql`${own} and ${isInitial}`, 1)));
+  const later = sql`${own} and ${ledgerEntries.kind} <> 'initial'`;
+  const [entries, [current, rowsAbove, changeAbove]] = await Promise.all([
+    readEntries(db, later, page),
+    db.get<[Amount, number, Amount]>(sql`
+      select (select total(delta) from ${ledgerEntries} where ${own}), count(*), total(change) from (
+        select iif(${superseded}, 0, ${ledgerEntries.delta}) as change
+        from ${ledgerEntries} left join ledger_entries reversals on ${isReversal}
+        where ${later} order by ${newestFirst} limit ${page.offset})`),
+  ]);
+  if (entries.length < page.limit && rowsAbove === page.offset) {
+    const initial = sql`${own} and ${ledgerEntries.kind} = 'initial'`;
+    entries.push(...(await readEntries(db, initial, { limit: 1, offset: 0 })));
+  }
 
-  let running = last ? balanceBefore(last) : await currentBalance(db, fragranceId);
+  let running = current - changeAbove;
   return entries.map((entry) => {
     const ofWear = entry.kind === 'wear' || entry.wearLayerId !== null;
     const row = { ...entry, balanceAfter: running, layerGone: ofWear && entry.wearId === null };
@@ -60,11 +67,6 @@ export async function listLedger(
 /** A superseded pair sums to nothing, so it is left out of the running balance. */
 function balanceBefore({ balanceAfter, superseded, delta }: LedgerRow): Amount {
   return superseded ? balanceAfter : balanceAfter - delta;
-}
-
-async function currentBalance(db: Db, id: string): Promise<Amount> {
-  const row = await db.select({ balance }).from(fragrances).where(eq(fragrances.id, id)).get();
-  return row?.balance ?? 0;
 }
 
 export interface OtherSide {

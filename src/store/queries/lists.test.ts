@@ -11,7 +11,7 @@ import { listWears } from './wears';
 
 const data = sampleData({ fragrances: 90, wears: 400, seed: 3, now: Date.parse('2026-03-10') });
 const favourite = data.fragrances[0].id;
-const firstPage = { limit: 17, offset: 0, last: null };
+const firstPage = { limit: 17, offset: 0 };
 const ids = (records) => records.map(({ id }) => id);
 const wearsOf = (id) => data.wears.filter((wear) => wear.layers.some((l) => l.fragranceId === id));
 
@@ -23,7 +23,7 @@ beforeAll(async () => {
 
 async function allPages(query, filter) {
   const rows = [];
-  for (let page = firstPage; ; page = { ...page, offset: rows.length, last: rows.at(-1) }) {
+  for (let page = firstPage; ; page = { ...page, offset: rows.length }) {
     const next = await device.store.read((db) => query(db, filter, page));
     rows.push(...next);
     if (next.length < page.limit) return rows;

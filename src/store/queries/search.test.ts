@@ -4,7 +4,7 @@ import { fragranceDraft, openDevice } from '@test/device';
 import { listCollection } from './collection';
 import { listWears } from './wears';
 
-const page = { limit: 50, offset: 0, last: null };
+const page = { limit: 50, offset: 0 };
 
 let device;
 beforeAll(async () => {

@@ -15,10 +15,12 @@ export interface Shelf {
 }
 
 export async function getShelf(db: Db): Promise<Shelf> {
-  const any = await db
-    .select({ one: sql`1` })
-    .from(fragrances)
-    .limit(1);
-  const stored = await getDeviceState(db, SORT_KEY);
+  const [any, stored] = await Promise.all([
+    db
+      .select({ one: sql`1` })
+      .from(fragrances)
+      .limit(1),
+    getDeviceState(db, SORT_KEY),
+  ]);
   return { empty: any.length === 0, sort: SHELF_SORTS.find((sort) => sort === stored) ?? 'recent' };
 }

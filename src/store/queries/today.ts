@@ -7,10 +7,9 @@ import { MAX_RECENTS, recentsOf, type PastLayer, type Recent } from '@/domain/re
 import type { Db } from '../driver';
 import { parsed, wearRecord } from '../records';
 import { fragrances, wears } from '../schema';
-import { listSummaries } from './collection';
 import { getDeviceState } from './preferences';
 import { usualSprays, type FragranceSummary } from './summary';
-import { newestWearFirst } from './wears';
+import { listWorn, newestWearFirst } from './wears';
 
 // Each read takes a fixed number of rows off the end of an index, so it costs the same at any size.
 const WEARS_ON_CARD = 8;
@@ -36,14 +35,15 @@ export interface Today {
 }
 
 async function listLatestWears(db: Db, from: Day): Promise<TodayWear[]> {
-  const rows = await db
-    .select({ ...wearRecord, day: wears.day })
-    .from(wears)
-    .where(gte(wears.day, from))
-    .orderBy(...newestWearFirst)
-    .limit(WEARS_ON_CARD);
-  const ids = rows.flatMap((wear) => wear.layers.map((layer) => layer.fragranceId));
-  const summaries = ids.length > 0 ? await listSummaries(db, ids) : [];
+  const latest = sql`${gte(wears.day, from)}
+    order by ${sql.join(newestWearFirst, sql`, `)} limit ${WEARS_ON_CARD}`;
+  const [rows, summaries] = await Promise.all([
+    db
+      .select({ ...wearRecord, day: wears.day })
+      .from(wears)
+      .where(latest),
+    listWorn(db, sql`select id from ${wears} where ${latest}`),
+  ]);
   return rows.map((wear) => ({
     ...wear,
     layers: wear.layers.map((layer) => ({

@@ -1,15 +1,15 @@
 import { and, count, desc, gte, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Amount, Day, Fragrance, SprayRate, Wear, WearLayer } from '@/domain/model';
+import type { Page } from '@/domain/paging';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../driver';
 import { parsed } from '../records';
-import { wears } from '../schema';
-import { listSummaries } from './collection';
+import { fragrances, wears } from '../schema';
 import { getSavedWear } from './history';
-import { matchesSearch, type Page } from './page';
-import type { FragranceSummary } from './summary';
+import { matchesSearch } from './search';
+import { fragranceSummary, type FragranceSummary } from './summary';
 
 export interface WearFilter {
   search?: string;
@@ -58,17 +58,15 @@ function matching(filter: WearFilter): SQL | undefined {
 export async function listWears(
   db: Db,
   filter: WearFilter,
-  { limit, last }: Page<WearSummary>,
+  { limit, offset }: Page,
 ): Promise<WearSummary[]> {
-  const older = last
-    ? sql`(${wears.day}, ${wears.wornAt}, ${wears.id}) < (${last.day}, ${last.wornAt}, ${last.id})`
-    : undefined;
   return db
     .select(wearSummary)
     .from(wears)
-    .where(and(older, matching(filter)))
+    .where(matching(filter))
     .orderBy(...newestWearFirst)
-    .limit(limit);
+    .limit(limit)
+    .offset(offset);
 }
 
 /** Days without a matching wear are left out. */
@@ -94,12 +92,20 @@ export interface WearDetail extends Wear {
   layers: WornLayer[];
 }
 
+/** The fragrances in these wears. */
+export async function listWorn(db: Db, wearIds: SQL): Promise<FragranceSummary[]> {
+  return db
+    .select(fragranceSummary)
+    .from(fragrances)
+    .where(
+      sql`${fragrances.id} in (select fragranceId from wear_layers where wearId in (${wearIds}))`,
+    );
+}
+
 export async function getWear(db: Db, id: string): Promise<WearDetail | null> {
-  const saved = await getSavedWear(db, id);
+  const [saved, summaries] = await Promise.all([getSavedWear(db, id), listWorn(db, sql`${id}`)]);
   if (!saved) return null;
   const { wear, entries } = saved;
-  const fragranceIds = wear.layers.map((layer) => layer.fragranceId);
-  const summaries = await listSummaries(db, fragranceIds);
   const layers = wear.layers.map((layer) => {
     const fragrance = summaries.find((summary) => summary.id === layer.fragranceId)!;
     const chain = entries.filter((entry) => entry.wearLayerId === layer.id);

@@ -42,6 +42,8 @@ function itemsOf(rows: FragranceSummary[], byHouse: boolean): Item[] {
 
 const keyOf = ({ kind, fragrance }: Item): string => `${kind} ${fragrance.id}`;
 const kindOf = ({ kind }: Item): string => kind;
+const looksTheSame = (a: Item, b: Item): boolean =>
+  a.fragrance === b.fragrance && a.endsHouse === b.endsHouse;
 const renderItem = ({ kind, ...item }: Item): ReactElement =>
   kind === 'house' ? <HouseHeading fragrance={item.fragrance} /> : <ShelfRow {...item} />;
 
@@ -62,7 +64,7 @@ export function ShelfList({
   ref,
 }: Props): ReactElement {
   const today = useToday();
-  const { rows, shownSort, counts, loadMore } = shelf;
+  const { rows, shownSort, counts, paging } = shelf;
   return (
     <RowContext value={{ today, currentId, selection, onOpen }}>
       <HouseCounts value={counts?.byHouse}>
@@ -71,11 +73,12 @@ export function ShelfList({
           items={rows && itemsOf(rows, shownSort === 'house')}
           keyOf={keyOf}
           getItemType={kindOf}
+          itemsAreEqual={looksTheSame}
           renderItem={renderItem}
           rowHeight={size.collectionRow}
           header={header}
           empty={empty}
-          onEndReached={loadMore}
+          paging={paging}
           floatingRoom
         />
       </HouseCounts>

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { Paging } from '@/domain/paging';
 import { rememberOnDevice } from '@/store/commands/device-state';
 import {
   countCollection,
@@ -10,20 +11,21 @@ import {
 import { SORT_KEY, type ShelfSort } from '@/store/queries/shelf';
 import type { FragranceSummary } from '@/store/queries/summary';
 import { useCommands } from '@/store/use-commands';
-import { useLiveQuery, usePagedQuery } from '@/store/use-live-query';
+import { useLiveQuery } from '@/store/use-live-query';
+import { usePagedQuery } from '@/store/use-paged-query';
 
 export interface ShelfRows {
   rows: FragranceSummary[] | undefined;
   /** The order that `rows` are in, which follows the chosen one once they have been read. */
   shownSort: ShelfSort;
   counts: CollectionCounts | undefined;
-  loadMore: () => void;
+  paging: Paging;
 }
 
 /** Reads the rows, and remembers their order for the next launch. */
 export function useShelf(filter: CollectionFilter, sort: ShelfSort): ShelfRows {
   const { run } = useCommands();
-  const { rows, outdated, loadMore } = usePagedQuery(listCollection, { ...filter, sort });
+  const { rows, outdated, paging } = usePagedQuery(listCollection, { ...filter, sort });
   // Counted once the rows are in, so that a keystroke waits for one query and not two.
   const [counted, setCounted] = useState(filter);
   if (!outdated && counted !== filter) setCounted(filter);
@@ -37,5 +39,5 @@ export function useShelf(filter: CollectionFilter, sort: ShelfSort): ShelfRows {
     if (shown.changed) remember();
   }, [shown]);
 
-  return { rows, shownSort: shown.sort, counts, loadMore };
+  return { rows, shownSort: shown.sort, counts, paging };
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import type { LedgerRow } from '@/domain/ledger-view';
+import type { Paging } from '@/domain/paging';
 import type { Containers } from '@/store/queries/containers';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -21,13 +22,13 @@ const AT_MARGIN = { marginRight: -space.md };
 interface Props extends Containers {
   rows: LedgerRow[] | undefined;
   back: ScreenHeaderProps['back'];
-  onEndReached: () => void;
+  paging: Paging;
   onOpen: (id: string) => void;
   onDeleted: () => void;
 }
 
 export function DetailView(props: Props): ReactElement {
-  const { fragrance, others, rows, back, onEndReached, onOpen, onDeleted } = props;
+  const { fragrance, others, rows, back, paging, onOpen, onDeleted } = props;
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const edit = (): void => router.push(`/fragrances/${fragrance.id}/edit`);
   const { besideList } = usePane();
@@ -58,7 +59,7 @@ export function DetailView(props: Props): ReactElement {
       <Ledger
         rows={rows}
         fragrance={fragrance}
-        onEndReached={onEndReached}
+        paging={paging}
         header={
           <Overview
             fragrance={fragrance}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { foldEdits, type LedgerLine, type LedgerRow } from '@/domain/ledger-view';
+import type { Paging } from '@/domain/paging';
 import { useToday } from '@/platform/use-clock';
 import type { FragranceSummary } from '@/store/queries/summary';
 import { List } from '@/ui/list';
@@ -15,10 +16,8 @@ interface Props {
   fragrance: FragranceSummary;
   /** Scrolls away above the ledger. */
   header: ReactElement;
-  onEndReached: () => void;
+  paging: Paging;
 }
-
-const ROW_CONTEXT = ['id', 'balanceAfter', 'reversed', 'superseded', 'wearId'] as const;
 
 /** An unfolded line is followed by its entries, each a row of the list. */
 function visibleLines(rows: LedgerRow[], unfolded: readonly string[]): LedgerLine[] {
@@ -32,14 +31,13 @@ function visibleLines(rows: LedgerRow[], unfolded: readonly string[]): LedgerLin
 // A folded line has the key of its first entry, so the type tells them apart.
 const keyOf = (line: LedgerLine): string => line.type + line.key;
 
-/** An entry never changes, but what surrounds it does. */
 function looksTheSame(a: LedgerLine, b: LedgerLine): boolean {
   if (a.type === 'edits')
     return b.type === 'edits' && a.key === b.key && a.rows.length === b.rows.length;
-  return b.type === 'entry' && ROW_CONTEXT.every((fact) => a.row[fact] === b.row[fact]);
+  return b.type === 'entry' && a.row === b.row;
 }
 
-export function Ledger({ rows, fragrance, header, onEndReached }: Props): ReactElement {
+export function Ledger({ rows, fragrance, header, paging }: Props): ReactElement {
   const today = useToday();
   const table = useRoomy();
   const [unfolded, setUnfolded] = useState<string[]>([]);
@@ -72,7 +70,7 @@ export function Ledger({ rows, fragrance, header, onEndReached }: Props): ReactE
         itemsAreEqual={looksTheSame}
         renderItem={renderLine}
         rowHeight={size.ledgerRow + 1}
-        onEndReached={onEndReached}
+        paging={paging}
         header={
           <>
             {header}

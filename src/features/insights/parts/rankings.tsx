@@ -8,10 +8,10 @@ import {
   type WornScent,
 } from '@/domain/insights/figures';
 import { periodKey, type Scope } from '@/domain/insights/period';
+import type { Page } from '@/domain/paging';
 import type { Db } from '@/store/driver';
 import { listFavorites } from '@/store/queries/insights/overview';
 import { listCombinations, listUnworn } from '@/store/queries/insights/rotation';
-import type { Page } from '@/store/queries/page';
 
 import { CombinationRow, FavoriteRow, UnwornRow, type RowProps } from './rows';
 import { Section } from './section';
@@ -22,7 +22,7 @@ export interface Ranking<Row> {
   path: string;
   rule: string;
   empty: string;
-  list: (db: Db, scope: Scope, page: Page<Row>) => Promise<Row[]>;
+  list: (db: Db, scope: Scope, page: Page) => Promise<Row[]>;
   keyOf: (row: Row) => string;
   Row: ComponentType<RowProps<Row>>;
 }

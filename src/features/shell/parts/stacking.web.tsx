@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { CSSProperties, ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type CSSProperties, type ReactElement, type ReactNode } from 'react';
 import type { Stacking } from './stacking';
 
 const IN_FRONT: CSSProperties = {
@@ -12,7 +12,10 @@ const IN_FRONT: CSSProperties = {
 const COVERED: CSSProperties = { ...IN_FRONT, visibility: 'hidden' };
 
 function Layer({ children }: { children: ReactNode }): ReactElement {
-  return <div style={useIsFocused() ? IN_FRONT : COVERED}>{children}</div>;
+  const focused = useIsFocused();
+  // Hiding restyles all that it holds, so it waits until the screen on top has been drawn.
+  const wasFocused = useDeferredValue(focused);
+  return <div style={focused || wasFocused ? IN_FRONT : COVERED}>{children}</div>;
 }
 
 /**

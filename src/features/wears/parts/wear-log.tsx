@@ -5,7 +5,7 @@ import { idOf } from '@/domain/ids';
 import type { Day } from '@/domain/model';
 import { useToday } from '@/platform/use-clock';
 import { listDiary } from '@/store/queries/diary';
-import { usePagedQuery } from '@/store/use-live-query';
+import { usePagedQuery } from '@/store/use-paged-query';
 import { FloatingButton } from '@/ui/floating-button';
 import { List, scrollToTop, type ListRef } from '@/ui/list';
 import { Screen } from '@/ui/screen';
@@ -40,7 +40,7 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
   const searching = search.trim() !== '';
   const narrowed = searching || filterCount > 0;
   const top = searching ? null : jumpedTo;
-  const { rows, outdated, loadMore } = usePagedQuery(listDiary, {
+  const { rows, outdated, paging } = usePagedQuery(listDiary, {
     filter: { ...filters, search },
     today,
     jumpedTo: top,
@@ -100,7 +100,7 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
         items={rows}
         keyOf={idOf}
         rowHeight={size.diaryRow}
-        onEndReached={loadMore}
+        paging={paging}
         renderItem={(entry) => (
           <DiaryItem
             entry={entry}

@@ -1,6 +1,7 @@
 import { localTimeIn } from '@/domain/days';
 import type { Period, Scope } from '@/domain/insights/period';
 import { FORMATS } from '@/domain/model';
+import type { Page } from '@/domain/paging';
 import { DAY, HOUR, namedZone, openDevice, type TestDevice } from '@test/device';
 import { queryPlan, recordStatements } from '@test/fakes/sqlite';
 import { naiveInsights } from '@test/insights-oracle';
@@ -10,7 +11,6 @@ import { decant } from '../../commands/decant';
 import { addCorrection, reverseEntry } from '../../commands/ledger';
 import { deleteWear, editWear } from '../../commands/wears';
 import type { Db } from '../../driver';
-import type { Page } from '../page';
 import { readBreakdown } from './breakdown';
 import { listFavorites, readOverview } from './overview';
 import { listCombinations, listUnworn, readRotation } from './rotation';
@@ -45,12 +45,12 @@ function readAll({ store, clock }: TestDevice, period = WEEK, together = false) 
 
 async function inPages<Row>(
   { store }: TestDevice,
-  list: (db: Db, scope: Scope, page: Page<Row>) => Promise<Row[]>,
+  list: (db: Db, scope: Scope, page: Page) => Promise<Row[]>,
   scope: Scope,
 ) {
   const rows: Row[] = [];
   for (let offset = 0; offset === rows.length; offset += 7) {
-    rows.push(...(await store.read((db) => list(db, scope, { limit: 7, offset, last: null }))));
+    rows.push(...(await store.read((db) => list(db, scope, { limit: 7, offset }))));
   }
   return rows;
 }

@@ -10,9 +10,9 @@ import {
 } from '@/domain/insights/figures';
 import { rangeOf, type Scope } from '@/domain/insights/period';
 import type { Day } from '@/domain/model';
+import type { Page } from '@/domain/paging';
 
 import type { Db } from '../../driver';
-import type { Page } from '../page';
 import { readJson } from '../read-json';
 import { layerInPeriod, scentFields, siblings, wearInPeriod } from './scope';
 
@@ -108,6 +108,6 @@ export async function readOverview(db: Db, scope: Scope): Promise<Overview> {
   return { scope, ...figures, bars, wears: bars.reduce((sum, bar) => sum + bar.wears, 0) };
 }
 
-export function listFavorites(db: Db, scope: Scope, page: Page<WornScent>): Promise<WornScent[]> {
+export function listFavorites(db: Db, scope: Scope, page: Page): Promise<WornScent[]> {
   return readJson(db, sql`with ${worn(scope)} select ${favorites(page.limit, page.offset)}`);
 }

@@ -7,9 +7,9 @@ import {
   type UnwornScent,
 } from '@/domain/insights/figures';
 import type { Scope } from '@/domain/insights/period';
+import type { Page } from '@/domain/paging';
 
 import type { Db } from '../../driver';
-import type { Page } from '../page';
 import { readJson } from '../read-json';
 import { layerInPeriod, scentFields, siblings, wearInPeriod } from './scope';
 
@@ -82,11 +82,7 @@ export async function readRotation(db: Db, scope: Scope): Promise<Rotation> {
   return { scope, ...figures };
 }
 
-export function listUnworn(
-  db: Db,
-  scope: Scope,
-  { limit, offset }: Page<UnwornScent>,
-): Promise<UnwornScent[]> {
+export function listUnworn(db: Db, scope: Scope, { limit, offset }: Page): Promise<UnwornScent[]> {
   return readJson(
     db,
     sql`with ${siblings(scope)}, ${owned(scope)} select ${unworn(limit, offset)}`,
@@ -96,7 +92,7 @@ export function listUnworn(
 export function listCombinations(
   db: Db,
   scope: Scope,
-  { limit, offset }: Page<Combination>,
+  { limit, offset }: Page,
 ): Promise<Combination[]> {
   return readJson(db, sql`with ${siblings(scope)} select ${combinations(scope, limit, offset)}`);
 }

@@ -2,13 +2,6 @@ import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { searchTerms } from '@/domain/text';
 
-/** A query continues from `offset`, or from the `last` row where its order has an index. */
-export interface Page<Row> {
-  limit: number;
-  offset: number;
-  last: Row | null;
-}
-
 /** Each word occurs in one of the folded columns. `instr` has no wildcards, unlike LIKE. */
 export function matchesSearch(search: string, ...columns: SQLWrapper[]): SQL | undefined {
   return and(
