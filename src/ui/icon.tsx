@@ -45,18 +45,18 @@ import { __iconData as TriangleAlert } from 'lucide-react-native/icons/triangle-
 import { __iconData as Undo2 } from 'lucide-react-native/icons/undo-2';
 import { __iconData as X } from 'lucide-react-native/icons/x';
 import { memo, type ElementType, type ReactElement } from 'react';
-import { Circle, Path, Rect, Svg } from './svg';
+import { Circle, Line, Path, Rect, Svg } from './svg';
 import { useColors } from './theme';
 import type { Colors } from './tokens';
 
-const SHAPES: Record<string, ElementType> = { circle: Circle, path: Path, rect: Rect };
+const SHAPES: Record<string, ElementType> = { circle: Circle, line: Line, path: Path, rect: Rect };
 
 // Lucide has no perfume bottle.
 const BOTTLE_OUTLINE =
   'M8 9h8a3 3 0 0 1 3 3v7a3 3 0 0 1-3 3H8a3 3 0 0 1-3-3v-7a3 3 0 0 1 3-3ZM9.5 2h5v4h-5ZM12 6v3M9.5 14h5v3.5h-5Z';
 const Bottle: Pick<typeof Plus, 'node'> = { node: [['path', { d: BOTTLE_OUTLINE }]] };
 
-const glyphs = {
+export const glyphs = {
   bottle: Bottle,
   add: Plus,
   arrowDown: ArrowDown,

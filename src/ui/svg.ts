@@ -1,1 +1,1 @@
-export { Circle, Path, Rect, Svg } from 'react-native-svg';
+export { Circle, Line, Path, Rect, Svg } from 'react-native-svg';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { FEEDBACK_SUBJECT, feedbackBody, feedbackProblem } from '@/domain/feedback';
 import { useGoBack } from '@/features/shell/use-go-back';
 import { useLeaveGuard } from '@/features/shell/use-leave-guard';
@@ -9,6 +8,7 @@ import { getTotals } from '@/store/queries/totals';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
+import { Box } from '@/ui/host';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { CheckboxRow } from '@/ui/toggle-row';
@@ -79,7 +79,7 @@ export function FeedbackScreen(): ReactElement {
         }}
         error={step === 'refused' ? problem : undefined}
       />
-      <View>
+      <Box>
         <CheckboxRow label="Include app version" value={withVersion} onChange={setWithVersion} />
         <CheckboxRow label="Include device model" value={withModel} onChange={setWithModel} />
         <CheckboxRow
@@ -87,7 +87,7 @@ export function FeedbackScreen(): ReactElement {
           value={withCounts}
           onChange={setWithCounts}
         />
-      </View>
+      </Box>
       <MailPreview mail={mail} />
       {guard.sheet}
     </Screen>

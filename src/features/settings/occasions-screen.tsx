@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Occasion } from '@/domain/model';
 import { useGoBack } from '@/features/shell/use-go-back';
 import {
@@ -14,6 +13,7 @@ import { useLiveQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { EmptyState } from '@/ui/empty-state';
+import { Box } from '@/ui/host';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -47,7 +47,7 @@ export function OccasionsScreen(): ReactElement {
       {occasions?.length === 0 && (
         <EmptyState icon="tag" title="No occasions" message="Add the ones that you dress for." />
       )}
-      <View>
+      <Box>
         {occasions?.map((occasion, index) => (
           <OccasionRow
             key={occasion.id}
@@ -59,7 +59,7 @@ export function OccasionsScreen(): ReactElement {
             onRemove={() => setRemoved(occasion)}
           />
         ))}
-      </View>
+      </Box>
       <EditSheet
         title={edited?.id ? 'Rename occasion' : 'New occasion'}
         initial={edited?.label}

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { changeSetting } from '@/store/commands/preferences';
 import { useSettings } from '@/store/settings-provider';
 import { useCommands } from '@/store/use-commands';
+import { Box } from '@/ui/host';
 import { Column, Divider } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
@@ -99,7 +99,7 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
   return (
     <Column gap="sm">
       <SectionHeading title={title} />
-      <View>{children}</View>
+      <Box>{children}</Box>
     </Column>
   );
 }

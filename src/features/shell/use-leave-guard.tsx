@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { DiscardSheet } from '@/ui/discard-sheet';
 
 interface LeaveGuard {
   /** Render it anywhere in the form's screen. */
@@ -29,15 +29,10 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
       allowLeaving();
     },
     sheet: (
-      <ConfirmSheet
+      <DiscardSheet
         open={attempt !== undefined}
-        title="Discard changes?"
-        message="What you entered here hasn’t been saved."
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
-        danger
-        onConfirm={discard}
-        onClose={() => setAttempt(undefined)}
+        onDiscard={discard}
+        onKeep={() => setAttempt(undefined)}
       />
     ),
   };

@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import { checked } from '@/domain/fields';
 import type { Wear } from '@/domain/model';
 import type { Moment } from '@/domain/moment';
@@ -6,6 +8,7 @@ import { timeOfWear, wearDraft, writeWear, type SavedWear, type WearDraft } from
 
 import type { Db } from '../driver';
 import { getSavedWear } from '../queries/history';
+import { wears } from '../schema';
 import type { Store } from '../store';
 import {
   applyWearChange,
@@ -41,7 +44,7 @@ export function logWear(
   choices: LevelChoices = {},
 ): Promise<WearOutcome> {
   return store.write(async (tx, moment) => {
-    if (await getSavedWear(tx, id)) return { question: null };
+    if (await tx.$count(wears, eq(wears.id, id))) return { question: null };
     return applyWearChange(tx, await planSave(tx, id, draft, null, moment), choices, moment);
   });
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/ui/button';
+import { Box } from '@/ui/host';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import type { SheetProps } from '@/ui/sheet-panel';
@@ -26,12 +27,10 @@ export function FormSheet({ preview, onSave, failure, ...sheet }: Props): ReactE
       footer={
         <>
           {failure ? <Notice tone="error" message={failure} /> : null}
-          <View style={beside ? styles.beside : styles.stacked}>
-            {preview ? (
-              <View style={[styles.preview, beside && styles.fill]}>{preview}</View>
-            ) : null}
+          <Box style={beside ? styles.beside : styles.stacked}>
+            {preview ? <Box style={[styles.preview, beside && styles.fill]}>{preview}</Box> : null}
             <Button label="Save" onPress={onSave} style={beside && styles.save} />
-          </View>
+          </Box>
         </>
       }
     />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
@@ -27,12 +27,12 @@ export function OccasionRow({
 }: OccasionRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Touchable aria-label={`Rename ${label}`} onPress={onRename} style={styles.name}>
         <Text style={styles.label}>{label}</Text>
         <Icon name="edit" size={14} tone="outline" />
       </Touchable>
-      <View style={styles.tools}>
+      <Box style={styles.tools}>
         <IconButton
           icon="arrowUp"
           label={`Move ${label} up`}
@@ -46,8 +46,8 @@ export function OccasionRow({
           onPress={() => onMove(1)}
         />
         <IconButton icon="delete" label={`Remove ${label}`} tone="secondary" onPress={onRemove} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -53,7 +53,7 @@ export function CalendarDay({
       onPress={() => onPress(day)}
       style={styles.target}
     >
-      <View style={[styles.face, isToday && styles.today, chosen && styles.chosen]}>
+      <Box style={[styles.face, isToday && styles.today, chosen && styles.chosen]}>
         {withWeekday && (
           <Text
             preset="caption"
@@ -66,13 +66,13 @@ export function CalendarDay({
         <Text preset="name" tone={chosen ? 'page' : 'ink'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {dayNumber(day, format)}
         </Text>
-        <View style={styles.marks}>
+        <Box style={styles.marks}>
           {Array.from({ length: Math.min(MAX_DOTS, wears ?? 0) }, (_, index) => (
-            <View key={index} style={[styles.dot, chosen && styles.onChosen]} />
+            <Box key={index} style={[styles.dot, chosen && styles.onChosen]} />
           ))}
           {missed && <Icon name="add" size={10} tone={chosen ? 'page' : 'accent'} />}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { sameMonth, turnPage, weeksOf, type CalendarSpan } from '@/domain/calendar';
 import type { Day } from '@/domain/model';
@@ -9,6 +9,7 @@ import { useFormat } from '@/store/settings-provider';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
@@ -63,7 +64,7 @@ export function Calendar({
   }
 
   return (
-    <View style={[styles.calendar, hidden && styles.hidden]}>
+    <Box style={[styles.calendar, hidden && styles.hidden]}>
       <Row gap="xs" style={styles.bar}>
         <Touchable
           aria-expanded={span === 'month'}
@@ -74,7 +75,7 @@ export function Calendar({
           <Text preset="button">{monthName(chosen, format)}</Text>
           <Icon name={span === 'week' ? 'down' : 'up'} size={16} tone="accent" />
         </Touchable>
-        <View style={styles.turns}>
+        <Box style={styles.turns}>
           {chosen !== latest && (
             <Button
               small
@@ -95,22 +96,22 @@ export function Calendar({
             disabled={showsLatest}
             onPress={() => turn(1)}
           />
-        </View>
+        </Box>
       </Row>
       {span === 'month' && (
-        <View aria-hidden style={styles.week}>
+        <Box aria-hidden style={styles.week}>
           {weeks[0]!.map((day) => (
             <Text key={day} preset="caption" align="center" style={styles.cell}>
               {format.date(day, { weekday: 'narrow' })}
             </Text>
           ))}
-        </View>
+        </Box>
       )}
       {weeks.map((week, row) => (
-        <View key={row} style={styles.week}>
+        <Box key={row} style={styles.week}>
           {week.map((day, column) => {
             if (span === 'month' && !sameMonth(day, chosen))
-              return <View key={column} style={styles.cell} />;
+              return <Box key={column} style={styles.cell} />;
             const wears =
               marks?.first === first && marks.last === last ? (marks.counts[day] ?? 0) : undefined;
             const missed = wears === 0 && !filtered && day <= today;
@@ -128,10 +129,10 @@ export function Calendar({
               />
             );
           })}
-        </View>
+        </Box>
       ))}
       {span === 'month' && <GoToDate today={today} onJump={jump} />}
-    </View>
+    </Box>
   );
 }
 
