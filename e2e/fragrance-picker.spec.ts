@@ -30,6 +30,7 @@ test('a fragrance added from the picker joins the wear that was being written', 
   await expect(page.getByLabel('Notes')).toHaveValue('Rain');
   await button(page, 'Save').click();
   await expect(page.getByTestId('wear-count')).toHaveText('1');
+  await page.waitForURL('/fragrances/*');
   await page.goto('/wears');
   await expect(page.getByTestId('wear-row')).toHaveText([/Philosykos.*Tam Dao/]);
 });

@@ -60,7 +60,7 @@ test('the tabs become a rail on a tablet, and an open sheet keeps its draft', as
   await field.fill('0.2');
   await page.setViewportSize(TABLET);
   await expect(field).toHaveValue('0.2');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
   expect((await page.getByRole('tablist').boundingBox())!.height).toBe(TABLET.height);
   await page.setViewportSize(PHONE);
   await expect

@@ -8,6 +8,12 @@ declare const self: ServiceWorkerGlobalScope;
 declare const BUILD_FILES: PrecacheEntry[];
 
 const TAKE_OVER = 'take-over';
+/** A page that loads again only after the handover, since a request made during it can hang. */
+const HAND_OVER = `<script>
+  navigator.serviceWorker.oncontrollerchange = () => location.reload();
+  navigator.serviceWorker.ready.then(({ waiting }) =>
+    waiting ? waiting.postMessage('${TAKE_OVER}') : location.reload());
+</script>`;
 const NAMES_A_FILE = /^[^?]*\.\w+(\?|$)/;
 
 /**
@@ -18,8 +24,8 @@ async function updateOnReload(request: Request): Promise<Response | undefined> {
   const { waiting } = self.registration;
   const isReload = request.cache === 'no-cache';
   if (!waiting || !isReload || (await self.clients.matchAll()).length > 1) return undefined;
-  waiting.postMessage(TAKE_OVER);
-  return new Response('', { headers: { 'Content-Type': 'text/html', Refresh: '0' } });
+  // The refresh is for a browser in which the new version never takes over.
+  return new Response(HAND_OVER, { headers: { 'Content-Type': 'text/html', Refresh: '5' } });
 }
 
 self.addEventListener('message', ({ data }) => {
