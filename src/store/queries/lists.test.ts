@@ -84,6 +84,15 @@ test('the ledger’s running balance goes from the current balance to the initia
   expect(rows.at(-1)).toMatchObject({ kind: 'initial', balanceAfter: rows.at(-1).delta });
 });
 
+test('a ledger page from any offset is that part of the whole ledger', async () => {
+  const read = (page) => device.store.read((db) => listLedger(db, favourite, page));
+  const whole = await read({ offset: 0, limit: 10_000 });
+  expect(whole.some((row) => row.superseded)).toBe(true);
+  for (let offset = 0; offset <= whole.length + 1; offset++) {
+    expect(await read({ offset, limit: 3 })).toEqual(whole.slice(offset, offset + 3));
+  }
+});
+
 test('fragrances added at one instant are listed from the last to the first', async () => {
   const together = await openDevice();
   const fragrances = data.fragrances.slice(0, 17).map((one) => ({ ...one, createdAt: 0 }));
