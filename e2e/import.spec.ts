@@ -103,6 +103,17 @@ test('a column is given another use, and a row is mended in the preview', async 
   await expect(page.getByTestId('fragrance-row')).toHaveText([/Yatagan/]);
 });
 
+test('a long preview scrolls to its last row', async ({ page }) => {
+  const lines = Array.from({ length: 700 }, (_, index) => `Dior,Essai ${index + 1}a`);
+  await previewFile(page, csv(`House,Name\n${lines.join('\n')}`));
+  await page.getByTestId('import-row').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 30_000);
+    await expect(page.getByText('Essai 700a')).toBeVisible({ timeout: 300 });
+  }).toPass();
+  await expect(button(page, 'Import 700 fragrances')).toBeEnabled();
+});
+
 test('a pasted list is imported, and undone', async ({ page }) => {
   await page.goto('/settings');
   await tap(page, /^Import/);

@@ -11,11 +11,12 @@ import { planImport } from '@/domain/import/plan-import';
 import { fileNote } from '@/domain/import/problems';
 import { reportOf } from '@/domain/import/report';
 import { defaultOccasions } from '@/domain/occasions';
+import { paced, type Work } from '@/domain/work';
 import { deviceZone, now } from '@/platform/clock';
 
 const USAGE = 'Usage: npm run -s preview-import -- FILE [--sheet NAME] [--encoding NAME]';
 
-function chosenDraft(source: Source, sheetName: string | undefined): ImportDraft {
+function chosenDraft(source: Source, sheetName: string | undefined): Work<ImportDraft> {
   if (sheetName === undefined) return firstDraft(source);
   const sheet = source.sheets.find(({ name }) => name === sheetName);
   if (!sheet) throw new Error(`The file has no sheet named "${sheetName}".`);
@@ -43,10 +44,12 @@ async function preview(): Promise<string> {
   if (statSync(path).size > MAX_FILE_BYTES) throw new Error(FILE_TOO_LARGE);
 
   const source = await openFile(readFileSync(path), values.encoding);
-  const draft = chosenDraft(source, values.sheet);
+  const draft = await paced(chosenDraft(source, values.sheet));
   const records = { fragrances: [], entries: [], wears: [], settings: [], tombstones: [] };
   const data = { ...records, occasions: defaultOccasions() };
-  const plan = planImport(draft, data, { now: now(), zone: deviceZone, newId: randomUUID });
+  const plan = await paced(
+    planImport(draft, data, { now: now(), zone: deviceZone, newId: randomUUID }),
+  );
   plan.problems.unshift(...sourceNotes(source, draft).map(fileNote));
   return JSON.stringify(reportOf(plan), null, 2);
 }

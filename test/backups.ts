@@ -9,15 +9,20 @@ import { mergeBackup } from '@/store/commands/restore';
 
 import { namedZone, type TestDevice } from './device';
 
-const hash = (text: string) => createHash('sha256').update(text).digest('hex');
+const hash = (content: string | Uint8Array) => createHash('sha256').update(content).digest('hex');
 export const tools = {
-  sha256: async (text: string) => hash(text),
+  sha256: async (bytes: Uint8Array) => hash(bytes),
   zone: namedZone('Europe/Paris'),
 };
 
 export const BACKUP_TIME = Date.parse('2026-03-11T09:30:00Z');
-export const write = (data: Dataset) => writeBackup(data, BACKUP_TIME, tools);
-export const read = (file: string | Uint8Array) => readBackup(file, tools);
+export const write = async (data: Dataset) =>
+  Buffer.from(await writeBackup(data, BACKUP_TIME, tools)).toString();
+export const read = (file: string | Uint8Array) =>
+  readBackup(new Uint8Array(Buffer.from(file)), tools);
+
+/** As if read from a file. */
+export const backupOf = (data: Dataset, createdAt = BACKUP_TIME) => ({ data, createdAt });
 
 /** A well-hashed file around any data, made as the format's documentation says. */
 export function sealed(data: unknown, schemaVersion: number) {
@@ -51,5 +56,5 @@ export async function mergeInto(device: TestDevice, data: Dataset, answers: Answ
     deleted: new Set(answers.deleted),
     changedLevels: new Set(answers.changedLevels),
   };
-  return mergeBackup(device.store, (await read(await write(data))).data, choices);
+  return mergeBackup(device.store, await read(await write(data)), choices);
 }

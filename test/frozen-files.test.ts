@@ -16,7 +16,7 @@ import { readUndoCopy } from '@/store/commands/undo';
 import { deleteWear, editWear } from '@/store/commands/wears';
 import { getBackupLog, listUndoCopies } from '@/store/queries/backup';
 
-import { BACKUP_TIME, read, tools, write } from './backups';
+import { BACKUP_TIME, backupOf, read, tools, write } from './backups';
 import { DAY, openDevice } from './device';
 import { seedDatabase } from './fakes/sqlite';
 import { balances, expectConsistent } from './invariants';
@@ -66,7 +66,7 @@ async function freezeMissingFiles() {
   if (existsSync(fixture(CURRENT_DATABASE))) return;
   const device = await openDevice({ name: 'new.db' });
   await device.load(await dataIn('backup-v1.json'));
-  await replaceWithBackup(device.store, await dataIn('backup-v2.json'));
+  await replaceWithBackup(device.store, backupOf(await dataIn('backup-v2.json')));
   await recordBackup(device.store, { takenAt: BACKUP_TIME, changes: 1 });
   await device.store.close();
   copyFileSync(databaseFile('new.db'), fixture(CURRENT_DATABASE));
@@ -109,6 +109,11 @@ test.each(fixtures(/^backup-v(?!1\.)/))('%s opens whole', async (name) => {
   expect(fileData(await write(data))).toMatchObject(fileData(readFileSync(fixture(name))));
 });
 
+test('a backup is written byte for byte as the frozen one was', async () => {
+  const frozen = readFileSync(fixture(CURRENT_BACKUP), 'utf8');
+  expect(await write(await dataIn(CURRENT_BACKUP))).toBe(frozen);
+});
+
 test.each(fixtures(/^database-/))('%s opens whole, and takes a new wear', async (name) => {
   seedDatabase('frozen.db', fixture(name));
   const device = await openDevice({ name: 'frozen.db', now: BACKUP_TIME });
@@ -116,7 +121,7 @@ test.each(fixtures(/^database-/))('%s opens whole, and takes a new wear', async 
   expect(data).toEqual(await dataIn('backup-v2.json'));
   expect(await device.store.read(getBackupLog)).toMatchObject({ lastBackupAt: BACKUP_TIME });
   const [copy] = await device.store.read(listUndoCopies);
-  expect(await readUndoCopy(device.store, copy.id, tools.zone)).toEqual(
+  expect((await readUndoCopy(device.store, copy.id, tools.zone)).data).toEqual(
     await dataIn('backup-v1.json'),
   );
 

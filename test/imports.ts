@@ -8,6 +8,7 @@ import { reportOf } from '@/domain/import/report';
 import type { Dataset } from '@/domain/model';
 import { defaultOccasions } from '@/domain/occasions';
 
+import { atOnce } from './at-once';
 import { namedZone } from './device';
 
 const EMPTY: Dataset = {
@@ -26,12 +27,12 @@ export function sampleFile(name: string) {
 
 export async function draftFrom(file: string | Uint8Array, said: Partial<ImportDraft> = {}) {
   const bytes = typeof file === 'string' ? Buffer.from(file) : file;
-  return { ...firstDraft(await openFile(bytes)), ...said };
+  return { ...atOnce(firstDraft(await openFile(bytes))), ...said };
 }
 
 /** What an import into an empty collection would do on 15 June 2026. */
 export function planFor(draft: ImportDraft) {
-  return planImport(draft, EMPTY, MOMENT);
+  return atOnce(planImport(draft, EMPTY, MOMENT));
 }
 
 export function reportFor(draft: ImportDraft) {

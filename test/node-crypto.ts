@@ -1,5 +1,5 @@
 // What the app uses of expo-crypto, on node:crypto.
-import { createHash, webcrypto } from 'node:crypto';
+import { webcrypto } from 'node:crypto';
 
 export { randomUUID } from 'node:crypto';
 
@@ -7,6 +7,3 @@ export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
 
 export const digest = (algorithm: string, bytes: Uint8Array) =>
   webcrypto.subtle.digest(algorithm, bytes);
-
-export const digestStringAsync = async (algorithm: string, text: string) =>
-  createHash(algorithm).update(text).digest('hex');

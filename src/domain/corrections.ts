@@ -67,7 +67,7 @@ export interface FullStart {
 }
 
 /** The corrections of a changed size that count. */
-function resizesOf(entries: readonly LedgerEntry[]): LedgerEntry[] {
+export function resizesOf(entries: readonly LedgerEntry[]): LedgerEntry[] {
   return chainsOf(entries)
     .filter(({ root, counts }) => counts && root.linkedEntryId !== null && !root.cause)
     .map(({ root }) => root);

@@ -16,18 +16,3 @@ export function counter(
   let done = 0;
   return (finished) => onProgress(Math.min(1, (done += finished) / Math.max(1, total)));
 }
-
-const BATCH_SIZE = 500;
-
-/** Calls `work` with one batch after another, and `onFinished` after each. */
-export async function inBatches<Item>(
-  items: readonly Item[],
-  work: (batch: Item[]) => void,
-  onFinished: (count: number) => void | Promise<void>,
-): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    const batch = items.slice(start, start + BATCH_SIZE);
-    work(batch);
-    await onFinished(batch.length);
-  }
-}

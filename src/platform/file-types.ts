@@ -1,3 +1,5 @@
+import type { Bytes } from '@/domain/bytes';
+
 export interface PickedFile {
   name: string;
   bytes: Uint8Array;
@@ -15,8 +17,8 @@ export interface FileLabel {
 }
 
 export interface OutgoingFile extends FileLabel {
-  text: string;
+  bytes: Bytes;
 }
 
-/** Writes the file and reads it back. It throws unless the whole text is there. */
-export type SaveFile = (text: string) => Promise<void>;
+/** Writes the file and reads it back. It throws unless all of it is there. */
+export type SaveFile = (bytes: Bytes) => Promise<void>;

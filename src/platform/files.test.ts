@@ -3,7 +3,8 @@ import { deviceFiles, filesIn, PICKED_FOLDER, willPick } from '@test/fakes/files
 import { chooseDestination, pickFile, shareFile, sweepCachedFiles } from './files';
 
 const limit = { maxBytes: 10, tooLarge: 'Too large.' };
-const file = { name: 'wears.csv', mimeType: 'text/csv', text: '\uFEFFHermès' };
+const label = { name: 'wears.csv', mimeType: 'text/csv' };
+const file = { ...label, bytes: new TextEncoder().encode('\uFEFFHermès') };
 
 test('a picked file is read and its cached copy deleted', async () => {
   willPick('list.txt', 'abc');
@@ -26,7 +27,7 @@ test('cancelling a picker is no error', async () => {
 
 test('a shared file stays in the cache until a sweep', async () => {
   await shareFile(file);
-  expect(deviceFiles.shared).toEqual([file]);
+  expect(deviceFiles.shared).toEqual([{ ...label, text: '\uFEFFHermès' }]);
   expect(filesIn()).toHaveLength(1);
   sweepCachedFiles();
   expect(filesIn()).toEqual([]);
@@ -35,7 +36,7 @@ test('a shared file stays in the cache until a sweep', async () => {
 test.each(['full', 'short'] as const)('a %s write fails and leaves no file', async (fault) => {
   deviceFiles.writeFault = fault;
   const save = await chooseDestination(file);
-  await expect(save!(file.text)).rejects.toThrow();
+  await expect(save!(file.bytes)).rejects.toThrow();
   await expect(shareFile(file)).rejects.toThrow();
   expect([...filesIn(), ...filesIn(PICKED_FOLDER), ...deviceFiles.shared]).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import type { Bytes } from '@/domain/bytes';
 import { RuleError } from '@/domain/rule-error';
 
 import type { FileLabel, OutgoingFile, PickedFile, SaveFile, SizeLimit } from './file-types';
@@ -29,10 +30,10 @@ export async function pickFile({ maxBytes, tooLarge }: SizeLimit): Promise<Picke
   }
 }
 
-async function writeVerified(file: File, text: string): Promise<void> {
+async function writeVerified(file: File, bytes: Bytes): Promise<void> {
   try {
-    await file.write(text);
-    const [written, meant] = await Promise.all([file.digest('SHA-256'), sha256(text)]);
+    await file.write(bytes);
+    const [written, meant] = await Promise.all([file.digest('SHA-256'), sha256(bytes)]);
     if (written !== meant) throw new Error('The file read back differs from what was written.');
   } catch (error) {
     discard(file);
@@ -44,11 +45,11 @@ async function writeVerified(file: File, text: string): Promise<void> {
  * Resolves when the share sheet closes, whether or not the file went anywhere. The receiving app
  * may read it later still, so it stays in the cache until the next sweep.
  */
-export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
+export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promise<void> {
   const folder = new Directory(Paths.cache, OUTGOING_FOLDER);
   folder.create({ idempotent: true });
   const file = new File(folder, name);
-  await writeVerified(file, text);
+  await writeVerified(file, bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
@@ -60,7 +61,7 @@ export function canSaveToFolder(): boolean {
 export async function chooseDestination({ name, mimeType }: FileLabel): Promise<SaveFile | null> {
   try {
     const folder = await Directory.pickDirectoryAsync();
-    return async (text) => writeVerified(folder.createFile(name, mimeType), text);
+    return async (bytes) => writeVerified(folder.createFile(name, mimeType), bytes);
   } catch (error) {
     if (CANCEL_CODES.includes((error as { code?: string }).code ?? '')) return null;
     throw error;

@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import type { Bytes } from '@/domain/bytes';
 import { RuleError } from '@/domain/rule-error';
 
 import type { FileLabel, OutgoingFile, PickedFile, SaveFile, SizeLimit } from './file-types';
+import { sha256 } from './hash';
 
 /** The File System Access API, which only Chromium's browsers have. */
 declare function showSaveFilePicker(options: {
@@ -21,9 +23,9 @@ export async function pickFile({ maxBytes, tooLarge }: SizeLimit): Promise<Picke
   return { name: asset.name, bytes: new Uint8Array(await asset.file.arrayBuffer()) };
 }
 
-export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
+export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
@@ -33,18 +35,20 @@ export function canSaveToFolder(): boolean {
   return typeof showSaveFilePicker === 'function';
 }
 
-async function writeVerified(handle: FileSystemFileHandle, text: string): Promise<void> {
+async function writeVerified(handle: FileSystemFileHandle, bytes: Bytes): Promise<void> {
   const stream = await handle.createWritable();
-  await stream.write(text);
+  await stream.write(bytes);
   await stream.close();
-  const written = await (await handle.getFile()).text();
-  if (written !== text) throw new Error('The file read back differs from what was written.');
+  const written = new Uint8Array(await (await handle.getFile()).arrayBuffer());
+  if ((await sha256(written)) !== (await sha256(bytes))) {
+    throw new Error('The file read back differs from what was written.');
+  }
 }
 
 export async function chooseDestination({ name }: FileLabel): Promise<SaveFile | null> {
   try {
     const handle = await showSaveFilePicker({ suggestedName: name });
-    return (text) => writeVerified(handle, text);
+    return (bytes) => writeVerified(handle, bytes);
   } catch (error) {
     if (error instanceof DOMException && error.name === 'AbortError') return null;
     throw error;

@@ -1,6 +1,9 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
-/** Lower-case hex over the text's UTF-8 bytes. Native, because Hermes is far too slow at it. */
-export function sha256(text: string): Promise<string> {
-  return digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+import type { Bytes } from '@/domain/bytes';
+
+/** In lower-case hex. Native, because Hermes is far too slow at it. */
+export async function sha256(bytes: Bytes): Promise<string> {
+  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { localTime } from '@/domain/days';
 import type { Changes, Fragrance, Tombstone, Wear } from '@/domain/model';
 import { fold, matchKey } from '@/domain/text';
+import { flatMapped, paced } from '@/domain/work';
 
 import { isAmong, upsertRows, type OnRows } from './bulk';
 import type { Db } from './driver';
@@ -17,12 +18,8 @@ import {
 } from './schema';
 import { addUnsavedChanges, countChanges } from './unsaved-changes';
 
-function nameSearchOf({ house, name }: Fragrance): string {
-  return fold(`${house} ${name}`);
-}
-
 function fragranceRow(fragrance: Fragrance): typeof fragrances.$inferSelect {
-  const nameSearch = nameSearchOf(fragrance);
+  const nameSearch = fold(`${fragrance.house} ${fragrance.name}`);
   return {
     ...fragrance,
     houseKey: matchKey(fragrance.house),
@@ -38,9 +35,9 @@ function wearRow(wear: Wear): typeof wears.$inferSelect {
   return {
     ...wear,
     day: localTime(wear.wornAt, wear.utcOffset).day,
-    combination: fragranceIds.sort().join(' '),
+    combination: [...fragranceIds].sort().join(' '),
     notesSearch: wear.notes && fold(wear.notes),
-    nameSearch: '',
+    nameSearch: JSON.stringify(fragranceIds),
   };
 }
 
@@ -57,32 +54,38 @@ function idsOf(records: readonly { id: string }[]): string[] {
   return records.map((record) => record.id);
 }
 
-const wornNames = sql<string>`(
-  select group_concat(f.nameSearch, ' ') from wear_layers l
-  join fragrances f on f.id = l.fragranceId where l.wearId = wears.id)`;
+/** A wear's `nameSearch`, given a JSON list of its fragrances' ids. */
+function wornNames(ids: string): string {
+  return `(select group_concat(f.nameSearch, ' ')
+    from json_each(${ids}) cross join fragrances f on f.id = json_each.value)`;
+}
+
+const WORN_IDS = '(select json_group_array(fragranceId) from wear_layers where wearId = wears.id)';
 
 async function saveFragrances(tx: Db, records: Fragrance[], onRows?: OnRows): Promise<void> {
   if (records.length === 0) return;
-  const names = records.map((record) => [record.id, nameSearchOf(record)]);
+  const names = records.map((record) => [record.id, record.house, record.name]);
   const renamed = await tx.values<[string]>(sql`
-    select f.id from json_each(${JSON.stringify(names)})
-    join fragrances f on f.id = value->>0 where f.nameSearch <> value->>1`);
+    select f.id from jsonb_each(${JSON.stringify(names)})
+    join fragrances f on f.id = value->>0 where f.house <> value->>1 or f.name <> value->>2`);
   await upsertRows(tx, fragrances, records, { toRow: fragranceRow, onRows });
   if (renamed.length === 0) return;
   const wearing = isAmong(wearLayers.fragranceId, renamed.flat());
   await tx
     .update(wears)
-    .set({ nameSearch: wornNames })
+    .set({ nameSearch: sql.raw(wornNames(WORN_IDS)) })
     .where(sql`${wears.id} in (select wearId from ${wearLayers} where ${wearing})`);
 }
 
 async function saveWears(tx: Db, records: Wear[], onRows?: OnRows): Promise<void> {
   if (records.length === 0) return;
-  const ids = idsOf(records);
-  await tx.delete(wearLayers).where(isAmong(wearLayers.wearId, ids));
-  await upsertRows(tx, wears, records, { toRow: wearRow, onRows });
-  await upsertRows(tx, wearLayers, records.flatMap(layerRows));
-  await tx.update(wears).set({ nameSearch: wornNames }).where(isAmong(wears.id, ids));
+  await tx.delete(wearLayers).where(isAmong(wearLayers.wearId, idsOf(records)));
+  const computed = { nameSearch: wornNames };
+  await upsertRows(tx, wears, records, { toRow: wearRow, computed, onRows });
+  // Layers are part of their wears, which have been counted.
+  const pause = (): ReturnType<OnRows> => onRows?.(0);
+  const layers = await paced(flatMapped(records, layerRows), pause);
+  await upsertRows(tx, wearLayers, layers, { onRows: pause });
 }
 
 async function bury(tx: Db, records: Tombstone[], onRows?: OnRows): Promise<void> {
@@ -101,7 +104,7 @@ export function countRecords(changes: Changes): number {
 }
 
 /** The one way that records are written, so that derived columns can't fall out of step. */
-export async function applyChanges(tx: Db, changes: Changes, onRows?: OnRows): Promise<void> {
+export async function writeRecords(tx: Db, changes: Changes, onRows?: OnRows): Promise<void> {
   const saved = [changes.fragrances, changes.wears, changes.occasions].flatMap((records) =>
     idsOf(records ?? []),
   );
@@ -112,6 +115,11 @@ export async function applyChanges(tx: Db, changes: Changes, onRows?: OnRows): P
   await upsertRows(tx, occasions, changes.occasions ?? [], { onRows });
   await upsertRows(tx, settings, changes.settings ?? [], { onRows });
   await bury(tx, changes.tombstones ?? [], onRows);
+}
+
+/** Writes what a person did, and counts it as not yet backed up. */
+export async function applyChanges(tx: Db, changes: Changes, onRows?: OnRows): Promise<void> {
+  await writeRecords(tx, changes, onRows);
   await addUnsavedChanges(tx, countChanges(changes));
 }
 

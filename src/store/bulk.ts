@@ -1,6 +1,8 @@
 import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { mapped, paced } from '@/domain/work';
+
 import type { Db } from './driver';
 
 // Rows cross to SQLite as one JSON value per batch. A statement's text then never varies, and
@@ -9,16 +11,26 @@ import type { Db } from './driver';
 /** Small enough that no batch holds up a frame for long. */
 const BATCH_SIZE = 2000;
 
-export type OnRows = (count: number) => void;
+/** Hears how many more rows are done. The work waits for it, so a screen can draw. */
+export type OnRows = (count: number) => void | Promise<void>;
 
 export function isAmong(column: SQLWrapper, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-function buildUpsert(table: SQLiteTable): { keys: string[]; head: SQL; tail: SQL } {
+/** For a column that SQLite fills: its expression, given that of the value that was sent for it. */
+type Computed = Record<string, (sent: string) => string>;
+
+function buildUpsert(
+  table: SQLiteTable,
+  computed?: Computed,
+): { keys: string[]; head: SQL; tail: SQL } {
   const columns = Object.entries(getTableColumns(table));
   const names = columns.map(([, { name }]) => `"${name}"`);
-  const values = columns.map((_, position) => `value->>${position}`);
+  const values = columns.map(([field], position) => {
+    const sent = `jsonb_each.value->>${position}`;
+    return computed?.[field]?.(sent) ?? sent;
+  });
   const key = columns.find(([, column]) => column.primary)![1].name;
   const updates = names.filter((name) => name !== `"${key}"`).map((n) => `${n} = excluded.${n}`);
   return {
@@ -29,22 +41,31 @@ function buildUpsert(table: SQLiteTable): { keys: string[]; head: SQL; tail: SQL
   };
 }
 
-/** Saves each record over the row with the same primary key. `toRow` adds derived columns. */
+interface UpsertOptions<Item, Row> {
+  /** Adds derived columns. */
+  toRow?: (item: Item) => Row;
+  computed?: Computed;
+  onRows?: OnRows;
+}
+
+/** Saves each record over the row with the same primary key. */
 export async function upsertRows<Table extends SQLiteTable, Item = Table['$inferSelect']>(
   db: Db,
   table: Table,
   items: readonly Item[],
-  options: { toRow?: (item: Item) => Table['$inferSelect']; onRows?: OnRows } = {},
+  { toRow, computed, onRows }: UpsertOptions<Item, Table['$inferSelect']> = {},
 ): Promise<void> {
   if (items.length === 0) return;
-  const { keys, head, tail } = buildUpsert(table);
+  const { keys, head, tail } = buildUpsert(table, computed);
+  const valuesOf = (item: Item): unknown[] => {
+    const row = (toRow?.(item) ?? item) as Record<string, unknown>;
+    return keys.map((key) => row[key]);
+  };
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    const batch = items.slice(start, start + BATCH_SIZE).map((item) => {
-      const row = (options.toRow?.(item) ?? item) as Record<string, unknown>;
-      return keys.map((key) => row[key]);
-    });
+    const building = mapped(items.slice(start, start + BATCH_SIZE), valuesOf);
+    const batch = await paced(building, () => onRows?.(0));
     await db.run(sql`${head} from jsonb_each(${JSON.stringify(batch)}) ${tail}`);
-    options.onRows?.(batch.length);
+    await onRows?.(batch.length);
   }
 }
 
@@ -72,7 +93,7 @@ export async function readRows<Row>(
         where rowid > ${after} order by rowid limit ${BATCH_SIZE})`);
     const batch = JSON.parse(json) as Row[];
     rows.push(...batch);
-    onRows?.(batch.length);
+    await onRows?.(batch.length);
     if (batch.length < BATCH_SIZE) return rows;
     after = last;
   }

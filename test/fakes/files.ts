@@ -71,9 +71,9 @@ class FakeFile extends Entry {
     return createHash(algorithm).update(contentOf(this.uri)).digest('hex');
   }
 
-  async write(text: string) {
+  async write(bytes: Uint8Array) {
     const { disk, writeFault } = deviceFiles;
-    disk.set(this.uri, Buffer.from(writeFault ? text.slice(0, -1) : text));
+    disk.set(this.uri, Buffer.from(writeFault ? bytes.slice(0, -1) : bytes));
     if (writeFault === 'full') throw new Error('No space left on device');
   }
 

@@ -37,6 +37,37 @@ test('a backup reads back as the data that it was made from', async () => {
   expect((await read(await write(large))).data).toEqual(large);
 });
 
+describe('a large file, which is parsed in portions,', () => {
+  const SEAMS = ['},{', '},{"id":"', '}],"wears":[{', '🌿},{'];
+  const large = sampleData({ fragrances: 300, wears: 600 });
+
+  test('is never parsed whole', async () => {
+    const file = await write(large);
+    const parse = jest.spyOn(JSON, 'parse');
+    await read(file);
+    expect(Math.max(...parse.mock.calls.map(([json]) => json.length))).toBeLessThan(
+      file.length / 5,
+    );
+    parse.mockRestore();
+  });
+
+  test.each(SEAMS)('keeps notes that look like its seams: %s', async (seam) => {
+    const fragrances = large.fragrances.map((one) => ({ ...one, notes: seam.repeat(100) }));
+    const wears = large.wears.map((one) => ({ ...one, notes: seam }));
+    const data = { ...large, fragrances, wears };
+    expect((await read(await write(data))).data).toEqual(data);
+  });
+
+  test('may have unknown lists, and unknown fields that hold lists', async () => {
+    const { data } = JSON.parse(await write(large));
+    for (const wear of data.wears) wear.photos = Array(20).fill({ at: 1 });
+    data.shelves = Array(20_000).fill({ id: 1 });
+    const { data: _, ...header } = JSON.parse(sealed(data, 2));
+    const file = `${JSON.stringify(header).slice(0, -1)},"data":${canonicalize(data)}}\n`;
+    expect((await read(file)).data).toEqual(large);
+  });
+});
+
 test('the hashes are the ones that another program would work out', () => {
   const file = JSON.parse(text.replace('09:30:00.000Z', '09:30:00Z'));
   expect(text).toContain(`"data":${canonicalize(file.data)}}`);

@@ -40,6 +40,24 @@ export function afterBackup(log: BackupLog, { takenAt, changes }: BackupMark): B
   return { ...log, savedChanges: changes, unsavedSince: takenAt, lastBackupAt: takenAt };
 }
 
+/** How far some data is from a backup file. */
+export interface Standing {
+  lastBackupAt: Instant | null;
+  unsaved: number;
+  unsavedSince: Instant;
+}
+
+export function standingOf(log: BackupLog): Standing {
+  const { lastBackupAt, unsavedSince } = log;
+  return { lastBackupAt, unsavedSince, unsaved: unsavedChanges(log) };
+}
+
+/** Counts from the other file, if the data is nearer to it than to the last backup. */
+export function withNearerBackup(log: BackupLog, { unsaved, ...other }: Standing): BackupLog {
+  if (unsaved >= unsavedChanges(log)) return log;
+  return { ...log, ...other, savedChanges: log.changes - unsaved };
+}
+
 export function afterDismissal(log: BackupLog, now: Instant): BackupLog {
   return { ...log, importedChanges: 0, dismissedAt: now };
 }

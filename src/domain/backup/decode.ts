@@ -1,14 +1,15 @@
+import { MAX_LAYERS } from '../fields';
+import { idOf } from '../ids';
 import type { Dataset, Wear } from '../model';
 import type { Zone } from '../moment';
-import { counter, inBatches, type OnProgress } from '../progress';
 import { SETTING_KEYS } from '../settings';
+import { each, keyedBy, type Work } from '../work';
 import type { Envelope } from './envelope';
 import { FieldFault } from './field-readers';
 import { InconsistentData } from './format';
-import { recordReaders, type FileLayer, type RecordReaders } from './records';
+import { recordReaders, type FileLayer, type RecordReaders, type Section } from './records';
 
-type Section = keyof RecordReaders;
-type RecordOf<Name extends Section> = ReturnType<RecordReaders[Name]>;
+type Lists = { [Name in Section]: ReturnType<RecordReaders[Name]>[] };
 
 const RECORD_NAMES: Record<Section, string> = {
   fragrances: 'Fragrance',
@@ -19,6 +20,8 @@ const RECORD_NAMES: Record<Section, string> = {
   settings: 'Setting',
   tombstones: 'Deletion',
 };
+const SECTIONS = Object.keys(RECORD_NAMES) as Section[];
+const REQUIRED: Section[] = ['fragrances', 'ledgerEntries', 'wears', 'wearLayers'];
 const MAX_QUOTED = 80;
 
 function nameOf(section: Section, record: unknown): string {
@@ -27,31 +30,38 @@ function nameOf(section: Section, record: unknown): string {
   return [RECORD_NAMES[section], ...marks.map((mark) => mark.slice(0, MAX_QUOTED))].join(' ');
 }
 
-function listsOf({ data, schemaVersion }: Omit<Envelope, 'createdAt'>): Record<Section, unknown[]> {
-  const list = (section: Section, whenAbsent?: unknown[]): unknown[] => {
-    const records = (Object(data) as Record<string, unknown>)[section] ?? whenAbsent;
-    if (Array.isArray(records)) return records;
-    throw new InconsistentData(`The list “${section}”`, 'It is missing.');
-  };
-  return {
-    fragrances: list('fragrances'),
-    ledgerEntries: list('ledgerEntries'),
-    wears: list('wears'),
-    wearLayers: list('wearLayers'),
-    occasions: list('occasions', []),
-    settings: list('settings', []).filter((record) => SETTING_KEYS.includes(Object(record).key)),
-    tombstones: schemaVersion === 1 ? [] : list('tombstones', []),
+function missingList(section: Section): InconsistentData {
+  return new InconsistentData(`The list “${section}”`, 'It is missing.');
+}
+
+/** Reads one record by itself. Null for a setting that this app doesn't know. */
+export function recordDecoder(
+  schemaVersion: number,
+  zone: Zone,
+): (section: Section, record: unknown) => object | null {
+  const readers = recordReaders(schemaVersion, zone);
+  return (section, record) => {
+    if (section === 'settings' && !SETTING_KEYS.includes(Object(record).key)) return null;
+    try {
+      return readers[section](Object(record));
+    } catch (error) {
+      if (!(error instanceof FieldFault)) throw error;
+      throw new InconsistentData(`${nameOf(section, record)}, ${error.field}`, error.message);
+    }
   };
 }
 
-function attachLayers(wears: Wear[], layers: FileLayer[]): void {
-  const wearsById = new Map(wears.map((wear) => [wear.id, wear]));
+function* attachLayers(wears: Wear[], layers: FileLayer[]): Work {
+  const wearsById = yield* keyedBy(wears, idOf);
   layers.sort((a, b) => a.position - b.position);
-  for (const { id, wearId, fragranceId, sprays } of layers) {
+  yield* each(layers, ({ id, wearId, fragranceId, sprays }) => {
     const wear = wearsById.get(wearId);
     if (!wear) throw new InconsistentData(`Wear layer ${id}`, 'Its wear is missing.');
-    wear.layers.push({ id, fragranceId, sprays });
-  }
+    // One too many is enough to have the wear refused.
+    if (wear.layers.length > MAX_LAYERS) return;
+    // A push would reserve room for a dozen more, in each of 100,000 wears.
+    wear.layers = wear.layers.concat({ id, fragranceId, sprays });
+  });
 }
 
 function firstOfEach<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
@@ -61,38 +71,34 @@ function firstOfEach<Item>(items: Item[], keyOf: (item: Item) => string): Item[]
 }
 
 /** Reads each record by itself. How they fit together is for `integrity.ts`. */
-export async function decodeData(
-  envelope: Omit<Envelope, 'createdAt'>,
-  zone: Zone,
-  onProgress: OnProgress,
-): Promise<Dataset> {
-  const readers = recordReaders(envelope.schemaVersion, zone);
-  const lists = listsOf(envelope);
-  const total = Object.values(lists).reduce((count, list) => count + list.length, 0);
-  const onFinished = counter(onProgress, total);
-
-  async function decode<Name extends Section>(section: Name): Promise<RecordOf<Name>[]> {
-    const decoded: RecordOf<Name>[] = [];
-    const decodeRecord = (record: unknown): void => {
-      try {
-        decoded.push(readers[section](Object(record)) as RecordOf<Name>);
-      } catch (error) {
-        if (!(error instanceof FieldFault)) throw error;
-        throw new InconsistentData(`${nameOf(section, record)}, ${error.field}`, error.message);
-      }
-    };
-    await inBatches(lists[section], (batch) => batch.forEach(decodeRecord), onFinished);
-    return decoded;
+export function* decodeData({ schemaVersion, portions }: Envelope, zone: Zone): Work<Dataset> {
+  const decode = recordDecoder(schemaVersion, zone);
+  const sections = SECTIONS.filter((section) => schemaVersion > 1 || section !== 'tombstones');
+  const found: Partial<Record<Section, object[]>> = {};
+  for (const { data, reached } of portions) {
+    for (const section of sections) {
+      const records: unknown = Object(data)[section];
+      if (records == null) continue;
+      if (!Array.isArray(records)) throw missingList(section);
+      const list = (found[section] ??= []);
+      yield* each(records, (record) => {
+        const decoded = decode(section, record);
+        if (decoded) list.push(decoded);
+      });
+    }
+    yield reached;
   }
+  const missing = REQUIRED.find((section) => !found[section]);
+  if (missing) throw missingList(missing);
 
-  const dataset = {
-    fragrances: await decode('fragrances'),
-    entries: await decode('ledgerEntries'),
-    wears: await decode('wears'),
-    occasions: firstOfEach(await decode('occasions'), ({ id }) => id),
-    settings: firstOfEach(await decode('settings'), ({ key }) => key),
-    tombstones: await decode('tombstones'),
+  const lists = { occasions: [], settings: [], tombstones: [], ...found } as Lists;
+  yield* attachLayers(lists.wears, lists.wearLayers);
+  return {
+    fragrances: lists.fragrances,
+    entries: lists.ledgerEntries,
+    wears: lists.wears,
+    occasions: firstOfEach(lists.occasions, idOf),
+    settings: firstOfEach(lists.settings, ({ key }) => key),
+    tombstones: lists.tombstones,
   };
-  attachLayers(dataset.wears, await decode('wearLayers'));
-  return dataset;
 }

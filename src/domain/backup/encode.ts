@@ -1,10 +1,10 @@
+import { joinBytes, utf8, type Bytes } from '../bytes';
 import { instantText, zonedInstantText } from '../days';
 import type { Dataset, Fragrance, LedgerEntry, Wear } from '../model';
-import { counter, inBatches, type OnProgress } from '../progress';
+import { eachBatch, type Work } from '../work';
+import type { Section } from './records';
 
 // Every key here is in alphabetical order, which makes JSON.stringify write the RFC 8785 form.
-
-export type FileData = Record<string, object[]>;
 
 function fragranceRecord(fragrance: Fragrance): object {
   return {
@@ -68,51 +68,53 @@ function layerRecords({ id: wearId, layers }: Wear): object[] {
   }));
 }
 
-/** The `data` of a version 2 file, and its canonical JSON. */
-export async function encodeData(
+/** The canonical JSON of a version 2 file's `data`. `check` sees each record on its way there. */
+export function* encodeData(
   dataset: Dataset,
-  onProgress: OnProgress,
-): Promise<{ data: FileData; json: string }> {
+  check?: (section: Section, records: object[]) => void,
+): Work<Bytes> {
   const { fragrances, entries, wears, occasions, settings, tombstones } = dataset;
-  const onFinished = counter(onProgress, fragrances.length + entries.length + 2 * wears.length);
-  const data: FileData = {};
-  const sections: string[] = [];
+  const total = fragrances.length + entries.length + 2 * wears.length;
+  const pieces: Bytes[] = [];
+  let done = 0;
 
-  async function add<Item>(
-    name: string,
+  function* add<Item>(
+    section: Section,
     items: Item[],
     toRecords: (item: Item) => object | object[],
-  ): Promise<void> {
-    const records: object[] = (data[name] = []);
-    const pieces: string[] = [];
-    const addBatch = (batch: Item[]): void => {
-      const encoded = batch.flatMap(toRecords);
-      records.push(...encoded);
-      pieces.push(JSON.stringify(encoded).slice(1, -1));
-    };
-    await inBatches(items, addBatch, onFinished);
-    sections.push(`"${name}":[${pieces.filter(Boolean).join(',')}]`);
+  ): Work {
+    pieces.push(utf8(`${pieces.length > 0 ? '],' : '{'}"${section}":[`));
+    let separator = '';
+    const batches = eachBatch(items, (batch) => {
+      const records = batch.flatMap(toRecords);
+      done += batch.length;
+      if (records.length === 0) return;
+      check?.(section, records);
+      pieces.push(utf8(separator + JSON.stringify(records).slice(1, -1)));
+      separator = ',';
+    });
+    while (!batches.next().done) yield Math.min(1, done / Math.max(1, total));
   }
 
-  await add('fragrances', fragrances, fragranceRecord);
-  await add('ledgerEntries', entries, entryRecord);
-  await add('occasions', occasions, ({ id, label, sort, updatedAt }) => ({
+  yield* add('fragrances', fragrances, fragranceRecord);
+  yield* add('ledgerEntries', entries, entryRecord);
+  yield* add('occasions', occasions, ({ id, label, sort, updatedAt }) => ({
     id,
     label,
     sort,
     updatedAt: instantText(updatedAt),
   }));
-  await add('settings', settings, ({ key, updatedAt, value }) => ({
+  yield* add('settings', settings, ({ key, updatedAt, value }) => ({
     key,
     updatedAt: instantText(updatedAt),
     value,
   }));
-  await add('tombstones', tombstones, ({ deletedAt, id, kind }) => ({
+  yield* add('tombstones', tombstones, ({ deletedAt, id, kind }) => ({
     deletedAt: instantText(deletedAt),
     id,
     kind,
   }));
-  await add('wearLayers', wears, layerRecords);
-  await add('wears', wears, wearRecord);
-  return { data, json: `{${sections.join(',')}}` };
+  yield* add('wearLayers', wears, layerRecords);
+  yield* add('wears', wears, wearRecord);
+  return yield* joinBytes([...pieces, utf8(']}')]);
 }

@@ -1,55 +1,74 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+
+import { joinBytes, utf8, type Bytes } from '../bytes';
 import { instantText } from '../days';
 import type { Instant } from '../model';
+import { share, type OnProgress } from '../progress';
 import { RuleError } from '../rule-error';
+import { paced } from '../work';
 import { canonicalJson } from './canonical-json';
 import { BACKUP_FORMAT, BACKUP_VERSION, REFUSALS, type Sha256 } from './format';
+import { parseObject, type JsonObject } from './parse-object';
+import { portionsOf, type Portion } from './portions';
 
 /** A file whose hashes are right and whose version this app reads. */
 export interface Envelope {
   schemaVersion: number;
   createdAt: unknown;
-  data: unknown;
+  /** Can be gone through once. */
+  portions: Iterable<Portion>;
 }
 
-type JsonObject = Record<string, unknown>;
-
-/** A backup is five levels deep. */
-const MAX_DEPTH = 32;
-/** Everything up to and including the next bracket that is not inside a string. */
-const NEXT_BRACKET = /[^"[\]{}]*(?:"[^"\\]*(?:\\.[^"\\]*)*"[^"[\]{}]*)*[[\]{}]/y;
+/** What `seal` puts before the data and after it. */
+const OWN_HEADER = /^(\{(?:"\w+":(?:\d|"[\w:.-]+"),){5})"data":(?=\{)/;
+const OWN_ENDING = '}\n';
+const MAX_HEADER_BYTES = 400;
 
 function headerJson({ createdAt, format, schemaVersion, sha256 }: JsonObject): string {
   return canonicalJson({ createdAt, format, schemaVersion, sha256 });
 }
 
 /** Wraps the canonical JSON of `data` in the header and its two hashes. */
-export async function seal(dataJson: string, createdAt: Instant, hash: Sha256): Promise<string> {
+export async function seal(
+  dataJson: Bytes,
+  createdAt: Instant,
+  hash: Sha256,
+  onProgress: OnProgress,
+): Promise<Bytes> {
   const header = {
     format: BACKUP_FORMAT,
     schemaVersion: BACKUP_VERSION,
     createdAt: instantText(createdAt),
     sha256: await hash(dataJson),
   };
-  const headerSha256 = await hash(headerJson(header));
-  return `${JSON.stringify({ ...header, headerSha256 }).slice(0, -1)},"data":${dataJson}}\n`;
+  const headerSha256 = await hash(utf8(headerJson(header)));
+  const opening = `${JSON.stringify({ ...header, headerSha256 }).slice(0, -1)},"data":`;
+  await onProgress(0.5);
+  return paced(joinBytes([utf8(opening), dataJson, utf8(OWN_ENDING)]), share(onProgress, 0.5, 1));
 }
 
-/** Checked before parsing, which deep nesting can bring to the end of the stack or the memory. */
-function isTooDeep(text: string): boolean {
-  NEXT_BRACKET.lastIndex = 0;
-  for (let depth = 0; NEXT_BRACKET.test(text);) {
-    depth += '[{'.includes(text[NEXT_BRACKET.lastIndex - 1]!) ? 1 : -1;
-    if (depth > MAX_DEPTH) return true;
-  }
-  return false;
-}
-
-function parseObject(text: string): JsonObject | null {
-  try {
-    return /^\s*\{/.test(text) && !isTooDeep(text) ? (JSON.parse(text) as JsonObject) : null;
-  } catch {
-    return null;
-  }
+/**
+ * In a file just as `seal` left it, the data is already canonical, so its bytes are hashed without
+ * being parsed. Null for any other file.
+ */
+async function unsealUntouched(
+  file: Uint8Array,
+  hash: Sha256,
+  onProgress: OnProgress,
+): Promise<Envelope | null> {
+  const opening = OWN_HEADER.exec(String.fromCharCode(...file.subarray(0, MAX_HEADER_BYTES)));
+  const header = opening && parseObject(`${opening[1]!.slice(0, -1)}}`);
+  const end = file.length - OWN_ENDING.length;
+  if (header?.format !== BACKUP_FORMAT || header.schemaVersion !== BACKUP_VERSION) return null;
+  if (String.fromCharCode(...file.subarray(end)) !== OWN_ENDING) return null;
+  const json = file.slice(opening![0].length, end);
+  await onProgress(0.5);
+  const intact =
+    header.sha256 === (await hash(json)) &&
+    header.headerSha256 === (await hash(utf8(headerJson(header))));
+  await onProgress(1);
+  const portions = portionsOf(json);
+  return intact ? { schemaVersion: BACKUP_VERSION, createdAt: header.createdAt, portions } : null;
 }
 
 /** Each test has two marks to go by, so that damage to one doesn't make the file a stranger. */
@@ -73,13 +92,13 @@ async function hashesMatch(file: JsonObject, hash: Sha256): Promise<boolean> {
     return false;
   }
   for (const [json, expected] of hashed) {
-    if (expected != null && expected !== (await hash(json))) return false;
+    if (expected != null && expected !== (await hash(utf8(json)))) return false;
   }
   return true;
 }
 
 /** The hashes come before the version, so that an edited version number reads as damage. */
-export async function unseal(text: string, hash: Sha256): Promise<Envelope> {
+async function unsealText(text: string, hash: Sha256): Promise<Envelope> {
   if (!/\S/.test(text)) throw new RuleError(REFUSALS.empty);
   const file = parseObject(text);
   if (!file) throw new RuleError(beginsLikeBackup(text) ? REFUSALS.damaged : REFUSALS.foreign);
@@ -91,7 +110,17 @@ export async function unseal(text: string, hash: Sha256): Promise<Envelope> {
     throw new RuleError(REFUSALS.newer);
   }
   if (intact && sha256 && (version === 1 || (version === 2 && headerSha256))) {
-    return { schemaVersion: version, createdAt, data };
+    return { schemaVersion: version, createdAt, portions: [{ data, reached: 1 }] };
   }
   throw new RuleError(REFUSALS.damaged);
+}
+
+export async function unseal(
+  file: Uint8Array,
+  hash: Sha256,
+  onProgress: OnProgress,
+): Promise<Envelope> {
+  return (
+    (await unsealUntouched(file, hash, onProgress)) ?? unsealText(legacyHookDecode(file), hash)
+  );
 }

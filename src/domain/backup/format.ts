@@ -1,11 +1,12 @@
+import type { Bytes } from '../bytes';
 import { RuleError } from '../rule-error';
 
 export const BACKUP_FORMAT = 'fragrance-ledger-backup';
 export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_BYTES = 200_000_000;
 
-/** Lower-case hex of the SHA-256 of the text's UTF-8 bytes. */
-export type Sha256 = (text: string) => Promise<string>;
+/** Lower-case hex of the SHA-256. */
+export type Sha256 = (bytes: Bytes) => Promise<string>;
 
 export const REFUSALS = {
   damaged: 'Backup is damaged or altered; nothing was changed.',

@@ -1,8 +1,9 @@
 import { localTime } from '../days';
 import { MAX_LAYERS } from '../fields';
+import { idOf } from '../ids';
 import { fullName } from '../labels';
-import { chainsOf } from '../ledger';
-import type { Dataset, Fragrance, LedgerEntry, Wear } from '../model';
+import type { Dataset, Fragrance, LedgerEntry, Wear, WearLayer } from '../model';
+import { each, filtered, flatMapped, keyedBy, type Work } from '../work';
 import { InconsistentData } from './format';
 
 function fragranceFault(fragrance: Fragrance, fault: string): InconsistentData {
@@ -17,21 +18,24 @@ function entryFault({ id }: LedgerEntry, fault: string): InconsistentData {
   return new InconsistentData(`Ledger entry ${id}`, fault);
 }
 
-function byId<Item extends { id: string }>(kind: string, records: Item[]): Map<string, Item> {
+function* byId<Item extends { id: string }>(
+  kind: string,
+  records: Item[],
+): Work<Map<string, Item>> {
   const found = new Map<string, Item>();
-  for (const record of records) {
-    if (found.has(record.id))
+  yield* each(records, (record, index) => {
+    if (found.set(record.id, record).size === index) {
       throw new InconsistentData(`${kind} ${record.id}`, 'It occurs twice.');
-    found.set(record.id, record);
-  }
+    }
+  });
   return found;
 }
 
-function checkReversals(entries: LedgerEntry[]): void {
-  const entriesById = byId('Ledger entry', entries);
+function* checkReversals(entries: LedgerEntry[]): Work {
+  const entriesById = yield* byId('Ledger entry', entries);
   const reversed = new Set<LedgerEntry>();
-  const reversals = entries.filter(({ kind }) => kind === 'reversal');
-  for (const reversal of reversals) {
+  const reversals = yield* filtered(entries, ({ kind }) => kind === 'reversal');
+  yield* each(reversals, (reversal) => {
     const target = entriesById.get(reversal.reversesEntryId ?? '');
     if (!target) throw entryFault(reversal, 'The entry that it reverses is missing.');
     if (target.kind === 'initial') throw entryFault(reversal, 'It reverses an initial amount.');
@@ -40,82 +44,81 @@ function checkReversals(entries: LedgerEntry[]): void {
     }
     if (reversed.has(target)) throw entryFault(target, 'It is reversed twice.');
     reversed.add(target);
-  }
+  });
 
   // Whatever no walk back from a tip reaches is part of a ring.
   const unreached = new Set(reversals);
-  for (const { tip } of chainsOf([...reversed, ...reversals])) {
-    let entry: LedgerEntry | undefined = tip;
+  yield* each(reversals, (reversal) => {
+    let entry = reversed.has(reversal) ? undefined : reversal;
     while (entry && unreached.delete(entry)) entry = entriesById.get(entry.reversesEntryId!);
-  }
+  });
   for (const entry of unreached) throw entryFault(entry, 'Its reversals form a ring.');
 }
 
 /** Every entry has its fragrance, every fragrance one initial amount, every reversal its target. */
-export function checkLedger({ fragrances, entries }: Dataset): void {
-  const fragrancesById = byId('Fragrance', fragrances);
+export function* checkLedger({ fragrances, entries }: Dataset): Work {
+  const fragrancesById = yield* byId('Fragrance', fragrances);
   const started = new Set<Fragrance>();
-  for (const entry of entries) {
+  yield* each(entries, (entry) => {
     const fragrance = fragrancesById.get(entry.fragranceId);
     if (!fragrance) throw entryFault(entry, 'Its fragrance is missing.');
     if (entry.kind === 'wear' && entry.delta > 0)
       throw entryFault(entry, 'A wear can’t add liquid.');
-    if (entry.kind !== 'initial') continue;
+    if (entry.kind !== 'initial') return;
     if (entry.delta < 0) throw fragranceFault(fragrance, 'Its initial amount is below zero.');
     if (started.has(fragrance)) throw fragranceFault(fragrance, 'It has two initial amounts.');
     started.add(fragrance);
-  }
+  });
   const unstarted = fragrances.find((fragrance) => !started.has(fragrance));
   if (unstarted) throw fragranceFault(unstarted, 'It has no initial amount.');
-  checkReversals(entries);
+  yield* checkReversals(entries);
 }
 
 /** Every wear has one to three distinct fragrances, and every layer its one deduction. */
-function checkWears({ fragrances, entries, wears }: Dataset): void {
-  const fragranceIds = new Set(fragrances.map(({ id }) => id));
-  byId('Wear', wears);
-  const layersById = byId(
-    'Wear layer',
-    wears.flatMap(({ layers }) => layers),
-  );
-  const deducted = new Set<string>();
-  for (const entry of entries) {
+function* checkWears({ fragrances, entries, wears }: Dataset): Work {
+  const fragranceIds = yield* keyedBy(fragrances, idOf);
+  yield* byId('Wear', wears);
+  const layersById = yield* byId('Wear layer', yield* flatMapped(wears, ({ layers }) => layers));
+  const deducted = new Set<WearLayer>();
+  yield* each(entries, (entry) => {
     const layer = entry.kind === 'wear' && layersById.get(entry.wearLayerId ?? '');
-    if (!layer) continue;
-    if (deducted.has(layer.id)) throw entryFault(entry, 'Its layer already has a deduction.');
-    if (layer.fragranceId === entry.fragranceId) deducted.add(layer.id);
+    if (!layer) return;
+    if (deducted.has(layer)) throw entryFault(entry, 'Its layer already has a deduction.');
+    if (layer.fragranceId === entry.fragranceId) deducted.add(layer);
     else if (fragranceIds.has(layer.fragranceId)) {
       throw entryFault(entry, 'Its layer is of another fragrance.');
     }
-  }
+  });
 
-  for (const wear of wears) {
+  yield* each(wears, (wear) => {
     const { layers } = wear;
     if (layers.length === 0) throw wearFault(wear, 'It has no layers.');
     if (layers.length > MAX_LAYERS) throw wearFault(wear, 'It has more than three layers.');
     for (const layer of layers) {
-      const { id, fragranceId } = layer;
+      const { fragranceId } = layer;
       if (!fragranceIds.has(fragranceId)) throw wearFault(wear, 'A layer’s fragrance is missing.');
       if (layers.some((other) => other !== layer && other.fragranceId === fragranceId)) {
         throw wearFault(wear, 'It has the same fragrance twice.');
       }
-      if (!deducted.has(id)) throw wearFault(wear, 'A layer has no deduction in the ledger.');
+      if (!deducted.has(layer)) throw wearFault(wear, 'A layer has no deduction in the ledger.');
     }
-  }
+  });
 }
 
-function checkTombstones({ fragrances, wears, occasions, tombstones }: Dataset): void {
-  const deleted = byId('Deletion', tombstones);
+function* checkTombstones({ fragrances, wears, occasions, tombstones }: Dataset): Work {
+  const deleted = yield* byId('Deletion', tombstones);
   const recordsByKind = { fragrance: fragrances, wear: wears, occasion: occasions };
   for (const [kind, records] of Object.entries(recordsByKind)) {
-    const present = (records as { id: string }[]).find(({ id }) => deleted.get(id)?.kind === kind);
-    if (present) throw new InconsistentData(`Deletion ${present.id}`, `That ${kind} still exists.`);
+    yield* each<{ id: string }>(records, ({ id }) => {
+      if (deleted.get(id)?.kind !== kind) return;
+      throw new InconsistentData(`Deletion ${id}`, `That ${kind} still exists.`);
+    });
   }
 }
 
 /** Throws `InconsistentData`. A deduction without a layer passes, since reading cancels it. */
-export function checkIntegrity(dataset: Dataset): void {
-  checkLedger(dataset);
-  checkWears(dataset);
-  checkTombstones(dataset);
+export function* checkIntegrity(dataset: Dataset): Work {
+  yield* checkLedger(dataset);
+  yield* checkWears(dataset);
+  yield* checkTombstones(dataset);
 }

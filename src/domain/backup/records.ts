@@ -30,6 +30,8 @@ export interface RecordReaders {
   tombstones(record: object): Tombstone;
 }
 
+export type Section = keyof RecordReaders;
+
 /** Version 1 has no stamp on occasions and settings. 1 beats a default, and loses to any edit. */
 const VERSION_1_STAMP = 1;
 

@@ -1,3 +1,4 @@
+import { atOnce } from '@test/at-once';
 import { mergeInto, read, sealed } from '@test/backups';
 import { openDevice } from '@test/device';
 import { balances, expectConsistent } from '@test/invariants';
@@ -169,6 +170,6 @@ describe.each([
 
 test('an edited layer counts as a conflict, not as new', async () => {
   const [before, after] = await Promise.all([read(file(worn, 4)), read(file(edited, 2))]);
-  const { added, edited: conflicts } = differencesBetween(before.data, after.data).layers;
+  const { added, edited: conflicts } = atOnce(differencesBetween(before.data, after.data)).layers;
   expect([added.length, conflicts.length]).toEqual([0, 1]);
 });

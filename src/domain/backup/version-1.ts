@@ -1,9 +1,11 @@
 import { v5 } from 'uuid';
 
 import { deduction } from '../amounts';
+import { byLayer } from '../by-layer';
 import { ID_NAMESPACE } from '../ids';
 import { chainsOf, type Chain } from '../ledger';
 import type { Dataset, LedgerEntry, WearLayer } from '../model';
+import { each, type Work } from '../work';
 
 /** For a deduction that needs a layer id of its own. Every device derives the same one. */
 export function ownLayerId({ id }: LedgerEntry): string {
@@ -35,29 +37,28 @@ function separateDeductions(chains: Chain[], layer: WearLayer | undefined): void
 }
 
 /** Adds, in place, what version 1 leaves out. The ledger must have passed `checkLedger`. */
-export function migrateVersion1({ fragrances, entries, wears }: Dataset): void {
+export function* migrateVersion1({ fragrances, entries, wears }: Dataset): Work {
   const fragrancesById = new Map(fragrances.map((fragrance) => [fragrance.id, fragrance]));
-  const layers = wears.flatMap((wear) => wear.layers);
 
   const chainsByLayer = new Map<string, Chain[]>();
-  for (const chain of chainsOf(entries)) {
+  yield* each(chainsOf(entries), (chain) => {
     const { root } = chain;
     if (root.kind === 'initial' && fragrancesById.get(root.fragranceId)!.size !== null) {
       root.level = root.delta;
     }
-    if (root.kind !== 'wear' || !root.wearLayerId) continue;
+    if (root.kind !== 'wear' || !root.wearLayerId) return;
     if (!chainsByLayer.has(root.wearLayerId)) chainsByLayer.set(root.wearLayerId, []);
     chainsByLayer.get(root.wearLayerId)!.push(chain);
-  }
+  });
 
-  const layersById = new Map(layers.map((layer) => [layer.id, layer]));
-  for (const [id, chains] of chainsByLayer) {
+  const layersById = yield* byLayer(wears, (layer) => layer);
+  yield* each([...chainsByLayer], ([id, chains]) => {
     const layer = layersById.get(id);
     separateDeductions(chains, layer);
     const live = chains.find(({ root }) => root.wearLayerId === layer?.id)?.root;
-    if (!layer || !live) continue;
+    if (!layer || !live) return;
     // The rate may have changed since, and then the one that was used is not known.
     const { sprayRate } = fragrancesById.get(live.fragranceId)!;
     if (deduction(layer.sprays, sprayRate) === live.delta) live.sprayRate = sprayRate;
-  }
+  });
 }

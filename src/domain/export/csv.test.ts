@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { readExportedFragrances, readExportedWears } from '@/store/queries/export';
+import { atOnce } from '@test/at-once';
 import { namedZone, openDevice, type TestDevice } from '@test/device';
 
 import { fragrancesCsv, wearsCsv } from './csv';
@@ -10,8 +11,9 @@ import { guardFormula, unguardFormula } from './formula-guard';
 const parse = (csv: string) =>
   Papa.parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true }).data;
 const fragrancesFile = async ({ store }: TestDevice) =>
-  fragrancesCsv(await store.read(readExportedFragrances));
-const wearsFile = async ({ store }: TestDevice) => wearsCsv(await store.read(readExportedWears));
+  Buffer.from(atOnce(fragrancesCsv(await store.read(readExportedFragrances)))).toString();
+const wearsFile = async ({ store }: TestDevice) =>
+  Buffer.from(atOnce(wearsCsv(await store.read(readExportedWears)))).toString();
 
 describe('the formula guard', () => {
   const anyText = fc.string({ unit: fc.constantFrom(...`'=+-@\t\r\n＝a1 "`) });

@@ -1,8 +1,10 @@
 import Papa from 'papaparse';
 
+import { joinBytes, utf8, type Bytes } from '../bytes';
 import { instantText, zonedInstantText } from '../days';
 import { CONCENTRATION_LABELS, FORMAT_LABELS, fullName, STATUS_LABELS } from '../labels';
 import type { Amount } from '../model';
+import { eachBatch, type Work } from '../work';
 import { FRAGRANCE_COLUMNS, TAG_SEPARATOR, WEAR_COLUMNS } from './columns';
 import { guardFormula } from './formula-guard';
 import type { ExportedFragrance, ExportedLayer, ExportedWear } from './records';
@@ -13,19 +15,26 @@ const NEWLINE = '\r\n';
 
 type Cell = string | number | null;
 
-function toCsv<Key extends string, Item>(
-  columns: Record<Key, string>,
-  items: readonly Item[],
-  toRow: (item: Item) => Record<NoInfer<Key>, Cell>,
-): string {
-  const keys = Object.keys(columns) as Key[];
-  const rows = items.map(toRow).map((row) => keys.map((key) => row[key]));
-  const text = Papa.unparse([Object.values<Cell>(columns), ...rows], {
+function lines(rows: Cell[][]): Bytes {
+  const text = Papa.unparse(rows, {
     newline: NEWLINE,
     // LibreOffice also splits at an unquoted semicolon or tab.
     quotes: (cell: Cell) => typeof cell === 'string' && /[;\t]/.test(cell),
   });
-  return BYTE_ORDER_MARK + text + NEWLINE;
+  return utf8(text + NEWLINE);
+}
+
+function* toCsv<Key extends string, Item>(
+  columns: Record<Key, string>,
+  items: readonly Item[],
+  toRow: (item: Item) => Record<NoInfer<Key>, Cell>,
+): Work<Bytes> {
+  const keys = Object.keys(columns) as Key[];
+  const pieces = [utf8(BYTE_ORDER_MARK), lines([Object.values<Cell>(columns)])];
+  yield* eachBatch(items, (batch) => {
+    pieces.push(lines(batch.map(toRow).map((row) => keys.map((key) => row[key]))));
+  });
+  return yield* joinBytes(pieces);
 }
 
 function ml(amount: Amount | null): Cell {
@@ -41,7 +50,7 @@ function idText(id: string | undefined): Cell {
   return id === undefined ? null : guardFormula(id);
 }
 
-export function fragrancesCsv(fragrances: readonly ExportedFragrance[]): string {
+export function fragrancesCsv(fragrances: readonly ExportedFragrance[]): Work<Bytes> {
   return toCsv(FRAGRANCE_COLUMNS, fragrances, (fragrance) => ({
     house: guardFormula(fragrance.house),
     name: guardFormula(fragrance.name),
@@ -62,7 +71,7 @@ export function fragrancesCsv(fragrances: readonly ExportedFragrance[]): string 
   }));
 }
 
-export function wearsCsv(wears: readonly ExportedWear[]): string {
+export function wearsCsv(wears: readonly ExportedWear[]): Work<Bytes> {
   return toCsv(WEAR_COLUMNS, wears, ({ layers, ...wear }) => {
     const local = zonedInstantText(wear.wornAt, wear.utcOffset);
     return {

@@ -1,4 +1,5 @@
 import { readSummaryFacts } from '@/store/queries/export';
+import { atOnce } from '@test/at-once';
 import { openDevice, type TestDevice } from '@test/device';
 
 import { createFormatter } from '../format';
@@ -8,7 +9,9 @@ async function summaryOf({ store }: TestDevice) {
   const facts = await store.read((db) =>
     readSummaryFacts(db, { today: '2026-03-10', together: false }),
   );
-  return textSummary(facts, createFormatter({ locale: 'en-GB', uses24HourClock: null }, 'ml'));
+  return atOnce(
+    textSummary(facts, createFormatter({ locale: 'en-GB', uses24HourClock: null }, 'ml')),
+  );
 }
 
 it('tells of the shelf and of what was worn', async () => {

@@ -3,6 +3,7 @@ import { TOP_COUNT, type Overview, type Rotation, type Scent } from '../insights
 import { containerWords, periodName, ratingText } from '../insights/words';
 import { FORMAT_LABELS, fullName, STATUS_LABELS } from '../labels';
 import { FORMATS, STATUSES } from '../model';
+import { mapped, type Work } from '../work';
 import type { ExportedFragrance } from './records';
 
 export interface SummaryFacts {
@@ -76,30 +77,31 @@ function wearing(figures: Overview & Rotation, format: Formatter): Paragraph[] {
   ];
 }
 
-function shelves(fragrances: SummaryFacts['fragrances'], format: Formatter): Paragraph[] {
+function* shelves(fragrances: SummaryFacts['fragrances'], format: Formatter): Work<Paragraph[]> {
   const line = ({ balance, size, status, ...fragrance }: ExportedFragrance): string => {
     const name = `• ${described({ ...fragrance, containers: 1 })}`;
     if (status !== 'owned' || balance === null || size === null) return name;
     return `${name}: ${format.volume(balance)} of ${format.size(size)}`;
   };
+  const allLines = yield* mapped(fragrances, line);
   return STATUSES.map((status) => {
-    const lines = fragrances.filter((fragrance) => fragrance.status === status).map(line);
+    const lines = allLines.filter((_, index) => fragrances[index]!.status === status);
     const title = `${STATUS_LABELS[status]} (${format.number(lines.length)})`;
     return lines.length > 0 ? [...heading(title), ...lines] : [];
   });
 }
 
 /** The collection and its use, for a person to read. */
-export function textSummary(
+export function* textSummary(
   { fragrances, recent, allTime }: SummaryFacts,
   format: Formatter,
-): string {
+): Work<string> {
   const paragraphs = [
     [...heading('Fragrance Wear Log', '='), format.date(recent.scope.today, { dateStyle: 'long' })],
     collection(fragrances, format),
     ...wearing(recent, format),
     ...wearing(allTime, format),
-    ...shelves(fragrances, format),
+    ...(yield* shelves(fragrances, format)),
   ];
   const texts = paragraphs.filter((lines) => lines.length > 0).map((lines) => lines.join('\n'));
   return `${texts.join('\n\n')}\n`;

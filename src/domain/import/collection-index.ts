@@ -1,7 +1,8 @@
+import { idOf } from '../ids';
 import type { Fragrance } from '../model';
 import { matchKey } from '../text';
+import { groupedBy, keyedBy, mapped, type Work } from '../work';
 import { readName } from './cells/names';
-import { groupBy } from './pair-off';
 import { remembered } from './remembered';
 import type { Scent } from './scent-reader';
 
@@ -22,16 +23,16 @@ function likeliestFirst(a: Fragrance, b: Fragrance): number {
   );
 }
 
-export function indexCollection(collection: readonly Fragrance[]): CollectionIndex {
+export function* indexCollection(collection: readonly Fragrance[]): Work<CollectionIndex> {
   const keyOf = remembered(matchKey);
-  const entries = [...collection].sort(likeliestFirst).map((fragrance) => {
+  const entries = yield* mapped([...collection].sort(likeliestFirst), (fragrance) => {
     const named = readName(fragrance.name);
     const concentration = fragrance.concentration ?? named.concentration;
     return { fragrance, concentration, house: keyOf(fragrance.house), name: keyOf(named.name) };
   });
-  const ids = new Map(collection.map((fragrance) => [fragrance.id, fragrance]));
-  const byName = groupBy(entries, ({ name }) => name);
-  const byFullName = groupBy(entries, ({ house, name }) => house + name);
+  const ids = yield* keyedBy(collection, idOf);
+  const byName = yield* groupedBy(entries, ({ name }) => name);
+  const byFullName = yield* groupedBy(entries, ({ house, name }) => house + name);
 
   return {
     byId: (id) => ids.get(id),

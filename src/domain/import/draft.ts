@@ -1,4 +1,5 @@
 import { RuleError } from '../rule-error';
+import type { Work } from '../work';
 import type { Sheet, Source } from './files/open-file';
 import { guessLayout } from './guess-layout';
 import { EMPTY_FILE, HEADING_SEARCH_ROWS } from './limits';
@@ -18,8 +19,9 @@ export interface ImportDraft {
   targets: Targets;
 }
 
-export function draftOf({ name, rows }: Sheet, hasHeadings?: boolean): ImportDraft {
-  const table = findTable(rows, hasHeadings);
+export function* draftOf({ name, rows }: Sheet, hasHeadings?: boolean): Work<ImportDraft> {
+  const table = yield* findTable(rows, hasHeadings);
+  yield 0.9;
   const layout = guessLayout(table);
   return { sheetName: name, table, layout, answers: {}, mends: {}, targets: {} };
 }
@@ -29,20 +31,21 @@ export function filledSheets({ sheets }: Source): Sheet[] {
 }
 
 /** A collection comes before its wears, and both before a cover sheet or a wish list. */
-function sheetRank({ name, rows }: Sheet): number {
-  const { table, layout } = draftOf({ name, rows: rows.slice(0, 2 * HEADING_SEARCH_ROWS) });
+function* sheetRank({ name, rows }: Sheet): Work<number> {
+  const { table, layout } = yield* draftOf({ name, rows: rows.slice(0, 2 * HEADING_SEARCH_ROWS) });
   if (layoutGap(layout) || table.rows.every(({ aside }) => aside)) return 0;
   if (/wish|want|wunsch|souhait|deseo|desider/i.test(name)) return 1;
   return !table.hasHeadings ? 2 : layout.kind === 'wears' ? 3 : 4;
 }
 
 /** The draft to start from. Refuses a file that has nothing to import. */
-export function firstDraft(source: Source): ImportDraft {
+export function* firstDraft(source: Source): Work<ImportDraft> {
   const sheets = filledSheets(source);
-  const ranks = sheets.length > 1 ? sheets.map(sheetRank) : [0];
+  const ranks: number[] = [];
+  for (const sheet of sheets) ranks.push(sheets.length > 1 ? yield* sheetRank(sheet) : 0);
   const sheet = sheets[ranks.indexOf(Math.max(...ranks))];
   if (!sheet) throw new RuleError(EMPTY_FILE);
-  const draft = draftOf(sheet);
+  const draft = yield* draftOf(sheet);
   if (draft.table.rows.every(({ aside }) => aside)) {
     throw new RuleError('This file has headings but no rows. Export it again, or choose another.');
   }

@@ -1,5 +1,6 @@
 import type { Fragrance } from '../model';
 import { matchKey } from '../text';
+import type { Work } from '../work';
 import { UNKNOWN_HOUSE, readName } from './cells/names';
 import type { FragranceRow } from './fragrance-rows';
 import { pairOff } from './pair-off';
@@ -19,10 +20,10 @@ function givesSize({ draft }: FragranceRow, record: Fragrance): boolean {
   return record.size === null && draft.size !== null;
 }
 
-export function matchFragrances(
+export function* matchFragrances(
   rows: FragranceRow[],
   collection: readonly Fragrance[],
-): FragranceMatches {
+): Work<FragranceMatches> {
   const houseKey = remembered(matchKey);
   const named = remembered(readName);
   const nameKey = remembered((name) => matchKey(named(name).name));
@@ -49,13 +50,13 @@ export function matchFragrances(
     );
   }
 
-  const byId = pairOff(rows, collection, {
+  const byId = yield* pairOff(rows, collection, {
     keyOfItem: ({ exported }) => exported?.id ?? '',
     keyOfExisting: ({ id }) => id,
     tests: [() => true],
   });
   const claimed = new Set(byId.values());
-  const byContent = pairOff(
+  const byContent = yield* pairOff(
     rows.filter((row) => !byId.has(row)),
     collection.filter((record) => !claimed.has(record)),
     {

@@ -4,6 +4,7 @@ import { fragranceDraft, type FragranceDraft } from '../fragrances';
 import type { Amount, Dataset, Day, Instant } from '../model';
 import { RuleError } from '../rule-error';
 import { readSettings } from '../settings';
+import { mapped, type Work } from '../work';
 import { readQuantity } from './cells/counts';
 import { dateReader } from './cells/dates';
 import { formatAmongConcentrations, formatOfSize, readConcentration } from './cells/kinds';
@@ -59,26 +60,28 @@ function amountOf(
   return amount;
 }
 
-export function readFragranceRows(
+export function* readFragranceRows(
   sheet: SheetReader,
   sheetName: string,
   data: Dataset,
-): FragranceRow[] {
+): Work<FragranceRow[]> {
   const { ask, ownExport } = sheet;
   const { defaultMlPerSpray } = readSettings(data.settings);
   const readScent = scentReader(sheet, data.fragrances);
+  yield;
   const readSize = remembered(sizeReader(sheet.texts('size'), sheet.heading('size').unit, ask));
   const [sizeColumn = -1] = sheet.columnsOf('size');
-  const levelsOf = (role: 'left' | 'initial'): ReturnType<typeof levelReader> => {
+  function* levelsOf(role: 'left' | 'initial'): Work<ReturnType<typeof levelReader>> {
     const [column = -1] = sheet.columnsOf(role);
-    const cells = sheet.rows
-      .filter((row) => !row.aside && row.cells[column])
-      .map(({ cells }) => ({
-        text: cells[column]!,
-        size: readSize(cells[sizeColumn] ?? '').value?.size ?? null,
-      }));
-    return remembered(levelReader({ heading: sheet.heading(role), cells }, ask));
-  };
+    const filled = sheet.rows.filter((row) => !row.aside && row.cells[column]);
+    const cells = yield* mapped(filled, ({ cells }) => ({
+      text: cells[column]!,
+      size: readSize(cells[sizeColumn] ?? '').value?.size ?? null,
+    }));
+    const readLevel = levelReader({ heading: sheet.heading(role), cells }, ask);
+    yield;
+    return remembered(readLevel);
+  }
   const check = textChecks();
   const read = {
     concentration: remembered(readConcentration),
@@ -86,10 +89,10 @@ export function readFragranceRows(
     kind: kindReader(sheet, sheetName),
     tags: tagReader(sheet),
     quantity: remembered(readQuantity),
-    left: levelsOf('left'),
-    initial: levelsOf('initial'),
+    left: yield* levelsOf('left'),
+    initial: yield* levelsOf('initial'),
     date: remembered(
-      dateReader([...sheet.texts('acquired'), ...sheet.texts('opened')], sheet.today, ask),
+      yield* dateReader([...sheet.texts('acquired'), ...sheet.texts('opened')], sheet.today, ask),
     ),
   };
 
@@ -178,7 +181,7 @@ export function readFragranceRows(
     }));
   }
 
-  const containers = sheet.readRows(readRow).flat();
+  const containers = yield* sheet.readRows(readRow);
   checkRowCount(containers.length);
   return containers;
 }

@@ -1,3 +1,4 @@
+import { mapped, type Work } from '../work';
 import type { Row } from './row';
 import { formatsOfWord, isWantWord, isWishList, statusesOfWord } from './vocabulary/value-words';
 
@@ -16,9 +17,9 @@ export function groupOf(title: string): string | undefined {
 }
 
 /** Hands a heading such as "Decants" or "Sold" down to the rows beneath it. */
-export function withGroups(rows: Row[]): Row[] {
+export function withGroups(rows: Row[]): Work<Row[]> {
   let group: string | undefined;
-  return rows.map((row): Row => {
+  return mapped(rows, (row): Row => {
     const [only, another] = row.cells.filter(Boolean);
     const named = only && !another && groupOf(only);
     if (!named) return group ? { ...row, group } : row;

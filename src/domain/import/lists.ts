@@ -1,3 +1,4 @@
+import { mapped, type Work } from '../work';
 import { shareOf } from './cells/cell';
 import { looksLikeDate } from './cells/dates';
 import { withoutBullet } from './cells/names';
@@ -21,11 +22,11 @@ function dated(row: Row): string[] | undefined {
 }
 
 /** A house on a line of its own, with its fragrances beneath. Null if the list is not of that kind. */
-function grouped(rows: Row[]): Row[] | null {
+function* grouped(rows: Row[]): Work<Row[] | null> {
   const isHouse = (row: Row): boolean => isWellKnownHouse(textOf(row));
   if (rows.slice(0, SAMPLE_LINES).filter(isHouse).length < 2) return null;
   let house = '';
-  return rows.map((row, index): Row => {
+  return yield* mapped(rows, (row, index): Row => {
     if (row.aside) {
       house = '';
       return { ...row, cells: [textOf(row), ''] };
@@ -42,12 +43,12 @@ function grouped(rows: Row[]): Row[] | null {
 }
 
 /** Gives a list from a notes app the columns that it has in all but form. */
-export function shapeList(rows: Row[]): Row[] {
-  const titled = rows.map((row): Row =>
+export function* shapeList(rows: Row[]): Work<Row[]> {
+  const titled = yield* mapped(rows, (row): Row =>
     !row.aside && TITLE.test(textOf(row)) ? { ...row, aside: 'title' } : row,
   );
   if (shareOf(rows.slice(0, SAMPLE_LINES), dated) > 0.5) {
-    return titled.map((row) => ({ ...row, cells: dated(row) ?? ['', textOf(row)] }));
+    return yield* mapped(titled, (row) => ({ ...row, cells: dated(row) ?? ['', textOf(row)] }));
   }
-  return grouped(rows) ?? titled;
+  return (yield* grouped(rows)) ?? titled;
 }

@@ -60,7 +60,7 @@ export function ownExportLayout(headings: readonly string[]): Layout | null {
 }
 
 export function readId(text: string): string | null {
-  return /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(text) ? text : null;
+  return /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(text) ? text.toLowerCase() : null;
 }
 
 /** Null for a cell that a spreadsheet has since written in a format of its own. */

@@ -3,6 +3,7 @@ import { fullName } from '../labels';
 import type { Dataset } from '../model';
 import type { Moment } from '../moment';
 import { RuleError } from '../rule-error';
+import type { Work } from '../work';
 import { FORMAT_RULE } from './cells/kinds';
 import type { ImportDraft } from './draft';
 import { matchFragrances } from './fragrance-matching';
@@ -15,9 +16,14 @@ import { layoutGap } from './roles';
 import { sheetReader, type SheetReader } from './sheet-reader';
 import { columnName, columnTexts } from './table';
 
-function planFragrances(sheet: SheetReader, sheetName: string, data: Dataset): Partial<ImportPlan> {
-  const rows = readFragranceRows(sheet, sheetName, data);
-  const { added, completed, present } = matchFragrances(rows, data.fragrances);
+function* planFragrances(
+  sheet: SheetReader,
+  sheetName: string,
+  data: Dataset,
+): Work<Partial<ImportPlan>> {
+  const rows = yield* readFragranceRows(sheet, sheetName, data);
+  yield 0.7;
+  const { added, completed, present } = yield* matchFragrances(rows, data.fragrances);
   const guessed = added.filter(({ formatGuessed }) => formatGuessed).length;
   if (guessed) {
     sheet.problems.push(
@@ -39,15 +45,17 @@ function leftOutNote({ table, layout }: ImportDraft): Problem[] {
 }
 
 /** Reads every row and compares it with `data`. Nothing is written, and no id is drawn. */
-export function planImport(draft: ImportDraft, data: Dataset, moment: Moment): ImportPlan {
+export function* planImport(draft: ImportDraft, data: Dataset, moment: Moment): Work<ImportPlan> {
   const gap = layoutGap(draft.layout);
   if (gap) throw new RuleError(gap);
   const { ask, asked } = inquiry(draft.answers);
-  const sheet = sheetReader(draft, localTimeIn(moment.zone, moment.now).day, ask);
+  const sheet = yield* sheetReader(draft, localTimeIn(moment.zone, moment.now).day, ask);
+  yield 0.2;
   const records =
     draft.layout.kind === 'wears'
-      ? planWears(sheet, draft.targets, data, moment)
-      : planFragrances(sheet, draft.sheetName, data);
+      ? yield* planWears(sheet, draft.targets, data, moment)
+      : yield* planFragrances(sheet, draft.sheetName, data);
+  yield 1;
   const { fragrances = [], completed = [], wears = [] } = records;
   const imported = new Set(
     [...fragrances, ...completed.map(({ row }) => row), ...wears].map(({ row }) => row),

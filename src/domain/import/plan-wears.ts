@@ -3,6 +3,7 @@ import type { Dataset } from '../model';
 import type { Moment } from '../moment';
 import { RuleError } from '../rule-error';
 import { readSettings } from '../settings';
+import { filtered, flatMapped, mapped, type Work } from '../work';
 import { UNKNOWN_HOUSE } from './cells/names';
 import { textChecks } from './checked-text';
 import { indexCollection } from './collection-index';
@@ -78,20 +79,22 @@ function openNamesOf(wears: MatchedWear[]): ImportPlan['openNames'] {
   return [...counts].map(([name, count]) => ({ ...name, wears: count }));
 }
 
-export function planWears(
+export function* planWears(
   sheet: SheetReader,
   targets: Targets,
   data: Dataset,
   moment: Moment,
-): Partial<ImportPlan> {
-  const index = indexCollection(data.fragrances);
+): Work<Partial<ImportPlan>> {
+  const index = yield* indexCollection(data.fragrances);
   const nameOf = nameMatcher(index, targets);
-  const rows = readWearRows(sheet, data, index, moment);
-  const matched = withSignatures(rows.map((row) => ({ row, names: row.layers.map(nameOf) })));
-  const present = presentWears(matched, data);
+  const rows = yield* readWearRows(sheet, data, index, moment);
+  yield 0.6;
+  const named = yield* mapped(rows, (row) => ({ row, names: row.layers.map(nameOf) }));
+  const matched = yield* withSignatures(named);
+  const present = yield* presentWears(matched, data);
   const missing = matched.filter((wear) => !present.has(wear));
   const check = textChecks();
-  const accepted = missing.filter((wear) => {
+  const accepted = yield* filtered(missing, (wear) => {
     const message = refusalOf(wear, check);
     if (message) sheet.problems.push({ row: wear.row.row, outcome: 'skipped', message });
     return !message;
@@ -104,15 +107,15 @@ export function planWears(
     sheet.problems.push(
       fileNote(`The usual dose is taken for ${counted(undosed, 'wear')} without sprays.`),
     );
-  const usualDose = usualDoses([
-    ...data.wears.flatMap(({ layers, wornAt }) =>
+  const usualDose = yield* usualDoses([
+    ...(yield* flatMapped(data.wears, ({ layers, wornAt }) =>
       layers.map(({ fragranceId, sprays }) => ({ of: fragranceId, wornAt, sprays })),
-    ),
-    ...accepted.flatMap(({ row: { layers, wornAt }, names }) =>
+    )),
+    ...(yield* flatMapped(accepted, ({ row: { layers, wornAt }, names }) =>
       layers.flatMap(({ sprays }, nth) =>
         sprays ? [{ of: containerKey(names[nth]!), wornAt, sprays }] : [],
       ),
-    ),
+    )),
   ]);
 
   const { defaultMlPerSpray } = readSettings(data.settings);
@@ -122,7 +125,7 @@ export function planWears(
     if (!fragrances.has(name)) fragrances.set(name, created(name.scent, row, defaultMlPerSpray));
     return fragrances.get(name)!;
   }
-  const wears = accepted.map((wear): PlannedWear => {
+  const wears = yield* mapped(accepted, (wear): PlannedWear => {
     const layers = wear.names.map((name, nth) => ({
       fragrance: fragranceOf(name, wear.row.row),
       sprays: wear.row.layers[nth]!.sprays ?? usualDose(containerKey(name)),
@@ -134,11 +137,12 @@ export function planWears(
     wears,
     fragrances: [...fragrances.values()],
     openNames: openNamesOf(missing),
-    present: matched
-      .filter((wear) => present.has(wear))
-      .map(({ row }) => ({
+    present: yield* mapped(
+      matched.filter((wear) => present.has(wear)),
+      ({ row }) => ({
         row: row.row,
         label: row.layers.map(({ scent }) => scentLabel(scent)).join(' + '),
-      })),
+      }),
+    ),
   };
 }

@@ -4,7 +4,8 @@ import { localTime } from '../days';
 import { ID_NAMESPACE } from '../ids';
 import type { Dataset, Fragrance, Wear } from '../model';
 import { matchKey } from '../text';
-import { groupBy, pairOff } from './pair-off';
+import { groupedBy, mapped, type Work } from '../work';
+import { pairOff } from './pair-off';
 import { remembered } from './remembered';
 import type { WornName } from './wear-matching';
 import type { WearRow } from './wear-rows';
@@ -17,9 +18,9 @@ export interface MatchedWear {
   signature: string;
 }
 
-export function withSignatures(wears: Omit<MatchedWear, 'signature'>[]): MatchedWear[] {
+export function withSignatures(wears: Omit<MatchedWear, 'signature'>[]): Work<MatchedWear[]> {
   const seen = new Map<string, number>();
-  return wears.map(({ row, names }) => {
+  return mapped(wears, ({ row, names }) => {
     const content = [row.day, ...names.map(({ key }) => key)].join('\n');
     seen.set(content, (seen.get(content) ?? 0) + 1);
     return { row, names, signature: `${content}\n${seen.get(content)}` };
@@ -59,10 +60,10 @@ function sameDetails({ row }: MatchedWear, wear: Wear): boolean {
 }
 
 /** The rows that the log already has: by id, or as the same scents on the same day. */
-export function presentWears(wears: MatchedWear[], data: Dataset): Set<MatchedWear> {
+export function* presentWears(wears: MatchedWear[], data: Dataset): Work<Set<MatchedWear>> {
   const dayOf = ({ wornAt, utcOffset }: Wear): string => localTime(wornAt, utcOffset).day;
-  const loggedOn = groupBy(data.wears, dayOf);
-  const byId = pairOff(wears, data.wears, {
+  const loggedOn = yield* groupedBy(data.wears, dayOf);
+  const byId = yield* pairOff(wears, data.wears, {
     keyOfItem({ row, names, signature }) {
       const perhapsMapped = loggedOn.has(row.day) && names.some((name) => !name.containers.length);
       return row.id ?? (perhapsMapped ? importedWearId(signature) : '');
@@ -78,7 +79,7 @@ export function presentWears(wears: MatchedWear[], data: Dataset): Set<MatchedWe
   const scentOf = remembered((id) => matchKey(fragrances.get(id)!.name));
   const keyOf = (day: string, ids: string[]): string => [day, ...ids.map(scentOf).sort()].join(' ');
   const claimed = new Set(byId.values());
-  const byContent = pairOff(
+  const byContent = yield* pairOff(
     wears.filter(
       (wear) => !byId.has(wear) && wear.names.every(({ target }) => typeof target !== 'string'),
     ),

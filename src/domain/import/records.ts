@@ -1,6 +1,8 @@
+import { byLayer } from '../by-layer';
 import { headOf, measuredLevel } from '../corrections';
 import { fields } from '../fields';
 import { newFragrance } from '../fragrances';
+import { idOf } from '../ids';
 import type { History } from '../ledger';
 import {
   answerDrift,
@@ -11,10 +13,10 @@ import {
 } from '../measurement';
 import type { Changes, Dataset, Fragrance, LedgerEntry, Wear } from '../model';
 import { nextStamp, type Moment } from '../moment';
-import { layerTimesOf, writeWear } from '../wears';
+import { writeWear } from '../wears';
+import { each, groupedBy, keyedBy, LEDGER_BATCH, mapped, type Work } from '../work';
 import { UNKNOWN_HOUSE } from './cells/names';
 import type { FragranceRow } from './fragrance-rows';
-import { groupBy } from './pair-off';
 import type { ImportPlan } from './plan';
 
 const LEVEL_REASON = 'Imported amount left';
@@ -59,20 +61,21 @@ function completed(record: Fragrance, { draft }: FragranceRow, now: number): Fra
   };
 }
 
-function recordsOf(
+function* recordsOf(
   plan: ImportPlan,
   data: Dataset,
   entriesOf: Map<string, LedgerEntry[]>,
   moment: Moment,
-): Records {
+): Work<Records> {
   const deletedAt = new Map(data.tombstones.map(({ id, deletedAt }) => [id, deletedAt]));
-  const taken = new Set([...data.fragrances, ...data.wears].map(({ id }) => id));
+  const taken = new Set<string>();
+  yield* each([...data.fragrances, ...data.wears], ({ id }) => taken.add(id));
   const idFor = (wanted: string | null | undefined): string =>
     wanted && !taken.has(wanted) && taken.add(wanted) ? wanted : moment.newId();
   const records: Records = { fragrances: [], wears: [], entries: [] };
   const added = new Map<FragranceRow, Fragrance>();
 
-  for (const row of plan.fragrances) {
+  yield* each(plan.fragrances, (row) => {
     const { draft, left, exported } = row;
     const id = idFor(exported?.id);
     const now = Math.min(exported?.createdAt ?? Infinity, moment.now);
@@ -90,10 +93,10 @@ function recordsOf(
     records.entries.push(initial);
     if (left !== null)
       records.entries.push(measuredLevel(headOf(id, [initial]), left, LEVEL_REASON, moment));
-  }
+  });
   records.fragrances = [...added.values()];
 
-  for (const { record, row } of plan.completed) {
+  yield* each(plan.completed, ({ record, row }) => {
     records.fragrances.push(completed(record, row, moment.now));
     const entries = entriesOf.get(record.id) ?? [];
     const head = headOf(record.id, entries);
@@ -104,12 +107,10 @@ function recordsOf(
     const level =
       row.left ?? (hasLevel ? null : (row.draft.initialAmount ?? row.draft.size!) + head.balance);
     if (level !== null) records.entries.push(measuredLevel(head, level, LEVEL_REASON, moment));
-  }
+  });
 
-  const rates = new Map(
-    [...data.fragrances, ...records.fragrances].map(({ id, sprayRate }) => [id, sprayRate]),
-  );
-  for (const planned of plan.wears) {
+  const worn = yield* keyedBy([...data.fragrances, ...records.fragrances], idOf);
+  yield* each(plan.wears, (planned) => {
     const id = idFor(planned.id);
     const layers = planned.layers.map(({ fragrance, sprays }) => ({
       fragranceId: ('draft' in fragrance ? added.get(fragrance)! : fragrance).id,
@@ -118,56 +119,63 @@ function recordsOf(
     const { wear, entries } = writeWear(
       { ...planned, id, layers },
       null,
-      (of) => rates.get(of)!,
+      (of) => worn.get(of)!.sprayRate,
       moment,
     );
     const stamp = planned.id ? planned.wornAt : wear.updatedAt;
     records.wears.push({ ...wear, updatedAt: nextStamp(stamp, deletedAt.get(id)) });
     records.entries.push(...entries);
-  }
+  });
   return records;
 }
 
-function withDrifts(
+function* withDrifts(
   plan: ImportPlan,
   data: Dataset,
   moment: Moment,
-): { records: Records; drifts: { drift: NamedDrift; after: History }[] } {
-  const entriesOf = groupBy(data.entries, ({ fragranceId }) => fragranceId);
-  const records = recordsOf(plan, data, entriesOf, moment);
+): Work<{ records: Records; drifts: { drift: NamedDrift; after: History }[] }> {
+  const entriesOf = yield* groupedBy(data.entries, ({ fragranceId }) => fragranceId);
+  const records = yield* recordsOf(plan, data, entriesOf, moment);
   if (!records.wears.length) return { records, drifts: [] };
-  const addedTo = groupBy(records.entries, ({ fragranceId }) => fragranceId);
-  const layerTimes = layerTimesOf([...data.wears, ...records.wears]);
-  const drifts = data.fragrances.flatMap((fragrance) => {
-    const added = addedTo.get(fragrance.id);
-    if (!added) return [];
-    const entries = entriesOf.get(fragrance.id) ?? [];
-    const after = { entries: [...entries, ...added], layerTimes };
-    const fallback = partUsedLevel(fragrance, entries);
-    const drift = findDrift({ entries, layerTimes }, after, { now: moment.now, fallback });
-    return drift ? [{ drift: { ...drift, name: fragrance.name }, after }] : [];
-  });
-  return { records, drifts };
+  const addedTo = yield* groupedBy(records.entries, ({ fragranceId }) => fragranceId);
+  const layerTimes = yield* byLayer([...data.wears, ...records.wears], (_, { wornAt }) => wornAt);
+  const drifts = yield* mapped(
+    data.fragrances,
+    (fragrance) => {
+      const added = addedTo.get(fragrance.id);
+      if (!added) return [];
+      const entries = entriesOf.get(fragrance.id) ?? [];
+      const after = { entries: [...entries, ...added], layerTimes };
+      const fallback = partUsedLevel(fragrance, entries);
+      const drift = findDrift({ entries, layerTimes }, after, { now: moment.now, fallback });
+      return drift ? [{ drift: { ...drift, name: fragrance.name }, after }] : [];
+    },
+    LEDGER_BATCH,
+  );
+  return { records, drifts: drifts.flat() };
 }
 
 /** The measured levels that the imported wears would move, for the preview. */
-export function driftsOf(plan: ImportPlan, data: Dataset, moment: Moment): NamedDrift[] {
+export function* driftsOf(plan: ImportPlan, data: Dataset, moment: Moment): Work<NamedDrift[]> {
   if (!plan.wears.length || !data.fragrances.length) return [];
   let count = 0;
   const trial = { ...moment, newId: (): string => String(count++) };
-  return withDrifts(plan, data, trial).drifts.map(({ drift }) => drift);
+  return (yield* withDrifts(plan, data, trial)).drifts.map(({ drift }) => drift);
 }
 
 /** What to write. A measured level is kept unless its fragrance is among `changedLevels`. */
-export function changesOf(
+export function* changesOf(
   plan: ImportPlan,
   changedLevels: ReadonlySet<string>,
   data: Dataset,
   moment: Moment,
-): Changes {
-  const { records, drifts } = withDrifts(plan, data, moment);
-  const answers = drifts.map(({ drift, after }) =>
-    answerDrift(drift, changedLevels.has(drift.fragranceId) ? 'change' : 'keep', after),
+): Work<Changes> {
+  const { records, drifts } = yield* withDrifts(plan, data, moment);
+  const answers = yield* mapped(
+    drifts,
+    ({ drift, after }) =>
+      answerDrift(drift, changedLevels.has(drift.fragranceId) ? 'change' : 'keep', after),
+    LEDGER_BATCH,
   );
   return { ...records, entries: [...records.entries, ...answers] };
 }

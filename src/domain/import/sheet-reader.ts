@@ -3,6 +3,7 @@ import type { Day } from '../model';
 import { optionsOf } from '../options';
 import { RuleError } from '../rule-error';
 import { cleanText } from '../text';
+import { flatMapped, mapped, type Work } from '../work';
 import type { CellReader } from './cells/cell';
 import type { ImportDraft } from './draft';
 import { readHeading, type Heading } from './headings';
@@ -49,7 +50,7 @@ export interface SheetReader {
   /** Every filled cell of a role's columns. */
   texts(role: Role): string[];
   /** A row for which `read` throws a RuleError is listed with that reason. */
-  readRows<Result>(read: (row: RowReader) => Result): Result[];
+  readRows<Result>(read: (row: RowReader) => Result[]): Work<Result[]>;
 }
 
 /** A row with the person's mends, and without the formula guards of an export. */
@@ -65,10 +66,10 @@ function withCell(row: Row, column: number, text: string): Row {
   return { ...row, cells: row.cells.map((cell, index) => (index === column ? text : cell)) };
 }
 
-function withoutDittos(rows: Row[], column: number): Row[] {
+function withoutDittos(rows: Row[], column: number): Work<Row[]> {
   const repeats = remembered((text) => /^("|''|[”„〃])$/.test(text) || isDitto(text));
   let above = '';
-  return rows.map((row) => {
+  return mapped(rows, (row) => {
     const text = row.cells[column];
     if (row.aside || !text) return row;
     if (above && repeats(text)) return withCell(row, column, above);
@@ -78,7 +79,7 @@ function withoutDittos(rows: Row[], column: number): Row[] {
 }
 
 /** Merged cells, and the habit of naming a house or a day once, leave blanks that mean "the same". */
-function fillDown(rows: Row[], column: number, name: string, ask: Ask): Row[] {
+function* fillDown(rows: Row[], column: number, name: string, ask: Ask): Work<Row[]> {
   const records = rows.filter(({ aside }) => !aside);
   const texts = columnTexts(records, column);
   const blanks = records.length - texts.length;
@@ -93,14 +94,14 @@ function fillDown(rows: Row[], column: number, name: string, ask: Ask): Row[] {
   });
   if (meaning === 'unknown') return rows;
   let above = '';
-  return rows.map((row) => {
+  return yield* mapped(rows, (row) => {
     if (row.aside) return row;
     above = row.cells[column] || above;
     return withCell(row, column, above);
   });
 }
 
-export function sheetReader(draft: ImportDraft, today: Day, ask: Ask): SheetReader {
+export function* sheetReader(draft: ImportDraft, today: Day, ask: Ask): Work<SheetReader> {
   const { table, layout, mends } = draft;
   const problems: Problem[] = [];
   const columnsOf = remembered((role) =>
@@ -108,11 +109,11 @@ export function sheetReader(draft: ImportDraft, today: Day, ask: Ask): SheetRead
   );
   const nameOf = (column: number): string => columnName(table, column);
   const [grouped] = columnsOf(layout.kind === 'wears' ? 'day' : 'house');
-  const mended = table.rows.map((row) => mendedRow(draft, row));
+  const mended = yield* mapped(table.rows, (row) => mendedRow(draft, row));
   const rows =
     grouped === undefined || layout.ownExport
       ? mended
-      : fillDown(withoutDittos(mended, grouped), grouped, nameOf(grouped), ask);
+      : yield* fillDown(yield* withoutDittos(mended, grouped), grouped, nameOf(grouped), ask);
   // A column that the person added to the notes needs its heading there to make sense.
   const noteLabels = columnsOf('notes').map((column) => {
     const heading = table.headings[column]!;
@@ -174,7 +175,7 @@ export function sheetReader(draft: ImportDraft, today: Day, ask: Ask): SheetRead
     heading: (role) => readHeading(table.headings[columnsOf(role)[0] ?? -1] ?? ''),
     texts: (role) => columnsOf(role).flatMap((column) => columnTexts(rows, column)),
     readRows: (read) =>
-      rows.flatMap((row) => {
+      flatMapped(rows, (row) => {
         const reports = row.overflows ? ['Its extra cells were added to the notes.'] : [];
         try {
           const refusal = refusalOf(row);
@@ -182,7 +183,7 @@ export function sheetReader(draft: ImportDraft, today: Day, ask: Ask): SheetRead
           const result = read(rowReader(row, reports));
           for (const message of reports)
             problems.push({ row: row.number, outcome: 'changed', message });
-          return [result];
+          return result;
         } catch (error) {
           if (!(error instanceof RuleError)) throw error;
           problems.push({ row: row.number, outcome: 'skipped', message: error.message });

@@ -1,4 +1,5 @@
 import { cleanText } from '../text';
+import { mapped, type Work } from '../work';
 import { shareOf } from './cells/cell';
 import { withGroups } from './groups';
 import { headingScore, readHeading } from './headings';
@@ -72,11 +73,11 @@ function fitted(row: Row, width: number): Row {
 }
 
 /** Marks totals and repeated headings. A second table may have its columns in another order. */
-function withAsides(rows: Row[], headings: string[]): Row[] {
+function withAsides(rows: Row[], headings: string[]): Work<Row[]> {
   const names = headings.map((heading) => heading.toLowerCase());
   const isHeading = (cell: string): boolean => !cell || names.includes(cell.toLowerCase());
   let order: number[] | null = null;
-  return rows.map((row): Row => {
+  return mapped(rows, (row): Row => {
     if (row.aside) return row;
     if (row.cells.every(isHeading) && (names.length < 2 || filled(row.cells).length > 1)) {
       const again = row.cells.map((cell) => cell.toLowerCase());
@@ -91,13 +92,12 @@ function withAsides(rows: Row[], headings: string[]): Row[] {
 }
 
 /** Finds the table in a sheet. `hasHeadings` is the person's word, where the guess was wrong. */
-export function findTable(sheet: readonly string[][], hasHeadings?: boolean): Table {
-  const rows: Row[] = sheet
-    .map((cells, index) => ({
-      number: index + 1,
-      cells: cells.map((cell) => cell && cleanText(cell)),
-    }))
-    .filter(({ cells }) => cells.some(Boolean));
+export function* findTable(sheet: readonly string[][], hasHeadings?: boolean): Work<Table> {
+  const numbered = yield* mapped(sheet, (cells, index): Row => ({
+    number: index + 1,
+    cells: cells.map((cell) => cell && cleanText(cell)),
+  }));
+  const rows = numbered.filter(({ cells }) => cells.some(Boolean));
   const found = rows.length && hasHeadings !== false ? headingIndex(rows) : -1;
   const isList = !hasHeadings && rows.every(({ cells }) => !cells.slice(1).some(Boolean));
   // What would be the one heading of a list is its title.
@@ -107,7 +107,9 @@ export function findTable(sheet: readonly string[][], hasHeadings?: boolean): Ta
   const lines = rows.slice(at + 1);
   if (units) lines[0] = { ...lines[0]!, aside: 'headings' };
   checkRowCount(lines.length);
-  const body = isList ? shapeList(withGroups(lines)) : withGroups(lines);
+  yield 0.4;
+  const grouped = yield* withGroups(lines);
+  const body = isList ? yield* shapeList(grouped) : grouped;
 
   const typed = rows[at]?.cells ?? [];
   const used = ({ cells }: Row): number => cells.findLastIndex(Boolean) + 1;
@@ -131,10 +133,7 @@ export function findTable(sheet: readonly string[][], hasHeadings?: boolean): Ta
   const titles = rows
     .slice(0, Math.max(0, at))
     .map((row): Row => ({ ...fitted(row, width), aside: 'title' }));
-  const records = withAsides(
-    body.map((row) => fitted(row, width)),
-    headings,
-  );
+  const records = yield* withAsides(yield* mapped(body, (row) => fitted(row, width)), headings);
   return { headings, hasHeadings: at >= 0, rows: [...titles, ...records] };
 }
 

@@ -1,6 +1,6 @@
 import { DEFAULT_SPRAYS } from '../amounts';
 import type { Instant } from '../model';
-import { groupBy } from './pair-off';
+import { groupedBy, type Work } from '../work';
 import { remembered } from './remembered';
 
 export interface Dose {
@@ -13,8 +13,8 @@ export interface Dose {
 const RECENT_WEARS = 5;
 
 /** As the Today card has it: the commonest dose of the last five wears, the latest of those that tie. */
-export function usualDoses(doses: readonly Dose[]): (of: string) => number {
-  const byContainer = groupBy(doses, ({ of }) => of);
+export function* usualDoses(doses: readonly Dose[]): Work<(of: string) => number> {
+  const byContainer = yield* groupedBy(doses, ({ of }) => of);
   return remembered((of) => {
     const newestFirst = (byContainer.get(of) ?? []).sort((a, b) => b.wornAt - a.wornAt);
     const recent = newestFirst.slice(0, RECENT_WEARS).map(({ sprays }) => sprays);

@@ -4,6 +4,7 @@ import type { Moment } from '../moment';
 import { RuleError } from '../rule-error';
 import { matchKey } from '../text';
 import type { WearContent } from '../wears';
+import type { Work } from '../work';
 import { longevityReader, ratingReader, ratingScale } from './cells/counts';
 import { readOffset, readTime, type Clock } from './cells/date-spellings';
 import { dateReader } from './cells/dates';
@@ -50,16 +51,16 @@ function exportedInstant(text: string, day: Day, clock: Clock | null): ZonedInst
   return { wornAt: edited ? instantAtOffset({ day, time }, utcOffset) : wornAt, utcOffset };
 }
 
-export function readWearRows(
+export function* readWearRows(
   sheet: SheetReader,
   data: Dataset,
   index: CollectionIndex,
   moment: Moment,
-): WearRow[] {
+): Work<WearRow[]> {
   const scale = ratingScale(sheet.texts('rating'), sheet.heading('rating'), sheet.ask);
   if (scale !== 5) sheet.problems.push(fileNote(`Ratings out of ${scale} become stars out of 5.`));
   const read = {
-    date: remembered(dateReader(sheet.texts('day'), sheet.today, sheet.ask)),
+    date: remembered(yield* dateReader(sheet.texts('day'), sheet.today, sheet.ask)),
     time: remembered(readTime),
     rating: remembered(ratingReader(scale)),
     longevity: remembered(longevityReader(sheet.heading('longevity'))),
@@ -109,5 +110,5 @@ export function readWearRows(
     return worn.map((layers, nth) => ({ ...wear, ...(nth > 0 && NO_DETAILS), layers }));
   }
 
-  return sheet.readRows(readRow).flat();
+  return yield* sheet.readRows(readRow);
 }

@@ -1,8 +1,10 @@
 import type { Stock } from '../amounts';
+import { byLayer } from '../by-layer';
+import { resizesOf } from '../corrections';
 import { balanceOf, chainsOf, type History } from '../ledger';
 import { answerDrift, findDrift, measurementOf, type Drift } from '../measurement';
 import type { Amount, Dataset, Fragrance, Instant, LedgerEntry } from '../model';
-import { layerTimesOf } from '../wears';
+import { each, flatMapped, groupedBy, LEDGER_BATCH, type Work } from '../work';
 
 /** A balance that a merge would move. */
 export interface BalanceChange {
@@ -19,23 +21,21 @@ export interface LevelDrift extends Drift {
   answer(keep: boolean): LedgerEntry;
 }
 
-function historiesOf({ entries, wears }: Dataset): Map<string, History> {
-  const layerTimes = layerTimesOf(wears);
-  const histories = new Map<string, History & { entries: LedgerEntry[] }>();
-  for (const entry of entries) {
-    const history = histories.get(entry.fragranceId);
-    if (history) history.entries.push(entry);
-    else histories.set(entry.fragranceId, { entries: [entry], layerTimes });
-  }
+function* historiesOf({ entries, wears }: Dataset): Work<Map<string, History>> {
+  const layerTimes = yield* byLayer(wears, (_, { wornAt }) => wornAt);
+  const histories = new Map<string, History>();
+  const ledgers = yield* groupedBy(entries, ({ fragranceId }) => fragranceId);
+  ledgers.forEach((ledger, id) => histories.set(id, { entries: ledger, layerTimes }));
   return histories;
 }
 
 function stockOf({ size }: Fragrance, { entries }: History): Stock {
   const initial = entries.find(({ kind }) => kind === 'initial')!;
+  const largest = Math.max(size ?? 0, initial.level ?? 0);
   const hasLevel = (): boolean => chainsOf(entries).some((c) => c.counts && c.root.level !== null);
   return {
     balance: balanceOf(entries),
-    capacity: Math.max(size ?? 0, initial.level ?? 0),
+    capacity: largest === size || resizesOf(entries).length === 0 ? largest : (size ?? 0),
     tracked: size !== null && (initial.level !== null || hasLevel()),
   };
 }
@@ -44,6 +44,11 @@ function stockOf({ size }: Fragrance, { entries }: History): Stock {
 function gapOf(history: History): Amount {
   const drift = findDrift({ ...history, entries: [] }, history, { now: Infinity });
   return drift ? drift.keptBalance - drift.changedBalance : 0;
+}
+
+function truerFirst(a: History, b: History): number {
+  const [gapOfA, gapOfB] = [gapOf(a), gapOf(b)];
+  return Math.abs(gapOfA) - Math.abs(gapOfB) || gapOfA - gapOfB;
 }
 
 /**
@@ -55,42 +60,49 @@ function driftOf(sides: History[], after: History, now: Instant): Drift | null {
   const measurementId = measurementOf(after.entries)?.id;
   const [holder] = sides
     .filter(({ entries }) => measurementOf(entries)?.id === measurementId)
-    .map((history) => ({ history, gap: gapOf(history) }))
-    .sort((a, b) => Math.abs(a.gap) - Math.abs(b.gap) || a.gap - b.gap);
-  return findDrift(holder?.history ?? { ...after, entries: [] }, after, { now });
+    .sort(truerFirst);
+  return findDrift(holder ?? { ...after, entries: [] }, after, { now });
 }
 
-export function compareBalances(
+function levelDrift(drift: Drift, { name }: Fragrance, history: History): LevelDrift {
+  return {
+    ...drift,
+    name,
+    answer: (keep) => answerDrift(drift, keep ? 'keep' : 'change', history),
+  };
+}
+
+export function* compareBalances(
   { device, backup, merged }: Record<'device' | 'backup' | 'merged', Dataset>,
   now: Instant,
-): { balances: BalanceChange[]; drifts: LevelDrift[] } {
-  const sidesHistories = [historiesOf(device), historiesOf(backup)];
-  const mergedHistories = historiesOf(merged);
+): Work<{ balances: BalanceChange[]; drifts: LevelDrift[] }> {
+  const sidesHistories = [yield* historiesOf(device), yield* historiesOf(backup)];
+  const mergedHistories = yield* historiesOf(merged);
   const balances: BalanceChange[] = [];
   const drifts: LevelDrift[] = [];
 
-  for (const fragrance of merged.fragrances) {
-    const history = mergedHistories.get(fragrance.id)!;
-    const sides = sidesHistories.flatMap((histories) => histories.get(fragrance.id) ?? []);
-    const drift = driftOf(sides, history, now);
-    if (drift) {
-      const answer = (keep: boolean): LedgerEntry =>
-        answerDrift(drift, keep ? 'keep' : 'change', history);
-      drifts.push({ ...drift, name: fragrance.name, answer });
-    }
-    const before = balanceOf(sides[0]!.entries);
-    const after = stockOf(fragrance, history);
-    if (after.tracked && (drift || after.balance !== before)) {
-      balances.push({ fragrance, before, after });
-    }
-  }
+  yield* each(
+    merged.fragrances,
+    (fragrance) => {
+      const history = mergedHistories.get(fragrance.id)!;
+      const sides = sidesHistories.flatMap((histories) => histories.get(fragrance.id) ?? []);
+      const drift = driftOf(sides, history, now);
+      if (drift) drifts.push(levelDrift(drift, fragrance, history));
+      const before = balanceOf(sides[0]!.entries);
+      const after = stockOf(fragrance, history);
+      if (after.tracked && (drift || after.balance !== before)) {
+        balances.push({ fragrance, before, after });
+      }
+    },
+    LEDGER_BATCH,
+  );
   return { balances, drifts };
 }
 
 /** The balances that move when `next` takes the place of `present`. */
-export function balancesBetween(present: Dataset, next: Dataset): BalanceChange[] {
-  const [old, fresh] = [historiesOf(present), historiesOf(next)];
-  return next.fragrances.flatMap((fragrance) => {
+export function* balancesBetween(present: Dataset, next: Dataset): Work<BalanceChange[]> {
+  const [old, fresh] = [yield* historiesOf(present), yield* historiesOf(next)];
+  return yield* flatMapped(next.fragrances, (fragrance) => {
     const history = old.get(fragrance.id);
     if (!history) return [];
     const before = balanceOf(history.entries);

@@ -1,7 +1,8 @@
 import { localTime } from '../days';
 import { idOf } from '../ids';
 import { fullName } from '../labels';
-import type { Dataset, Day, Fragrance, Wear } from '../model';
+import type { Dataset, Day, Wear, WearLayer } from '../model';
+import { each, flatMapped, keyedBy, type Work } from '../work';
 import { sameContent } from './same-content';
 
 export const ENTITIES = [
@@ -23,22 +24,21 @@ export interface Difference {
 
 export type Differences = Record<Entity, Difference>;
 
-function differenceOf<Item>(
+function* differenceOf<Item>(
   before: Item[],
   after: Item[],
   keyOf: (item: Item) => string,
   looksAlike: (a: Item, b: Item) => boolean,
-): Difference {
-  const unmatched = new Map<string, Item>();
-  for (const item of before) unmatched.set(keyOf(item), item);
+): Work<Difference> {
+  const unmatched = yield* keyedBy(before, keyOf);
   const difference: Difference = { added: [], edited: [], deleted: [] };
-  for (const item of after) {
+  yield* each(after, (item) => {
     const key = keyOf(item);
     const old = unmatched.get(key);
-    unmatched.delete(key);
+    if (old) unmatched.delete(key);
     if (!old) difference.added.push(key);
     else if (old !== item && !looksAlike(old, item)) difference.edited.push(key);
-  }
+  });
   return { ...difference, deleted: [...unmatched.keys()] };
 }
 
@@ -51,22 +51,56 @@ const sameRecord = (a: object, b: object): boolean =>
   sameContent(a, b) || sameContent(unstamped(a), unstamped(b));
 const sameWear = (a: Wear, b: Wear): boolean =>
   sameContent(a, b) || sameContent(shownOfWear(a), shownOfWear(b));
+
 /** Every save gives a layer a new id, so it is known by its wear and its fragrance. */
-const layersOf = ({ wears }: Dataset): { id: string; sprays: number }[] =>
-  wears.flatMap(({ id, layers }) =>
-    layers.map(({ fragranceId, sprays }) => ({ id: id + fragranceId, sprays })),
-  );
+function* layerDifference(before: Wear[], after: Wear[]): Work<Difference> {
+  const difference: Difference = { added: [], edited: [], deleted: [] };
+  const unmatched = yield* keyedBy(before, idOf);
+  const layerOf = ({ layers }: Wear, fragranceId: string): WearLayer | undefined =>
+    layers.find((layer) => layer.fragranceId === fragranceId);
+  yield* each(after, (wear) => {
+    const old = unmatched.get(wear.id);
+    unmatched.delete(wear.id);
+    for (const { id, fragranceId, sprays } of wear.layers) {
+      const oldLayer = old && layerOf(old, fragranceId);
+      if (oldLayer?.sprays !== sprays) difference[oldLayer ? 'edited' : 'added'].push(id);
+    }
+    for (const { id, fragranceId } of old?.layers ?? []) {
+      if (!layerOf(wear, fragranceId)) difference.deleted.push(id);
+    }
+  });
+  const gone = yield* flatMapped([...unmatched.values()], ({ layers }) => layers.map(idOf));
+  return { ...difference, deleted: difference.deleted.concat(gone) };
+}
 
 /** A record counts as edited only if a person could see the difference. */
-export function differencesBetween(before: Dataset, after: Dataset): Differences {
+export function* differencesBetween(before: Dataset, after: Dataset): Work<Differences> {
   return {
-    fragrances: differenceOf(before.fragrances, after.fragrances, idOf, sameRecord),
-    wears: differenceOf(before.wears, after.wears, idOf, sameWear),
-    layers: differenceOf(layersOf(before), layersOf(after), idOf, (a, b) => a.sprays === b.sprays),
-    entries: differenceOf(before.entries, after.entries, idOf, (a, b) => a.delta === b.delta),
-    occasions: differenceOf(before.occasions, after.occasions, idOf, sameRecord),
-    settings: differenceOf(before.settings, after.settings, ({ key }) => key, sameRecord),
+    fragrances: yield* differenceOf(before.fragrances, after.fragrances, idOf, sameRecord),
+    wears: yield* differenceOf(before.wears, after.wears, idOf, sameWear),
+    layers: yield* layerDifference(before.wears, after.wears),
+    entries: yield* differenceOf(
+      before.entries,
+      after.entries,
+      idOf,
+      (a, b) => a.delta === b.delta,
+    ),
+    occasions: yield* differenceOf(before.occasions, after.occasions, idOf, sameRecord),
+    settings: yield* differenceOf(before.settings, after.settings, ({ key }) => key, sameRecord),
   };
+}
+
+/** Whether both hold the very same records, stamps and tombstones included, in any order. */
+export function* areIdentical(a: Dataset, b: Dataset): Work<boolean> {
+  const lists = Object.keys(a) as (keyof Dataset)[];
+  if (lists.some((list) => a[list].length !== b[list].length)) return false;
+  const keyOf = (record: Dataset[keyof Dataset][number]): string =>
+    'id' in record ? record.id : record.key;
+  for (const list of lists) {
+    const { added, edited } = yield* differenceOf(a[list], b[list], keyOf, sameContent);
+    if (added.length + edited.length > 0) return false;
+  }
+  return true;
 }
 
 /** A wear's layers and entries are part of it, so they count only where nothing else changed. */
@@ -85,13 +119,16 @@ export interface RecordName {
 }
 
 /** Names fragrances and wears by id, from the first of these data sets that has them. */
-export function namerOf(...datasets: Dataset[]): (id: string) => RecordName {
-  const fragrances = new Map<string, Fragrance>();
-  const wears = new Map<string, Wear>();
-  for (const dataset of [...datasets].reverse()) {
-    for (const fragrance of dataset.fragrances) fragrances.set(fragrance.id, fragrance);
-    for (const wear of dataset.wears) wears.set(wear.id, wear);
-  }
+export function* namerOf(...datasets: Dataset[]): Work<(id: string) => RecordName> {
+  const lastFirst = [...datasets].reverse();
+  const fragrances = yield* keyedBy(
+    lastFirst.flatMap((data) => data.fragrances),
+    idOf,
+  );
+  const wears = yield* keyedBy(
+    lastFirst.flatMap((data) => data.wears),
+    idOf,
+  );
   return (id) => {
     const wear = wears.get(id);
     if (!wear) return { names: [fullName(fragrances.get(id)!)], day: null };

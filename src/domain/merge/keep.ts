@@ -1,6 +1,7 @@
 import type { Dataset, Fragrance, LedgerEntry, Wear } from '../model';
 import { nextStamp, type Moment } from '../moment';
 import { writeWear } from '../wears';
+import { each, filtered, mapped, type Work } from '../work';
 
 /** Records that one side has and the other has deleted. */
 export interface Dropped {
@@ -8,11 +9,11 @@ export interface Dropped {
   wears: Wear[];
 }
 
-export function droppedFrom(side: Dataset, merged: Dataset): Dropped {
+export function* droppedFrom(side: Dataset, merged: Dataset): Work<Dropped> {
   const deleted = new Map(merged.tombstones.map(({ id, kind }) => [id, kind]));
   return {
-    fragrances: side.fragrances.filter(({ id }) => deleted.get(id) === 'fragrance'),
-    wears: side.wears.filter(({ id }) => deleted.get(id) === 'wear'),
+    fragrances: yield* filtered(side.fragrances, ({ id }) => deleted.get(id) === 'fragrance'),
+    wears: yield* filtered(side.wears, ({ id }) => deleted.get(id) === 'wear'),
   };
 }
 
@@ -21,22 +22,22 @@ export function idsOfDropped({ fragrances, wears }: Dropped): string[] {
 }
 
 /** `side` with the records of these ids saved again, later than their tombstones in `merged`. */
-export function savedAgain(
+export function* savedAgain(
   side: Dataset,
   ids: ReadonlySet<string>,
   merged: Dataset,
   moment: Moment,
-): Dataset {
+): Work<Dataset> {
   const deletedAt = new Map(merged.tombstones.map((stone) => [stone.id, stone.deletedAt]));
   const rates = new Map(side.fragrances.map(({ id, sprayRate }) => [id, sprayRate]));
   const keptLayers = new Map<string | null, LedgerEntry[]>();
-  for (const { id, layers } of side.wears) {
+  yield* each(side.wears, ({ id, layers }) => {
     if (ids.has(id)) for (const layer of layers) keptLayers.set(layer.id, []);
-  }
-  for (const entry of side.entries) keptLayers.get(entry.wearLayerId)?.push(entry);
+  });
+  yield* each(side.entries, (entry) => keptLayers.get(entry.wearLayerId)?.push(entry));
 
   const entries = [...side.entries];
-  const wears = side.wears.map((wear) => {
+  const wears = yield* mapped(side.wears, (wear) => {
     if (!ids.has(wear.id)) return wear;
     const saved = {
       wear: { ...wear, updatedAt: deletedAt.get(wear.id)! },

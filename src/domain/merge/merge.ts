@@ -1,30 +1,31 @@
 import { canonicalJson } from '../backup/canonical-json';
+import { byLayer } from '../by-layer';
 import { idOf } from '../ids';
 import { chainsOf, newEntry, reversalOf } from '../ledger';
 import type { Dataset, Instant, LedgerEntry, Tombstone, Wear } from '../model';
 import { compareText } from '../text';
+import { each, filtered, flatMapped, keyedBy, mapped, type Work } from '../work';
 import { sameContent } from './same-content';
 
 /** Positive if the first of two versions of a record wins. */
 type Preference<Item> = (a: Item, b: Item) => number;
 
 /** Where two versions are equal it returns the object from `mine`, so `===` finds what changed. */
-function union<Item>(
+function* union<Item>(
   mine: readonly Item[],
   theirs: readonly Item[],
   keyOf: (item: Item) => string,
   prefer: Preference<Item>,
-): Item[] {
-  const merged = new Map<string, Item>();
-  for (const item of mine) merged.set(keyOf(item), item);
-  for (const item of theirs) {
+): Work<Item[]> {
+  const merged = yield* keyedBy(mine, keyOf);
+  yield* each(theirs, (item) => {
     const rival = merged.get(keyOf(item));
-    if (rival && sameContent(item, rival)) continue;
+    if (rival && sameContent(item, rival)) return;
     const lead = rival
       ? prefer(item, rival) || compareText(canonicalJson(item), canonicalJson(rival))
       : 1;
     if (lead > 0) merged.set(keyOf(item), item);
-  }
+  });
   return [...merged.values()];
 }
 
@@ -38,26 +39,25 @@ const truerEntry: Preference<LedgerEntry> = (a, b) =>
   compareText(b.reason ?? '', a.reason ?? '');
 
 /** Gives back the liquid of each deduction that still counts though its layer is gone. */
-export function cancelOrphans(entries: LedgerEntry[], wears: Wear[]): LedgerEntry[] {
-  const layerIds = new Set<string | null>();
-  for (const { layers } of wears) for (const { id } of layers) layerIds.add(id);
-  return chainsOf(entries.filter(({ wearLayerId }) => !layerIds.has(wearLayerId)))
+export function* cancelOrphans(entries: LedgerEntry[], wears: Wear[]): Work<LedgerEntry[]> {
+  const layers = yield* byLayer(wears, () => true);
+  return chainsOf(yield* filtered(entries, ({ wearLayerId }) => !layers.has(wearLayerId ?? '')))
     .filter(({ root, counts }) => counts && root.kind === 'wear')
     .map(({ root, tip }) => reversalOf(tip, 'merge', root.at));
 }
 
 /** A fragrance imported from another device's CSV has its id, but an initial entry of its own. */
-function withOneInitial(entries: LedgerEntry[]): LedgerEntry[] {
+function* withOneInitial(entries: LedgerEntry[]): Work<LedgerEntry[]> {
   const firsts = new Map<string, LedgerEntry>();
-  for (const entry of entries) {
-    if (entry.kind !== 'initial') continue;
+  yield* each(entries, (entry) => {
+    if (entry.kind !== 'initial') return;
     const first = firsts.get(entry.fragranceId);
     if (!first || (entry.at - first.at || compareText(entry.id, first.id)) < 0) {
       firsts.set(entry.fragranceId, entry);
     }
-  }
+  });
   const reason = 'Also added on another device';
-  return entries.map((entry) => {
+  return yield* mapped(entries, (entry) => {
     const { id, fragranceId, kind, at } = entry;
     if (kind !== 'initial' || firsts.get(fragranceId) === entry) return entry;
     return newEntry({ id, fragranceId, kind: 'correction', delta: 0, at, reason });
@@ -65,19 +65,18 @@ function withOneInitial(entries: LedgerEntry[]): LedgerEntry[] {
 }
 
 /** Two data sets as one. The order doesn't matter, and neither does the clock. */
-export function mergeDatasets(mine: Dataset, theirs: Dataset): Dataset {
+export function* mergeDatasets(mine: Dataset, theirs: Dataset): Work<Dataset> {
   const later: Preference<Tombstone> = (a, b) => a.deletedAt - b.deletedAt;
-  const tombstones = new Map(
-    union(mine.tombstones, theirs.tombstones, idOf, later).map((stone) => [stone.id, stone]),
-  );
+  const allTombstones = yield* union(mine.tombstones, theirs.tombstones, idOf, later);
+  const tombstones = yield* keyedBy(allTombstones, idOf);
 
   /** A record and its tombstone never both stay. */
   function survivors<Item extends { id: string; updatedAt: Instant }>(
     kind: Tombstone['kind'],
     records: Item[],
     inUse?: ReadonlySet<string>,
-  ): Item[] {
-    return records.flatMap((record) => {
+  ): Work<Item[]> {
+    return flatMapped(records, (record) => {
       const stone = tombstones.get(record.id);
       if (stone?.kind !== kind) return record;
       const outlived = record.updatedAt > stone.deletedAt;
@@ -87,28 +86,25 @@ export function mergeDatasets(mine: Dataset, theirs: Dataset): Dataset {
     });
   }
 
-  const wears = survivors('wear', union(mine.wears, theirs.wears, idOf, laterStamp));
+  const wears = yield* survivors('wear', yield* union(mine.wears, theirs.wears, idOf, laterStamp));
   const worn = new Set<string>();
-  for (const { layers } of wears) for (const { fragranceId } of layers) worn.add(fragranceId);
-  const allFragrances = union(mine.fragrances, theirs.fragrances, idOf, laterStamp);
-  const fragrances = survivors('fragrance', allFragrances, worn);
-  const fragranceIds = new Set(fragrances.map(idOf));
-  const entries = withOneInitial(
-    union(mine.entries, theirs.entries, idOf, truerEntry).filter(({ fragranceId }) =>
-      fragranceIds.has(fragranceId),
-    ),
+  yield* each(wears, ({ layers }) => layers.forEach(({ fragranceId }) => worn.add(fragranceId)));
+  const allFragrances = yield* union(mine.fragrances, theirs.fragrances, idOf, laterStamp);
+  const fragrances = yield* survivors('fragrance', allFragrances, worn);
+  const fragranceIds = yield* keyedBy(fragrances, idOf);
+  const allEntries = yield* union(mine.entries, theirs.entries, idOf, truerEntry);
+  const entries = yield* withOneInitial(
+    yield* filtered(allEntries, ({ fragranceId }) => fragranceIds.has(fragranceId)),
   );
-  const occasions = survivors(
-    'occasion',
-    union(mine.occasions, theirs.occasions, idOf, laterStamp),
-  );
+  const allOccasions = yield* union(mine.occasions, theirs.occasions, idOf, laterStamp);
+  const occasions = yield* survivors('occasion', allOccasions);
 
   return {
     fragrances,
-    entries: entries.concat(cancelOrphans(entries, wears)),
+    entries: entries.concat(yield* cancelOrphans(entries, wears)),
     wears,
     occasions,
-    settings: union(mine.settings, theirs.settings, ({ key }) => key, laterStamp),
+    settings: yield* union(mine.settings, theirs.settings, ({ key }) => key, laterStamp),
     tombstones: [...tombstones.values()],
   };
 }

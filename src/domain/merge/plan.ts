@@ -1,10 +1,12 @@
 import { InconsistentData } from '../backup/format';
 import { checkIntegrity } from '../backup/integrity';
-import type { Changes, Dataset } from '../model';
+import { idOf } from '../ids';
+import type { Dataset } from '../model';
 import type { Moment } from '../moment';
-import { unwatched, type OnProgress } from '../progress';
 import { RuleError } from '../rule-error';
+import { filtered, keyedBy, LEDGER_BATCH, mapped, type Work } from '../work';
 import { compareBalances, type BalanceChange, type LevelDrift } from './balances';
+import { countEdits, differencesBetween, type Differences } from './differences';
 import { withImpliedDeletions } from './implied-deletions';
 import { droppedFrom, idsOfDropped, savedAgain, type Dropped } from './keep';
 import { mergeDatasets } from './merge';
@@ -32,9 +34,9 @@ export interface MergePlan {
   refusal: string | null;
 }
 
-function refusalOf(merged: Dataset): string | null {
+function* refusalOf(merged: Dataset): Work<string | null> {
   try {
-    checkIntegrity(merged);
+    yield* checkIntegrity(merged);
     return null;
   } catch (error) {
     if (!(error instanceof InconsistentData)) throw error;
@@ -42,50 +44,88 @@ function refusalOf(merged: Dataset): string | null {
   }
 }
 
-export async function planMerge(
+export function* planMerge(
   sides: Record<Side, Dataset>,
   deleted: MergeChoices['deleted'],
   moment: Moment,
-  onProgress: OnProgress = unwatched,
-): Promise<MergePlan> {
-  const device = withImpliedDeletions(sides.device, sides.backup);
-  const backup = withImpliedDeletions(sides.backup, sides.device);
-  let merged = mergeDatasets(device, backup);
-  await onProgress(0.3);
-  const dropped = { device: droppedFrom(device, merged), backup: droppedFrom(backup, merged) };
+): Work<MergePlan> {
+  const device = yield* withImpliedDeletions(sides.device, sides.backup);
+  const backup = yield* withImpliedDeletions(sides.backup, sides.device);
+  let merged = yield* mergeDatasets(device, backup);
+  yield 0.3;
+  const dropped = {
+    device: yield* droppedFrom(device, merged),
+    backup: yield* droppedFrom(backup, merged),
+  };
   const kept = (side: Side): Set<string> =>
     new Set(idsOfDropped(dropped[side]).filter((id) => !deleted.has(id)));
   if (kept('device').size + kept('backup').size > 0) {
-    merged = mergeDatasets(
-      savedAgain(device, kept('device'), merged, moment),
-      savedAgain(backup, kept('backup'), merged, moment),
+    merged = yield* mergeDatasets(
+      yield* savedAgain(device, kept('device'), merged, moment),
+      yield* savedAgain(backup, kept('backup'), merged, moment),
     );
   }
-  await onProgress(0.5);
-  const refusal = refusalOf(merged);
+  yield 0.5;
+  const refusal = yield* refusalOf(merged);
   if (refusal) return { dropped, merged, balances: [], drifts: [], refusal };
-  await onProgress(0.75);
-  return { dropped, merged, refusal, ...compareBalances({ device, backup, merged }, moment.now) };
+  yield 0.75;
+  const compared = yield* compareBalances({ device, backup, merged }, moment.now);
+  return { dropped, merged, refusal, ...compared };
 }
 
-/** What to write over `device`, the data set that the plan was made from. */
-export function changesOfPlan(
-  { merged, drifts, refusal }: MergePlan,
+/** Of the fragrances and wears that differ between the sides, those that stay as on the device. */
+export function* ownVersionsKept(
+  { merged }: MergePlan,
   device: Dataset,
+  { fragrances, wears }: Differences,
+): Work<Set<string>> {
+  const differing = new Set([...fragrances.edited, ...wears.edited]);
+  const versionsIn = (data: Dataset): Work<{ id: string }[]> =>
+    filtered([...data.fragrances, ...data.wears], ({ id }) => differing.has(id));
+  const own = new Set(yield* versionsIn(device));
+  return new Set((yield* versionsIn(merged)).filter((record) => own.has(record)).map(idOf));
+}
+
+export interface MergeOutcome {
+  /** What to write over the device's data. */
+  changes: Dataset;
+  /** The result against the device's data. */
+  differences: Differences;
+  /** How many edits the result is away from the backup. */
+  beyondBackup: number;
+}
+
+/** `sides` are those that the plan was made from. */
+export function* outcomeOfPlan(
+  { merged, drifts, refusal }: MergePlan,
+  { device, backup }: Record<Side, Dataset>,
   changedLevels: MergeChoices['changedLevels'],
-): Required<Changes> {
+): Work<MergeOutcome> {
   if (refusal) throw new RuleError(refusal);
-  function changed<Key extends keyof Dataset>(key: Key): Dataset[Key] {
-    const unchanged = new Set<object>(device[key]);
-    return (merged[key] as object[]).filter((record) => !unchanged.has(record)) as Dataset[Key];
+  function* changed<Key extends keyof Dataset>(key: Key): Work<Dataset[Key]> {
+    const unchanged = yield* keyedBy<object, object>(device[key], (record) => record);
+    return (yield* filtered<object>(
+      merged[key],
+      (record) => !unchanged.has(record),
+    )) as Dataset[Key];
   }
-  const answers = drifts.map(({ fragranceId, answer }) => answer(!changedLevels.has(fragranceId)));
+  const answers = yield* mapped(
+    drifts,
+    ({ fragranceId, answer }) => answer(!changedLevels.has(fragranceId)),
+    LEDGER_BATCH,
+  );
+  const changes = {
+    fragrances: yield* changed('fragrances'),
+    entries: (yield* changed('entries')).concat(answers),
+    wears: yield* changed('wears'),
+    occasions: yield* changed('occasions'),
+    settings: yield* changed('settings'),
+    tombstones: yield* changed('tombstones'),
+  };
+  const result = { ...merged, entries: merged.entries.concat(answers) };
   return {
-    fragrances: changed('fragrances'),
-    entries: changed('entries').concat(answers),
-    wears: changed('wears'),
-    occasions: changed('occasions'),
-    settings: changed('settings'),
-    tombstones: changed('tombstones'),
+    changes,
+    differences: yield* differencesBetween(device, result),
+    beyondBackup: countEdits(yield* differencesBetween(backup, result)),
   };
 }

@@ -122,6 +122,20 @@ test('a Replace that fails keeps the preview, and one that works can be undone',
   expect(await backedUpBalances()).toEqual([9960]);
 });
 
+test('a file that was restored counts as backed up, and merging it again leaves no copy', async () => {
+  const file = await strangersFile();
+  await renderApp(SCREEN);
+  for (const result of [/Added 1 fragrance/, /already had everything/]) {
+    willPick('backup.json', file);
+    await press('Restore');
+    await press('Merge');
+    await shown(result);
+    await shown('Nothing has changed since.');
+  }
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  expect(screen.getAllByText('Before the merge')).toHaveLength(1);
+});
+
 test('a merge waits for an answer about deletions, and keeps a measured level unless told', async () => {
   const backup = await prepareApp(async (device) => {
     const bottle = await device.add();

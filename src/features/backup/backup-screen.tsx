@@ -6,16 +6,16 @@ import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
 import { useGoBack } from '@/features/shell/use-go-back';
 import type { PickedFile } from '@/platform/file-types';
 import { pickFile } from '@/platform/files';
-import type { RestoreOutcome } from '@/store/commands/undo';
+import type { RestoreOutcome } from '@/store/commands/restore';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { Progress } from '@/ui/level-bar';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { SectionHeading } from '@/ui/section-heading';
 import { Text } from '@/ui/text';
 
+import { JobProgress } from './job-progress';
 import { CreateBackup } from './parts/create-backup';
 import { explainFailure, isCancelled, previewRestore, type RestorePreview } from './parts/jobs';
 import { PreviewScreen } from './parts/preview-screen';
@@ -80,7 +80,7 @@ export function BackupScreen(): ReactElement {
       footer={fromCollection && outcome && <Button label="View collection" onPress={goBack} />}
       scrollRef={scroll}
     >
-      {job.progress && <Progress {...job.progress} />}
+      {job.progress && <JobProgress {...job.progress} />}
       {job.failure && (
         <Notice
           tone="error"

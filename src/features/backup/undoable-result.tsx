@@ -5,8 +5,8 @@ import { Notice } from '@/ui/notice';
 import { UndoSheet } from './parts/undo-sheet';
 
 interface Props {
-  /** From `changeWithUndo`. */
-  copyId: number;
+  /** Null where there is nothing to undo. */
+  copyId: number | null;
   title: string;
   lines: readonly string[];
   onUndone?: () => void;
@@ -29,7 +29,9 @@ export function UndoableResult({ copyId, title, lines, onUndone }: Props): React
           tone="success"
           title={title}
           message={lines.join('\n')}
-          actions={[{ label: 'Undo', onPress: () => setAsking(true) }]}
+          actions={
+            copyId === null ? undefined : [{ label: 'Undo', onPress: () => setAsking(true) }]
+          }
         />
       )}
       <UndoSheet

@@ -1,13 +1,12 @@
 import { useRef, useState } from 'react';
 
 import type { OnProgress } from '@/domain/progress';
-import { now } from '@/platform/clock';
 import { nextPaint } from '@/platform/next-paint';
+import { takingTurns } from '@/platform/turns';
 import type { Store } from '@/store/store';
 import { useCommands } from '@/store/use-commands';
 
-/** How long work may hold the thread before the screen gets its turn. */
-const TURN_MS = 40;
+import { newMeter, type Meter } from './job-progress';
 
 export interface LongJob {
   /** Null if the job failed, or if another was still running. */
@@ -15,8 +14,8 @@ export interface LongJob {
     label: string,
     work: (store: Store, onProgress: OnProgress) => Promise<Result>,
   ): Promise<Result | null>;
-  /** The props of a `Progress`, while a job runs. */
-  progress: { label: string; fraction: number } | null;
+  /** The props of a `JobProgress`, while a job runs. */
+  progress: { label: string; meter: Meter } | null;
   failure: string | undefined;
 }
 
@@ -29,16 +28,11 @@ export function useLongJob(): LongJob {
   const run: LongJob['run'] = async (label, work) => {
     if (running.current) return null;
     running.current = true;
-    setProgress({ label, fraction: 0 });
+    const meter = newMeter();
+    setProgress({ label, meter });
     const attempt = await commands.run(async (store) => {
       await nextPaint();
-      let turnBegan = now();
-      return work(store, async (fraction) => {
-        if (Math.abs(now() - turnBegan) < TURN_MS) return;
-        setProgress({ label, fraction });
-        await new Promise((resolve) => setTimeout(resolve, 0));
-        turnBegan = now();
-      });
+      return work(store, takingTurns(meter.set));
     });
     running.current = false;
     setProgress(null);

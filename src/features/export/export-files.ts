@@ -1,7 +1,10 @@
+import { utf8 } from '@/domain/bytes';
 import { textSummary } from '@/domain/export/summary';
 import type { Formatter } from '@/domain/format';
 import type { Day } from '@/domain/model';
+import { paced } from '@/domain/work';
 import type { OutgoingFile } from '@/platform/file-types';
+import { takingTurns } from '@/platform/turns';
 import {
   readExportedFragrances,
   readExportedWears,
@@ -22,16 +25,17 @@ export async function buildExport(
   kind: ExportKind,
   { today, together, format }: ExportOptions,
 ): Promise<OutgoingFile> {
+  const pause = takingTurns();
   if (kind === 'summary') {
     const facts = await store.read((db) => readSummaryFacts(db, { today, together }));
-    const text = textSummary(facts, format);
-    return { name: `fragrance-summary-${today}.txt`, mimeType: 'text/plain', text };
+    const bytes = utf8(await paced(textSummary(facts, format), pause));
+    return { name: `fragrance-summary-${today}.txt`, mimeType: 'text/plain', bytes };
   }
   // Loaded here, to keep the CSV library out of start-up.
   const { fragrancesCsv, wearsCsv } = await import('@/domain/export/csv');
-  const text =
+  const writing =
     kind === 'fragrances'
       ? fragrancesCsv(await store.read(readExportedFragrances))
       : wearsCsv(await store.read(readExportedWears));
-  return { name: `${kind}-${today}.csv`, mimeType: 'text/csv', text };
+  return { name: `${kind}-${today}.csv`, mimeType: 'text/csv', bytes: await paced(writing, pause) };
 }

@@ -1,3 +1,4 @@
+import { atOnce } from '@test/at-once';
 import { read, write } from '@test/backups';
 import { openDevice } from '@test/device';
 
@@ -13,7 +14,7 @@ test('imported fragrances and wears come back from a backup unchanged', async ()
     'Date,Fragrance,Sprays,Rating\n2026-01-20,Dior Homme,3,4\n2026-01-21,Chanel Coromandel,2,5',
   ];
   for (const text of files)
-    await importSheet(device.store, firstDraft(await openFile(Buffer.from(text))));
+    await importSheet(device.store, atOnce(firstDraft(await openFile(Buffer.from(text)))));
   const data = await device.data();
   expect(data.wears).toHaveLength(2);
   expect((await read(await write(data))).data).toEqual(data);

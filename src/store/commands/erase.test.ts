@@ -22,7 +22,7 @@ test('erasing leaves a fresh install, with no trace in the files', async () => {
     await tx.insert(undoCopies).values({ id: 1, createdAt: 0, summary: {} });
     await tx.insert(undoCopyParts).values({ copyId: 1, content: 'Secret copy' });
   });
-  await shareFile({ name: 'wears.csv', mimeType: 'text/csv', text: 'Secret export' });
+  await shareFile({ name: 'wears.csv', mimeType: 'text/csv', bytes: Buffer.from('Secret export') });
   const files = [databaseFile('erased.db'), `${databaseFile('erased.db')}-wal`];
   const onDisk = () =>
     files.filter(existsSync).some((file) => readFileSync(file).includes('Secret'));

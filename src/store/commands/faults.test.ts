@@ -3,6 +3,7 @@ import type { DatabaseSync } from 'node:sqlite';
 
 import { sql } from 'drizzle-orm';
 
+import { atOnce } from '@test/at-once';
 import { fragranceDraft, HOUR, openDevice, wearDraft, type TestDevice } from '@test/device';
 import { failStatement, recordStatements } from '@test/fakes/sqlite';
 
@@ -21,7 +22,7 @@ import { addCorrection, reverseEntry } from './ledger';
 import { addOccasion, moveOccasion, removeOccasion, renameOccasion } from './occasions';
 import { changeSetting } from './preferences';
 import { bringBackCopy, mergeBackup, replaceWithBackup } from './restore';
-import { changeWithUndo } from './undo';
+import { keepCopy } from './undo';
 import { putWearBack, undoWear } from './undo-wear';
 import { deleteWear, editWear, logWear } from './wears';
 
@@ -39,13 +40,17 @@ async function prepare(device: TestDevice) {
   await other.wear({ [await other.add()]: 3 });
   await changeSetting(other.store, 'volumeUnit', 'floz');
   await removeOccasion(other.store, work);
-  const backup = await other.data();
+  const backup = { data: await other.data(), createdAt: other.clock.now };
   await other.store.close();
 
   const { undone } = await undoWear(store, await device.wear({ [bottle]: 1 }));
   const measurement = newId();
   await addCorrection(store, measurement, { fragranceId: bottle, reason: '', setBalance: 8000 });
-  for (let n = 0; n < 5; n++) await changeWithUndo(store, { action: 'import', plan: () => ({}) });
+  for (let n = 0; n < 5; n++) {
+    await store.write((tx) =>
+      keepCopy(tx, backup.data, { action: 'import', createdAt: n }, () => {}),
+    );
+  }
   const earlier = localTime(device.clock.now - HOUR, 0);
   return { store, id: newId(), bottle, sample, wear, undone, measurement, backup, earlier };
 }
@@ -93,13 +98,15 @@ const COMMANDS: Record<string, (scene: Scene) => Promise<unknown>> = {
   importSheet: (s) =>
     importSheet(
       s.store,
-      draftOf({
-        name: '',
-        rows: [
-          ['House', 'Name', 'Size'],
-          ['Dior', 'Homme', '100 ml'],
-        ],
-      }),
+      atOnce(
+        draftOf({
+          name: '',
+          rows: [
+            ['House', 'Name', 'Size'],
+            ['Dior', 'Homme', '100 ml'],
+          ],
+        }),
+      ),
     ),
   recordBackup: (s) => recordBackup(s.store, { takenAt: 1, changes: 1 }),
   dismissReminder: (s) => dismissReminder(s.store),

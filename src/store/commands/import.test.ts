@@ -4,15 +4,18 @@ import { fragrancesCsv, wearsCsv } from '@/domain/export/csv';
 import type { ImportDraft } from '@/domain/import/draft';
 import { planImport } from '@/domain/import/plan-import';
 import { driftsOf } from '@/domain/import/records';
+import { atOnce } from '@test/at-once';
 import { namedZone, openDevice, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { draftFrom, sampleFile } from '@test/imports';
 import { expectConsistent } from '@test/invariants';
 import { anyStep, runStep } from '@test/random-commands';
 
+import { readSnapshot } from '../queries/dataset';
 import { readExportedFragrances, readExportedWears } from '../queries/export';
 import { importSheet } from './import';
-import { readUndoCopy, replaceWithUndo } from './undo';
+import { bringBackCopy } from './restore';
+import { readUndoCopy } from './undo';
 import { deleteWear } from './wears';
 
 const NOW = Date.parse('2026-06-15T09:00:00Z');
@@ -32,8 +35,8 @@ async function bring(file: string | Uint8Array, said?: Partial<ImportDraft>, int
 
 async function planFor(file: string) {
   const [data, moment] = [await device.data(), { ...device.clock, newId: device.newId }];
-  const plan = planImport(await draftFrom(file), data, moment);
-  return { ...plan, drifts: driftsOf(plan, data, moment) };
+  const plan = atOnce(planImport(await draftFrom(file), data, moment));
+  return { ...plan, drifts: atOnce(driftsOf(plan, data, moment)) };
 }
 
 const onlyBalance = async () => device.balance((await device.data()).fragrances[0]!.id);
@@ -155,11 +158,7 @@ it('can be undone', async () => {
   await device.add();
   const before = await device.data();
   const { copyId } = await bring(LOG);
-  await replaceWithUndo(
-    device.store,
-    'undo',
-    await readUndoCopy(device.store, copyId, device.clock.zone),
-  );
+  await bringBackCopy(device.store, await readUndoCopy(device.store, copyId, device.clock.zone));
   expect(await device.data()).toEqual(before);
 });
 
@@ -180,8 +179,10 @@ it('changes nothing, whichever statement fails', async () => {
 
 describe('the app’s own exports', () => {
   const exportsOf = async ({ store }: TestDevice) => ({
-    fragrances: fragrancesCsv(await store.read(readExportedFragrances)),
-    wears: wearsCsv(await store.read(readExportedWears)),
+    fragrances: Buffer.from(
+      atOnce(fragrancesCsv(await store.read(readExportedFragrances))),
+    ).toString(),
+    wears: Buffer.from(atOnce(wearsCsv(await store.read(readExportedWears)))).toString(),
   });
   const lines = (csv: string) => csv.split('\r\n').sort();
   const tricky = fc
@@ -253,4 +254,23 @@ describe('the app’s own exports', () => {
     });
     expect(await onlyBalance()).toBe(9960);
   });
+});
+
+it('takes an exported id in capitals as the id that a backup would make of it', async () => {
+  const id = await device.add();
+  const file = Buffer.from(atOnce(fragrancesCsv(await device.store.read(readExportedFragrances))));
+  const other = await openDevice({ now: NOW });
+  await bring(file.toString().replace(id, id.toUpperCase()), undefined, other);
+  expect((await other.data()).fragrances).toMatchObject([{ id }]);
+});
+
+it('plans again if a fragrance was added since the preview', async () => {
+  const draft = await draftFrom('House,Name\nDiptyque,Philosykos\nDior,Dune');
+  const snapshot = await device.store.read((db) => readSnapshot(db));
+  const plan = atOnce(planImport(draft, snapshot.data, { ...device.clock, newId: device.newId }));
+  await device.add();
+  const { tally } = await importSheet(device.store, draft, {
+    previewed: { draft, snapshot, plan },
+  });
+  expect(tally).toMatchObject({ fragrances: 1, present: 1 });
 });

@@ -1,15 +1,18 @@
+import { LARGE_IMPORT } from '@/domain/backup/backup-log';
 import type { ImportDraft } from '@/domain/import/draft';
-import { tallyOf, type Tally } from '@/domain/import/plan';
+import { tallyOf, type ImportPlan, type Tally } from '@/domain/import/plan';
 import { planImport } from '@/domain/import/plan-import';
 import { changesOf } from '@/domain/import/records';
-import type { OnProgress } from '@/domain/progress';
+import { counter, share, unwatched, type OnProgress } from '@/domain/progress';
 import { RuleError } from '@/domain/rule-error';
+import { paced } from '@/domain/work';
 
+import { applyChanges, countRecords } from '../apply-changes';
+import { readSnapshot, type Snapshot } from '../queries/dataset';
 import type { Store } from '../store';
-import { changeWithUndo } from './undo';
-
-/** Within the stretch of the progress that `changeWithUndo` leaves to its plan. */
-const ROWS_READ = 0.25;
+import { countChanges } from '../unsaved-changes';
+import { updateBackupLog } from './backup-log';
+import { keepCopy, writeInBulk } from './undo';
 
 export interface ImportOutcome {
   /** The copy of the data as it was before. */
@@ -20,27 +23,37 @@ export interface ImportOutcome {
 interface ImportOptions {
   /** The fragrances whose measured level is not to be kept. */
   changedLevels?: ReadonlySet<string>;
+  previewed?: { draft: ImportDraft; snapshot: Snapshot; plan: ImportPlan };
   onProgress?: OnProgress;
 }
 
-/** Plans again inside the transaction, so that nothing saved since the preview is added twice. */
-export async function importSheet(
+/** Plans again if anything was saved since the preview, so that nothing is added twice. */
+export function importSheet(
   store: Store,
   draft: ImportDraft,
-  { changedLevels = new Set(), onProgress }: ImportOptions = {},
+  { changedLevels = new Set(), previewed, onProgress = unwatched }: ImportOptions = {},
 ): Promise<ImportOutcome> {
-  let tally!: Tally;
-  const copyId = await changeWithUndo(store, {
-    action: 'import',
-    onProgress,
-    async plan(current, moment) {
-      const plan = planImport(draft, current, moment);
-      tally = tallyOf(plan, draft.answers);
-      if (tally.unanswered) throw new RuleError('Answer the questions in the preview first.');
-      if (!tally.changes) throw new RuleError('There is nothing new to import.');
-      await onProgress?.(ROWS_READ);
-      return changesOf(plan, changedLevels, current, moment);
-    },
+  return writeInBulk(store, async (tx, moment) => {
+    const snapshot = await readSnapshot(tx, share(onProgress, 0, 0.05), previewed?.snapshot);
+    const { data } = snapshot;
+    const plan =
+      previewed?.snapshot === snapshot && previewed.draft === draft
+        ? previewed.plan
+        : await paced(planImport(draft, data, moment), share(onProgress, 0.05, 0.1));
+    const tally = tallyOf(plan, draft.answers);
+    if (tally.unanswered) throw new RuleError('Answer the questions in the preview first.');
+    if (!tally.changes) throw new RuleError('There is nothing new to import.');
+
+    const changes = await paced(
+      changesOf(plan, changedLevels, data, moment),
+      share(onProgress, 0.1, 0.2),
+    );
+    const stamp = { action: 'import', createdAt: moment.now } as const;
+    const copyId = await keepCopy(tx, data, stamp, share(onProgress, 0.2, 0.4));
+    await applyChanges(tx, changes, counter(share(onProgress, 0.4, 1), countRecords(changes)));
+    if (countChanges(changes) >= LARGE_IMPORT) {
+      await updateBackupLog(tx, (log) => ({ ...log, importedChanges: log.changes }));
+    }
+    return { copyId, tally };
   });
-  return { copyId, tally };
 }

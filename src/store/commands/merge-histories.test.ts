@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import fc from 'fast-check';
 
+import { atOnce } from '@test/at-once';
 import { read, sorted, write } from '@test/backups';
 import { HOUR, openDevice, type TestDevice } from '@test/device';
 import { balances, expectConsistent, expectEntriesKept } from '@test/invariants';
@@ -10,7 +11,7 @@ import { anyStep, nth, runStep } from '@test/random-commands';
 import { occasionId } from '@/domain/ids';
 import { balancesAfter } from '@/domain/merge/balances';
 import { idsOfDropped } from '@/domain/merge/keep';
-import { mergeDatasets as m } from '@/domain/merge/merge';
+import { mergeDatasets } from '@/domain/merge/merge';
 import { planMerge } from '@/domain/merge/plan';
 import type { Dataset } from '@/domain/model';
 
@@ -40,6 +41,8 @@ const anyEvent = fc.record({
 
 type Event = typeof anyEvent extends fc.Arbitrary<infer Value> ? Value : never;
 
+const m = (a: Dataset, b: Dataset) => atOnce(mergeDatasets(a, b));
+
 function expectSame(actual: Dataset, expected: Dataset) {
   // Jest's own comparison is slow, and is needed only to show a difference.
   const [left, right] = [sorted(actual), sorted(expected)];
@@ -60,14 +63,15 @@ function toggleOccasion({ store }: TestDevice, { occasions }: Dataset, label: st
 /** Merges as a person does, after a preview, which must come true. Returns the new data. */
 async function merge(device: TestDevice, before: Dataset, backup: Dataset, keep: typeof KEEP) {
   const moment = { ...device.clock, now: device.clock.now + 1000, newId: device.newId };
-  const preview = (deleted: Set<string>) => planMerge({ device: before, backup }, deleted, moment);
+  const preview = (deleted: Set<string>) =>
+    atOnce(planMerge({ device: before, backup }, deleted, moment));
   const { dropped } = await preview(new Set());
   const sides = (['device', 'backup'] as const).filter((side) => !keep[side]);
   const deleted = new Set(sides.flatMap((side) => idsOfDropped(dropped[side])));
   const plan = await preview(deleted);
   const changedLevels = new Set(keep.levels ? [] : plan.drifts.map((drift) => drift.fragranceId));
 
-  await mergeBackup(device.store, backup, { deleted, changedLevels });
+  await mergeBackup(device.store, { data: backup, createdAt: 0 }, { deleted, changedLevels });
   const after = await device.data();
 
   const remaining = new Set([...after.fragrances, ...after.wears].map(({ id }) => id));

@@ -1,5 +1,6 @@
+import { atOnce } from '@test/at-once';
 import { mergeInto, sorted } from '@test/backups';
-import { DAY, HOUR, openDevice, type TestDevice } from '@test/device';
+import { DAY, fragranceDraft, HOUR, openDevice, type TestDevice } from '@test/device';
 import { expectConsistent } from '@test/invariants';
 
 import { localTime } from '@/domain/days';
@@ -7,7 +8,7 @@ import { balancesAfter } from '@/domain/merge/balances';
 import { planMerge } from '@/domain/merge/plan';
 import type { Dataset } from '@/domain/model';
 
-import { changeStatus, deleteFragrance } from './fragrances';
+import { changeStatus, deleteFragrance, editFragrance } from './fragrances';
 import { addCorrection, reverseEntry } from './ledger';
 import { deleteWear, editWear } from './wears';
 
@@ -36,7 +37,7 @@ const setBalance = (device: TestDevice, level: number) =>
 
 async function plan(device: TestDevice, backup: Dataset, deleted: string[] = []) {
   const moment = { ...device.clock, newId: device.newId };
-  return planMerge({ device: await device.data(), backup }, new Set(deleted), moment);
+  return atOnce(planMerge({ device: await device.data(), backup }, new Set(deleted), moment));
 }
 
 /** Each merges the other's backup at the same time, and then once more. */
@@ -174,4 +175,10 @@ test('a backup that contradicts this device is refused for merging', async () =>
   const entries = [before.entries[0], { ...before.entries[1], id: b.newId() }];
   await expect(mergeInto(a, { ...before, entries })).rejects.toThrow('can replace them but not');
   expect(await a.data()).toEqual(before);
+});
+
+test('the preview takes the percentage of a corrected size', async () => {
+  await editFragrance(b.store, bottle, fragranceDraft({ size: 1000 }), true);
+  const { balances } = await plan(a, await b.data());
+  expect(balances).toMatchObject([{ before: 9960, after: { balance: 960, capacity: 1000 } }]);
 });

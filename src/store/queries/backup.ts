@@ -1,15 +1,19 @@
-import { asc, desc, eq, sql } from 'drizzle-orm';
+import { asc, desc, eq } from 'drizzle-orm';
 
-import { readBackupLog, reminderReason, type BackupLog } from '@/domain/backup/backup-log';
-import type { Dataset, Instant } from '@/domain/model';
-import { counter, type OnProgress } from '@/domain/progress';
+import {
+  readBackupLog,
+  reminderReason,
+  type BackupLog,
+  type Standing,
+} from '@/domain/backup/backup-log';
+import { utf8, type Bytes } from '@/domain/bytes';
+import type { Instant } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { now } from '@/platform/clock';
 
 import type { Db } from '../driver';
 import { undoCopies, undoCopyParts } from '../schema';
 import { BACKUP_LOG } from '../unsaved-changes';
-import { readDataset } from './dataset';
 import { getDeviceState } from './preferences';
 
 export async function getBackupLog(db: Db): Promise<BackupLog> {
@@ -21,13 +25,6 @@ export async function getReminder(db: Db, _today: string): Promise<'import' | 't
   return reminderReason(await getBackupLog(db), now());
 }
 
-export async function readDatasetWatched(db: Db, onProgress: OnProgress): Promise<Dataset> {
-  const [rows] = await db.get<[number]>(sql`
-    select (select count(*) from fragrances) + (select count(*) from ledger_entries)
-      + (select count(*) from wears)`);
-  return readDataset(db, counter(onProgress, rows));
-}
-
 export type UndoableAction = 'merge' | 'replace' | 'import' | 'undo';
 
 export interface CopySummary {
@@ -35,6 +32,8 @@ export interface CopySummary {
   action: UndoableAction;
   fragrances: number;
   wears: number;
+  /** How well the data was backed up. Copies from before this was noted lack it. */
+  standing?: Standing;
 }
 
 export interface UndoCopy extends CopySummary {
@@ -49,7 +48,7 @@ export async function listUndoCopies(db: Db): Promise<UndoCopy[]> {
 }
 
 /** A part at a time, so that no result is too large for the bridge. */
-export async function readCopyText(db: Db, copyId: number): Promise<string> {
+export async function readCopyParts(db: Db, copyId: number): Promise<Bytes[]> {
   const { id, content } = undoCopyParts;
   const parts = await db
     .select({ id })
@@ -57,10 +56,10 @@ export async function readCopyText(db: Db, copyId: number): Promise<string> {
     .where(eq(undoCopyParts.copyId, copyId))
     .orderBy(asc(id));
   if (parts.length === 0) throw new RuleError('This copy is no longer kept. Nothing was changed.');
-  const texts: string[] = [];
+  const pieces: Bytes[] = [];
   for (const part of parts) {
     const row = await db.select({ content }).from(undoCopyParts).where(eq(id, part.id)).get();
-    texts.push(row!.content);
+    pieces.push(utf8(row!.content));
   }
-  return texts.join('');
+  return pieces;
 }

@@ -1,5 +1,6 @@
 import { isDay, yearOf } from '../../days';
 import type { Day } from '../../model';
+import { each, type Work } from '../../work';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
 import { remembered } from '../remembered';
@@ -37,15 +38,19 @@ export function looksLikeDate(text: string): boolean {
 }
 
 /** `texts` are all the dates of the file: a single 3/19 settles the order of the rest. */
-export function dateReader(texts: readonly string[], today: Day, ask: Ask): CellReader<DateCell> {
+export function* dateReader(
+  texts: readonly string[],
+  today: Day,
+  ask: Ask,
+): Work<CellReader<DateCell>> {
   const spell = remembered(spellDate);
   const thisYear = yearOf(today);
   let fileOrders = ORDERS;
-  for (const text of new Set(texts)) {
+  yield* each([...new Set(texts)], (text) => {
     const readings = spell(text)?.readings;
     const possible = readings && !('fixed' in readings) ? possibleOrders(readings) : [];
     if (possible.length) fileOrders = fileOrders.filter((order) => possible.includes(order));
-  }
+  });
 
   function choose(
     text: string,

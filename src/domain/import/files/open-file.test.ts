@@ -5,6 +5,7 @@ import readXlsxFile from 'read-excel-file/universal';
 import { fragranceDraft } from '@/domain/fragrances';
 import { RuleError } from '@/domain/rule-error';
 import { wearContent } from '@/domain/wears';
+import { atOnce } from '@test/at-once';
 import { draftFrom, planFor, preview, reportFor, sampleFile } from '@test/imports';
 
 import { draftOf } from '../draft';
@@ -73,7 +74,7 @@ describe('a workbook saved by LibreOffice', () => {
     const { sheets } = await openFile(sampleFile('workbook.xlsx'));
     expect(sheets.map(({ name }) => name)).toEqual(['Wishlist', 'Collection', 'Wears']);
     expect(sheets[2]!.rows[1]).toEqual(['2026-01-02', '08:10', 'Philosykos + Tam Dao', '3+2', '4']);
-    expect(reportFor(draftOf(sheets[2]!)).wears).toHaveLength(3);
+    expect(reportFor(atOnce(draftOf(sheets[2]!))).wears).toHaveLength(3);
   });
 });
 

@@ -1,3 +1,4 @@
+import { unwatched, type OnProgress } from '../../progress';
 import { RuleError } from '../../rule-error';
 import { EMPTY_FILE, FILE_TOO_LARGE, MAX_FILE_BYTES, SAVE_AGAIN } from '../limits';
 import { decodeText, guessEncoding, tellingWord } from './encoding';
@@ -50,7 +51,11 @@ export function openText(text: string): Source {
 }
 
 /** Goes by the content, since a file's name often lies. Refuses with a RuleError. */
-export async function openFile(bytes: Uint8Array, chosenEncoding?: string): Promise<Source> {
+export async function openFile(
+  bytes: Uint8Array,
+  chosenEncoding?: string,
+  onProgress: OnProgress = unwatched,
+): Promise<Source> {
   if (bytes.length > MAX_FILE_BYTES) throw new RuleError(FILE_TOO_LARGE);
   const start = String.fromCharCode(...bytes.subarray(0, 16));
   refuseOthers(start, OTHER_FILES);
@@ -58,5 +63,6 @@ export async function openFile(bytes: Uint8Array, chosenEncoding?: string): Prom
   const name = chosenEncoding ?? guessEncoding(bytes);
   const text = decodeText(bytes, name);
   const example = tellingWord(text);
+  await onProgress(0.3);
   return { ...openText(text), encoding: example === null ? null : { name, example } };
 }

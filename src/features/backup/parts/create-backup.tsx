@@ -5,11 +5,11 @@ import { canSaveToFolder, chooseDestination, shareFile } from '@/platform/files'
 import { recordBackup } from '@/store/commands/backup-log';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { Progress } from '@/ui/level-bar';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 
+import { JobProgress } from '../job-progress';
 import { useLongJob } from '../use-long-job';
 import { BackupStatus } from './backup-status';
 import { backupFileLabel, explainFailure, isCancelled, takeBackup } from './jobs';
@@ -32,8 +32,8 @@ export function CreateBackup(): ReactElement {
     setFile(null);
     const shared = await job.run(CREATING, async (store, onProgress) => {
       const label = backupFileLabel();
-      const { text, mark } = await explainFailure(takeBackup(store, onProgress), NOT_WRITTEN);
-      await explainFailure(shareFile({ ...label, text }), NOT_WRITTEN);
+      const { bytes, mark } = await explainFailure(takeBackup(store, onProgress), NOT_WRITTEN);
+      await explainFailure(shareFile({ ...label, bytes }), NOT_WRITTEN);
       return { name: label.name, mark };
     });
     if (!shared) return;
@@ -48,8 +48,8 @@ export function CreateBackup(): ReactElement {
     setFile(null);
     const saved = await job.run(CREATING, async (store, onProgress) => {
       const save = (await choosing)!;
-      const { text, mark } = await explainFailure(takeBackup(store, onProgress), NOT_WRITTEN);
-      await explainFailure(save(text), NOT_SAVED);
+      const { bytes, mark } = await explainFailure(takeBackup(store, onProgress), NOT_WRITTEN);
+      await explainFailure(save(bytes), NOT_SAVED);
       await recordBackup(store, mark);
       return { name: label.name };
     });
@@ -69,7 +69,7 @@ export function CreateBackup(): ReactElement {
   return (
     <Column>
       <BackupStatus />
-      {job.progress && <Progress {...job.progress} />}
+      {job.progress && <JobProgress {...job.progress} />}
       {job.failure && <Notice tone="error" message={job.failure} />}
       {unconfirmed && (
         <Notice

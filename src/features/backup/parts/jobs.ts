@@ -1,5 +1,6 @@
 import { readBackup, writeBackup, type Backup } from '@/domain/backup/backup-file';
 import type { BackupMark } from '@/domain/backup/backup-log';
+import type { Bytes } from '@/domain/bytes';
 import { zonedInstantText } from '@/domain/days';
 import { balancesBetween, type BalanceChange } from '@/domain/merge/balances';
 import {
@@ -8,16 +9,23 @@ import {
   type Differences,
   type RecordName,
 } from '@/domain/merge/differences';
-import { KEEP_EVERYTHING, planMerge, type MergeChoices, type MergePlan } from '@/domain/merge/plan';
-import type { Dataset } from '@/domain/model';
+import {
+  KEEP_EVERYTHING,
+  ownVersionsKept,
+  planMerge,
+  type MergeChoices,
+  type MergePlan,
+} from '@/domain/merge/plan';
 import { share, type OnProgress } from '@/domain/progress';
 import { RuleError } from '@/domain/rule-error';
+import { paced, type Work } from '@/domain/work';
 import { deviceZone as zone, now } from '@/platform/clock';
 import type { FileLabel } from '@/platform/file-types';
 import { sha256 } from '@/platform/hash';
 import { newId } from '@/platform/ids';
-import { readUndoCopy } from '@/store/commands/undo';
-import { getBackupLog, readDatasetWatched } from '@/store/queries/backup';
+import { readUndoCopy, type OpenedCopy } from '@/store/commands/undo';
+import { getBackupLog } from '@/store/queries/backup';
+import { readSnapshot, type Snapshot } from '@/store/queries/dataset';
 import type { Store } from '@/store/store';
 
 /** Puts `message` in place of any error that was not written for the person. */
@@ -45,31 +53,45 @@ export function backupFileLabel(): FileLabel {
 export async function takeBackup(
   store: Store,
   onProgress: OnProgress,
-): Promise<{ text: string; mark: BackupMark }> {
-  const { data, mark } = await store.read(async (db) => ({
+): Promise<{ bytes: Bytes; mark: BackupMark }> {
+  const { snapshot, mark } = await store.read(async (db) => ({
     mark: { takenAt: now(), changes: (await getBackupLog(db)).changes },
-    data: await readDatasetWatched(db, share(onProgress, 0, 0.4)),
+    snapshot: await readSnapshot(db, share(onProgress, 0, 0.4)),
   }));
   const tools = { sha256, zone, onProgress: share(onProgress, 0.4, 0.95) };
-  return { text: await writeBackup(data, mark.takenAt, tools), mark };
+  return { bytes: await writeBackup(snapshot.data, mark.takenAt, tools), mark };
 }
 
 export interface RestorePreview {
   backup: Backup;
-  device: Dataset;
+  /** This device's data. */
+  snapshot: Snapshot;
   /** The backup against this device. */
   differences: Differences;
   plan: MergePlan;
+  /** Of the fragrances and wears that differ, those whose version on this device wins a merge. */
+  keptOwn: ReadonlySet<string>;
   nameOf(id: string): RecordName;
 }
 
 export function planAgain(
-  { device, backup }: Pick<RestorePreview, 'device' | 'backup'>,
+  { snapshot, backup }: Pick<RestorePreview, 'snapshot' | 'backup'>,
   deleted: MergeChoices['deleted'],
   onProgress: OnProgress,
 ): Promise<MergePlan> {
-  const moment = { now: now(), zone, newId };
-  return planMerge({ device, backup: backup.data }, deleted, moment, onProgress);
+  const sides = { device: snapshot.data, backup: backup.data };
+  return paced(planMerge(sides, deleted, { now: now(), zone, newId }), onProgress);
+}
+
+function* restorePreview(
+  backup: Backup,
+  snapshot: Snapshot,
+  plan: MergePlan,
+): Work<RestorePreview> {
+  const differences = yield* differencesBetween(snapshot.data, backup.data);
+  const keptOwn = yield* ownVersionsKept(plan, snapshot.data, differences);
+  const nameOf = yield* namerOf(snapshot.data, backup.data);
+  return { backup, snapshot, plan, differences, keptOwn, nameOf };
 }
 
 export async function previewRestore(
@@ -77,21 +99,31 @@ export async function previewRestore(
   file: Uint8Array,
   onProgress: OnProgress,
 ): Promise<RestorePreview> {
-  const backup = await readBackup(file, { sha256, zone, onProgress: share(onProgress, 0, 0.55) });
-  const device = await store.read((db) => readDatasetWatched(db, share(onProgress, 0.55, 0.8)));
+  const backup = await readBackup(file, { sha256, zone, onProgress: share(onProgress, 0, 0.5) });
+  const snapshot = await store.read((db) => readSnapshot(db, share(onProgress, 0.5, 0.75)));
   const { deleted } = KEEP_EVERYTHING;
-  const plan = await planAgain({ device, backup }, deleted, share(onProgress, 0.8, 0.95));
-  await onProgress(0.95);
-  const differences = differencesBetween(device, backup.data);
-  return { backup, device, plan, differences, nameOf: namerOf(device, backup.data) };
+  const plan = await planAgain({ snapshot, backup }, deleted, share(onProgress, 0.75, 0.95));
+  return paced(restorePreview(backup, snapshot, plan), share(onProgress, 0.95, 1));
 }
 
 export interface UndoPreview {
-  copy: Dataset;
+  copy: OpenedCopy;
+  /** The present data. */
+  snapshot: Snapshot;
   /** The present data against the copy. */
   since: Differences;
   balances: BalanceChange[];
   nameOf(id: string): RecordName;
+}
+
+function* undoPreview(copy: OpenedCopy, snapshot: Snapshot): Work<UndoPreview> {
+  return {
+    copy,
+    snapshot,
+    since: yield* differencesBetween(copy.data, snapshot.data),
+    balances: yield* balancesBetween(snapshot.data, copy.data),
+    nameOf: yield* namerOf(snapshot.data, copy.data),
+  };
 }
 
 export async function previewUndo(
@@ -99,12 +131,7 @@ export async function previewUndo(
   copyId: number,
   onProgress: OnProgress,
 ): Promise<UndoPreview> {
-  const copy = await readUndoCopy(store, copyId, zone, share(onProgress, 0, 0.65));
-  const present = await store.read((db) => readDatasetWatched(db, share(onProgress, 0.65, 0.95)));
-  return {
-    copy,
-    since: differencesBetween(copy, present),
-    balances: balancesBetween(present, copy),
-    nameOf: namerOf(present, copy),
-  };
+  const copy = await readUndoCopy(store, copyId, zone, share(onProgress, 0, 0.6));
+  const snapshot = await store.read((db) => readSnapshot(db, share(onProgress, 0.6, 0.9)));
+  return paced(undoPreview(copy, snapshot), share(onProgress, 0.9, 1));
 }

@@ -4,18 +4,17 @@ import { View, type ScrollViewInstance, type ViewProps } from 'react-native';
 import { BACKUP_VERSION } from '@/domain/backup/format';
 import { balancesAfter } from '@/domain/merge/balances';
 import { KEEP_EVERYTHING } from '@/domain/merge/plan';
-import { mergeBackup, replaceWithBackup } from '@/store/commands/restore';
-import type { RestoreOutcome } from '@/store/commands/undo';
+import { mergeBackup, replaceWithBackup, type RestoreOutcome } from '@/store/commands/restore';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { Progress } from '@/ui/level-bar';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Span, Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useAndroidBack } from '@/ui/use-android-back';
 
+import { JobProgress } from '../job-progress';
 import { KeepLevelList } from '../keep-level-list';
 import { useLongJob } from '../use-long-job';
 import { BalanceChanges } from './balance-changes';
@@ -55,7 +54,7 @@ interface Props {
 }
 
 export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
-  const { backup, differences, nameOf } = preview;
+  const { backup, snapshot, differences, nameOf } = preview;
   const format = useFormat();
   const job = useLongJob();
   const { plan, questions, answers, deleted, answer } = useDeletionChoices(preview, job);
@@ -84,7 +83,12 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
       return scroll.current?.scrollTo({ y: 0 });
     }
     const outcome = await job.run('Merging…', (store, onProgress) =>
-      mergeBackup(store, backup.data, { deleted, changedLevels }, onProgress),
+      mergeBackup(
+        store,
+        backup,
+        { deleted, changedLevels },
+        { previewed: { snapshot, plan }, onProgress },
+      ),
     );
     finish(outcome, 'Backup merged');
   }
@@ -92,7 +96,7 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
   async function replace(): Promise<void> {
     setReplacing(false);
     const outcome = await job.run('Replacing your data…', (store, onProgress) =>
-      replaceWithBackup(store, backup.data, onProgress),
+      replaceWithBackup(store, backup, { previewed: { snapshot }, onProgress }),
     );
     finish(outcome, 'Data replaced');
   }
@@ -104,7 +108,7 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
     <>
       {problem && <Notice tone="error" message={problem} />}
       {job.progress ? (
-        <Progress {...job.progress} />
+        <JobProgress {...job.progress} />
       ) : (
         !crowded && (
           <Explanation

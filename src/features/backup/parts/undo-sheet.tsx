@@ -4,12 +4,12 @@ import { bringBackCopy } from '@/store/commands/restore';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { Progress } from '@/ui/level-bar';
 import { Notice } from '@/ui/notice';
 import { SectionHeading } from '@/ui/section-heading';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
+import { JobProgress } from '../job-progress';
 import { useLongJob } from '../use-long-job';
 import { BalanceChanges } from './balance-changes';
 import { previewUndo, type UndoPreview } from './jobs';
@@ -70,7 +70,7 @@ export function UndoSheet({ copyId, onClose, onUndone }: Props): ReactElement {
 
   async function undo(): Promise<void> {
     const outcome = await job.run('Bringing the copy back…', (store, onProgress) =>
-      bringBackCopy(store, preview!.copy, onProgress),
+      bringBackCopy(store, preview!.copy, { previewed: preview!, onProgress }),
     );
     if (!outcome) return;
     close();
@@ -90,7 +90,7 @@ export function UndoSheet({ copyId, onClose, onUndone }: Props): ReactElement {
       }
     >
       {job.failure && <Notice tone="error" message={job.failure} />}
-      {job.progress ? <Progress {...job.progress} /> : preview && <ChangesSince {...preview} />}
+      {job.progress ? <JobProgress {...job.progress} /> : preview && <ChangesSince {...preview} />}
     </Sheet>
   );
 }

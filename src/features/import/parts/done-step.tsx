@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { draftOf, filledSheets } from '@/domain/import/draft';
+import { paced } from '@/domain/work';
 import { UndoableResult } from '@/features/backup/undoable-result';
 import { useLongJob } from '@/features/backup/use-long-job';
 import type { ImportOutcome } from '@/store/commands/import';
@@ -37,7 +38,9 @@ export function DoneStep({ opened, outcome, onOpen, onPick, onBack }: Props): Re
   const toLog = tally.wears > 0 && !undone;
 
   async function openSheet(sheet: (typeof otherSheets)[number]): Promise<void> {
-    const draft = await job.run('Reading the sheet…', async () => draftOf(sheet));
+    const draft = await job.run('Reading the sheet…', (_, onProgress) =>
+      paced(draftOf(sheet), onProgress),
+    );
     if (draft) onOpen({ ...opened, draft });
   }
 

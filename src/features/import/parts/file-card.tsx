@@ -5,11 +5,13 @@ import { draftOf, filledSheets } from '@/domain/import/draft';
 import { ENCODING_LABELS } from '@/domain/import/files/encoding';
 import type { Sheet } from '@/domain/import/files/open-file';
 import { quoted } from '@/domain/import/problems';
+import type { OnProgress } from '@/domain/progress';
+import { paced } from '@/domain/work';
+import { JobProgress } from '@/features/backup/job-progress';
 import { useLongJob } from '@/features/backup/use-long-job';
 import { useFormat } from '@/store/settings-provider';
 import { IconDisc } from '@/ui/empty-state';
 import { Card, Divider, Row } from '@/ui/layout';
-import { Progress } from '@/ui/level-bar';
 import { ListRow } from '@/ui/list-row';
 import { MenuSheet } from '@/ui/menu-sheet';
 import { Notice } from '@/ui/notice';
@@ -33,13 +35,16 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
   const [menu, setMenu] = useState<'sheet' | 'encoding' | null>(null);
   const sheets = filledSheets(source);
 
-  async function reopen(open: () => Promise<OpenedFile>): Promise<void> {
-    const reopened = await job.run('Reading the file…', open);
+  async function reopen(open: (onProgress: OnProgress) => Promise<OpenedFile>): Promise<void> {
+    const reopened = await job.run('Reading the file…', (_, onProgress) => open(onProgress));
     if (reopened) onChange(reopened);
   }
 
   function readSheet(sheet: Sheet, hasHeadings?: boolean): void {
-    void reopen(async () => ({ ...opened, draft: draftOf(sheet, hasHeadings) }));
+    void reopen(async (onProgress) => ({
+      ...opened,
+      draft: await paced(draftOf(sheet, hasHeadings), onProgress),
+    }));
   }
 
   return (
@@ -76,7 +81,7 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
           }
         />
       </Card>
-      {job.progress && <Progress {...job.progress} />}
+      {job.progress && <JobProgress {...job.progress} />}
       {job.failure ? <Notice tone="error" message={job.failure} /> : null}
       <MenuSheet
         open={menu === 'sheet'}
@@ -95,7 +100,7 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
         items={Object.entries(ENCODING_LABELS).map(([name, label]) => ({
           label,
           selected: name === encoding?.name,
-          onPress: () => void reopen(() => openPicked(file!, name)),
+          onPress: () => void reopen((onProgress) => openPicked(file!, onProgress, name)),
         }))}
       />
     </>

@@ -1,5 +1,7 @@
 import { firstDraft, type ImportDraft } from '@/domain/import/draft';
 import { openFile, openText, type Source } from '@/domain/import/files/open-file';
+import { share, type OnProgress } from '@/domain/progress';
+import { paced } from '@/domain/work';
 import type { PickedFile } from '@/platform/file-types';
 
 export interface OpenedFile {
@@ -9,12 +11,23 @@ export interface OpenedFile {
   draft: ImportDraft;
 }
 
-export async function openPicked(file: PickedFile, encoding?: string): Promise<OpenedFile> {
-  const source = await openFile(file.bytes, encoding);
-  return { file, source, draft: firstDraft(source) };
+async function withDraft(
+  file: PickedFile | null,
+  source: Source,
+  onProgress: OnProgress,
+): Promise<OpenedFile> {
+  await onProgress(0.5);
+  return { file, source, draft: await paced(firstDraft(source), share(onProgress, 0.5, 1)) };
 }
 
-export function openPasted(text: string): OpenedFile {
-  const source = openText(text);
-  return { file: null, source, draft: firstDraft(source) };
+export async function openPicked(
+  file: PickedFile,
+  onProgress: OnProgress,
+  encoding?: string,
+): Promise<OpenedFile> {
+  return withDraft(file, await openFile(file.bytes, encoding, onProgress), onProgress);
+}
+
+export async function openPasted(text: string, onProgress: OnProgress): Promise<OpenedFile> {
+  return withDraft(null, openText(text), onProgress);
 }

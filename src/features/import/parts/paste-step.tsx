@@ -23,7 +23,9 @@ export function PasteStep({ text, onChangeText, onOpen, onBack }: Props): ReactE
 
   async function read(): Promise<void> {
     setTried(true);
-    const opened = !blank && (await job.run('Reading the list…', async () => openPasted(text)));
+    const opened =
+      !blank &&
+      (await job.run('Reading the list…', (_, onProgress) => openPasted(text, onProgress)));
     if (opened) onOpen(opened);
   }
 

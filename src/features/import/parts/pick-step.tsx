@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
+import { JobProgress } from '@/features/backup/job-progress';
 import { useLongJob } from '@/features/backup/use-long-job';
 import { pickFile } from '@/platform/files';
 import { useCommands } from '@/store/use-commands';
 import { Button } from '@/ui/button';
 import { Icon, type IconName } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
-import { Progress } from '@/ui/level-bar';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -49,7 +49,8 @@ export function PickStep({ onOpen, onPaste, onBack }: Props): ReactElement {
       pickFile({ maxBytes: MAX_FILE_BYTES, tooLarge: FILE_TOO_LARGE }),
     );
     const file = picked.ok && picked.result;
-    const opened = file && (await job.run('Reading the file…', () => openPicked(file)));
+    const opened =
+      file && (await job.run('Reading the file…', (_, onProgress) => openPicked(file, onProgress)));
     if (opened) onOpen(opened);
   }
 
@@ -57,7 +58,7 @@ export function PickStep({ onOpen, onPaste, onBack }: Props): ReactElement {
   const footer = (
     <>
       {failure ? <Notice tone="error" message={failure} /> : null}
-      {job.progress && <Progress {...job.progress} />}
+      {job.progress && <JobProgress {...job.progress} />}
       <Row>
         <Button
           grow

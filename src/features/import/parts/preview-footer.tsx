@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import type { Tally } from '@/domain/import/plan';
+import { JobProgress, type Meter } from '@/features/backup/job-progress';
 import type { LongJob } from '@/features/backup/use-long-job';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
-import { Progress } from '@/ui/level-bar';
 import { Notice } from '@/ui/notice';
 
 import { additions } from './words';
@@ -15,8 +15,8 @@ const DOUBLE_TAP_MS = 400;
 interface Props {
   /** Undefined until the rows have been read once. */
   tally: Tally | undefined;
-  /** From 0 to 1 while the rows are read. */
-  reading: number | null;
+  /** Null unless the rows are being read. */
+  reading: Meter | null;
   importing: LongJob['progress'];
   failure: string | undefined;
   /** Import was pressed with questions open. */
@@ -39,8 +39,8 @@ export function PreviewFooter(props: Props): ReactElement {
   return (
     <>
       {problem ? <Notice tone="error" message={problem} /> : null}
-      {importing && <Progress {...importing} />}
-      {!tally && reading !== null && <Progress label="Reading the rows…" fraction={reading} />}
+      {importing && <JobProgress {...importing} />}
+      {!tally && reading !== null && <JobProgress label="Reading the rows…" meter={reading} />}
       <Button
         label={`Import ${tally ? additions(tally, format) : ''}`.trim()}
         busy={busy}

@@ -1,6 +1,6 @@
 import type { FragranceRow } from '@/domain/import/fragrance-rows';
-import { groupBy } from '@/domain/import/pair-off';
 import type { ImportPlan, PlannedWear } from '@/domain/import/plan';
+import { groupedBy, mapped, type Work } from '@/domain/work';
 
 export type PreviewTab = 'added' | 'problems' | 'present';
 
@@ -11,29 +11,35 @@ export type PreviewItem = { key: string; row: number } & (
   | { type: 'present'; label: string }
 );
 
-function addedItems({ fragrances, completed, wears }: ImportPlan): PreviewItem[] {
+export type PreviewItems = Record<PreviewTab, PreviewItem[]>;
+
+function* addedItems({ fragrances, completed, wears }: ImportPlan): Work<PreviewItem[]> {
   // The fragrances that a wear log adds are shown with its names.
   if (wears.length)
-    return wears.map((wear, index) => ({ type: 'wear', key: `w${index}`, row: wear.row, wear }));
+    return yield* mapped(wears, (wear, index): PreviewItem => ({
+      type: 'wear',
+      key: `w${index}`,
+      row: wear.row,
+      wear,
+    }));
   const all = [...fragrances, ...completed.map(({ row }) => row)];
-  return all
-    .map((fragrance, index): PreviewItem => ({
-      type: 'fragrance',
-      key: `f${index}`,
-      row: fragrance.row,
-      fragrance,
-      completes: index >= fragrances.length,
-    }))
-    .sort((a, b) => a.row - b.row);
+  const items = yield* mapped(all, (fragrance, index): PreviewItem => ({
+    type: 'fragrance',
+    key: `f${index}`,
+    row: fragrance.row,
+    fragrance,
+    completes: index >= fragrances.length,
+  }));
+  return items.sort((a, b) => a.row - b.row);
 }
 
 /** One item for a row, with the rows that are not imported first. */
-function problemItems({ problems }: ImportPlan): PreviewItem[] {
-  const byRow = groupBy(
+function* problemItems({ problems }: ImportPlan): Work<PreviewItem[]> {
+  const byRow = yield* groupedBy(
     problems.filter(({ row }) => row !== null),
     ({ row }) => String(row),
   );
-  const items = [...byRow].map(([row, found]) => {
+  const items = yield* mapped([...byRow], ([row, found]) => {
     const refusals = found.filter(({ outcome }) => outcome === 'skipped');
     const messages = (refusals.length ? refusals : found).map(({ message }) => message);
     return {
@@ -47,10 +53,14 @@ function problemItems({ problems }: ImportPlan): PreviewItem[] {
   return items.sort((a, b) => Number(b.skipped) - Number(a.skipped));
 }
 
-export function previewItems(plan: ImportPlan): Record<PreviewTab, PreviewItem[]> {
+export function* previewItems(plan: ImportPlan): Work<PreviewItems> {
   return {
-    added: addedItems(plan),
-    problems: problemItems(plan),
-    present: plan.present.map((item, index) => ({ type: 'present', key: `a${index}`, ...item })),
+    added: yield* addedItems(plan),
+    problems: yield* problemItems(plan),
+    present: yield* mapped(plan.present, (item, index): PreviewItem => ({
+      type: 'present',
+      key: `a${index}`,
+      ...item,
+    })),
   };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ImportDraft } from '@/domain/import/draft';
@@ -17,11 +17,12 @@ import { useAndroidBack } from '@/ui/use-android-back';
 import { MendSheet } from './mend-sheet';
 import { NamesStep } from './names-step';
 import { PreviewFooter } from './preview-footer';
-import { previewItems, type PreviewItem, type PreviewTab } from './preview-items';
+import type { PreviewItem, PreviewTab } from './preview-items';
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
 import { rowFinder, typedName } from './typed-rows';
 import type { DatasetSource } from './use-dataset';
+import { useFirstRows } from './use-first-rows';
 import { usePreview } from './use-preview';
 
 const TAB_LABELS: Record<PreviewTab, string> = {
@@ -57,11 +58,12 @@ export function PreviewStep({
   const [insisting, setInsisting] = useState(false);
 
   const plan = preview?.plan;
-  const items = plan && previewItems(plan);
+  const items = preview?.items;
   const tally = plan && tallyOf(plan, draft.answers);
-  const rowOf = rowFinder(draft);
+  const rowOf = useMemo(() => rowFinder(draft), [draft]);
   const tabs = TABS.filter((name) => items?.[name].length);
   const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0];
+  const { rows, paging } = useFirstRows(tab && items?.[tab]);
 
   function back(): void {
     if (matching) setMatching(false);
@@ -79,7 +81,7 @@ export function PreviewStep({
       return scrollToTop(list.current);
     }
     const outcome = await job.run('Importing…', (store, onProgress) =>
-      importSheet(store, draft, { changedLevels, onProgress }),
+      importSheet(store, draft, { changedLevels, previewed: preview ?? undefined, onProgress }),
     );
     if (outcome) onImported(outcome);
   }
@@ -140,7 +142,8 @@ export function PreviewStep({
       {items && (
         <List
           ref={list}
-          items={tab ? items[tab] : []}
+          items={rows}
+          paging={paging}
           keyOf={keyOf}
           getItemType={typeOf}
           rowHeight={size.collectionRow}

@@ -1,20 +1,19 @@
 import { useEffect, useState } from 'react';
 
-import type { Dataset } from '@/domain/model';
-import { readDataset } from '@/store/queries/dataset';
+import { readSnapshot, type Snapshot } from '@/store/queries/dataset';
 import type { Store } from '@/store/store';
 import { useStore } from '@/store/store-provider';
 
-export type DatasetSource = () => Promise<Dataset>;
+export type DatasetSource = () => Promise<Snapshot>;
 
 function keptDataset(store: Store): { read: DatasetSource; forget: () => void } {
-  let kept: Promise<Dataset> | null = null;
+  let kept: Promise<Snapshot> | null = null;
   function forget(): void {
     kept = null;
   }
-  function read(): Promise<Dataset> {
+  function read(): Promise<Snapshot> {
     if (!kept) {
-      kept = store.read((db) => readDataset(db));
+      kept = store.read((db) => readSnapshot(db));
       kept.catch(forget);
     }
     return kept;

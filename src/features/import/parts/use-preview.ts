@@ -4,49 +4,61 @@ import type { ImportDraft } from '@/domain/import/draft';
 import type { ImportPlan } from '@/domain/import/plan';
 import { planImport } from '@/domain/import/plan-import';
 import { driftsOf, type NamedDrift } from '@/domain/import/records';
+import { share, type OnProgress } from '@/domain/progress';
 import { RuleError } from '@/domain/rule-error';
+import { paced } from '@/domain/work';
+import { newMeter, type Meter } from '@/features/backup/job-progress';
 import { deviceZone, now } from '@/platform/clock';
 import { newId } from '@/platform/ids';
 import { nextPaint } from '@/platform/next-paint';
+import { takingTurns } from '@/platform/turns';
+import type { Snapshot } from '@/store/queries/dataset';
 
+import { previewItems, type PreviewItems } from './preview-items';
 import type { DatasetSource } from './use-dataset';
 
 export interface Preview {
-  /** The draft that it was worked out from. */
+  /** The draft and the data that it was worked out from. */
   draft: ImportDraft;
+  snapshot: Snapshot;
   plan: ImportPlan;
   drifts: NamedDrift[];
+  items: PreviewItems;
 }
 
 interface PreviewState {
   /** The previous one while the draft is read again. */
   preview: Preview | null;
-  /** From 0 to 1, or null once the preview is up to date. */
-  progress: number | null;
+  /** Null once the preview is up to date. */
+  progress: Meter | null;
   failure: string | null;
 }
 
 async function previewOf(
   readData: DatasetSource,
   draft: ImportDraft,
-  onProgress: (fraction: number) => void,
+  onProgress: OnProgress,
 ): Promise<Preview> {
-  const data = await readData();
-  onProgress(0.6);
-  await nextPaint();
+  const [snapshot] = await Promise.all([readData(), nextPaint()]);
   const moment = { now: now(), zone: deviceZone, newId };
-  const plan = planImport(draft, data, moment);
-  return { draft, plan, drifts: driftsOf(plan, data, moment) };
+  const plan = await paced(planImport(draft, snapshot.data, moment), share(onProgress, 0.1, 0.8));
+  const drifts = await paced(driftsOf(plan, snapshot.data, moment), share(onProgress, 0.8, 0.95));
+  const items = await paced(previewItems(plan), share(onProgress, 0.95, 1));
+  return { draft, snapshot, plan, drifts, items };
 }
 
 export function usePreview(draft: ImportDraft, readData: DatasetSource): PreviewState {
   const [preview, setPreview] = useState<Preview | null>(null);
-  const [fraction, setFraction] = useState(0.2);
+  const [meter] = useState(newMeter);
   const [failed, setFailed] = useState<{ draft: ImportDraft; message: string }>();
 
   useEffect(() => {
     let wanted = true;
-    previewOf(readData, draft, setFraction).then(
+    const takeTurns = takingTurns(meter.set);
+    // A newer draft stops the work on this one.
+    const onProgress: OnProgress = (fraction) =>
+      wanted ? takeTurns(fraction) : Promise.reject(new Error('No longer wanted.'));
+    previewOf(readData, draft, onProgress).then(
       (next) => wanted && setPreview(next),
       (error: unknown) => {
         const message =
@@ -59,8 +71,8 @@ export function usePreview(draft: ImportDraft, readData: DatasetSource): Preview
     return () => {
       wanted = false;
     };
-  }, [readData, draft]);
+  }, [readData, draft, meter]);
 
   const failure = failed?.draft === draft ? failed.message : null;
-  return { preview, failure, progress: preview?.draft === draft || failure ? null : fraction };
+  return { preview, failure, progress: preview?.draft === draft || failure ? null : meter };
 }

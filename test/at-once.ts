@@ -1,0 +1,9 @@
+import type { Work } from '@/domain/work';
+
+/** Runs work to its end without a pause. */
+export function atOnce<Result>(work: Work<Result>): Result {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+}
