@@ -1,7 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
+import { sampleData } from '@test/sample-data';
 import { button, sheet } from './support/controls';
 import { addBottle, balance } from './support/fragrance-steps';
+import { settle } from './support/scenes';
+import { seed } from './support/seed';
 import { expect, test } from './support/test';
+import { PHONE } from './support/viewports';
 import { wearRows } from './support/wear-steps';
 
 /** Taps twice on one spot, the second time as soon as `changed` has come about. */
@@ -54,3 +58,17 @@ test('the browser’s Back closes a sheet, and only then leaves the screen', asy
   await pressBack(page);
   await expect(balance(page)).toBeVisible();
 });
+
+for (const opener of ['Find…', 'Filter']) {
+  test(`the ${opener} sheet rises again when the keyboard gives its room back`, async ({
+    page,
+  }) => {
+    await seed(page, sampleData({ fragrances: 60, wears: 0 }));
+    await button(page, opener).click();
+    for (const height of [300, 500, 300, 500]) {
+      await page.setViewportSize({ width: PHONE.width, height });
+      await settle(page);
+      expect((await button(page, 'Close').boundingBox())!.y).toBe(32);
+    }
+  });
+}

@@ -1,10 +1,11 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useCallback, useEffect, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Paging } from '@/domain/paging';
 import { Loading } from './empty-state';
 import { useScreenInsets } from './insets';
 import { size, space } from './tokens';
+import { useSettled } from './use-settled';
 
 export type ListRef = LegendListRef;
 
@@ -37,16 +38,6 @@ const NO_ITEMS: never[] = [];
 const DRAW_DISTANCE = 250;
 const SETTLE_MS = 250;
 
-/** False just after the rows have changed, and through a burst of keystrokes. */
-function useSettled(items: unknown): boolean {
-  const [settled, setSettled] = useState<unknown>(NO_ITEMS);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(items), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [items]);
-  return settled === items;
-}
-
 export function List<Item>({
   items,
   keyOf,
@@ -60,7 +51,8 @@ export function List<Item>({
 }: ListProps<Item>): ReactElement {
   const paddingBottom = useScreenInsets().bottom + (floatingRoom ? size.floatingRoom : space.lg);
   const [scrolled, setScrolled] = useState(false);
-  const settled = useSettled(items);
+  // False just after the rows have changed, and through a burst of keystrokes.
+  const settled = useSettled(items, SETTLE_MS, NO_ITEMS) === items;
   // At the top, new rows fill the window first. Those past it follow, and no page is read ahead.
   const drawDistance = scrolled || settled ? DRAW_DISTANCE : 0;
   const renderRow = useCallback(

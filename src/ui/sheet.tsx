@@ -3,12 +3,14 @@ import { useEffect, useLayoutEffect, useReducer, useRef, useState, type ReactEle
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './host';
 import { SheetPanel, type SheetProps } from './sheet-panel';
 import { SheetWindow } from './sheet-window';
 import { coverLastPress, TapShield } from './tap-shield';
 import { makeStyles } from './theme';
 import { radius, size, space } from './tokens';
 import { useOpenings } from './use-openings';
+import { useSettled } from './use-settled';
 import { useSheetCounted } from './use-sheet-hold';
 import { SLIDE_MS, useSheetPresence } from './use-sheet-presence';
 
@@ -32,6 +34,9 @@ function PresentSheet(props: SheetProps): ReactElement {
   const marginTop = useSafeAreaInsets().top + space.md;
   const window = useWindowDimensions();
   const [room, setRoom] = useState(window.height - marginTop);
+  // The library's frame grows only after the content has. Otherwise it starts down for the old
+  // content, and misses that the new one fills the window again.
+  const frame = useSettled(room, SLIDE_MS / 2);
   const [drags, countDrag] = useReducer((count: number) => count + 1, 0);
 
   // On opening, and on closing or being removed.
@@ -64,26 +69,29 @@ function PresentSheet(props: SheetProps): ReactElement {
         style={[styles.column, { marginTop }]}
         onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
       >
-        <BottomSheet
-          ref={sheet}
-          // Unclipped, or a browser would scroll the column to a field that is focused mid-slide.
-          detached
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animatedIndex={position}
-          animationConfigs={SLIDE}
-          enablePanDownToClose
-          enableOverDrag={false}
-          enableContentPanningGesture={false}
-          handleComponent={Handle}
-          backgroundComponent={Background}
-          onClose={handleSlidAway}
-        >
-          <BottomSheetView style={full ? { height } : { maxHeight: height }}>
-            <SheetPanel key={opening} {...props} />
-          </BottomSheetView>
-        </BottomSheet>
+        <Box style={[styles.frame, { maxHeight: frame }]}>
+          {' '}
+          <BottomSheet
+            ref={sheet}
+            // Unclipped, or a browser would scroll the column to a field that is focused mid-slide.
+            detached
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animatedIndex={position}
+            animationConfigs={SLIDE}
+            enablePanDownToClose
+            enableOverDrag={false}
+            enableContentPanningGesture={false}
+            handleComponent={Handle}
+            backgroundComponent={Background}
+            onClose={handleSlidAway}
+          >
+            <BottomSheetView style={full ? { height } : { maxHeight: height }}>
+              <SheetPanel key={opening} {...props} />
+            </BottomSheetView>
+          </BottomSheet>
+        </Box>
       </View>
       <TapShield />
     </SheetWindow>
@@ -93,14 +101,14 @@ function PresentSheet(props: SheetProps): ReactElement {
 function Handle(): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.handle}>
-      <View style={styles.grabber} />
-    </View>
+    <Box style={styles.handle}>
+      <Box style={styles.grabber} />
+    </Box>
   );
 }
 
 function Background(): ReactElement {
-  return <View style={useStyles().background} />;
+  return <Box style={useStyles().background} />;
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -112,6 +120,7 @@ const useStyles = makeStyles((colors) => ({
     alignSelf: 'center',
     pointerEvents: 'box-none',
   },
+  frame: { flex: 1, pointerEvents: 'box-none' },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grabber: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.border },
   background: {
