@@ -1,33 +1,40 @@
-import { useQuery } from '@tanstack/react-query';
 import { createContext, use, type ReactNode } from 'react';
 
 import { createFormatter, type Formatter } from '@/domain/format';
+import type { Occasion } from '@/domain/model';
 import type { Settings } from '@/domain/settings';
 import { useRegion } from '@/platform/region';
 
-import { getSettings } from './queries/preferences';
-import { useStore } from './store-provider';
+import { getSettings, listOccasions } from './queries/preferences';
+import { useLiveQuery } from './use-live-query';
 
 const SettingsContext = createContext<Settings | null>(null);
+const OccasionsContext = createContext<Occasion[]>([]);
 const FormatContext = createContext<Formatter | null>(null);
 
 /** Shows nothing until the settings are read, so that no screen starts in the wrong unit or theme. */
 export function SettingsProvider({ children }: { children: ReactNode }): ReactNode {
-  const store = useStore();
   const region = useRegion();
-  const { data } = useQuery({ queryKey: ['settings'], queryFn: () => store.read(getSettings) });
-  const unit = data?.volumeUnit ?? 'ml';
-  const format = createFormatter(region, unit);
-  if (!data) return null;
+  const settings = useLiveQuery(getSettings);
+  const occasions = useLiveQuery(listOccasions);
+  if (!settings || !occasions) return null;
   return (
-    <SettingsContext value={data}>
-      <FormatContext value={format}>{children}</FormatContext>
+    <SettingsContext value={settings}>
+      <OccasionsContext value={occasions}>
+        <FormatContext value={createFormatter(region, settings.volumeUnit)}>
+          {children}
+        </FormatContext>
+      </OccasionsContext>
     </SettingsContext>
   );
 }
 
 export function useSettings(): Settings {
   return use(SettingsContext)!;
+}
+
+export function useOccasions(): Occasion[] {
+  return use(OccasionsContext);
 }
 
 /** Numbers, amounts and dates in the device's locale and the chosen unit. */

@@ -1,4 +1,4 @@
-import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import { deviceZone, now } from '@/platform/clock';
@@ -6,6 +6,7 @@ import { claimDatabase } from '@/platform/database-lock';
 import { newId } from '@/platform/ids';
 
 import { NewerDatabaseError } from './errors';
+import { createQueryCache } from './query-cache';
 import { DATABASE_NAME, openStore, type Store } from './store';
 
 export type StoreProblem = 'unreadable' | 'newer' | 'otherTab';
@@ -13,29 +14,6 @@ export type StoreProblem = 'unreadable' | 'newer' | 'otherTab';
 type State = { store: Store; queries: QueryClient } | { problem: StoreProblem } | null;
 
 const StoreContext = createContext<Store | null>(null);
-
-// The default waits for a timer, which can cost a frame.
-notifyManager.setScheduler((notify) => queueMicrotask(notify));
-
-function createQueries(store: Store): QueryClient {
-  const queries = new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        retry: false,
-        staleTime: Infinity,
-        gcTime: 10_000,
-        throwOnError: true,
-      },
-    },
-  });
-  store.subscribe(() => {
-    // Dropped, not just marked stale, so that a form never opens on an outdated record.
-    queries.removeQueries({ type: 'inactive' });
-    void queries.invalidateQueries();
-  });
-  return queries;
-}
 
 /** A tab that has just closed, or the app before Android remounted it, may still hold the files. */
 async function openWhenReleased(attemptsLeft = 5): Promise<Store> {
@@ -63,7 +41,7 @@ export function StoreProvider({ children, renderProblem }: Props): ReactNode {
       openWhenReleased(),
     );
     opening.then(
-      (store) => setState({ store, queries: createQueries(store) }),
+      (store) => setState({ store, queries: createQueryCache(store) }),
       (error) =>
         setState({ problem: error instanceof NewerDatabaseError ? 'newer' : 'unreadable' }),
     );

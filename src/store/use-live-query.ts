@@ -62,18 +62,14 @@ export function useLiveQuery<Args extends unknown[], Result>(
   return useAnswer(query, args)?.result;
 }
 
-export interface ReadAhead {
-  /** Starts, from a tap, a read that the next screen will ask for. */
-  read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<void>;
-  /** Resolves once the open screens have read what a write has just changed. */
-  caughtUp(): Promise<void>;
-}
+type ReadAhead = <Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+) => Promise<void>;
 
+/** Starts, from a tap, a read that the next screen will ask for. */
 export function useReadAhead(): ReadAhead {
   const store = useStore();
   const queries = useQueryClient();
-  return {
-    read: (query, ...args) => queries.prefetchQuery(reading(store, query, args)),
-    caughtUp: () => queries.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false }),
-  };
+  return (query, ...args) => queries.prefetchQuery(reading(store, query, args));
 }

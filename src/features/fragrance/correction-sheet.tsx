@@ -7,9 +7,9 @@ import { LEVEL_PRESETS, levelAt } from '@/domain/presets';
 import { newId } from '@/platform/ids';
 import { addCorrection } from '@/store/commands/ledger';
 import type { FragranceSummary } from '@/store/queries/summary';
+import { caughtUp } from '@/store/query-cache';
 import { useFormat } from '@/store/settings-provider';
 import { useCommands } from '@/store/use-commands';
-import { useReadAhead } from '@/store/use-live-query';
 import { FormField } from '@/ui/form-field';
 import { Segmented } from '@/ui/segmented';
 import type { SheetProps } from '@/ui/sheet-panel';
@@ -43,7 +43,6 @@ export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
   const { size, balance, tracked } = fragrance;
   const format = useFormat();
   const { run, failure } = useCommands();
-  const ahead = useReadAhead();
   const [id, setId] = useState(newId);
   const { control, handleSubmit, setValue, clearErrors, reset } = useForm({
     resolver: zodResolver(correctionForm(fragrance)),
@@ -56,7 +55,7 @@ export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
 
   const save = handleSubmit(async (draft) => {
     if (!(await run(addCorrection, id, { ...draft, fragranceId: fragrance.id })).ok) return;
-    await ahead.caughtUp();
+    await caughtUp();
     sheet.onClose();
     toast('Saved');
     setId(newId());

@@ -5,7 +5,6 @@ import { useReadAhead } from '@/store/use-live-query';
 
 /** Await it before opening a detail, which is then drawn once, whole, and not in three steps. */
 export function useReadDetail(): (id: string) => Promise<unknown> {
-  const ahead = useReadAhead();
-  return (id) =>
-    Promise.all([ahead.read(getContainers, id), ahead.read(listLedger, id, FIRST_PAGE)]);
+  const readAhead = useReadAhead();
+  return (id) => Promise.all([readAhead(getContainers, id), readAhead(listLedger, id, FIRST_PAGE)]);
 }

@@ -7,9 +7,8 @@ import {
   removeOccasion,
   renameOccasion,
 } from '@/store/commands/occasions';
-import { listOccasions } from '@/store/queries/preferences';
+import { useOccasions } from '@/store/settings-provider';
 import { useCommands } from '@/store/use-commands';
-import { useLiveQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { EmptyState } from '@/ui/empty-state';
@@ -22,7 +21,7 @@ import { OccasionRow } from './parts/occasion-row';
 
 export function OccasionsScreen(): ReactElement {
   const goBack = useGoBack('/settings');
-  const occasions = useLiveQuery(listOccasions);
+  const occasions = useOccasions();
   const { run, failure } = useCommands();
   // An occasion without an id is a new one.
   const [edited, setEdited] = useState<{ id?: string; label: string }>();
@@ -44,11 +43,11 @@ export function OccasionsScreen(): ReactElement {
         Offered in this order when you log a wear. Past wears keep the occasion that they were
         logged with.
       </Text>
-      {occasions?.length === 0 && (
+      {occasions.length === 0 && (
         <EmptyState icon="tag" title="No occasions" message="Add the ones that you dress for." />
       )}
       <Box>
-        {occasions?.map((occasion, index) => (
+        {occasions.map((occasion, index) => (
           <OccasionRow
             key={occasion.id}
             label={occasion.label}

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { listOccasions } from '@/store/queries/preferences';
 import { getWear } from '@/store/queries/wears';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Loading } from '@/ui/empty-state';
@@ -14,21 +13,12 @@ import { savedWearValues } from './parts/wear-values';
 export function EditWearScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const wear = useLiveQuery(getWear, id);
-  const occasions = useLiveQuery(listOccasions);
-  if (wear === undefined || !occasions)
+  if (wear === undefined)
     return (
       <Screen>
         <Loading />
       </Screen>
     );
   if (wear === null) return <MissingWear />;
-  return (
-    <WearForm
-      key={wear.id}
-      occasions={occasions}
-      id={wear.id}
-      saved={wear}
-      initial={savedWearValues(wear)}
-    />
-  );
+  return <WearForm key={wear.id} id={wear.id} saved={wear} initial={savedWearValues(wear)} />;
 }

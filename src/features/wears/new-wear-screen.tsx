@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { newId } from '@/platform/ids';
 import { useToday } from '@/platform/use-clock';
 import { listSummaries } from '@/store/queries/collection';
-import { listOccasions } from '@/store/queries/preferences';
 import { getWear } from '@/store/queries/wears';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Loading } from '@/ui/empty-state';
@@ -12,19 +11,21 @@ import { Screen } from '@/ui/screen';
 
 import { MissingWear } from './parts/missing-wear';
 import { WearForm } from './parts/wear-form';
-import { newWearValues } from './parts/wear-values';
+import { newWearValues, type Start } from './parts/wear-values';
 
 type Params = { fragranceId?: string; day?: string; again?: string };
 
 export function NewWearScreen(): ReactElement {
   const { fragranceId, day, again } = useLocalSearchParams<Params>();
-  const [id] = useState(newId);
-  const today = useToday();
+  // A blank form has nothing to wait for.
+  if (!fragranceId && !again) return <NewWear day={day} />;
+  return <PrefilledWear fragranceId={fragranceId} day={day} again={again} />;
+}
+
+function PrefilledWear({ fragranceId, day, again }: Params): ReactElement {
   const preselected = useLiveQuery(listSummaries, fragranceId ? [String(fragranceId)] : []);
   const model = useLiveQuery(getWear, String(again ?? ''));
-  const occasions = useLiveQuery(listOccasions);
-
-  if (!preselected || !occasions || model === undefined) {
+  if (!preselected || model === undefined) {
     return (
       <Screen>
         <Loading />
@@ -32,11 +33,11 @@ export function NewWearScreen(): ReactElement {
     );
   }
   if (again && !model) return <MissingWear />;
-  return (
-    <WearForm
-      occasions={occasions}
-      id={id}
-      initial={newWearValues({ fragrance: preselected[0], model, day, today })}
-    />
-  );
+  return <NewWear fragrance={preselected[0]} model={model} day={day} />;
+}
+
+function NewWear(start: Omit<Start, 'today'>): ReactElement {
+  const [id] = useState(newId);
+  const today = useToday();
+  return <WearForm id={id} initial={newWearValues({ ...start, today })} />;
 }

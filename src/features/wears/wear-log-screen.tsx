@@ -21,10 +21,10 @@ export function WearLogScreen(): ReactElement {
     fragranceId?: string;
   }>();
   const wide = useWide();
-  const ahead = useReadAhead();
+  const readAhead = useReadAhead();
   // Read first, so that the detail is drawn once and never empty.
   const open = (id: string): void =>
-    void ahead.read(getWear, id).then(() => (wide ? select : push)(id));
+    void readAhead(getWear, id).then(() => (wide ? select : push)(id));
   return (
     <SplitView
       list={<WearLog selectedId={selected} fragranceId={fragranceId || null} onOpen={open} />}

@@ -7,6 +7,7 @@ import type { SavedWear } from '@/domain/wears';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../driver';
+import { prepared } from '../prepared';
 import { wearRecord } from '../records';
 import { ledgerEntries, wearLayers, wears } from '../schema';
 
@@ -43,11 +44,17 @@ export async function getLedgerHead(db: Db, fragranceId: string): Promise<Ledger
   return { fragranceId, balance: head.balance, lastCorrectionAt: head.lastCorrectionAt };
 }
 
+const wearId = sql.placeholder('id');
+const wearById = prepared((db) => db.select(wearRecord).from(wears).where(eq(wears.id, wearId)));
+const entriesOfWear = prepared((db) => {
+  const layerIds = sql`(select id from ${wearLayers} where wearId = ${wearId})`;
+  return db.select().from(ledgerEntries).where(inArray(ledgerEntries.wearLayerId, layerIds));
+});
+
 export async function getSavedWear(db: Db, id: string): Promise<SavedWear | null> {
-  const layerIds = sql`(select id from ${wearLayers} where wearId = ${id})`;
   const [wear, entries] = await Promise.all([
-    db.select(wearRecord).from(wears).where(eq(wears.id, id)).get(),
-    db.select().from(ledgerEntries).where(inArray(ledgerEntries.wearLayerId, layerIds)),
+    wearById(db).get({ id }),
+    entriesOfWear(db).all({ id }),
   ]);
   return wear ? { wear, entries } : null;
 }

@@ -1,15 +1,16 @@
-import { and, desc, eq, gte, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
 
 import { addDays } from '@/domain/days';
 import type { Day, Wear, WearLayer } from '@/domain/model';
 import { MAX_RECENTS, recentsOf, type PastLayer, type Recent } from '@/domain/recents';
 
 import type { Db } from '../driver';
+import { prepared } from '../prepared';
 import { parsed, wearRecord } from '../records';
 import { fragrances, wears } from '../schema';
 import { getDeviceState } from './preferences';
 import { usualSprays, type FragranceSummary } from './summary';
-import { listWorn, newestWearFirst } from './wears';
+import { newestWearFirst, wornIn } from './wears';
 
 // Each read takes a fixed number of rows off the end of an index, so it costs the same at any size.
 const WEARS_ON_CARD = 8;
@@ -34,15 +35,20 @@ export interface Today {
   collapsedId: unknown;
 }
 
+const onCard = sql`${wears.day} >= ${sql.placeholder('from')}
+  order by ${sql.join(newestWearFirst, sql`, `)} limit ${WEARS_ON_CARD}`;
+const cardWears = prepared((db) =>
+  db
+    .select({ ...wearRecord, day: wears.day })
+    .from(wears)
+    .where(onCard),
+);
+const cardFragrances = wornIn(sql`select id from ${wears} where ${onCard}`);
+
 async function listLatestWears(db: Db, from: Day): Promise<TodayWear[]> {
-  const latest = sql`${gte(wears.day, from)}
-    order by ${sql.join(newestWearFirst, sql`, `)} limit ${WEARS_ON_CARD}`;
   const [rows, summaries] = await Promise.all([
-    db
-      .select({ ...wearRecord, day: wears.day })
-      .from(wears)
-      .where(latest),
-    listWorn(db, sql`select id from ${wears} where ${latest}`),
+    cardWears(db).all({ from }),
+    cardFragrances(db).all({ from }),
   ]);
   return rows.map((wear) => ({
     ...wear,
@@ -66,8 +72,8 @@ async function listNewest(db: Db, recents: Recent[]): Promise<Recent[]> {
   return rows.map((layer) => ({ key: layer.fragranceId, layers: [layer] }));
 }
 
-async function listRecents(db: Db): Promise<Recent[]> {
-  const rows = await db
+const recentLayers = prepared((db) =>
+  db
     .select({
       layers: parsed<PastLayer[]>(sql`(
         select json_group_array(json_object('fragranceId', fragrances.id, 'house', house,
@@ -78,7 +84,11 @@ async function listRecents(db: Db): Promise<Recent[]> {
     })
     .from(wears)
     .orderBy(...newestWearFirst)
-    .limit(WEARS_FOR_RECENTS);
+    .limit(WEARS_FOR_RECENTS),
+);
+
+async function listRecents(db: Db): Promise<Recent[]> {
+  const rows = await recentLayers(db).all();
   const recents = recentsOf(rows.map((row) => row.layers));
   return recents.length < MAX_RECENTS ? [...recents, ...(await listNewest(db, recents))] : recents;
 }

@@ -1,10 +1,11 @@
-import { and, count, desc, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Amount, Day, Fragrance, SprayRate, Wear, WearLayer } from '@/domain/model';
 import type { Page } from '@/domain/paging';
 
 import { isAmong } from '../bulk';
 import type { Db } from '../driver';
+import { prepared, type Prepared } from '../prepared';
 import { parsed } from '../records';
 import { fragrances, wears } from '../schema';
 import { getSavedWear } from './history';
@@ -92,18 +93,18 @@ export interface WearDetail extends Wear {
   layers: WornLayer[];
 }
 
-/** The fragrances in these wears. */
-export async function listWorn(db: Db, wearIds: SQL): Promise<FragranceSummary[]> {
-  return db
-    .select(fragranceSummary)
-    .from(fragrances)
-    .where(
-      sql`${fragrances.id} in (select fragranceId from wear_layers where wearId in (${wearIds}))`,
-    );
+/** The query for the fragrances in these wears. */
+export function wornIn(wearIds: SQL): (db: Db) => Prepared<FragranceSummary> {
+  const ids = sql`(select fragranceId from wear_layers where wearId in (${wearIds}))`;
+  return prepared((db) =>
+    db.select(fragranceSummary).from(fragrances).where(inArray(fragrances.id, ids)),
+  );
 }
 
+const wornInWear = wornIn(sql`${sql.placeholder('id')}`);
+
 export async function getWear(db: Db, id: string): Promise<WearDetail | null> {
-  const [saved, summaries] = await Promise.all([getSavedWear(db, id), listWorn(db, sql`${id}`)]);
+  const [saved, summaries] = await Promise.all([getSavedWear(db, id), wornInWear(db).all({ id })]);
   if (!saved) return null;
   const { wear, entries } = saved;
   const layers = wear.layers.map((layer) => {

@@ -7,9 +7,10 @@ import { useToday } from '@/platform/use-clock';
 import { reverseEntry } from '@/store/commands/ledger';
 import { previewReversal } from '@/store/queries/reversal';
 import type { FragranceSummary } from '@/store/queries/summary';
+import { caughtUp } from '@/store/query-cache';
 import { useFormat } from '@/store/settings-provider';
 import { useCommands } from '@/store/use-commands';
-import { useLiveQuery, useReadAhead } from '@/store/use-live-query';
+import { useLiveQuery } from '@/store/use-live-query';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { toast } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggle-row';
@@ -28,7 +29,6 @@ interface Props {
 export function ReverseSheet({ open, row, fragrance, onClose, onClosed }: Props): ReactElement {
   const format = useFormat();
   const { run, failure } = useCommands();
-  const ahead = useReadAhead();
   const preview = useLiveQuery(previewReversal, row);
   const [both, setBoth] = useState(true);
   const { title, day, change } = entryWords(row, format, useToday());
@@ -36,7 +36,7 @@ export function ReverseSheet({ open, row, fragrance, onClose, onClosed }: Props)
 
   async function reverse(): Promise<void> {
     if (!(await run(reverseEntry, row.id, both)).ok) return;
-    await ahead.caughtUp();
+    await caughtUp();
     onClose();
     toast('Reversed');
   }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { localTime } from '@/domain/days';
 import { getWear, type WearDetail as Wear } from '@/store/queries/wears';
+import { caughtUp } from '@/store/query-cache';
 import { useFormat } from '@/store/settings-provider';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
@@ -40,6 +41,7 @@ export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
 
   async function remove(): Promise<void> {
     if (!(await wears.remove(id))) return;
+    await caughtUp();
     setConfirming(false);
     onDeleted();
     toast('Wear deleted');

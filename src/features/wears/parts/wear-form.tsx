@@ -3,12 +3,12 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Controller, useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import type { ScrollViewInstance } from 'react-native';
 
-import type { Occasion } from '@/domain/model';
 import type { WearDraft } from '@/domain/wears';
 import { useGoBack } from '@/features/shell/use-go-back';
 import { useLeaveGuard } from '@/features/shell/use-leave-guard';
 import type { WearDetail } from '@/store/queries/wears';
-import { useReadAhead } from '@/store/use-live-query';
+import { caughtUp } from '@/store/query-cache';
+import { useOccasions } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Column } from '@/ui/layout';
@@ -29,20 +29,19 @@ const resolver = zodResolver(wearFormSchema);
 interface Props {
   id: string;
   initial: WearValues;
-  occasions: Occasion[];
   /** The wear that is being edited. */
   saved?: WearDetail;
 }
 
-export function WearForm({ id, initial, occasions, saved }: Props): ReactElement {
+export function WearForm({ id, initial, saved }: Props): ReactElement {
   const { control, getValues, handleSubmit, setError } = useForm<WearValues, unknown, WearDraft>({
     resolver,
     defaultValues: initial,
   });
   const { isDirty } = useFormState({ control });
+  const occasions = useOccasions();
   const wears = useWearCommands();
   const guard = useLeaveGuard(isDirty);
-  const ahead = useReadAhead();
   const goBack = useGoBack('/wears');
   const scroll = useRef<ScrollViewInstance>(null);
   const saving = useRef(false);
@@ -65,7 +64,7 @@ export function WearForm({ id, initial, occasions, saved }: Props): ReactElement
     saving.current = done;
     if (!done) return;
     // So that the screen underneath comes back with the wear already on it.
-    await ahead.caughtUp();
+    await caughtUp();
     guard.release();
     goBack();
     toast('Saved');

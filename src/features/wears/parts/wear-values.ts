@@ -63,10 +63,10 @@ export function savedWearValues(wear: WearDetail): WearValues {
   return { when: null, layers: slotsOf(wear), occasion, rating, longevityHours, notes };
 }
 
-interface Start {
-  fragrance: FragranceSummary | undefined;
+export interface Start {
+  fragrance?: FragranceSummary;
   /** The wear to repeat. How it went that time is not carried over. */
-  model: WearDetail | null;
+  model?: WearDetail | null;
   /** From a link, so it may be anything. */
   day: string | undefined;
   today: Day;
