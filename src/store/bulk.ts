@@ -1,15 +1,16 @@
 import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { mapped, paced } from '@/domain/work';
-
 import type { Db } from './driver';
 
 // Rows cross to SQLite as one JSON value per batch. A statement's text then never varies, and
 // neither drizzle nor the bridge does work for each row.
 
-/** Small enough that no batch holds up a frame for long. */
-const BATCH_SIZE = 2000;
+/** Rows that are parsed at once, and rows that are built at once: a few milliseconds of each. */
+const READ_BATCH = 2000;
+const BUILD_BATCH = 100;
+/** Characters. A statement first copies every index page that it changes, so few large ones win. */
+const STATEMENT_LENGTH = 2_000_000;
 
 /** Hears how many more rows are done. The work waits for it, so a screen can draw. */
 export type OnRows = (count: number) => void | Promise<void>;
@@ -61,11 +62,16 @@ export async function upsertRows<Table extends SQLiteTable, Item = Table['$infer
     const row = (toRow?.(item) ?? item) as Record<string, unknown>;
     return keys.map((key) => row[key]);
   };
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    const building = mapped(items.slice(start, start + BATCH_SIZE), valuesOf);
-    const batch = await paced(building, () => onRows?.(0));
-    await db.run(sql`${head} from jsonb_each(${JSON.stringify(batch)}) ${tail}`);
-    await onRows?.(batch.length);
+  for (let next = 0; next < items.length;) {
+    const start = next;
+    let rows = '';
+    for (; next < items.length && rows.length < STATEMENT_LENGTH; next += BUILD_BATCH) {
+      const batch = JSON.stringify(items.slice(next, next + BUILD_BATCH).map(valuesOf));
+      rows += (rows && ',') + batch.slice(1, -1);
+      await onRows?.(0);
+    }
+    await db.run(sql`${head} from jsonb_each(${`[${rows}]`}) ${tail}`);
+    await onRows?.(Math.min(next, items.length) - start);
   }
 }
 
@@ -90,11 +96,11 @@ export async function readRows<Row>(
     const [json, last] = await db.get<[string, number]>(sql`
       select '[' || coalesce(group_concat(item), '') || ']', max(position) from (
         select rowid as position, ${row} as item from ${table}
-        where rowid > ${after} order by rowid limit ${BATCH_SIZE})`);
+        where rowid > ${after} order by rowid limit ${READ_BATCH})`);
     const batch = JSON.parse(json) as Row[];
     rows.push(...batch);
     await onRows?.(batch.length);
-    if (batch.length < BATCH_SIZE) return rows;
+    if (batch.length < READ_BATCH) return rows;
     after = last;
   }
 }

@@ -1,4 +1,4 @@
-import type { Bytes } from '../bytes';
+import { joinBytes, type Bytes } from '../bytes';
 import { cancelOrphans } from '../merge/merge';
 import type { Dataset, Instant } from '../model';
 import type { Zone } from '../moment';
@@ -77,7 +77,10 @@ export async function writeBackup(
   { sha256, zone, onProgress = unwatched }: BackupTools,
 ): Promise<Bytes> {
   const json = await paced(encodeRestorable(dataset, zone), share(onProgress, 0, 0.9));
-  const file = await seal(json, createdAt, sha256, share(onProgress, 0.9, 1));
+  await onProgress(0.9);
+  const pieces = await seal(json, createdAt, sha256);
+  await onProgress(0.95);
+  const file = await paced(joinBytes(pieces), share(onProgress, 0.95, 1));
   if (file.length > MAX_BACKUP_BYTES) {
     throw new RuleError('No backup was made: it would be over the 200 MB that can be restored.');
   }

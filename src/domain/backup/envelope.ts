@@ -1,11 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-import { joinBytes, utf8, type Bytes } from '../bytes';
+import { utf8, type Bytes } from '../bytes';
 import { instantText } from '../days';
 import type { Instant } from '../model';
-import { share, type OnProgress } from '../progress';
+import type { OnProgress } from '../progress';
 import { RuleError } from '../rule-error';
-import { paced } from '../work';
 import { canonicalJson } from './canonical-json';
 import { BACKUP_FORMAT, BACKUP_VERSION, REFUSALS, type Sha256 } from './format';
 import { parseObject, type JsonObject } from './parse-object';
@@ -28,13 +27,8 @@ function headerJson({ createdAt, format, schemaVersion, sha256 }: JsonObject): s
   return canonicalJson({ createdAt, format, schemaVersion, sha256 });
 }
 
-/** Wraps the canonical JSON of `data` in the header and its two hashes. */
-export async function seal(
-  dataJson: Bytes,
-  createdAt: Instant,
-  hash: Sha256,
-  onProgress: OnProgress,
-): Promise<Bytes> {
+/** Wraps the canonical JSON of `data` in the header and its two hashes: a file, in pieces. */
+export async function seal(dataJson: Bytes, createdAt: Instant, hash: Sha256): Promise<Bytes[]> {
   const header = {
     format: BACKUP_FORMAT,
     schemaVersion: BACKUP_VERSION,
@@ -43,8 +37,7 @@ export async function seal(
   };
   const headerSha256 = await hash(utf8(headerJson(header)));
   const opening = `${JSON.stringify({ ...header, headerSha256 }).slice(0, -1)},"data":`;
-  await onProgress(0.5);
-  return paced(joinBytes([utf8(opening), dataJson, utf8(OWN_ENDING)]), share(onProgress, 0.5, 1));
+  return [utf8(opening), dataJson, utf8(OWN_ENDING)];
 }
 
 /**
@@ -61,13 +54,14 @@ async function unsealUntouched(
   const end = file.length - OWN_ENDING.length;
   if (header?.format !== BACKUP_FORMAT || header.schemaVersion !== BACKUP_VERSION) return null;
   if (String.fromCharCode(...file.subarray(end)) !== OWN_ENDING) return null;
-  const json = file.slice(opening![0].length, end);
+  const start = opening![0].length;
+  const json = file.slice(start, end);
   await onProgress(0.5);
   const intact =
     header.sha256 === (await hash(json)) &&
     header.headerSha256 === (await hash(utf8(headerJson(header))));
   await onProgress(1);
-  const portions = portionsOf(json);
+  const portions = portionsOf(file.subarray(start, end));
   return intact ? { schemaVersion: BACKUP_VERSION, createdAt: header.createdAt, portions } : null;
 }
 

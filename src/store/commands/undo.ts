@@ -4,10 +4,10 @@ import { readBackup } from '@/domain/backup/backup-file';
 import { standingOf } from '@/domain/backup/backup-log';
 import { encodeData } from '@/domain/backup/encode';
 import { seal } from '@/domain/backup/envelope';
-import { joinBytes } from '@/domain/bytes';
+import { joinBytes, type Bytes } from '@/domain/bytes';
 import type { Dataset, Instant } from '@/domain/model';
 import type { Moment, Zone } from '@/domain/moment';
-import { share, type OnProgress } from '@/domain/progress';
+import { counter, share, type OnProgress } from '@/domain/progress';
 import { paced } from '@/domain/work';
 import { sha256 } from '@/platform/hash';
 
@@ -27,10 +27,14 @@ const COPIES_KEPT = 5;
 const PART_BYTES = 250_000;
 
 /** A part is stored as text, so it may not end inside a character. */
-function partEnd(file: Uint8Array, start: number): number {
-  let end = start + PART_BYTES;
-  while ((file[end] ?? 0) >> 6 === 0b10) end++;
-  return end;
+function* partsOf(pieces: Bytes[]): Generator<Bytes> {
+  for (const piece of pieces) {
+    for (let start = 0, end = 0; start < piece.length; start = end) {
+      end = start + PART_BYTES;
+      while ((piece[end] ?? 0) >> 6 === 0b10) end++;
+      yield piece.slice(start, end);
+    }
+  }
 }
 
 /**
@@ -44,7 +48,8 @@ export async function keepCopy(
   onProgress: OnProgress,
 ): Promise<number> {
   const json = await paced(encodeData(data), share(onProgress, 0, 0.5));
-  const file = await seal(json, createdAt, sha256, share(onProgress, 0.5, 0.6));
+  await onProgress(0.5);
+  const pieces = await seal(json, createdAt, sha256);
   await tx.delete(undoCopies).where(sql`
     id not in (select id from undo_copies order by id desc limit ${COPIES_KEPT - 1})`);
   const summary: CopySummary = {
@@ -54,11 +59,11 @@ export async function keepCopy(
     standing: standingOf(await getBackupLog(tx)),
   };
   const [copy] = await tx.insert(undoCopies).values({ createdAt, summary }).returning();
-  for (let start = 0; start < file.length; start = partEnd(file, start)) {
-    const part = file.slice(start, partEnd(file, start));
+  const onStored = counter(share(onProgress, 0.6, 1), json.length);
+  for (const part of partsOf(pieces)) {
     await tx.run(sql`
       insert into undo_copy_parts (copyId, content) values (${copy!.id}, cast(${part} as text))`);
-    await onProgress(0.6 + (0.4 * start) / file.length);
+    await onStored(part.length);
   }
   return copy!.id;
 }
