@@ -41,6 +41,11 @@ describe('a large file, which is parsed in portions,', () => {
   const SEAMS = ['},{', '},{"id":"', '}],"wears":[{', '🌿},{'];
   const large = sampleData({ fragrances: 300, wears: 600 });
 
+  test('is canonical across the batches that it was written in', async () => {
+    const file = await write(large);
+    expect(file.endsWith(`"data":${canonicalize(JSON.parse(file).data)}}\n`)).toBe(true);
+  });
+
   test('is never parsed whole', async () => {
     const file = await write(large);
     const parse = jest.spyOn(JSON, 'parse');
@@ -207,6 +212,7 @@ describe('a well-hashed file with inconsistent records', () => {
     [/Fragrance Philosykos .*, house: Enter the house/, (f) => (f.fragrances[0].house = ' ')],
     [/Wear layer .*, sprays: Sprays must be/, (f) => (f.wearLayers[0].sprays = 51)],
     [/wornAt: Not an ISO/, (f) => (f.wears[0].wornAt = '2026-02-30T08:00:00Z')],
+    [/fragranceId: Not a UUID/, (f) => (f.deduction.fragranceId += '0')],
     [/deltaMl: /, (f) => (f.deduction.deltaMl = '-0.4')],
     [/“wears”: It is missing/, (f) => delete f.file.wears],
     [/Fragrance, id: It is missing/, (f) => f.fragrances.push(null)],

@@ -40,10 +40,13 @@ export function byRule<Value>(rule: z.ZodType<Value>): Reader<Value> {
   };
 }
 
-const UUID = /^[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-[\da-f]{4}-[\da-f]{12}$/i;
+/** Spelled out, since counted repeats and a case flag make a match several times slower. */
+const UUID = new RegExp('^xxxxxxxx-xxxx-xxxx-xxxx-xxxxxxxxxxxx$'.replace(/x/g, '[0-9a-f]'));
 
-export const id: Reader<string> = (value) =>
-  typeof value === 'string' && UUID.test(value) ? value.toLowerCase() : refuse('Not a UUID.');
+export const id: Reader<string> = (value) => {
+  const lower = typeof value === 'string' ? value.toLowerCase() : '';
+  return UUID.test(lower) ? lower : refuse('Not a UUID.');
+};
 
 /** A balance has no limit, so neither has a correction. This only keeps sums exact. */
 const MAX_ML = 10_000_000;
