@@ -2,9 +2,9 @@ import { utf8 } from '@/domain/bytes';
 import { textSummary } from '@/domain/export/summary';
 import type { Formatter } from '@/domain/format';
 import type { Day } from '@/domain/model';
+import type { OnProgress } from '@/domain/progress';
 import { paced } from '@/domain/work';
 import type { OutgoingFile } from '@/platform/file-types';
-import { takingTurns } from '@/platform/turns';
 import {
   readExportedFragrances,
   readExportedWears,
@@ -24,11 +24,11 @@ export async function buildExport(
   store: Store,
   kind: ExportKind,
   { today, together, format }: ExportOptions,
+  onProgress?: OnProgress,
 ): Promise<OutgoingFile> {
-  const pause = takingTurns();
   if (kind === 'summary') {
     const facts = await store.read((db) => readSummaryFacts(db, { today, together }));
-    const bytes = utf8(await paced(textSummary(facts, format), pause));
+    const bytes = utf8(await paced(textSummary(facts, format), onProgress));
     return { name: `fragrance-summary-${today}.txt`, mimeType: 'text/plain', bytes };
   }
   // Loaded here, to keep the CSV library out of start-up.
@@ -37,5 +37,9 @@ export async function buildExport(
     kind === 'fragrances'
       ? fragrancesCsv(await store.read(readExportedFragrances))
       : wearsCsv(await store.read(readExportedWears));
-  return { name: `${kind}-${today}.csv`, mimeType: 'text/csv', bytes: await paced(writing, pause) };
+  return {
+    name: `${kind}-${today}.csv`,
+    mimeType: 'text/csv',
+    bytes: await paced(writing, onProgress),
+  };
 }

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useGoBack } from '@/features/shell/use-go-back';
 import { shareFile } from '@/platform/files';
 import { nextPaint } from '@/platform/next-paint';
+import { takingTurns } from '@/platform/turns';
 import { useToday } from '@/platform/use-clock';
 import { getTotals } from '@/store/queries/totals';
 import { useFormat, useSettings } from '@/store/settings-provider';
@@ -39,7 +40,7 @@ export function ExportScreen(): ReactElement {
 
   async function share(kind: ExportKind): Promise<Outcome> {
     await nextPaint();
-    const file = await buildExport(store, kind, options);
+    const file = await buildExport(store, kind, options, takingTurns());
     await shareFile(file);
     return { name: file.name };
   }

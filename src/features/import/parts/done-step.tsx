@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { draftOf, filledSheets } from '@/domain/import/draft';
 import { paced } from '@/domain/work';
+import { JobProgress } from '@/features/backup/job-progress';
 import { UndoableResult } from '@/features/backup/undoable-result';
 import { useLongJob } from '@/features/backup/use-long-job';
 import type { ImportOutcome } from '@/store/commands/import';
@@ -61,6 +62,7 @@ export function DoneStep({ opened, outcome, onOpen, onPick, onBack }: Props): Re
         lines={[...(added ? [`${added} added`] : []), ...otherRows(tally, format)]}
         onUndone={() => setUndone(true)}
       />
+      {job.progress && <JobProgress {...job.progress} />}
       {job.failure ? <Notice tone="error" message={job.failure} /> : null}
       <Column gap="xs">
         <SectionHeading title="Import more" />
