@@ -70,7 +70,6 @@ function PresentSheet(props: SheetProps): ReactElement {
         onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
       >
         <Box style={[styles.frame, { maxHeight: frame }]}>
-          {' '}
           <BottomSheet
             ref={sheet}
             // Unclipped, or a browser would scroll the column to a field that is focused mid-slide.

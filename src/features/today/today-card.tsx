@@ -6,6 +6,7 @@ import { useClock, useToday } from '@/platform/use-clock';
 import { rememberOnDevice } from '@/store/commands/device-state';
 import type { UndoneWear } from '@/store/commands/undo-wear';
 import { COLLAPSED_KEY, getToday, type Today, type TodayWear } from '@/store/queries/today';
+import { caughtUp } from '@/store/query-cache';
 import { useCommands } from '@/store/use-commands';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Card } from '@/ui/layout';
@@ -64,6 +65,7 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
 
   async function showOnceSaved(id: string, saving: Promise<boolean>): Promise<void> {
     if (!(await saving)) return;
+    await caughtUp();
     setUndone(undefined);
     setLoggedId(id);
   }
