@@ -77,8 +77,8 @@ test('a screen whose query fails says so, and can be tried again', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   await renderApp('/settings');
   await screen.findByText('Occasions');
-  failStatement(1, { matching: /from "occasions"/ });
-  await press('Occasions');
+  failStatement(1, { matching: /from "undo_copies"/ });
+  await press(/^Backup & Restore/);
   await screen.findByText('Something went wrong');
   await press('Try again');
   expect(await screen.findByRole('tab', { name: 'Collection' })).toBeOnTheScreen();
