@@ -99,10 +99,13 @@ export async function previewRestore(
   file: Uint8Array,
   onProgress: OnProgress,
 ): Promise<RestorePreview> {
-  const backup = await readBackup(file, { sha256, zone, onProgress: share(onProgress, 0, 0.5) });
-  const snapshot = await store.read((db) => readSnapshot(db, share(onProgress, 0.5, 0.75)));
+  // SQLite reads on a thread of its own while the file is checked.
+  const [backup, snapshot] = await Promise.all([
+    readBackup(file, { sha256, zone, onProgress: share(onProgress, 0, 0.7) }),
+    store.read((db) => readSnapshot(db)),
+  ]);
   const { deleted } = KEEP_EVERYTHING;
-  const plan = await planAgain({ snapshot, backup }, deleted, share(onProgress, 0.75, 0.95));
+  const plan = await planAgain({ snapshot, backup }, deleted, share(onProgress, 0.7, 0.95));
   return paced(restorePreview(backup, snapshot, plan), share(onProgress, 0.95, 1));
 }
 
