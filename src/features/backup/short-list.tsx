@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
+import { Box } from '@/ui/host';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
@@ -19,7 +20,7 @@ export function ShortList<Item>({ items, renderItem }: Props<Item>): ReactElemen
   const [limit, setLimit] = useState(FIRST_ROWS);
   const hidden = items.length - limit;
   return (
-    <View>
+    <Box>
       {items.slice(0, limit).map(renderItem)}
       {hidden > 0 && (
         <Button
@@ -34,7 +35,7 @@ export function ShortList<Item>({ items, renderItem }: Props<Item>): ReactElemen
           style={styles.more}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { useGoBack } from '@/features/shell/use-go-back';
 import { shareFile } from '@/platform/files';
@@ -13,6 +13,7 @@ import { useStore } from '@/store/store-provider';
 import { useLiveQuery } from '@/store/use-live-query';
 import { Button } from '@/ui/button';
 import { IconDisc } from '@/ui/empty-state';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -80,7 +81,7 @@ export function ExportScreen(): ReactElement {
       <Text preset="callout" tone="secondary">
         Each file is made on this device, and goes only where you send it.
       </Text>
-      <View>
+      <Box>
         {files.map(({ kind, label, icon, detail }, index) => (
           <Fragment key={kind}>
             {index > 0 && <Divider />}
@@ -101,7 +102,7 @@ export function ExportScreen(): ReactElement {
             />
           </Fragment>
         ))}
-      </View>
+      </Box>
       {outcome === 'failed' ? (
         <Notice
           tone="error"
@@ -111,7 +112,7 @@ export function ExportScreen(): ReactElement {
       ) : (
         outcome && <Notice tone="success" title="File created" message={outcome.name} />
       )}
-      <View>
+      <Box>
         <Text preset="meta">
           An export leaves out the amount ledger. To keep everything, or to move to another device,
           make a backup.
@@ -123,7 +124,7 @@ export function ExportScreen(): ReactElement {
             onPress={() => router.push('/settings/backup')}
           />
         </Row>
-      </View>
+      </Box>
     </Screen>
   );
 }

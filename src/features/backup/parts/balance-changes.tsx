@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { fillFraction } from '@/domain/amounts';
 import { FORMAT_LABELS, fullName } from '@/domain/labels';
 import type { BalanceChange } from '@/domain/merge/balances';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { SectionHeading } from '@/ui/section-heading';
@@ -40,7 +40,7 @@ export function BalanceChanges({ changes, aside }: Props): ReactElement {
         <Text preset="name" style={styles.name}>
           {fragrance.name}
         </Text>
-        <View style={styles.figures}>
+        <Box style={styles.figures}>
           <Text preset="callout" tone="secondary" tabular>
             {format.figure(before)}
           </Text>
@@ -48,7 +48,7 @@ export function BalanceChanges({ changes, aside }: Props): ReactElement {
           <Text preset="amount" strong>
             {format.volume(after.balance)}
           </Text>
-        </View>
+        </Box>
       </Row>
     );
   }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ENTITIES, type Differences, type Entity } from '@/domain/merge/differences';
 import type { Dataset } from '@/domain/model';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
@@ -39,7 +39,7 @@ export function CountsTable({ data, differences }: Props): ReactElement {
     const counts = [countOf(data, entity), added.length, edited.length];
     const [total, fresh, conflicting] = counts.map((count) => format.number(count));
     return (
-      <View
+      <Box
         key={entity}
         accessible
         role="group"
@@ -49,7 +49,7 @@ export function CountsTable({ data, differences }: Props): ReactElement {
         <Text preset="callout" style={styles.label}>
           {LABELS[entity]}
         </Text>
-        <View style={styles.cells}>
+        <Box style={styles.cells}>
           {counts.map((count, column) => (
             <Text
               key={COLUMNS[column]}
@@ -63,27 +63,27 @@ export function CountsTable({ data, differences }: Props): ReactElement {
               {format.number(count)}
             </Text>
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
     );
   }
 
   return (
-    <View>
-      <View style={styles.row}>
+    <Box>
+      <Box style={styles.row}>
         <Text preset="overline" heading={2} style={styles.label}>
           Records
         </Text>
-        <View aria-hidden style={styles.cells}>
+        <Box aria-hidden style={styles.cells}>
           {COLUMNS.map((title, column) => (
             <Text key={title} preset="meta" align="right" style={{ flex: COLUMN_WIDTHS[column] }}>
               {title}
             </Text>
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {ENTITIES.map(renderRow)}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconDisc } from '@/ui/empty-state';
+import { Box } from '@/ui/host';
 import type { IconName } from '@/ui/icon';
 import { Card, Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -20,20 +21,20 @@ export function StatusCard({ icon, title, detail, facts }: Props): ReactElement 
       <Column>
         <Row gap="md">
           <IconDisc icon={icon} />
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text preset="heading" heading={2}>
               {title}
             </Text>
             <Text preset="meta">{detail}</Text>
-          </View>
+          </Box>
         </Row>
         <Divider />
         <Row gap="md">
           {facts.map(({ label, value }) => (
-            <View key={label} accessible style={styles.fact}>
+            <Box key={label} accessible style={styles.fact}>
               <Text preset="meta">{label}</Text>
               <Text preset="amount">{value}</Text>
-            </View>
+            </Box>
           ))}
         </Row>
       </Column>

@@ -22,7 +22,9 @@ import { SORT_LABELS } from './sorts';
 import type { Selection } from './use-selection';
 
 interface Props {
-  filter: CollectionFilter;
+  narrowed: boolean;
+  /** While choosing rows: what Select all takes. */
+  selectable: CollectionFilter | undefined;
   applied: AppliedFilter[];
   sort: ShelfSort;
   counts: CollectionCounts | undefined;
@@ -31,7 +33,8 @@ interface Props {
 }
 
 export function ShelfHeader({
-  filter,
+  narrowed,
+  selectable,
   applied,
   sort,
   counts,
@@ -40,11 +43,10 @@ export function ShelfHeader({
 }: Props): ReactElement {
   const store = useStore();
   const format = useFormat();
-  const narrowed = filter.search !== '' || applied.length > 0;
   const share =
     counts && counts.matching !== counts.all ? `${format.number(counts.matching)} of ` : '';
 
-  async function selectAll(): Promise<void> {
+  async function selectAll(filter: CollectionFilter): Promise<void> {
     const matching = await store.read((db) => listMatchingIds(db, filter));
     selection.add(matching);
   }
@@ -65,12 +67,12 @@ export function ShelfHeader({
         <Text preset="meta" role="status">
           {counts ? share + format.count(counts.all, 'fragrance') : ' '}
         </Text>
-        {selection.ids ? (
+        {selectable ? (
           <Button
             variant="text"
             small
             label="Select all"
-            onPress={selectAll}
+            onPress={() => selectAll(selectable)}
             style={styles.selectAll}
           />
         ) : (

@@ -92,7 +92,8 @@ export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
         onOpen={onOpen}
         header={
           <ShelfHeader
-            filter={filter}
+            narrowed={search !== '' || applied.length > 0}
+            selectable={selection.ids ? filter : undefined}
             applied={applied}
             sort={shelf.shownSort}
             counts={shelf.counts}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { excerpt } from '@/domain/import/problems';
 import { ROLE_LABELS, type Role } from '@/domain/import/roles';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -41,16 +41,16 @@ export function ColumnRow({
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text>{name}</Text>
         <Text preset="meta">{sampleLine(column)}</Text>
-      </View>
-      <View style={[styles.pill, role ? styles.used : styles.unused]}>
+      </Box>
+      <Box style={[styles.pill, role ? styles.used : styles.unused]}>
         <Text preset="chip" tone={role ? 'accent' : 'secondary'} strong={!!role}>
           {role ? ROLE_LABELS[role] : 'Use as'}
         </Text>
         <Icon name="down" size={14} tone={role ? 'accent' : 'secondary'} />
-      </View>
+      </Box>
     </Touchable>
   );
 }

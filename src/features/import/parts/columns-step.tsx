@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { ImportDraft } from '@/domain/import/draft';
 import { guessLayout } from '@/domain/import/guess-layout';
@@ -7,6 +6,7 @@ import { layoutGap, withRole } from '@/domain/import/roles';
 import { columnName, columnTexts } from '@/domain/import/table';
 import { optionsOf } from '@/domain/options';
 import { Button } from '@/ui/button';
+import { Box } from '@/ui/host';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -54,11 +54,11 @@ export function ColumnsStep({ opened, onChange, onPreview, onBack }: Props): Rea
     return (
       <Column gap="xs">
         <SectionHeading title={title} aside={aside} />
-        <View>
+        <Box>
           {shown.map((column) => (
             <ColumnRow key={column.index} column={column} onPress={() => setChosen(column)} />
           ))}
-        </View>
+        </Box>
       </Column>
     );
   }

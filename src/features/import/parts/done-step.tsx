@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { draftOf, filledSheets } from '@/domain/import/draft';
 import { paced } from '@/domain/work';
@@ -10,6 +9,7 @@ import { useLongJob } from '@/features/backup/use-long-job';
 import type { ImportOutcome } from '@/store/commands/import';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
+import { Box } from '@/ui/host';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
@@ -66,7 +66,7 @@ export function DoneStep({ opened, outcome, onOpen, onPick, onBack }: Props): Re
       {job.failure ? <Notice tone="error" message={job.failure} /> : null}
       <Column gap="xs">
         <SectionHeading title="Import more" />
-        <View>
+        <Box>
           {otherSheets.map((sheet) => (
             <ListRow
               key={sheet.name}
@@ -77,7 +77,7 @@ export function DoneStep({ opened, outcome, onOpen, onPick, onBack }: Props): Re
             />
           ))}
           <ListRow icon="folder" label="Another file or list" onPress={onPick} />
-        </View>
+        </Box>
       </Column>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { draftOf, filledSheets } from '@/domain/import/draft';
 import { ENCODING_LABELS } from '@/domain/import/files/encoding';
@@ -11,6 +11,7 @@ import { JobProgress } from '@/features/backup/job-progress';
 import { useLongJob } from '@/features/backup/use-long-job';
 import { useFormat } from '@/store/settings-provider';
 import { IconDisc } from '@/ui/empty-state';
+import { Box } from '@/ui/host';
 import { Card, Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { MenuSheet } from '@/ui/menu-sheet';
@@ -52,12 +53,12 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
       <Card style={styles.card}>
         <Row gap="md" wrap={false} style={styles.file}>
           <IconDisc icon={file ? 'spreadsheet' : 'paste'} />
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text preset="name">{file?.name ?? 'Pasted list'}</Text>
             <Text preset="meta">
               {format.count(draft.table.rows.filter(({ aside }) => !aside).length, 'row')}
             </Text>
-          </View>
+          </Box>
         </Row>
         <Divider />
         {sheets.length > 1 && (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ImportPlan } from '@/domain/import/plan';
 import { scentLabel } from '@/domain/import/plan-wears';
@@ -8,6 +8,7 @@ import { fullName } from '@/domain/labels';
 import { FragrancePicker } from '@/features/wears/fragrance-picker';
 import { useFormat } from '@/store/settings-provider';
 import { Button } from '@/ui/button';
+import { Box } from '@/ui/host';
 import { Column, Divider, Row } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
@@ -119,7 +120,7 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
         rowHeight={size.diaryRow}
         header={header}
         renderItem={(name) => (
-          <View style={styles.row}>
+          <Box style={styles.row}>
             <ListRow
               label={scentLabel(name.scent)}
               detail={outcome(name)}
@@ -127,7 +128,7 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
               onPress={() => setChoosing(name)}
             />
             <Divider />
-          </View>
+          </Box>
         )}
       />
       <MenuSheet

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { JobProgress } from '@/features/backup/job-progress';
@@ -7,6 +7,7 @@ import { useLongJob } from '@/features/backup/use-long-job';
 import { pickFile } from '@/platform/files';
 import { useCommands } from '@/store/use-commands';
 import { Button } from '@/ui/button';
+import { Box } from '@/ui/host';
 import { Icon, type IconName } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -82,12 +83,12 @@ export function PickStep({ onOpen, onPaste, onBack }: Props): ReactElement {
         {POINTS.map(({ icon, title, text }) => (
           <Row key={title} gap="lg" wrap={false} style={styles.point}>
             <Icon name={icon} size={22} tone="accent" />
-            <View style={styles.words}>
+            <Box style={styles.words}>
               <Text preset="name">{title}</Text>
               <Text preset="callout" tone="secondary">
                 {text}
               </Text>
-            </View>
+            </Box>
           </Row>
         ))}
       </Column>

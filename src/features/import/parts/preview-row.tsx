@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { FragranceRow } from '@/domain/import/fragrance-rows';
 import { detailsOf, type PlannedWear } from '@/domain/import/plan';
@@ -8,6 +7,7 @@ import { FragranceVessel } from '@/features/collection/fragrance-vessel';
 import { WearNames } from '@/features/wears/wear-names';
 import { totalSprays } from '@/features/wears/wear-words';
 import { useFormat } from '@/store/settings-provider';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
@@ -37,10 +37,10 @@ function Frame({ leading, trailing, onPress, children }: FrameProps): ReactEleme
       style={styles.row}
     >
       {leading}
-      <View style={styles.body}>
-        <View style={styles.words}>{children}</View>
-        <View style={styles.trailing}>{trailing}</View>
-      </View>
+      <Box style={styles.body}>
+        <Box style={styles.words}>{children}</Box>
+        <Box style={styles.trailing}>{trailing}</Box>
+      </Box>
     </Touchable>
   );
 }
@@ -91,9 +91,9 @@ function NewWear({ wear, onPress }: { wear: PlannedWear; onPress: () => void }):
   const format = useFormat();
   const { day, layers, occasion, rating, longevityHours } = wear;
   const stars = rating && (
-    <View role="img" aria-label={`${rating} of 5 stars`}>
+    <Box role="img" aria-label={`${rating} of 5 stars`}>
       <Stars value={rating} />
-    </View>
+    </Box>
   );
   return (
     <Frame onPress={onPress} trailing={stars}>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ImportPlan, Tally } from '@/domain/import/plan';
 import type { Answers } from '@/domain/import/questions';
 import { useFormat } from '@/store/settings-provider';
 import { ChipGroup } from '@/ui/chip-group';
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -86,7 +87,7 @@ export function PreviewSummary({
   );
   return (
     <>
-      <View>
+      <Box>
         {tally.wears + tally.fragrances === 0 ? (
           <Text preset="heading">
             {tally.completed ? 'No new fragrances' : 'Nothing new to import'}
@@ -98,7 +99,7 @@ export function PreviewSummary({
           />
         )}
         {others ? <Text preset="meta">{others}</Text> : null}
-      </View>
+      </Box>
       {questions.length > 0 && (
         <Card>
           <Column gap="margin">

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/ui/host';
 import { Icon } from '@/ui/icon';
+import { Path, Rect, Svg } from '@/ui/svg';
 import { useColors } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { Vessel } from '@/ui/vessel';
@@ -14,7 +15,7 @@ const WRITING = 'M8 28h16M39 28h15M69 28h7M8 46h12M39 46h11M69 46h5M8 64h17M39 6
 export function SheetPicture(): ReactElement {
   const colors = useColors();
   return (
-    <View aria-hidden style={styles.picture}>
+    <Box aria-hidden style={styles.picture}>
       <Svg width={84} height={74} fill="none">
         <Path d="M1 19V9a8 8 0 0 1 8-8h66a8 8 0 0 1 8 8v10Z" fill={colors.selected} />
         <Path d={GRID} stroke={colors.border} />
@@ -22,12 +23,12 @@ export function SheetPicture(): ReactElement {
         <Path d={WRITING} stroke={colors.liquid} strokeWidth={2.5} strokeLinecap="round" />
       </Svg>
       <Icon name="arrowRight" tone="outline" />
-      <View style={styles.shelf}>
+      <Box style={styles.shelf}>
         <Vessel format="bottle" level={0.8} height={76} />
         <Vessel format="decant" level={0.55} height={60} />
         <Vessel format="sample" level={0.9} height={48} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
