@@ -3,6 +3,7 @@ import { sampleData } from '@test/sample-data';
 import { button, tab } from './support/controls';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
+import { PHONE } from './support/viewports';
 import { wearRows } from './support/wear-steps';
 
 const NOW = Date.parse('2025-10-17T20:15:00Z');
@@ -63,7 +64,7 @@ test('rows stay under the finger while earlier ones are dropped and read again',
 test('far down, the log keeps its place through a change, and its tab leads to the top', async ({
   page,
 }) => {
-  await travel(page, 420, STEP);
+  await travel(page, 620, STEP);
   const [first] = await rowsInView(page);
 
   await tab(page, 'Collection').click();
@@ -76,4 +77,42 @@ test('far down, the log keeps its place through a change, and its tab leads to t
   await tab(page, 'Wear Log').click();
   await expect(button(page, 'October 2025')).toBeInViewport();
   await expect.poll(async () => (await rowsInView(page))[0]?.name).toContain('Today');
+});
+
+for (const [way, goUp] of Object.entries({
+  'a jump': (page: Page) => scrollBy(page, -1e6),
+  'the Home key': async (page: Page) => {
+    await wearRows(page)
+      .last()
+      .evaluate((row) => row.focus({ preventScroll: true }));
+    await page.keyboard.press('Home');
+  },
+})) {
+  test(`from far down, ${way} leads to the very top`, async ({ page }) => {
+    await travel(page, 520, STEP);
+    await goUp(page);
+    await expect(button(page, 'October 2025')).toBeInViewport();
+    await page.waitForTimeout(500);
+    await expect(button(page, 'October 2025')).toBeInViewport();
+  });
+}
+
+test('a scrolled list keeps its rows through a rotation', async ({ page }) => {
+  await travel(page, 40, STEP);
+  const before = (await rowsInView(page)).map(({ name }) => name);
+  for (const size of [{ width: PHONE.height, height: PHONE.height }, PHONE]) {
+    await page.setViewportSize(size);
+    await expect
+      .poll(async () => (await rowsInView(page)).map(({ name }) => name))
+      .toContain(before[3]);
+  }
+});
+
+test('the wears of one fragrance start at the top of a log that was scrolled', async ({ page }) => {
+  await travel(page, 40, STEP);
+  await tab(page, 'Collection').click();
+  await page.getByTestId('fragrance-row').first().click();
+  await button(page, 'More actions').click();
+  await button(page, 'Show its wears').click();
+  await expect(button(page, 'October 2025')).toBeInViewport();
 });

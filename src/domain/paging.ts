@@ -27,6 +27,8 @@ export function earlierPage({ offset, limit }: Page): Page {
 
 /** How a list moves its page. A move that leads nowhere is undefined. */
 export interface Paging {
+  /** Changes when the rows are those of another search, filter or order. */
+  view?: string;
   /** Rows come and go above the screen. */
   slides: boolean;
   readLater: (() => void) | undefined;

@@ -49,6 +49,7 @@ export function usePagedQuery<Filter, Row>(
     const moveTo = (next: Page): void => move({ view: shownView!, page: next });
     const atEnd = !answer || answer.result.length < page.limit;
     return {
+      view: shownView,
       slides: isFull(page),
       readLater: atEnd ? undefined : () => moveTo(laterPage(page)),
       readEarlier: page.offset > 0 ? () => moveTo(earlierPage(page)) : undefined,

@@ -1,13 +1,24 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useCallback, useState, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import type { Paging } from '@/domain/paging';
 import { Loading } from './empty-state';
 import { useScreenInsets } from './insets';
+import { onKeys } from './keys';
 import { size, space } from './tokens';
 import { useSettled } from './use-settled';
 
-export type ListRef = LegendListRef;
+export interface ListRef {
+  scrollToTop(): void;
+}
 
 type Tuning<Item> = Pick<LegendListProps<Item>, 'getItemType' | 'itemsAreEqual' | 'testID'>;
 
@@ -30,8 +41,8 @@ interface ListProps<Item> extends Tuning<Item> {
 }
 
 /** Does nothing at the top, where a scroll would still make the list lay itself out again. */
-export function scrollToTop(list: ListRef | null): void {
-  if (list && list.getState().scroll > 0) void list.scrollToOffset({ offset: 0, animated: false });
+function scrollToTop(list: LegendListRef | null, animated: boolean): void {
+  if (list && list.getState().scroll > 0) void list.scrollToOffset({ offset: 0, animated });
 }
 
 const NO_ITEMS: never[] = [];
@@ -47,6 +58,7 @@ export function List<Item>({
   header,
   floatingRoom,
   paging,
+  ref,
   ...rest
 }: ListProps<Item>): ReactElement {
   const paddingBottom = useScreenInsets().bottom + (floatingRoom ? size.floatingRoom : space.lg);
@@ -55,12 +67,28 @@ export function List<Item>({
   const settled = useSettled(items, SETTLE_MS, NO_ITEMS) === items;
   // At the top, new rows fill the window first. Those past it follow, and no page is read ahead.
   const drawDistance = scrolled || settled ? DRAW_DISTANCE : 0;
+  const list = useRef<LegendListRef>(null);
+  const { view, slides, readTop } = paging ?? {};
+  // A first page is shown from its top, whether of a new view or after `readTop`.
+  useLayoutEffect(() => {
+    if (!slides) scrollToTop(list.current, false);
+  }, [view, slides]);
+  // Earlier rows, arriving on the way, would cut an animated scroll short.
+  useImperativeHandle(
+    ref,
+    () => ({ scrollToTop: readTop ?? (() => scrollToTop(list.current, true)) }),
+    [readTop],
+  );
+  // Only a jump gets to the top before the earlier rows do, and it is meant for the real top.
+  const nearTop = (): void =>
+    (list.current!.getState().scroll > 0 ? paging?.readEarlier : readTop)?.();
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => renderItem(item, index),
     [renderItem],
   );
   return (
     <LegendList
+      ref={list}
       data={items ?? NO_ITEMS}
       keyExtractor={keyOf}
       renderItem={renderRow}
@@ -73,14 +101,14 @@ export function List<Item>({
       onEndReachedThreshold={scrolled ? 3 : 0.5}
       onEndReached={paging?.readLater}
       onStartReachedThreshold={3}
-      onStartReached={scrolled ? paging?.readEarlier : undefined}
-      maintainVisibleContentPosition={scrolled && paging?.slides ? true : undefined}
+      onStartReached={nearTop}
+      maintainVisibleContentPosition={scrolled && slides ? true : undefined}
       onScroll={({ nativeEvent }) => {
         const atTop = nativeEvent.contentOffset.y <= 0;
         setScrolled(!atTop);
-        // Only a jump gets here before the earlier rows do, and it is meant for the real top.
-        if (atTop) paging?.readTop?.();
+        if (atTop) readTop?.();
       }}
+      {...(readTop && onKeys({ Home: readTop }))}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}

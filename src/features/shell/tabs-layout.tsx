@@ -2,10 +2,11 @@ import { useRoute } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueriesAwake } from '@/store/use-live-query';
 import { CoveredEdges } from '@/ui/insets';
 import { useWide } from '@/ui/use-wide';
-import { TabBar, TABS } from './parts/tab-bar';
+import { RAIL_WIDTH, TabBar, TABS } from './parts/tab-bar';
 
 const BESIDE_RAIL = { left: 0 };
 const ABOVE_BAR = { bottom: 0 };
@@ -19,12 +20,14 @@ function TabContent({ children }: { children: ReactNode }): ReactElement {
 
 export function TabsLayout(): ReactElement {
   const wide = useWide();
+  const railWidth = RAIL_WIDTH + useSafeAreaInsets().left;
   return (
     <CoveredEdges value={wide ? BESIDE_RAIL : ABOVE_BAR}>
       <Tabs
         tabBar={(props) => <TabBar {...props} rail={wide} />}
         screenLayout={({ children }) => <TabContent>{children}</TabContent>}
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        // Not `tabBarPosition`, which reorders the bar and the screens and so resets every scroll.
+        screenOptions={{ headerShown: false, sceneStyle: { marginLeft: wide ? railWidth : 0 } }}
       >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />

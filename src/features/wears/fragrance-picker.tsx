@@ -13,7 +13,7 @@ import { usePagedQuery } from '@/store/use-paged-query';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Box } from '@/ui/host';
-import { List, scrollToTop, type ListRef } from '@/ui/list';
+import { List } from '@/ui/list';
 import { SearchBar } from '@/ui/search-bar';
 import { Sheet } from '@/ui/sheet';
 import { size, space } from '@/ui/tokens';
@@ -94,16 +94,10 @@ interface ChoicesProps extends Pick<Props, 'exclude' | 'onPick'> {
 function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
   const { run } = useCommands();
   const today = useToday();
-  const list = useRef<ListRef>(null);
   const [search, setSearch] = useState('');
   const filter = { search, sort: 'lastWorn' } as const;
   const { rows, outdated, paging } = usePagedQuery(listCollection, filter);
   const canChoose = ({ id }: FragranceSummary): boolean => !exclude.includes(id);
-
-  function changeSearch(text: string): void {
-    setSearch(text);
-    scrollToTop(list.current);
-  }
 
   // Read afresh, since the rows on screen can be a keystroke behind.
   async function pickFirstMatch(): Promise<void> {
@@ -122,12 +116,11 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
           autoFocus
           placeholder="House or name"
           value={search}
-          onChangeText={changeSearch}
+          onChangeText={setSearch}
           onSubmitEditing={pickFirstMatch}
         />
       </Box>
       <List
-        ref={list}
         items={rows?.filter(canChoose)}
         keyOf={idOf}
         rowHeight={size.collectionRow}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { SHELF_SORTS, type ShelfSort } from '@/store/queries/shelf';
@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { FloatingButton } from '@/ui/floating-button';
 import { IconButton } from '@/ui/icon-button';
-import { scrollToTop, type ListRef } from '@/ui/list';
+import type { ListRef } from '@/ui/list';
 import { MenuSheet } from '@/ui/menu-sheet';
 import { Screen } from '@/ui/screen';
 import { SearchBar, ToolbarButton } from '@/ui/search-bar';
@@ -37,6 +37,7 @@ interface Props {
 export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
   const format = useFormat();
   const list = useRef<ListRef>(null);
+  useScrollToTop(list);
   const [view, setView] = useState<View>({ search: '', filters: NO_FILTERS, sort: savedSort });
   const [sheet, setSheet] = useState<'filter' | 'sort' | null>(null);
   const selection = useSelection();
@@ -47,7 +48,6 @@ export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
 
   function change(part: Partial<View>): void {
     setView((current) => ({ ...current, ...part }));
-    scrollToTop(list.current);
   }
   const changeFilters = (next: Filters): void => change({ filters: next });
   const closeSheet = (): void => setSheet(null);

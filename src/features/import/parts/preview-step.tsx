@@ -8,7 +8,7 @@ import { useLongJob } from '@/features/backup/use-long-job';
 import { importSheet, type ImportOutcome } from '@/store/commands/import';
 import { useFormat } from '@/store/settings-provider';
 import { Column } from '@/ui/layout';
-import { List, scrollToTop, type ListRef } from '@/ui/list';
+import { List, type ListRef } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { size, space } from '@/ui/tokens';
@@ -78,7 +78,7 @@ export function PreviewStep({
   async function importRows(): Promise<void> {
     if (tally?.unanswered) {
       setInsisting(true);
-      return scrollToTop(list.current);
+      return list.current?.scrollToTop();
     }
     const outcome = await job.run('Importing…', (store, onProgress) =>
       importSheet(store, draft, { changedLevels, previewed: preview ?? undefined, onProgress }),

@@ -20,6 +20,8 @@ export const TABS: readonly TabName[] = [
   { name: 'settings', label: 'Settings', icon: 'settings' },
 ];
 
+export const RAIL_WIDTH = 88;
+
 export function TabBar({
   state,
   emitter,
@@ -103,7 +105,15 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  rail: { backgroundColor: colors.surface, borderRightWidth: 1, borderColor: colors.hairline },
+  rail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.surface,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+  },
   tab: {
     alignItems: 'center',
     gap: 2,
@@ -112,7 +122,7 @@ const useStyles = makeStyles((colors) => ({
     outlineOffset: -4,
   },
   barTab: { flex: 1 },
-  railTab: { minWidth: 87, paddingVertical: 10, paddingHorizontal: space.xs },
+  railTab: { width: RAIL_WIDTH - 1, paddingVertical: 10, paddingHorizontal: space.xs },
   pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
   current: { backgroundColor: colors.selected },
   // Four labels share 320 pt, so they grow less than other text, as the systems' own do.

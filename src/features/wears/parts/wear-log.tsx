@@ -7,7 +7,7 @@ import { useToday } from '@/platform/use-clock';
 import { listDiary } from '@/store/queries/diary';
 import { usePagedQuery } from '@/store/use-paged-query';
 import { FloatingButton } from '@/ui/floating-button';
-import { List, scrollToTop, type ListRef } from '@/ui/list';
+import { List, type ListRef } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { SearchBar, ToolbarButton } from '@/ui/search-bar';
 import { size } from '@/ui/tokens';
@@ -47,17 +47,11 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
     withGaps: !narrowed,
   });
 
-  function changeSearch(text: string): void {
-    setSearch(text);
-    scrollToTop(list.current);
-  }
-
   function changeFilters(next: LogFilters): void {
     setOwnFilters(next);
     if (next.fragranceId !== fragranceId)
       router.setParams({ fragranceId: next.fragranceId ?? undefined });
     setJumpedTo(null);
-    scrollToTop(list.current);
   }
 
   function jump(day: Day): void {
@@ -82,7 +76,7 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
       scroll={false}
       toolbar={
         <>
-          <SearchBar placeholder="Names and notes" value={search} onChangeText={changeSearch}>
+          <SearchBar placeholder="Names and notes" value={search} onChangeText={setSearch}>
             <ToolbarButton
               icon="filter"
               label="Filter"
