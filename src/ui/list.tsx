@@ -101,7 +101,8 @@ export function List<Item>({
       onEndReachedThreshold={scrolled ? 3 : 0.5}
       onEndReached={paging?.readLater}
       onStartReachedThreshold={3}
-      onStartReached={nearTop}
+      // Only where there are earlier rows: reaching the start holds back the next report of the end.
+      onStartReached={readTop && nearTop}
       maintainVisibleContentPosition={scrolled && slides ? true : undefined}
       onScroll={({ nativeEvent }) => {
         const atTop = nativeEvent.contentOffset.y <= 0;
