@@ -9,7 +9,7 @@ import type { Page } from '@/domain/paging';
 import type { Db } from '../driver';
 import { fragrances, ledgerEntries, wearLayers, wears } from '../schema';
 import { readChain } from './chain';
-import { fragranceSummary, type FragranceSummary } from './summary';
+import { balance, fragranceSummary, type FragranceSummary } from './summary';
 
 const reversals = alias(ledgerEntries, 'reversals');
 
@@ -45,7 +45,8 @@ export async function listLedger(db: Db, fragranceId: string, page: Page): Promi
   const [entries, [current, rowsAbove, changeAbove]] = await Promise.all([
     readEntries(db, later, page),
     db.get<[Amount, number, Amount]>(sql`
-      select (select total(delta) from ${ledgerEntries} where ${own}), count(*), total(change) from (
+      select (select ${balance} from ${fragrances} where id = ${fragranceId}), count(*), total(change)
+      from (
         select iif(${superseded}, 0, ${ledgerEntries.delta}) as change
         from ${ledgerEntries} left join ledger_entries reversals on ${isReversal}
         where ${later} order by ${newestFirst} limit ${page.offset})`),
