@@ -3,17 +3,20 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 const TESTS = ['**/*.test.{ts,tsx}'];
-const LAYERS = ['app', 'features', 'ui', 'store', 'platform', 'domain'];
 
 /** The layers that each layer may import. */
 const MAY_IMPORT = {
-  app: ['features', 'ui', 'store', 'platform', 'domain'],
-  features: ['ui', 'store', 'platform', 'domain'],
-  ui: ['platform', 'domain'],
-  store: ['platform', 'domain'],
-  platform: ['domain'],
-  domain: [],
+  app: ['shell', 'features', 'components', 'ui', 'store', 'platform', 'domain', 'lib'],
+  shell: ['components', 'ui', 'store', 'platform', 'domain', 'lib'],
+  features: ['components', 'ui', 'store', 'platform', 'domain', 'lib'],
+  components: ['ui', 'store', 'platform', 'domain', 'lib'],
+  ui: ['platform', 'domain', 'lib'],
+  store: ['platform', 'domain', 'lib'],
+  platform: ['domain', 'lib'],
+  domain: ['lib'],
+  lib: [],
 };
+const LAYERS = Object.keys(MAY_IMPORT);
 
 /** The packages that only one layer may import. */
 const OWNS = {
@@ -55,9 +58,9 @@ const zones = [
     message: `Only ${layer} imports this package.`,
   })),
   ...features.map((feature) => ({
-    target: ['app', ...allBut(features, feature).map((other) => `features/${other}`)].map(src),
-    from: src(`features/${feature}/parts`),
-    message: "A feature's parts are private to it.",
+    target: allBut(features, feature).map((other) => src(`features/${other}`)),
+    from: src(`features/${feature}`),
+    message: 'No feature imports another. Share through components, or join them in a route.',
   })),
   { target: './src', from: ['./test', './e2e', './bench'], message: 'The app ships no test code.' },
 ];
@@ -111,7 +114,7 @@ const restrictedImports = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.expo', 'ios', 'android', 'test-results', 'src/store/migrations']),
+  globalIgnores(['dist', '.expo', 'ios', 'android', 'test-results', 'src/store/db/migrations']),
   expo,
   {
     files: ['**/*.{js,ts,tsx}'],

@@ -6,7 +6,7 @@ import { addBottle, balance } from './support/fragrance-steps';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 import { TABLET } from './support/viewports';
-import { DAY } from '@/domain/days';
+import { DAY } from '@/domain/time/days';
 
 const section = (page: Page, name: string) => page.getByRole('group', { name });
 const chart = (page: Page) => page.getByRole('slider', { name: /^Wears per/ });

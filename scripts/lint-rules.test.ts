@@ -10,10 +10,10 @@ const CASES = [
   ['domain', 'export const letters = /\\p{L}/v', 'Hermes lacks this'],
   ['domain', 'Date.now()', 'as arguments'],
   ['domain', "import 'react'", 'plain TypeScript'],
-  ['ui', "import '@/store/store'", 'ui may not import store'],
+  ['ui', "import '@/store/db/store'", 'ui may not import store'],
   ['features/wears', "import 'drizzle-orm'", 'Only store imports'],
   ['features/wears', "import('expo-sharing')", 'Only platform imports'],
-  ['features/wears', "import '@/features/shell/parts/themed'", 'private'],
+  ['features/wears', "import '@/shell/themed'", 'private'],
   ['features/wears', "import '@test/sample-data'", 'no test code'],
 ];
 

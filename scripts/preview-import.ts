@@ -4,14 +4,14 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { draftOf, firstDraft, type ImportDraft } from '@/domain/import/draft';
+import { draftOf, firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
 import { openFile, type Source } from '@/domain/import/files/open-file';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
-import { planImport } from '@/domain/import/plan-import';
+import { planImport } from '@/domain/import/plan/plan-import';
 import { fileNote } from '@/domain/import/problems';
-import { reportOf } from '@/domain/import/report';
+import { reportOf } from '@/domain/import/plan/report';
 import { defaultOccasions } from '@/domain/occasions';
-import { paced, type Work } from '@/domain/work';
+import { paced, type Work } from '@/lib/work';
 import { deviceZone, now } from '@/platform/clock';
 
 const USAGE = 'Usage: npm run -s preview-import -- FILE [--sheet NAME] [--encoding NAME]';

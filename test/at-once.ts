@@ -1,4 +1,4 @@
-import type { Work } from '@/domain/work';
+import type { Work } from '@/lib/work';
 
 /** Runs work to its end without a pause. */
 export function atOnce<Result>(work: Work<Result>): Result {

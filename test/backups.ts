@@ -3,9 +3,9 @@ import { createHash } from 'node:crypto';
 import canonicalize from 'canonicalize';
 
 import { readBackup, writeBackup } from '@/domain/backup/backup-file';
-import type { MergeChoices } from '@/domain/merge/plan';
+import type { MergeChoices } from '@/domain/backup/merge/plan';
 import type { Dataset } from '@/domain/model';
-import { mergeBackup } from '@/store/commands/restore';
+import { mergeBackup } from '@/store/backup/restore';
 
 import { namedZone, type TestDevice } from './device';
 

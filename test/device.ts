@@ -1,15 +1,15 @@
-import { instantAtOffset } from '@/domain/days';
+import { instantAtOffset } from '@/domain/time/days';
 import type { FragranceDraft } from '@/domain/fragrances';
 import type { Dataset } from '@/domain/model';
-import type { Zone } from '@/domain/moment';
-import type { WearDraft } from '@/domain/wears';
-import { applyChanges, eraseDataset } from '@/store/apply-changes';
-import { addFragrance } from '@/store/commands/fragrances';
-import type { LevelChoices } from '@/store/commands/wear-change';
-import { logWear } from '@/store/commands/wears';
-import { readDataset } from '@/store/queries/dataset';
-import { getFragrance } from '@/store/queries/fragrance';
-import { DATABASE_NAME, openStore } from '@/store/store';
+import type { Zone } from '@/domain/time/command-context';
+import type { WearDraft } from '@/domain/wears/wears';
+import { applyChanges, eraseDataset } from '@/store/db/apply-changes';
+import { addFragrance } from '@/store/fragrances/commands';
+import type { LevelChoices } from '@/store/wears/wear-change';
+import { logWear } from '@/store/wears/commands';
+import { readDataset } from '@/store/backup/dataset';
+import { getFragrance } from '@/store/fragrances/detail';
+import { DATABASE_NAME, openStore } from '@/store/db/store';
 
 import { seededRandom } from './random';
 

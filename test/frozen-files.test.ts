@@ -3,18 +3,18 @@ import { copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync } fr
 import path from 'node:path';
 
 import { BACKUP_VERSION } from '@/domain/backup/format';
-import { localTime } from '@/domain/days';
+import { localTime } from '@/domain/time/days';
 import type { Dataset } from '@/domain/model';
-import { recordBackup } from '@/store/commands/backup-log';
-import { decant } from '@/store/commands/decant';
-import { deleteFragrance } from '@/store/commands/fragrances';
-import { addCorrection, reverseEntry } from '@/store/commands/ledger';
-import { removeOccasion } from '@/store/commands/occasions';
-import { changeSetting } from '@/store/commands/preferences';
-import { replaceWithBackup } from '@/store/commands/restore';
-import { readUndoCopy } from '@/store/commands/undo';
-import { deleteWear, editWear } from '@/store/commands/wears';
-import { getBackupLog, listUndoCopies } from '@/store/queries/backup';
+import { recordBackup } from '@/store/backup/backup-log';
+import { decant } from '@/store/fragrances/decant';
+import { deleteFragrance } from '@/store/fragrances/commands';
+import { addCorrection, reverseEntry } from '@/store/ledger/commands';
+import { removeOccasion } from '@/store/settings/occasions';
+import { changeSetting } from '@/store/settings/commands';
+import { replaceWithBackup } from '@/store/backup/restore';
+import { readUndoCopy } from '@/store/backup/undo-copies';
+import { deleteWear, editWear } from '@/store/wears/commands';
+import { getBackupLog, listUndoCopies } from '@/store/backup/queries';
 
 import { BACKUP_TIME, backupOf, read, tools, write } from './backups';
 import { DAY, openDevice } from './device';

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { firstDraft, type ImportDraft } from '@/domain/import/draft';
+import { firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
 import { openFile } from '@/domain/import/files/open-file';
-import { planImport } from '@/domain/import/plan-import';
-import { reportOf } from '@/domain/import/report';
+import { planImport } from '@/domain/import/plan/plan-import';
+import { reportOf } from '@/domain/import/plan/report';
 import type { Dataset } from '@/domain/model';
 import { defaultOccasions } from '@/domain/occasions';
 

@@ -1,7 +1,7 @@
 import type { Scope } from '@/domain/insights/period';
-import { chainsOf } from '@/domain/ledger';
+import { chainsOf } from '@/domain/ledger/ledger';
 import type { Dataset, Fragrance, Wear } from '@/domain/model';
-import { compareText, matchKey } from '@/domain/text';
+import { compareText, matchKey } from '@/domain/text/text';
 
 const DAY = 86_400_000;
 const FORMAT_ORDER = ['bottle', 'decant', 'sample'];

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { localTime } from '@/domain/days';
+import { localTime } from '@/domain/time/days';
 import type { Dataset } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
-import { decant } from '@/store/commands/decant';
-import { changeSprayRate, changeTags, deleteFragrance } from '@/store/commands/fragrances';
-import { addCorrection, reverseEntry } from '@/store/commands/ledger';
-import { changeSetting } from '@/store/commands/preferences';
-import { deleteWear, editWear, logWear } from '@/store/commands/wears';
+import { decant } from '@/store/fragrances/decant';
+import { changeSprayRate, changeTags, deleteFragrance } from '@/store/fragrances/commands';
+import { addCorrection, reverseEntry } from '@/store/ledger/commands';
+import { changeSetting } from '@/store/settings/commands';
+import { deleteWear, editWear, logWear } from '@/store/wears/commands';
 
 import { HOUR, wearDraft, type TestDevice } from './device';
 

@@ -1,10 +1,10 @@
-import { correction, measuredLevel, type LedgerHead } from '@/domain/corrections';
-import { DAY } from '@/domain/days';
+import { correction, measuredLevel, type LedgerHead } from '@/domain/ledger/corrections';
+import { DAY } from '@/domain/time/days';
 import { newFragrance } from '@/domain/fragrances';
 import { CONCENTRATIONS, type Dataset, type Fragrance, type LedgerEntry } from '@/domain/model';
-import type { Moment } from '@/domain/moment';
+import type { Moment } from '@/domain/time/command-context';
 import { defaultOccasions } from '@/domain/occasions';
-import { cancelWear, writeWear } from '@/domain/wears';
+import { cancelWear, writeWear } from '@/domain/wears/wears';
 
 import { seededRandom } from './random';
 import { HOUSE_WORDS, KNOWN_SCENTS, NAME_WORDS, SENTENCES, TAGS } from './sample-names';

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { copyFileSync } from 'node:fs';
 import type { Changes } from '@/domain/model';
 import { deviceZone } from '@/platform/clock';
-import { applyChanges } from '@/store/apply-changes';
-import { DATABASE_NAME, openStore } from '@/store/store';
+import { applyChanges } from '@/store/db/apply-changes';
+import { DATABASE_NAME, openStore } from '@/store/db/store';
 import { databaseFile, removeDatabaseFiles } from './node-sqlite';
 
 export { DATABASE_NAME };

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '@/domain/days';
+import { DAY } from '@/domain/time/days';
 import { newFragrance, type FragranceDraft } from '@/domain/fragrances';
 import type { Fragrance, LedgerEntry, Wear } from '@/domain/model';
-import { writeWear, type WearContent } from '@/domain/wears';
+import { writeWear, type WearContent } from '@/domain/wears/wears';
 import { deviceZone } from '@/platform/clock';
 
 const at = (now: number) => ({ now, zone: deviceZone, newId: randomUUID });

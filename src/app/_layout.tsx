@@ -1,2 +1,2 @@
-export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
-export { RootLayout as default } from '@/features/shell/root-layout';
+export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
+export { RootLayout as default } from '@/shell/root-layout';

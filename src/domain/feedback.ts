@@ -1,5 +1,5 @@
 import { MAX_NOTES_LENGTH } from './fields';
-import { cleanText, codePointLength } from './text';
+import { cleanText, codePointLength } from './text/text';
 
 export const FEEDBACK_SUBJECT = 'Fragrance Wear Log feedback';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { fields } from './fields';
-import { newEntry } from './ledger';
+import { newEntry } from './ledger/ledger';
 import type { Amount, Day, Fragrance, Instant, LedgerEntry } from './model';
-import { nextStamp, type Moment } from './moment';
+import { nextStamp, type Moment } from './time/command-context';
 
 /** What the edit form can change. */
 export const fragranceDetails = z.object({

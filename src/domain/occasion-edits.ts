@@ -1,7 +1,7 @@
 import { checked, fields } from './fields';
 import { occasionId } from './ids';
 import type { Changes, Instant, Occasion, Tombstone } from './model';
-import { nextStamp } from './moment';
+import { nextStamp } from './time/command-context';
 import { RuleError } from './rule-error';
 
 export interface OccasionList {

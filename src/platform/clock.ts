@@ -1,5 +1,5 @@
 import type { Instant } from '@/domain/model';
-import type { Zone } from '@/domain/moment';
+import type { Zone } from '@/domain/time/command-context';
 
 import { travellingZone } from './travelling-zone';
 

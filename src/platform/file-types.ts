@@ -1,4 +1,4 @@
-import type { Bytes } from '@/domain/bytes';
+import type { Bytes } from '@/lib/bytes';
 
 export interface PickedFile {
   name: string;

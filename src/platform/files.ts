@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { Bytes } from '@/domain/bytes';
+import type { Bytes } from '@/lib/bytes';
 import { RuleError } from '@/domain/rule-error';
 
 import type { FileLabel, OutgoingFile, PickedFile, SaveFile, SizeLimit } from './file-types';

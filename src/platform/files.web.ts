@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { Bytes } from '@/domain/bytes';
+import type { Bytes } from '@/lib/bytes';
 import { RuleError } from '@/domain/rule-error';
 
 import type { FileLabel, OutgoingFile, PickedFile, SaveFile, SizeLimit } from './file-types';

@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
-import type { Bytes } from '@/domain/bytes';
+import type { Bytes } from '@/lib/bytes';
 
 /** In lower-case hex. Native, because Hermes is far too slow at it. */
 export async function sha256(bytes: Bytes): Promise<string> {

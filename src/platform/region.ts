@@ -1,7 +1,7 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { useMemo } from 'react';
 
-import type { Region } from '@/domain/format';
+import type { Region } from '@/domain/formatter';
 
 import { weekStart } from './week-start';
 

@@ -1,4 +1,4 @@
-import { localTimeIn } from '@/domain/days';
+import { localTimeIn } from '@/domain/time/days';
 
 import { travellingZone } from './travelling-zone';
 

@@ -1,4 +1,4 @@
-import { each, paced } from '@/domain/work';
+import { each, paced } from '@/lib/work';
 
 import { takingTurns } from './turns';
 

@@ -1,4 +1,4 @@
-import type { OnProgress } from '@/domain/progress';
+import type { OnProgress } from '@/lib/progress';
 
 import { now } from './clock';
 import { nextTurn } from './next-turn';

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { localTimeIn, MINUTE, type LocalTime } from '@/domain/days';
+import { localTimeIn, MINUTE, type LocalTime } from '@/domain/time/days';
 import type { Day } from '@/domain/model';
 
 import { deviceZone, now } from './clock';

@@ -1,1 +1,1 @@
-export { WearLogScreen as default } from '@/features/wears/wear-log-screen';
+export { WearLogScreen as default } from '@/features/wears/log/wear-log-screen';

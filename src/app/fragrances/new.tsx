@@ -1,1 +1,1 @@
-export { NewFragranceScreen as default } from '@/features/fragrance/new-fragrance-screen';
+export { NewFragranceScreen as default } from '@/features/fragrance/form/new-fragrance-screen';

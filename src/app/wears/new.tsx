@@ -1,1 +1,1 @@
-export { NewWearScreen as default } from '@/features/wears/new-wear-screen';
+export { NewWearScreen as default } from '@/features/wears/form/new-wear-screen';

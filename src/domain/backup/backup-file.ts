@@ -1,10 +1,10 @@
-import { joinBytes, type Bytes } from '../bytes';
-import { cancelOrphans } from '../merge/merge';
+import { joinBytes, type Bytes } from '@/lib/bytes';
+import { cancelOrphans } from './merge/merge';
 import type { Dataset, Instant } from '../model';
-import type { Zone } from '../moment';
-import { share, unwatched, type OnProgress } from '../progress';
+import type { Zone } from '../time/command-context';
+import { share, unwatched, type OnProgress } from '@/lib/progress';
 import { RuleError } from '../rule-error';
-import { paced, type Work } from '../work';
+import { paced, type Work } from '@/lib/work';
 import { decodeData, recordDecoder } from './decode';
 import { encodeData } from './encode';
 import { seal, unseal } from './envelope';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { DAY } from '../days';
+import { DAY } from '../time/days';
 import type { Instant } from '../model';
 
 const REMINDER_DELAY = 30 * DAY;

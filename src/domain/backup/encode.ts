@@ -1,7 +1,7 @@
-import { joinBytes, utf8, type Bytes } from '../bytes';
-import { instantText, zonedInstantText } from '../days';
+import { joinBytes, utf8, type Bytes } from '@/lib/bytes';
+import { instantText, zonedInstantText } from '../time/days';
 import type { Dataset, Fragrance, LedgerEntry, Wear } from '../model';
-import { eachBatch, type Work } from '../work';
+import { eachBatch, type Work } from '@/lib/work';
 import type { Section } from './records';
 
 // Every key here is in alphabetical order, which makes JSON.stringify write the RFC 8785 form.

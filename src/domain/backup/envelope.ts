@@ -1,9 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-import { utf8, type Bytes } from '../bytes';
-import { instantText } from '../days';
+import { utf8, type Bytes } from '@/lib/bytes';
+import { instantText } from '../time/days';
 import type { Instant } from '../model';
-import type { OnProgress } from '../progress';
+import type { OnProgress } from '@/lib/progress';
 import { RuleError } from '../rule-error';
 import { canonicalJson } from './canonical-json';
 import { BACKUP_FORMAT, BACKUP_VERSION, REFUSALS, type Sha256 } from './format';

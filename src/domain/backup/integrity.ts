@@ -1,9 +1,9 @@
-import { localTime } from '../days';
+import { localTime } from '../time/days';
 import { MAX_LAYERS } from '../fields';
 import { idOf } from '../ids';
 import { fullName } from '../labels';
 import type { Dataset, Fragrance, LedgerEntry, Wear, WearLayer } from '../model';
-import { each, filtered, flatMapped, keyedBy, type Work } from '../work';
+import { each, filtered, flatMapped, keyedBy, type Work } from '@/lib/work';
 import { InconsistentData } from './format';
 
 function fragranceFault(fragrance: Fragrance, fault: string): InconsistentData {

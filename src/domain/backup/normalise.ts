@@ -1,8 +1,8 @@
-import { byLayer } from '../by-layer';
-import { reversalOf } from '../ledger';
+import { byLayer } from '../wears/by-layer';
+import { reversalOf } from '../ledger/ledger';
 import { CORRECTION_CAUSES, REVERSAL_CAUSES } from '../model';
 import type { Dataset, EntryCause, LedgerEntry, WearLayer } from '../model';
-import { each, type Work } from '../work';
+import { each, type Work } from '@/lib/work';
 import { ownLayerId } from './version-1';
 
 type Layers = ReadonlyMap<string | null, WearLayer>;

@@ -12,8 +12,8 @@ import type {
   Wear,
   WearLayer,
 } from '../model';
-import type { Zone } from '../moment';
-import { cleanText } from '../text';
+import type { Zone } from '../time/command-context';
+import { cleanText } from '../text/text';
 import { byRule, id, mlTimes, optional, refuse, required, type Reader } from './field-readers';
 import { parseInstant, type WrittenInstant } from './instants';
 

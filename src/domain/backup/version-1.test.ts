@@ -3,10 +3,10 @@ import { mergeInto, read, sealed } from '@test/backups';
 import { openDevice } from '@test/device';
 import { balances, expectConsistent } from '@test/invariants';
 
-import { deleteWear, editWear } from '@/store/commands/wears';
+import { deleteWear, editWear } from '@/store/wears/commands';
 
 import { occasionId, reversalId } from '../ids';
-import { differencesBetween } from '../merge/differences';
+import { differencesBetween } from './merge/differences';
 
 // Upper case and of no UUID version, as another program may write them.
 const uuid = (n: number) => `ABCDEF00-0000-0000-0000-${String(n).padStart(12, '0')}`;

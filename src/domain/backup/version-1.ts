@@ -1,11 +1,11 @@
 import { v5 } from 'uuid';
 
 import { deduction } from '../amounts';
-import { byLayer } from '../by-layer';
+import { byLayer } from '../wears/by-layer';
 import { ID_NAMESPACE } from '../ids';
-import { chainsOf, type Chain } from '../ledger';
+import { chainsOf, type Chain } from '../ledger/ledger';
 import type { Dataset, LedgerEntry, WearLayer } from '../model';
-import { each, type Work } from '../work';
+import { each, type Work } from '@/lib/work';
 
 /** For a deduction that needs a layer id of its own. Every device derives the same one. */
 export function ownLayerId({ id }: LedgerEntry): string {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { readExportedFragrances, readExportedWears } from '@/store/queries/export';
+import { readExportedFragrances, readExportedWears } from '@/store/backup/export';
 import { atOnce } from '@test/at-once';
 import { namedZone, openDevice, type TestDevice } from '@test/device';
 

@@ -1,8 +1,8 @@
-import { readSummaryFacts } from '@/store/queries/export';
+import { readSummaryFacts } from '@/store/backup/export';
 import { atOnce } from '@test/at-once';
 import { openDevice, type TestDevice } from '@test/device';
 
-import { createFormatter } from '../format';
+import { createFormatter } from '../formatter';
 import { textSummary } from './summary';
 
 async function summaryOf({ store }: TestDevice) {

@@ -1,4 +1,4 @@
-import type { Option } from '../options';
+import type { Option } from '@/lib/options';
 
 export interface Question<Value extends string = string> {
   id: string;

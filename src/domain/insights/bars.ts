@@ -1,4 +1,4 @@
-import { addDays, startOfMonth, yearOf } from '../days';
+import { addDays, startOfMonth, yearOf } from '../time/days';
 import type { Day } from '../model';
 import { newYearsDay, type Period, type Scope } from './period';
 

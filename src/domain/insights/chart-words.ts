@@ -1,4 +1,4 @@
-import type { Formatter } from '../format';
+import type { Formatter } from '../formatter';
 import { barStart, barUnit, type WearBar } from './bars';
 import type { Overview } from './figures';
 import { periodName } from './words';

@@ -1,4 +1,4 @@
-import { addDays, yearOf } from '../days';
+import { addDays, yearOf } from '../time/days';
 import type { Day } from '../model';
 
 export const DAY_COUNTS = [7, 30, 90] as const;

@@ -1,4 +1,4 @@
-import type { Formatter } from '../format';
+import type { Formatter } from '../formatter';
 import { CONCENTRATION_LABELS, FORMAT_LABELS } from '../labels';
 import type { Scent } from './figures';
 import type { Period } from './period';

@@ -8,9 +8,9 @@ import { failStatement } from '@test/fakes/sqlite';
 import { balances } from '@test/invariants';
 import { renderApp } from '@test/render-app';
 
-import { localTime } from '@/domain/days';
-import { addCorrection } from '@/store/commands/ledger';
-import { deleteWear } from '@/store/commands/wears';
+import { localTime } from '@/domain/time/days';
+import { addCorrection } from '@/store/ledger/commands';
+import { deleteWear } from '@/store/wears/commands';
 
 // A press waits for its handler, which would wait for a frame that fake timers never bring.
 jest.mock('@/platform/next-paint', () => ({ nextPaint: async () => {} }));

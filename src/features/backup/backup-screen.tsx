@@ -3,26 +3,31 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import type { ScrollViewInstance } from 'react-native';
 
 import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
-import { useGoBack } from '@/features/shell/use-go-back';
+import { useGoBack } from '@/components/navigation/use-go-back';
 import type { PickedFile } from '@/platform/file-types';
 import { pickFile } from '@/platform/files';
-import type { RestoreOutcome } from '@/store/commands/restore';
-import { useFormat } from '@/store/settings-provider';
-import { Button } from '@/ui/button';
-import { Column } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { SectionHeading } from '@/ui/section-heading';
-import { Text } from '@/ui/text';
+import type { RestoreOutcome } from '@/store/backup/restore';
+import { useFormat } from '@/store/react/settings-provider';
+import { Button } from '@/ui/controls/button';
+import { Column } from '@/ui/layout/layout';
+import { Notice } from '@/ui/controls/notice';
+import { Screen } from '@/ui/screen/screen';
+import { SectionHeading } from '@/ui/controls/section-heading';
+import { Text } from '@/ui/text/text';
 
-import { JobProgress } from './job-progress';
-import { CreateBackup } from './parts/create-backup';
-import { explainFailure, isCancelled, previewRestore, type RestorePreview } from './parts/jobs';
-import { PreviewScreen } from './parts/preview-screen';
-import { UndoCopies } from './parts/undo-copies';
-import { differenceLines } from './parts/words';
-import { UndoableResult } from './undoable-result';
-import { useLongJob } from './use-long-job';
+import { JobProgress } from '@/components/jobs/job-progress';
+import { CreateBackup } from './create-backup';
+import {
+  explainFailure,
+  isCancelled,
+  previewRestore,
+  type RestorePreview,
+} from '@/components/jobs/jobs';
+import { PreviewScreen } from './restore/preview-screen';
+import { UndoCopies } from './undo-copies';
+import { differenceLines } from '@/components/jobs/words';
+import { UndoableResult } from '@/components/jobs/undoable-result';
+import { useLongJob } from '@/components/jobs/use-long-job';
 
 const UNREADABLE = 'The file couldn’t be opened. If it is in a cloud folder, download it first.';
 

@@ -1,18 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { FragranceDetail } from '@/features/fragrance/fragrance-detail';
-import { useReadDetail } from '@/features/fragrance/use-read-detail';
-import { deselect, select } from '@/features/shell/split-selection';
-import { getShelf } from '@/store/queries/shelf';
-import { useLiveQuery } from '@/store/use-live-query';
-import { EmptyState, Loading } from '@/ui/empty-state';
-import { Screen } from '@/ui/screen';
-import { SplitView } from '@/ui/split-view';
-import { useWide } from '@/ui/use-wide';
+import { FragranceDetail } from '@/features/fragrance/detail/fragrance-detail';
+import { useReadDetail } from '@/components/fragrance/use-read-detail';
+import { deselect, select } from '@/components/navigation/split-selection';
+import { getShelf } from '@/store/fragrances/collection-view';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { EmptyState, Loading } from '@/ui/screen/empty-state';
+import { Screen } from '@/ui/screen/screen';
+import { SplitView } from '@/ui/screen/split-view';
+import { useWide } from '@/ui/theme/use-wide';
 
-import { EmptyCollection } from './parts/empty-collection';
-import { Shelf } from './parts/shelf';
+import { EmptyCollection } from './empty-collection';
+import { Shelf } from './collection';
 
 function openFullScreen(id: string): void {
   router.navigate(`/fragrances/${id}`);

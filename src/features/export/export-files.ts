@@ -1,16 +1,12 @@
-import { utf8 } from '@/domain/bytes';
+import { utf8 } from '@/lib/bytes';
 import { textSummary } from '@/domain/export/summary';
-import type { Formatter } from '@/domain/format';
+import type { Formatter } from '@/domain/formatter';
 import type { Day } from '@/domain/model';
-import type { OnProgress } from '@/domain/progress';
-import { paced } from '@/domain/work';
+import type { OnProgress } from '@/lib/progress';
+import { paced } from '@/lib/work';
 import type { OutgoingFile } from '@/platform/file-types';
-import {
-  readExportedFragrances,
-  readExportedWears,
-  readSummaryFacts,
-} from '@/store/queries/export';
-import type { Store } from '@/store/store';
+import { readExportedFragrances, readExportedWears, readSummaryFacts } from '@/store/backup/export';
+import type { Store } from '@/store/db/store';
 
 export type ExportKind = 'fragrances' | 'wears' | 'summary';
 

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { FEEDBACK_SUBJECT, feedbackBody, feedbackProblem } from '@/domain/feedback';
-import { useGoBack } from '@/features/shell/use-go-back';
-import { useLeaveGuard } from '@/features/shell/use-leave-guard';
+import { useGoBack } from '@/components/navigation/use-go-back';
+import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import { appVersion, deviceModel, feedbackRecipient } from '@/platform/app-info';
 import { composeMail, type Mail, type MailOutcome } from '@/platform/mail';
-import { getTotals } from '@/store/queries/totals';
-import { useLiveQuery } from '@/store/use-live-query';
-import { Button } from '@/ui/button';
-import { Field } from '@/ui/field';
+import { getTotals } from '@/store/fragrances/totals';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { Button } from '@/ui/controls/button';
+import { Field } from '@/ui/fields/field';
 import { Box } from '@/ui/host';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { CheckboxRow } from '@/ui/toggle-row';
-import { MailPreview } from './parts/mail-preview';
+import { Notice } from '@/ui/controls/notice';
+import { Screen } from '@/ui/screen/screen';
+import { CheckboxRow } from '@/ui/controls/toggle-row';
+import { MailPreview } from './mail-preview';
 
 type Outcome = MailOutcome | 'failed';
 

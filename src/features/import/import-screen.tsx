@@ -1,11 +1,11 @@
 import { Suspense, lazy, type ReactElement } from 'react';
 
-import { Loading } from '@/ui/empty-state';
-import { Screen } from '@/ui/screen';
+import { Loading } from '@/ui/screen/empty-state';
+import { Screen } from '@/ui/screen/screen';
 
 // The parsers and their tables are large, and most launches never need them.
 const ImportFlow = lazy(async () => ({
-  default: (await import('./parts/import-flow')).ImportFlow,
+  default: (await import('./import-flow')).ImportFlow,
 }));
 
 export function ImportScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { addDays, localTimeIn } from '@/domain/days';
+import { addDays, localTimeIn } from '@/domain/time/days';
 import { deviceZone } from '@/platform/clock';
-import { changeSetting } from '@/store/commands/preferences';
+import { changeSetting } from '@/store/settings/commands';
 import { prepareApp, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';

@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import type { Period } from '@/domain/insights/period';
-import { readOverview } from '@/store/queries/insights/overview';
-import { useLiveQuery } from '@/store/use-live-query';
-import { Button } from '@/ui/button';
-import { EmptyState, Loading } from '@/ui/empty-state';
-import { Row } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
-import { useWide } from '@/ui/use-wide';
+import { readOverview } from '@/store/insights/overview';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { Button } from '@/ui/controls/button';
+import { EmptyState, Loading } from '@/ui/screen/empty-state';
+import { Row } from '@/ui/layout/layout';
+import { Screen } from '@/ui/screen/screen';
+import { useWide } from '@/ui/theme/use-wide';
 
-import { Figures } from './parts/figures';
-import { PeriodControl, YearStepper } from './parts/period-control';
-import { useScope } from './parts/use-scope';
+import { Figures } from './figures';
+import { PeriodControl, YearStepper } from './period-control';
+import { useScope } from './use-scope';
 
 export function InsightsScreen(): ReactElement {
   const [period, setPeriod] = useState<Period>({ kind: 'days', count: 30 });

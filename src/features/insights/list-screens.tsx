@@ -4,20 +4,20 @@ import { StyleSheet } from 'react-native';
 
 import { periodFromKey, type Scope } from '@/domain/insights/period';
 import { periodName } from '@/domain/insights/words';
-import { useGoBack } from '@/features/shell/use-go-back';
+import { useGoBack } from '@/components/navigation/use-go-back';
 import { useToday } from '@/platform/use-clock';
-import { usePagedQuery } from '@/store/use-paged-query';
-import { EmptyState } from '@/ui/empty-state';
+import { usePagedQuery } from '@/store/react/use-paged-query';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Box } from '@/ui/host';
-import { Divider } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Divider } from '@/ui/layout/layout';
+import { List } from '@/ui/list/list';
+import { Screen } from '@/ui/screen/screen';
+import { Text } from '@/ui/text/text';
+import { space } from '@/ui/theme/tokens';
 
-import { COMBINATIONS, FAVORITES, UNWORN, type Ranking } from './parts/rankings';
-import { ROW_HEIGHT } from './parts/rows';
-import { useScope } from './parts/use-scope';
+import { COMBINATIONS, FAVORITES, UNWORN, type Ranking } from './rankings';
+import { ROW_HEIGHT } from './rows';
+import { useScope } from './use-scope';
 
 function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
   const goBack = useGoBack('/insights');

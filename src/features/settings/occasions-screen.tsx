@@ -1,23 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import type { Occasion } from '@/domain/model';
-import { useGoBack } from '@/features/shell/use-go-back';
+import { useGoBack } from '@/components/navigation/use-go-back';
 import {
   addOccasion,
   moveOccasion,
   removeOccasion,
   renameOccasion,
-} from '@/store/commands/occasions';
-import { useOccasions } from '@/store/settings-provider';
-import { useCommands } from '@/store/use-commands';
-import { Button } from '@/ui/button';
-import { ConfirmSheet } from '@/ui/confirm-sheet';
-import { EmptyState } from '@/ui/empty-state';
+} from '@/store/settings/occasions';
+import { useOccasions } from '@/store/react/settings-provider';
+import { useCommands } from '@/store/react/use-commands';
+import { Button } from '@/ui/controls/button';
+import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Box } from '@/ui/host';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { EditSheet } from './parts/edit-sheet';
-import { OccasionRow } from './parts/occasion-row';
+import { Notice } from '@/ui/controls/notice';
+import { Screen } from '@/ui/screen/screen';
+import { Text } from '@/ui/text/text';
+import { EditSheet } from './edit-sheet';
+import { OccasionRow } from './occasion-row';
 
 export function OccasionsScreen(): ReactElement {
   const goBack = useGoBack('/settings');

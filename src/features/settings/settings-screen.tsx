@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { changeSetting } from '@/store/commands/preferences';
-import { useSettings } from '@/store/settings-provider';
-import { useCommands } from '@/store/use-commands';
+import { changeSetting } from '@/store/settings/commands';
+import { useSettings } from '@/store/react/settings-provider';
+import { useCommands } from '@/store/react/use-commands';
 import { Box } from '@/ui/host';
-import { Column, Divider } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { SectionHeading } from '@/ui/section-heading';
-import { Segmented } from '@/ui/segmented';
-import { DefaultRateRow } from './parts/default-rate-row';
-import { EraseRow } from './parts/erase-row';
+import { Column, Divider } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/controls/list-row';
+import { Notice } from '@/ui/controls/notice';
+import { Screen } from '@/ui/screen/screen';
+import { SectionHeading } from '@/ui/controls/section-heading';
+import { Segmented } from '@/ui/controls/segmented';
+import { DefaultRateRow } from './default-rate-row';
+import { EraseRow } from './erase-row';
 
 const UNITS = [
   { value: 'ml', label: 'ml' },

@@ -1,1 +1,1 @@
-export { EditFragranceScreen as default } from '@/features/fragrance/edit-fragrance-screen';
+export { EditFragranceScreen as default } from '@/features/fragrance/form/edit-fragrance-screen';

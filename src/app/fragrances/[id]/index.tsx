@@ -1,1 +1,1 @@
-export { FragranceScreen as default } from '@/features/fragrance/fragrance-screen';
+export { FragranceScreen as default } from '@/features/fragrance/detail/fragrance-screen';

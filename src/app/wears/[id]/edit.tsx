@@ -1,1 +1,1 @@
-export { EditWearScreen as default } from '@/features/wears/edit-wear-screen';
+export { EditWearScreen as default } from '@/features/wears/form/edit-wear-screen';

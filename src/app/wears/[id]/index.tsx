@@ -1,1 +1,1 @@
-export { WearDetailScreen as default } from '@/features/wears/wear-detail-screen';
+export { WearDetailScreen as default } from '@/features/wears/detail/wear-detail-screen';

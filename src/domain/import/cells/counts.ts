@@ -1,8 +1,8 @@
 import { numberFields } from '../../fields';
-import { optionsOf } from '../../options';
-import type { Heading } from '../headings';
+import { optionsOf } from '@/lib/options';
+import type { Heading } from '../vocabulary/headings';
 import type { Ask } from '../questions';
-import { remembered } from '../remembered';
+import { remembered } from '@/lib/memoize';
 import { isCountWord } from '../vocabulary/value-words';
 import { shareOf, unreadable, type Cell, type CellReader } from './cell';
 import { readMeasures } from './measures';

@@ -1,9 +1,9 @@
-import { isDay, yearOf } from '../../days';
+import { isDay, yearOf } from '@/domain/time/days';
 import type { Day } from '../../model';
-import { each, type Work } from '../../work';
+import { each, type Work } from '@/lib/work';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
-import { remembered } from '../remembered';
+import { remembered } from '@/lib/memoize';
 import { unreadable, type CellReader } from './cell';
 import { spellDate, twoDigits, type Clock, type DateParts, type Order } from './date-spellings';
 

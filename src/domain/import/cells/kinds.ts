@@ -1,7 +1,7 @@
 import { CONCENTRATION_LABELS, STATUS_LABELS } from '../../labels';
 import type { Amount, Concentration, Format, Status } from '../../model';
-import { optionsOf } from '../../options';
-import { searchTerms } from '../../text';
+import { optionsOf } from '@/lib/options';
+import { searchTerms } from '@/domain/text/text';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
 import {

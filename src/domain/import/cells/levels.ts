@@ -1,10 +1,10 @@
 import { numberFields } from '../../fields';
 import type { Amount } from '../../model';
-import { optionsOf } from '../../options';
-import type { Heading } from '../headings';
+import { optionsOf } from '@/lib/options';
+import type { Heading } from '../vocabulary/headings';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
-import { remembered } from '../remembered';
+import { remembered } from '@/lib/memoize';
 import type { Unit } from '../vocabulary/heading-words';
 import { isLevelWord, isUsedWord, levelsOfWord } from '../vocabulary/value-words';
 import { unreadable, type CellReader } from './cell';

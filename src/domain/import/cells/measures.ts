@@ -1,4 +1,4 @@
-import { searchTerms } from '../../text';
+import { searchTerms } from '@/domain/text/text';
 import { unitsOfWord, type Unit } from '../vocabulary/heading-words';
 
 export interface Measure {

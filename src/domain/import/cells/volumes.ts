@@ -1,7 +1,7 @@
 import { ML_PER_FL_OZ, NOMINAL_SIZES } from '../../amounts';
 import { numberFields } from '../../fields';
 import type { Amount, Format, SprayRate } from '../../model';
-import { optionsOf } from '../../options';
+import { optionsOf } from '@/lib/options';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
 import type { Unit } from '../vocabulary/heading-words';

@@ -4,11 +4,11 @@ import readXlsxFile from 'read-excel-file/universal';
 
 import { fragranceDraft } from '@/domain/fragrances';
 import { RuleError } from '@/domain/rule-error';
-import { wearContent } from '@/domain/wears';
+import { wearContent } from '@/domain/wears/wears';
 import { atOnce } from '@test/at-once';
 import { draftFrom, planFor, preview, reportFor, sampleFile } from '@test/imports';
 
-import { draftOf } from '../draft';
+import { draftOf } from '../rows/draft';
 import { openFile } from './open-file';
 
 // As on Hermes, there is no Worker.

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { RuleError } from '../../rule-error';
-import { headingScore } from '../headings';
+import { headingScore } from '../vocabulary/headings';
 import { HEADING_SEARCH_ROWS, MAX_ROWS, checkRowCount } from '../limits';
 
 const SEPARATORS = ['\t', ';', ',', '|'];

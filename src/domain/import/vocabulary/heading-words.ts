@@ -1,4 +1,4 @@
-import type { Role } from '../roles';
+import type { Role } from './roles';
 import { wordList, wordTable } from './word-table';
 
 /** Whole headings. Where one stands under several roles, the column's values decide. */

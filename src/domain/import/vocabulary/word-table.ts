@@ -1,4 +1,4 @@
-import { matchKey } from '../../text';
+import { matchKey } from '@/domain/text/text';
 
 /** Lists of spellings, parted by commas, for each meaning. */
 export type Spellings<Meaning extends string> = Partial<Record<Meaning, string>>;

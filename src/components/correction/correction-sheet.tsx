@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { numberFields } from '@/domain/fields';
+import { LEVEL_PRESETS, levelAt } from '@/domain/presets';
+import { newId } from '@/platform/ids';
+import { addCorrection } from '@/store/ledger/commands';
+import type { FragranceSummary } from '@/store/ledger/summary';
+import { caughtUp } from '@/store/react/query-cache';
+import { useFormat } from '@/store/react/settings-provider';
+import { useCommands } from '@/store/react/use-commands';
+import { FormField } from '@/ui/fields/form-field';
+import { Segmented } from '@/ui/controls/segmented';
+import type { SheetProps } from '@/ui/sheet/sheet-panel';
+import { Text } from '@/ui/text/text';
+import { toast } from '@/ui/controls/toast';
+
+import { BalanceChange } from './balance-change';
+import {
+  balanceAfter,
+  correctionForm,
+  modeOf,
+  readAdjustment,
+  withoutSign,
+  type Mode,
+} from './correction-schema';
+import { FormSheet } from './form-sheet';
+import { LevelChips } from './level-chips';
+
+const MODE_OPTIONS = [
+  { value: 'add', label: 'Add' },
+  { value: 'remove', label: 'Remove' },
+  { value: 'set', label: 'Set balance' },
+] as const;
+
+interface Props extends Pick<SheetProps, 'open' | 'onClose' | 'onClosed'> {
+  fragrance: FragranceSummary;
+}
+
+/** What is typed stays for the next opening, until it is saved. */
+export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
+  const { size, balance, tracked } = fragrance;
+  const format = useFormat();
+  const { run, failure } = useCommands();
+  const [id, setId] = useState(newId);
+  const { control, handleSubmit, setValue, clearErrors, reset } = useForm({
+    resolver: zodResolver(correctionForm(fragrance)),
+    defaultValues: { picked: null, amount: '', reason: '' },
+  });
+  const [picked, amount] = useWatch({ control, name: ['picked', 'amount'] });
+  const mode = modeOf(picked, amount);
+  const { data: adjustment } = readAdjustment(picked, amount);
+  const newBalance = adjustment && balanceAfter(adjustment, balance);
+
+  const save = handleSubmit(async (draft) => {
+    if (!(await run(addCorrection, id, { ...draft, fragranceId: fragrance.id })).ok) return;
+    await caughtUp();
+    sheet.onClose();
+    toast('Saved');
+    setId(newId());
+    reset();
+  });
+
+  function enter(chosen: Mode, text: string): void {
+    setValue('picked', chosen);
+    setValue('amount', text);
+    clearErrors('amount');
+  }
+
+  const needsLevel = !tracked && size !== null;
+  return (
+    <FormSheet
+      {...sheet}
+      title={needsLevel ? 'How much is left?' : 'Add correction'}
+      failure={failure?.message}
+      preview={tracked && <BalanceChange label="Balance" from={balance} to={newBalance ?? null} />}
+      onSave={save}
+    >
+      <Segmented<Mode>
+        label="Kind of correction"
+        options={MODE_OPTIONS}
+        value={mode}
+        onChange={(chosen) => enter(chosen, withoutSign(amount))}
+      />
+      <FormField
+        control={control}
+        name="amount"
+        label={mode === 'set' ? 'New balance (ml)' : 'Amount (ml)'}
+        inputMode="decimal"
+        onSubmitEditing={() => save()}
+      />
+      {size ? (
+        <LevelChips
+          container={fragrance.format}
+          quarters={
+            LEVEL_PRESETS.find(
+              ({ quarters }) => mode === 'set' && levelAt(quarters, size) === newBalance,
+            )?.quarters
+          }
+          onChange={(quarters) =>
+            enter('set', format.editable(levelAt(quarters, size), numberFields.amount.decimals))
+          }
+        />
+      ) : null}
+      <FormField
+        control={control}
+        name="reason"
+        label="Reason"
+        aside="Optional"
+        enterKeyHint="done"
+        onSubmitEditing={() => save()}
+      />
+      {!tracked && (
+        <Text preset="meta">
+          {needsLevel
+            ? 'Set the balance once, and the amount is tracked from then on.'
+            : 'The amount is tracked once this container has a size and a level.'}
+        </Text>
+      )}
+    </FormSheet>
+  );
+}

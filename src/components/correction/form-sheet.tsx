@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Button } from '@/ui/controls/button';
+import { Box } from '@/ui/host';
+import { Notice } from '@/ui/controls/notice';
+import { Sheet } from '@/ui/sheet/sheet';
+import type { SheetProps } from '@/ui/sheet/sheet-panel';
+import { space } from '@/ui/theme/tokens';
+
+/** A phone on its side has no height to spare, so the preview goes beside Save. */
+const LOW_WINDOW = 480;
+
+interface Props extends Omit<SheetProps, 'footer'> {
+  /** What saving would do. It stays in view with Save. */
+  preview?: ReactNode;
+  onSave: () => void;
+  failure: string | undefined;
+}
+
+export function FormSheet({ preview, onSave, failure, ...sheet }: Props): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const beside = Boolean(preview) && height < LOW_WINDOW && width > height;
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          {failure ? <Notice tone="error" message={failure} /> : null}
+          <Box style={beside ? styles.beside : styles.stacked}>
+            {preview ? <Box style={[styles.preview, beside && styles.fill]}>{preview}</Box> : null}
+            <Button label="Save" onPress={onSave} style={beside && styles.save} />
+          </Box>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { gap: space.md },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  preview: { gap: space.xs },
+  fill: { flex: 1 },
+  save: { minWidth: '30%' },
+});

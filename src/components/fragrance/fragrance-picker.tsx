@@ -1,0 +1,161 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { idOf } from '@/domain/ids';
+import { FragranceRow } from './fragrance-row';
+import { requestFragrance } from './fragrance-request';
+import { useToday } from '@/platform/use-clock';
+import { listCollection, listSummaries } from '@/store/fragrances/collection';
+import type { FragranceSummary } from '@/store/ledger/summary';
+import { useCommands } from '@/store/react/use-commands';
+import { usePagedQuery } from '@/store/react/use-paged-query';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/screen/empty-state';
+import { Box } from '@/ui/host';
+import { List } from '@/ui/list/list';
+import { SearchBar } from '@/ui/fields/search-bar';
+import { Sheet } from '@/ui/sheet/sheet';
+import { size, space } from '@/ui/theme/tokens';
+
+interface Props {
+  open: boolean;
+  title?: string;
+  /** The ids of fragrances that can't be chosen. */
+  exclude?: readonly string[];
+  /** Called after `onClose`. */
+  onPick: (fragrance: FragranceSummary) => void;
+  onClose: () => void;
+}
+
+/** The whole collection: the last worn first, and what is gone last. */
+export function FragrancePicker({
+  open,
+  title = 'Choose a fragrance',
+  exclude,
+  onPick,
+  onClose,
+}: Props): ReactElement {
+  // The owner keeps the picker open meanwhile, and so remembers what it was opened for.
+  const [adding, setAdding] = useState<{ addedId?: string }>();
+
+  function pick(fragrance: FragranceSummary): void {
+    onClose();
+    onPick(fragrance);
+  }
+
+  function add(name: string): void {
+    setAdding({});
+    requestFragrance({ name, onAdded: (addedId) => setAdding({ addedId }) });
+  }
+
+  function resume(added: FragranceSummary | undefined): void {
+    setAdding(undefined);
+    if (added) pick(added);
+  }
+
+  return (
+    <>
+      <Sheet full open={open && !adding} title={title} onClose={onClose}>
+        <Choices exclude={exclude} onPick={pick} onAdd={add} />
+      </Sheet>
+      {adding && <AwaitReturn addedId={adding.addedId} onReturn={resume} />}
+    </>
+  );
+}
+
+interface AwaitReturnProps {
+  addedId: string | undefined;
+  /** Gets nothing if the form was cancelled. */
+  onReturn: (added: FragranceSummary | undefined) => void;
+}
+
+/** Waits for this screen to go behind the fragrance form and come to the front again. */
+function AwaitReturn({ addedId, onReturn }: AwaitReturnProps): null {
+  const { run } = useCommands();
+  const inFront = useIsFocused();
+  const hasLeft = useRef(false);
+  const finish = useEffectEvent(async (): Promise<void> => {
+    const ids = addedId ? [addedId] : [];
+    const read = await run((store) => store.read((db) => listSummaries(db, ids)));
+    onReturn(read.ok ? read.result[0] : undefined);
+  });
+  useEffect(() => {
+    if (!inFront) hasLeft.current = true;
+    else if (hasLeft.current) void finish();
+  }, [inFront]);
+  return null;
+}
+
+interface ChoicesProps extends Pick<Props, 'exclude' | 'onPick'> {
+  onAdd: (name: string) => void;
+}
+
+function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
+  const { run } = useCommands();
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const filter = { search, sort: 'lastWorn' } as const;
+  const { rows, outdated, paging } = usePagedQuery(listCollection, filter);
+  const canChoose = ({ id }: FragranceSummary): boolean => !exclude.includes(id);
+
+  // Read afresh, since the rows on screen can be a keystroke behind.
+  async function pickFirstMatch(): Promise<void> {
+    if (!search.trim()) return;
+    const page = { limit: exclude.length + 1, offset: 0 };
+    const read = await run((store) => store.read((db) => listCollection(db, filter, page)));
+    const first = read.ok && read.result.find(canChoose);
+    if (first) onPick(first);
+  }
+
+  const reason = rows?.length ? 'allChosen' : search ? 'noMatch' : 'none';
+  return (
+    <>
+      <Box style={styles.search}>
+        <SearchBar
+          autoFocus
+          placeholder="House or name"
+          value={search}
+          onChangeText={setSearch}
+          onSubmitEditing={pickFirstMatch}
+        />
+      </Box>
+      <List
+        items={rows?.filter(canChoose)}
+        keyOf={idOf}
+        rowHeight={size.collectionRow}
+        paging={paging}
+        renderItem={(fragrance) => (
+          <FragranceRow
+            testID="picker-row"
+            fragrance={fragrance}
+            today={today}
+            onPress={() => onPick(fragrance)}
+          />
+        )}
+        empty={
+          outdated && !search ? null : (
+            <EmptyState {...NOTHING_TO_CHOOSE[reason]}>
+              <Button
+                variant="tonal"
+                icon="add"
+                label="Add fragrance"
+                onPress={() => onAdd(search.trim())}
+              />
+            </EmptyState>
+          )
+        }
+      />
+    </>
+  );
+}
+
+const NOTHING_TO_CHOOSE = {
+  none: { title: 'No fragrances yet', message: 'Add a bottle, decant or sample first.' },
+  noMatch: { title: 'No match', message: 'Try fewer letters, or add it to your collection.' },
+  allChosen: { title: 'Nothing else to choose', message: 'Add another bottle, decant or sample.' },
+};
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.margin, paddingTop: space.xs, paddingBottom: space.sm },
+});

@@ -1,0 +1,121 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Day } from '@/domain/model';
+import type { FragranceSummary } from '@/store/ledger/summary';
+import { useFormat } from '@/store/react/settings-provider';
+import { Box } from '@/ui/host';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { CheckMark } from '@/ui/controls/toggle-row';
+import { size, space } from '@/ui/theme/tokens';
+import { Touchable, type TouchableProps } from '@/ui/controls/touchable';
+import { scalable } from '@/ui/theme/typography';
+
+import { FragranceBalance } from './fragrance-balance';
+import { FragranceMeta } from './fragrance-meta';
+import { FragranceVessel } from './fragrance-vessel';
+import { isGone, lastWornText, spokenLabel } from './fragrance-words';
+
+interface Props extends Omit<TouchableProps, 'children' | 'feedback'> {
+  fragrance: FragranceSummary;
+  today: Day;
+  /** Its detail is open beside the list. */
+  current?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+  divider?: boolean;
+  /** For a parent that has margins of its own: the highlight reaches through them. */
+  bleed?: boolean;
+  /** Takes the place of the balance and the last wear. */
+  trailing?: ReactNode;
+}
+
+export function FragranceRow({
+  fragrance,
+  today,
+  current,
+  checked,
+  divider = true,
+  bleed,
+  trailing,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const choosing = checked !== undefined;
+  const marked = current || checked;
+  return (
+    <Touchable
+      feedback="highlight"
+      role={choosing ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      aria-current={current || undefined}
+      accessibilityState={{ selected: current }}
+      aria-label={spokenLabel(fragrance, format, today)}
+      {...rest}
+      style={[
+        styles.row,
+        bleed && styles.bleed,
+        marked && styles.marked,
+        current && styles.current,
+        style,
+      ]}
+    >
+      {choosing ? (
+        <Box style={styles.check}>
+          <CheckMark checked={checked} />
+        </Box>
+      ) : (
+        <FragranceVessel fragrance={fragrance} />
+      )}
+      <Box style={[styles.body, divider && !marked && styles.divider]}>
+        <Box style={styles.words}>
+          <Text preset="meta">{fragrance.house}</Text>
+          <Text preset="name" tone={isGone(fragrance) ? 'secondary' : 'ink'}>
+            {fragrance.name}
+          </Text>
+          <FragranceMeta fragrance={fragrance} onSelected={marked} />
+        </Box>
+        {trailing ?? (
+          <Box style={styles.figures}>
+            <FragranceBalance fragrance={fragrance} />
+            <Text preset="meta" align="right">
+              {lastWornText(fragrance.lastWornDay, format, today)}
+            </Text>
+          </Box>
+        )}
+      </Box>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.margin,
+  },
+  bleed: { marginHorizontal: -space.margin },
+  marked: { backgroundColor: colors.selected },
+  current: { boxShadow: `inset 3px 0 0 ${colors.accent}` },
+  // As wide as a vessel, so that the words stay where they are.
+  check: { width: 28, alignItems: 'center' },
+  // With large text the figures drop below the words.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+    minHeight: size.collectionRow,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: 'transparent',
+  },
+  divider: { borderColor: colors.hairline },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(104), gap: 1 },
+  figures: { maxWidth: '100%', marginLeft: 'auto', gap: 2 },
+}));

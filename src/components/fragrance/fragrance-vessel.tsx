@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { fillFraction, type Stock } from '@/domain/amounts';
+import type { Fragrance } from '@/domain/model';
+import { Vessel } from '@/ui/graphics/vessel';
+
+import { isGone } from './fragrance-words';
+
+interface Props {
+  fragrance: Stock & Pick<Fragrance, 'format' | 'status'>;
+  height?: number;
+  marks?: boolean;
+}
+
+export function FragranceVessel({ fragrance, ...drawing }: Props): ReactElement {
+  return (
+    <Vessel
+      format={fragrance.format}
+      level={fillFraction(fragrance)}
+      gone={isGone(fragrance)}
+      {...drawing}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { stockState, type Stock, type StockState } from '@/domain/amounts';
+import type { Formatter } from '@/domain/formatter';
+import { CONCENTRATION_LABELS, FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
+import type { Day, Fragrance } from '@/domain/model';
+import type { FragranceSummary } from '@/store/ledger/summary';
+
+type WithStatus = Pick<Fragrance, 'status'>;
+
+const WARNINGS: Partial<Record<StockState, string>> = {
+  low: 'Low',
+  empty: 'Empty',
+  negative: 'Below zero',
+};
+
+/** Finished, sold, gifted or swapped. */
+export function isGone({ status }: WithStatus): boolean {
+  return status !== 'owned';
+}
+
+export function balanceText(stock: Stock, format: Formatter): string {
+  return stock.tracked ? format.volume(stock.balance) : 'Amount not tracked';
+}
+
+/** What is gone can't run low, so it gets no warning. */
+export function stockWarning(fragrance: Stock & WithStatus): string | undefined {
+  return isGone(fragrance) ? undefined : WARNINGS[stockState(fragrance)];
+}
+
+export function lastWornText(lastWornDay: Day | null, format: Formatter, today: Day): string {
+  return lastWornDay ? format.daysAgo(lastWornDay, today) : 'Never worn';
+}
+
+/** All that a row shows, as one phrase for a screen reader. */
+export function spokenLabel(fragrance: FragranceSummary, format: Formatter, today: Day): string {
+  const { house, name, concentration, lastWornDay } = fragrance;
+  const lastWorn = lastWornText(lastWornDay, format, today).toLowerCase();
+  return [
+    house,
+    name,
+    concentration && CONCENTRATION_LABELS[concentration],
+    FORMAT_LABELS[fragrance.format],
+    STATUS_LABELS[fragrance.status],
+    balanceText(fragrance, format),
+    stockWarning(fragrance),
+    lastWornDay ? `last worn ${lastWorn}` : lastWorn,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Amount } from '@/domain/model';
+import { isGone } from '../fragrance/fragrance-words';
+import { CorrectionSheet } from '../correction/correction-sheet';
+import { changeStatus } from '@/store/fragrances/commands';
+import type { FragranceSummary } from '@/store/ledger/summary';
+import { useCommands } from '@/store/react/use-commands';
+import { FieldError } from '@/ui/controls/labelled';
+import { Notice } from '@/ui/controls/notice';
+import { toast } from '@/ui/controls/toast';
+
+export interface Finishing {
+  chosen: boolean;
+  onChange: (chosen: boolean) => void;
+}
+
+interface Props {
+  fragrance: FragranceSummary;
+  /** The balance with the wear taken out, whether or not it is saved yet. */
+  left: Amount;
+  /** In a form, finishing is a choice that waits for Save. Without this it is written at once. */
+  finishing?: Finishing;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shown only where a wear uses up a container, or takes it below zero. */
+export function EmptiedNotice({ fragrance, left, finishing, style }: Props): ReactElement {
+  const { run, failure } = useCommands();
+  const [sheet, setSheet] = useState<'open' | 'leaving' | null>(null);
+  const { id, name, tracked } = fragrance;
+  const belowZero = left < 0;
+
+  async function finish(): Promise<void> {
+    if (finishing) finishing.onChange(true);
+    else if ((await run(changeStatus, [id], 'finished')).ok) toast('Marked as finished');
+  }
+
+  const chosen = finishing?.chosen;
+  const finishAction = chosen
+    ? { label: 'Keep as owned', onPress: () => finishing.onChange(false) }
+    : { label: 'Mark finished', onPress: finish };
+  const effect = belowZero ? `This wear takes ${name} below zero.` : `This wear empties ${name}.`;
+  const sentences = [left <= 0 && effect, chosen && `Saving marks ${name} as finished.`];
+  const actions = [
+    ...(belowZero ? [{ label: 'Add correction', onPress: () => setSheet('open') }] : []),
+    ...(isGone(fragrance) ? [] : [finishAction]),
+  ];
+  return (
+    <>
+      {tracked && (left <= 0 || chosen) && actions.length > 0 && (
+        <Notice
+          tone={belowZero ? 'warning' : 'info'}
+          message={sentences.filter(Boolean).join(' ')}
+          actions={actions}
+          style={style}
+        >
+          <FieldError message={failure?.message} />
+        </Notice>
+      )}
+      {sheet && (
+        <CorrectionSheet
+          open={sheet === 'open'}
+          fragrance={fragrance}
+          onClose={() => setSheet('leaving')}
+          onClosed={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}

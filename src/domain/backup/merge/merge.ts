@@ -1,0 +1,110 @@
+import { canonicalJson } from '../canonical-json';
+import { byLayer } from '@/domain/wears/by-layer';
+import { idOf } from '@/domain/ids';
+import { chainsOf, newEntry, reversalOf } from '@/domain/ledger/ledger';
+import type { Dataset, Instant, LedgerEntry, Tombstone, Wear } from '@/domain/model';
+import { compareText } from '@/domain/text/text';
+import { each, filtered, flatMapped, keyedBy, mapped, type Work } from '@/lib/work';
+import { sameContent } from './same-content';
+
+/** Positive if the first of two versions of a record wins. */
+type Preference<Item> = (a: Item, b: Item) => number;
+
+/** Where two versions are equal it returns the object from `mine`, so `===` finds what changed. */
+function* union<Item>(
+  mine: readonly Item[],
+  theirs: readonly Item[],
+  keyOf: (item: Item) => string,
+  prefer: Preference<Item>,
+): Work<Item[]> {
+  const merged = yield* keyedBy(mine, keyOf);
+  yield* each(theirs, (item) => {
+    const rival = merged.get(keyOf(item));
+    if (rival && sameContent(item, rival)) return;
+    const lead = rival
+      ? prefer(item, rival) || compareText(canonicalJson(item), canonicalJson(rival))
+      : 1;
+    if (lead > 0) merged.set(keyOf(item), item);
+  });
+  return [...merged.values()];
+}
+
+const laterStamp: Preference<{ updatedAt: Instant }> = (a, b) => a.updatedAt - b.updatedAt;
+
+/** Two devices give one reversal the same id, each with its own cause and time. */
+const truerEntry: Preference<LedgerEntry> = (a, b) =>
+  Number(b.kind === 'initial') - Number(a.kind === 'initial') ||
+  Number(b.cause === 'merge') - Number(a.cause === 'merge') ||
+  b.at - a.at ||
+  compareText(b.reason ?? '', a.reason ?? '');
+
+/** Gives back the liquid of each deduction that still counts though its layer is gone. */
+export function* cancelOrphans(entries: LedgerEntry[], wears: Wear[]): Work<LedgerEntry[]> {
+  const layers = yield* byLayer(wears, () => true);
+  return chainsOf(yield* filtered(entries, ({ wearLayerId }) => !layers.has(wearLayerId ?? '')))
+    .filter(({ root, counts }) => counts && root.kind === 'wear')
+    .map(({ root, tip }) => reversalOf(tip, 'merge', root.at));
+}
+
+/** A fragrance imported from another device's CSV has its id, but an initial entry of its own. */
+function* withOneInitial(entries: LedgerEntry[]): Work<LedgerEntry[]> {
+  const firsts = new Map<string, LedgerEntry>();
+  yield* each(entries, (entry) => {
+    if (entry.kind !== 'initial') return;
+    const first = firsts.get(entry.fragranceId);
+    if (!first || (entry.at - first.at || compareText(entry.id, first.id)) < 0) {
+      firsts.set(entry.fragranceId, entry);
+    }
+  });
+  const reason = 'Also added on another device';
+  return yield* mapped(entries, (entry) => {
+    const { id, fragranceId, kind, at } = entry;
+    if (kind !== 'initial' || firsts.get(fragranceId) === entry) return entry;
+    return newEntry({ id, fragranceId, kind: 'correction', delta: 0, at, reason });
+  });
+}
+
+/** Two data sets as one. The order doesn't matter, and neither does the clock. */
+export function* mergeDatasets(mine: Dataset, theirs: Dataset): Work<Dataset> {
+  const later: Preference<Tombstone> = (a, b) => a.deletedAt - b.deletedAt;
+  const allTombstones = yield* union(mine.tombstones, theirs.tombstones, idOf, later);
+  const tombstones = yield* keyedBy(allTombstones, idOf);
+
+  /** A record and its tombstone never both stay. */
+  function survivors<Item extends { id: string; updatedAt: Instant }>(
+    kind: Tombstone['kind'],
+    records: Item[],
+    inUse?: ReadonlySet<string>,
+  ): Work<Item[]> {
+    return flatMapped(records, (record) => {
+      const stone = tombstones.get(record.id);
+      if (stone?.kind !== kind) return record;
+      const outlived = record.updatedAt > stone.deletedAt;
+      if (!outlived && !inUse?.has(record.id)) return [];
+      tombstones.delete(record.id);
+      return outlived ? record : { ...record, updatedAt: stone.deletedAt + 1 };
+    });
+  }
+
+  const wears = yield* survivors('wear', yield* union(mine.wears, theirs.wears, idOf, laterStamp));
+  const worn = new Set<string>();
+  yield* each(wears, ({ layers }) => layers.forEach(({ fragranceId }) => worn.add(fragranceId)));
+  const allFragrances = yield* union(mine.fragrances, theirs.fragrances, idOf, laterStamp);
+  const fragrances = yield* survivors('fragrance', allFragrances, worn);
+  const fragranceIds = yield* keyedBy(fragrances, idOf);
+  const allEntries = yield* union(mine.entries, theirs.entries, idOf, truerEntry);
+  const entries = yield* withOneInitial(
+    yield* filtered(allEntries, ({ fragranceId }) => fragranceIds.has(fragranceId)),
+  );
+  const allOccasions = yield* union(mine.occasions, theirs.occasions, idOf, laterStamp);
+  const occasions = yield* survivors('occasion', allOccasions);
+
+  return {
+    fragrances,
+    entries: entries.concat(yield* cancelOrphans(entries, wears)),
+    wears,
+    occasions,
+    settings: yield* union(mine.settings, theirs.settings, ({ key }) => key, laterStamp),
+    tombstones: [...tombstones.values()],
+  };
+}

@@ -1,0 +1,131 @@
+import { InconsistentData } from '../format';
+import { checkIntegrity } from '../integrity';
+import { idOf } from '@/domain/ids';
+import type { Dataset } from '@/domain/model';
+import type { Moment } from '@/domain/time/command-context';
+import { RuleError } from '@/domain/rule-error';
+import { filtered, keyedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
+import { compareBalances, type BalanceChange, type LevelDrift } from './balances';
+import { countEdits, differencesBetween, type Differences } from './differences';
+import { withImpliedDeletions } from './implied-deletions';
+import { droppedFrom, idsOfDropped, savedAgain, type Dropped } from './keep';
+import { mergeDatasets } from './merge';
+
+export type Side = 'device' | 'backup';
+
+/** Both name what the person let go, so that whatever they were not asked about is kept. */
+export interface MergeChoices {
+  /** Fragrances and wears that may be deleted, as they were on the other side. */
+  deleted: ReadonlySet<string>;
+  /** Fragrances whose balance may move away from its measured level. */
+  changedLevels: ReadonlySet<string>;
+}
+
+export const KEEP_EVERYTHING: MergeChoices = { deleted: new Set(), changedLevels: new Set() };
+
+export interface MergePlan {
+  /** What each side has that the other has deleted since, whether kept or not. */
+  dropped: Record<Side, Dropped>;
+  /** Before any measured level is kept or changed. */
+  merged: Dataset;
+  balances: BalanceChange[];
+  drifts: LevelDrift[];
+  /** Why these two can't be merged. Only a file from another program can bring that about. */
+  refusal: string | null;
+}
+
+function* refusalOf(merged: Dataset): Work<string | null> {
+  try {
+    yield* checkIntegrity(merged);
+    return null;
+  } catch (error) {
+    if (!(error instanceof InconsistentData)) throw error;
+    return `This backup contradicts the records on this device, so it can replace them but not be merged. ${error.detail}`;
+  }
+}
+
+export function* planMerge(
+  sides: Record<Side, Dataset>,
+  deleted: MergeChoices['deleted'],
+  moment: Moment,
+): Work<MergePlan> {
+  const device = yield* withImpliedDeletions(sides.device, sides.backup);
+  const backup = yield* withImpliedDeletions(sides.backup, sides.device);
+  let merged = yield* mergeDatasets(device, backup);
+  yield 0.3;
+  const dropped = {
+    device: yield* droppedFrom(device, merged),
+    backup: yield* droppedFrom(backup, merged),
+  };
+  const kept = (side: Side): Set<string> =>
+    new Set(idsOfDropped(dropped[side]).filter((id) => !deleted.has(id)));
+  if (kept('device').size + kept('backup').size > 0) {
+    merged = yield* mergeDatasets(
+      yield* savedAgain(device, kept('device'), merged, moment),
+      yield* savedAgain(backup, kept('backup'), merged, moment),
+    );
+  }
+  yield 0.5;
+  const refusal = yield* refusalOf(merged);
+  if (refusal) return { dropped, merged, balances: [], drifts: [], refusal };
+  yield 0.75;
+  const compared = yield* compareBalances({ device, backup, merged }, moment.now);
+  return { dropped, merged, refusal, ...compared };
+}
+
+/** Of the fragrances and wears that differ between the sides, those that stay as on the device. */
+export function* ownVersionsKept(
+  { merged }: MergePlan,
+  device: Dataset,
+  { fragrances, wears }: Differences,
+): Work<Set<string>> {
+  const differing = new Set([...fragrances.edited, ...wears.edited]);
+  const versionsIn = (data: Dataset): Work<{ id: string }[]> =>
+    filtered([...data.fragrances, ...data.wears], ({ id }) => differing.has(id));
+  const own = new Set(yield* versionsIn(device));
+  return new Set((yield* versionsIn(merged)).filter((record) => own.has(record)).map(idOf));
+}
+
+export interface MergeOutcome {
+  /** What to write over the device's data. */
+  changes: Dataset;
+  /** The result against the device's data. */
+  differences: Differences;
+  /** How many edits the result is away from the backup. */
+  beyondBackup: number;
+}
+
+/** `sides` are those that the plan was made from. */
+export function* outcomeOfPlan(
+  { merged, drifts, refusal }: MergePlan,
+  { device, backup }: Record<Side, Dataset>,
+  changedLevels: MergeChoices['changedLevels'],
+): Work<MergeOutcome> {
+  if (refusal) throw new RuleError(refusal);
+  function* changed<Key extends keyof Dataset>(key: Key): Work<Dataset[Key]> {
+    const unchanged = yield* keyedBy<object, object>(device[key], (record) => record);
+    return (yield* filtered<object>(
+      merged[key],
+      (record) => !unchanged.has(record),
+    )) as Dataset[Key];
+  }
+  const answers = yield* mapped(
+    drifts,
+    ({ fragranceId, answer }) => answer(!changedLevels.has(fragranceId)),
+    LEDGER_BATCH,
+  );
+  const changes = {
+    fragrances: yield* changed('fragrances'),
+    entries: (yield* changed('entries')).concat(answers),
+    wears: yield* changed('wears'),
+    occasions: yield* changed('occasions'),
+    settings: yield* changed('settings'),
+    tombstones: yield* changed('tombstones'),
+  };
+  const result = { ...merged, entries: merged.entries.concat(answers) };
+  return {
+    changes,
+    differences: yield* differencesBetween(device, result),
+    beyondBackup: countEdits(yield* differencesBetween(backup, result)),
+  };
+}

@@ -1,0 +1,122 @@
+import { shareOf } from '../cells/cell';
+import { MAX_QUANTITY, readQuantity, readScore, readSprays } from '../cells/counts';
+import { readTime } from '../cells/date-spellings';
+import { looksLikeDate } from '../cells/dates';
+import { looksLikeConcentration } from '../cells/kinds';
+import { readMeasures } from '../cells/measures';
+import { groupOf } from '../table/groups';
+import type { Heading } from '../vocabulary/headings';
+import type { Role } from '../vocabulary/roles';
+import { isWellKnownHouse } from '../vocabulary/house-names';
+import {
+  formatsOfWord,
+  isNo,
+  isYes,
+  levelsOfWord,
+  statusesOfWord,
+} from '../vocabulary/value-words';
+
+export interface Column {
+  heading: Heading;
+  /** Some of its filled cells, without placeholders such as "n/a". */
+  texts: string[];
+}
+
+type Test = (text: string) => boolean;
+
+const MAX_STATUS_WORDS = 12;
+const hasNumber: Test = (text) => readMeasures(text).measures.length > 0;
+const isVolume: Test = (text) => /^(ml|oz|cl)$/.test(readMeasures(text).measures[0]?.unit ?? '');
+const isFormat: Test = (text) => formatsOfWord(text).length > 0;
+const isStatus: Test = (text) => statusesOfWord(text).length > 0;
+const isScore: Test = (text) => text.length < 12 && readScore(text) !== null;
+const isWords: Test = (text) => /\p{L}/u.test(text);
+
+/** What the cells of each role look like. A role that is missing here takes any text. */
+const TESTS: Partial<Record<Role, Test>> = {
+  concentration: looksLikeConcentration,
+  format: isFormat,
+  size: (text) => (hasNumber(text) && !text.includes('%')) || isFormat(text),
+  left: (text) => hasNumber(text) || levelsOfWord(text).length > 0,
+  initial: hasNumber,
+  sprayRate: hasNumber,
+  quantity: (text) => readQuantity(text).value !== null,
+  status: (text) => isStatus(text) || isFormat(text),
+  day: looksLikeDate,
+  acquired: looksLikeDate,
+  opened: looksLikeDate,
+  time: (text) => readTime(text).value !== null,
+  sprays: (text) => readSprays(text).value !== null,
+  rating: isScore,
+  longevity: hasNumber,
+};
+
+/** From 0 to 1: how well a column's cells suit the role that its heading may name. */
+export function fitOfHeading({ heading, texts }: Column, role: Role): number {
+  // "Longevity (1-10)" is a mark, not hours.
+  if (role === 'longevity' && heading.scale) return 0;
+  if (role === 'quantity' && (heading.unit || texts.some((text) => +text > MAX_QUANTITY))) return 0;
+  // In French, Spanish and German a "note" can be a mark.
+  const isMark = heading.roles.includes('rating') && shareOf(texts, isScore) > 0.8;
+  if (role === 'notes' && isMark) return 0;
+  const test = TESTS[role];
+  if (!test || !texts.length) return 0.6;
+  const share = shareOf(texts, test);
+  // Under a heading that can only mean one thing, odd cells are reported rather than left out.
+  const plain = heading.whole && heading.roles[0] === role;
+  const alone = plain && heading.roles.length === 1;
+  if (role === 'status' && alone && new Set(texts).size <= MAX_STATUS_WORDS) return 1;
+  if (role === 'concentration' && alone) return 1;
+  if (role === 'day' && plain && texts.some((text) => /\d/.test(text))) return Math.max(share, 0.4);
+  if (role === 'quantity') return share * 1.1;
+  return share;
+}
+
+/** Cells that give their role away, with the share of a column that must do so. */
+const TELLING: [Role, Test, number][] = [
+  ['concentration', looksLikeConcentration, 0.7],
+  ['format', isFormat, 0.7],
+  [
+    'status',
+    (text) => text.length > 3 && text !== 'true' && text !== 'TRUE' && isStatus(text),
+    0.7,
+  ],
+  [
+    'size',
+    (text) => isVolume(text) && readMeasures(text).words.length < 2 && /^[\d.,]/.test(text),
+    0.7,
+  ],
+  ['house', isWellKnownHouse, 0.4],
+];
+
+/** With no heading to go by, a date or a label's size is taken for what it most often is. */
+const LIKELY: [Role, Test, number][] = [
+  ['day', (text) => text.length > 5 && looksLikeDate(text), 0.7],
+  ['size', (text) => /^(1|1[.,]5|2|5|10|15|30|50|60|75|90|100|125|200)$/.test(text), 0.7],
+  ['left', (text) => /^\d+ ?%$/.test(text), 0.7],
+];
+
+export function roleOfValues({ heading, texts }: Column, unheaded: boolean): Role | undefined {
+  if (heading.foreign) return undefined;
+  // A run of small numbers is a rating or a row number.
+  const small = texts.every((text) => +text <= 10);
+  const tests = unheaded && !small ? [...TELLING, ...LIKELY] : TELLING;
+  return tests.find(([, test, share]) => shareOf(texts, test) >= share)?.[0];
+}
+
+/** For a column of ticks under a heading such as "Sample", "Sold?" or "Wishlist". */
+export function roleOfTicks(heading: string, { texts }: Column): Role | undefined {
+  const word = groupOf(heading);
+  const ticked = texts.some(isYes) && texts.every((text) => isYes(text) || isNo(text));
+  if (!word || !ticked || statusesOfWord(word).includes('owned')) return undefined;
+  return isFormat(word) ? 'format' : 'status';
+}
+
+/** Short words, as houses and names are. */
+export function holdsNames({ heading, texts }: Column): boolean {
+  return (
+    !heading.foreign &&
+    !heading.whole &&
+    shareOf(texts, (text) => isWords(text) && text.length <= 120) >= 0.5
+  );
+}

@@ -1,0 +1,124 @@
+import { fitOfHeading, holdsNames, roleOfTicks, roleOfValues, type Column } from './column-fit';
+import { namesPartOfDay, readHeading } from '../vocabulary/headings';
+import { ownExportLayout } from './own-export';
+import {
+  ROLES_OF_KIND,
+  canRepeat,
+  type Layout,
+  type Role,
+  type SheetKind,
+} from '../vocabulary/roles';
+import { columnTexts, type Table } from '../table/table';
+import { isLayerWord } from '../vocabulary/heading-words';
+import { isFormulaError, isPlaceholder, isYes } from '../vocabulary/value-words';
+
+const SAMPLE_CELLS = 100;
+const LEAST_FIT = 0.3;
+const LEAST_NAMES = 8;
+const SIGNS: Record<SheetKind, readonly Role[]> = {
+  fragrances: ['size', 'left', 'status', 'quantity', 'acquired', 'opened'],
+  wears: ['sprays', 'time', 'occasion', 'longevity'],
+};
+
+function columnsOf({ headings, rows }: Table): Column[] {
+  return headings.map((heading, column) => ({
+    heading: readHeading(heading),
+    texts: columnTexts(rows, column, SAMPLE_CELLS).filter(
+      (text) => !isPlaceholder(text) && !isFormulaError(text) && /[^\s\-–—]/.test(text),
+    ),
+  }));
+}
+
+function variety({ texts }: Column): number {
+  return new Set(texts).size;
+}
+
+function guessRoles(table: Table, columns: Column[], kind: SheetKind): (Role | null)[] {
+  const roles: (Role | null)[] = columns.map(() => null);
+  const give = (column: number, role: Role): void => {
+    // "Name" beside "Fragrance" is no second layer, but "Fragrance 2" is.
+    const heading = table.headings[column]!;
+    const isLayer =
+      /\d/.test(heading) || heading.split(' ').some(isLayerWord) || namesPartOfDay(heading);
+    const free =
+      !roles.includes(role) ||
+      (canRepeat(kind, role) &&
+        ((isLayer && kind === 'wears') || role === 'notes' || role === 'tags'));
+    if (free && !roles[column] && ROLES_OF_KIND[kind].includes(role)) roles[column] = role;
+  };
+
+  const claims = columns.flatMap((column, index) =>
+    column.heading.roles
+      .map((role) => ({ index, role, fit: fitOfHeading(column, role) }))
+      .filter(({ fit }) => fit >= LEAST_FIT)
+      .map((claim) => ({
+        ...claim,
+        rank: claim.fit + +column.heading.whole + 2 * +(column.texts.length > 0),
+      })),
+  );
+  for (const { index, role } of claims.sort((a, b) => b.rank - a.rank)) give(index, role);
+
+  columns.forEach((column, index) => {
+    if (kind === 'fragrances') roles[index] ??= roleOfTicks(table.headings[index]!, column) ?? null;
+  });
+  // Beside a column of names, a bare "Evening" is as likely to say where the person went.
+  const hasNames = roles.includes('name');
+  columns.forEach((column, index) => {
+    const heading = table.headings[index]!;
+    const namesScent = namesPartOfDay(heading) && (!hasNames || heading.includes(' '));
+    const holdsScents = namesScent && holdsNames(column) && !column.texts.some(isYes);
+    if (kind === 'wears' && holdsScents) give(index, 'name');
+  });
+
+  const unheaded = !roles.includes('name');
+  columns.forEach((column, index) => {
+    const role = roles[index]
+      ? undefined
+      : roleOfValues(column, unheaded || !table.headings[index]);
+    if (role) give(index, role === 'day' && kind === 'fragrances' ? 'acquired' : role);
+  });
+  if (!unheaded) return roles;
+
+  const wordy = columns.flatMap((column, index) =>
+    !roles[index] && holdsNames(column) ? [index] : [],
+  );
+  const [first, second] = wordy;
+  if (second !== undefined && !roles.includes('house')) {
+    const houseIsSecond = variety(columns[second]!) < variety(columns[first!]!);
+    give(houseIsSecond ? second : first!, 'house');
+  }
+  const name = wordy.find((index) => !roles[index]);
+  if (name !== undefined) give(name, 'name');
+  return roles;
+}
+
+/** A collection can have a date and a wear log a size, so the signs of each are counted. */
+function guessKind(guesses: Record<SheetKind, (Role | null)[]>, columns: Column[]): SheetKind {
+  const dayColumn = guesses.wears.indexOf('day');
+  if (dayColumn < 0) return 'fragrances';
+  const dayRoles = columns[dayColumn]!.heading.roles;
+  if (dayRoles.includes('acquired') && !dayRoles.includes('day')) return 'fragrances';
+  const signs = (kind: SheetKind): number =>
+    guesses[kind].filter(
+      (role, column) => column !== dayColumn && role && SIGNS[kind].includes(role),
+    ).length;
+  if (guesses.wears.includes('sprays')) return 'wears';
+  // A log comes back to its favourites, where a collection names each once.
+  const names = columns[guesses.fragrances.indexOf('name')];
+  const neverRepeats = names && variety(names) >= Math.max(LEAST_NAMES, 0.9 * names.texts.length);
+  const collectionSigns = signs('fragrances') * (neverRepeats ? 3 : 1);
+  return signs('wears') >= collectionSigns ? 'wears' : 'fragrances';
+}
+
+/** Goes by the headings and the values. `chosenKind` is the person's word on what the rows are. */
+export function guessLayout(table: Table, chosenKind?: SheetKind): Layout {
+  const own = ownExportLayout(table.headings);
+  if (own && own.kind === (chosenKind ?? own.kind)) return own;
+  const columns = columnsOf(table);
+  const guesses = {
+    fragrances: guessRoles(table, columns, 'fragrances'),
+    wears: guessRoles(table, columns, 'wears'),
+  };
+  const kind = chosenKind ?? guessKind(guesses, columns);
+  return { kind, roles: guesses[kind], ownExport: false };
+}

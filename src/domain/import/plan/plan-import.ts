@@ -1,0 +1,77 @@
+import { localTimeIn } from '@/domain/time/days';
+import { fullName } from '@/domain/labels';
+import type { Dataset } from '@/domain/model';
+import type { Moment } from '@/domain/time/command-context';
+import { RuleError } from '@/domain/rule-error';
+import type { Work } from '@/lib/work';
+import { FORMAT_RULE } from '../cells/kinds';
+import type { ImportDraft } from '../rows/draft';
+import { matchFragrances } from './fragrance-matching';
+import { readFragranceRows } from '../rows/fragrance-rows';
+import type { ImportPlan } from './plan';
+import { planWears } from './plan-wears';
+import { counted, fileNote, quoted, type Problem } from '../problems';
+import { inquiry } from '../questions';
+import { layoutGap } from '../vocabulary/roles';
+import { sheetReader, type SheetReader } from '../rows/sheet-reader';
+import { columnName, columnTexts } from '../table/table';
+
+function* planFragrances(
+  sheet: SheetReader,
+  sheetName: string,
+  data: Dataset,
+): Work<Partial<ImportPlan>> {
+  const rows = yield* readFragranceRows(sheet, sheetName, data);
+  yield 0.7;
+  const { added, completed, present } = yield* matchFragrances(rows, data.fragrances);
+  const guessed = added.filter(({ formatGuessed }) => formatGuessed).length;
+  if (guessed) {
+    sheet.problems.push(
+      fileNote(`The format of ${counted(guessed, 'fragrance')} is guessed: ${FORMAT_RULE}.`),
+    );
+  }
+  return {
+    fragrances: added,
+    completed,
+    present: present.map(({ row, draft }) => ({ row, label: fullName(draft) })),
+  };
+}
+
+function leftOutNote({ table, layout }: ImportDraft): Problem[] {
+  const names = layout.roles.flatMap((role, column) =>
+    !role && columnTexts(table.rows, column, 1).length ? [quoted(columnName(table, column))] : [],
+  );
+  return names.length ? [fileNote(`Columns left out: ${names.join(', ')}.`)] : [];
+}
+
+/** Reads every row and compares it with `data`. Nothing is written, and no id is drawn. */
+export function* planImport(draft: ImportDraft, data: Dataset, moment: Moment): Work<ImportPlan> {
+  const gap = layoutGap(draft.layout);
+  if (gap) throw new RuleError(gap);
+  const { ask, asked } = inquiry(draft.answers);
+  const sheet = yield* sheetReader(draft, localTimeIn(moment.zone, moment.now).day, ask);
+  yield 0.2;
+  const records =
+    draft.layout.kind === 'wears'
+      ? yield* planWears(sheet, draft.targets, data, moment)
+      : yield* planFragrances(sheet, draft.sheetName, data);
+  yield 1;
+  const { fragrances = [], completed = [], wears = [] } = records;
+  const imported = new Set(
+    [...fragrances, ...completed.map(({ row }) => row), ...wears].map(({ row }) => row),
+  );
+  // A row that is here already, or left out after all, changes nothing.
+  const problems = [...leftOutNote(draft), ...sheet.problems].filter(
+    ({ row, outcome }) => outcome !== 'changed' || imported.has(row!),
+  );
+  return {
+    fragrances,
+    completed,
+    wears,
+    present: [],
+    openNames: [],
+    ...records,
+    questions: asked(),
+    problems: problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
+  };
+}

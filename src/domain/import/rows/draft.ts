@@ -1,0 +1,53 @@
+import { RuleError } from '@/domain/rule-error';
+import type { Work } from '@/lib/work';
+import type { Sheet, Source } from '../files/open-file';
+import { guessLayout } from '../columns/guess-layout';
+import { EMPTY_FILE, HEADING_SEARCH_ROWS } from '../limits';
+import type { Answers } from '../questions';
+import { layoutGap, type Layout } from '../vocabulary/roles';
+import type { Mends } from '../row';
+import { findTable, type Table } from '../table/table';
+import type { Targets } from './wear-matching';
+
+/** A sheet with all that the person has said about it. The preview and the import both follow from it. */
+export interface ImportDraft {
+  sheetName: string;
+  table: Table;
+  layout: Layout;
+  answers: Answers;
+  mends: Mends;
+  targets: Targets;
+}
+
+export function* draftOf({ name, rows }: Sheet, hasHeadings?: boolean): Work<ImportDraft> {
+  const table = yield* findTable(rows, hasHeadings);
+  yield 0.9;
+  const layout = guessLayout(table);
+  return { sheetName: name, table, layout, answers: {}, mends: {}, targets: {} };
+}
+
+export function filledSheets({ sheets }: Source): Sheet[] {
+  return sheets.filter(({ rows }) => rows.some((cells) => cells.some((cell) => cell.trim())));
+}
+
+/** A collection comes before its wears, and both before a cover sheet or a wish list. */
+function* sheetRank({ name, rows }: Sheet): Work<number> {
+  const { table, layout } = yield* draftOf({ name, rows: rows.slice(0, 2 * HEADING_SEARCH_ROWS) });
+  if (layoutGap(layout) || table.rows.every(({ aside }) => aside)) return 0;
+  if (/wish|want|wunsch|souhait|deseo|desider/i.test(name)) return 1;
+  return !table.hasHeadings ? 2 : layout.kind === 'wears' ? 3 : 4;
+}
+
+/** The draft to start from. Refuses a file that has nothing to import. */
+export function* firstDraft(source: Source): Work<ImportDraft> {
+  const sheets = filledSheets(source);
+  const ranks: number[] = [];
+  for (const sheet of sheets) ranks.push(sheets.length > 1 ? yield* sheetRank(sheet) : 0);
+  const sheet = sheets[ranks.indexOf(Math.max(...ranks))];
+  if (!sheet) throw new RuleError(EMPTY_FILE);
+  const draft = yield* draftOf(sheet);
+  if (draft.table.rows.every(({ aside }) => aside)) {
+    throw new RuleError('This file has headings but no rows. Export it again, or choose another.');
+  }
+  return draft;
+}

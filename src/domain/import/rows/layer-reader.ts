@@ -1,0 +1,164 @@
+import { MAX_LAYERS, numberFields } from '@/domain/fields';
+import type { Fragrance } from '@/domain/model';
+import { RuleError } from '@/domain/rule-error';
+import { readSprays } from '../cells/counts';
+import { readConcentration, readFormat } from '../cells/kinds';
+import type { CollectionIndex } from './collection-index';
+import { namesPartOfDay } from '../vocabulary/headings';
+import { readId } from '../columns/own-export';
+import { remembered } from '@/lib/memoize';
+import { scentReader, type Scent } from './scent-reader';
+import type { RowReader, SheetReader } from './sheet-reader';
+import { isNothingWorn, isPlaceholder } from '../vocabulary/value-words';
+
+export interface LayerCell {
+  scent: Scent;
+  /** From the app's own export. */
+  fragranceId: string | null;
+  /** Null takes the usual dose. */
+  sprays: number | null;
+}
+
+type Part = Omit<LayerCell, 'fragranceId'>;
+
+const LAYERED = /\s*(?:\s\+\s|;|\n|\blayered (?:with|over)\b)\s*/i;
+/** These stand in many names too, so they part layers only where each side is in the collection. */
+const PERHAPS_LAYERED = /\s*(?:[+,/&]|\b(?:and|with|over)\b)\s*/i;
+const DOSE = /^(.+?)\s*(?:\((\d+) ?(?:sprays?|x)\)|\s[x×] ?(\d+)|\s(\d+) sprays?)$/is;
+
+function withDose(text: string): { name: string; sprays: number | null } {
+  const [, name, ...doses] = DOSE.exec(text) ?? [];
+  const sprays = Number(doses.join(''));
+  const fits = sprays >= 1 && sprays <= numberFields.sprays.max;
+  return name && fits ? { name, sprays } : { name: text, sprays: null };
+}
+
+/** The first layers take what doesn't divide. */
+function shares(total: number, count: number): number[] {
+  return Array.from({ length: count }, (_, index) =>
+    Math.max(1, Math.ceil((total - index) / count)),
+  );
+}
+
+/** Reads the layers of each wear in a row, whether they stand in one cell or in several columns. */
+export function layerReader(
+  sheet: SheetReader,
+  collection: readonly Fragrance[],
+  index: CollectionIndex,
+): (row: RowReader) => LayerCell[][] {
+  const nameHeadings = sheet.columnsOf('name').map(sheet.columnName);
+  const wearToAColumn = nameHeadings.some(namesPartOfDay);
+  const layerToAColumn = nameHeadings.length > 1 && !wearToAColumn;
+  const readScent = scentReader(sheet, collection);
+  const read = {
+    sprays: remembered(readSprays),
+    concentration: remembered(readConcentration),
+    format: remembered(readFormat),
+  };
+  const isKnown = ({ scent }: Part): boolean => index.containersOf(scent).length > 0;
+
+  function partOf(house: string, text: string): Part {
+    const { name, sprays } = withDose(text);
+    return { scent: readScent(house, name), sprays };
+  }
+
+  function partsAt(separator: RegExp, house: string, text: string): Part[] {
+    const names = text.split(separator).filter(Boolean);
+    const houses = house.split(separator);
+    return names.map((name, nth) => {
+      const part = partOf(houses.length === names.length ? houses[nth]! : house, name);
+      // One house beside two names may be that of the first alone.
+      const anyHouse = nth > 0 && !isKnown(part) && partOf('', name);
+      return anyHouse && isKnown(anyHouse) ? anyHouse : part;
+    });
+  }
+
+  const partsOf = remembered((cells): Part[] => {
+    const [house = '', text = ''] = cells.split('\0');
+    const whole = partOf(house, text);
+    if (isKnown(whole) || text.length > 600) return [whole];
+    const layered = partsAt(LAYERED, house, text);
+    // "Molecule 01 + Iris" beside one house or as "Layer 1" is one name, unless a side is known.
+    const hasOneHouse = house
+      ? !LAYERED.test(house)
+      : layerToAColumn && layered.slice(1).every(({ scent }) => !scent.house);
+    const isOneName = hasOneHouse && !layered.some(isKnown);
+    if (layered.length > 1 && !isOneName) return layered;
+    const perhaps = partsAt(PERHAPS_LAYERED, house, text);
+    return perhaps.length > 1 && perhaps.every(isKnown) ? perhaps : [whole];
+  });
+
+  function exportedLayer(row: RowReader, nth: number): LayerCell {
+    const { name: fullName, sprays } = withDose(row.text('name', nth));
+    const [, house = null, name = fullName] = /^(.+?) – (.+)$/s.exec(fullName) ?? [];
+    return {
+      scent: { house, name, typedName: name },
+      sprays,
+      fragranceId: readId(row.text('fragranceId', nth)),
+    };
+  }
+
+  function dosed(row: RowReader, parts: Part[], nth: number): Part[] {
+    const doses = row.read('sprays', read.sprays, nth);
+    if (!doses || parts.every(({ sprays }) => sprays !== null)) return parts;
+    const oneEach = doses.length === parts.length;
+    const given = oneEach
+      ? doses
+      : shares(
+          Math.min(
+            doses.reduce((a, b) => a + b),
+            50 * parts.length,
+          ),
+          parts.length,
+        );
+    if (!oneEach) row.report(`Its sprays were shared out as ${given.join(' + ')}.`);
+    return parts.map((part, position) => ({ ...part, sprays: part.sprays ?? given[position]! }));
+  }
+
+  function typedLayers(row: RowReader, filled: number[], isFirst: boolean): LayerCell[] {
+    const cells = filled.map((nth) =>
+      partsOf(`${row.text('house', nth)}\0${row.text('name', nth)}`),
+    );
+    const parts =
+      sheet.columnsOf('sprays').length > 1
+        ? cells.flatMap((cell, position) => dosed(row, cell, filled[position]!))
+        : isFirst
+          ? dosed(row, cells.flat(), 0)
+          : cells.flat();
+    const [concentration, format] = [
+      row.read('concentration', read.concentration),
+      row.read('format', read.format),
+    ];
+    return parts.map(({ scent, sprays }, position) => {
+      const described = position === 0 && (concentration || format);
+      return {
+        scent: described
+          ? {
+              ...scent,
+              concentration: concentration ?? scent.concentration,
+              format: format ?? scent.format,
+            }
+          : scent,
+        sprays,
+        fragranceId: null,
+      };
+    });
+  }
+
+  const namesNothing = remembered(
+    (text) => !text || (!sheet.ownExport && (isPlaceholder(text) || isNothingWorn(text))),
+  );
+  return (row) => {
+    const filled = sheet
+      .columnsOf('name')
+      .flatMap((_, nth) => (namesNothing(row.text('name', nth)) ? [] : [nth]));
+    if (!filled.length) throw new RuleError('It names no fragrance.');
+    return (wearToAColumn ? filled.map((nth) => [nth]) : [filled]).map((columns, position) => {
+      const layers = sheet.ownExport
+        ? columns.map((nth) => exportedLayer(row, nth))
+        : typedLayers(row, columns, position === 0);
+      if (layers.length > MAX_LAYERS) throw new RuleError('A wear has three layers at most.');
+      return layers;
+    });
+  };
+}

@@ -1,0 +1,114 @@
+import { instantAtOffset, localTime, type ZonedInstant } from '@/domain/time/days';
+import type { Dataset, Day } from '@/domain/model';
+import type { Moment } from '@/domain/time/command-context';
+import { RuleError } from '@/domain/rule-error';
+import { matchKey } from '@/domain/text/text';
+import type { WearContent } from '@/domain/wears/wears';
+import type { Work } from '@/lib/work';
+import { longevityReader, ratingReader, ratingScale } from '../cells/counts';
+import { readOffset, readTime, type Clock } from '../cells/date-spellings';
+import { dateReader } from '../cells/dates';
+import { textChecks } from './checked-text';
+import type { CollectionIndex } from './collection-index';
+import { layerReader, type LayerCell } from './layer-reader';
+import { readId, readInstant } from '../columns/own-export';
+import { fileNote, quoted } from '../problems';
+import { remembered } from '@/lib/memoize';
+import type { RowReader, SheetReader } from './sheet-reader';
+
+export interface WearRow extends ZonedInstant, Omit<WearContent, 'layers'> {
+  row: number;
+  /** From the app's own export. */
+  id: string | null;
+  day: Day;
+  /** False where the sheet gives the day alone. */
+  timed: boolean;
+  layers: LayerCell[];
+}
+
+const NOON = '12:00';
+const NO_DETAILS = { id: null, occasion: null, rating: null, longevityHours: null, notes: '' };
+
+function instantOf(day: Day, clock: Clock | null, { zone, now }: Moment): ZonedInstant {
+  if (clock && clock.utcOffset !== null) {
+    const wornAt = instantAtOffset({ day, time: clock.time }, clock.utcOffset);
+    // Programs write UTC wherever the person was.
+    return { wornAt, utcOffset: clock.utcOffset || zone.offsetAt(wornAt) };
+  }
+  const typed = zone.instantAt(day, clock?.time ?? NOON);
+  const isToday = !clock && typed > now && zone.instantAt(day, '00:00') <= now;
+  const wornAt = isToday ? now : typed;
+  return { wornAt, utcOffset: zone.offsetAt(wornAt) };
+}
+
+/** The export's exact instant, unless the date or time beside it has been edited. */
+function exportedInstant(text: string, day: Day, clock: Clock | null): ZonedInstant | null {
+  const [wornAt, utcOffset] = [readInstant(text), readOffset(text.slice(-6))];
+  if (wornAt === null || utcOffset === null) return null;
+  const shown = localTime(wornAt, utcOffset);
+  const time = clock?.time ?? shown.time;
+  const edited = shown.day !== day || shown.time !== time;
+  return { wornAt: edited ? instantAtOffset({ day, time }, utcOffset) : wornAt, utcOffset };
+}
+
+export function* readWearRows(
+  sheet: SheetReader,
+  data: Dataset,
+  index: CollectionIndex,
+  moment: Moment,
+): Work<WearRow[]> {
+  const scale = ratingScale(sheet.texts('rating'), sheet.heading('rating'), sheet.ask);
+  if (scale !== 5) sheet.problems.push(fileNote(`Ratings out of ${scale} become stars out of 5.`));
+  const read = {
+    date: remembered(yield* dateReader(sheet.texts('day'), sheet.today, sheet.ask)),
+    time: remembered(readTime),
+    rating: remembered(ratingReader(scale)),
+    longevity: remembered(longevityReader(sheet.heading('longevity'))),
+    layers: layerReader(sheet, data.fragrances, index),
+  };
+  const check = textChecks();
+  // One spelling for each occasion: that of the person's list, or else the first in the file.
+  const occasions = new Map(data.occasions.map(({ label }) => [matchKey(label), label]));
+  const occasionOf = remembered((text) => {
+    if (!text || sheet.ownExport) return text || null;
+    if (!occasions.has(matchKey(text))) occasions.set(matchKey(text), text.replace(/\s+/g, ' '));
+    return occasions.get(matchKey(text))!;
+  });
+
+  function timeOf(row: RowReader): Pick<WearRow, 'wornAt' | 'utcOffset' | 'day' | 'timed'> {
+    const text = row.text('day');
+    if (!text) throw new RuleError('It has no date.');
+    const date = read.date(text).value;
+    if (!date || date.partial) throw new RuleError(`${quoted(text)} is not a day.`);
+    const clock = row.read('time', read.time) ?? date.clock;
+    const instant =
+      exportedInstant(row.text('exactTime'), date.day, clock) ?? instantOf(date.day, clock, moment);
+    if (instant.wornAt > moment.now) throw new RuleError(`${quoted(text)} is in the future.`);
+    const { wornAt, utcOffset } = instant;
+    const day = clock ? localTime(wornAt, utcOffset).day : date.day;
+    return { wornAt, utcOffset, day, timed: clock !== null };
+  }
+
+  function readRow(row: RowReader): WearRow[] {
+    const worn = read.layers(row);
+    const { wornAt, utcOffset, day, timed } = timeOf(row);
+    const occasion = occasionOf(row.text('occasion'));
+    const wear = {
+      row: row.number,
+      id: readId(row.text('id')),
+      wornAt,
+      utcOffset,
+      day,
+      timed,
+      occasion: occasion && check.occasion(occasion),
+      rating: row.read('rating', read.rating),
+      longevityHours: row.read('longevity', read.longevity),
+      notes: check.notes(row.notes()),
+    };
+    const hasDetails = occasion || wear.rating || wear.longevityHours || wear.notes;
+    if (worn.length > 1 && hasDetails) row.report('Its details go with the first of its wears.');
+    return worn.map((layers, nth) => ({ ...wear, ...(nth > 0 && NO_DETAILS), layers }));
+  }
+
+  return yield* sheet.readRows(readRow);
+}

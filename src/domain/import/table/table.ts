@@ -1,0 +1,156 @@
+import { cleanText } from '@/domain/text/text';
+import { mapped, type Work } from '@/lib/work';
+import { shareOf } from '../cells/cell';
+import { withGroups } from './groups';
+import { headingScore, readHeading } from '../vocabulary/headings';
+import { HEADING_SEARCH_ROWS, checkColumnCount, checkRowCount } from '../limits';
+import { shapeList } from './lists';
+import type { Row } from '../row';
+import { isTotalsWord, unitsOfWord } from '../vocabulary/heading-words';
+import { isWellKnownHouse } from '../vocabulary/house-names';
+
+export interface Table {
+  /** One for each column, and blank where there is none. */
+  headings: string[];
+  hasHeadings: boolean;
+  /** Every row that isn't empty, but for the headings. */
+  rows: Row[];
+}
+
+const SAMPLE_ROWS = 200;
+const isFigure = (text: string): boolean => /^\W*\d/.test(text);
+const filled = (cells: readonly string[]): string[] => cells.filter(Boolean);
+
+/** Headings in a language that we don't know still stand as words above columns of figures. */
+function standsOut([first, ...others]: Row[]): boolean {
+  const below = (column: number): string[] =>
+    filled(others.map(({ cells }) => cells[column] ?? ''));
+  if (!first || first.cells.some((cell) => isFigure(cell) || isWellKnownHouse(cell))) return false;
+  return first.cells.some((cell, column) => {
+    const texts = below(column);
+    if (!cell || texts.includes(cell)) return false;
+    const { whole, roles } = readHeading(cell);
+    return (
+      (whole && roles.includes('name')) || (texts.length > 1 && shareOf(texts, isFigure) > 0.8)
+    );
+  });
+}
+
+/** The index of the row that names most columns, or -1. */
+function headingIndex(rows: Row[]): number {
+  const top = rows.slice(0, HEADING_SEARCH_ROWS);
+  // "Chanel, No. 5, Parfum, Bottle, Owned" has three words that could be headings.
+  const scores = top.map(({ cells }) =>
+    cells.some(isWellKnownHouse) || shareOf(filled(cells), isFigure) > 0.7
+      ? 0
+      : headingScore(cells),
+  );
+  const best = Math.max(...scores);
+  if (best > 1) return scores.indexOf(best);
+  const width = Math.max(...top.map(({ cells }) => filled(cells).length));
+  const first = top.findIndex(({ cells }) => filled(cells).length * 2 > width);
+  return standsOut(rows.slice(first, SAMPLE_ROWS)) ? first : -1;
+}
+
+function isUnitsRow({ cells }: Row): boolean {
+  const isUnit = (cell: string): boolean => unitsOfWord(cell).length > 0;
+  const isHint = (cell: string): boolean =>
+    /^([^\p{L}\d]*|\(.*\)|\[.*\]|[dmyjt./-]+)$/iu.test(cell);
+  return cells.some(isUnit) && cells.every((cell) => isUnit(cell) || isHint(cell));
+}
+
+function isTotalsRow(cells: string[]): boolean {
+  const labels = cells.filter((cell) => cell.length > 1 && !isFigure(cell));
+  return labels.length === 1 && isTotalsWord(labels[0]!.replace(/[\d(].*/, ''));
+}
+
+function fitted(row: Row, width: number): Row {
+  const cells = Array.from({ length: width }, (_, column) => row.cells[column] ?? '');
+  const rest = filled(row.cells.slice(width));
+  if (!rest.length) return { ...row, cells };
+  cells[width - 1] = filled([cells[width - 1]!, ...rest]).join(', ');
+  return { ...row, cells, overflows: true };
+}
+
+/** Marks totals and repeated headings. A second table may have its columns in another order. */
+function withAsides(rows: Row[], headings: string[]): Work<Row[]> {
+  const names = headings.map((heading) => heading.toLowerCase());
+  const isHeading = (cell: string): boolean => !cell || names.includes(cell.toLowerCase());
+  let order: number[] | null = null;
+  return mapped(rows, (row): Row => {
+    if (row.aside) return row;
+    if (row.cells.every(isHeading) && (names.length < 2 || filled(row.cells).length > 1)) {
+      const again = row.cells.map((cell) => cell.toLowerCase());
+      const moved = again.some((name, column) => name && name !== names[column]);
+      const found = names.map((name) => again.indexOf(name));
+      order = moved && new Set([-1, ...found]).size > found.length ? found : null;
+      return { ...row, aside: 'headings' };
+    }
+    const cells = order?.map((column) => row.cells[column]!) ?? row.cells;
+    return { ...row, cells, aside: isTotalsRow(cells) ? 'totals' : undefined };
+  });
+}
+
+/** Finds the table in a sheet. `hasHeadings` is the person's word, where the guess was wrong. */
+export function* findTable(sheet: readonly string[][], hasHeadings?: boolean): Work<Table> {
+  const numbered = yield* mapped(sheet, (cells, index): Row => ({
+    number: index + 1,
+    cells: cells.map((cell) => cell && cleanText(cell)),
+  }));
+  const rows = numbered.filter(({ cells }) => cells.some(Boolean));
+  const found = rows.length && hasHeadings !== false ? headingIndex(rows) : -1;
+  const isList = !hasHeadings && rows.every(({ cells }) => !cells.slice(1).some(Boolean));
+  // What would be the one heading of a list is its title.
+  if (isList && found >= 0) rows[found] = { ...rows[found]!, aside: 'title' };
+  const at = isList ? -1 : hasHeadings && rows.length ? Math.max(0, found) : found;
+  const units = at >= 0 && rows[at + 1] && isUnitsRow(rows[at + 1]!) ? rows[at + 1]!.cells : null;
+  const lines = rows.slice(at + 1);
+  if (units) lines[0] = { ...lines[0]!, aside: 'headings' };
+  checkRowCount(lines.length);
+  yield 0.4;
+  const grouped = yield* withGroups(lines);
+  const body = isList ? yield* shapeList(grouped) : grouped;
+
+  const typed = rows[at]?.cells ?? [];
+  const used = ({ cells }: Row): number => cells.findLastIndex(Boolean) + 1;
+  const widest = body.reduce((most, row) => Math.max(most, used(row)), 0);
+  // A few long rows have a stray separator. Many mean a column that has no heading.
+  const isRagged = at >= 0 && shareOf(body, (row) => used(row) > typed.length) <= 0.5;
+  const width = Math.max(
+    typed.findLastIndex(Boolean) + 1,
+    isRagged ? Math.min(typed.length, widest) : widest,
+  );
+  checkColumnCount(width);
+
+  const headings = Array.from({ length: width }, (_, column) => {
+    // A heading that is merged over two rows stands in the upper one.
+    const upper = filled(rows[at - 1]?.cells ?? []).length > 1 && rows[at - 1]!.cells[column];
+    const unit = units?.[column] && unitsOfWord(units[column]).length ? units[column] : '';
+    return filled([typed[column] || upper || '', unit])
+      .join(' ')
+      .replace(/\s+/g, ' ');
+  });
+  const titles = rows
+    .slice(0, Math.max(0, at))
+    .map((row): Row => ({ ...fitted(row, width), aside: 'title' }));
+  const records = yield* withAsides(yield* mapped(body, (row) => fitted(row, width)), headings);
+  return { headings, hasHeadings: at >= 0, rows: [...titles, ...records] };
+}
+
+/** The filled cells of a column, from rows that are records. */
+export function columnTexts(rows: readonly Row[], column: number, limit = Infinity): string[] {
+  const texts: string[] = [];
+  for (const { cells, aside } of rows) {
+    if (!aside && cells[column] && texts.push(cells[column]) >= limit) break;
+  }
+  return texts;
+}
+
+/** The heading, or the letter that a spreadsheet gives the column. */
+export function columnName({ headings }: Table, column: number): string {
+  const letter = (index: number): string => String.fromCharCode(65 + (index % 26));
+  return (
+    headings[column] ||
+    `Column ${column < 26 ? '' : letter(Math.floor(column / 26) - 1)}${letter(column)}`
+  );
+}

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+
+import type { BackupMark } from '@/domain/backup/backup-log';
+import { canSaveToFolder, chooseDestination, shareFile } from '@/platform/files';
+import { recordBackup } from '@/store/backup/backup-log';
+import { Button } from '@/ui/controls/button';
+import { Column } from '@/ui/layout/layout';
+import { Notice } from '@/ui/controls/notice';
+import { Text } from '@/ui/text/text';
+import { toast } from '@/ui/controls/toast';
+
+import { JobProgress } from '@/components/jobs/job-progress';
+import { useLongJob } from '@/components/jobs/use-long-job';
+import { BackupStatus } from './backup-status';
+import { backupFileLabel, explainFailure, isCancelled, takeBackup } from '@/components/jobs/jobs';
+
+const CREATING = 'Creating the backup…';
+const NOT_WRITTEN =
+  'The backup file couldn’t be written. Check that this device has free space, then try again.';
+const NOT_SAVED =
+  'The backup couldn’t be saved there. Choose another folder, or check that it has free space.';
+
+/** A file that was handed over, with `mark` until the person says whether they saved it. */
+type LastFile = { name: string; mark?: BackupMark };
+
+export function CreateBackup(): ReactElement {
+  const job = useLongJob();
+  const [file, setFile] = useState<LastFile | null>(null);
+  const busy = job.progress !== null;
+
+  async function share(): Promise<void> {
+    setFile(null);
+    const shared = await job.run(CREATING, async (store, onProgress) => {
+      const label = backupFileLabel();
+      const { bytes, mark } = await explainFailure(takeBackup(store, onProgress), NOT_WRITTEN);
+      await explainFailure(shareFile({ ...label, bytes }), NOT_WRITTEN);
+      return { name: label.name, mark };
+    });
+    if (!shared) return;
+    setFile(shared);
+    toast('Backup created');
+  }
+
+  async function saveToFolder(): Promise<void> {
+    const label = backupFileLabel();
+    const choosing = explainFailure(chooseDestination(label), NOT_SAVED);
+    if (await isCancelled(choosing)) return;
+    setFile(null);
+    const saved = await job.run(CREATING, async (store, onProgress) => {
+      const save = (await choosing)!;
+      const { bytes, mark } = await explainFailure(takeBackup(store, onProgress), NOT_WRITTEN);
+      await explainFailure(save(bytes), NOT_SAVED);
+      await recordBackup(store, mark);
+      return { name: label.name };
+    });
+    if (!saved) return;
+    setFile(saved);
+    toast('Backup created');
+  }
+
+  async function confirmSaved(mark: BackupMark): Promise<void> {
+    const noted = await job.run('Noting the backup…', (store) =>
+      recordBackup(store, mark).then(() => true),
+    );
+    if (noted) setFile(null);
+  }
+
+  const unconfirmed = file?.mark;
+  return (
+    <Column>
+      <BackupStatus />
+      {job.progress && <JobProgress {...job.progress} />}
+      {job.failure && <Notice tone="error" message={job.failure} />}
+      {unconfirmed && (
+        <Notice
+          tone="warning"
+          title="Did you save the file?"
+          message={`It counts as a backup once you say so.\n${file.name}`}
+          actions={[
+            { label: 'Yes', onPress: () => confirmSaved(unconfirmed) },
+            { label: 'No', onPress: () => setFile(null) },
+          ]}
+        />
+      )}
+      {file && !unconfirmed && (
+        <Notice tone="success" title="Saved and verified" message={file.name} />
+      )}
+      <Button label="Create backup" icon="share" disabled={busy} onPress={share} />
+      {canSaveToFolder() && (
+        <Button
+          label="Save to a folder"
+          icon="folder"
+          variant="tonal"
+          disabled={busy}
+          onPress={saveToFolder}
+        />
+      )}
+      <Text preset="meta">
+        One file holds everything. It isn’t encrypted. Keep it somewhere other than this device.
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+
+import { ENTITIES, type Differences, type Entity } from '@/domain/backup/merge/differences';
+import type { Dataset } from '@/domain/model';
+import { useFormat } from '@/store/react/settings-provider';
+import { Box } from '@/ui/host';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
+import { scalable } from '@/ui/theme/typography';
+
+const LABELS: Record<Entity, string> = {
+  fragrances: 'Fragrances',
+  wears: 'Wears',
+  layers: 'Wear layers',
+  entries: 'Ledger entries',
+  occasions: 'Occasions',
+  settings: 'Settings',
+};
+const COLUMNS = ['In backup', 'New', 'Conflicts'];
+const COLUMN_WIDTHS = [9, 7, 9];
+
+function countOf(data: Dataset, entity: Entity): number {
+  if (entity !== 'layers') return data[entity].length;
+  return data.wears.reduce((count, { layers }) => count + layers.length, 0);
+}
+
+interface Props {
+  data: Dataset;
+  differences: Differences;
+}
+
+export function CountsTable({ data, differences }: Props): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+
+  function renderRow(entity: Entity): ReactElement {
+    const { added, edited } = differences[entity];
+    const counts = [countOf(data, entity), added.length, edited.length];
+    const [total, fresh, conflicting] = counts.map((count) => format.number(count));
+    return (
+      <Box
+        key={entity}
+        accessible
+        role="group"
+        aria-label={`${LABELS[entity]}: ${total} in backup, ${fresh} new, ${conflicting} in conflict`}
+        style={[styles.row, styles.ruled]}
+      >
+        <Text preset="callout" style={styles.label}>
+          {LABELS[entity]}
+        </Text>
+        <Box style={styles.cells}>
+          {counts.map((count, column) => (
+            <Text
+              key={COLUMNS[column]}
+              preset="callout"
+              align="right"
+              tabular
+              strong={column > 0 && count > 0}
+              tone={column === 0 ? 'ink' : count > 0 ? 'accent' : 'secondary'}
+              style={{ flex: COLUMN_WIDTHS[column] }}
+            >
+              {format.number(count)}
+            </Text>
+          ))}
+        </Box>
+      </Box>
+    );
+  }
+
+  return (
+    <Box>
+      <Box style={styles.row}>
+        <Text preset="overline" heading={2} style={styles.label}>
+          Records
+        </Text>
+        <Box aria-hidden style={styles.cells}>
+          {COLUMNS.map((title, column) => (
+            <Text key={title} preset="meta" align="right" style={{ flex: COLUMN_WIDTHS[column] }}>
+              {title}
+            </Text>
+          ))}
+        </Box>
+      </Box>
+      {ENTITIES.map(renderRow)}
+    </Box>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.sm },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline },
+  // With large text the figures drop to a line of their own.
+  label: { flexGrow: 1, flexBasis: scalable(102) },
+  cells: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: scalable(176) },
+}));

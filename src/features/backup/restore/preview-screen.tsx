@@ -1,0 +1,180 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type ScrollViewInstance, type ViewProps } from 'react-native';
+
+import { BACKUP_VERSION } from '@/domain/backup/format';
+import { balancesAfter } from '@/domain/backup/merge/balances';
+import { KEEP_EVERYTHING } from '@/domain/backup/merge/plan';
+import { mergeBackup, replaceWithBackup, type RestoreOutcome } from '@/store/backup/restore';
+import { useFormat } from '@/store/react/settings-provider';
+import { Button } from '@/ui/controls/button';
+import { Row } from '@/ui/layout/layout';
+import { Notice } from '@/ui/controls/notice';
+import { Screen } from '@/ui/screen/screen';
+import { Span, Text } from '@/ui/text/text';
+import { toast } from '@/ui/controls/toast';
+import { useAndroidBack } from '@/ui/screen/use-android-back';
+
+import { JobProgress } from '@/components/jobs/job-progress';
+import { KeepLevelList } from '@/components/jobs/keep-level-list';
+import { useLongJob } from '@/components/jobs/use-long-job';
+import { BalanceChanges } from '@/components/jobs/balance-changes';
+import { Conflicts } from './conflicts';
+import { CountsTable } from './counts-table';
+import { DeletionQuestion } from './deletion-question';
+import type { RestorePreview } from '@/components/jobs/jobs';
+import { ReplaceSheet } from './replace-sheet';
+import { StatusCard } from '../status-card';
+import { useDeletionChoices } from './use-deletion-choices';
+import { momentText } from '@/components/jobs/words';
+
+/** Any taller, as with large text, and the footer would leave the preview no room. */
+const MAX_FOOTER_TEXT = 60;
+
+function Explanation({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactElement {
+  return (
+    <View onLayout={onLayout}>
+      <Text preset="meta">
+        <Span tone="ink" strong>
+          Merge
+        </Span>{' '}
+        adds what is new and keeps the later edit.{'\n'}
+        <Span tone="ink" strong>
+          Replace
+        </Span>{' '}
+        erases this device’s data first.
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  preview: RestorePreview;
+  /** With null if the person cancelled. */
+  onFinish: (outcome: RestoreOutcome | null) => void;
+}
+
+export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
+  const { backup, snapshot, differences, nameOf } = preview;
+  const format = useFormat();
+  const job = useLongJob();
+  const { plan, questions, answers, deleted, answer } = useDeletionChoices(preview, job);
+  const [changedLevels, setChangedLevels] = useState(KEEP_EVERYTHING.changedLevels);
+  const [replacing, setReplacing] = useState(false);
+  const [triedMerge, setTriedMerge] = useState(false);
+  const [crowded, setCrowded] = useState(false);
+  const scroll = useRef<ScrollViewInstance>(null);
+  const busy = job.progress !== null;
+  const unanswered = questions.some((side) => !answers[side]);
+
+  function cancel(): void {
+    if (!busy) onFinish(null);
+  }
+  useAndroidBack(cancel);
+
+  function finish(outcome: RestoreOutcome | null, title: string): void {
+    if (!outcome) return;
+    toast(title);
+    onFinish(outcome);
+  }
+
+  async function merge(): Promise<void> {
+    if (unanswered) {
+      setTriedMerge(true);
+      return scroll.current?.scrollTo({ y: 0 });
+    }
+    const outcome = await job.run('Merging…', (store, onProgress) =>
+      mergeBackup(
+        store,
+        backup,
+        { deleted, changedLevels },
+        { previewed: { snapshot, plan }, onProgress },
+      ),
+    );
+    finish(outcome, 'Backup merged');
+  }
+
+  async function replace(): Promise<void> {
+    setReplacing(false);
+    const outcome = await job.run('Replacing your data…', (store, onProgress) =>
+      replaceWithBackup(store, backup, { previewed: { snapshot }, onProgress }),
+    );
+    finish(outcome, 'Data replaced');
+  }
+
+  const problem =
+    job.failure ??
+    (triedMerge && unanswered && 'Before merging, choose what happens to the deleted records.');
+  const footer = (
+    <>
+      {problem && <Notice tone="error" message={problem} />}
+      {job.progress ? (
+        <JobProgress {...job.progress} />
+      ) : (
+        !crowded && (
+          <Explanation
+            onLayout={({ nativeEvent }) => setCrowded(nativeEvent.layout.height > MAX_FOOTER_TEXT)}
+          />
+        )
+      )}
+      <Row>
+        <Button
+          grow
+          variant="danger"
+          label="Replace…"
+          aria-label="Replace"
+          disabled={busy}
+          onPress={() => setReplacing(true)}
+        />
+        <Button grow label="Merge" disabled={busy || plan.refusal !== null} onPress={merge} />
+      </Row>
+    </>
+  );
+
+  // The choices and the balances that follow from them stay together, ahead of the counts.
+  const hasChoices = questions.length > 0 || plan.drifts.length > 0;
+  const counts = <CountsTable data={backup.data} differences={differences} />;
+  const age = backup.schemaVersion === BACKUP_VERSION ? 'current' : 'older';
+  return (
+    <Screen title="Restore preview" onCancel={cancel} footer={footer} scrollRef={scroll}>
+      <StatusCard
+        icon="verified"
+        title="Checksum matches"
+        detail="The file is complete and unaltered."
+        facts={[
+          { label: 'Backup date', value: momentText(backup.createdAt, format) },
+          { label: 'Schema version', value: `${backup.schemaVersion} (${age})` },
+        ]}
+      />
+      {plan.refusal && <Notice tone="warning" message={plan.refusal} />}
+      {backup.mended > 0 && (
+        <Notice
+          message={`Restoring gives back ${format.count(backup.mended, 'deduction')} whose wear is no longer in the file.`}
+        />
+      )}
+      {questions.map((side) => (
+        <DeletionQuestion
+          key={side}
+          side={side}
+          dropped={preview.plan.dropped[side]}
+          nameOf={nameOf}
+          answer={answers[side]}
+          onAnswer={(given) => answer(side, given)}
+        />
+      ))}
+      {!hasChoices && counts}
+      <KeepLevelList drifts={plan.drifts} changed={changedLevels} onChange={setChangedLevels} />
+      {!plan.refusal && (
+        <BalanceChanges changes={balancesAfter(plan, changedLevels)} aside="On merge" />
+      )}
+      {hasChoices && counts}
+      <Conflicts preview={preview} />
+      {crowded && <Explanation />}
+      <ReplaceSheet
+        open={replacing}
+        preview={preview}
+        onConfirm={replace}
+        onClose={() => setReplacing(false)}
+      />
+    </Screen>
+  );
+}

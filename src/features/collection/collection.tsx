@@ -1,0 +1,140 @@
+import { router, useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+
+import { SHELF_SORTS, type ShelfSort } from '@/store/fragrances/collection-view';
+import { useFormat } from '@/store/react/settings-provider';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/screen/empty-state';
+import { FloatingButton } from '@/ui/controls/floating-button';
+import { IconButton } from '@/ui/controls/icon-button';
+import type { ListRef } from '@/ui/list/list';
+import { MenuSheet } from '@/ui/dialogs/menu-sheet';
+import { Screen } from '@/ui/screen/screen';
+import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
+
+import { BulkActions } from './bulk-actions';
+import { FilterSheet } from './filter-sheet';
+import { appliedFilters, NO_FILTERS, type Filters } from './filters';
+import { ShelfHeader } from './collection-header';
+import { ShelfList } from './collection-list';
+import { SORT_LABELS } from './sorts';
+import { useSelection } from './use-selection';
+import { useShelf } from './use-collection-view';
+
+interface View {
+  search: string;
+  filters: Filters;
+  sort: ShelfSort;
+}
+
+interface Props {
+  savedSort: ShelfSort;
+  /** The fragrance whose detail is beside the list. */
+  currentId: string | undefined;
+  onOpen: (id: string) => void;
+}
+
+export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
+  const format = useFormat();
+  const list = useRef<ListRef>(null);
+  useScrollToTop(list);
+  const [view, setView] = useState<View>({ search: '', filters: NO_FILTERS, sort: savedSort });
+  const [sheet, setSheet] = useState<'filter' | 'sort' | null>(null);
+  const selection = useSelection();
+  const { search, filters, sort } = view;
+  const filter = useMemo(() => ({ ...filters, search }), [filters, search]);
+  const shelf = useShelf(filter, sort);
+  const applied = appliedFilters(filters);
+
+  function change(part: Partial<View>): void {
+    setView((current) => ({ ...current, ...part }));
+  }
+  const changeFilters = (next: Filters): void => change({ filters: next });
+  const closeSheet = (): void => setSheet(null);
+
+  return (
+    <Screen
+      scroll={false}
+      title={selection.ids ? `${format.number(selection.ids.size)} selected` : 'Collection'}
+      actions={
+        selection.ids ? (
+          <Button variant="text" label="Done" onPress={selection.end} />
+        ) : (
+          <>
+            <IconButton icon="select" label="Select" onPress={selection.begin} />
+            <IconButton
+              tonal
+              icon="add"
+              label="Add fragrance"
+              onPress={() => router.navigate('/fragrances/new')}
+            />
+          </>
+        )
+      }
+      toolbar={
+        <SearchBar value={search} onChangeText={(text) => change({ search: text })}>
+          <ToolbarButton
+            icon="filter"
+            label="Filter"
+            count={applied.length}
+            onPress={() => setSheet('filter')}
+          />
+          <ToolbarButton icon="sort" label="Sort" onPress={() => setSheet('sort')} />
+        </SearchBar>
+      }
+      footer={selection.ids && <BulkActions ids={[...selection.ids]} onDone={selection.end} />}
+    >
+      <ShelfList
+        ref={list}
+        shelf={shelf}
+        currentId={currentId}
+        selection={selection}
+        onOpen={onOpen}
+        header={
+          <ShelfHeader
+            narrowed={search !== '' || applied.length > 0}
+            selectable={selection.ids ? filter : undefined}
+            applied={applied}
+            sort={shelf.shownSort}
+            counts={shelf.counts}
+            selection={selection}
+            onChangeFilters={changeFilters}
+          />
+        }
+        empty={
+          <EmptyState
+            icon="search"
+            title="No matches"
+            message="Search looks at houses, names, tags and notes. Try fewer words or filters."
+          >
+            <Button
+              variant="tonal"
+              label="Show everything"
+              onPress={() => change({ search: '', filters: NO_FILTERS })}
+            />
+          </EmptyState>
+        }
+      />
+      {!selection.ids && (
+        <FloatingButton label="Log wear" onPress={() => router.navigate('/wears/new')} />
+      )}
+      <FilterSheet
+        open={sheet === 'filter'}
+        filters={filters}
+        matching={shelf.counts?.matching ?? 0}
+        onChange={changeFilters}
+        onClose={closeSheet}
+      />
+      <MenuSheet
+        open={sheet === 'sort'}
+        title="Sort by"
+        onClose={closeSheet}
+        items={SHELF_SORTS.map((value) => ({
+          label: SORT_LABELS[value],
+          selected: value === sort,
+          onPress: () => change({ sort: value }),
+        }))}
+      />
+    </Screen>
+  );
+}

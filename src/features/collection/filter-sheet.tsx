@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+
+import { listTags } from '@/store/fragrances/vocabulary';
+import { useFormat } from '@/store/react/settings-provider';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { Button } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { ChipRow, MultiChipGroup } from '@/ui/controls/chip-group';
+import { Row } from '@/ui/layout/layout';
+import { Sheet } from '@/ui/sheet/sheet';
+
+import { appliedFilters, FLAGS, NO_FILTERS, type Filters } from './filters';
+import {
+  CONCENTRATION_OPTIONS,
+  FORMAT_OPTIONS,
+  STATUS_OPTIONS,
+} from '@/components/fragrance/fragrance-options';
+import { TagChoices } from './tag-choices';
+
+interface ChoicesProps {
+  filters: Filters;
+  onChange: (filters: Filters) => void;
+}
+
+interface Props extends ChoicesProps {
+  open: boolean;
+  matching: number;
+  onClose: () => void;
+}
+
+/** Each choice applies at once, so every way of closing the sheet keeps it. */
+export function FilterSheet({ open, matching, onClose, filters, onChange }: Props): ReactElement {
+  const format = useFormat();
+  return (
+    <Sheet
+      open={open}
+      title="Filter"
+      onClose={onClose}
+      footer={
+        <Row>
+          <Button
+            variant="tonal"
+            label="Clear all"
+            disabled={appliedFilters(filters).length === 0}
+            onPress={() => onChange(NO_FILTERS)}
+          />
+          <Button grow label={`Show ${format.count(matching, 'fragrance')}`} onPress={onClose} />
+        </Row>
+      }
+    >
+      <Choices filters={filters} onChange={onChange} />
+    </Sheet>
+  );
+}
+
+function Choices({ filters, onChange }: ChoicesProps): ReactElement {
+  const allTags = useLiveQuery(listTags);
+  const change = (part: Partial<Filters>): void => onChange({ ...filters, ...part });
+  return (
+    <>
+      <ChipRow>
+        {FLAGS.map(({ key, label }) => (
+          <Chip
+            key={key}
+            label={label}
+            selected={filters[key]}
+            onPress={() => change({ [key]: !filters[key] })}
+          />
+        ))}
+      </ChipRow>
+      <MultiChipGroup
+        label="Status"
+        options={STATUS_OPTIONS}
+        values={filters.statuses}
+        onChange={(statuses) => change({ statuses })}
+      />
+      <MultiChipGroup
+        label="Format"
+        options={FORMAT_OPTIONS}
+        values={filters.formats}
+        onChange={(formats) => change({ formats })}
+      />
+      <MultiChipGroup
+        label="Concentration"
+        options={CONCENTRATION_OPTIONS}
+        values={filters.concentrations}
+        onChange={(concentrations) => change({ concentrations })}
+      />
+      <TagChoices
+        label="Tags"
+        tags={allTags ?? []}
+        chosen={filters.tags}
+        onChange={(tags) => change({ tags })}
+      />
+    </>
+  );
+}

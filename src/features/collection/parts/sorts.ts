@@ -1,8 +1,0 @@
-import type { ShelfSort } from '@/store/queries/shelf';
-
-export const SORT_LABELS: Record<ShelfSort, string> = {
-  house: 'House A–Z',
-  recent: 'Recently added',
-  lowest: 'Lowest balance',
-  unworn: 'Longest unworn',
-};

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Day } from '@/domain/model';
+import { WearNames } from '@/components/wear/wear-names';
+import { totalSprays } from '@/components/wear/wear-words';
+import type { TodayWear } from '@/store/wears/today';
+import { useFormat } from '@/store/react/settings-provider';
+import { Box } from '@/ui/host';
+import { Icon } from '@/ui/graphics/icon';
+import { Text } from '@/ui/text/text';
+import { space } from '@/ui/theme/tokens';
+import { Touchable } from '@/ui/controls/touchable';
+
+import { useCardStyles } from './card-styles';
+import { namesOf, whenText } from './wear-words';
+
+interface Props {
+  wear: TodayWear;
+  today: Day;
+  /** The whole card, not a line at its foot. */
+  prominent?: boolean;
+  onPress: () => void;
+}
+
+/** A wear folded to one line, which opens it. */
+export function WearLine({ wear, today, prominent, onPress }: Props): ReactElement {
+  const card = useCardStyles();
+  const format = useFormat();
+  const facts = `${whenText(wear, format, today)} · ${totalSprays(wear.layers, format)}`;
+  return (
+    <Touchable
+      feedback="highlight"
+      aria-expanded={false}
+      aria-label={`${namesOf(wear).join(' + ')}, ${facts.replaceAll(' ·', ',')}`}
+      onPress={onPress}
+      style={[styles.line, prominent ? styles.prominent : [card.band, styles.compact]]}
+    >
+      <Box style={styles.words}>
+        <Text preset="overline">{facts}</Text>
+        <WearNames names={namesOf(wear)} />
+      </Box>
+      <Icon name="down" tone="accent" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  prominent: { paddingVertical: space.lg },
+  compact: { paddingVertical: 10 },
+  words: { flex: 1, gap: 2 },
+});

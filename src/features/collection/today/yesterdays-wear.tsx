@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Day } from '@/domain/model';
+import type { TodayWear } from '@/store/wears/today';
+import { Box } from '@/ui/host';
+import { space } from '@/ui/theme/tokens';
+
+import { Review, type ReviewProps } from './review';
+import { WearLine } from './wear-line';
+
+interface Props extends ReviewProps {
+  wear: TodayWear;
+  today: Day;
+  onOpen: () => void;
+}
+
+/** Stars only at first, so that the morning's card stays short. */
+export function YesterdaysWear({ today, onOpen, ...review }: Props): ReactElement {
+  const unrated = review.wear.rating === null;
+  return (
+    <>
+      <WearLine wear={review.wear} today={today} onPress={onOpen} />
+      <Box style={[styles.review, !unrated && styles.withHours]}>
+        <Review {...review} starsOnly={unrated} />
+      </Box>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  review: { paddingHorizontal: space.lg, paddingBottom: space.xs, marginTop: -space.sm },
+  withHours: { paddingBottom: space.lg },
+});

@@ -1,0 +1,166 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { numberFields } from '@/domain/fields';
+import type { Format } from '@/domain/model';
+import { FORMAT_OPTIONS } from '@/components/fragrance/fragrance-options';
+import { FragranceRow } from '@/components/fragrance/fragrance-row';
+import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
+import { newId } from '@/platform/ids';
+import { useToday } from '@/platform/use-clock';
+import { decant, type DecantDraft } from '@/store/fragrances/decant';
+import type { FragranceSummary } from '@/store/ledger/summary';
+import { useFormat } from '@/store/react/settings-provider';
+import { useCommands } from '@/store/react/use-commands';
+import { ChipGroup } from '@/ui/controls/chip-group';
+import { Icon } from '@/ui/graphics/icon';
+import { Notice } from '@/ui/controls/notice';
+import { toast } from '@/ui/controls/toast';
+
+import { BalanceChange } from '@/components/correction/balance-change';
+import { decantForm, pourPresets } from './decant-amount';
+import { FormSheet } from '@/components/correction/form-sheet';
+import { PresetField } from '../preset-field';
+import { typedValue } from '../typed-value';
+
+type Destination =
+  | { type: 'new'; format: Format }
+  | { type: 'existing'; container: FragranceSummary }
+  | { type: 'givenAway' };
+
+const NEW_DECANT: Destination = { type: 'new', format: 'decant' };
+const DESTINATIONS = [
+  { value: 'new', label: 'New container' },
+  { value: 'existing', label: 'Existing' },
+  { value: 'givenAway', label: 'Given away' },
+] as const;
+
+function into(destination: Destination): DecantDraft['into'] {
+  if (destination.type === 'existing') return { type: 'existing', id: destination.container.id };
+  return destination.type === 'new' ? { ...destination, id: newId() } : destination;
+}
+
+interface Props {
+  open: boolean;
+  source: FragranceSummary;
+  /** The other containers of its scent. */
+  others: FragranceSummary[];
+  onClose: () => void;
+}
+
+export function DecantSheet({ open, source, others, onClose }: Props): ReactElement {
+  const format = useFormat();
+  const today = useToday();
+  const { run, failure } = useCommands();
+  const [id, setId] = useState(newId);
+  const [destination, setDestination] = useState<Destination>(NEW_DECANT);
+  const [picking, setPicking] = useState(false);
+  const target = destination.type === 'existing' ? destination.container : null;
+  const { control, handleSubmit, reset, clearErrors } = useForm({
+    resolver: zodResolver(decantForm(target)),
+    defaultValues: { amount: '' },
+  });
+  const poured = typedValue(useWatch({ control, name: 'amount' }), numberFields.amount);
+  const overdrawn = source.tracked && Boolean(poured) && poured! > source.balance;
+
+  const save = handleSubmit(async ({ amount }) => {
+    if (!(await run(decant, id, { sourceId: source.id, amount, into: into(destination) })).ok)
+      return;
+    onClose();
+    toast('Decanted');
+    setId(newId());
+    setDestination(NEW_DECANT);
+    reset();
+  });
+
+  function choose(type: Destination['type']): void {
+    clearErrors();
+    if (type !== 'existing') return setDestination(type === 'new' ? NEW_DECANT : { type });
+    // With just one other container in use, that is the one to top up.
+    const [only, ...more] = others.filter(({ status }) => status === 'owned');
+    if (only && more.length === 0) setDestination({ type, container: only });
+    else setPicking(true);
+  }
+
+  return (
+    <>
+      <FormSheet
+        open={open && !picking}
+        title="Decant"
+        failure={failure?.message}
+        preview={
+          (source.tracked || target?.tracked) && (
+            <>
+              {source.tracked && (
+                <BalanceChange
+                  label="Left here"
+                  from={source.balance}
+                  to={poured ? source.balance - poured : null}
+                />
+              )}
+              {target?.tracked && (
+                <BalanceChange
+                  label="In the other"
+                  from={target.balance}
+                  to={poured ? target.balance + poured : null}
+                />
+              )}
+            </>
+          )
+        }
+        onSave={save}
+        onClose={onClose}
+      >
+        <PresetField
+          control={control}
+          name="amount"
+          label="Amount"
+          rule={numberFields.amount}
+          presets={pourPresets(source, format)}
+        />
+        {overdrawn && (
+          <Notice
+            tone="warning"
+            title="That is more than is left"
+            message={`The balance here is ${format.ml(source.balance)} ml. You can still save, and it goes below zero.`}
+          />
+        )}
+        <ChipGroup
+          label="Into"
+          fill
+          options={DESTINATIONS}
+          value={destination.type}
+          onChange={choose}
+        />
+        {destination.type === 'new' && (
+          <ChipGroup
+            label="Format"
+            columns={3}
+            options={FORMAT_OPTIONS}
+            value={destination.format}
+            onChange={(chosen) => setDestination({ type: 'new', format: chosen })}
+          />
+        )}
+        {target && (
+          <FragranceRow
+            bleed
+            divider={false}
+            fragrance={target}
+            today={today}
+            accessibilityHint="Chooses another container"
+            trailing={<Icon name="down" tone="accent" />}
+            onPress={() => setPicking(true)}
+          />
+        )}
+      </FormSheet>
+      <FragrancePicker
+        open={picking}
+        title="Decant into"
+        exclude={[source.id]}
+        onPick={(container) => setDestination({ type: 'existing', container })}
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
+}

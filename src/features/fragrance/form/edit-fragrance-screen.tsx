@@ -1,0 +1,84 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import type { FragranceDraft } from '@/domain/fragrances';
+import { useGoBack } from '@/components/navigation/use-go-back';
+import { editFragrance } from '@/store/fragrances/commands';
+import { getFragrance, type FragranceDetail } from '@/store/fragrances/detail';
+import { getFullStart } from '@/store/ledger/full-start';
+import { useFormat } from '@/store/react/settings-provider';
+import { useCommands } from '@/store/react/use-commands';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { Loading } from '@/ui/screen/empty-state';
+import { Screen } from '@/ui/screen/screen';
+import { toast } from '@/ui/controls/toast';
+
+import { CorrectionSheet } from '@/components/correction/correction-sheet';
+import { formValues } from './form-schema';
+import { FragranceForm } from './fragrance-form';
+import { FragranceGone } from '../fragrance-gone';
+import { ResizeOffer } from './resize-offer';
+
+export function EditFragranceScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const fragrance = useLiveQuery(getFragrance, id);
+  const goBack = useGoBack(fragrance ? `/fragrances/${id}` : '/');
+  if (fragrance) return <EditForm key={fragrance.id} fragrance={fragrance} onDone={goBack} />;
+  return <Screen onCancel={goBack}>{fragrance === null ? <FragranceGone /> : <Loading />}</Screen>;
+}
+
+interface EditFormProps {
+  fragrance: FragranceDetail;
+  onDone: () => void;
+}
+
+function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
+  const { id } = fragrance;
+  const { run, failure } = useCommands();
+  const format = useFormat();
+  const [askingLevel, setAskingLevel] = useState(false);
+  const start = useLiveQuery(getFullStart, id, fragrance.size);
+  const [chosen, setChosen] = useState<boolean>();
+  const correctBalance = chosen ?? start?.measured === false;
+
+  async function save(draft: FragranceDraft): Promise<boolean> {
+    const { ok } = await run(editFragrance, id, draft, correctBalance);
+    if (ok) toast('Saved');
+    return ok;
+  }
+
+  // A first size doesn't say how much is left, so the level is asked for at once.
+  async function askLevelOrLeave(): Promise<void> {
+    const read = await run((store) => store.read((db) => getFragrance(db, id)));
+    const saved = read.ok ? read.result : null;
+    if (fragrance.size === null && saved?.size != null && !saved.tracked) setAskingLevel(true);
+    else onDone();
+  }
+
+  return (
+    <FragranceForm
+      id={id}
+      initialValues={formValues(fragrance, format)}
+      failure={failure?.message}
+      underSize={(control) =>
+        start && (
+          <ResizeOffer
+            {...{ control, fragrance, start }}
+            value={correctBalance}
+            onChange={setChosen}
+          />
+        )
+      }
+      onSave={save}
+      onSaved={askLevelOrLeave}
+      onCancel={onDone}
+    >
+      <CorrectionSheet
+        open={askingLevel}
+        fragrance={fragrance}
+        onClose={() => setAskingLevel(false)}
+        onClosed={onDone}
+      />
+    </FragranceForm>
+  );
+}

@@ -1,0 +1,145 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
+
+import type { FragranceDraft } from '@/domain/fragrances';
+import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
+import { nextPaint } from '@/platform/next-paint';
+import { Button } from '@/ui/controls/button';
+import { Row } from '@/ui/layout/layout';
+import { Notice } from '@/ui/controls/notice';
+import { Screen } from '@/ui/screen/screen';
+import { space } from '@/ui/theme/tokens';
+
+import { LevelField, SizeField } from './amount-fields';
+import { ChoiceField } from './choice-field';
+import { DuplicateNotice } from './duplicate-notice';
+import { fragranceForm, type FormControl, type FormValues } from './form-schema';
+import { DETAIL_FIELDS, MoreDetails } from './more-details';
+import { NameFields } from './name-fields';
+
+interface Props {
+  id: string;
+  isNew?: boolean;
+  initialValues: FormValues;
+  underSize?: (control: FormControl) => ReactNode;
+  /** Resolves to whether it was written. */
+  onSave: (draft: FragranceDraft) => Promise<boolean>;
+  onSaved: () => void | Promise<void>;
+  /** Offers "Save and add another". */
+  onAddAnother?: () => void;
+  onCancel: () => void;
+  failure: string | undefined;
+  children?: ReactNode;
+}
+
+export function FragranceForm(props: Props): ReactElement {
+  const { id, initialValues, onSave, onSaved, onAddAnother, onCancel, failure, children } = props;
+  const { isNew = false, underSize } = props;
+  const form = useForm({ resolver: zodResolver(fragranceForm), defaultValues: initialValues });
+  const { control } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const guard = useLeaveGuard(isDirty);
+  const [unfolded, setUnfolded] = useState(!isNew);
+  const [savedOne, setSavedOne] = useState(false);
+  const nothingToSave = savedOne && !isDirty;
+  const scroller = useRef<ScrollViewInstance>(null);
+  const detailsTop = useRef(0);
+
+  async function showErrors(errors: FieldErrors<FormValues>): Promise<void> {
+    if (!DETAIL_FIELDS.some((name) => name in errors)) return;
+    setUnfolded(true);
+    // A text field comes into view by taking the focus, which a date can't.
+    if (!errors.openedOn) return;
+    await nextPaint();
+    scroller.current?.scrollTo({ y: detailsTop.current });
+  }
+
+  function submit(afterSaving: () => void | Promise<void>): void {
+    if (isSubmitting) return;
+    void form.handleSubmit(
+      async (draft) => {
+        if (await onSave(draft)) await afterSaving();
+      },
+      (errors) => void showErrors(errors),
+    )();
+  }
+
+  async function leave(): Promise<void> {
+    guard.release();
+    await onSaved();
+  }
+
+  function startAnother(): void {
+    form.reset({ ...form.getValues(), name: '', notes: '' }, { keepFieldsRef: true });
+    form.setFocus('name');
+    setSavedOne(true);
+    onAddAnother?.();
+  }
+
+  return (
+    <Screen
+      title={isNew ? 'New fragrance' : 'Edit fragrance'}
+      onCancel={onCancel}
+      scrollRef={scroller}
+      footer={
+        <>
+          {failure ? (
+            <Notice tone="error" message={failure} />
+          ) : (
+            <DuplicateNotice control={control} id={id} />
+          )}
+          <Row>
+            {onAddAnother && (
+              <Button
+                grow
+                variant="tonal"
+                label="Save and add another"
+                onPress={() => (nothingToSave ? form.setFocus('name') : submit(startAnother))}
+              />
+            )}
+            <Button
+              grow
+              label={nothingToSave ? 'Done' : 'Save'}
+              onPress={nothingToSave ? onCancel : () => submit(leave)}
+            />
+          </Row>
+        </>
+      }
+    >
+      <NameFields form={form} autoFocus={isNew} />
+      <ChoiceField control={control} name="concentration" optional />
+      <ChoiceField control={control} name="format" />
+      <SizeField control={control} />
+      {underSize?.(control)}
+      {isNew && (
+        <LevelField
+          control={control}
+          onChoose={() => {
+            form.setValue('initialAmount', '', { shouldDirty: true });
+            form.clearErrors('initialAmount');
+          }}
+        />
+      )}
+      <View onLayout={({ nativeEvent }) => (detailsTop.current = nativeEvent.layout.y)}>
+        <Button
+          variant="text"
+          label="More details"
+          icon={unfolded ? 'up' : 'down'}
+          iconAfter
+          aria-expanded={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+          style={styles.fold}
+        />
+      </View>
+      {unfolded && <MoreDetails control={control} isNew={isNew} />}
+      {guard.sheet}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fold: { justifyContent: 'space-between', marginVertical: -space.md },
+});

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { DateField } from '@/ui/fields/date-field';
+import { FormField } from '@/ui/fields/form-field';
+import { Row } from '@/ui/layout/layout';
+import { scalable } from '@/ui/theme/typography';
+
+import { TagsInput } from '@/components/fragrance/tags-input';
+import { InitialAmountField } from './amount-fields';
+import { ChoiceField } from './choice-field';
+import type { FormControl, FormValues } from './form-schema';
+import { SprayRateField } from '../spray-rate-field';
+
+/** The fields here that can be invalid. */
+export const DETAIL_FIELDS: readonly (keyof FormValues)[] = [
+  'acquiredOn',
+  'openedOn',
+  'initialAmount',
+  'sprayRate',
+  'tags',
+  'tagText',
+  'notes',
+];
+
+interface Props {
+  control: FormControl;
+}
+
+export function MoreDetails({ control, isNew }: Props & { isNew: boolean }): ReactElement {
+  return (
+    <>
+      <ChoiceField control={control} name="status" />
+      <Row style={styles.dates}>
+        <DayField control={control} name="acquiredOn" label="Acquired" />
+        <DayField control={control} name="openedOn" label="Opened" />
+      </Row>
+      {isNew && <InitialAmountField control={control} />}
+      {isNew && <SprayRateField control={control} name="sprayRate" />}
+      <TagsField control={control} />
+      <FormField control={control} name="notes" label="Notes" multiline />
+    </>
+  );
+}
+
+interface DayFieldProps extends Props {
+  name: 'acquiredOn' | 'openedOn';
+  label: string;
+}
+
+function DayField({ control, name, label }: DayFieldProps): ReactElement {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules: { deps: 'openedOn' } });
+  return (
+    <DateField
+      label={label}
+      clearable
+      value={value}
+      onChange={onChange}
+      error={error?.message}
+      style={styles.date}
+    />
+  );
+}
+
+function TagsField({ control }: Props): ReactElement {
+  const { value: tags, onChange } = useController({ control, name: 'tags' }).field;
+  const {
+    field: { ref, value: text, onChange: onChangeText },
+    fieldState: { error },
+  } = useController({ control, name: 'tagText' });
+  return (
+    <TagsInput
+      ref={ref}
+      label="Tags"
+      tags={tags}
+      onChange={onChange}
+      text={text}
+      onChangeText={onChangeText}
+      error={error?.message}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dates: { alignItems: 'flex-start' },
+  date: { flexGrow: 1, flexBasis: scalable(200) },
+});

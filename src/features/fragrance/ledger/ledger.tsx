@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+
+import { foldEdits, type LedgerLine, type LedgerRow } from '@/domain/ledger/ledger-view';
+import type { Paging } from '@/lib/paging';
+import { useToday } from '@/platform/use-clock';
+import type { FragranceSummary } from '@/store/ledger/summary';
+import { List } from '@/ui/list/list';
+import { size } from '@/ui/theme/tokens';
+
+import { EditsLine, EntryLine, LedgerHeading } from './ledger-lines';
+import { ReverseSheet } from './reverse-sheet';
+import { useRoomy } from '../use-roomy';
+
+interface Props {
+  rows: LedgerRow[] | undefined;
+  fragrance: FragranceSummary;
+  /** Scrolls away above the ledger. */
+  header: ReactElement;
+  paging: Paging;
+}
+
+/** An unfolded line is followed by its entries, each a row of the list. */
+function visibleLines(rows: LedgerRow[], unfolded: readonly string[]): LedgerLine[] {
+  return foldEdits(rows).flatMap((line) =>
+    line.type === 'edits' && unfolded.includes(line.key)
+      ? [line, ...line.rows.map((row) => ({ type: 'entry' as const, key: row.id, row }))]
+      : line,
+  );
+}
+
+// A folded line has the key of its first entry, so the type tells them apart.
+const keyOf = (line: LedgerLine): string => line.type + line.key;
+
+function looksTheSame(a: LedgerLine, b: LedgerLine): boolean {
+  if (a.type === 'edits')
+    return b.type === 'edits' && a.key === b.key && a.rows.length === b.rows.length;
+  return b.type === 'entry' && a.row === b.row;
+}
+
+export function Ledger({ rows, fragrance, header, paging }: Props): ReactElement {
+  const today = useToday();
+  const table = useRoomy();
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+  const [reversal, setReversal] = useState<{ row: LedgerRow; open: boolean }>();
+  const look = { today, table, tracked: fragrance.tracked };
+  const reverse = (row: LedgerRow): void => setReversal({ row, open: true });
+  const toggle = (key: string): void =>
+    setUnfolded((keys) =>
+      keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
+    );
+
+  const renderLine = (line: LedgerLine): ReactElement =>
+    line.type === 'entry' ? (
+      <EntryLine {...look} row={line.row} onReverse={reverse} />
+    ) : (
+      <EditsLine
+        {...look}
+        rows={line.rows}
+        unfolded={unfolded.includes(line.key)}
+        onToggle={() => toggle(line.key)}
+      />
+    );
+
+  return (
+    <>
+      <List
+        items={rows && visibleLines(rows, unfolded)}
+        keyOf={keyOf}
+        getItemType={(line) => line.type}
+        itemsAreEqual={looksTheSame}
+        renderItem={renderLine}
+        rowHeight={size.ledgerRow + 1}
+        paging={paging}
+        header={
+          <>
+            {header}
+            <LedgerHeading {...look} />
+          </>
+        }
+      />
+      {reversal && (
+        <ReverseSheet
+          key={reversal.row.id}
+          {...reversal}
+          fragrance={fragrance}
+          onClose={() => setReversal({ ...reversal, open: false })}
+          onClosed={() => setReversal((last) => (last?.open ? last : undefined))}
+        />
+      )}
+    </>
+  );
+}

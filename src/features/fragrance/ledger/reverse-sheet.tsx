@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+
+import { negate } from '@/domain/amounts';
+import { containerName } from '@/domain/ledger/corrections';
+import type { LedgerRow } from '@/domain/ledger/ledger-view';
+import { useToday } from '@/platform/use-clock';
+import { reverseEntry } from '@/store/ledger/commands';
+import { previewReversal } from '@/store/ledger/reversal';
+import type { FragranceSummary } from '@/store/ledger/summary';
+import { caughtUp } from '@/store/react/query-cache';
+import { useFormat } from '@/store/react/settings-provider';
+import { useCommands } from '@/store/react/use-commands';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
+import { toast } from '@/ui/controls/toast';
+import { SwitchRow } from '@/ui/controls/toggle-row';
+
+import { BalanceChange } from '@/components/correction/balance-change';
+import { entryWords } from './entry-words';
+
+interface Props {
+  open: boolean;
+  row: LedgerRow;
+  fragrance: FragranceSummary;
+  onClose: () => void;
+  onClosed: () => void;
+}
+
+export function ReverseSheet({ open, row, fragrance, onClose, onClosed }: Props): ReactElement {
+  const format = useFormat();
+  const { run, failure } = useCommands();
+  const preview = useLiveQuery(previewReversal, row);
+  const [both, setBoth] = useState(true);
+  const { title, day, change } = entryWords(row, format, useToday());
+  const other = preview?.otherSide;
+
+  async function reverse(): Promise<void> {
+    if (!(await run(reverseEntry, row.id, both)).ok) return;
+    await caughtUp();
+    onClose();
+    toast('Reversed');
+  }
+
+  const message = [
+    `${title}, ${day}: ${change} ml.`,
+    `It stays in the ledger, and a reversal of ${format.signedMl(negate(row.delta))} ml cancels it.`,
+    row.kind === 'wear' && 'The wear stays in your log.',
+  ];
+  return (
+    <ConfirmSheet
+      open={open && preview !== undefined}
+      title="Reverse this entry?"
+      message={message.filter(Boolean).join(' ')}
+      confirmLabel="Reverse entry"
+      error={failure?.message}
+      onConfirm={reverse}
+      onClose={onClose}
+      onClosed={onClosed}
+    >
+      {preview && fragrance.tracked && (
+        <BalanceChange
+          label="Balance"
+          from={fragrance.balance}
+          to={fragrance.balance + preview.change}
+        />
+      )}
+      {other && (
+        <SwitchRow
+          label="Correct the other container too"
+          detail={`${format.signedMl(negate(other.entry.delta))} ml in ${containerName(other.fragrance)}`}
+          value={both}
+          onChange={setBoth}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+
+import type { ImportDraft } from '@/domain/import/rows/draft';
+import { guessLayout } from '@/domain/import/columns/guess-layout';
+import { layoutGap, withRole } from '@/domain/import/vocabulary/roles';
+import { columnName, columnTexts } from '@/domain/import/table/table';
+import { optionsOf } from '@/lib/options';
+import { Button } from '@/ui/controls/button';
+import { Box } from '@/ui/host';
+import { Column } from '@/ui/layout/layout';
+import { Notice } from '@/ui/controls/notice';
+import { Screen } from '@/ui/screen/screen';
+import { SectionHeading } from '@/ui/controls/section-heading';
+import { Segmented } from '@/ui/controls/segmented';
+import { useAndroidBack } from '@/ui/screen/use-android-back';
+
+import { ColumnRow, type ShownColumn } from './column-row';
+import { FileCard } from '../source/file-card';
+import type { OpenedFile } from '../opened-file';
+import { RoleSheet } from './role-sheet';
+
+const KINDS = optionsOf({ fragrances: 'Collection', wears: 'Wear history' });
+const SAMPLE_CELLS = 12;
+
+interface Props {
+  opened: OpenedFile;
+  onChange: (opened: OpenedFile) => void;
+  onPreview: () => void;
+  onBack: () => void;
+}
+
+function shownColumns({ table, layout }: ImportDraft): ShownColumn[] {
+  return layout.roles
+    .map((role, index) => {
+      const samples = [...new Set(columnTexts(table.rows, index, SAMPLE_CELLS))];
+      return { index, role, samples, name: columnName(table, index) };
+    })
+    .filter(({ samples }) => samples.length > 0);
+}
+
+export function ColumnsStep({ opened, onChange, onPreview, onBack }: Props): ReactElement {
+  const { draft } = opened;
+  const { table, layout } = draft;
+  const [chosen, setChosen] = useState<ShownColumn | null>(null);
+  useAndroidBack(onBack);
+  const columns = shownColumns(draft);
+  const gap = layoutGap(layout);
+  // An answer about one column's cells need not hold for another's.
+  const changeLayout = (changed: ImportDraft['layout']): void =>
+    onChange({ ...opened, draft: { ...draft, layout: changed, answers: {} } });
+
+  function renderColumns(title: string, aside: string, shown: ShownColumn[]): ReactElement | null {
+    if (!shown.length) return null;
+    return (
+      <Column gap="xs">
+        <SectionHeading title={title} aside={aside} />
+        <Box>
+          {shown.map((column) => (
+            <ColumnRow key={column.index} column={column} onPress={() => setChosen(column)} />
+          ))}
+        </Box>
+      </Column>
+    );
+  }
+
+  const footer = (
+    <>
+      {gap ? <Notice tone="warning" message={gap} /> : null}
+      <Button label="Preview" disabled={gap !== null} onPress={onPreview} />
+    </>
+  );
+
+  return (
+    <Screen title="Check the columns" back={{ label: 'Import', onPress: onBack }} footer={footer}>
+      <FileCard opened={opened} onChange={onChange} />
+      <Segmented
+        label="The rows are"
+        options={KINDS}
+        value={layout.kind}
+        onChange={(kind) => kind !== layout.kind && changeLayout(guessLayout(table, kind))}
+      />
+      {renderColumns(
+        'Your columns',
+        'Imported as',
+        columns.filter(({ role }) => role),
+      )}
+      {renderColumns(
+        'Left out',
+        layout.kind === 'wears' ? 'Any can go in the notes' : 'Any can go in notes or tags',
+        columns.filter(({ role }) => !role),
+      )}
+      <RoleSheet
+        column={chosen}
+        kind={layout.kind}
+        onChoose={(column, role) => changeLayout(withRole(layout, column, role))}
+        onClose={() => setChosen(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,156 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ImportPlan } from '@/domain/import/plan/plan';
+import { scentLabel } from '@/domain/import/plan/plan-wears';
+import type { Targets } from '@/domain/import/rows/wear-matching';
+import { fullName } from '@/domain/labels';
+import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
+import { useFormat } from '@/store/react/settings-provider';
+import { Button } from '@/ui/controls/button';
+import { Box } from '@/ui/host';
+import { Column, Divider, Row } from '@/ui/layout/layout';
+import { List } from '@/ui/list/list';
+import { ListRow } from '@/ui/controls/list-row';
+import { MenuSheet, type MenuItem } from '@/ui/dialogs/menu-sheet';
+import { Screen } from '@/ui/screen/screen';
+import { Text } from '@/ui/text/text';
+import { size, space } from '@/ui/theme/tokens';
+
+import { containerText, joined } from './words';
+
+type OpenName = ImportPlan['openNames'][number];
+
+const SUGGESTIONS = 8;
+
+interface Props {
+  names: OpenName[];
+  onChoose: (targets: Targets) => void;
+  onBack: () => void;
+}
+
+/** The names of a wear log that match no fragrance, or several containers. */
+export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
+  const format = useFormat();
+  const [choosing, setChoosing] = useState<OpenName | null>(null);
+  const [searching, setSearching] = useState<OpenName | null>(null);
+  const unmatched = names.filter(({ containers }) => !containers.length);
+  const similar = unmatched.filter(({ namesakes }) => namesakes.length);
+  const chooseFor = (chosen: OpenName[], target: (name: OpenName) => string): void =>
+    onChoose(Object.fromEntries(chosen.map((name) => [name.key, target(name)])));
+
+  function outcome({ target }: OpenName): string {
+    if (typeof target !== 'string')
+      return joined([fullName(target), containerText(target, format)]);
+    return target === 'create' ? 'Will be added to your collection' : 'Will be skipped';
+  }
+
+  function choices(name: OpenName): MenuItem[] {
+    const { target, containers, namesakes } = name;
+    const offered = new Set([
+      ...(typeof target === 'string' ? [] : [target]),
+      ...containers,
+      ...namesakes,
+    ]);
+    const choice = (value: string): Pick<MenuItem, 'selected' | 'onPress'> => ({
+      selected: value === (typeof target === 'string' ? target : target.id),
+      onPress: () => chooseFor([name], () => value),
+    });
+    return [
+      ...[...offered].slice(0, SUGGESTIONS).map((fragrance): MenuItem => ({
+        icon: 'bottle',
+        label: fullName(fragrance),
+        detail: containerText(fragrance, format),
+        ...choice(fragrance.id),
+      })),
+      {
+        icon: 'search',
+        label: 'Choose from your collection…',
+        selected: false,
+        onPress: () => setSearching(name),
+      },
+      { icon: 'add', label: 'Add to your collection', ...choice('create') },
+      { icon: 'close', label: `Skip ${format.count(name.wears, 'wear')}`, ...choice('skip') },
+    ];
+  }
+
+  const header = (
+    <Column style={styles.header}>
+      <Text preset="callout" tone="secondary">
+        These match nothing in your collection, or more than one container. Tap a name to change
+        where its wears go.
+      </Text>
+      {unmatched.length > 1 && (
+        <Row>
+          {similar.length > 0 && (
+            <Button
+              grow
+              variant="tonal"
+              label="Map by name"
+              onPress={() => chooseFor(similar, ({ namesakes }) => namesakes[0]!.id)}
+            />
+          )}
+          <Button
+            grow
+            variant="tonal"
+            label="Add all"
+            onPress={() => chooseFor(unmatched, () => 'create')}
+          />
+          <Button
+            grow
+            variant="tonal"
+            label="Skip all"
+            onPress={() => chooseFor(unmatched, () => 'skip')}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen
+      title="Match names"
+      back={{ label: 'Preview', onPress: onBack }}
+      scroll={false}
+      footer={<Button label="Done" onPress={onBack} />}
+    >
+      <List
+        items={names}
+        keyOf={keyOf}
+        rowHeight={size.diaryRow}
+        header={header}
+        renderItem={(name) => (
+          <Box style={styles.row}>
+            <ListRow
+              label={scentLabel(name.scent)}
+              detail={outcome(name)}
+              value={format.count(name.wears, 'wear')}
+              onPress={() => setChoosing(name)}
+            />
+            <Divider />
+          </Box>
+        )}
+      />
+      <MenuSheet
+        open={choosing !== null}
+        title={choosing ? scentLabel(choosing.scent) : ''}
+        items={choosing ? choices(choosing) : []}
+        onClose={() => setChoosing(null)}
+      />
+      <FragrancePicker
+        open={searching !== null}
+        onPick={({ id }) => searching && chooseFor([searching], () => id)}
+        onClose={() => setSearching(null)}
+      />
+    </Screen>
+  );
+}
+
+function keyOf({ key }: OpenName): string {
+  return key;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.margin, paddingVertical: space.sm },
+  row: { paddingHorizontal: space.margin },
+});

@@ -1,0 +1,33 @@
+import { firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
+import { openFile, openText, type Source } from '@/domain/import/files/open-file';
+import { share, type OnProgress } from '@/lib/progress';
+import { paced } from '@/lib/work';
+import type { PickedFile } from '@/platform/file-types';
+
+export interface OpenedFile {
+  /** Null for a pasted list. */
+  file: PickedFile | null;
+  source: Source;
+  draft: ImportDraft;
+}
+
+async function withDraft(
+  file: PickedFile | null,
+  source: Source,
+  onProgress: OnProgress,
+): Promise<OpenedFile> {
+  await onProgress(0.5);
+  return { file, source, draft: await paced(firstDraft(source), share(onProgress, 0.5, 1)) };
+}
+
+export async function openPicked(
+  file: PickedFile,
+  onProgress: OnProgress,
+  encoding?: string,
+): Promise<OpenedFile> {
+  return withDraft(file, await openFile(file.bytes, encoding, onProgress), onProgress);
+}
+
+export async function openPasted(text: string, onProgress: OnProgress): Promise<OpenedFile> {
+  return withDraft(null, openText(text), onProgress);
+}

@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import type { Tally } from '@/domain/import/plan/plan';
+import { JobProgress, type Meter } from '@/components/jobs/job-progress';
+import type { LongJob } from '@/components/jobs/use-long-job';
+import { useFormat } from '@/store/react/settings-provider';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/controls/notice';
+
+import { additions } from '../words';
+
+/** Import appears where Preview was, and the second half of a double tap must not press it. */
+const DOUBLE_TAP_MS = 400;
+
+interface Props {
+  /** Undefined until the rows have been read once. */
+  tally: Tally | undefined;
+  /** Null unless the rows are being read. */
+  reading: Meter | null;
+  importing: LongJob['progress'];
+  failure: string | undefined;
+  /** Import was pressed with questions open. */
+  insisting: boolean;
+  onImport: () => void;
+}
+
+export function PreviewFooter(props: Props): ReactElement {
+  const { tally, reading, importing, failure, insisting, onImport } = props;
+  const format = useFormat();
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const open = insisting && tally?.unanswered;
+  const problem = failure ?? (open && `Answer ${format.count(open, 'question')} above first.`);
+  const busy = importing !== null || reading !== null;
+  return (
+    <>
+      {problem ? <Notice tone="error" message={problem} /> : null}
+      {importing && <JobProgress {...importing} />}
+      {!tally && reading !== null && <JobProgress label="Reading the rows…" meter={reading} />}
+      <Button
+        label={`Import ${tally ? additions(tally, format) : ''}`.trim()}
+        busy={busy}
+        disabled={!armed || busy || !tally || tally.changes + tally.unanswered === 0}
+        onPress={onImport}
+      />
+    </>
+  );
+}

@@ -1,0 +1,181 @@
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ImportDraft } from '@/domain/import/rows/draft';
+import { tallyOf } from '@/domain/import/plan/plan';
+import { KeepLevelList } from '@/components/jobs/keep-level-list';
+import { useLongJob } from '@/components/jobs/use-long-job';
+import { importSheet, type ImportOutcome } from '@/store/import/commands';
+import { useFormat } from '@/store/react/settings-provider';
+import { Column } from '@/ui/layout/layout';
+import { List, type ListRef } from '@/ui/list/list';
+import { Screen } from '@/ui/screen/screen';
+import { Segmented } from '@/ui/controls/segmented';
+import { size, space } from '@/ui/theme/tokens';
+import { useAndroidBack } from '@/ui/screen/use-android-back';
+
+import { MendSheet } from './mend-sheet';
+import { NamesStep } from '../names-step';
+import { PreviewFooter } from './preview-footer';
+import type { PreviewItem, PreviewTab } from './preview-items';
+import { PreviewRow } from './preview-row';
+import { PreviewSummary } from './preview-summary';
+import { rowFinder, typedName } from '../typed-rows';
+import type { DatasetSource } from '../use-dataset';
+import { useFirstRows } from '../use-first-rows';
+import { usePreview } from './use-preview';
+
+const TAB_LABELS: Record<PreviewTab, string> = {
+  added: 'New',
+  problems: 'To check',
+  present: 'Already here',
+};
+const TABS = Object.keys(TAB_LABELS) as PreviewTab[];
+
+interface Props {
+  draft: ImportDraft;
+  readData: DatasetSource;
+  onChange: (draft: ImportDraft) => void;
+  onImported: (outcome: ImportOutcome) => void;
+  onBack: () => void;
+}
+
+export function PreviewStep({
+  draft,
+  readData,
+  onChange,
+  onImported,
+  onBack,
+}: Props): ReactElement {
+  const format = useFormat();
+  const job = useLongJob();
+  const { preview, progress, failure } = usePreview(draft, readData);
+  const list = useRef<ListRef>(null);
+  const [chosenTab, setTab] = useState<PreviewTab>('added');
+  const [changedLevels, setChangedLevels] = useState<ReadonlySet<string>>(new Set());
+  const [mending, setMending] = useState<number | null>(null);
+  const [matching, setMatching] = useState(false);
+  const [insisting, setInsisting] = useState(false);
+
+  const plan = preview?.plan;
+  const items = preview?.items;
+  const tally = plan && tallyOf(plan, draft.answers);
+  const rowOf = useMemo(() => rowFinder(draft), [draft]);
+  const tabs = TABS.filter((name) => items?.[name].length);
+  const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0];
+  const { rows, paging } = useFirstRows(tab && items?.[tab]);
+
+  function back(): void {
+    if (matching) setMatching(false);
+    else if (!job.progress) onBack();
+  }
+  useAndroidBack(back);
+
+  function change(changes: Partial<ImportDraft>): void {
+    if (!job.progress) onChange({ ...draft, ...changes });
+  }
+
+  async function importRows(): Promise<void> {
+    if (tally?.unanswered) {
+      setInsisting(true);
+      return list.current?.scrollToTop();
+    }
+    const outcome = await job.run('Importing…', (store, onProgress) =>
+      importSheet(store, draft, { changedLevels, previewed: preview ?? undefined, onProgress }),
+    );
+    if (outcome) onImported(outcome);
+  }
+
+  if (matching && plan) {
+    return (
+      <NamesStep
+        names={plan.openNames}
+        onChoose={(targets) => change({ targets: { ...draft.targets, ...targets } })}
+        onBack={back}
+      />
+    );
+  }
+
+  const footer = (
+    <PreviewFooter
+      tally={tally}
+      reading={progress}
+      importing={job.progress}
+      failure={failure ?? job.failure}
+      insisting={insisting}
+      onImport={importRows}
+    />
+  );
+
+  const header = preview && tally && items && (
+    <Column gap="lg" style={styles.header}>
+      <PreviewSummary
+        plan={preview.plan}
+        tally={tally}
+        answers={draft.answers}
+        insisting={insisting}
+        onAnswer={(id, value) => change({ answers: { ...draft.answers, [id]: value } })}
+        onOpenNames={() => setMatching(!job.progress)}
+      />
+      <KeepLevelList drifts={preview.drifts} changed={changedLevels} onChange={setChangedLevels} />
+      {tab && tabs.join() !== 'added' && (
+        <Segmented
+          label="Rows to show"
+          options={tabs.map((value) => ({
+            value,
+            label: `${TAB_LABELS[value]} (${format.number(items[value].length)})`,
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen
+      title="Preview"
+      back={{ label: 'Columns', onPress: back }}
+      scroll={false}
+      footer={footer}
+    >
+      {items && (
+        <List
+          ref={list}
+          items={rows}
+          paging={paging}
+          keyOf={keyOf}
+          getItemType={typeOf}
+          rowHeight={size.collectionRow}
+          header={header}
+          renderItem={(item) => (
+            <PreviewRow
+              item={item}
+              typedName={item.type === 'problem' ? typedName(draft, rowOf(item.row)) : ''}
+              onPress={() => setMending(item.row)}
+            />
+          )}
+        />
+      )}
+      <MendSheet
+        draft={draft}
+        row={mending === null ? null : rowOf(mending)}
+        problems={plan?.problems.filter(({ row }) => row !== null && row === mending) ?? []}
+        onMend={(row, cells) => change({ mends: { ...draft.mends, [row]: cells } })}
+        onClose={() => setMending(null)}
+      />
+    </Screen>
+  );
+}
+
+function keyOf({ key }: PreviewItem): string {
+  return key;
+}
+
+function typeOf({ type }: PreviewItem): string {
+  return type;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.margin, paddingVertical: space.sm },
+});

@@ -1,0 +1,78 @@
+import { useEffect, useState } from 'react';
+
+import type { ImportDraft } from '@/domain/import/rows/draft';
+import type { ImportPlan } from '@/domain/import/plan/plan';
+import { planImport } from '@/domain/import/plan/plan-import';
+import { driftsOf, type NamedDrift } from '@/domain/import/plan/records';
+import { share, type OnProgress } from '@/lib/progress';
+import { RuleError } from '@/domain/rule-error';
+import { paced } from '@/lib/work';
+import { newMeter, type Meter } from '@/components/jobs/job-progress';
+import { deviceZone, now } from '@/platform/clock';
+import { newId } from '@/platform/ids';
+import { nextPaint } from '@/platform/next-paint';
+import { takingTurns } from '@/platform/turns';
+import type { Snapshot } from '@/store/backup/dataset';
+
+import { previewItems, type PreviewItems } from './preview-items';
+import type { DatasetSource } from '../use-dataset';
+
+export interface Preview {
+  /** The draft and the data that it was worked out from. */
+  draft: ImportDraft;
+  snapshot: Snapshot;
+  plan: ImportPlan;
+  drifts: NamedDrift[];
+  items: PreviewItems;
+}
+
+interface PreviewState {
+  /** The previous one while the draft is read again. */
+  preview: Preview | null;
+  /** Null once the preview is up to date. */
+  progress: Meter | null;
+  failure: string | null;
+}
+
+async function previewOf(
+  readData: DatasetSource,
+  draft: ImportDraft,
+  onProgress: OnProgress,
+): Promise<Preview> {
+  const [snapshot] = await Promise.all([readData(), nextPaint()]);
+  const moment = { now: now(), zone: deviceZone, newId };
+  const plan = await paced(planImport(draft, snapshot.data, moment), share(onProgress, 0.1, 0.8));
+  const drifts = await paced(driftsOf(plan, snapshot.data, moment), share(onProgress, 0.8, 0.95));
+  const items = await paced(previewItems(plan), share(onProgress, 0.95, 1));
+  return { draft, snapshot, plan, drifts, items };
+}
+
+export function usePreview(draft: ImportDraft, readData: DatasetSource): PreviewState {
+  const [preview, setPreview] = useState<Preview | null>(null);
+  const [meter] = useState(newMeter);
+  const [failed, setFailed] = useState<{ draft: ImportDraft; message: string }>();
+
+  useEffect(() => {
+    let wanted = true;
+    const takeTurns = takingTurns(meter.set);
+    // A newer draft stops the work on this one.
+    const onProgress: OnProgress = (fraction) =>
+      wanted ? takeTurns(fraction) : Promise.reject(new Error('No longer wanted.'));
+    previewOf(readData, draft, onProgress).then(
+      (next) => wanted && setPreview(next),
+      (error: unknown) => {
+        const message =
+          error instanceof RuleError
+            ? error.message
+            : 'The preview couldn’t be made. Go back and try again.';
+        if (wanted) setFailed({ draft, message });
+      },
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [readData, draft, meter]);
+
+  const failure = failed?.draft === draft ? failed.message : null;
+  return { preview, failure, progress: preview?.draft === draft || failure ? null : meter };
+}

@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { draftOf, filledSheets } from '@/domain/import/rows/draft';
+import { ENCODING_LABELS } from '@/domain/import/files/encoding';
+import type { Sheet } from '@/domain/import/files/open-file';
+import { quoted } from '@/domain/import/problems';
+import type { OnProgress } from '@/lib/progress';
+import { paced } from '@/lib/work';
+import { JobProgress } from '@/components/jobs/job-progress';
+import { useLongJob } from '@/components/jobs/use-long-job';
+import { useFormat } from '@/store/react/settings-provider';
+import { IconDisc } from '@/ui/screen/empty-state';
+import { Box } from '@/ui/host';
+import { Card, Divider, Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/controls/list-row';
+import { MenuSheet } from '@/ui/dialogs/menu-sheet';
+import { Notice } from '@/ui/controls/notice';
+import { Text } from '@/ui/text/text';
+import { SwitchRow } from '@/ui/controls/toggle-row';
+import { space } from '@/ui/theme/tokens';
+
+import { openPicked, type OpenedFile } from '../opened-file';
+
+interface Props {
+  opened: OpenedFile;
+  onChange: (opened: OpenedFile) => void;
+}
+
+/** The file, and how it was read. */
+export function FileCard({ opened, onChange }: Props): ReactElement {
+  const { file, source, draft } = opened;
+  const { encoding } = source;
+  const format = useFormat();
+  const job = useLongJob();
+  const [menu, setMenu] = useState<'sheet' | 'encoding' | null>(null);
+  const sheets = filledSheets(source);
+
+  async function reopen(open: (onProgress: OnProgress) => Promise<OpenedFile>): Promise<void> {
+    const reopened = await job.run('Reading the file…', (_, onProgress) => open(onProgress));
+    if (reopened) onChange(reopened);
+  }
+
+  function readSheet(sheet: Sheet, hasHeadings?: boolean): void {
+    void reopen(async (onProgress) => ({
+      ...opened,
+      draft: await paced(draftOf(sheet, hasHeadings), onProgress),
+    }));
+  }
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <Row gap="md" wrap={false} style={styles.file}>
+          <IconDisc icon={file ? 'spreadsheet' : 'paste'} />
+          <Box style={styles.words}>
+            <Text preset="name">{file?.name ?? 'Pasted list'}</Text>
+            <Text preset="meta">
+              {format.count(draft.table.rows.filter(({ aside }) => !aside).length, 'row')}
+            </Text>
+          </Box>
+        </Row>
+        <Divider />
+        {sheets.length > 1 && (
+          <ListRow label="Sheet" value={draft.sheetName} onPress={() => setMenu('sheet')} />
+        )}
+        {encoding && (
+          <ListRow
+            label={`Read as ${ENCODING_LABELS[encoding.name] ?? encoding.name}`}
+            detail={`Change the encoding if ${quoted(encoding.example)} looks wrong.`}
+            onPress={() => setMenu('encoding')}
+          />
+        )}
+        <SwitchRow
+          label="Columns have headings"
+          value={draft.table.hasHeadings}
+          onChange={(hasHeadings) =>
+            readSheet(
+              sheets.find(({ name }) => name === draft.sheetName)!,
+              hasHeadings,
+            )
+          }
+        />
+      </Card>
+      {job.progress && <JobProgress {...job.progress} />}
+      {job.failure ? <Notice tone="error" message={job.failure} /> : null}
+      <MenuSheet
+        open={menu === 'sheet'}
+        title="Sheet"
+        onClose={() => setMenu(null)}
+        items={sheets.map((sheet) => ({
+          label: sheet.name,
+          selected: sheet.name === draft.sheetName,
+          onPress: () => readSheet(sheet),
+        }))}
+      />
+      <MenuSheet
+        open={menu === 'encoding'}
+        title="Text encoding"
+        onClose={() => setMenu(null)}
+        items={Object.entries(ENCODING_LABELS).map(([name, label]) => ({
+          label,
+          selected: name === encoding?.name,
+          onPress: () => void reopen((onProgress) => openPicked(file!, onProgress, name)),
+        }))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.xs },
+  file: { paddingBottom: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+
+import { useLongJob } from '@/components/jobs/use-long-job';
+import { Button } from '@/ui/controls/button';
+import { Field } from '@/ui/fields/field';
+import { Screen } from '@/ui/screen/screen';
+import { useAndroidBack } from '@/ui/screen/use-android-back';
+
+import { openPasted, type OpenedFile } from '../opened-file';
+
+interface Props {
+  text: string;
+  onChangeText: (text: string) => void;
+  onOpen: (opened: OpenedFile) => void;
+  onBack: () => void;
+}
+
+export function PasteStep({ text, onChangeText, onOpen, onBack }: Props): ReactElement {
+  const job = useLongJob();
+  const [tried, setTried] = useState(false);
+  const blank = !text.trim();
+  useAndroidBack(onBack);
+
+  async function read(): Promise<void> {
+    setTried(true);
+    const opened =
+      !blank &&
+      (await job.run('Reading the list…', (_, onProgress) => openPasted(text, onProgress)));
+    if (opened) onOpen(opened);
+  }
+
+  return (
+    <Screen
+      title="Paste a list"
+      back={{ label: 'Import', onPress: onBack }}
+      footer={<Button label="Continue" busy={!!job.progress} onPress={read} />}
+    >
+      <Field
+        label="Your list"
+        hint="One fragrance to a line, or cells copied from a spreadsheet."
+        placeholder={'Dior - Dune EDT 50 ml\nLe Labo - Santal 33 (sample)'}
+        multiline
+        autoFocus
+        autoCorrect={false}
+        value={text}
+        onChangeText={onChangeText}
+        error={tried && blank ? 'Paste or type at least one line.' : job.failure}
+      />
+    </Screen>
+  );
+}

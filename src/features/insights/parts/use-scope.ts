@@ -1,7 +1,0 @@
-import type { Period, Scope } from '@/domain/insights/period';
-import { useToday } from '@/platform/use-clock';
-import { useSettings } from '@/store/settings-provider';
-
-export function useScope(period: Period): Scope {
-  return { period, today: useToday(), together: useSettings().countScentsTogether };
-}

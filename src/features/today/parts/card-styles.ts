@@ -1,9 +1,0 @@
-import { makeStyles } from '@/ui/theme';
-import { space } from '@/ui/tokens';
-
-export const useCardStyles = makeStyles((colors) => ({
-  /** A band across the card, under a hairline. */
-  band: { borderTopWidth: 1, borderColor: colors.hairline },
-  /** Notices go below the controls, so that their coming moves none of them. */
-  notice: { marginHorizontal: space.sm, marginBottom: space.sm },
-}));

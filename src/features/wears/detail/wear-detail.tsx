@@ -1,0 +1,156 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { localTime } from '@/domain/time/days';
+import { getWear, type WearDetail as Wear } from '@/store/wears/queries';
+import { caughtUp } from '@/store/react/query-cache';
+import { useFormat } from '@/store/react/settings-provider';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { Button } from '@/ui/controls/button';
+import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
+import { Loading } from '@/ui/screen/empty-state';
+import { Facts } from '@/ui/text/facts';
+import { Box } from '@/ui/host';
+import { Column, Row } from '@/ui/layout/layout';
+import { Screen } from '@/ui/screen/screen';
+import type { ScreenHeaderProps } from '@/ui/screen/screen-header';
+import { SectionHeading } from '@/ui/controls/section-heading';
+import { usePane } from '@/ui/screen/split-view';
+import { Stars } from '@/ui/controls/stars';
+import { Text } from '@/ui/text/text';
+import { toast } from '@/ui/controls/toast';
+import { space } from '@/ui/theme/tokens';
+
+import { useWearCommands } from '@/components/wear/use-wear-commands';
+import { WearNames } from '@/components/wear/wear-names';
+import { MissingWear } from '../missing-wear';
+import { foreignZone, longDay, totalSprays, wornTime } from '@/components/wear/wear-words';
+import { WornLayers } from './worn-layers';
+
+interface Props {
+  id: string;
+  back?: ScreenHeaderProps['back'];
+  onDeleted: () => void;
+}
+
+export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
+  const wear = useLiveQuery(getWear, id);
+  const wears = useWearCommands();
+  const [confirming, setConfirming] = useState(false);
+
+  async function remove(): Promise<void> {
+    if (!(await wears.remove(id))) return;
+    await caughtUp();
+    setConfirming(false);
+    onDeleted();
+    toast('Wear deleted');
+  }
+
+  if (wear === undefined)
+    return (
+      <Screen back={back}>
+        <Loading />
+      </Screen>
+    );
+  if (wear === null) return <MissingWear />;
+  return (
+    <Screen back={back}>
+      <Heading wear={wear} />
+      <Row>
+        <Button
+          grow
+          icon="edit"
+          label="Edit"
+          onPress={() => router.navigate(`/wears/${id}/edit`)}
+        />
+        <Button
+          grow
+          variant="tonal"
+          icon="repeat"
+          label="Wear again"
+          onPress={() => router.navigate(`/wears/new?again=${id}`)}
+        />
+      </Row>
+      <Impressions wear={wear} />
+      <WornLayers layers={wear.layers} />
+      {wear.notes !== '' && (
+        <Column gap="sm">
+          <SectionHeading large title="Notes" />
+          <Text selectable testID="wear-notes">
+            {wear.notes}
+          </Text>
+        </Column>
+      )}
+      <Button
+        variant="dangerText"
+        icon="delete"
+        label="Delete wear"
+        onPress={() => setConfirming(true)}
+        style={styles.delete}
+      />
+      <ConfirmSheet
+        danger
+        open={confirming}
+        title="Delete this wear?"
+        message="Its deductions are reversed in the ledger. This can’t be undone."
+        confirmLabel="Delete"
+        error={wears.failure?.message}
+        onConfirm={remove}
+        onClose={() => setConfirming(false)}
+      >
+        {wears.levelSheet}
+      </ConfirmSheet>
+    </Screen>
+  );
+}
+
+function Heading({ wear }: { wear: Wear }): ReactElement {
+  const { besideList } = usePane();
+  const format = useFormat();
+  const zone = foreignZone(wear);
+  const time = wornTime(wear, format) + (zone ? ` (${zone})` : '');
+  return (
+    <Column gap="xs" style={besideList && styles.besideList}>
+      <Text preset="callout" tone="secondary">
+        {longDay(localTime(wear.wornAt, wear.utcOffset).day, format)}
+      </Text>
+      <WearNames
+        preset="title"
+        heading={1}
+        names={wear.layers.map((layer) => layer.fragrance.name)}
+      />
+      <Text preset="callout" tone="secondary">
+        {time} · {totalSprays(wear.layers, format)}
+      </Text>
+    </Column>
+  );
+}
+
+function Impressions({ wear }: { wear: Wear }): ReactElement {
+  const format = useFormat();
+  const { occasion, rating, longevityHours } = wear;
+  const stars = rating && (
+    <Box role="img" aria-label={format.count(rating, 'star')} style={styles.stars}>
+      <Stars value={rating} size={18} />
+    </Box>
+  );
+  return (
+    <Facts
+      facts={[
+        { label: 'Occasion', value: occasion ?? 'Not set' },
+        { label: 'Rating', value: stars ?? 'Not rated' },
+        {
+          label: 'Longevity',
+          value: longevityHours === null ? 'Not noted' : `${format.number(longevityHours)} h`,
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  besideList: { paddingTop: space.lg },
+  stars: { paddingVertical: 1 },
+  delete: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { newId } from '@/platform/ids';
+import { useToday } from '@/platform/use-clock';
+import { listSummaries } from '@/store/fragrances/collection';
+import { getWear } from '@/store/wears/queries';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { Loading } from '@/ui/screen/empty-state';
+import { Screen } from '@/ui/screen/screen';
+
+import { MissingWear } from '../missing-wear';
+import { WearForm } from './wear-form';
+import { newWearValues, type Start } from './wear-values';
+
+type Params = { fragranceId?: string; day?: string; again?: string };
+
+export function NewWearScreen(): ReactElement {
+  const { fragranceId, day, again } = useLocalSearchParams<Params>();
+  // A blank form has nothing to wait for.
+  if (!fragranceId && !again) return <NewWear day={day} />;
+  return <PrefilledWear fragranceId={fragranceId} day={day} again={again} />;
+}
+
+function PrefilledWear({ fragranceId, day, again }: Params): ReactElement {
+  const preselected = useLiveQuery(listSummaries, fragranceId ? [String(fragranceId)] : []);
+  const model = useLiveQuery(getWear, String(again ?? ''));
+  if (!preselected || model === undefined) {
+    return (
+      <Screen>
+        <Loading />
+      </Screen>
+    );
+  }
+  if (again && !model) return <MissingWear />;
+  return <NewWear fragrance={preselected[0]} model={model} day={day} />;
+}
+
+function NewWear(start: Omit<Start, 'today'>): ReactElement {
+  const [id] = useState(newId);
+  const today = useToday();
+  return <WearForm id={id} initial={newWearValues({ ...start, today })} />;
+}

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Controller, useForm, useFormState, type FieldErrors } from 'react-hook-form';
+import type { ScrollViewInstance } from 'react-native';
+
+import type { WearDraft } from '@/domain/wears/wears';
+import { useGoBack } from '@/components/navigation/use-go-back';
+import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
+import type { WearDetail } from '@/store/wears/queries';
+import { caughtUp } from '@/store/react/query-cache';
+import { useOccasions } from '@/store/react/settings-provider';
+import { Button } from '@/ui/controls/button';
+import { FormField } from '@/ui/fields/form-field';
+import { Column } from '@/ui/layout/layout';
+import { Notice } from '@/ui/controls/notice';
+import { Screen } from '@/ui/screen/screen';
+import { StarsInput } from '@/ui/controls/stars';
+import { toast } from '@/ui/controls/toast';
+
+import { LongevityChips } from '@/components/wear/longevity-chips';
+import { useWearCommands } from '@/components/wear/use-wear-commands';
+import { LayerFields } from './layer-fields';
+import { OccasionField } from './occasion-field';
+import { finishedIds, wearFormSchema, type WearValues } from './wear-values';
+import { WhenFields } from './when-fields';
+
+const resolver = zodResolver(wearFormSchema);
+
+interface Props {
+  id: string;
+  initial: WearValues;
+  /** The wear that is being edited. */
+  saved?: WearDetail;
+}
+
+export function WearForm({ id, initial, saved }: Props): ReactElement {
+  const { control, getValues, handleSubmit, setError } = useForm<WearValues, unknown, WearDraft>({
+    resolver,
+    defaultValues: initial,
+  });
+  const { isDirty } = useFormState({ control });
+  const occasions = useOccasions();
+  const wears = useWearCommands();
+  const guard = useLeaveGuard(isDirty);
+  const goBack = useGoBack('/wears');
+  const scroll = useRef<ScrollViewInstance>(null);
+  const saving = useRef(false);
+  const { failure } = wears;
+
+  // Whether a time is in the future is known only at the moment of saving.
+  useEffect(() => {
+    if (failure?.field !== 'when') return;
+    setError('when', { message: failure.message });
+    scroll.current?.scrollTo({ y: 0 });
+  }, [failure, setError]);
+
+  async function write(values: WearDraft): Promise<void> {
+    if (saving.current) return;
+    saving.current = true;
+    const draft = { ...values, finished: finishedIds(getValues('layers')) };
+    const done = saved
+      ? !isDirty || (await wears.edit(id, () => draft))
+      : await wears.log(id, draft);
+    saving.current = done;
+    if (!done) return;
+    // So that the screen underneath comes back with the wear already on it.
+    await caughtUp();
+    guard.release();
+    goBack();
+    toast('Saved');
+  }
+
+  function revealErrors(errors: FieldErrors<WearValues>): void {
+    if (errors.layers || errors.when) scroll.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <Screen
+      title={saved ? 'Edit wear' : 'Log wear'}
+      onCancel={goBack}
+      scrollRef={scroll}
+      footer={
+        <>
+          {failure && failure.field !== 'when' && <Notice tone="error" message={failure.message} />}
+          <Button label="Save" onPress={() => void handleSubmit(write, revealErrors)()} />
+        </>
+      }
+    >
+      <WhenFields control={control} saved={saved} />
+      <LayerFields control={control} saved={saved} />
+      <OccasionField control={control} occasions={occasions} initial={initial.occasion} />
+      <Column gap="xs">
+        <Controller
+          control={control}
+          name="rating"
+          render={({ field }) => <StarsInput value={field.value} onChange={field.onChange} />}
+        />
+        <Controller
+          control={control}
+          name="longevityHours"
+          render={({ field }) => <LongevityChips value={field.value} onChange={field.onChange} />}
+        />
+      </Column>
+      <FormField control={control} name="notes" label="Notes" multiline />
+      {wears.levelSheet}
+      {guard.sheet}
+    </Screen>
+  );
+}

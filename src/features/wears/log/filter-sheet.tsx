@@ -1,0 +1,137 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { listKnownOccasions } from '@/store/wears/wear-log';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { Button } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { ChipGroup, ChipRow, MultiChipGroup } from '@/ui/controls/chip-group';
+import { DateField } from '@/ui/fields/date-field';
+import { FieldError, Labelled } from '@/ui/controls/labelled';
+import { Column, Row } from '@/ui/layout/layout';
+import { Sheet } from '@/ui/sheet/sheet';
+import { scalable } from '@/ui/theme/typography';
+
+import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
+import { countFilters, NO_FILTERS, type LogFilters } from './log-filters';
+import { useFragranceLabel } from './use-fragrance-label';
+
+const RATINGS = [1, 2, 3, 4, 5].map((value) => ({
+  value,
+  label: value === 5 ? '5' : `${value}+`,
+}));
+
+interface ControlsProps {
+  filters: LogFilters;
+  /** Each change applies at once. */
+  onChange: (filters: LogFilters) => void;
+}
+
+interface Props extends ControlsProps {
+  open: boolean;
+  onClose: () => void;
+}
+
+export function FilterSheet({ open, filters, onChange, onClose }: Props): ReactElement {
+  // The picker inside can lead to the fragrance form, which this sheet would cover.
+  const focused = useIsFocused();
+  return (
+    <Sheet
+      open={open && focused}
+      title="Filter"
+      onClose={onClose}
+      footer={
+        <Row>
+          <Button
+            grow
+            variant="tonal"
+            label="Clear all"
+            disabled={countFilters(filters) === 0}
+            onPress={() => onChange(NO_FILTERS)}
+          />
+          <Button grow label="Done" onPress={onClose} />
+        </Row>
+      }
+    >
+      <Controls filters={filters} onChange={onChange} />
+    </Sheet>
+  );
+}
+
+function Controls({ filters, onChange }: ControlsProps): ReactElement {
+  const { from, to, fragranceId } = filters;
+  const known = useLiveQuery(listKnownOccasions) ?? [];
+  const occasions = [...new Set([...known, ...filters.occasions])];
+  const fragrance = useFragranceLabel(fragranceId);
+  const [picking, setPicking] = useState(false);
+
+  function set(change: Partial<LogFilters>): void {
+    onChange({ ...filters, ...change });
+  }
+
+  return (
+    <>
+      <Column gap="xs">
+        <Row>
+          <DateField
+            clearable
+            label="From"
+            placeholder="Any date"
+            value={from}
+            max={to ?? undefined}
+            onChange={(day) => set({ from: day })}
+            style={styles.date}
+          />
+          <DateField
+            clearable
+            label="To"
+            placeholder="Any date"
+            value={to}
+            min={from ?? undefined}
+            onChange={(day) => set({ to: day })}
+            style={styles.date}
+          />
+        </Row>
+        {from && to && from > to && <FieldError message="The range ends before it starts." />}
+      </Column>
+      {occasions.length > 0 && (
+        <MultiChipGroup
+          label="Occasion"
+          columns={3}
+          options={occasions.map((label) => ({ value: label, label }))}
+          values={filters.occasions}
+          onChange={(chosen) => set({ occasions: chosen })}
+        />
+      )}
+      <ChipGroup
+        columns={RATINGS.length}
+        label="Minimum rating"
+        aside="Stars"
+        options={RATINGS}
+        value={filters.minRating}
+        onChange={(minRating) => set({ minRating })}
+        onClear={() => set({ minRating: null })}
+      />
+      <Labelled label="Fragrance">
+        <ChipRow>
+          {fragranceId && (
+            <Chip removable label={fragrance} onPress={() => set({ fragranceId: null })} />
+          )}
+          <Chip
+            icon="search"
+            label={fragranceId ? 'Choose another' : 'Choose a fragrance'}
+            onPress={() => setPicking(true)}
+          />
+        </ChipRow>
+      </Labelled>
+      <FragrancePicker
+        open={picking}
+        onPick={({ id }) => set({ fragranceId: id })}
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: scalable(168) } });

@@ -1,0 +1,165 @@
+import type { ReactElement } from 'react';
+
+import type { Gap } from '@/domain/wears/log-lines';
+import type { Day } from '@/domain/model';
+import type { DiaryEntry } from '@/store/wears/wear-log';
+import { useFormat } from '@/store/react/settings-provider';
+import { Box } from '@/ui/host';
+import { Icon } from '@/ui/graphics/icon';
+import { Stars } from '@/ui/controls/stars';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { size, space } from '@/ui/theme/tokens';
+import { Touchable } from '@/ui/controls/touchable';
+import { scalable } from '@/ui/theme/typography';
+
+import { WearNames } from '@/components/wear/wear-names';
+import { dayNumber, longDay, monthName, totalSprays, wornTime } from '@/components/wear/wear-words';
+
+interface WearRowProps {
+  entry: DiaryEntry;
+  today: Day;
+  /** Its detail is open beside the list. */
+  current: boolean;
+  onOpen: (id: string) => void;
+}
+
+interface Props extends WearRowProps {
+  onStartWear: (day: Day) => void;
+}
+
+/** A wear, under the month headings and empty days that lead to it. */
+export function DiaryItem({ onStartWear, ...row }: Props): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  return (
+    <>
+      {row.entry.lead.map((line, index) =>
+        line.kind === 'gap' ? (
+          <GapRow key={index} gap={line} today={row.today} onPress={() => onStartWear(line.day)} />
+        ) : (
+          <Text key={index} preset="overline" heading={2} style={styles.month}>
+            {monthName(line.day, format)}
+          </Text>
+        ),
+      )}
+      <WearRow {...row} />
+    </>
+  );
+}
+
+function WearRow({ entry, today, current, onOpen }: WearRowProps): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const { day, layers, occasion, rating, opensDay } = entry;
+  const names = layers.map((layer) => layer.name);
+  const facts = [
+    wornTime(entry, format),
+    totalSprays(layers, format),
+    ...(occasion ? [occasion] : []),
+  ];
+  const spoken = [names.join(' and '), day === today ? 'Today' : longDay(day, format), ...facts];
+  if (rating) spoken.push(format.count(rating, 'star'));
+  return (
+    <Touchable
+      testID="wear-row"
+      feedback="highlight"
+      aria-label={spoken.join(', ')}
+      aria-current={current || undefined}
+      accessibilityState={{ selected: current }}
+      onPress={() => onOpen(entry.id)}
+      style={[styles.row, current && styles.current]}
+    >
+      {opensDay ? (
+        <DateMark testID="wear-day" day={day} today={today} />
+      ) : (
+        <Box style={styles.date} />
+      )}
+      <Box style={[styles.cell, styles.wear]}>
+        <WearNames names={names} />
+        <Box style={styles.line}>
+          <Text preset="meta" style={styles.facts}>
+            {facts.join(' · ')}
+          </Text>
+          {rating ? <Stars value={rating} /> : null}
+        </Box>
+      </Box>
+    </Touchable>
+  );
+}
+
+function GapRow({
+  gap,
+  today,
+  onPress,
+}: {
+  gap: Gap;
+  today: Day;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const words =
+    gap.days > 1 ? `Nothing logged for ${format.count(gap.days, 'day')}` : 'Nothing logged';
+  return (
+    <Touchable
+      feedback="highlight"
+      aria-label={`${words}. Add a wear on ${longDay(gap.day, format)}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <DateMark quiet day={gap.day} today={today} />
+      <Box style={[styles.cell, styles.gap]}>
+        <Text preset="callout" tone="secondary" style={styles.facts}>
+          {words}
+        </Text>
+        <Icon name="add" size={14} tone="accent" />
+        <Text preset="label" tone="accent" strong>
+          Add
+        </Text>
+      </Box>
+    </Touchable>
+  );
+}
+
+interface DateMarkProps {
+  day: Day;
+  today: Day;
+  quiet?: boolean;
+  testID?: string;
+}
+
+function DateMark({ day, today, quiet, testID }: DateMarkProps): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const isToday = day === today;
+  return (
+    <Box testID={testID} style={[styles.cell, styles.date, quiet && styles.quietDate]}>
+      <Text
+        preset="heading"
+        tone={isToday ? 'accent' : quiet ? 'secondary' : 'ink'}
+        style={styles.dayNumber}
+      >
+        {dayNumber(day, format)}
+      </Text>
+      <Text preset="meta" tone={isToday ? 'accent' : 'secondary'} strong={isToday}>
+        {isToday ? 'Today' : format.date(day, { weekday: 'short' })}
+      </Text>
+    </Box>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  month: { paddingHorizontal: space.margin, paddingTop: space.lg, paddingBottom: space.sm },
+  row: { flexDirection: 'row', paddingHorizontal: space.margin },
+  current: { backgroundColor: colors.selected, boxShadow: `inset 3px 0 0 ${colors.accent}` },
+  // The line runs under the date only where a day begins.
+  cell: { gap: 2, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },
+  date: { width: scalable(56) },
+  quietDate: { paddingVertical: space.sm },
+  dayNumber: { lineHeight: scalable(24) },
+  wear: { flex: 1, minHeight: size.diaryRow },
+  gap: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  facts: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,45 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { deselect, select } from '@/components/navigation/split-selection';
+import { getWear } from '@/store/wears/queries';
+import { useReadAhead } from '@/store/react/use-live-query';
+import { EmptyState } from '@/ui/screen/empty-state';
+import { SplitView } from '@/ui/screen/split-view';
+import { useWide } from '@/ui/theme/use-wide';
+
+import { WearDetail } from '../detail/wear-detail';
+import { WearLog } from './wear-log';
+
+function push(id: string): void {
+  router.navigate(`/wears/${id}`);
+}
+
+export function WearLogScreen(): ReactElement {
+  const { selected, fragranceId } = useLocalSearchParams<{
+    selected?: string;
+    fragranceId?: string;
+  }>();
+  const wide = useWide();
+  const readAhead = useReadAhead();
+  // Read first, so that the detail is drawn once and never empty.
+  const open = (id: string): void =>
+    void readAhead(getWear, id).then(() => (wide ? select : push)(id));
+  return (
+    <SplitView
+      list={<WearLog selectedId={selected} fragranceId={fragranceId || null} onOpen={open} />}
+      detail={
+        selected ? (
+          <WearDetail id={String(selected)} onDeleted={deselect} />
+        ) : (
+          <EmptyState
+            icon="diary"
+            title="Choose a wear"
+            message="Its layers, rating and notes appear here."
+          />
+        )
+      }
+      closeDetail={selected ? { label: 'Wear Log', onPress: deselect } : undefined}
+    />
+  );
+}

@@ -1,0 +1,132 @@
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { idOf } from '@/domain/ids';
+import type { Day } from '@/domain/model';
+import { useToday } from '@/platform/use-clock';
+import { listDiary } from '@/store/wears/wear-log';
+import { usePagedQuery } from '@/store/react/use-paged-query';
+import { FloatingButton } from '@/ui/controls/floating-button';
+import { List, type ListRef } from '@/ui/list/list';
+import { Screen } from '@/ui/screen/screen';
+import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
+import { size } from '@/ui/theme/tokens';
+
+import { Calendar } from './calendar';
+import { DiaryItem } from './log-item';
+import { EmptyLog } from './empty-log';
+import { FilterChips } from './filter-chips';
+import { FilterSheet } from './filter-sheet';
+import { countFilters, NO_FILTERS, type LogFilters } from './log-filters';
+
+interface Props {
+  selectedId: string | undefined;
+  /** This filter lives in the address, so that a fragrance can link to its wears. */
+  fragranceId: string | null;
+  onOpen: (id: string) => void;
+}
+
+export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElement {
+  const today = useToday();
+  const list = useRef<ListRef>(null);
+  useScrollToTop(list);
+  const [search, setSearch] = useState('');
+  const [ownFilters, setOwnFilters] = useState(NO_FILTERS);
+  const [filtering, setFiltering] = useState(false);
+  const [jumpedTo, setJumpedTo] = useState<Day | null>(null);
+
+  const filters = { ...ownFilters, fragranceId };
+  const filterCount = countFilters(filters);
+  const searching = search.trim() !== '';
+  const narrowed = searching || filterCount > 0;
+  const top = searching ? null : jumpedTo;
+  const { rows, outdated, paging } = usePagedQuery(listDiary, {
+    filter: { ...filters, search },
+    today,
+    jumpedTo: top,
+    withGaps: !narrowed,
+  });
+
+  function changeFilters(next: LogFilters): void {
+    setOwnFilters(next);
+    if (next.fragranceId !== fragranceId)
+      router.setParams({ fragranceId: next.fragranceId ?? undefined });
+    setJumpedTo(null);
+  }
+
+  function jump(day: Day): void {
+    setJumpedTo(day < today ? day : null);
+  }
+
+  function startWear(day: Day): void {
+    // The new wear must be in the log on the way back.
+    if (jumpedTo && day > jumpedTo) jump(day);
+    router.navigate(day < today ? `/wears/new?day=${day}` : '/wears/new');
+  }
+
+  function showAll(): void {
+    setSearch('');
+    changeFilters(NO_FILTERS);
+  }
+
+  const cause = top ? 'jump' : narrowed ? 'filter' : 'none';
+  return (
+    <Screen
+      title="Wear Log"
+      scroll={false}
+      toolbar={
+        <>
+          <SearchBar placeholder="Names and notes" value={search} onChangeText={setSearch}>
+            <ToolbarButton
+              icon="filter"
+              label="Filter"
+              count={filterCount}
+              onPress={() => setFiltering(true)}
+            />
+          </SearchBar>
+          {filterCount > 0 && <FilterChips filters={filters} onChange={changeFilters} />}
+        </>
+      }
+    >
+      <List
+        floatingRoom
+        ref={list}
+        items={rows}
+        keyOf={idOf}
+        rowHeight={size.diaryRow}
+        paging={paging}
+        renderItem={(entry) => (
+          <DiaryItem
+            entry={entry}
+            today={today}
+            current={entry.id === selectedId}
+            onOpen={onOpen}
+            onStartWear={startWear}
+          />
+        )}
+        header={
+          <Calendar
+            hidden={searching}
+            today={today}
+            chosen={jumpedTo ?? today}
+            filters={filters}
+            onJump={jump}
+            onStartWear={startWear}
+          />
+        }
+        empty={
+          outdated && cause !== 'filter' ? null : (
+            <EmptyLog cause={cause} onShowAll={showAll} onToday={() => jump(today)} />
+          )
+        }
+      />
+      <FloatingButton label="Log wear" onPress={() => startWear(today)} />
+      <FilterSheet
+        open={filtering}
+        filters={filters}
+        onChange={changeFilters}
+        onClose={() => setFiltering(false)}
+      />
+    </Screen>
+  );
+}

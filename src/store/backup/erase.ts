@@ -1,0 +1,17 @@
+import { defaultOccasions } from '@/domain/occasions';
+import { sweepCachedFiles } from '@/platform/files';
+
+import { applyChanges, eraseDataset } from '../db/apply-changes';
+import { deviceState, undoCopies, undoCopyParts } from '../db/schema';
+import type { Store } from '../db/store';
+
+/** Leaves the app as it was when first opened. */
+export async function eraseAllData(store: Store): Promise<void> {
+  await store.write(async (tx) => {
+    await eraseDataset(tx);
+    await applyChanges(tx, { occasions: defaultOccasions() });
+    for (const table of [undoCopyParts, undoCopies, deviceState]) await tx.delete(table);
+  });
+  sweepCachedFiles();
+  await store.checkpoint();
+}

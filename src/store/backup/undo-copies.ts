@@ -1,0 +1,98 @@
+import { sql } from 'drizzle-orm';
+
+import { readBackup } from '@/domain/backup/backup-file';
+import { standingOf } from '@/domain/backup/backup-log';
+import { encodeData } from '@/domain/backup/encode';
+import { seal } from '@/domain/backup/envelope';
+import { joinBytes, type Bytes } from '@/lib/bytes';
+import type { Dataset, Instant } from '@/domain/model';
+import type { Moment, Zone } from '@/domain/time/command-context';
+import { counter, share, type OnProgress } from '@/lib/progress';
+import { paced } from '@/lib/work';
+import { sha256 } from '@/platform/hash';
+
+import type { Db } from '../db/driver';
+import {
+  getBackupLog,
+  listUndoCopies,
+  readCopyParts,
+  type CopySummary,
+  type UndoableAction,
+  type UndoCopy,
+} from './queries';
+import { undoCopies } from '../db/schema';
+import type { Store } from '../db/store';
+
+const COPIES_KEPT = 5;
+const PART_BYTES = 250_000;
+
+/** A part is stored as text, so it may not end inside a character. */
+function* partsOf(pieces: Bytes[]): Generator<Bytes> {
+  for (const piece of pieces) {
+    for (let start = 0, end = 0; start < piece.length; start = end) {
+      end = start + PART_BYTES;
+      while ((piece[end] ?? 0) >> 6 === 0b10) end++;
+      yield piece.slice(start, end);
+    }
+  }
+}
+
+/**
+ * A copy is the text of a backup file, which every later release can read. It skips a backup's
+ * checks, because Replace must be able to rescue a database that would fail them.
+ */
+export async function keepCopy(
+  tx: Db,
+  data: Dataset,
+  { action, createdAt }: { action: UndoableAction; createdAt: Instant },
+  onProgress: OnProgress,
+): Promise<number> {
+  const json = await paced(encodeData(data), share(onProgress, 0, 0.5));
+  await onProgress(0.5);
+  const pieces = await seal(json, createdAt, sha256);
+  await tx.delete(undoCopies).where(sql`
+    id not in (select id from undo_copies order by id desc limit ${COPIES_KEPT - 1})`);
+  const summary: CopySummary = {
+    action,
+    fragrances: data.fragrances.length,
+    wears: data.wears.length,
+    standing: standingOf(await getBackupLog(tx)),
+  };
+  const [copy] = await tx.insert(undoCopies).values({ createdAt, summary }).returning();
+  const onStored = counter(share(onProgress, 0.6, 1), json.length);
+  for (const part of partsOf(pieces)) {
+    await tx.run(sql`
+      insert into undo_copy_parts (copyId, content) values (${copy!.id}, cast(${part} as text))`);
+    await onStored(part.length);
+  }
+  return copy!.id;
+}
+
+/** The log of a large write would be replayed at each launch, so it is emptied afterwards. */
+export async function writeInBulk<Result>(
+  store: Store,
+  command: (tx: Db, moment: Moment) => Promise<Result>,
+): Promise<Result> {
+  const result = await store.write(command);
+  await store.checkpoint();
+  return result;
+}
+
+export interface OpenedCopy extends UndoCopy {
+  data: Dataset;
+}
+
+export async function readUndoCopy(
+  store: Store,
+  copyId: number,
+  zone: Zone,
+  onProgress?: OnProgress,
+): Promise<OpenedCopy> {
+  const { parts, copies } = await store.read(async (db) => ({
+    parts: await readCopyParts(db, copyId),
+    copies: await listUndoCopies(db),
+  }));
+  const file = await paced(joinBytes(parts.splice(0)), onProgress);
+  const { data } = await readBackup(file, { sha256, zone, onProgress });
+  return { ...copies.find(({ id }) => id === copyId)!, data };
+}

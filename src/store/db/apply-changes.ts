@@ -1,0 +1,130 @@
+import { sql } from 'drizzle-orm';
+
+import { localTime } from '@/domain/time/days';
+import type { Changes, Fragrance, Tombstone, Wear } from '@/domain/model';
+import { fold, matchKey } from '@/domain/text/text';
+import { flatMapped, paced } from '@/lib/work';
+
+import { isAmong, upsertRows, type OnRows } from './bulk';
+import type { Db } from './driver';
+import {
+  fragrances,
+  ledgerEntries,
+  occasions,
+  settings,
+  tombstones,
+  wearLayers,
+  wears,
+} from './schema';
+import { addUnsavedChanges, countChanges } from './unsaved-changes';
+
+function fragranceRow(fragrance: Fragrance): typeof fragrances.$inferSelect {
+  const nameSearch = fold(`${fragrance.house} ${fragrance.name}`);
+  return {
+    ...fragrance,
+    houseKey: matchKey(fragrance.house),
+    nameKey: matchKey(fragrance.name),
+    tagKeys: fragrance.tags.map(matchKey),
+    nameSearch,
+    search: `${nameSearch} ${fold([...fragrance.tags, fragrance.notes].join(' '))}`,
+  };
+}
+
+function wearRow(wear: Wear): typeof wears.$inferSelect {
+  const fragranceIds = wear.layers.map((layer) => layer.fragranceId);
+  return {
+    ...wear,
+    day: localTime(wear.wornAt, wear.utcOffset).day,
+    combination: [...fragranceIds].sort().join(' '),
+    notesSearch: wear.notes && fold(wear.notes),
+    nameSearch: JSON.stringify(fragranceIds),
+  };
+}
+
+function layerRows(wear: Wear): (typeof wearLayers.$inferSelect)[] {
+  const { id: wearId, wornAt, rating, longevityHours } = wear;
+  const { day } = localTime(wornAt, wear.utcOffset);
+  return wear.layers.map(({ id, fragranceId, sprays }, index) => {
+    const position = index + 1;
+    return { id, wearId, fragranceId, position, sprays, wornAt, day, rating, longevityHours };
+  });
+}
+
+function idsOf(records: readonly { id: string }[]): string[] {
+  return records.map((record) => record.id);
+}
+
+/** A wear's `nameSearch`, given a JSON list of its fragrances' ids. */
+function wornNames(ids: string): string {
+  return `(select group_concat(f.nameSearch, ' ')
+    from json_each(${ids}) cross join fragrances f on f.id = json_each.value)`;
+}
+
+const WORN_IDS = '(select json_group_array(fragranceId) from wear_layers where wearId = wears.id)';
+
+async function saveFragrances(tx: Db, records: Fragrance[], onRows?: OnRows): Promise<void> {
+  if (records.length === 0) return;
+  const names = records.map((record) => [record.id, record.house, record.name]);
+  const renamed = await tx.values<[string]>(sql`
+    select f.id from jsonb_each(${JSON.stringify(names)})
+    join fragrances f on f.id = value->>0 where f.house <> value->>1 or f.name <> value->>2`);
+  await upsertRows(tx, fragrances, records, { toRow: fragranceRow, onRows });
+  if (renamed.length === 0) return;
+  const wearing = isAmong(wearLayers.fragranceId, renamed.flat());
+  await tx
+    .update(wears)
+    .set({ nameSearch: sql.raw(wornNames(WORN_IDS)) })
+    .where(sql`${wears.id} in (select wearId from ${wearLayers} where ${wearing})`);
+}
+
+async function saveWears(tx: Db, records: Wear[], onRows?: OnRows): Promise<void> {
+  if (records.length === 0) return;
+  await tx.delete(wearLayers).where(isAmong(wearLayers.wearId, idsOf(records)));
+  const computed = { nameSearch: wornNames };
+  await upsertRows(tx, wears, records, { toRow: wearRow, computed, onRows });
+  // Layers are part of their wears, which have been counted.
+  const pause = (): ReturnType<OnRows> => onRows?.(0);
+  const layers = await paced(flatMapped(records, layerRows), pause);
+  await upsertRows(tx, wearLayers, layers, { onRows: pause });
+}
+
+async function bury(tx: Db, records: Tombstone[], onRows?: OnRows): Promise<void> {
+  // Wears go first, since their layers hold on to fragrances.
+  const tables = { wear: wears, fragrance: fragrances, occasion: occasions };
+  for (const [kind, table] of Object.entries(tables)) {
+    const ids = idsOf(records.filter((record) => record.kind === kind));
+    if (ids.length > 0) await tx.delete(table).where(isAmong(table.id, ids));
+  }
+  await upsertRows(tx, tombstones, records, { onRows });
+}
+
+/** What `onRows` adds up to. */
+export function countRecords(changes: Changes): number {
+  return Object.values(changes).reduce((count, records) => count + records.length, 0);
+}
+
+/** The one way that records are written, so that derived columns can't fall out of step. */
+export async function writeRecords(tx: Db, changes: Changes, onRows?: OnRows): Promise<void> {
+  const saved = [changes.fragrances, changes.wears, changes.occasions].flatMap((records) =>
+    idsOf(records ?? []),
+  );
+  if (saved.length > 0) await tx.delete(tombstones).where(isAmong(tombstones.id, saved));
+  await saveFragrances(tx, changes.fragrances ?? [], onRows);
+  await saveWears(tx, changes.wears ?? [], onRows);
+  await upsertRows(tx, ledgerEntries, changes.entries ?? [], { onRows });
+  await upsertRows(tx, occasions, changes.occasions ?? [], { onRows });
+  await upsertRows(tx, settings, changes.settings ?? [], { onRows });
+  await bury(tx, changes.tombstones ?? [], onRows);
+}
+
+/** Writes what a person did, and counts it as not yet backed up. */
+export async function applyChanges(tx: Db, changes: Changes, onRows?: OnRows): Promise<void> {
+  await writeRecords(tx, changes, onRows);
+  await addUnsavedChanges(tx, countChanges(changes));
+}
+
+/** Leaves no record, occasion, setting or tombstone. Device state and undo copies stay. */
+export async function eraseDataset(tx: Db): Promise<void> {
+  const tables = [wearLayers, wears, ledgerEntries, fragrances, occasions, settings, tombstones];
+  for (const table of tables) await tx.delete(table);
+}

@@ -1,0 +1,133 @@
+import { stockState } from '@/domain/amounts';
+import { matchKey } from '@/domain/text/text';
+import { openDevice } from '@test/device';
+import { queryPlan, recordStatements } from '@test/fakes/sqlite';
+import { balances } from '@test/invariants';
+import { sampleData } from '@test/sample-data';
+
+import { countCollection, listCollection } from './collection';
+import { listLedger } from '../ledger/lines';
+import { listWears } from '../wears/queries';
+
+const data = sampleData({ fragrances: 90, wears: 400, seed: 3, now: Date.parse('2026-03-10') });
+const favourite = data.fragrances[0].id;
+const firstPage = { limit: 17, offset: 0 };
+const ids = (records) => records.map(({ id }) => id);
+const wearsOf = (id) => data.wears.filter((wear) => wear.layers.some((l) => l.fragranceId === id));
+
+let device;
+beforeAll(async () => {
+  device = await openDevice();
+  await device.load(data);
+});
+
+async function allPages(query, filter) {
+  const rows = [];
+  for (let page = firstPage; ; page = { ...page, offset: rows.length }) {
+    const next = await device.store.read((db) => query(db, filter, page));
+    rows.push(...next);
+    if (next.length < page.limit) return rows;
+  }
+}
+
+const lastWorn = (id) => wearsOf(id).at(-1)?.wornAt ?? 0;
+
+test.each([
+  ['house', (row) => `${matchKey(row.house)} ${matchKey(row.name)}`],
+  ['recent', (row) => -data.fragrances.find(({ id }) => id === row.id).createdAt],
+  ['lowest', (row) => (row.tracked ? row.balance : Infinity)],
+  ['unworn', (row) => (row.status === 'owned' ? 0 : 1e13) + lastWorn(row.id)],
+  ['lastWorn', (row) => (row.status === 'owned' ? 0 : 1e13) - lastWorn(row.id)],
+])('pages sorted by %s hold each fragrance once, in order, with its balance', async (sort, key) => {
+  const rows = await allPages(listCollection, { sort });
+  expect(rows).toHaveLength(data.fragrances.length);
+  expect(Object.fromEntries(rows.map((row) => [row.id, row.balance]))).toEqual(balances(data));
+  expect(rows.map(key)).toEqual(rows.map(key).sort((a, b) => (a < b ? -1 : a > b ? 1 : 0)));
+});
+
+test.each([
+  [{ tags: ['WINTER', 'fig'] }, (f) => f.tags.includes('winter') || f.tags.includes('fig')],
+  [{ statuses: ['sold'] }, (f) => f.status === 'sold'],
+  [
+    { formats: ['decant', 'sample'], concentrations: ['edt'] },
+    (f) => f.format !== 'bottle' && f.concentration === 'edt',
+  ],
+  [{ neverWorn: true }, (f) => wearsOf(f.id).length === 0],
+  [{ runningLow: true }, (f) => f.status === 'owned' && /low|empty|negative/.test(stockState(f))],
+])('the collection filter %j', async (filter, matches) => {
+  const everything = await allPages(listCollection, { sort: 'house' });
+  const expected = everything.filter((row) =>
+    matches({ ...data.fragrances.find(({ id }) => id === row.id), ...row }),
+  );
+  expect(expected.length).toBeGreaterThan(0);
+  expect(await allPages(listCollection, { sort: 'house', ...filter })).toEqual(expected);
+  const counts = await device.store.read((db) => countCollection(db, filter));
+  expect(counts).toMatchObject({ all: 90, matching: expected.length });
+});
+
+test.each([
+  [{}, () => true],
+  [{ occasions: ['Work'], minRating: 4 }, (wear) => wear.occasion === 'Work' && wear.rating >= 4],
+  [{ fragranceId: favourite }, (wear) => wearsOf(favourite).includes(wear)],
+  [
+    { from: '2026-01-01', to: '2026-01-31' },
+    (wear) => new Date(wear.wornAt).toISOString().startsWith('2026-01'),
+  ],
+])('the wear filter %j, newest first', async (filter, matches) => {
+  expect(ids(await allPages(listWears, filter))).toEqual(ids(data.wears.filter(matches)).reverse());
+});
+
+test('the ledger’s running balance goes from the current balance to the initial amount', async () => {
+  const rows = await allPages(listLedger, favourite);
+  expect(rows).toHaveLength(data.entries.filter((e) => e.fragranceId === favourite).length);
+  expect(rows[0].balanceAfter).toBe(balances(data)[favourite]);
+  expect(rows.at(-1)).toMatchObject({ kind: 'initial', balanceAfter: rows.at(-1).delta });
+});
+
+test('a ledger page from any offset is that part of the whole ledger', async () => {
+  const read = (page) => device.store.read((db) => listLedger(db, favourite, page));
+  const whole = await read({ offset: 0, limit: 10_000 });
+  expect(whole.some((row) => row.superseded)).toBe(true);
+  for (let offset = 0; offset <= whole.length + 1; offset++) {
+    expect(await read({ offset, limit: 3 })).toEqual(whole.slice(offset, offset + 3));
+  }
+});
+
+test('fragrances added at one instant are listed from the last to the first', async () => {
+  const together = await openDevice();
+  const fragrances = data.fragrances.slice(0, 17).map((one) => ({ ...one, createdAt: 0 }));
+  await together.load({ fragrances });
+  const rows = await together.store.read((db) => listCollection(db, { sort: 'recent' }, firstPage));
+  expect(ids(rows)).toEqual(ids(fragrances).reverse());
+});
+
+describe('cost', () => {
+  async function plansOf(action) {
+    const statements = recordStatements();
+    await action();
+    const queries = statements.filter(({ sql }) => !/^(begin|commit)/i.test(sql));
+    return { count: queries.length, lines: queries.flatMap(queryPlan) };
+  }
+  const read = (query, filter) => () => device.store.read((db) => query(db, filter, firstPage));
+
+  test('a collection page is one statement that sums balances from an index', async () => {
+    const { count, lines } = await plansOf(read(listCollection, { sort: 'house', search: 'ro' }));
+    expect(count).toBe(1);
+    expect(lines).toContain('SEARCH e USING COVERING INDEX entries_by_fragrance (fragranceId=?)');
+    expect(lines.filter((line) => /^SCAN [el]\b/.test(line))).toEqual([]);
+  });
+
+  test('a page of wears is one statement that needs no sorting', async () => {
+    const { count, lines } = await plansOf(read(listWears, { search: 'rose', minRating: 3 }));
+    expect(count).toBe(1);
+    expect(lines[0]).toBe('SCAN wears USING INDEX wears_by_day');
+    expect(lines).not.toContain('USE TEMP B-TREE FOR ORDER BY');
+  });
+
+  test('logging a wear scans no table and reads no history', async () => {
+    const { count, lines } = await plansOf(() => device.wear({ [favourite]: 2 }));
+    expect(count).toBeLessThanOrEqual(10);
+    expect(lines.filter((line) => /^SCAN (?!jsonb?_each)/.test(line))).toEqual([]);
+    expect(lines.filter((line) => line.includes('entries_by_fragrance'))).toEqual([]);
+  });
+});

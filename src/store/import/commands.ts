@@ -1,0 +1,59 @@
+import { LARGE_IMPORT } from '@/domain/backup/backup-log';
+import type { ImportDraft } from '@/domain/import/rows/draft';
+import { tallyOf, type ImportPlan, type Tally } from '@/domain/import/plan/plan';
+import { planImport } from '@/domain/import/plan/plan-import';
+import { changesOf } from '@/domain/import/plan/records';
+import { counter, share, unwatched, type OnProgress } from '@/lib/progress';
+import { RuleError } from '@/domain/rule-error';
+import { paced } from '@/lib/work';
+
+import { applyChanges, countRecords } from '../db/apply-changes';
+import { readSnapshot, type Snapshot } from '../backup/dataset';
+import type { Store } from '../db/store';
+import { countChanges } from '../db/unsaved-changes';
+import { updateBackupLog } from '../backup/backup-log';
+import { keepCopy, writeInBulk } from '../backup/undo-copies';
+
+export interface ImportOutcome {
+  /** The copy of the data as it was before. */
+  copyId: number;
+  tally: Tally;
+}
+
+interface ImportOptions {
+  /** The fragrances whose measured level is not to be kept. */
+  changedLevels?: ReadonlySet<string>;
+  previewed?: { draft: ImportDraft; snapshot: Snapshot; plan: ImportPlan };
+  onProgress?: OnProgress;
+}
+
+/** Plans again if anything was saved since the preview, so that nothing is added twice. */
+export function importSheet(
+  store: Store,
+  draft: ImportDraft,
+  { changedLevels = new Set(), previewed, onProgress = unwatched }: ImportOptions = {},
+): Promise<ImportOutcome> {
+  return writeInBulk(store, async (tx, moment) => {
+    const snapshot = await readSnapshot(tx, share(onProgress, 0, 0.05), previewed?.snapshot);
+    const { data } = snapshot;
+    const plan =
+      previewed?.snapshot === snapshot && previewed.draft === draft
+        ? previewed.plan
+        : await paced(planImport(draft, data, moment), share(onProgress, 0.05, 0.1));
+    const tally = tallyOf(plan, draft.answers);
+    if (tally.unanswered) throw new RuleError('Answer the questions in the preview first.');
+    if (!tally.changes) throw new RuleError('There is nothing new to import.');
+
+    const changes = await paced(
+      changesOf(plan, changedLevels, data, moment),
+      share(onProgress, 0.1, 0.2),
+    );
+    const stamp = { action: 'import', createdAt: moment.now } as const;
+    const copyId = await keepCopy(tx, data, stamp, share(onProgress, 0.2, 0.4));
+    await applyChanges(tx, changes, counter(share(onProgress, 0.4, 1), countRecords(changes)));
+    if (countChanges(changes) >= LARGE_IMPORT) {
+      await updateBackupLog(tx, (log) => ({ ...log, importedChanges: log.changes }));
+    }
+    return { copyId, tally };
+  });
+}

@@ -1,0 +1,209 @@
+import { localTimeIn } from '@/domain/time/days';
+import type { Period, Scope } from '@/domain/insights/period';
+import { FORMATS } from '@/domain/model';
+import type { Page } from '@/lib/paging';
+import { DAY, HOUR, namedZone, openDevice, type TestDevice } from '@test/device';
+import { queryPlan, recordStatements } from '@test/fakes/sqlite';
+import { naiveInsights } from '@test/insights-oracle';
+import { seededRandom } from '@test/random';
+
+import { decant } from '../fragrances/decant';
+import { addCorrection, reverseEntry } from '../ledger/commands';
+import { deleteWear, editWear } from '../wears/commands';
+import type { Db } from '../db/driver';
+import { readBreakdown } from './breakdown';
+import { listFavorites, readOverview } from './overview';
+import { listCombinations, listUnworn, readRotation } from './rotation';
+
+const WEEK: Period = { kind: 'days', count: 7 };
+const PERIODS: Period[] = [
+  WEEK,
+  { kind: 'days', count: 30 },
+  { kind: 'days', count: 90 },
+  { kind: 'year', year: 2026 },
+  { kind: 'year', year: 2025 },
+  { kind: 'all' },
+];
+const ZONES = [
+  'UTC',
+  'Asia/Tokyo',
+  'America/Los_Angeles',
+  'Europe/Berlin',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+];
+
+function readAll({ store, clock }: TestDevice, period = WEEK, together = false) {
+  const scope = { period, together, today: localTimeIn(clock.zone, clock.now).day };
+  return store.read(async (db) => ({
+    ...(await readOverview(db, scope)),
+    ...(await readRotation(db, scope)),
+    ...(await readBreakdown(db, scope)),
+  }));
+}
+
+async function inPages<Row>(
+  { store }: TestDevice,
+  list: (db: Db, scope: Scope, page: Page) => Promise<Row[]>,
+  scope: Scope,
+) {
+  const rows: Row[] = [];
+  for (let offset = 0; offset === rows.length; offset += 7) {
+    rows.push(...(await store.read((db) => list(db, scope, { limit: 7, offset }))));
+  }
+  return rows;
+}
+
+/** Months of travel with few names, so that ties, namesakes and repeated layers are common. */
+async function randomDiary(seed: number, end: number) {
+  const { pick, below, chance } = seededRandom(seed);
+  const device = await openDevice({ seed, now: end - 200 * DAY });
+  const ids: string[] = [];
+  while (ids.length < 36) {
+    const house = pick([
+      'Hermès',
+      'HERMES',
+      'Le Labo',
+      'Dior',
+      'Creed',
+      'Byredo',
+      'Aesop',
+      'Nishane',
+    ]);
+    const concentration = pick(['edp', 'edp', 'edt', null] as const);
+    const status = pick(['owned', 'owned', 'owned', 'sold'] as const);
+    const details = { house, concentration, status, name: pick(['Rose', 'rosé', 'Oud']) };
+    ids.push(await device.add({ ...details, format: pick(FORMATS), sprayRate: pick([75, 145]) }));
+  }
+  for (let left = 160; left > 0; left--) {
+    // Closer together towards the end, where the short periods are.
+    device.clock.now = end - left ** 2 * 0.18 * HOUR - below(9) * 60_000;
+    device.clock.zone = namedZone(pick(ZONES));
+    const layers = Array.from({ length: 1 + below(3) }, () => [
+      ids[below(1 + below(30))],
+      1 + below(6),
+    ]);
+    const id = await device.wear(Object.fromEntries(layers), {
+      rating: pick([null, 3, 4, 5, 5]),
+      occasion: pick([null, 'Work', 'Date', 'Evening']),
+    });
+    if (chance(0.15)) {
+      const { wears, entries } = await device.data();
+      const layer = wears.find((wear) => wear.id === id)!.layers[0]!;
+      await reverseEntry(device.store, entries.find((e) => e.wearLayerId === layer.id)!.id);
+    }
+    if (chance(0.2)) await editWear(device.store, id, () => ({ rating: 4 }));
+    if (chance(0.1)) await deleteWear(device.store, id);
+  }
+  return device;
+}
+
+describe('against a naive oracle', () => {
+  // Two days after the American clock change, and as the year turns somewhere.
+  const ends = ['2026-03-10T07:30:00Z', '2026-01-01T03:00:00Z'];
+
+  it.each(ZONES.flatMap((zone) => ends.map((end) => [zone, end])))('%s, %s', async (zone, end) => {
+    const device = await randomDiary(ZONES.indexOf(zone) * 2 + ends.indexOf(end), Date.parse(end));
+    device.clock.zone = namedZone(zone);
+    const data = await device.data();
+    const thisYear = Number(localTimeIn(device.clock.zone, device.clock.now).day.slice(0, 4));
+    for (const period of PERIODS.filter((each) => each.kind !== 'year' || each.year <= thisYear)) {
+      for (const together of [false, true]) {
+        const { scope, firstDay, bars, ...figures } = await readAll(device, period, together);
+        const { favorites, unworn, combinations, ...expected } = naiveInsights(data, scope);
+        expect({ ...figures, bars: bars.filter((bar) => bar.wears > 0) }).toEqual({
+          ...expected,
+          favorites: favorites.slice(0, 6),
+          unworn: unworn.slice(0, 6),
+          combinations: combinations.slice(0, 6),
+        });
+        expect(await inPages(device, listFavorites, scope)).toEqual(favorites);
+        expect(await inPages(device, listUnworn, scope)).toEqual(unworn);
+        expect(await inPages(device, listCombinations, scope)).toEqual(combinations);
+      }
+    }
+  });
+});
+
+it('counts a wear from tomorrow in today’s bar after a flight west', async () => {
+  const device = await openDevice({ now: Date.parse('2026-03-09T23:00:00Z') });
+  device.clock.zone = namedZone('Asia/Tokyo');
+  await device.wear({ [await device.add()]: 2 });
+  device.clock.zone = namedZone('America/Los_Angeles');
+  const { bars } = await readAll(device);
+  expect(bars).toHaveLength(7);
+  expect(bars.at(-1)).toEqual({ start: '2026-03-09', wears: 1 });
+});
+
+it('takes in the seventh day from its first minute, and not the eighth', async () => {
+  const device = await openDevice();
+  device.clock.zone = namedZone('America/Los_Angeles');
+  const id = await device.add();
+  await device.wear({ [id]: 1 }, { when: { day: '2026-03-04', time: '00:00' } });
+  await device.wear({ [id]: 2 }, { when: { day: '2026-03-03', time: '23:59' } });
+  expect(await readAll(device)).toMatchObject({ wears: 1, sprays: 1, used: 10 });
+});
+
+it('leaves hand reversals, corrections and decants out of the ml used', async () => {
+  const device = await openDevice();
+  const id = await device.add();
+  await device.wear({ [id]: 4 });
+  await device.wear({ [id]: 3 });
+  const { entries } = await device.data();
+  await reverseEntry(device.store, entries.find((entry) => entry.delta === -30)!.id);
+  await addCorrection(device.store, device.newId(), { fragranceId: id, change: -500, reason: '' });
+  const into = { type: 'givenAway' } as const;
+  await decant(device.store, device.newId(), { sourceId: id, amount: 1000, into });
+  for (const period of [WEEK, { kind: 'all' } as const]) {
+    expect(await readAll(device, period)).toMatchObject({ wears: 2, sprays: 7, used: 40 });
+  }
+});
+
+it('counts a bottle over its own decant as one wear of the scent, and no combination', async () => {
+  const device = await openDevice();
+  const sample = await device.add({ format: 'sample', concentration: null });
+  const [bottle, small] = [await device.add(), await device.add({ format: 'decant' })];
+  await device.wear({ [bottle]: 1, [small]: 1 });
+  expect(await readAll(device)).toMatchObject({ scents: 2, unworn: [{ id: sample }] });
+  expect(await readAll(device, WEEK, true)).toMatchObject({
+    top: [{ id: bottle, wears: 1, containers: 3 }],
+    houses: [{ label: 'Diptyque', wears: 1 }],
+    combinations: [],
+    unworn: [],
+  });
+});
+
+it('takes the spellings of an occasion as one', async () => {
+  const device = await openDevice();
+  const id = await device.add();
+  for (const occasion of ['SOIRÉE', 'Soirée', 'Soirée'])
+    await device.wear({ [id]: 1 }, { occasion });
+  expect((await readAll(device)).occasions).toEqual([{ label: 'Soirée', wears: 3 }]);
+});
+
+describe('query plans', () => {
+  async function plans(period: Period, together: boolean) {
+    const device = await openDevice();
+    const statements = recordStatements();
+    await readAll(device, period, together);
+    return statements.map(queryPlan);
+  }
+
+  it.each([false, true])('read no history outside the period (together: %s)', async (together) => {
+    const steps = await plans(WEEK, together);
+    expect(steps).toHaveLength(3);
+    expect(
+      steps.flat().filter((step) => /^SCAN (w|l|e|wears|ledger_entries)\b/.test(step)),
+    ).toEqual([]);
+  });
+
+  it('read the first screen of all time from indexes alone', async () => {
+    const [overview] = await plans({ kind: 'all' }, false);
+    const history = overview!.filter((step) =>
+      /^(SCAN|SEARCH) (w|l|wears|ledger_entries)\b/.test(step),
+    );
+    expect(history.length).toBeGreaterThan(0);
+    for (const step of history) expect(step).toContain('COVERING INDEX');
+  });
+});

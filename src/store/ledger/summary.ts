@@ -1,0 +1,85 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import { DEFAULT_SPRAYS, type Stock } from '@/domain/amounts';
+import type { Amount, Day, Fragrance, Instant } from '@/domain/model';
+
+import { fragrances } from '../db/schema';
+
+// Expressions about the row of `fragrances` in the query that holds them.
+
+export const balance = sql<Amount>`(
+  select sum(e.delta) from ledger_entries e where e.fragranceId = fragrances.id)`;
+
+const enteredLevel = sql`(
+  select e.level from ledger_entries e
+  where e.fragranceId = fragrances.id and e.kind = 'initial' and e.level is not null)`;
+
+/** Whether an entry `e` that meets the condition counts. */
+function hasCounting(condition: SQL): SQL {
+  return sql`(
+    with recursive chain(id, sign) as (
+      select e.id, 1 from ledger_entries e where e.fragranceId = fragrances.id and ${condition}
+      union all
+      select r.id, -chain.sign from chain join ledger_entries r on r.reversesEntryId = chain.id)
+    select total(sign) > 0 from chain)`;
+}
+
+const resized = hasCounting(sql`e.linkedEntryId is not null and e.cause is null`);
+
+/** The ledger is read only for the rare container whose initial amount is above its size. */
+export const capacity = sql<Amount>`case
+  when ${enteredLevel} > coalesce(fragrances.size, 0) and not ${resized} then ${enteredLevel}
+  else coalesce(fragrances.size, 0) end`;
+
+/** For CSV, which leaves out the ledger: without the mend, importing would bring the mistake back. */
+export const initialLevel = sql`min(${enteredLevel}, ${capacity})`;
+
+export const tracked = sql`case
+  when fragrances.size is null then 0
+  when ${enteredLevel} is not null then 1
+  else ${hasCounting(sql`e.level is not null`)} end`.mapWith(Boolean);
+
+export const lastWornAt = sql<Instant | null>`(
+  select max(l.wornAt) from wear_layers l where l.fragranceId = fragrances.id)`;
+
+const lastWornDay = sql<Day | null>`(
+  select l.day from wear_layers l where l.fragranceId = fragrances.id
+  order by l.wornAt desc limit 1)`;
+
+/** The commonest dose of the last five wears; the latest of those that tie. */
+export const usualSprays = sql<number>`coalesce((
+  select recent.sprays from (
+    select l.sprays, l.wornAt from wear_layers l where l.fragranceId = fragrances.id
+    order by l.wornAt desc limit 5) recent
+  group by recent.sprays order by count(*) desc, max(recent.wornAt) desc limit 1),
+  ${sql.raw(String(DEFAULT_SPRAYS))})`;
+
+/** As an order: what is owned comes first. */
+export const goneLast = sql`${fragrances.status} <> 'owned'`;
+
+type Shown = 'id' | 'house' | 'name' | 'concentration' | 'format' | 'size' | 'status' | 'sprayRate';
+
+/** What a row shows of a fragrance. */
+export interface FragranceSummary extends Pick<Fragrance, Shown>, Stock {
+  /** Equal for every spelling of one house. */
+  houseKey: string;
+  lastWornDay: Day | null;
+  usualSprays: number;
+}
+
+export const fragranceSummary = {
+  id: fragrances.id,
+  house: fragrances.house,
+  houseKey: fragrances.houseKey,
+  name: fragrances.name,
+  concentration: fragrances.concentration,
+  format: fragrances.format,
+  size: fragrances.size,
+  status: fragrances.status,
+  sprayRate: fragrances.sprayRate,
+  balance,
+  capacity,
+  tracked,
+  lastWornDay,
+  usualSprays,
+};

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { RuleError } from '@/domain/rule-error';
+
+import { describeFailure } from '../db/errors';
+import type { Store } from '../db/store';
+import { useStore } from './store-provider';
+
+export interface Failure {
+  message: string;
+  /** The form field at fault, if a rule names one. */
+  field: string | undefined;
+}
+
+export type Attempt<Result> = { ok: true; result: Result } | ({ ok: false } & Failure);
+
+export interface CommandRunner {
+  /** Never rejects. A failure is returned, and kept in `failure` until the next run. */
+  run<Args extends unknown[], Result>(
+    command: (store: Store, ...args: Args) => Promise<Result>,
+    ...args: Args
+  ): Promise<Attempt<Result>>;
+  failure: Failure | null;
+}
+
+export function useCommands(): CommandRunner {
+  const store = useStore();
+  const [failure, setFailure] = useState<Failure | null>(null);
+  return {
+    failure,
+    run(command, ...args) {
+      setFailure(null);
+      return command(store, ...args).then(
+        (result) => ({ ok: true, result }),
+        (error: unknown) => {
+          const field = error instanceof RuleError ? error.field : undefined;
+          const failed = { message: describeFailure(error), field };
+          setFailure(failed);
+          return { ok: false, ...failed };
+        },
+      );
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+
+import type { Changes } from '@/domain/model';
+import {
+  planAdding,
+  planMoving,
+  planRemoving,
+  planRenaming,
+  type OccasionList,
+} from '@/domain/occasion-edits';
+
+import { applyChanges } from '../db/apply-changes';
+import { listOccasions } from './queries';
+import { tombstones } from '../db/schema';
+import type { Store } from '../db/store';
+
+function changeOccasions(store: Store, plan: (list: OccasionList) => Changes): Promise<void> {
+  return store.write(async (tx, { now }) => {
+    const occasions = await listOccasions(tx);
+    const removed = await tx.select().from(tombstones).where(eq(tombstones.kind, 'occasion'));
+    await applyChanges(tx, plan({ occasions, tombstones: removed, now }));
+  });
+}
+
+export function addOccasion(store: Store, label: string): Promise<void> {
+  return changeOccasions(store, (list) => planAdding(list, label));
+}
+
+export function renameOccasion(store: Store, id: string, label: string): Promise<void> {
+  return changeOccasions(store, (list) => planRenaming(list, id, label));
+}
+
+export function moveOccasion(store: Store, id: string, by: 1 | -1): Promise<void> {
+  return changeOccasions(store, (list) => planMoving(list, id, by));
+}
+
+export function removeOccasion(store: Store, id: string): Promise<void> {
+  return changeOccasions(store, (list) => planRemoving(list, id));
+}

@@ -1,0 +1,118 @@
+import { and, count, desc, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+
+import type { Amount, Day, Fragrance, SprayRate, Wear, WearLayer } from '@/domain/model';
+import type { Page } from '@/lib/paging';
+
+import { isAmong } from '../db/bulk';
+import type { Db } from '../db/driver';
+import { prepared, type Prepared } from '../db/prepared';
+import { parsed } from '../db/records';
+import { fragrances, wears } from '../db/schema';
+import { getSavedWear } from '../ledger/history';
+import { matchesSearch } from '../db/search';
+import { fragranceSummary, type FragranceSummary } from '../ledger/summary';
+
+export interface WearFilter {
+  search?: string;
+  from?: Day | null;
+  to?: Day | null;
+  occasions?: string[];
+  minRating?: number | null;
+  fragranceId?: string | null;
+}
+
+export interface WearSummary extends Pick<
+  Wear,
+  'id' | 'wornAt' | 'utcOffset' | 'occasion' | 'rating'
+> {
+  day: Day;
+  layers: (Omit<WearLayer, 'id'> & Pick<Fragrance, 'house' | 'name' | 'format'>)[];
+}
+
+const wearSummary = {
+  id: wears.id,
+  wornAt: wears.wornAt,
+  utcOffset: wears.utcOffset,
+  day: wears.day,
+  occasion: wears.occasion,
+  rating: wears.rating,
+  layers: parsed<WearSummary['layers']>(sql`(
+    select json_group_array(json_object('fragranceId', f.id, 'house', f.house, 'name', f.name,
+      'format', f.format, 'sprays', l.sprays) order by l.position)
+    from wear_layers l join fragrances f on f.id = l.fragranceId where l.wearId = wears.id)`),
+};
+
+export const newestWearFirst = [desc(wears.day), desc(wears.wornAt), desc(wears.id)];
+
+function matching(filter: WearFilter): SQL | undefined {
+  const { search = '', from, to, occasions = [], minRating, fragranceId } = filter;
+  return and(
+    matchesSearch(search, wears.nameSearch, wears.notesSearch),
+    from ? gte(wears.day, from) : undefined,
+    to ? lte(wears.day, to) : undefined,
+    occasions.length > 0 ? isAmong(sql`${wears.occasion} collate nocase`, occasions) : undefined,
+    minRating ? gte(wears.rating, minRating) : undefined,
+    fragranceId ? sql`instr(${wears.combination}, ${fragranceId})` : undefined,
+  );
+}
+
+export async function listWears(
+  db: Db,
+  filter: WearFilter,
+  { limit, offset }: Page,
+): Promise<WearSummary[]> {
+  return db
+    .select(wearSummary)
+    .from(wears)
+    .where(matching(filter))
+    .orderBy(...newestWearFirst)
+    .limit(limit)
+    .offset(offset);
+}
+
+/** Days without a matching wear are left out. */
+export async function countWearsByDay(db: Db, filter: WearFilter): Promise<Record<Day, number>> {
+  const rows = await db
+    .select({ day: wears.day, wears: count() })
+    .from(wears)
+    .where(matching(filter))
+    .groupBy(wears.day);
+  return Object.fromEntries(rows.map((row) => [row.day, row.wears]));
+}
+
+export interface WornLayer extends WearLayer {
+  fragrance: FragranceSummary;
+  /** What the layer deducted, whether or not that was reversed by hand. */
+  delta: Amount;
+  /** The rate at which a changed dose would be deducted. */
+  sprayRate: SprayRate;
+  reversed: boolean;
+}
+
+export interface WearDetail extends Wear {
+  layers: WornLayer[];
+}
+
+/** The query for the fragrances in these wears. */
+export function wornIn(wearIds: SQL): (db: Db) => Prepared<FragranceSummary> {
+  const ids = sql`(select fragranceId from wear_layers where wearId in (${wearIds}))`;
+  return prepared((db) =>
+    db.select(fragranceSummary).from(fragrances).where(inArray(fragrances.id, ids)),
+  );
+}
+
+const wornInWear = wornIn(sql`${sql.placeholder('id')}`);
+
+export async function getWear(db: Db, id: string): Promise<WearDetail | null> {
+  const [saved, summaries] = await Promise.all([getSavedWear(db, id), wornInWear(db).all({ id })]);
+  if (!saved) return null;
+  const { wear, entries } = saved;
+  const layers = wear.layers.map((layer) => {
+    const fragrance = summaries.find((summary) => summary.id === layer.fragranceId)!;
+    const chain = entries.filter((entry) => entry.wearLayerId === layer.id);
+    const { delta, sprayRate } = chain.find((entry) => entry.kind === 'wear')!;
+    const reversed = chain.length % 2 === 0;
+    return { ...layer, fragrance, delta, sprayRate: sprayRate ?? fragrance.sprayRate, reversed };
+  });
+  return { ...wear, layers };
+}

@@ -1,0 +1,64 @@
+import { sql } from 'drizzle-orm';
+
+import { placeInDiary, type DiaryPlace } from '@/domain/wears/log-lines';
+import type { Day } from '@/domain/model';
+import type { Page } from '@/lib/paging';
+
+import type { Db } from '../db/driver';
+import { countWearsByDay, listWears, type WearFilter, type WearSummary } from './queries';
+
+export type DiaryEntry = WearSummary & DiaryPlace;
+
+export interface DiaryView {
+  filter: WearFilter;
+  today: Day;
+  /** The diary starts at this day, so nothing later is read. */
+  jumpedTo: Day | null;
+  withGaps: boolean;
+}
+
+/** Narrows the filter's own date range, and never widens it. */
+function within(filter: WearFilter, first: Day | null, last: Day | null): WearFilter {
+  const { from, to } = filter;
+  return {
+    ...filter,
+    from: first && !(from && from > first) ? first : from,
+    to: last && !(to && to < last) ? last : to,
+  };
+}
+
+export async function listDiary(db: Db, view: DiaryView, page: Page): Promise<DiaryEntry[]> {
+  const { filter, today, jumpedTo, withGaps } = view;
+  const frame = { start: jumpedTo ?? today, withGaps };
+  // The wear above the page decides how its first one is headed.
+  const above = Math.min(1, page.offset);
+  const wears = await listWears(db, within(filter, null, jumpedTo), {
+    offset: page.offset - above,
+    limit: page.limit + above,
+  });
+  return wears
+    .map((wear, index) => ({ ...wear, ...placeInDiary(wear.day, wears[index - 1]?.day, frame) }))
+    .slice(above);
+}
+
+/** It names its days, so that a calendar can tell an empty day from one that is not read yet. */
+export interface Marks {
+  first: Day;
+  last: Day;
+  counts: Record<Day, number>;
+}
+
+export async function readMarks(db: Db, filter: WearFilter, first: Day, last: Day): Promise<Marks> {
+  return { first, last, counts: await countWearsByDay(db, within(filter, first, last)) };
+}
+
+/** The occasions of Settings in their order, then those that only wears still have. */
+export async function listKnownOccasions(db: Db): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    select label, min(removed), sort from (
+      select label, 0 as removed, sort from occasions
+      union all
+      select distinct occasion, 1, 0 from wears where occasion is not null)
+    group by label collate nocase order by 2, 3, 1`);
+  return rows.map(([label]) => label);
+}

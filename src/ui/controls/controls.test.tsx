@@ -1,0 +1,180 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { press } from '@test/steps';
+import { toast as burntToast } from 'burnt';
+import * as expo from 'expo';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { ConfirmSheet } from '../dialogs/confirm-sheet';
+import { DateField, TimeField } from '../fields/date-field';
+import { Sheet } from '../sheet/sheet';
+import { StarsInput } from './stars';
+import { Stepper } from '../fields/stepper';
+import { Text } from '../text/text';
+import { toast, ToastHost } from './toast';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireOptionalNativeModule: jest.fn(),
+}));
+jest.useFakeTimers();
+
+const swipe = (actionName: string) =>
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+
+describe('Stepper', () => {
+  function Sprays({ onCommit }) {
+    const [value, setValue] = useState('49');
+    return (
+      <Stepper
+        label="Sprays"
+        unit={['spray', 'sprays']}
+        min={1}
+        max={50}
+        {...{ value, onCommit }}
+        onChange={setValue}
+      />
+    );
+  }
+
+  test('it reads Arabic digits', async () => {
+    const onCommit = jest.fn();
+    await render(<Sprays onCommit={onCommit} />);
+    await fireEvent.changeText(screen.getByLabelText('Sprays'), '١٢');
+    await fireEvent(screen.getByLabelText('Sprays'), 'blur');
+    expect(onCommit.mock.calls).toEqual([[12]]);
+  });
+
+  test('a screen reader steps it, up to its limit', async () => {
+    const onCommit = jest.fn();
+    await render(<Sprays onCommit={onCommit} />);
+    await swipe('increment');
+    await swipe('increment');
+    expect(onCommit.mock.calls).toEqual([[50]]);
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '50 sprays' });
+  });
+
+  test('a typed number counts once it is left; a wrong one stays, with the reason', async () => {
+    const onCommit = jest.fn();
+    await render(<Sprays onCommit={onCommit} />);
+    const input = screen.getByLabelText('Sprays');
+    for (const text of ['12', '2.5']) {
+      await fireEvent(input, 'focus');
+      await fireEvent.changeText(input, text);
+      await fireEvent(input, 'blur');
+    }
+    expect(onCommit.mock.calls).toEqual([[12]]);
+    expect(input).toHaveDisplayValue('2.5');
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter 1 to 50.');
+  });
+});
+
+test('stars are set by a tap or a swipe, and cleared by either', async () => {
+  const onChange = jest.fn();
+  await render(<StarsInput value={1} onChange={onChange} />);
+  await press('4 stars', 'radio');
+  await press('1 star', 'radio');
+  await swipe('increment');
+  await swipe('decrement');
+  expect(onChange.mock.calls).toEqual([[4], [null], [2], [null]]);
+});
+
+describe('the system’s pickers', () => {
+  async function pick(label: string, date: Date) {
+    await press(label);
+    if (Platform.OS === 'android') {
+      return act(() =>
+        jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0].onValueChange({}, date),
+      );
+    }
+    await fireEvent(await screen.findByTestId('moment-picker'), 'valueChange', {}, date);
+    await press('Done');
+  }
+
+  test('give the local day, and can be cleared', async () => {
+    const onChange = jest.fn();
+    await render(<DateField label="Opened" value="2025-05-02" clearable onChange={onChange} />);
+    await pick('Opened', new Date(2025, 4, 9, 23, 30));
+    await press('Clear opened');
+    expect(onChange.mock.calls).toEqual([['2025-05-09'], [null]]);
+  });
+
+  test('show and give a time in UTC, whatever the device’s zone once was', async () => {
+    const onChange = jest.fn();
+    await render(<TimeField label="Time" value="08:10" onChange={onChange} />);
+    await press('Time');
+    const picker =
+      Platform.OS === 'android'
+        ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+        : (await screen.findByTestId('moment-picker')).props;
+    expect(picker.timeZoneName).toBe('UTC');
+    expect(picker.value.toISOString()).toContain('T08:10');
+    await pick('Time', new Date('2001-02-01T00:05:00Z'));
+    expect(onChange.mock.calls).toEqual([['00:05']]);
+  });
+});
+
+describe('Sheet', () => {
+  const hidden = { includeHiddenElements: true };
+  const pair = (open: string, onClosed?: () => void) =>
+    ['First', 'Second'].map((title) => (
+      <Sheet
+        key={title}
+        title={title}
+        open={open === title}
+        onClose={jest.fn()}
+        onClosed={onClosed}
+      >
+        <Text>About {open}</Text>
+      </Sheet>
+    ));
+
+  test('keeps its content while it leaves, and the next one waits for that', async () => {
+    const onClosed = jest.fn();
+    await render(<>{pair('First')}</>);
+    await screen.findByText('About First');
+    await screen.rerender(<>{pair('Second', onClosed)}</>);
+    expect(screen.getByText('About First', hidden)).toBeOnTheScreen();
+    expect(screen.queryByText('Second', hidden)).toBeNull();
+    expect(onClosed).not.toHaveBeenCalled();
+
+    await screen.findByText('About Second');
+    expect(screen.queryByText('First', hidden)).toBeNull();
+    await waitFor(() => expect(onClosed).toHaveBeenCalledTimes(1));
+  });
+
+  test('Android’s Back closes it, but not while a confirmed step runs', async () => {
+    const onClose = jest.fn();
+    let finish;
+    const onConfirm = jest.fn(() => new Promise((resolve) => (finish = resolve)));
+    await render(
+      <ConfirmSheet open title="Sure?" confirmLabel="Yes" {...{ onClose, onConfirm }} />,
+    );
+    const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
+    const goBack = () => fireEvent(modal, 'requestClose');
+    await press('Yes');
+    await press('Yes');
+
+    await goBack();
+    expect(onConfirm).toHaveBeenCalledTimes(1);
+    expect(onClose).not.toHaveBeenCalled();
+
+    await act(() => finish());
+    await goBack();
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('a toast is drawn by the app only where burnt’s native half is missing', async () => {
+  await render(<ToastHost />);
+  jest.mocked(expo.requireOptionalNativeModule).mockReturnValue({});
+  await act(() => toast('Saved'));
+  expect(burntToast).toHaveBeenCalledWith(expect.objectContaining({ title: 'Saved' }));
+  expect(screen.queryByText('Saved')).toBeNull();
+
+  jest.mocked(expo.requireOptionalNativeModule).mockReturnValue(null);
+  await act(() => toast('Saved'));
+  expect(screen.queryAllByText('Saved')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  await waitFor(() => expect(screen.queryByText('Saved')).toBeNull(), { timeout: 3000 });
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Button, type ButtonProps } from './button';
+import { useScreenInsets } from '../theme/insets';
+import { makeStyles } from '../theme/theme';
+import { space } from '../theme/tokens';
+
+/** In a lower window, the right corner is where the first screenful has its controls. */
+const ROOMY_HEIGHT = 640;
+
+/** The main action of a list. Put it last in a Screen that doesn't scroll. */
+export function FloatingButton({ icon = 'add', ...rest }: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const bottom = useScreenInsets().bottom + space.lg;
+  const corner = useWindowDimensions().height < ROOMY_HEIGHT ? styles.left : styles.right;
+  return <Button icon={icon} {...rest} style={[styles.floating, corner, { bottom }]} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  floating: {
+    position: 'absolute',
+    minHeight: 52,
+    borderRadius: 26,
+    boxShadow: `0 6px 16px ${colors.shadow}`,
+  },
+  right: { right: space.margin },
+  left: { left: space.sm, paddingHorizontal: space.md },
+}));

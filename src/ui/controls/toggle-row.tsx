@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { Platform, Switch } from 'react-native';
+import { Box } from '../host';
+import { Icon } from '../graphics/icon';
+import { ListRow } from './list-row';
+import { makeStyles, useColors } from '../theme/theme';
+import { radius } from '../theme/tokens';
+
+interface ToggleRowProps {
+  label: string;
+  detail?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, ...rest }: ToggleRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rest}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={<SwitchMark on={value} />}
+    />
+  );
+}
+
+export function CheckboxRow({ value, onChange, ...rest }: ToggleRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rest}
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      leading={<CheckMark checked={value} />}
+      trailing={null}
+    />
+  );
+}
+
+/** Only the picture of a checkbox: the row around it is the control. */
+export function CheckMark({ checked }: { checked: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Box style={[styles.box, checked && styles.on]}>
+      {checked && <Icon name="check" size={16} tone="page" />}
+    </Box>
+  );
+}
+
+function SwitchMark({ on }: { on: boolean }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  // The web's Switch is an input, which may not sit inside another control.
+  if (Platform.OS === 'web') {
+    return (
+      <Box style={[styles.track, on && styles.on, on && styles.trackOn]}>
+        <Box style={[styles.thumb, on && styles.thumbOn]} />
+      </Box>
+    );
+  }
+  return (
+    <Box aria-hidden style={styles.passive}>
+      <Switch
+        value={on}
+        thumbColor={colors.surface}
+        trackColor={{ false: colors.outline, true: colors.accent }}
+        ios_backgroundColor={colors.outline}
+      />
+    </Box>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  box: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    borderRadius: radius.badge,
+  },
+  on: { backgroundColor: colors.accent, borderColor: colors.accent },
+  track: {
+    width: 46,
+    padding: 3,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    borderRadius: radius.pill,
+  },
+  trackOn: { alignItems: 'flex-end' },
+  thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: colors.outline },
+  thumbOn: { backgroundColor: colors.page },
+  passive: { pointerEvents: 'none' },
+}));

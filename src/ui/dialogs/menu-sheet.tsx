@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Box } from '../host';
+import { Icon } from '../graphics/icon';
+import { ListRow, type ListRowProps } from '../controls/list-row';
+import { Sheet } from '../sheet/sheet';
+import type { SheetProps } from '../sheet/sheet-panel';
+
+export interface MenuItem extends Pick<
+  ListRowProps,
+  'label' | 'detail' | 'icon' | 'danger' | 'disabled'
+> {
+  /** Set it on every item to make the menu a single choice. */
+  selected?: boolean;
+  onPress: () => void;
+}
+
+interface MenuSheetProps extends Pick<SheetProps, 'open' | 'title' | 'onClose' | 'onClosed'> {
+  items: readonly MenuItem[];
+}
+
+/** Closes itself, then runs the chosen item, which may navigate or open another sheet. */
+export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactElement {
+  const isChoice = items.some((item) => item.selected !== undefined);
+  return (
+    <Sheet {...sheet}>
+      <Box
+        role={isChoice ? 'radiogroup' : undefined}
+        aria-label={isChoice ? sheet.title : undefined}
+      >
+        {items.map(({ selected, onPress, ...row }, index) => (
+          <ListRow
+            key={index}
+            {...row}
+            role={selected === undefined ? 'button' : 'radio'}
+            aria-checked={selected}
+            trailing={selected ? <Icon name="check" tone="accent" /> : null}
+            onPress={() => {
+              sheet.onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </Box>
+    </Sheet>
+  );
+}

@@ -1,0 +1,124 @@
+import {
+  Children,
+  createContext,
+  use,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Box } from '../host';
+import { Input, useInputStyles, type InputProps } from './input';
+import { FieldError, Labelled, type LabelledProps } from '../controls/labelled';
+import { Card, Divider } from '../layout/layout';
+import { Text } from '../text/text';
+import { makeStyles } from '../theme/theme';
+import { space } from '../theme/tokens';
+import { scalable } from '../theme/typography';
+
+const InGroup = createContext(false);
+
+export interface FieldProps extends LabelledProps, Omit<InputProps, 'style'> {
+  unit?: string;
+  /** Inside the box, after the text. */
+  trailing?: ReactNode;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  aside,
+  hint,
+  error,
+  style,
+  unit,
+  trailing,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const styles = useStyles();
+  const box = useInputStyles();
+  const grouped = use(InGroup);
+  const messageId = useId();
+  const [focused, setFocused] = useState(false);
+  const entry = (
+    <>
+      <Input
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={error || (hint && !grouped) ? messageId : undefined}
+        accessibilityHint={error ?? hint}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={input.multiline && styles.multiline}
+      />
+      {unit ? (
+        <Text preset="meta" aria-hidden>
+          {unit}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  if (grouped) {
+    return (
+      <Box style={[styles.groupRow, focused && styles.groupFocus, style]}>
+        <Box style={styles.groupLine}>
+          <Text preset="label" tone={focused ? 'accent' : 'secondary'} style={styles.groupLabel}>
+            {label}
+          </Text>
+          {entry}
+        </Box>
+        {error ? (
+          <Box style={styles.groupError}>
+            <FieldError id={messageId} message={error} />
+          </Box>
+        ) : null}
+      </Box>
+    );
+  }
+  return (
+    <Labelled {...{ label, hideLabel, aside, hint, error, style, messageId }}>
+      <Box style={[box.box, focused && box.focused, Boolean(error) && box.invalid]}>{entry}</Box>
+    </Labelled>
+  );
+}
+
+/** Rows in one box, parted by hairlines. A Field inside has its label beside it. */
+export function FieldGroup({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card padded={false} style={styles.group}>
+      <InGroup value>
+        {Children.map(children, (child, index) =>
+          child ? (
+            <>
+              {index > 0 && <Divider style={styles.groupDivider} />}
+              {child}
+            </>
+          ) : null,
+        )}
+      </InGroup>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  multiline: { minHeight: scalable(88), paddingVertical: space.md, verticalAlign: 'top' },
+  group: { borderColor: colors.border },
+  groupDivider: { marginLeft: 14 },
+  groupRow: { paddingHorizontal: 14 },
+  groupFocus: { boxShadow: `inset 3px 0 0 ${colors.accent}` },
+  groupLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 1 },
+  groupLabel: { minWidth: 52, maxWidth: '45%' },
+  groupError: { paddingBottom: space.sm },
+}));

@@ -1,0 +1,142 @@
+import { useState, type ReactElement } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
+import { parseNumber } from '@/domain/text/numbers';
+import { Box } from '../host';
+import { IconButton } from '../controls/icon-button';
+import { Input, useInputStyles } from './input';
+import { adjustable } from '../controls/keys';
+import { FieldError } from '../controls/labelled';
+import { Text } from '../text/text';
+import { makeStyles } from '../theme/theme';
+import { radius, space } from '../theme/tokens';
+import { scalable, typography } from '../theme/typography';
+
+// Past the stepper's own limits too, so that a step from 51 leads to 50.
+const ANY_COUNT = { decimals: 0, min: 0, max: Infinity };
+
+interface StepperProps {
+  /** The name of the number field, such as "Sprays". */
+  label: string;
+  /** Tells several steppers apart for a screen reader, such as a fragrance's name. */
+  subject?: string;
+  unit: readonly [one: string, many: string];
+  min: number;
+  max: number;
+  /** Text, so that a wrong entry stays as it was typed. */
+  value: string;
+  onChange: (text: string) => void;
+  /** A count within the limits was reached by a step, or typed and left. */
+  onCommit?: (count: number) => void;
+  error?: string;
+}
+
+export function Stepper({
+  label,
+  subject,
+  unit,
+  min,
+  max,
+  value,
+  onChange,
+  onCommit,
+  error,
+}: StepperProps): ReactElement {
+  const styles = useStyles();
+  const box = useInputStyles();
+  const { fontScale } = useWindowDimensions();
+  const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
+  const typed = parseNumber(value, ANY_COUNT);
+  const count = 'value' in typed ? typed.value : undefined;
+  const valid = count !== undefined && count >= min && count <= max;
+  const editing = textAtFocus !== null;
+  const problem = error ?? (valid || editing ? undefined : `Enter ${min} to ${max}.`);
+  const unitText = count === 1 ? unit[0] : unit[1];
+  // The field is wider than its digits. Allowing for that centres number and unit as one.
+  const slack = value.length > 1 ? 2 : 7;
+  const name = subject ? `${subject}: ${unit[1]}` : `Number of ${unit[1]}`;
+
+  function step(by: 1 | -1): void {
+    const next = Math.min(max, Math.max(min, (count ?? 0) + by));
+    if (next === count) return;
+    onChange(String(next));
+    onCommit?.(next);
+    if (editing) setTextAtFocus(String(next));
+  }
+
+  function finishTyping(): void {
+    if (valid && value !== textAtFocus) onCommit?.(count);
+    setTextAtFocus(null);
+  }
+
+  return (
+    <Box style={styles.block}>
+      <Box
+        {...adjustable(name, `${value} ${unitText}`, step)}
+        style={[styles.pill, editing && box.focused, Boolean(problem) && styles.invalid]}
+      >
+        <IconButton
+          icon="minus"
+          label={subject ? `One less, ${subject}` : 'One less'}
+          disabled={count !== undefined && count <= min}
+          onPress={() => step(-1)}
+        />
+        <Box style={[styles.reading, { minWidth: scalable(76 * fontScale), paddingRight: slack }]}>
+          <Input
+            aria-label={label}
+            aria-invalid={Boolean(problem)}
+            {...(Platform.OS === 'web' && {
+              role: 'spinbutton',
+              'aria-valuemin': min,
+              'aria-valuemax': max,
+              'aria-valuenow': count,
+            })}
+            inputMode="numeric"
+            selectTextOnFocus
+            value={value}
+            onChangeText={onChange}
+            onFocus={() => setTextAtFocus(value)}
+            onBlur={finishTyping}
+            style={[styles.number, { width: scalable(24 * fontScale) }]}
+          />
+          <Text preset="chip" aria-hidden style={[styles.unit, { marginLeft: space.xs - slack }]}>
+            {unitText}
+          </Text>
+        </Box>
+        <IconButton
+          icon="add"
+          label={subject ? `One more, ${subject}` : 'One more'}
+          disabled={count !== undefined && count >= max}
+          onPress={() => step(1)}
+        />
+      </Box>
+      <FieldError message={problem} />
+    </Box>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  block: { alignItems: 'flex-end', gap: space.xs, maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.selected,
+    borderRadius: radius.pill,
+  },
+  invalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
+  number: {
+    flex: undefined,
+    fontSize: typography.amount.fontSize,
+    fontWeight: '600',
+    textAlign: 'center',
+  },
+  // One width for any count, so that no button moves under the finger.
+  reading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: -13,
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+  unit: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Box } from '../host';
+import { Text } from '../text/text';
+import { makeStyles } from '../theme/theme';
+import { space } from '../theme/tokens';
+
+interface LevelBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  /** Without one the bar is decoration beside a written figure. */
+  label?: string;
+  /** Thin and without a track, to compare ranked rows. */
+  bare?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function LevelBar({ fraction, label, bare, style }: LevelBarProps): ReactElement {
+  const styles = useStyles();
+  const percent = Math.min(1, Math.max(0, fraction)) * 100;
+  return (
+    <Box
+      {...(label && {
+        accessible: true,
+        role: 'progressbar',
+        'aria-label': label,
+        'aria-valuemin': 0,
+        'aria-valuemax': 100,
+        'aria-valuenow': Math.round(percent),
+      })}
+      style={[bare ? styles.bare : styles.track, style]}
+    >
+      <Box style={[styles.liquid, { width: `${percent}%` }]} />
+    </Box>
+  );
+}
+
+/** A long step: what is happening, and how far it is. */
+export function Progress({ label, fraction }: { label: string; fraction: number }): ReactElement {
+  return (
+    <Box style={useStyles().progress}>
+      <Text preset="callout" aria-live="polite">
+        {label}
+      </Text>
+      <LevelBar label={label} fraction={fraction} />
+    </Box>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  track: { height: 6, borderRadius: 3, backgroundColor: colors.hairline },
+  bare: { height: 4 },
+  liquid: { height: '100%', borderRadius: 3, backgroundColor: colors.liquid },
+  progress: { gap: space.sm },
+}));

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Box, type BoxProps } from '../host';
+import { makeStyles } from '../theme/theme';
+import { radius, space } from '../theme/tokens';
+
+interface ColumnProps extends BoxProps {
+  gap?: keyof typeof space;
+}
+
+export function Column({ gap = 'md', style, ...rest }: ColumnProps): ReactElement {
+  return <Box {...rest} style={[gaps[gap], style]} />;
+}
+
+interface RowProps extends ColumnProps {
+  /** Pushes the first and last child to the ends. */
+  spread?: boolean;
+  /** On by default, so that large text and narrow screens clip nothing. */
+  wrap?: boolean;
+}
+
+export function Row({ gap = 'sm', spread, wrap = true, style, ...rest }: RowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Box
+      {...rest}
+      style={[styles.row, gaps[gap], spread && styles.spread, wrap && styles.wrap, style]}
+    />
+  );
+}
+
+export function Divider({ style }: Pick<BoxProps, 'style'>): ReactElement {
+  return <Box style={[useStyles().divider, style]} />;
+}
+
+interface CardProps extends BoxProps {
+  /** The rounder, softly shadowed card of the day's wear. */
+  raised?: boolean;
+  padded?: boolean;
+}
+
+export function Card({ raised, padded = true, style, ...rest }: CardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Box {...rest} style={[styles.card, raised && styles.raised, padded && styles.padded, style]} />
+  );
+}
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  divider: { height: 1, backgroundColor: colors.hairline },
+  card: {
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+    borderWidth: 1,
+    borderRadius: radius.group,
+    overflow: 'hidden',
+  },
+  raised: { borderRadius: radius.card, boxShadow: `0 6px 16px -8px ${colors.shadow}` },
+  padded: { padding: space.lg },
+}));

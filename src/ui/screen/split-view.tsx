@@ -1,0 +1,61 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { Box } from '../host';
+import { CoveredEdges } from '../theme/insets';
+import type { ScreenHeaderProps } from './screen-header';
+import { makeStyles } from '../theme/theme';
+import { size } from '../theme/tokens';
+import { useAndroidBack } from './use-android-back';
+import { useWide } from '../theme/use-wide';
+
+interface Pane {
+  besideList: boolean;
+  back?: ScreenHeaderProps['back'];
+}
+
+const BESIDE_LIST: Pane = { besideList: true };
+const PaneContext = createContext<Pane>({ besideList: false });
+
+export function usePane(): Pane {
+  return use(PaneContext);
+}
+
+interface SplitViewProps {
+  list: ReactNode;
+  detail: ReactNode;
+  /**
+   * Give it while something is selected. If the window then narrows, the detail fills it, with
+   * this as its way back. Without it a narrow window shows only the list.
+   */
+  closeDetail?: ScreenHeaderProps['back'];
+}
+
+/** Both sides keep their place in the tree at every width, so rotating keeps their state. */
+export function SplitView({ list, detail, closeDetail }: SplitViewProps): ReactElement {
+  const styles = useStyles();
+  const wide = useWide();
+  const covered = use(CoveredEdges);
+  const back = wide ? undefined : closeDetail;
+  useAndroidBack(back?.onPress);
+  return (
+    <Box style={styles.split}>
+      <Box style={wide ? styles.listPane : back ? styles.hidden : styles.whole}>
+        <CoveredEdges value={wide ? { ...covered, right: 0 } : covered}>{list}</CoveredEdges>
+      </Box>
+      {(wide || back) && (
+        <Box style={wide ? styles.detailPane : styles.whole}>
+          <PaneContext value={wide ? BESIDE_LIST : { besideList: false, back }}>
+            {detail}
+          </PaneContext>
+        </Box>
+      )}
+    </Box>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  split: { flex: 1, flexDirection: 'row' },
+  whole: { flex: 1 },
+  hidden: { display: 'none' },
+  listPane: { width: size.listPane, borderRightWidth: 1, borderColor: colors.hairline },
+  detailPane: { flex: 1, backgroundColor: colors.surface },
+}));

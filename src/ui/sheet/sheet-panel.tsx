@@ -1,0 +1,88 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '../host';
+import { IconButton } from '../controls/icon-button';
+import { Scroller } from '../layout/scroller';
+import { Text } from '../text/text';
+import { size, space } from '../theme/tokens';
+
+export interface SheetProps {
+  open: boolean;
+  title: string;
+  /** Asks to close: the Close button, Escape, Android's Back, the backdrop or a drag. */
+  onClose: () => void;
+  /** Runs once the sheet has left the screen, however it was closed. */
+  onClosed?: () => void;
+  /** Fills the height and neither scrolls nor sets margins, to hold a List. */
+  full?: boolean;
+  /** Stays under the title, within the margins. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Keeps its last content while the sheet leaves, though its owner's state has moved on. */
+export const SheetPanel = memo(
+  function SheetPanel({
+    title,
+    onClose,
+    full,
+    toolbar,
+    footer,
+    children,
+  }: SheetProps): ReactElement {
+    const { bottom } = useSafeAreaInsets();
+    return (
+      <Box style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
+        <Box style={styles.header}>
+          <Text preset="heading" heading={2} style={styles.fill}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
+        </Box>
+        {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
+        {full ? (
+          <Box style={styles.fill}>{children}</Box>
+        ) : (
+          <Scroller alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {children}
+          </Scroller>
+        )}
+        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
+      </Box>
+    );
+  },
+  (_, next) => !next.open,
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.touch,
+    paddingLeft: space.margin,
+    paddingRight: space.sm,
+  },
+  toolbar: {
+    paddingHorizontal: space.margin,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    gap: space.sm,
+  },
+  content: {
+    paddingHorizontal: space.margin,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+    gap: space.margin,
+  },
+  footer: {
+    paddingHorizontal: space.margin,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+    gap: space.sm,
+  },
+});
