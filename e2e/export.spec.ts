@@ -20,7 +20,12 @@ test('Check 9: a name with a comma and a quote stays in its column', async ({ pa
   expect([...buffer.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(buffer.toString()).toContain('\r\nHermès,"Terre, ""Intense""",');
   expect(readCsv(buffer)).toMatchObject([
-    { House: 'Hermès', Name: 'Terre, "Intense"', Format: 'Bottle', 'Balance (ml)': '100.00' },
+    {
+      House: 'Hermès',
+      Name: 'Terre, "Intense"',
+      ContainerFormat: 'Bottle',
+      'Balance (ml)': '100.00',
+    },
   ]);
 });
 

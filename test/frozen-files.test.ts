@@ -27,7 +27,7 @@ const fixtures = (pattern: RegExp) => readdirSync(fixture('')).filter((name) => 
 const dataIn = async (name: string) => (await read(readFileSync(fixture(name)))).data;
 const fileData = (text: string | Buffer) => JSON.parse(text.toString()).data;
 
-const migrations = readdirSync(path.join(__dirname, '../src/store/migrations'));
+const migrations = readdirSync(path.join(__dirname, '../src/store/db/migrations'));
 const schemaVersion = migrations.filter((name) => name.endsWith('.sql')).length;
 const CURRENT_BACKUP = `backup-v${BACKUP_VERSION}.json`;
 const CURRENT_DATABASE = `database-v${schemaVersion}.db`;

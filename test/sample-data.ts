@@ -2,7 +2,7 @@ import { correction, measuredLevel, type LedgerHead } from '@/domain/ledger/corr
 import { DAY } from '@/domain/time/days';
 import { newFragrance } from '@/domain/fragrances';
 import { CONCENTRATIONS, type Dataset, type Fragrance, type LedgerEntry } from '@/domain/model';
-import type { Moment } from '@/domain/time/command-context';
+import type { CommandContext } from '@/domain/time/command-context';
 import { defaultOccasions } from '@/domain/occasions';
 import { cancelWear, writeWear } from '@/domain/wears/wears';
 
@@ -27,7 +27,7 @@ export function sampleData({ seed = 1, now = Date.now(), ...size }: SampleOption
   const random = seededRandom(seed);
   const { below, chance, pick } = random;
   const zone = { offsetAt: () => 0, instantAt: () => NaN };
-  const at = (instant: number): Moment => ({ now: instant, zone, newId: random.uuid });
+  const at = (instant: number): CommandContext => ({ now: instant, zone, newId: random.uuid });
   const occasions = defaultOccasions();
   const data: Dataset = {
     fragrances: [],
@@ -85,10 +85,10 @@ export function sampleData({ seed = 1, now = Date.now(), ...size }: SampleOption
   const rates = new Map(data.fragrances.map(({ id, sprayRate }) => [id, sprayRate]));
   const rateOf = (id: string) => rates.get(id)!;
   const favourite = () => data.fragrances[Math.floor(random.next() ** 2.5 * size.fragrances)]!;
-  const tend = ({ id, size: full }: Fragrance, moment: Moment) => {
+  const tend = ({ id, size: full }: Fragrance, context: CommandContext) => {
     const head = heads.get(id)!;
-    if (full && head.balance < 0) post([measuredLevel(head, full, 'Refilled', moment)]);
-    else if (chance(0.01)) post([correction(head, -1 - below(20), 'Spilled a little', moment)]);
+    if (full && head.balance < 0) post([measuredLevel(head, full, 'Refilled', context)]);
+    else if (chance(0.01)) post([correction(head, -1 - below(20), 'Spilled a little', context)]);
   };
 
   const times = Array.from(

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { fields } from './fields';
 import { newEntry } from './ledger/ledger';
 import type { Amount, Day, Fragrance, Instant, LedgerEntry } from './model';
-import { nextStamp, type Moment } from './time/command-context';
+import { nextStamp, type CommandContext } from './time/command-context';
 
 /** What the edit form can change. */
 export const fragranceDetails = z.object({
@@ -52,7 +52,7 @@ export type FragranceDraft = z.output<typeof fragranceDraft>;
 export function newFragrance(
   { initialAmount, ...details }: FragranceDraft,
   id: string,
-  { now, newId }: Moment,
+  { now, newId }: CommandContext,
 ): { fragrance: Fragrance; initial: LedgerEntry } {
   const level = initialAmount ?? details.size;
   const delta = level ?? 0;

@@ -1,4 +1,4 @@
-import type { Concentration, Format, Status } from './model';
+import type { Concentration, ContainerFormat, Status } from './model';
 
 export const CONCENTRATION_LABELS: Record<Concentration, string> = {
   parfum: 'Parfum',
@@ -11,7 +11,7 @@ export const CONCENTRATION_LABELS: Record<Concentration, string> = {
   other: 'Other',
 };
 
-export const FORMAT_LABELS: Record<Format, string> = {
+export const FORMAT_LABELS: Record<ContainerFormat, string> = {
   bottle: 'Bottle',
   decant: 'Decant',
   sample: 'Sample',

@@ -29,7 +29,7 @@ export const CORRECTION_CAUSES = ['levelFix', 'levelAccepted', 'decant'] as cons
 export const ENTRY_CAUSES = [...REVERSAL_CAUSES, ...CORRECTION_CAUSES] as const;
 
 export type Concentration = (typeof CONCENTRATIONS)[number];
-export type Format = (typeof FORMATS)[number];
+export type ContainerFormat = (typeof FORMATS)[number];
 export type Status = (typeof STATUSES)[number];
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 export type ReversalCause = (typeof REVERSAL_CAUSES)[number];
@@ -41,7 +41,7 @@ export interface Fragrance {
   house: string;
   name: string;
   concentration: Concentration | null;
-  format: Format;
+  format: ContainerFormat;
   /** Null when unknown, which is not the same as 0. */
   size: Amount | null;
   status: Status;

@@ -1,6 +1,6 @@
-import type { Amount, Format, SprayRate } from './model';
+import type { Amount, ContainerFormat, SprayRate } from './model';
 
-export const SIZE_PRESETS: Record<Format, readonly Amount[]> = {
+export const SIZE_PRESETS: Record<ContainerFormat, readonly Amount[]> = {
   bottle: [3000, 5000, 10000],
   decant: [200, 500, 1000],
   sample: [100, 150, 200],

@@ -4,7 +4,7 @@ export type OnProgress = (fraction: number) => void | Promise<void>;
 export const unwatched: OnProgress = () => undefined;
 
 /** Lets one step report from 0 to 1 within its share of the whole. */
-export function share(onProgress: OnProgress, from: number, to: number): OnProgress {
+export function progressBetween(onProgress: OnProgress, from: number, to: number): OnProgress {
   return (fraction) => onProgress(from + (to - from) * fraction);
 }
 

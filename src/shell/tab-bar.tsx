@@ -15,7 +15,7 @@ interface TabName {
 
 export const TABS: readonly TabName[] = [
   { name: 'index', label: 'Collection', icon: 'bottle' },
-  { name: 'wears', label: 'Wear Log', icon: 'diary' },
+  { name: 'wears', label: 'Wear Log', icon: 'log' },
   { name: 'insights', label: 'Insights', icon: 'chart' },
   { name: 'settings', label: 'Settings', icon: 'settings' },
 ];

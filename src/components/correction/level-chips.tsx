@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Format } from '@/domain/model';
+import type { ContainerFormat } from '@/domain/model';
 import { LEVEL_PRESETS } from '@/domain/presets';
 import { ChipGroup } from '@/ui/controls/chip-group';
 import { Vessel } from '@/ui/graphics/vessel';
 
 interface Props {
-  container: Format;
+  container: ContainerFormat;
   quarters: number | undefined;
   onChange: (quarters: number) => void;
   aside?: ReactNode;

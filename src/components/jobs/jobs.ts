@@ -16,7 +16,7 @@ import {
   type MergeChoices,
   type MergePlan,
 } from '@/domain/backup/merge/plan';
-import { share, type OnProgress } from '@/lib/progress';
+import { progressBetween, type OnProgress } from '@/lib/progress';
 import { RuleError } from '@/domain/rule-error';
 import { paced, type Work } from '@/lib/work';
 import { deviceZone as zone, now } from '@/platform/clock';
@@ -56,9 +56,9 @@ export async function takeBackup(
 ): Promise<{ bytes: Bytes; mark: BackupMark }> {
   const { snapshot, mark } = await store.read(async (db) => ({
     mark: { takenAt: now(), changes: (await getBackupLog(db)).changes },
-    snapshot: await readSnapshot(db, share(onProgress, 0, 0.4)),
+    snapshot: await readSnapshot(db, progressBetween(onProgress, 0, 0.4)),
   }));
-  const tools = { sha256, zone, onProgress: share(onProgress, 0.4, 0.95) };
+  const tools = { sha256, zone, onProgress: progressBetween(onProgress, 0.4, 0.95) };
   return { bytes: await writeBackup(snapshot.data, mark.takenAt, tools), mark };
 }
 
@@ -101,12 +101,16 @@ export async function previewRestore(
 ): Promise<RestorePreview> {
   // SQLite reads on a thread of its own while the file is checked.
   const [backup, snapshot] = await Promise.all([
-    readBackup(file, { sha256, zone, onProgress: share(onProgress, 0, 0.7) }),
+    readBackup(file, { sha256, zone, onProgress: progressBetween(onProgress, 0, 0.7) }),
     store.read((db) => readSnapshot(db)),
   ]);
   const { deleted } = KEEP_EVERYTHING;
-  const plan = await planAgain({ snapshot, backup }, deleted, share(onProgress, 0.7, 0.95));
-  return paced(restorePreview(backup, snapshot, plan), share(onProgress, 0.95, 1));
+  const plan = await planAgain(
+    { snapshot, backup },
+    deleted,
+    progressBetween(onProgress, 0.7, 0.95),
+  );
+  return paced(restorePreview(backup, snapshot, plan), progressBetween(onProgress, 0.95, 1));
 }
 
 export interface UndoPreview {
@@ -134,7 +138,9 @@ export async function previewUndo(
   copyId: number,
   onProgress: OnProgress,
 ): Promise<UndoPreview> {
-  const copy = await readUndoCopy(store, copyId, zone, share(onProgress, 0, 0.6));
-  const snapshot = await store.read((db) => readSnapshot(db, share(onProgress, 0.6, 0.9)));
-  return paced(undoPreview(copy, snapshot), share(onProgress, 0.9, 1));
+  const copy = await readUndoCopy(store, copyId, zone, progressBetween(onProgress, 0, 0.6));
+  const snapshot = await store.read((db) =>
+    readSnapshot(db, progressBetween(onProgress, 0.6, 0.9)),
+  );
+  return paced(undoPreview(copy, snapshot), progressBetween(onProgress, 0.9, 1));
 }

@@ -2,7 +2,7 @@ import { joinBytes, type Bytes } from '@/lib/bytes';
 import { cancelOrphans } from './merge/merge';
 import type { Dataset, Instant } from '../model';
 import type { Zone } from '../time/command-context';
-import { share, unwatched, type OnProgress } from '@/lib/progress';
+import { progressBetween, unwatched, type OnProgress } from '@/lib/progress';
 import { RuleError } from '../rule-error';
 import { paced, type Work } from '@/lib/work';
 import { decodeData, recordDecoder } from './decode';
@@ -47,13 +47,13 @@ function* makeSound(data: Dataset, schemaVersion: number): Work<number> {
 /** Throws a `RuleError` that says why a file can't be restored. */
 export async function readBackup(file: Uint8Array, tools: BackupTools): Promise<Backup> {
   const { sha256, zone, onProgress = unwatched } = tools;
-  const envelope = await unseal(file, sha256, share(onProgress, 0, 0.05));
+  const envelope = await unseal(file, sha256, progressBetween(onProgress, 0, 0.05));
   const { schemaVersion } = envelope;
   const created = typeof envelope.createdAt === 'string' && parseInstant(envelope.createdAt, zone);
   if (!created) throw new InconsistentData('The backup’s date', 'Not an ISO 8601 date and time.');
 
-  const data = await paced(decodeData(envelope, zone), share(onProgress, 0.05, 0.7));
-  const mended = await paced(makeSound(data, schemaVersion), share(onProgress, 0.7, 1));
+  const data = await paced(decodeData(envelope, zone), progressBetween(onProgress, 0.05, 0.7));
+  const mended = await paced(makeSound(data, schemaVersion), progressBetween(onProgress, 0.7, 1));
   return { createdAt: created.instant, schemaVersion, data, mended };
 }
 
@@ -76,11 +76,11 @@ export async function writeBackup(
   createdAt: Instant,
   { sha256, zone, onProgress = unwatched }: BackupTools,
 ): Promise<Bytes> {
-  const json = await paced(encodeRestorable(dataset, zone), share(onProgress, 0, 0.9));
+  const json = await paced(encodeRestorable(dataset, zone), progressBetween(onProgress, 0, 0.9));
   await onProgress(0.9);
   const pieces = await seal(json, createdAt, sha256);
   await onProgress(0.95);
-  const file = await paced(joinBytes(pieces), share(onProgress, 0.95, 1));
+  const file = await paced(joinBytes(pieces), progressBetween(onProgress, 0.95, 1));
   if (file.length > MAX_BACKUP_BYTES) {
     throw new RuleError('No backup was made: it would be over the 200 MB that can be restored.');
   }

@@ -35,7 +35,7 @@ function barStarts({ period, today }: Scope, firstWorn: Day): Day[] {
     case 'year':
       return monthStarts(newYearsDay(period.year), MONTHS);
     case 'all': {
-      // A year at least, so that a new diary is not one bar as wide as the screen.
+      // A year at least, so that a new log is not one bar as wide as the screen.
       const count = Math.max(MONTHS, monthNumber(today) - monthNumber(firstWorn) + 1);
       return monthStarts(startOfMonth(today, 1 - count), count);
     }

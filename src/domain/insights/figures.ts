@@ -41,7 +41,7 @@ export interface Tally {
 
 export interface Overview {
   scope: Scope;
-  /** Of the whole diary. Null while it is empty. */
+  /** Of the whole log. Null while it is empty. */
   firstDay: Day | null;
   wears: number;
   sprays: number;

@@ -12,7 +12,7 @@ import {
 } from './ledger';
 import { answerDrift, findDrift, measurementOf } from './measurement';
 import type { Amount, Fragrance, Instant, LedgerEntry } from '../model';
-import { nextStamp, type Moment } from '../time/command-context';
+import { nextStamp, type CommandContext } from '../time/command-context';
 import { RuleError } from '../rule-error';
 
 /** What a new correction needs to know of a fragrance's ledger. */
@@ -35,7 +35,7 @@ export function correction(
   head: LedgerHead,
   delta: Amount,
   reason: string | null,
-  { now, newId }: Moment,
+  { now, newId }: CommandContext,
 ): LedgerEntry {
   const at = nextStamp(now, head.lastCorrectionAt);
   const { fragranceId } = head;
@@ -46,10 +46,10 @@ export function measuredLevel(
   head: LedgerHead,
   level: Amount,
   reason: string | null,
-  moment: Moment,
+  context: CommandContext,
 ): LedgerEntry {
-  const entry = correction(head, level - head.balance, reason, moment);
-  return { ...entry, level, measuredAt: moment.now };
+  const entry = correction(head, level - head.balance, reason, context);
+  return { ...entry, level, measuredAt: context.now };
 }
 
 /** For stored reasons, which are the same in every locale. */
@@ -98,11 +98,11 @@ export function sizeCorrection(
   head: LedgerHead,
   start: FullStart,
   { from, to, correctBalance }: { from: Amount; to: Amount; correctBalance: boolean },
-  moment: Moment,
+  context: CommandContext,
 ): LedgerEntry[] {
   if (!correctBalance && !(start.measured && initialOutweighs(start, to))) return [];
   const reason = `Size changed from ${plainMl(from)} to ${plainMl(to)}`;
-  const entry = correction(head, correctBalance ? to - from : 0, reason, moment);
+  const entry = correction(head, correctBalance ? to - from : 0, reason, context);
   return [{ ...entry, linkedEntryId: start.initial.id }];
 }
 
@@ -123,18 +123,18 @@ export function decantEntries(
   source: DecantSide,
   target: DecantSide | null,
   amount: Amount,
-  moment: Moment,
+  context: CommandContext,
 ): LedgerEntry[] {
   const reason = target
     ? `Decanted into ${containerName(target.fragrance)}`
     : 'Decanted and given away';
-  const taken = { ...correction(source.head, negate(amount), reason, moment), id };
+  const taken = { ...correction(source.head, negate(amount), reason, context), id };
   if (!target) return [{ ...taken, cause: 'decant' }];
   const added = correction(
     target.head,
     amount,
     `Decanted from ${containerName(source.fragrance)}`,
-    moment,
+    context,
   );
   return [
     { ...taken, cause: 'decant', linkedEntryId: added.id },

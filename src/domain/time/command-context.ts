@@ -7,7 +7,7 @@ export interface Zone {
 }
 
 /** What a rule may know of the outside world while one command runs. */
-export interface Moment {
+export interface CommandContext {
   now: Instant;
   zone: Zone;
   newId(): string;

@@ -12,17 +12,17 @@ export interface Gap {
   days: number;
 }
 
-export type DiaryLine = Gap | { kind: 'month'; day: Day };
+export type LogLine = Gap | { kind: 'month'; day: Day };
 
-export interface DiaryPlace {
+export interface LogPlace {
   /** The wear is the latest of its day, so it carries the date. */
   opensDay: boolean;
-  /** What the diary shows between the wear above and this one. */
-  lead: DiaryLine[];
+  /** What the log shows between the wear above and this one. */
+  lead: LogLine[];
 }
 
-export interface DiaryFrame {
-  /** The day at the top of the diary: today, or one that was jumped to. */
+export interface LogFrame {
+  /** The day at the top of the log: today, or one that was jumped to. */
   start: Day;
   /** Off under a search or filter, where a day without a match need not be empty. */
   withGaps: boolean;
@@ -39,16 +39,16 @@ function gapsBetween(day: Day, latest: Day, atTop: boolean): Gap[] {
   }));
 }
 
-/** The diary runs back in time. `dayAbove` is that of the wear above, if there is one. */
-export function placeInDiary(
+/** The log runs back in time. `dayAbove` is that of the wear above, if there is one. */
+export function placeInLog(
   day: Day,
   dayAbove: Day | undefined,
-  { start, withGaps }: DiaryFrame,
-): DiaryPlace {
+  { start, withGaps }: LogFrame,
+): LogPlace {
   if (day === dayAbove) return { opensDay: false, lead: [] };
   // After a flight west the wear above can be from a day later than today.
   const latestEmpty = dayAbove && dayAbove <= start ? addDays(dayAbove, -1) : start;
-  const lead: DiaryLine[] = [];
+  const lead: LogLine[] = [];
   let shown = dayAbove ?? start;
   const reach = (next: Day): void => {
     if (!sameMonth(shown, next)) lead.push({ kind: 'month', day: next });

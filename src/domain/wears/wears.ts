@@ -5,7 +5,7 @@ import { resolveWornAt, type LocalTime, type ZonedInstant } from '../time/days';
 import { fields } from '../fields';
 import { chainsOf, newEntry, reversalOf, type Chain } from '../ledger/ledger';
 import type { Instant, LedgerEntry, SprayRate, Wear, WearLayer } from '../model';
-import { nextStamp, type Moment } from '../time/command-context';
+import { nextStamp, type CommandContext } from '../time/command-context';
 import { RuleError } from '../rule-error';
 
 export const wearContent = z.object({
@@ -26,8 +26,12 @@ export const wearDraft = wearContent.extend({
 export type WearContent = z.output<typeof wearContent>;
 export type WearDraft = z.output<typeof wearDraft>;
 
-export function timeOfWear(when: LocalTime | null, moment: Moment, saved?: Wear): ZonedInstant {
-  const { now, zone } = moment;
+export function timeOfWear(
+  when: LocalTime | null,
+  context: CommandContext,
+  saved?: Wear,
+): ZonedInstant {
+  const { now, zone } = context;
   if (!when) {
     return { wornAt: saved?.wornAt ?? now, utcOffset: saved?.utcOffset ?? zone.offsetAt(now) };
   }
@@ -54,14 +58,14 @@ function deductionsFor(
   at: Instant,
   old: { chain: Chain; sprays: number } | undefined,
   currentRate: SprayRate,
-  moment: Moment,
+  context: CommandContext,
 ): LedgerEntry[] {
   const unchanged = old?.sprays === layer.sprays ? old.chain : undefined;
   // A change of rate is for later wears, so an edited dose stays at the rate it was sprayed at.
   const knownRate = old?.chain.root.sprayRate ?? null;
   const sprayRate = knownRate ?? currentRate;
   const entry = newEntry({
-    id: moment.newId(),
+    id: context.newId(),
     fragranceId: layer.fragranceId,
     kind: 'wear',
     delta: unchanged?.root.delta ?? deduction(layer.sprays, sprayRate),
@@ -82,11 +86,11 @@ export function writeWear(
   values: WearContent & ZonedInstant & { id: string },
   saved: SavedWear | null,
   rateOf: (fragranceId: string) => SprayRate,
-  moment: Moment,
+  context: CommandContext,
 ): { wear: Wear; entries: LedgerEntry[] } {
   const oldChains = saved ? layerChains(saved) : [];
   const layers = values.layers.map(({ fragranceId, sprays }) => ({
-    id: moment.newId(),
+    id: context.newId(),
     fragranceId,
     sprays,
   }));
@@ -98,11 +102,11 @@ export function writeWear(
     const oldLayer = saved?.wear.layers.find((old) => old.fragranceId === layer.fragranceId);
     const chain = oldChains.find(({ root }) => root.wearLayerId === oldLayer?.id);
     const old = oldLayer && chain && { chain, sprays: oldLayer.sprays };
-    return deductionsFor(layer, values.wornAt, old, rateOf(layer.fragranceId), moment);
+    return deductionsFor(layer, values.wornAt, old, rateOf(layer.fragranceId), context);
   });
   const { id, wornAt, utcOffset, occasion, rating, longevityHours, notes } = values;
-  const createdAt = saved?.wear.createdAt ?? moment.now;
-  const updatedAt = nextStamp(moment.now, saved?.wear.updatedAt);
+  const createdAt = saved?.wear.createdAt ?? context.now;
+  const updatedAt = nextStamp(context.now, saved?.wear.updatedAt);
   return {
     wear: {
       id,
@@ -132,10 +136,10 @@ export function restoreWear(
   saved: SavedWear,
   deletedAt: Instant,
   rateOf: (fragranceId: string) => SprayRate,
-  moment: Moment,
+  context: CommandContext,
 ): { wear: Wear; entries: LedgerEntry[] } {
   const buried = { ...saved, wear: { ...saved.wear, updatedAt: deletedAt } };
-  const { wear, entries } = writeWear(saved.wear, buried, rateOf, moment);
+  const { wear, entries } = writeWear(saved.wear, buried, rateOf, context);
   // Deleting has cancelled the old deductions already.
   return { wear, entries: entries.filter((entry) => entry.cause !== 'edit') };
 }

@@ -8,7 +8,7 @@ import {
   type CollectionCounts,
   type CollectionFilter,
 } from '@/store/fragrances/collection';
-import type { ShelfSort } from '@/store/fragrances/collection-view';
+import type { CollectionOrder } from '@/store/fragrances/collection-view';
 import { useFormat } from '@/store/react/settings-provider';
 import { useStore } from '@/store/react/store-provider';
 import { Button } from '@/ui/controls/button';
@@ -26,13 +26,13 @@ interface Props {
   /** While choosing rows: what Select all takes. */
   selectable: CollectionFilter | undefined;
   applied: AppliedFilter[];
-  sort: ShelfSort;
+  sort: CollectionOrder;
   counts: CollectionCounts | undefined;
   selection: Selection;
   onChangeFilters: (filters: Filters) => void;
 }
 
-export function ShelfHeader({
+export function CollectionHeader({
   narrowed,
   selectable,
   applied,

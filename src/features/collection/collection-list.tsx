@@ -11,7 +11,7 @@ import { size, space } from '@/ui/theme/tokens';
 
 import { FragranceRow } from '@/components/fragrance/fragrance-row';
 import type { Selection } from './use-selection';
-import type { ShelfRows } from './use-collection-view';
+import type { CollectionItems } from './use-collection-view';
 
 interface Item {
   kind: 'house' | 'row';
@@ -45,17 +45,17 @@ const kindOf = ({ kind }: Item): string => kind;
 const looksTheSame = (a: Item, b: Item): boolean =>
   a.fragrance === b.fragrance && a.endsHouse === b.endsHouse;
 const renderItem = ({ kind, ...item }: Item): ReactElement =>
-  kind === 'house' ? <HouseHeading fragrance={item.fragrance} /> : <ShelfRow {...item} />;
+  kind === 'house' ? <HouseHeading fragrance={item.fragrance} /> : <CollectionItem {...item} />;
 
 interface Props extends Omit<RowState, 'today'> {
-  shelf: ShelfRows;
+  collection: CollectionItems;
   header: ReactElement;
   empty: ReactElement;
   ref: Ref<ListRef>;
 }
 
-export function ShelfList({
-  shelf,
+export function CollectionList({
+  collection,
   currentId,
   selection,
   onOpen,
@@ -64,7 +64,7 @@ export function ShelfList({
   ref,
 }: Props): ReactElement {
   const today = useToday();
-  const { rows, shownSort, counts, paging } = shelf;
+  const { rows, shownSort, counts, paging } = collection;
   return (
     <RowContext value={{ today, currentId, selection, onOpen }}>
       <HouseCounts value={counts?.byHouse}>
@@ -86,7 +86,7 @@ export function ShelfList({
   );
 }
 
-function ShelfRow({ fragrance, endsHouse }: Omit<Item, 'kind'>): ReactElement {
+function CollectionItem({ fragrance, endsHouse }: Omit<Item, 'kind'>): ReactElement {
   const { today, currentId, selection, onOpen } = use(RowContext)!;
   const { id } = fragrance;
   return (

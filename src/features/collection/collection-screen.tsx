@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FragranceDetail } from '@/features/fragrance/detail/fragrance-detail';
 import { useReadDetail } from '@/components/fragrance/use-read-detail';
 import { deselect, select } from '@/components/navigation/split-selection';
-import { getShelf } from '@/store/fragrances/collection-view';
+import { getCollectionView } from '@/store/fragrances/collection-view';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { EmptyState, Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
@@ -12,7 +12,7 @@ import { SplitView } from '@/ui/screen/split-view';
 import { useWide } from '@/ui/theme/use-wide';
 
 import { EmptyCollection } from './empty-collection';
-import { Shelf } from './collection';
+import { Collection } from './collection';
 
 function openFullScreen(id: string): void {
   router.navigate(`/fragrances/${id}`);
@@ -21,21 +21,21 @@ function openFullScreen(id: string): void {
 export function CollectionScreen(): ReactElement {
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   const wide = useWide();
-  const shelf = useLiveQuery(getShelf);
+  const collection = useLiveQuery(getCollectionView);
   const readDetail = useReadDetail();
   const open = (id: string): void =>
     void readDetail(id).then(() => (wide ? select : openFullScreen)(id));
-  if (!shelf) {
+  if (!collection) {
     return (
       <Screen title="Collection">
         <Loading />
       </Screen>
     );
   }
-  if (shelf.empty) return <EmptyCollection />;
+  if (collection.empty) return <EmptyCollection />;
   return (
     <SplitView
-      list={<Shelf savedSort={shelf.sort} currentId={selected} onOpen={open} />}
+      list={<Collection savedSort={collection.sort} currentId={selected} onOpen={open} />}
       detail={
         selected ? (
           <FragranceDetail id={selected} pane onOpen={select} onDeleted={deselect} />

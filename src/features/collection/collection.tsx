@@ -1,7 +1,7 @@
 import { router, useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 
-import { SHELF_SORTS, type ShelfSort } from '@/store/fragrances/collection-view';
+import { COLLECTION_SORTS, type CollectionOrder } from '@/store/fragrances/collection-view';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
 import { EmptyState } from '@/ui/screen/empty-state';
@@ -15,26 +15,26 @@ import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
 import { BulkActions } from './bulk-actions';
 import { FilterSheet } from './filter-sheet';
 import { appliedFilters, NO_FILTERS, type Filters } from './filters';
-import { ShelfHeader } from './collection-header';
-import { ShelfList } from './collection-list';
+import { CollectionHeader } from './collection-header';
+import { CollectionList } from './collection-list';
 import { SORT_LABELS } from './sorts';
 import { useSelection } from './use-selection';
-import { useShelf } from './use-collection-view';
+import { useCollectionView } from './use-collection-view';
 
 interface View {
   search: string;
   filters: Filters;
-  sort: ShelfSort;
+  sort: CollectionOrder;
 }
 
 interface Props {
-  savedSort: ShelfSort;
+  savedSort: CollectionOrder;
   /** The fragrance whose detail is beside the list. */
   currentId: string | undefined;
   onOpen: (id: string) => void;
 }
 
-export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
+export function Collection({ savedSort, currentId, onOpen }: Props): ReactElement {
   const format = useFormat();
   const list = useRef<ListRef>(null);
   useScrollToTop(list);
@@ -43,7 +43,7 @@ export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
   const selection = useSelection();
   const { search, filters, sort } = view;
   const filter = useMemo(() => ({ ...filters, search }), [filters, search]);
-  const shelf = useShelf(filter, sort);
+  const collection = useCollectionView(filter, sort);
   const applied = appliedFilters(filters);
 
   function change(part: Partial<View>): void {
@@ -84,19 +84,19 @@ export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
       }
       footer={selection.ids && <BulkActions ids={[...selection.ids]} onDone={selection.end} />}
     >
-      <ShelfList
+      <CollectionList
         ref={list}
-        shelf={shelf}
+        collection={collection}
         currentId={currentId}
         selection={selection}
         onOpen={onOpen}
         header={
-          <ShelfHeader
+          <CollectionHeader
             narrowed={search !== '' || applied.length > 0}
             selectable={selection.ids ? filter : undefined}
             applied={applied}
-            sort={shelf.shownSort}
-            counts={shelf.counts}
+            sort={collection.shownSort}
+            counts={collection.counts}
             selection={selection}
             onChangeFilters={changeFilters}
           />
@@ -121,7 +121,7 @@ export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
       <FilterSheet
         open={sheet === 'filter'}
         filters={filters}
-        matching={shelf.counts?.matching ?? 0}
+        matching={collection.counts?.matching ?? 0}
         onChange={changeFilters}
         onClose={closeSheet}
       />
@@ -129,7 +129,7 @@ export function Shelf({ savedSort, currentId, onOpen }: Props): ReactElement {
         open={sheet === 'sort'}
         title="Sort by"
         onClose={closeSheet}
-        items={SHELF_SORTS.map((value) => ({
+        items={COLLECTION_SORTS.map((value) => ({
           label: SORT_LABELS[value],
           selected: value === sort,
           onPress: () => change({ sort: value }),

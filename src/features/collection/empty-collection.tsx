@@ -16,7 +16,7 @@ export function EmptyCollection(): ReactElement {
         title="No fragrances yet"
         message="Add a bottle, decant or sample, or bring the spreadsheet you already keep. Everything stays on this device."
         picture={
-          <Row gap="xs" style={styles.shelf}>
+          <Row gap="xs" style={styles.collection}>
             <Vessel format="decant" level={0.45} height={96} />
             <Vessel format="bottle" level={0.7} height={128} />
             <Vessel format="sample" level={0.6} height={96} />
@@ -40,4 +40,4 @@ export function EmptyCollection(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shelf: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ collection: { alignItems: 'flex-end' } });

@@ -1,6 +1,6 @@
-import type { ShelfSort } from '@/store/fragrances/collection-view';
+import type { CollectionOrder } from '@/store/fragrances/collection-view';
 
-export const SORT_LABELS: Record<ShelfSort, string> = {
+export const SORT_LABELS: Record<CollectionOrder, string> = {
   house: 'House A–Z',
   recent: 'Recently added',
   lowest: 'Lowest balance',

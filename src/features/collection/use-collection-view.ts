@@ -8,22 +8,25 @@ import {
   type CollectionCounts,
   type CollectionFilter,
 } from '@/store/fragrances/collection';
-import { SORT_KEY, type ShelfSort } from '@/store/fragrances/collection-view';
+import { SORT_KEY, type CollectionOrder } from '@/store/fragrances/collection-view';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { usePagedQuery } from '@/store/react/use-paged-query';
 
-export interface ShelfRows {
+export interface CollectionItems {
   rows: FragranceSummary[] | undefined;
   /** The order that `rows` are in, which follows the chosen one once they have been read. */
-  shownSort: ShelfSort;
+  shownSort: CollectionOrder;
   counts: CollectionCounts | undefined;
   paging: Paging;
 }
 
 /** Reads the rows, and remembers their order for the next launch. */
-export function useShelf(filter: CollectionFilter, sort: ShelfSort): ShelfRows {
+export function useCollectionView(
+  filter: CollectionFilter,
+  sort: CollectionOrder,
+): CollectionItems {
   const { run } = useCommands();
   const { rows, outdated, paging } = usePagedQuery(listCollection, { ...filter, sort });
   // Counted once the rows are in, so that a keystroke waits for one query and not two.

@@ -65,7 +65,7 @@ export function ExportScreen(): ReactElement {
     {
       kind: 'wears',
       label: 'Wears CSV',
-      icon: 'diary',
+      icon: 'log',
       detail: counts && `${format.count(counts.wears, 'wear')}, with layers, ratings and notes`,
     },
     {

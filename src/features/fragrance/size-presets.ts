@@ -1,11 +1,11 @@
 import { ML_PER_FL_OZ, NOMINAL_SIZES } from '@/domain/amounts';
 import type { Formatter } from '@/domain/formatter';
-import type { Format } from '@/domain/model';
+import type { ContainerFormat } from '@/domain/model';
 import { SIZE_PRESETS } from '@/domain/presets';
 import type { Option } from '@/ui/controls/chip-group';
 
 /** As on a label: "100 ml" over "3.4 oz". */
-export function sizePresets(container: Format, format: Formatter): Option<number>[] {
+export function sizePresets(container: ContainerFormat, format: Formatter): Option<number>[] {
   return SIZE_PRESETS[container].map((size) => {
     const nominal = NOMINAL_SIZES.find((label) => label.size === size);
     return {

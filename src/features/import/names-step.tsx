@@ -117,7 +117,7 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
       <List
         items={names}
         keyOf={keyOf}
-        rowHeight={size.diaryRow}
+        rowHeight={size.logRow}
         header={header}
         renderItem={(name) => (
           <Box style={styles.row}>

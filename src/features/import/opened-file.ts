@@ -1,6 +1,6 @@
 import { firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
 import { openFile, openText, type Source } from '@/domain/import/files/open-file';
-import { share, type OnProgress } from '@/lib/progress';
+import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import type { PickedFile } from '@/platform/file-types';
 
@@ -17,7 +17,11 @@ async function withDraft(
   onProgress: OnProgress,
 ): Promise<OpenedFile> {
   await onProgress(0.5);
-  return { file, source, draft: await paced(firstDraft(source), share(onProgress, 0.5, 1)) };
+  return {
+    file,
+    source,
+    draft: await paced(firstDraft(source), progressBetween(onProgress, 0.5, 1)),
+  };
 }
 
 export async function openPicked(

@@ -23,7 +23,7 @@ export function SheetPicture(): ReactElement {
         <Path d={WRITING} stroke={colors.liquid} strokeWidth={2.5} strokeLinecap="round" />
       </Svg>
       <Icon name="arrowRight" tone="outline" />
-      <Box style={styles.shelf}>
+      <Box style={styles.collection}>
         <Vessel format="bottle" level={0.8} height={76} />
         <Vessel format="decant" level={0.55} height={60} />
         <Vessel format="sample" level={0.9} height={48} />
@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     paddingVertical: space.lg,
   },
-  shelf: { flexDirection: 'row', alignItems: 'flex-end' },
+  collection: { flexDirection: 'row', alignItems: 'flex-end' },
 });

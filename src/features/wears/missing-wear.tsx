@@ -11,7 +11,7 @@ export function MissingWear(): ReactElement {
   return (
     <Screen>
       <EmptyState
-        icon="diary"
+        icon="log"
         title="Wear not found"
         message="This wear has been deleted, or is not on this device."
       >

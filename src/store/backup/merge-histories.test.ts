@@ -62,9 +62,9 @@ function toggleOccasion({ store }: TestDevice, { occasions }: Dataset, label: st
 
 /** Merges as a person does, after a preview, which must come true. Returns the new data. */
 async function merge(device: TestDevice, before: Dataset, backup: Dataset, keep: typeof KEEP) {
-  const moment = { ...device.clock, now: device.clock.now + 1000, newId: device.newId };
+  const context = { ...device.clock, now: device.clock.now + 1000, newId: device.newId };
   const preview = (deleted: Set<string>) =>
-    atOnce(planMerge({ device: before, backup }, deleted, moment));
+    atOnce(planMerge({ device: before, backup }, deleted, context));
   const { dropped } = await preview(new Set());
   const sides = (['device', 'backup'] as const).filter((side) => !keep[side]);
   const deleted = new Set(sides.flatMap((side) => idsOfDropped(dropped[side])));

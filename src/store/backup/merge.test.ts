@@ -36,8 +36,8 @@ const setBalance = (device: TestDevice, level: number) =>
   });
 
 async function plan(device: TestDevice, backup: Dataset, deleted: string[] = []) {
-  const moment = { ...device.clock, newId: device.newId };
-  return atOnce(planMerge({ device: await device.data(), backup }, new Set(deleted), moment));
+  const context = { ...device.clock, newId: device.newId };
+  return atOnce(planMerge({ device: await device.data(), backup }, new Set(deleted), context));
 }
 
 /** Each merges the other's backup at the same time, and then once more. */

@@ -13,7 +13,7 @@ import {
   type MergePlan,
 } from '@/domain/backup/merge/plan';
 import type { Dataset, Instant } from '@/domain/model';
-import { counter, share, unwatched, type OnProgress } from '@/lib/progress';
+import { counter, progressBetween, unwatched, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 
 import { countRecords, eraseDataset, writeRecords } from '../db/apply-changes';
@@ -51,30 +51,40 @@ export function mergeBackup(
   { deleted, changedLevels }: MergeChoices,
   { previewed, onProgress = unwatched }: RestoreOptions<{ plan: MergePlan }> = {},
 ): Promise<RestoreOutcome> {
-  return writeInBulk(store, async (tx, moment) => {
-    const snapshot = await readSnapshot(tx, share(onProgress, 0, 0.05), previewed?.snapshot);
+  return writeInBulk(store, async (tx, context) => {
+    const snapshot = await readSnapshot(
+      tx,
+      progressBetween(onProgress, 0, 0.05),
+      previewed?.snapshot,
+    );
     const device = snapshot.data;
-    const planning = planMerge({ device, backup: backup.data }, deleted, moment);
+    const planning = planMerge({ device, backup: backup.data }, deleted, context);
     const plan =
       snapshot === previewed?.snapshot
         ? previewed.plan
-        : await paced(planning, share(onProgress, 0.05, 0.1));
+        : await paced(planning, progressBetween(onProgress, 0.05, 0.1));
     const comparing = outcomeOfPlan(plan, { device, backup: backup.data }, changedLevels);
     const { changes, differences, beyondBackup } = await paced(
       comparing,
-      share(onProgress, 0.1, 0.2),
+      progressBetween(onProgress, 0.1, 0.2),
     );
 
     // A tombstone for a record that this device never had leaves nothing to undo.
     const edits = countEdits(differences);
     const undoable = edits > 0 || countRecords(changes) > changes.tombstones.length;
-    const stamp = { action: 'merge', createdAt: moment.now } as const;
-    const copyId = undoable ? await keepCopy(tx, device, stamp, share(onProgress, 0.2, 0.4)) : null;
-    await writeRecords(tx, changes, counter(share(onProgress, 0.4, 1), countRecords(changes)));
+    const stamp = { action: 'merge', createdAt: context.now } as const;
+    const copyId = undoable
+      ? await keepCopy(tx, device, stamp, progressBetween(onProgress, 0.2, 0.4))
+      : null;
+    await writeRecords(
+      tx,
+      changes,
+      counter(progressBetween(onProgress, 0.4, 1), countRecords(changes)),
+    );
     await addUnsavedChanges(tx, edits);
     // An old file that brought nothing doesn't take the place of the last backup.
     if (edits > 0 || beyondBackup === 0) {
-      await updateBackupLog(tx, (log) => countingFrom(backup, beyondBackup, moment.now, log));
+      await updateBackupLog(tx, (log) => countingFrom(backup, beyondBackup, context.now, log));
     }
     return { copyId, differences };
   });
@@ -96,16 +106,25 @@ function replace(
   return writeInBulk(store, async (tx, { now }) => {
     const { data: current } = await readSnapshot(
       tx,
-      share(onProgress, 0, 0.1),
+      progressBetween(onProgress, 0, 0.1),
       previewed?.snapshot,
     );
-    const comparing = share(onProgress, 0.1, 0.1);
+    const comparing = progressBetween(onProgress, 0.1, 0.1);
     const differences = await paced(differencesBetween(current, data), comparing);
     let copyId = null;
     if (!(await paced(areIdentical(current, data), comparing))) {
-      copyId = await keepCopy(tx, current, { action, createdAt: now }, share(onProgress, 0.1, 0.3));
+      copyId = await keepCopy(
+        tx,
+        current,
+        { action, createdAt: now },
+        progressBetween(onProgress, 0.1, 0.3),
+      );
       await eraseDataset(tx);
-      await writeRecords(tx, data, counter(share(onProgress, 0.35, 1), countRecords(data)));
+      await writeRecords(
+        tx,
+        data,
+        counter(progressBetween(onProgress, 0.35, 1), countRecords(data)),
+      );
       await addUnsavedChanges(tx, countEdits(differences));
     }
     // The import that the reminder speaks of may be what was just undone.

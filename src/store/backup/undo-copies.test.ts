@@ -122,9 +122,9 @@ describe('what a preview has read', () => {
     const device = await openDevice();
     const backup = backupOf(sampleData({ fragrances: 3, wears: 5 }));
     const snapshot = await device.store.read((db) => readSnapshot(db));
-    const moment = { ...device.clock, newId: device.newId };
+    const context = { ...device.clock, newId: device.newId };
     const plan = atOnce(
-      planMerge({ device: snapshot.data, backup: backup.data }, new Set(), moment),
+      planMerge({ device: snapshot.data, backup: backup.data }, new Set(), context),
     );
     return { device, backup, options: { previewed: { snapshot, plan } } };
   }

@@ -6,8 +6,8 @@ import { encodeData } from '@/domain/backup/encode';
 import { seal } from '@/domain/backup/envelope';
 import { joinBytes, type Bytes } from '@/lib/bytes';
 import type { Dataset, Instant } from '@/domain/model';
-import type { Moment, Zone } from '@/domain/time/command-context';
-import { counter, share, type OnProgress } from '@/lib/progress';
+import type { CommandContext, Zone } from '@/domain/time/command-context';
+import { counter, progressBetween, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import { sha256 } from '@/platform/hash';
 
@@ -47,7 +47,7 @@ export async function keepCopy(
   { action, createdAt }: { action: UndoableAction; createdAt: Instant },
   onProgress: OnProgress,
 ): Promise<number> {
-  const json = await paced(encodeData(data), share(onProgress, 0, 0.5));
+  const json = await paced(encodeData(data), progressBetween(onProgress, 0, 0.5));
   await onProgress(0.5);
   const pieces = await seal(json, createdAt, sha256);
   await tx.delete(undoCopies).where(sql`
@@ -59,7 +59,7 @@ export async function keepCopy(
     standing: standingOf(await getBackupLog(tx)),
   };
   const [copy] = await tx.insert(undoCopies).values({ createdAt, summary }).returning();
-  const onStored = counter(share(onProgress, 0.6, 1), json.length);
+  const onStored = counter(progressBetween(onProgress, 0.6, 1), json.length);
   for (const part of partsOf(pieces)) {
     await tx.run(sql`
       insert into undo_copy_parts (copyId, content) values (${copy!.id}, cast(${part} as text))`);
@@ -71,7 +71,7 @@ export async function keepCopy(
 /** The log of a large write would be replayed at each launch, so it is emptied afterwards. */
 export async function writeInBulk<Result>(
   store: Store,
-  command: (tx: Db, moment: Moment) => Promise<Result>,
+  command: (tx: Db, context: CommandContext) => Promise<Result>,
 ): Promise<Result> {
   const result = await store.write(command);
   await store.checkpoint();

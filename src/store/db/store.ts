@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Instant } from '@/domain/model';
-import type { Moment, Zone } from '@/domain/time/command-context';
+import type { CommandContext, Zone } from '@/domain/time/command-context';
 import { defaultOccasions } from '@/domain/occasions';
 
 import { upsertRows } from './bulk';
@@ -23,7 +23,7 @@ export interface Store {
   /** Overlaps with other reads, but never with a write. */
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
   /** One transaction, announced once to subscribers when it has committed. */
-  write<Result>(command: (tx: Db, moment: Moment) => Promise<Result>): Promise<Result>;
+  write<Result>(command: (tx: Db, context: CommandContext) => Promise<Result>): Promise<Result>;
   subscribe(onChange: () => void): () => void;
   /** Empties the write-ahead log, in which old pages linger. If it can't, a later one will. */
   checkpoint(): Promise<void>;

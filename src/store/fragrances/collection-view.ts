@@ -5,16 +5,16 @@ import { fragrances } from '../db/schema';
 import { getDeviceState } from '../settings/queries';
 
 export const SORT_KEY = 'collectionSort';
-export const SHELF_SORTS = ['house', 'recent', 'lowest', 'unworn'] as const;
-export type ShelfSort = (typeof SHELF_SORTS)[number];
+export const COLLECTION_SORTS = ['house', 'recent', 'lowest', 'unworn'] as const;
+export type CollectionOrder = (typeof COLLECTION_SORTS)[number];
 
 /** What Collection must know before it asks for rows. */
-export interface Shelf {
+export interface Collection {
   empty: boolean;
-  sort: ShelfSort;
+  sort: CollectionOrder;
 }
 
-export async function getShelf(db: Db): Promise<Shelf> {
+export async function getCollectionView(db: Db): Promise<Collection> {
   const [any, stored] = await Promise.all([
     db
       .select({ one: sql`1` })
@@ -22,5 +22,8 @@ export async function getShelf(db: Db): Promise<Shelf> {
       .limit(1),
     getDeviceState(db, SORT_KEY),
   ]);
-  return { empty: any.length === 0, sort: SHELF_SORTS.find((sort) => sort === stored) ?? 'recent' };
+  return {
+    empty: any.length === 0,
+    sort: COLLECTION_SORTS.find((sort) => sort === stored) ?? 'recent',
+  };
 }

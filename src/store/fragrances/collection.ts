@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { LOW_PERCENT } from '@/domain/amounts';
-import type { Concentration, Format, Status } from '@/domain/model';
+import type { Concentration, ContainerFormat, Status } from '@/domain/model';
 import type { Page } from '@/lib/paging';
 import { matchKey } from '@/domain/text/text';
 
@@ -24,7 +24,7 @@ import {
 export interface CollectionFilter {
   search?: string;
   statuses?: Status[];
-  formats?: Format[];
+  formats?: ContainerFormat[];
   concentrations?: Concentration[];
   tags?: string[];
   neverWorn?: boolean;

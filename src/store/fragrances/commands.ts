@@ -11,7 +11,7 @@ import {
   type FragranceDraft,
 } from '@/domain/fragrances';
 import type { Amount, Fragrance, LedgerEntry, SprayRate, Status } from '@/domain/model';
-import { nextStamp, type Moment } from '@/domain/time/command-context';
+import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
 import { matchKey } from '@/domain/text/text';
 
@@ -32,9 +32,9 @@ export async function readFragrances(db: Db, ids: string[]): Promise<Fragrance[]
 
 /** The caller chooses the id, so that a second tap on Save finds it taken and writes nothing. */
 export function addFragrance(store: Store, id: string, draft: FragranceDraft): Promise<void> {
-  return store.write(async (tx, moment) => {
+  return store.write(async (tx, context) => {
     if ((await readFragrances(tx, [id])).length > 0) return;
-    const { fragrance, initial } = newFragrance(checked(fragranceDraft, draft), id, moment);
+    const { fragrance, initial } = newFragrance(checked(fragranceDraft, draft), id, context);
     await applyChanges(tx, { fragrances: [fragrance], entries: [initial] });
   });
 }
@@ -57,12 +57,12 @@ async function resizeEntries(
   { id, size: from }: Fragrance,
   to: Amount | null,
   correctBalance: boolean,
-  moment: Moment,
+  context: CommandContext,
 ): Promise<LedgerEntry[]> {
   if (from === null || to === null || from === to) return [];
   const start = await getFullStart(tx, id, from);
   const head = await getLedgerHead(tx, id);
-  return start && head ? sizeCorrection(head, start, { from, to, correctBalance }, moment) : [];
+  return start && head ? sizeCorrection(head, start, { from, to, correctBalance }, context) : [];
 }
 
 /** `correctBalance` moves the balance of a container that started full along with its size. */
@@ -72,11 +72,11 @@ export function editFragrance(
   details: FragranceDetails,
   correctBalance = false,
 ): Promise<void> {
-  return store.write(async (tx, moment) => {
+  return store.write(async (tx, context) => {
     const [saved] = await readFragrances(tx, [id]);
     if (!saved) throw new RuleError(FRAGRANCE_GONE);
-    const edited = revised(saved, checked(fragranceEdit, details), moment.now);
-    const entries = await resizeEntries(tx, saved, edited.size, correctBalance, moment);
+    const edited = revised(saved, checked(fragranceEdit, details), context.now);
+    const entries = await resizeEntries(tx, saved, edited.size, correctBalance, context);
     await applyChanges(tx, { fragrances: [edited], entries });
   });
 }

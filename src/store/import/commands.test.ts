@@ -34,9 +34,9 @@ async function bring(file: string | Uint8Array, said?: Partial<ImportDraft>, int
 }
 
 async function planFor(file: string) {
-  const [data, moment] = [await device.data(), { ...device.clock, newId: device.newId }];
-  const plan = atOnce(planImport(await draftFrom(file), data, moment));
-  return { ...plan, drifts: atOnce(driftsOf(plan, data, moment)) };
+  const [data, context] = [await device.data(), { ...device.clock, newId: device.newId }];
+  const plan = atOnce(planImport(await draftFrom(file), data, context));
+  return { ...plan, drifts: atOnce(driftsOf(plan, data, context)) };
 }
 
 const onlyBalance = async () => device.balance((await device.data()).fragrances[0]!.id);

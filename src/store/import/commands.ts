@@ -3,7 +3,7 @@ import type { ImportDraft } from '@/domain/import/rows/draft';
 import { tallyOf, type ImportPlan, type Tally } from '@/domain/import/plan/plan';
 import { planImport } from '@/domain/import/plan/plan-import';
 import { changesOf } from '@/domain/import/plan/records';
-import { counter, share, unwatched, type OnProgress } from '@/lib/progress';
+import { counter, progressBetween, unwatched, type OnProgress } from '@/lib/progress';
 import { RuleError } from '@/domain/rule-error';
 import { paced } from '@/lib/work';
 
@@ -33,24 +33,32 @@ export function importSheet(
   draft: ImportDraft,
   { changedLevels = new Set(), previewed, onProgress = unwatched }: ImportOptions = {},
 ): Promise<ImportOutcome> {
-  return writeInBulk(store, async (tx, moment) => {
-    const snapshot = await readSnapshot(tx, share(onProgress, 0, 0.05), previewed?.snapshot);
+  return writeInBulk(store, async (tx, context) => {
+    const snapshot = await readSnapshot(
+      tx,
+      progressBetween(onProgress, 0, 0.05),
+      previewed?.snapshot,
+    );
     const { data } = snapshot;
     const plan =
       previewed?.snapshot === snapshot && previewed.draft === draft
         ? previewed.plan
-        : await paced(planImport(draft, data, moment), share(onProgress, 0.05, 0.1));
+        : await paced(planImport(draft, data, context), progressBetween(onProgress, 0.05, 0.1));
     const tally = tallyOf(plan, draft.answers);
     if (tally.unanswered) throw new RuleError('Answer the questions in the preview first.');
     if (!tally.changes) throw new RuleError('There is nothing new to import.');
 
     const changes = await paced(
-      changesOf(plan, changedLevels, data, moment),
-      share(onProgress, 0.1, 0.2),
+      changesOf(plan, changedLevels, data, context),
+      progressBetween(onProgress, 0.1, 0.2),
     );
-    const stamp = { action: 'import', createdAt: moment.now } as const;
-    const copyId = await keepCopy(tx, data, stamp, share(onProgress, 0.2, 0.4));
-    await applyChanges(tx, changes, counter(share(onProgress, 0.4, 1), countRecords(changes)));
+    const stamp = { action: 'import', createdAt: context.now } as const;
+    const copyId = await keepCopy(tx, data, stamp, progressBetween(onProgress, 0.2, 0.4));
+    await applyChanges(
+      tx,
+      changes,
+      counter(progressBetween(onProgress, 0.4, 1), countRecords(changes)),
+    );
     if (countChanges(changes) >= LARGE_IMPORT) {
       await updateBackupLog(tx, (log) => ({ ...log, importedChanges: log.changes }));
     }

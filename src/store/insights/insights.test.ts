@@ -56,7 +56,7 @@ async function inPages<Row>(
 }
 
 /** Months of travel with few names, so that ties, namesakes and repeated layers are common. */
-async function randomDiary(seed: number, end: number) {
+async function randomLog(seed: number, end: number) {
   const { pick, below, chance } = seededRandom(seed);
   const device = await openDevice({ seed, now: end - 200 * DAY });
   const ids: string[] = [];
@@ -104,7 +104,7 @@ describe('against a naive oracle', () => {
   const ends = ['2026-03-10T07:30:00Z', '2026-01-01T03:00:00Z'];
 
   it.each(ZONES.flatMap((zone) => ends.map((end) => [zone, end])))('%s, %s', async (zone, end) => {
-    const device = await randomDiary(ZONES.indexOf(zone) * 2 + ends.indexOf(end), Date.parse(end));
+    const device = await randomLog(ZONES.indexOf(zone) * 2 + ends.indexOf(end), Date.parse(end));
     device.clock.zone = namedZone(zone);
     const data = await device.data();
     const thisYear = Number(localTimeIn(device.clock.zone, device.clock.now).day.slice(0, 4));

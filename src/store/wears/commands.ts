@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { checked } from '@/domain/fields';
 import type { Wear } from '@/domain/model';
-import type { Moment } from '@/domain/time/command-context';
+import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
 import {
   timeOfWear,
@@ -32,13 +32,13 @@ async function planSave(
   id: string,
   draft: WearDraft,
   saved: SavedWear | null,
-  moment: Moment,
+  context: CommandContext,
 ): Promise<WearChange> {
   const { when, finished = [], ...content } = checked(wearDraft, draft);
-  const time = timeOfWear(when, moment, saved?.wear);
+  const time = timeOfWear(when, context, saved?.wear);
   const worn = await readWorn(tx, content.layers);
-  const { wear, entries } = writeWear({ ...content, ...time, id }, saved, ratesOf(worn), moment);
-  const fragrances = markFinished(worn, finished, moment);
+  const { wear, entries } = writeWear({ ...content, ...time, id }, saved, ratesOf(worn), context);
+  const fragrances = markFinished(worn, finished, context);
   return { old: saved?.wear ?? null, changes: { wears: [wear], entries, fragrances } };
 }
 
@@ -49,9 +49,9 @@ export function logWear(
   draft: WearDraft,
   choices: LevelChoices = {},
 ): Promise<WearOutcome> {
-  return store.write(async (tx, moment) => {
+  return store.write(async (tx, context) => {
     if (await tx.$count(wears, eq(wears.id, id))) return { question: null };
-    return applyWearChange(tx, await planSave(tx, id, draft, null, moment), choices, moment);
+    return applyWearChange(tx, await planSave(tx, id, draft, null, context), choices, context);
   });
 }
 
@@ -62,11 +62,11 @@ export function editWear(
   change: (saved: Wear) => Partial<WearDraft>,
   choices: LevelChoices = {},
 ): Promise<WearOutcome> {
-  return store.write(async (tx, moment) => {
+  return store.write(async (tx, context) => {
     const saved = await getSavedWear(tx, id);
     if (!saved) throw new RuleError('This wear has been deleted.');
     const draft = { ...saved.wear, when: null, ...change(saved.wear) };
-    return applyWearChange(tx, await planSave(tx, id, draft, saved, moment), choices, moment);
+    return applyWearChange(tx, await planSave(tx, id, draft, saved, context), choices, context);
   });
 }
 
@@ -75,9 +75,9 @@ export function deleteWear(
   id: string,
   choices: LevelChoices = {},
 ): Promise<WearOutcome> {
-  return store.write(async (tx, moment) => {
+  return store.write(async (tx, context) => {
     const saved = await getSavedWear(tx, id);
     if (!saved) return { question: null };
-    return applyWearChange(tx, planDelete(saved, moment), choices, moment);
+    return applyWearChange(tx, planDelete(saved, context), choices, context);
   });
 }

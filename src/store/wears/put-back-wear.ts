@@ -34,21 +34,21 @@ export function undoWear(
   id: string,
   choices: LevelChoices = {},
 ): Promise<WearOutcome & { undone?: UndoneWear }> {
-  return store.write(async (tx, moment) => {
+  return store.write(async (tx, context) => {
     const saved = await getSavedWear(tx, id);
     if (!saved) return { question: null };
     const finishedSince = (await readWorn(tx, saved.wear.layers)).filter(
       ({ status, updatedAt }) => status === 'finished' && updatedAt >= saved.wear.createdAt,
     );
     const emptied = await emptyAmong(tx, finishedSince);
-    const change = planDelete(saved, moment);
-    const { question } = await applyWearChange(tx, change, choices, moment);
+    const change = planDelete(saved, context);
+    const { question } = await applyWearChange(tx, change, choices, context);
     if (question) return { question };
 
     const stillEmpty = await emptyAmong(tx, emptied);
     const fragrances = emptied
       .filter((fragrance) => !stillEmpty.includes(fragrance))
-      .map((fragrance) => revised(fragrance, { status: 'owned' }, moment.now));
+      .map((fragrance) => revised(fragrance, { status: 'owned' }, context.now));
     if (fragrances.length > 0) await applyChanges(tx, { fragrances });
     const reopenedIds = fragrances.map((fragrance) => fragrance.id);
     return { question, undone: { ...saved, deletedAt: change.deletedAt, reopenedIds } };
@@ -61,12 +61,12 @@ export function putWearBack(
   undone: UndoneWear,
   choices: LevelChoices = {},
 ): Promise<WearOutcome> {
-  return store.write(async (tx, moment) => {
+  return store.write(async (tx, context) => {
     if (await getSavedWear(tx, undone.wear.id)) return { question: null };
     const worn = await readWorn(tx, undone.wear.layers);
-    const { wear, entries } = restoreWear(undone, undone.deletedAt, ratesOf(worn), moment);
-    const fragrances = markFinished(worn, undone.reopenedIds, moment);
+    const { wear, entries } = restoreWear(undone, undone.deletedAt, ratesOf(worn), context);
+    const fragrances = markFinished(worn, undone.reopenedIds, context);
     const changes = { wears: [wear], entries, fragrances };
-    return applyWearChange(tx, { old: null, changes }, choices, moment);
+    return applyWearChange(tx, { old: null, changes }, choices, context);
   });
 }

@@ -1,7 +1,7 @@
 import { revised } from '@/domain/fragrances';
 import { answerDrift, findDrift, type Drift, type LevelChoice } from '@/domain/ledger/measurement';
 import type { Changes, Fragrance, Instant, LedgerEntry, SprayRate, Wear } from '@/domain/model';
-import { nextStamp, type Moment } from '@/domain/time/command-context';
+import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
 import { cancelWear, layerTimesOf, type SavedWear, type WearDraft } from '@/domain/wears/wears';
 
@@ -33,7 +33,7 @@ export async function applyWearChange(
   tx: Db,
   { old, changes }: WearChange,
   choices: LevelChoices,
-  { now }: Moment,
+  { now }: CommandContext,
 ): Promise<WearOutcome> {
   const saved = changes.wears ?? [];
   const versions = old ? [old, ...saved] : saved;
@@ -80,14 +80,17 @@ export function ratesOf(worn: Fragrance[]): (fragranceId: string) => SprayRate {
 export function markFinished(
   worn: Fragrance[],
   ids: readonly string[],
-  moment: Moment,
+  context: CommandContext,
 ): Fragrance[] {
   return worn
     .filter(({ id, status }) => status === 'owned' && ids.includes(id))
-    .map((saved) => revised(saved, { status: 'finished' }, moment.now));
+    .map((saved) => revised(saved, { status: 'finished' }, context.now));
 }
 
-export function planDelete(saved: SavedWear, { now }: Moment): WearChange & { deletedAt: Instant } {
+export function planDelete(
+  saved: SavedWear,
+  { now }: CommandContext,
+): WearChange & { deletedAt: Instant } {
   const { id, updatedAt } = saved.wear;
   const deletedAt = nextStamp(now, updatedAt);
   const tombstones = [{ id, kind: 'wear' as const, deletedAt }];

@@ -1,28 +1,22 @@
 import { namedZone, openDevice } from '@test/device';
 import { queryPlan, recordStatements } from '@test/fakes/sqlite';
 
-import {
-  listDiary,
-  listKnownOccasions,
-  readMarks,
-  type DiaryEntry,
-  type DiaryView,
-} from './wear-log';
+import { listLog, listKnownOccasions, readMarks, type LogEntry, type LogView } from './wear-log';
 
 const TODAY = '2026-03-10';
 
-async function diaryOf(days: string[]) {
+async function logOf(days: string[]) {
   const device = await openDevice();
   const id = await device.add();
   for (const day of days) await device.wear({ [id]: 1 }, { when: { day, time: '08:00' } });
 
   /** Read two wears at a time, so that every case also crosses the end of a page. */
-  async function lines(view: Partial<DiaryView> = {}) {
+  async function lines(view: Partial<LogView> = {}) {
     const whole = { filter: {}, today: TODAY, jumpedTo: null, withGaps: true, ...view };
-    const entries: DiaryEntry[] = [];
+    const entries: LogEntry[] = [];
     for (let offset = 0; entries.length === offset; offset += 2) {
       const page = { limit: 2, offset };
-      entries.push(...(await device.store.read((db) => listDiary(db, whole, page))));
+      entries.push(...(await device.store.read((db) => listLog(db, whole, page))));
     }
     return entries.flatMap(({ lead, day, opensDay }) => [
       ...lead.map((line) =>
@@ -35,7 +29,7 @@ async function diaryOf(days: string[]) {
 }
 
 test('wears are grouped by day, with the empty days and months between them', async () => {
-  const { lines } = await diaryOf([TODAY, '2026-03-08', '2026-03-08', '2026-03-02', '2026-02-27']);
+  const { lines } = await logOf([TODAY, '2026-03-08', '2026-03-08', '2026-03-02', '2026-02-27']);
   expect(await lines()).toEqual([
     TODAY,
     '2026-03-09 empty ×1',
@@ -51,7 +45,7 @@ test('wears are grouped by day, with the empty days and months between them', as
 });
 
 test('after a long pause, today and yesterday keep lines of their own', async () => {
-  const { lines } = await diaryOf(['2025-03-10']);
+  const { lines } = await logOf(['2025-03-10']);
   expect(await lines()).toEqual([
     `${TODAY} empty ×1`,
     '2026-03-09 empty ×1',
@@ -61,13 +55,13 @@ test('after a long pause, today and yesterday keep lines of their own', async ()
   ]);
 });
 
-test('a filtered diary calls no day empty', async () => {
-  const { lines } = await diaryOf(['2026-03-08', '2026-01-02']);
+test('a filtered log calls no day empty', async () => {
+  const { lines } = await logOf(['2026-03-08', '2026-01-02']);
   expect(await lines({ withGaps: false })).toEqual(['2026-03-08', '2026-01', '2026-01-02']);
 });
 
 test('a wear from a day later than today comes first, and no future day is empty', async () => {
-  const { device, id, lines } = await diaryOf(['2026-03-08']);
+  const { device, id, lines } = await logOf(['2026-03-08']);
   device.clock.zone = namedZone('Pacific/Kiritimati');
   await device.wear({ [id]: 1 });
   expect(await lines({ today: '2026-03-09' })).toEqual([
@@ -78,7 +72,7 @@ test('a wear from a day later than today comes first, and no future day is empty
 });
 
 test('a jump seeks its day in the index, and keeps to the date filter', async () => {
-  const { lines } = await diaryOf([TODAY, '2019-05-04', '2019-05-01']);
+  const { lines } = await logOf([TODAY, '2019-05-04', '2019-05-01']);
   const statements = recordStatements();
   expect((await lines({ jumpedTo: '2019-05-04' }))[0]).toBe('2019-05-04');
   expect(queryPlan(statements[0]!)[0]).toMatch(/SEARCH wears USING INDEX wears_by_day \(day</);
@@ -88,7 +82,7 @@ test('a jump seeks its day in the index, and keeps to the date filter', async ()
 });
 
 test('marks count the wears that both the page and the filter hold', async () => {
-  const { device } = await diaryOf(['2026-03-01', '2026-03-02', '2026-03-04', '2026-03-04', TODAY]);
+  const { device } = await logOf(['2026-03-01', '2026-03-02', '2026-03-04', '2026-03-04', TODAY]);
   const marks = await device.store.read((db) =>
     readMarks(db, { from: '2026-03-03' }, '2026-03-02', '2026-03-08'),
   );
@@ -96,7 +90,7 @@ test('marks count the wears that both the page and the filter hold', async () =>
 });
 
 test('occasions that only old wears have come last, and each is listed once', async () => {
-  const { device, id } = await diaryOf([]);
+  const { device, id } = await logOf([]);
   for (const occasion of ['Opera', 'work', 'Opera', null])
     await device.wear({ [id]: 1 }, { occasion });
   expect(await device.store.read(listKnownOccasions)).toEqual([

@@ -1,18 +1,18 @@
 import { sql } from 'drizzle-orm';
 
-import { placeInDiary, type DiaryPlace } from '@/domain/wears/log-lines';
+import { placeInLog, type LogPlace } from '@/domain/wears/log-lines';
 import type { Day } from '@/domain/model';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
 import { countWearsByDay, listWears, type WearFilter, type WearSummary } from './queries';
 
-export type DiaryEntry = WearSummary & DiaryPlace;
+export type LogEntry = WearSummary & LogPlace;
 
-export interface DiaryView {
+export interface LogView {
   filter: WearFilter;
   today: Day;
-  /** The diary starts at this day, so nothing later is read. */
+  /** The log starts at this day, so nothing later is read. */
   jumpedTo: Day | null;
   withGaps: boolean;
 }
@@ -27,7 +27,7 @@ function within(filter: WearFilter, first: Day | null, last: Day | null): WearFi
   };
 }
 
-export async function listDiary(db: Db, view: DiaryView, page: Page): Promise<DiaryEntry[]> {
+export async function listLog(db: Db, view: LogView, page: Page): Promise<LogEntry[]> {
   const { filter, today, jumpedTo, withGaps } = view;
   const frame = { start: jumpedTo ?? today, withGaps };
   // The wear above the page decides how its first one is headed.
@@ -37,7 +37,7 @@ export async function listDiary(db: Db, view: DiaryView, page: Page): Promise<Di
     limit: page.limit + above,
   });
   return wears
-    .map((wear, index) => ({ ...wear, ...placeInDiary(wear.day, wears[index - 1]?.day, frame) }))
+    .map((wear, index) => ({ ...wear, ...placeInLog(wear.day, wears[index - 1]?.day, frame) }))
     .slice(above);
 }
 

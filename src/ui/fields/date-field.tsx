@@ -4,7 +4,7 @@ import type { Day } from '@/domain/model';
 import { useRegion } from '@/platform/region';
 import { useToday } from '@/platform/use-clock';
 import type { LabelledProps } from '../controls/labelled';
-import { MomentPicker } from './date-time-picker';
+import { DateTimePicker } from './date-time-picker';
 
 interface DateFieldProps extends LabelledProps {
   value: Day | null;
@@ -25,7 +25,7 @@ export function DateField({ placeholder = 'Not set', ...rest }: DateFieldProps):
     : value === today
       ? `Today, ${format.date(value, { day: 'numeric', month: 'short' })}`
       : format.fullDay(value);
-  return <MomentPicker {...rest} mode="date" text={text} />;
+  return <DateTimePicker {...rest} mode="date" text={text} />;
 }
 
 interface TimeFieldProps extends LabelledProps {
@@ -37,7 +37,7 @@ interface TimeFieldProps extends LabelledProps {
 export function TimeField({ onChange, ...rest }: TimeFieldProps): ReactElement {
   const format = createFormatter(useRegion(), 'ml');
   return (
-    <MomentPicker
+    <DateTimePicker
       {...rest}
       mode="time"
       text={format.time(rest.value)}

@@ -9,7 +9,7 @@ import { Text } from '../text/text';
 import { size, space } from '../theme/tokens';
 
 /** What the phones' and the web's pickers have in common. */
-export interface MomentPickerProps extends LabelledProps {
+export interface DateTimePickerProps extends LabelledProps {
   mode: 'date' | 'time';
   /** YYYY-MM-DD or HH:mm. */
   value: string | null;
@@ -21,13 +21,13 @@ export interface MomentPickerProps extends LabelledProps {
   onChange: (value: string | null) => void;
 }
 
-interface MomentBoxProps extends MomentPickerProps {
+interface DateTimeBoxProps extends DateTimePickerProps {
   focused?: boolean;
   /** The control, laid over the text. */
   children: ReactNode;
 }
 
-export function MomentBox({
+export function DateTimeBox({
   mode,
   value,
   text,
@@ -36,7 +36,7 @@ export function MomentBox({
   focused,
   children,
   ...labelled
-}: MomentBoxProps): ReactElement {
+}: DateTimeBoxProps): ReactElement {
   const canClear = clearable && value !== null;
   const box = useInputStyles();
   return (

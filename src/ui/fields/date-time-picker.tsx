@@ -1,11 +1,11 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { localTime, localTimeIn } from '@/domain/time/days';
 import { deviceZone, now } from '@/platform/clock';
 import { useRegion } from '@/platform/region';
 import { Button } from '../controls/button';
-import { MomentBox, type MomentPickerProps } from './date-time-box';
+import { DateTimeBox, type DateTimePickerProps } from './date-time-box';
 import { Sheet } from '../sheet/sheet';
 import { useColors, useScheme } from '../theme/theme';
 import { Touchable } from '../controls/touchable';
@@ -15,7 +15,7 @@ function localDate(day: string, time: string): Date {
 }
 
 /** Android's own dialogs; on iOS the system's calendar or wheels in a sheet. */
-export function MomentPicker(props: MomentPickerProps): ReactElement {
+export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, label, value, text, min, max, onChange } = props;
   const colors = useColors();
   const scheme = useScheme();
@@ -53,7 +53,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
   }
 
   return (
-    <MomentBox {...props}>
+    <DateTimeBox {...props}>
       <Touchable
         aria-label={label}
         aria-valuetext={text}
@@ -67,7 +67,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
         footer={<Button label="Done" onPress={() => draft && choose(draft)} />}
       >
         {draft && (
-          <DateTimePicker
+          <SystemPicker
             testID="moment-picker"
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
@@ -80,7 +80,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
           />
         )}
       </Sheet>
-    </MomentBox>
+    </DateTimeBox>
   );
 }
 

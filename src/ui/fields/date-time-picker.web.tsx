@@ -1,12 +1,12 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { isDay } from '@/domain/time/days';
-import { MomentBox, type MomentPickerProps } from './date-time-box';
+import { DateTimeBox, type DateTimePickerProps } from './date-time-box';
 import { useColors } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 import { sansFamily } from '../theme/typography';
 
 /** The browser's own input lies over the text, unseen until it has the focus. */
-export function MomentPicker(props: MomentPickerProps): ReactElement {
+export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, label, value, min, max, clearable, error, onChange } = props;
   const colors = useColors();
   // While it is being typed, the input holds half-finished values that the form must not get.
@@ -20,7 +20,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
   }
 
   return (
-    <MomentBox {...props} focused={focused}>
+    <DateTimeBox {...props} focused={focused}>
       <input
         type={mode}
         aria-label={label}
@@ -39,7 +39,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
           background: colors.surface,
         }}
       />
-    </MomentBox>
+    </DateTimeBox>
   );
 }
 

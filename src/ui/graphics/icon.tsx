@@ -71,7 +71,7 @@ export const glyphs = {
   correction: Diff,
   decant: Pipette,
   delete: Trash,
-  diary: BookOpen,
+  log: BookOpen,
   down: ChevronDown,
   edit: Pencil,
   error: CircleAlert,

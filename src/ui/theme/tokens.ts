@@ -45,7 +45,7 @@ export const size = {
   touch: 48,
   chip: 36,
   collectionRow: 80,
-  diaryRow: 68,
+  logRow: 68,
   ledgerRow: 48,
   floatingRoom: 80,
   listPane: 360,

@@ -1,5 +1,5 @@
 import type { Dataset, Fragrance, LedgerEntry, Wear } from '@/domain/model';
-import { nextStamp, type Moment } from '@/domain/time/command-context';
+import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 import { writeWear } from '@/domain/wears/wears';
 import { each, filtered, mapped, type Work } from '@/lib/work';
 
@@ -26,7 +26,7 @@ export function* savedAgain(
   side: Dataset,
   ids: ReadonlySet<string>,
   merged: Dataset,
-  moment: Moment,
+  context: CommandContext,
 ): Work<Dataset> {
   const deletedAt = new Map(merged.tombstones.map((stone) => [stone.id, stone.deletedAt]));
   const rates = new Map(side.fragrances.map(({ id, sprayRate }) => [id, sprayRate]));
@@ -43,13 +43,13 @@ export function* savedAgain(
       wear: { ...wear, updatedAt: deletedAt.get(wear.id)! },
       entries: wear.layers.flatMap(({ id }) => keptLayers.get(id)!),
     };
-    const written = writeWear(wear, saved, (id) => rates.get(id)!, moment);
+    const written = writeWear(wear, saved, (id) => rates.get(id)!, context);
     entries.push(...written.entries);
     return written.wear;
   });
   const fragrances = side.fragrances.map((fragrance) =>
     ids.has(fragrance.id)
-      ? { ...fragrance, updatedAt: nextStamp(moment.now, deletedAt.get(fragrance.id)) }
+      ? { ...fragrance, updatedAt: nextStamp(context.now, deletedAt.get(fragrance.id)) }
       : fragrance,
   );
   return { ...side, fragrances, wears, entries };

@@ -2,7 +2,7 @@ import { InconsistentData } from '../format';
 import { checkIntegrity } from '../integrity';
 import { idOf } from '@/domain/ids';
 import type { Dataset } from '@/domain/model';
-import type { Moment } from '@/domain/time/command-context';
+import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
 import { filtered, keyedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
 import { compareBalances, type BalanceChange, type LevelDrift } from './balances';
@@ -47,7 +47,7 @@ function* refusalOf(merged: Dataset): Work<string | null> {
 export function* planMerge(
   sides: Record<Side, Dataset>,
   deleted: MergeChoices['deleted'],
-  moment: Moment,
+  context: CommandContext,
 ): Work<MergePlan> {
   const device = yield* withImpliedDeletions(sides.device, sides.backup);
   const backup = yield* withImpliedDeletions(sides.backup, sides.device);
@@ -61,15 +61,15 @@ export function* planMerge(
     new Set(idsOfDropped(dropped[side]).filter((id) => !deleted.has(id)));
   if (kept('device').size + kept('backup').size > 0) {
     merged = yield* mergeDatasets(
-      yield* savedAgain(device, kept('device'), merged, moment),
-      yield* savedAgain(backup, kept('backup'), merged, moment),
+      yield* savedAgain(device, kept('device'), merged, context),
+      yield* savedAgain(backup, kept('backup'), merged, context),
     );
   }
   yield 0.5;
   const refusal = yield* refusalOf(merged);
   if (refusal) return { dropped, merged, balances: [], drifts: [], refusal };
   yield 0.75;
-  const compared = yield* compareBalances({ device, backup, merged }, moment.now);
+  const compared = yield* compareBalances({ device, backup, merged }, context.now);
   return { dropped, merged, refusal, ...compared };
 }
 

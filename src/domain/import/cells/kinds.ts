@@ -1,5 +1,5 @@
 import { CONCENTRATION_LABELS, STATUS_LABELS } from '../../labels';
-import type { Amount, Concentration, Format, Status } from '../../model';
+import type { Amount, Concentration, ContainerFormat, Status } from '../../model';
 import { optionsOf } from '@/lib/options';
 import { searchTerms } from '@/domain/text/text';
 import { quoted } from '../problems';
@@ -45,11 +45,11 @@ export function readConcentration(text: string): Cell<Concentration> {
 }
 
 /** A column such as "Type" may hold "EDP" in one row and "Decant" or "EDT sample" in the next. */
-export function formatAmongConcentrations(text: string): Format | undefined {
+export function formatAmongConcentrations(text: string): ContainerFormat | undefined {
   return looksLikeConcentration(text) ? undefined : meaningWithin(text, formatsOfWord);
 }
 
-export function readFormat(text: string): Cell<Format> {
+export function readFormat(text: string): Cell<ContainerFormat> {
   const [exact] = formatsOfWord(text);
   if (exact) return { value: exact };
   const value = meaningWithin(text, formatsOfWord);
@@ -61,7 +61,7 @@ const LARGEST_SAMPLE: Amount = 300;
 const LARGEST_DECANT: Amount = 1000;
 export const FORMAT_RULE = 'up to 3 ml is a sample, up to 10 ml a decant, and the rest are bottles';
 
-export function formatOfSize(size: Amount | null): Format {
+export function formatOfSize(size: Amount | null): ContainerFormat {
   if (size === null || size > LARGEST_DECANT) return 'bottle';
   return size > LARGEST_SAMPLE ? 'decant' : 'sample';
 }
@@ -69,7 +69,7 @@ export function formatOfSize(size: Amount | null): Format {
 export interface StatusCell {
   status?: Status | 'skip';
   /** Many sheets say "decant" or "full bottle" under Status. */
-  format?: Format;
+  format?: ContainerFormat;
 }
 
 export function statusReader(ask: Ask): CellReader<StatusCell> {

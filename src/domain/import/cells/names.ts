@@ -1,11 +1,11 @@
-import type { Concentration, Format } from '../../model';
+import type { Concentration, ContainerFormat } from '../../model';
 import { concentrationsOfWord, formatsOfWord } from '../vocabulary/value-words';
 
 /** A fragrance as one cell names it. */
 export interface Named {
   name: string;
   concentration?: Concentration;
-  format?: Format;
+  format?: ContainerFormat;
   /** "100ml", still to be read. */
   sizeText?: string;
   /** "half left" or "80% full", still to be read. */

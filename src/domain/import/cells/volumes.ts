@@ -1,6 +1,6 @@
 import { ML_PER_FL_OZ, NOMINAL_SIZES } from '../../amounts';
 import { numberFields } from '../../fields';
-import type { Amount, Format, SprayRate } from '../../model';
+import type { Amount, ContainerFormat, SprayRate } from '../../model';
 import { optionsOf } from '@/lib/options';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
@@ -43,7 +43,7 @@ export function statedVolume(measures: Measure[]): Measure | undefined {
 
 export interface Size {
   size: Amount | null;
-  format?: Format;
+  format?: ContainerFormat;
   /** From "2 x 10 ml". */
   quantity?: number;
   /** From "30/100 ml". */

@@ -1,7 +1,7 @@
 import { localTimeIn } from '@/domain/time/days';
 import { fullName } from '@/domain/labels';
 import type { Dataset } from '@/domain/model';
-import type { Moment } from '@/domain/time/command-context';
+import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
 import type { Work } from '@/lib/work';
 import { FORMAT_RULE } from '../cells/kinds';
@@ -45,15 +45,19 @@ function leftOutNote({ table, layout }: ImportDraft): Problem[] {
 }
 
 /** Reads every row and compares it with `data`. Nothing is written, and no id is drawn. */
-export function* planImport(draft: ImportDraft, data: Dataset, moment: Moment): Work<ImportPlan> {
+export function* planImport(
+  draft: ImportDraft,
+  data: Dataset,
+  context: CommandContext,
+): Work<ImportPlan> {
   const gap = layoutGap(draft.layout);
   if (gap) throw new RuleError(gap);
   const { ask, asked } = inquiry(draft.answers);
-  const sheet = yield* sheetReader(draft, localTimeIn(moment.zone, moment.now).day, ask);
+  const sheet = yield* sheetReader(draft, localTimeIn(context.zone, context.now).day, ask);
   yield 0.2;
   const records =
     draft.layout.kind === 'wears'
-      ? yield* planWears(sheet, draft.targets, data, moment)
+      ? yield* planWears(sheet, draft.targets, data, context)
       : yield* planFragrances(sheet, draft.sheetName, data);
   yield 1;
   const { fragrances = [], completed = [], wears = [] } = records;

@@ -1,6 +1,6 @@
 import { fullName } from '@/domain/labels';
 import type { Dataset } from '@/domain/model';
-import type { Moment } from '@/domain/time/command-context';
+import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
 import { readSettings } from '@/domain/settings';
 import { filtered, flatMapped, mapped, type Work } from '@/lib/work';
@@ -83,11 +83,11 @@ export function* planWears(
   sheet: SheetReader,
   targets: Targets,
   data: Dataset,
-  moment: Moment,
+  context: CommandContext,
 ): Work<Partial<ImportPlan>> {
   const index = yield* indexCollection(data.fragrances);
   const nameOf = nameMatcher(index, targets);
-  const rows = yield* readWearRows(sheet, data, index, moment);
+  const rows = yield* readWearRows(sheet, data, index, context);
   yield 0.6;
   const named = yield* mapped(rows, (row) => ({ row, names: row.layers.map(nameOf) }));
   const matched = yield* withSignatures(named);

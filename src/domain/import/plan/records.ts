@@ -12,7 +12,7 @@ import {
   type Measurement,
 } from '@/domain/ledger/measurement';
 import type { Changes, Dataset, Fragrance, LedgerEntry, Wear } from '@/domain/model';
-import { nextStamp, type Moment } from '@/domain/time/command-context';
+import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 import { writeWear } from '@/domain/wears/wears';
 import { each, groupedBy, keyedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
 import { UNKNOWN_HOUSE } from '../cells/names';
@@ -65,39 +65,39 @@ function* recordsOf(
   plan: ImportPlan,
   data: Dataset,
   entriesOf: Map<string, LedgerEntry[]>,
-  moment: Moment,
+  context: CommandContext,
 ): Work<Records> {
   const deletedAt = new Map(data.tombstones.map(({ id, deletedAt }) => [id, deletedAt]));
   const taken = new Set<string>();
   yield* each([...data.fragrances, ...data.wears], ({ id }) => taken.add(id));
   const idFor = (wanted: string | null | undefined): string =>
-    wanted && !taken.has(wanted) && taken.add(wanted) ? wanted : moment.newId();
+    wanted && !taken.has(wanted) && taken.add(wanted) ? wanted : context.newId();
   const records: Records = { fragrances: [], wears: [], entries: [] };
   const added = new Map<FragranceRow, Fragrance>();
 
   yield* each(plan.fragrances, (row) => {
     const { draft, left, exported } = row;
     const id = idFor(exported?.id);
-    const now = Math.min(exported?.createdAt ?? Infinity, moment.now);
+    const now = Math.min(exported?.createdAt ?? Infinity, context.now);
     // In an export a blank initial amount was unknown, where in a sheet it is a full container.
     const { fragrance, initial } = newFragrance(exported ? { ...draft, size: null } : draft, id, {
-      ...moment,
+      ...context,
       now,
     });
     // An export keeps its stamp, so that an old file can't win a later merge against newer edits.
     const updatedAt = nextStamp(
-      Math.min(exported?.updatedAt ?? Infinity, moment.now),
+      Math.min(exported?.updatedAt ?? Infinity, context.now),
       deletedAt.get(id),
     );
     added.set(row, { ...fragrance, size: draft.size, updatedAt });
     records.entries.push(initial);
     if (left !== null)
-      records.entries.push(measuredLevel(headOf(id, [initial]), left, LEVEL_REASON, moment));
+      records.entries.push(measuredLevel(headOf(id, [initial]), left, LEVEL_REASON, context));
   });
   records.fragrances = [...added.values()];
 
   yield* each(plan.completed, ({ record, row }) => {
-    records.fragrances.push(completed(record, row, moment.now));
+    records.fragrances.push(completed(record, row, context.now));
     const entries = entriesOf.get(record.id) ?? [];
     const head = headOf(record.id, entries);
     const hasLevel =
@@ -106,7 +106,7 @@ function* recordsOf(
     // With no amount given, it was full before the wears that it has.
     const level =
       row.left ?? (hasLevel ? null : (row.draft.initialAmount ?? row.draft.size!) + head.balance);
-    if (level !== null) records.entries.push(measuredLevel(head, level, LEVEL_REASON, moment));
+    if (level !== null) records.entries.push(measuredLevel(head, level, LEVEL_REASON, context));
   });
 
   const worn = yield* keyedBy([...data.fragrances, ...records.fragrances], idOf);
@@ -120,7 +120,7 @@ function* recordsOf(
       { ...planned, id, layers },
       null,
       (of) => worn.get(of)!.sprayRate,
-      moment,
+      context,
     );
     const stamp = planned.id ? planned.wornAt : wear.updatedAt;
     records.wears.push({ ...wear, updatedAt: nextStamp(stamp, deletedAt.get(id)) });
@@ -132,10 +132,10 @@ function* recordsOf(
 function* withDrifts(
   plan: ImportPlan,
   data: Dataset,
-  moment: Moment,
+  context: CommandContext,
 ): Work<{ records: Records; drifts: { drift: NamedDrift; after: History }[] }> {
   const entriesOf = yield* groupedBy(data.entries, ({ fragranceId }) => fragranceId);
-  const records = yield* recordsOf(plan, data, entriesOf, moment);
+  const records = yield* recordsOf(plan, data, entriesOf, context);
   if (!records.wears.length) return { records, drifts: [] };
   const addedTo = yield* groupedBy(records.entries, ({ fragranceId }) => fragranceId);
   const layerTimes = yield* byLayer([...data.wears, ...records.wears], (_, { wornAt }) => wornAt);
@@ -147,7 +147,7 @@ function* withDrifts(
       const entries = entriesOf.get(fragrance.id) ?? [];
       const after = { entries: [...entries, ...added], layerTimes };
       const fallback = partUsedLevel(fragrance, entries);
-      const drift = findDrift({ entries, layerTimes }, after, { now: moment.now, fallback });
+      const drift = findDrift({ entries, layerTimes }, after, { now: context.now, fallback });
       return drift ? [{ drift: { ...drift, name: fragrance.name }, after }] : [];
     },
     LEDGER_BATCH,
@@ -156,10 +156,14 @@ function* withDrifts(
 }
 
 /** The measured levels that the imported wears would move, for the preview. */
-export function* driftsOf(plan: ImportPlan, data: Dataset, moment: Moment): Work<NamedDrift[]> {
+export function* driftsOf(
+  plan: ImportPlan,
+  data: Dataset,
+  context: CommandContext,
+): Work<NamedDrift[]> {
   if (!plan.wears.length || !data.fragrances.length) return [];
   let count = 0;
-  const trial = { ...moment, newId: (): string => String(count++) };
+  const trial = { ...context, newId: (): string => String(count++) };
   return (yield* withDrifts(plan, data, trial)).drifts.map(({ drift }) => drift);
 }
 
@@ -168,9 +172,9 @@ export function* changesOf(
   plan: ImportPlan,
   changedLevels: ReadonlySet<string>,
   data: Dataset,
-  moment: Moment,
+  context: CommandContext,
 ): Work<Changes> {
-  const { records, drifts } = yield* withDrifts(plan, data, moment);
+  const { records, drifts } = yield* withDrifts(plan, data, context);
   const answers = yield* mapped(
     drifts,
     ({ drift, after }) =>

@@ -1,4 +1,4 @@
-import type { Format, Status } from '@/domain/model';
+import type { ContainerFormat, Status } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { readFormat, statusReader, type StatusCell } from '../cells/kinds';
 import { groupOf } from '../table/groups';
@@ -10,9 +10,9 @@ import { isNo, isYes, statusesOfWord } from '../vocabulary/value-words';
 export interface ContainerKind {
   status: Status;
   /** What the row's own status and format cells say. */
-  format?: Format;
+  format?: ContainerFormat;
   /** What the heading above the row, or the sheet's name, says. */
-  groupFormat?: Format;
+  groupFormat?: ContainerFormat;
 }
 
 /** Reads status and format, which stand in a cell, as a tick under a heading, or above the row. */
@@ -35,8 +35,8 @@ export function kindReader(
     });
   }
 
-  function formatOf(row: RowReader): Format | undefined {
-    let format: Format | undefined;
+  function formatOf(row: RowReader): ContainerFormat | undefined {
+    let format: ContainerFormat | undefined;
     wordsOf(row, 'format').forEach((word, nth) => {
       if (!word) return;
       const { value, doubt } = read.format(word);

@@ -1,6 +1,6 @@
 import { instantAtOffset, localTime, type ZonedInstant } from '@/domain/time/days';
 import type { Dataset, Day } from '@/domain/model';
-import type { Moment } from '@/domain/time/command-context';
+import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
 import { matchKey } from '@/domain/text/text';
 import type { WearContent } from '@/domain/wears/wears';
@@ -29,7 +29,7 @@ export interface WearRow extends ZonedInstant, Omit<WearContent, 'layers'> {
 const NOON = '12:00';
 const NO_DETAILS = { id: null, occasion: null, rating: null, longevityHours: null, notes: '' };
 
-function instantOf(day: Day, clock: Clock | null, { zone, now }: Moment): ZonedInstant {
+function instantOf(day: Day, clock: Clock | null, { zone, now }: CommandContext): ZonedInstant {
   if (clock && clock.utcOffset !== null) {
     const wornAt = instantAtOffset({ day, time: clock.time }, clock.utcOffset);
     // Programs write UTC wherever the person was.
@@ -55,7 +55,7 @@ export function* readWearRows(
   sheet: SheetReader,
   data: Dataset,
   index: CollectionIndex,
-  moment: Moment,
+  context: CommandContext,
 ): Work<WearRow[]> {
   const scale = ratingScale(sheet.texts('rating'), sheet.heading('rating'), sheet.ask);
   if (scale !== 5) sheet.problems.push(fileNote(`Ratings out of ${scale} become stars out of 5.`));
@@ -82,8 +82,9 @@ export function* readWearRows(
     if (!date || date.partial) throw new RuleError(`${quoted(text)} is not a day.`);
     const clock = row.read('time', read.time) ?? date.clock;
     const instant =
-      exportedInstant(row.text('exactTime'), date.day, clock) ?? instantOf(date.day, clock, moment);
-    if (instant.wornAt > moment.now) throw new RuleError(`${quoted(text)} is in the future.`);
+      exportedInstant(row.text('exactTime'), date.day, clock) ??
+      instantOf(date.day, clock, context);
+    if (instant.wornAt > context.now) throw new RuleError(`${quoted(text)} is in the future.`);
     const { wornAt, utcOffset } = instant;
     const day = clock ? localTime(wornAt, utcOffset).day : date.day;
     return { wornAt, utcOffset, day, timed: clock !== null };

@@ -1,4 +1,4 @@
-import type { Concentration, Format, Status } from '../../model';
+import type { Concentration, ContainerFormat, Status } from '../../model';
 import { wordList, wordTable } from './word-table';
 
 export const concentrationsOfWord = wordTable<Concentration>({
@@ -18,7 +18,7 @@ export const concentrationsOfWord = wordTable<Concentration>({
 export const isOtherConcentration = wordList(`aftershave, rasierwasser, après rasage, dopobarba,
   body spray, body mist, hair mist, mist, eau fraîche, elixir, solid, solid perfume, absolu`);
 
-export const formatsOfWord = wordTable<Format>({
+export const formatsOfWord = wordTable<ContainerFormat>({
   bottle: `bottle, bottles, full bottle, full bottles, fb, full size, retail, tester, partial, mini,
     miniature, splash, flakon, flacon, flasche, miniatur, bouteille, frasco, botella, flacone,
     bottiglia`,

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { numberFields } from '@/domain/fields';
-import type { Format } from '@/domain/model';
+import type { ContainerFormat } from '@/domain/model';
 import { FORMAT_OPTIONS } from '@/components/fragrance/fragrance-options';
 import { FragranceRow } from '@/components/fragrance/fragrance-row';
 import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
@@ -25,7 +25,7 @@ import { PresetField } from '../preset-field';
 import { typedValue } from '../typed-value';
 
 type Destination =
-  | { type: 'new'; format: Format }
+  | { type: 'new'; format: ContainerFormat }
   | { type: 'existing'; container: FragranceSummary }
   | { type: 'givenAway' };
 

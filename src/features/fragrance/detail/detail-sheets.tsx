@@ -31,7 +31,7 @@ export function DetailSheets({ fragrance, others, shown, onShow, onDeleted }: Pr
   const items: MenuItem[] = [
     {
       label: 'Show its wears',
-      icon: 'diary',
+      icon: 'log',
       disabled: fragrance.wearCount === 0,
       onPress: () => router.dismissTo(`/wears?fragranceId=${fragrance.id}`),
     },

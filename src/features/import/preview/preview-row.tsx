@@ -156,7 +156,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: space.md,
-    minHeight: size.diaryRow,
+    minHeight: size.logRow,
     paddingVertical: 10,
     borderBottomWidth: 1,
     borderColor: colors.hairline,

@@ -4,7 +4,7 @@ import type { ImportDraft } from '@/domain/import/rows/draft';
 import type { ImportPlan } from '@/domain/import/plan/plan';
 import { planImport } from '@/domain/import/plan/plan-import';
 import { driftsOf, type NamedDrift } from '@/domain/import/plan/records';
-import { share, type OnProgress } from '@/lib/progress';
+import { progressBetween, type OnProgress } from '@/lib/progress';
 import { RuleError } from '@/domain/rule-error';
 import { paced } from '@/lib/work';
 import { newMeter, type Meter } from '@/components/jobs/job-progress';
@@ -40,10 +40,16 @@ async function previewOf(
   onProgress: OnProgress,
 ): Promise<Preview> {
   const [snapshot] = await Promise.all([readData(), nextPaint()]);
-  const moment = { now: now(), zone: deviceZone, newId };
-  const plan = await paced(planImport(draft, snapshot.data, moment), share(onProgress, 0.1, 0.8));
-  const drifts = await paced(driftsOf(plan, snapshot.data, moment), share(onProgress, 0.8, 0.95));
-  const items = await paced(previewItems(plan), share(onProgress, 0.95, 1));
+  const context = { now: now(), zone: deviceZone, newId };
+  const plan = await paced(
+    planImport(draft, snapshot.data, context),
+    progressBetween(onProgress, 0.1, 0.8),
+  );
+  const drifts = await paced(
+    driftsOf(plan, snapshot.data, context),
+    progressBetween(onProgress, 0.8, 0.95),
+  );
+  const items = await paced(previewItems(plan), progressBetween(onProgress, 0.95, 1));
   return { draft, snapshot, plan, drifts, items };
 }
 

@@ -24,7 +24,7 @@ const POINTS: { icon: IconName; title: string; text: string }[] = [
     text: 'An .xlsx or CSV file, Parfumo’s export, or a plain list. No template is needed.',
   },
   {
-    icon: 'diary',
+    icon: 'log',
     title: 'Wear history too',
     text: 'Import the collection first, so that each wear finds its bottle.',
   },

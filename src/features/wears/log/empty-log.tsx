@@ -15,7 +15,7 @@ export function EmptyLog({ cause, onShowAll, onToday }: Props): ReactElement {
     case 'none':
       return (
         <EmptyState
-          icon="diary"
+          icon="log"
           title="No wears logged"
           message="Log what you are wearing today, or choose a day that you missed."
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Gap } from '@/domain/wears/log-lines';
 import type { Day } from '@/domain/model';
-import type { DiaryEntry } from '@/store/wears/wear-log';
+import type { LogEntry } from '@/store/wears/wear-log';
 import { useFormat } from '@/store/react/settings-provider';
 import { Box } from '@/ui/host';
 import { Icon } from '@/ui/graphics/icon';
@@ -17,7 +17,7 @@ import { WearNames } from '@/components/wear/wear-names';
 import { dayNumber, longDay, monthName, totalSprays, wornTime } from '@/components/wear/wear-words';
 
 interface WearRowProps {
-  entry: DiaryEntry;
+  entry: LogEntry;
   today: Day;
   /** Its detail is open beside the list. */
   current: boolean;
@@ -29,7 +29,7 @@ interface Props extends WearRowProps {
 }
 
 /** A wear, under the month headings and empty days that lead to it. */
-export function DiaryItem({ onStartWear, ...row }: Props): ReactElement {
+export function LogItem({ onStartWear, ...row }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   return (
@@ -158,7 +158,7 @@ const useStyles = makeStyles((colors) => ({
   date: { width: scalable(56) },
   quietDate: { paddingVertical: space.sm },
   dayNumber: { lineHeight: scalable(24) },
-  wear: { flex: 1, minHeight: size.diaryRow },
+  wear: { flex: 1, minHeight: size.logRow },
   gap: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   facts: { flexGrow: 1, flexShrink: 1 },

@@ -33,7 +33,7 @@ export function WearLogScreen(): ReactElement {
           <WearDetail id={String(selected)} onDeleted={deselect} />
         ) : (
           <EmptyState
-            icon="diary"
+            icon="log"
             title="Choose a wear"
             message="Its layers, rating and notes appear here."
           />

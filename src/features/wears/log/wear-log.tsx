@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { idOf } from '@/domain/ids';
 import type { Day } from '@/domain/model';
 import { useToday } from '@/platform/use-clock';
-import { listDiary } from '@/store/wears/wear-log';
+import { listLog } from '@/store/wears/wear-log';
 import { usePagedQuery } from '@/store/react/use-paged-query';
 import { FloatingButton } from '@/ui/controls/floating-button';
 import { List, type ListRef } from '@/ui/list/list';
@@ -13,7 +13,7 @@ import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
 import { size } from '@/ui/theme/tokens';
 
 import { Calendar } from './calendar';
-import { DiaryItem } from './log-item';
+import { LogItem } from './log-item';
 import { EmptyLog } from './empty-log';
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
@@ -40,7 +40,7 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
   const searching = search.trim() !== '';
   const narrowed = searching || filterCount > 0;
   const top = searching ? null : jumpedTo;
-  const { rows, outdated, paging } = usePagedQuery(listDiary, {
+  const { rows, outdated, paging } = usePagedQuery(listLog, {
     filter: { ...filters, search },
     today,
     jumpedTo: top,
@@ -93,10 +93,10 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
         ref={list}
         items={rows}
         keyOf={idOf}
-        rowHeight={size.diaryRow}
+        rowHeight={size.logRow}
         paging={paging}
         renderItem={(entry) => (
-          <DiaryItem
+          <LogItem
             entry={entry}
             today={today}
             current={entry.id === selectedId}
