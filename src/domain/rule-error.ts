@@ -8,3 +8,5 @@ export class RuleError extends Error {
     this.field = field;
   }
 }
+
+export const FRAGRANCE_GONE = 'This fragrance has been deleted.';

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { FragranceDetail } from '@/features/fragrance/detail/fragrance-detail';
 import { useReadDetail } from '@/components/fragrance/use-read-detail';
 import { deselect, select } from '@/components/navigation/split-selection';
 import { getCollectionView } from '@/store/fragrances/collection-view';
@@ -18,7 +17,12 @@ function openFullScreen(id: string): void {
   router.navigate(`/fragrances/${id}`);
 }
 
-export function CollectionScreen(): ReactElement {
+interface Props {
+  /** The pane beside the list, on a wide screen. */
+  detail: (id: string) => ReactElement;
+}
+
+export function CollectionScreen({ detail }: Props): ReactElement {
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   const wide = useWide();
   const collection = useLiveQuery(getCollectionView);
@@ -38,7 +42,7 @@ export function CollectionScreen(): ReactElement {
       list={<Collection savedSort={collection.sort} currentId={selected} onOpen={open} />}
       detail={
         selected ? (
-          <FragranceDetail id={selected} pane onOpen={select} onDeleted={deselect} />
+          detail(selected)
         ) : (
           <EmptyState
             icon="bottle"

@@ -12,7 +12,7 @@ import {
 } from '@/domain/fragrances';
 import type { Amount, Fragrance, LedgerEntry, SprayRate, Status } from '@/domain/model';
 import { nextStamp, type CommandContext } from '@/domain/time/command-context';
-import { RuleError } from '@/domain/rule-error';
+import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
 import { matchKey } from '@/domain/text/text';
 
 import { applyChanges } from '../db/apply-changes';
@@ -23,8 +23,6 @@ import { getLedgerHead } from '../ledger/history';
 import { fragranceRecord } from '../db/records';
 import { fragrances, wearLayers } from '../db/schema';
 import type { Store } from '../db/store';
-
-export const FRAGRANCE_GONE = 'This fragrance has been deleted.';
 
 export async function readFragrances(db: Db, ids: string[]): Promise<Fragrance[]> {
   return db.select(fragranceRecord).from(fragrances).where(isAmong(fragrances.id, ids));

@@ -4,13 +4,13 @@ import { checked, fields } from '@/domain/fields';
 import { newFragrance } from '@/domain/fragrances';
 import type { Amount, ContainerFormat, Fragrance } from '@/domain/model';
 import type { CommandContext } from '@/domain/time/command-context';
-import { RuleError } from '@/domain/rule-error';
+import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
 
 import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
 import { findEntry, getLedgerHead } from '../ledger/history';
 import type { Store } from '../db/store';
-import { FRAGRANCE_GONE, readFragrances } from './commands';
+import { readFragrances } from './commands';
 
 export interface DecantDraft {
   sourceId: string;

@@ -1,7 +1,7 @@
 import { correction, handReversal, measuredLevel } from '@/domain/ledger/corrections';
 import { checked, fields } from '@/domain/fields';
 import type { Amount, Instant, LedgerEntry } from '@/domain/model';
-import { RuleError } from '@/domain/rule-error';
+import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
 
 import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
@@ -9,7 +9,6 @@ import { getReversalHistory } from './chain';
 import { findEntry, getLedgerHead } from './history';
 import { getOtherSide } from './lines';
 import type { Store } from '../db/store';
-import { FRAGRANCE_GONE } from '../fragrances/commands';
 
 export type CorrectionDraft = { fragranceId: string; reason: string } & (
   { change: Amount } | { setBalance: Amount }

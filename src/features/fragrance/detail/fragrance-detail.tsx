@@ -2,6 +2,7 @@ import { useRoute } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 
+import { deselect, select } from '@/components/navigation/split-selection';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { getContainers } from '@/store/fragrances/containers';
 import { listLedger } from '@/store/ledger/lines';
@@ -54,4 +55,8 @@ export function FragranceDetail({ id, pane, ...events }: Props): ReactElement {
       paging={paging}
     />
   );
+}
+
+export function FragrancePane({ id }: { id: string }): ReactElement {
+  return <FragranceDetail id={id} pane onOpen={select} onDeleted={deselect} />;
 }
