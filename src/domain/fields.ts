@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { isDay } from './time/days';
 import { CONCENTRATIONS, FORMATS, STATUSES } from './model';
-import { parseNumber, type NumberProblem, type NumberRule } from './text/numbers';
 import { RuleError } from './rule-error';
+import { parseNumber, type NumberProblem, type NumberRule } from './text/numbers';
 import { cleanText, codePointLength, matchKey } from './text/text';
+import { isDay } from './time/days';
 
 export const MAX_LAYERS = 3;
 const MAX_NAME_LENGTH = 80;

@@ -1,7 +1,7 @@
 import { ML_PER_FL_OZ, NOMINAL_SIZES } from './amounts';
-import { dayAsUtc, daysBetween } from './time/days';
 import type { Amount, Day, SprayRate } from './model';
 import type { VolumeUnit } from './settings';
+import { dayAsUtc, daysBetween } from './time/days';
 
 export interface Region {
   locale: string;

@@ -1,8 +1,8 @@
 import { checked, fields } from './fields';
 import { occasionId } from './ids';
 import type { Changes, Instant, Occasion, Tombstone } from './model';
-import { nextStamp } from './time/command-context';
 import { RuleError } from './rule-error';
+import { nextStamp } from './time/command-context';
 
 export interface OccasionList {
   /** In their order. */

@@ -2,8 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { Bytes } from '@/lib/bytes';
 import { RuleError } from '@/domain/rule-error';
+import type { Bytes } from '@/lib/bytes';
 
 import type { FileLabel, OutgoingFile, PickedFile, SaveFile, SizeLimit } from './file-types';
 import { sha256 } from './hash';

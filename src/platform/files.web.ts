@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { Bytes } from '@/lib/bytes';
 import { RuleError } from '@/domain/rule-error';
+import type { Bytes } from '@/lib/bytes';
 
 import type { FileLabel, OutgoingFile, PickedFile, SaveFile, SizeLimit } from './file-types';
 import { sha256 } from './hash';

@@ -1,6 +1,6 @@
-import { DAY, MINUTE } from '@/domain/time/days';
 import type { Instant } from '@/domain/model';
 import type { Zone } from '@/domain/time/command-context';
+import { DAY, MINUTE } from '@/domain/time/days';
 
 /** Building a formatter is slow, and an import asks for thousands of offsets. */
 const RECHECK_MS = 1000;

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { localTimeIn, MINUTE, type LocalTime } from '@/domain/time/days';
 import type { Day } from '@/domain/model';
+import { localTimeIn, MINUTE, type LocalTime } from '@/domain/time/days';
 
 import { deviceZone, now } from './clock';
 

@@ -1,5 +1,6 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance as SystemAppearance } from 'react-native';
+
 import type { Appearance } from '@/domain/settings';
 
 /** Makes pickers, share sheets and the ground behind a rotation follow the app's appearance. */

@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { ProblemScreen } from './problem-screen';
 
 /** The error itself stays unsaid: a database's message can hold the person's text. */

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { Button } from '@/ui/controls/button';
 import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';

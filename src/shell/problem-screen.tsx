@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+
 import { Button } from '@/ui/controls/button';
-import { EmptyState } from '@/ui/screen/empty-state';
 import type { IconName } from '@/ui/graphics/icon';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
+
 import { Themed } from './themed';
 
 export interface Problem {

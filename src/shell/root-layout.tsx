@@ -8,12 +8,14 @@ import {
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { sweepCachedFiles } from '@/platform/files';
 import { SettingsProvider, useSettings } from '@/store/react/settings-provider';
 import { StoreProvider } from '@/store/react/store-provider';
+import { ToastHost } from '@/ui/controls/toast';
 import { TapArea, useTapShield } from '@/ui/sheet/tap-shield';
 import { useColors, useScheme } from '@/ui/theme/theme';
-import { ToastHost } from '@/ui/controls/toast';
+
 import { PageTitle } from './page-title';
 import { PromptNavigation } from './prompt-navigation';
 import { stacking } from './stacking';

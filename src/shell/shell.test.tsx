@@ -1,15 +1,14 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
 
+import { DATABASE_NAME } from '@/store/db/store';
 import { prepareApp } from '@test/device';
 import { failStatement, recordStatements } from '@test/fakes/sqlite';
 import { databaseFile } from '@test/node-sqlite';
 import { renderApp } from '@test/render-app';
 import { press } from '@test/steps';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
-
-import { DATABASE_NAME } from '@/store/db/store';
 
 test('a link to nowhere offers the way home', async () => {
   await renderApp('/no/such/page');

@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, type CSSProperties, type ReactElement, type ReactNode } from 'react';
+
 import type { Stacking } from './stacking';
 
 const IN_FRONT: CSSProperties = {

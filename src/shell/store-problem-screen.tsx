@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+
 import type { StoreProblem } from '@/store/react/store-provider';
+
 import { ProblemScreen, type Problem } from './problem-screen';
 
 const PROBLEMS: Record<StoreProblem, Problem> = {

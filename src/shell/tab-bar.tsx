@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { Box } from '@/ui/host';
+import { View } from 'react-native';
+
+import { Touchable } from '@/ui/controls/touchable';
 import { Icon, type IconName } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 
 interface TabName {
   name: string;
@@ -43,7 +44,7 @@ export function TabBar({
     if (index !== state.index) navigateToTab(key);
   }, []);
   return (
-    <Box role="tablist" style={[rail ? styles.rail : styles.bar, clearance]}>
+    <View role="tablist" style={[rail ? styles.rail : styles.bar, clearance]}>
       {state.routes.map(({ name }, index) => {
         const tab = TABS.find((candidate) => candidate.name === name);
         if (!tab) return null;
@@ -51,7 +52,7 @@ export function TabBar({
           <Tab key={name} {...tab} current={index === state.index} rail={rail} onPress={press} />
         );
       })}
-    </Box>
+    </View>
   );
 }
 
@@ -81,9 +82,9 @@ const Tab = memo(function Tab({
       onPress={() => onPress(name)}
       style={[styles.tab, rail ? styles.railTab : styles.barTab]}
     >
-      <Box style={[styles.pill, current && styles.current]}>
+      <View style={[styles.pill, current && styles.current]}>
         <Icon name={icon} size={22} tone={tone} />
-      </Box>
+      </View>
       <Text
         preset="caption"
         tone={tone}

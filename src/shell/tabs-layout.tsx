@@ -3,9 +3,11 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { QueriesAwake } from '@/store/react/use-live-query';
 import { CoveredEdges } from '@/ui/theme/insets';
 import { useWide } from '@/ui/theme/use-wide';
+
 import { RAIL_WIDTH, TabBar, TABS } from './tab-bar';
 
 const BESIDE_RAIL = { left: 0 };

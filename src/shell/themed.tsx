@@ -4,6 +4,7 @@ import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+
 import type { Appearance } from '@/domain/settings';
 import { paintWindow } from '@/platform/window-theme';
 import { ThemeProvider, useColors, useScheme } from '@/ui/theme/theme';

@@ -10,11 +10,11 @@ import type { FragranceSummary } from '@/store/ledger/summary';
 import { caughtUp } from '@/store/react/query-cache';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
-import { FormField } from '@/ui/fields/form-field';
 import { Segmented } from '@/ui/controls/segmented';
+import { toast } from '@/ui/controls/toast';
+import { FormField } from '@/ui/fields/form-field';
 import type { SheetProps } from '@/ui/sheet/sheet-panel';
 import { Text } from '@/ui/text/text';
-import { toast } from '@/ui/controls/toast';
 
 import { BalanceChange } from './balance-change';
 import {

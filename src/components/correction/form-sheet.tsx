@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
 import { Notice } from '@/ui/controls/notice';
 import { Sheet } from '@/ui/sheet/sheet';
 import type { SheetProps } from '@/ui/sheet/sheet-panel';
@@ -27,10 +26,12 @@ export function FormSheet({ preview, onSave, failure, ...sheet }: Props): ReactE
       footer={
         <>
           {failure ? <Notice tone="error" message={failure} /> : null}
-          <Box style={beside ? styles.beside : styles.stacked}>
-            {preview ? <Box style={[styles.preview, beside && styles.fill]}>{preview}</Box> : null}
+          <View style={beside ? styles.beside : styles.stacked}>
+            {preview ? (
+              <View style={[styles.preview, beside && styles.fill]}>{preview}</View>
+            ) : null}
             <Button label="Save" onPress={onSave} style={beside && styles.save} />
-          </Box>
+          </View>
         </>
       }
     />

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CONCENTRATION_LABELS, FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
 import type { Fragrance } from '@/domain/model';
 import { Badge } from '@/ui/text/badge';
-import { Box } from '@/ui/host';
 import { Text } from '@/ui/text/text';
 
 interface Props {
@@ -15,11 +14,11 @@ interface Props {
 export function FragranceMeta({ fragrance, onSelected }: Props): ReactElement {
   const { concentration, format, status } = fragrance;
   return (
-    <Box style={styles.line}>
+    <View style={styles.line}>
       {concentration && <Text preset="meta">{CONCENTRATION_LABELS[concentration]}</Text>}
       <Badge label={FORMAT_LABELS[format]} onSelected={onSelected} />
       <Text preset="meta">{STATUS_LABELS[status]}</Text>
-    </Box>
+    </View>
   );
 }
 

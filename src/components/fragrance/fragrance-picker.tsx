@@ -1,22 +1,22 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { idOf } from '@/domain/ids';
-import { FragranceRow } from './fragrance-row';
-import { requestFragrance } from './fragrance-request';
 import { useToday } from '@/platform/use-clock';
 import { listCollection, listSummaries } from '@/store/fragrances/collection';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';
 import { usePagedQuery } from '@/store/react/use-paged-query';
 import { Button } from '@/ui/controls/button';
-import { EmptyState } from '@/ui/screen/empty-state';
-import { Box } from '@/ui/host';
-import { List } from '@/ui/list/list';
 import { SearchBar } from '@/ui/fields/search-bar';
+import { List } from '@/ui/list/list';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Sheet } from '@/ui/sheet/sheet';
 import { size, space } from '@/ui/theme/tokens';
+
+import { requestFragrance } from './fragrance-request';
+import { FragranceRow } from './fragrance-row';
 
 interface Props {
   open: boolean;
@@ -111,7 +111,7 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
   const reason = rows?.length ? 'allChosen' : search ? 'noMatch' : 'none';
   return (
     <>
-      <Box style={styles.search}>
+      <View style={styles.search}>
         <SearchBar
           autoFocus
           placeholder="House or name"
@@ -119,7 +119,7 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
           onChangeText={setSearch}
           onSubmitEditing={pickFirstMatch}
         />
-      </Box>
+      </View>
       <List
         items={rows?.filter(canChoose)}
         keyOf={idOf}

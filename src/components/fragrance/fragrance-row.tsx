@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Day } from '@/domain/model';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
+import { CheckMark } from '@/ui/controls/toggle-row';
+import { Touchable, type TouchableProps } from '@/ui/controls/touchable';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
-import { CheckMark } from '@/ui/controls/toggle-row';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable, type TouchableProps } from '@/ui/controls/touchable';
 import { scalable } from '@/ui/theme/typography';
 
 import { FragranceBalance } from './fragrance-balance';
@@ -63,29 +63,29 @@ export function FragranceRow({
       ]}
     >
       {choosing ? (
-        <Box style={styles.check}>
+        <View style={styles.check}>
           <CheckMark checked={checked} />
-        </Box>
+        </View>
       ) : (
         <FragranceVessel fragrance={fragrance} />
       )}
-      <Box style={[styles.body, divider && !marked && styles.divider]}>
-        <Box style={styles.words}>
+      <View style={[styles.body, divider && !marked && styles.divider]}>
+        <View style={styles.words}>
           <Text preset="meta">{fragrance.house}</Text>
           <Text preset="name" tone={isGone(fragrance) ? 'secondary' : 'ink'}>
             {fragrance.name}
           </Text>
           <FragranceMeta fragrance={fragrance} onSelected={marked} />
-        </Box>
+        </View>
         {trailing ?? (
-          <Box style={styles.figures}>
+          <View style={styles.figures}>
             <FragranceBalance fragrance={fragrance} />
             <Text preset="meta" align="right">
               {lastWornText(fragrance.lastWornDay, format, today)}
             </Text>
-          </Box>
+          </View>
         )}
-      </Box>
+      </View>
     </Touchable>
   );
 }

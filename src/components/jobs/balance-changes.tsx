@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { fillFraction } from '@/domain/amounts';
-import { FORMAT_LABELS, fullName } from '@/domain/labels';
 import type { BalanceChange } from '@/domain/backup/merge/balances';
+import { FORMAT_LABELS, fullName } from '@/domain/labels';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
-import { Icon } from '@/ui/graphics/icon';
-import { Column, Row } from '@/ui/layout/layout';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { Icon } from '@/ui/graphics/icon';
+import { Vessel } from '@/ui/graphics/vessel';
+import { Column, Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
-import { Vessel } from '@/ui/graphics/vessel';
 
 import { ShortList } from './short-list';
 
@@ -40,7 +40,7 @@ export function BalanceChanges({ changes, aside }: Props): ReactElement {
         <Text preset="name" style={styles.name}>
           {fragrance.name}
         </Text>
-        <Box style={styles.figures}>
+        <View style={styles.figures}>
           <Text preset="callout" tone="secondary" tabular>
             {format.figure(before)}
           </Text>
@@ -48,7 +48,7 @@ export function BalanceChanges({ changes, aside }: Props): ReactElement {
           <Text preset="amount" strong>
             {format.volume(after.balance)}
           </Text>
-        </Box>
+        </View>
       </Row>
     );
   }

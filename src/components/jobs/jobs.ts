@@ -1,7 +1,5 @@
 import { readBackup, writeBackup, type Backup } from '@/domain/backup/backup-file';
 import type { BackupMark } from '@/domain/backup/backup-log';
-import type { Bytes } from '@/lib/bytes';
-import { zonedInstantText } from '@/domain/time/days';
 import { balancesBetween, type BalanceChange } from '@/domain/backup/merge/balances';
 import {
   differencesBetween,
@@ -16,16 +14,18 @@ import {
   type MergeChoices,
   type MergePlan,
 } from '@/domain/backup/merge/plan';
-import { progressBetween, type OnProgress } from '@/lib/progress';
 import { RuleError } from '@/domain/rule-error';
+import { zonedInstantText } from '@/domain/time/days';
+import type { Bytes } from '@/lib/bytes';
+import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced, type Work } from '@/lib/work';
 import { deviceZone as zone, now } from '@/platform/clock';
 import type { FileLabel } from '@/platform/file-types';
 import { sha256 } from '@/platform/hash';
 import { newId } from '@/platform/ids';
-import { readUndoCopy, type OpenedCopy } from '@/store/backup/undo-copies';
-import { getBackupLog } from '@/store/backup/queries';
 import { readSnapshot, type Snapshot } from '@/store/backup/dataset';
+import { getBackupLog } from '@/store/backup/queries';
+import { readUndoCopy, type OpenedCopy } from '@/store/backup/undo-copies';
 import type { Store } from '@/store/db/store';
 
 /** Puts `message` in place of any error that was not written for the person. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { localTimeIn } from '@/domain/time/days';
 import type { Drift } from '@/domain/ledger/measurement';
+import { localTimeIn } from '@/domain/time/days';
 import { deviceZone } from '@/platform/clock';
 import { useFormat } from '@/store/react/settings-provider';
-import { Column } from '@/ui/layout/layout';
 import { SectionHeading } from '@/ui/controls/section-heading';
-import { Text } from '@/ui/text/text';
 import { SwitchRow } from '@/ui/controls/toggle-row';
+import { Column } from '@/ui/layout/layout';
+import { Text } from '@/ui/text/text';
 
 import { ShortList } from './short-list';
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RecordName } from '@/domain/backup/merge/differences';
-import { WearNames } from '../wear/wear-names';
 import { useFormat } from '@/store/react/settings-provider';
 import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 
+import { WearNames } from '../wear/wear-names';
 import { ShortList } from './short-list';
 
 interface Props {

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
@@ -20,7 +19,7 @@ export function ShortList<Item>({ items, renderItem }: Props<Item>): ReactElemen
   const [limit, setLimit] = useState(FIRST_ROWS);
   const hidden = items.length - limit;
   return (
-    <Box>
+    <View>
       {items.slice(0, limit).map(renderItem)}
       {hidden > 0 && (
         <Button
@@ -35,7 +34,7 @@ export function ShortList<Item>({ items, renderItem }: Props<Item>): ReactElemen
           style={styles.more}
         />
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -3,17 +3,17 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { bringBackCopy } from '@/store/backup/restore';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Column, Row } from '@/ui/layout/layout';
 import { Notice } from '@/ui/controls/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { Column, Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 
-import { JobProgress } from './job-progress';
-import { useLongJob } from './use-long-job';
 import { BalanceChanges } from './balance-changes';
+import { JobProgress } from './job-progress';
 import { previewUndo, type UndoPreview } from './jobs';
 import { RecordList } from './record-list';
+import { useLongJob } from './use-long-job';
 import { CHANGE_KINDS, changeText } from './words';
 
 const WORDS = {

@@ -1,7 +1,7 @@
-import { localTimeIn } from '@/domain/time/days';
-import type { Formatter } from '@/domain/formatter';
 import type { Difference, Differences, Entity } from '@/domain/backup/merge/differences';
+import type { Formatter } from '@/domain/formatter';
 import type { Instant } from '@/domain/model';
+import { localTimeIn } from '@/domain/time/days';
 import { deviceZone } from '@/platform/clock';
 
 type Counts = Partial<Record<Entity, number>>;

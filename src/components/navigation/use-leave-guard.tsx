@@ -1,5 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+
 import { DiscardSheet } from '@/ui/dialogs/discard-sheet';
 
 interface LeaveGuard {

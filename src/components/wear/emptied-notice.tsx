@@ -2,14 +2,15 @@ import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Amount } from '@/domain/model';
-import { isGone } from '../fragrance/fragrance-words';
-import { CorrectionSheet } from '../correction/correction-sheet';
 import { changeStatus } from '@/store/fragrances/commands';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';
 import { FieldError } from '@/ui/controls/labelled';
 import { Notice } from '@/ui/controls/notice';
 import { toast } from '@/ui/controls/toast';
+
+import { CorrectionSheet } from '../correction/correction-sheet';
+import { isGone } from '../fragrance/fragrance-words';
 
 export interface Finishing {
   chosen: boolean;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { localTimeIn } from '@/domain/time/days';
 import type { LevelChoice } from '@/domain/ledger/measurement';
+import { localTimeIn } from '@/domain/time/days';
 import { deviceZone } from '@/platform/clock';
 import { useToday } from '@/platform/use-clock';
-import type { LevelQuestion } from '@/store/wears/wear-change';
 import { useFormat } from '@/store/react/settings-provider';
+import type { LevelQuestion } from '@/store/wears/wear-change';
 import { Button } from '@/ui/controls/button';
 import { Column } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';

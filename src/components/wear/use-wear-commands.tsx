@@ -3,10 +3,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { LevelChoice } from '@/domain/ledger/measurement';
 import type { Wear } from '@/domain/model';
 import type { WearDraft } from '@/domain/wears/wears';
+import { useCommands, type Attempt, type Failure } from '@/store/react/use-commands';
+import { deleteWear, editWear, logWear } from '@/store/wears/commands';
 import { putWearBack, undoWear, type UndoneWear } from '@/store/wears/put-back-wear';
 import type { LevelChoices, LevelQuestion, WearOutcome } from '@/store/wears/wear-change';
-import { deleteWear, editWear, logWear } from '@/store/wears/commands';
-import { useCommands, type Attempt, type Failure } from '@/store/react/use-commands';
 
 import { LevelSheet } from './level-sheet';
 

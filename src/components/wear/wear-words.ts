@@ -1,6 +1,6 @@
-import { localTime, type ZonedInstant } from '@/domain/time/days';
 import type { Formatter } from '@/domain/formatter';
 import type { Day } from '@/domain/model';
+import { localTime, type ZonedInstant } from '@/domain/time/days';
 import { deviceZone } from '@/platform/clock';
 
 export function wornTime({ wornAt, utcOffset }: ZonedInstant, format: Formatter): string {

@@ -1,16 +1,17 @@
 import { joinBytes, type Bytes } from '@/lib/bytes';
-import { cancelOrphans } from './merge/merge';
-import type { Dataset, Instant } from '../model';
-import type { Zone } from '../time/command-context';
 import { progressBetween, unwatched, type OnProgress } from '@/lib/progress';
-import { RuleError } from '../rule-error';
 import { paced, type Work } from '@/lib/work';
+
+import type { Dataset, Instant } from '../model';
+import { RuleError } from '../rule-error';
+import type { Zone } from '../time/command-context';
 import { decodeData, recordDecoder } from './decode';
 import { encodeData } from './encode';
 import { seal, unseal } from './envelope';
 import { BACKUP_VERSION, InconsistentData, MAX_BACKUP_BYTES, type Sha256 } from './format';
 import { parseInstant } from './instants';
 import { checkIntegrity, checkLedger } from './integrity';
+import { cancelOrphans } from './merge/merge';
 import { normaliseEntries } from './normalise';
 import { migrateVersion1 } from './version-1';
 

@@ -1,9 +1,10 @@
+import { each, keyedBy, type Work } from '@/lib/work';
+
 import { MAX_LAYERS } from '../fields';
 import { idOf } from '../ids';
 import type { Dataset, Wear } from '../model';
-import type { Zone } from '../time/command-context';
 import { SETTING_KEYS } from '../settings';
-import { each, keyedBy, type Work } from '@/lib/work';
+import type { Zone } from '../time/command-context';
 import type { Envelope } from './envelope';
 import { FieldFault } from './field-readers';
 import { InconsistentData } from './format';

@@ -1,7 +1,8 @@
 import { joinBytes, utf8, type Bytes } from '@/lib/bytes';
-import { instantText, zonedInstantText } from '../time/days';
-import type { Dataset, Fragrance, LedgerEntry, Wear } from '../model';
 import { eachBatch, type Work } from '@/lib/work';
+
+import type { Dataset, Fragrance, LedgerEntry, Wear } from '../model';
+import { instantText, zonedInstantText } from '../time/days';
 import type { Section } from './records';
 
 // Every key here is in alphabetical order, which makes JSON.stringify write the RFC 8785 form.

@@ -1,10 +1,11 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { utf8, type Bytes } from '@/lib/bytes';
-import { instantText } from '../time/days';
-import type { Instant } from '../model';
 import type { OnProgress } from '@/lib/progress';
+
+import type { Instant } from '../model';
 import { RuleError } from '../rule-error';
+import { instantText } from '../time/days';
 import { canonicalJson } from './canonical-json';
 import { BACKUP_FORMAT, BACKUP_VERSION, REFUSALS, type Sha256 } from './format';
 import { parseObject, type JsonObject } from './parse-object';

@@ -1,4 +1,5 @@
 import type { Bytes } from '@/lib/bytes';
+
 import { RuleError } from '../rule-error';
 
 export const BACKUP_FORMAT = 'fragrance-ledger-backup';

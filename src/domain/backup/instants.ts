@@ -1,6 +1,6 @@
-import { isDay, MINUTE } from '../time/days';
 import type { Instant } from '../model';
 import type { Zone } from '../time/command-context';
+import { isDay, MINUTE } from '../time/days';
 
 const ISO_8601 =
   /^(\d{4}-\d\d-(\d\d))[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:(Z)|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/i;

@@ -1,9 +1,10 @@
-import { localTime } from '../time/days';
+import { each, filtered, flatMapped, keyedBy, type Work } from '@/lib/work';
+
 import { MAX_LAYERS } from '../fields';
 import { idOf } from '../ids';
 import { fullName } from '../labels';
 import type { Dataset, Fragrance, LedgerEntry, Wear, WearLayer } from '../model';
-import { each, filtered, flatMapped, keyedBy, type Work } from '@/lib/work';
+import { localTime } from '../time/days';
 import { InconsistentData } from './format';
 
 function fragranceFault(fragrance: Fragrance, fault: string): InconsistentData {

@@ -1,8 +1,15 @@
-import { byLayer } from '../wears/by-layer';
-import { reversalOf } from '../ledger/ledger';
-import { CORRECTION_CAUSES, REVERSAL_CAUSES } from '../model';
-import type { Dataset, EntryCause, LedgerEntry, WearLayer } from '../model';
 import { each, type Work } from '@/lib/work';
+
+import { reversalOf } from '../ledger/ledger';
+import {
+  CORRECTION_CAUSES,
+  REVERSAL_CAUSES,
+  type Dataset,
+  type EntryCause,
+  type LedgerEntry,
+  type WearLayer,
+} from '../model';
+import { byLayer } from '../wears/by-layer';
 import { ownLayerId } from './version-1';
 
 type Layers = ReadonlyMap<string | null, WearLayer>;

@@ -1,9 +1,8 @@
+import { deleteWear, editWear } from '@/store/wears/commands';
 import { atOnce } from '@test/at-once';
 import { mergeInto, read, sealed } from '@test/backups';
 import { openDevice } from '@test/device';
 import { balances, expectConsistent } from '@test/invariants';
-
-import { deleteWear, editWear } from '@/store/wears/commands';
 
 import { occasionId, reversalId } from '../ids';
 import { differencesBetween } from './merge/differences';

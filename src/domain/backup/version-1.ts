@@ -1,11 +1,12 @@
 import { v5 } from 'uuid';
 
+import { each, type Work } from '@/lib/work';
+
 import { deduction } from '../amounts';
-import { byLayer } from '../wears/by-layer';
 import { ID_NAMESPACE } from '../ids';
 import { chainsOf, type Chain } from '../ledger/ledger';
 import type { Dataset, LedgerEntry, WearLayer } from '../model';
-import { each, type Work } from '@/lib/work';
+import { byLayer } from '../wears/by-layer';
 
 /** For a deduction that needs a layer id of its own. Every device derives the same one. */
 export function ownLayerId({ id }: LedgerEntry): string {

@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
 
 import { joinBytes, utf8, type Bytes } from '@/lib/bytes';
-import { instantText, zonedInstantText } from '../time/days';
+import { eachBatch, type Work } from '@/lib/work';
+
 import { CONCENTRATION_LABELS, FORMAT_LABELS, fullName, STATUS_LABELS } from '../labels';
 import type { Amount } from '../model';
-import { eachBatch, type Work } from '@/lib/work';
+import { instantText, zonedInstantText } from '../time/days';
 import { FRAGRANCE_COLUMNS, TAG_SEPARATOR, WEAR_COLUMNS } from './columns';
 import { guardFormula } from './formula-guard';
 import type { ExportedFragrance, ExportedLayer, ExportedWear } from './records';

@@ -1,9 +1,10 @@
+import { mapped, type Work } from '@/lib/work';
+
 import type { Formatter } from '../formatter';
 import { TOP_COUNT, type Overview, type Rotation, type Scent } from '../insights/figures';
 import { containerWords, periodName, ratingText } from '../insights/words';
 import { FORMAT_LABELS, fullName, STATUS_LABELS } from '../labels';
 import { FORMATS, STATUSES } from '../model';
-import { mapped, type Work } from '@/lib/work';
 import type { ExportedFragrance } from './records';
 
 export interface SummaryFacts {

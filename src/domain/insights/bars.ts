@@ -1,5 +1,5 @@
-import { addDays, startOfMonth, yearOf } from '../time/days';
 import type { Day } from '../model';
+import { addDays, startOfMonth, yearOf } from '../time/days';
 import { newYearsDay, type Period, type Scope } from './period';
 
 export type BarUnit = 'day' | 'month';

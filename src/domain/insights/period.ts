@@ -1,5 +1,5 @@
-import { addDays, yearOf } from '../time/days';
 import type { Day } from '../model';
+import { addDays, yearOf } from '../time/days';
 
 export const DAY_COUNTS = [7, 30, 90] as const;
 

@@ -1,5 +1,8 @@
 import { negate } from '../amounts';
 import { FORMAT_LABELS } from '../labels';
+import type { Amount, Fragrance, Instant, LedgerEntry } from '../model';
+import { RuleError } from '../rule-error';
+import { nextStamp, type CommandContext } from '../time/command-context';
 import {
   balanceOf,
   chainsOf,
@@ -11,9 +14,6 @@ import {
   type History,
 } from './ledger';
 import { answerDrift, findDrift, measurementOf } from './measurement';
-import type { Amount, Fragrance, Instant, LedgerEntry } from '../model';
-import { nextStamp, type CommandContext } from '../time/command-context';
-import { RuleError } from '../rule-error';
 
 /** What a new correction needs to know of a fragrance's ledger. */
 export interface LedgerHead {

@@ -1,5 +1,5 @@
-import type { ReversalFacts } from './ledger';
 import type { Amount, LedgerEntry } from '../model';
+import type { ReversalFacts } from './ledger';
 
 export interface LedgerRow extends LedgerEntry, ReversalFacts {
   /** One of a pair that an edit of its wear cancelled. */

@@ -1,6 +1,6 @@
 import { levelAnswerId } from '../ids';
-import { balanceOf, chainsOf, newEntry, type Chain, type History } from './ledger';
 import type { Amount, Instant, LedgerEntry } from '../model';
+import { balanceOf, chainsOf, newEntry, type Chain, type History } from './ledger';
 
 export type Measurement = LedgerEntry & { level: Amount; measuredAt: Instant };
 

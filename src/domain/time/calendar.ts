@@ -1,5 +1,5 @@
-import { addDays, dayAsUtc, daysBetween, startOfMonth } from './days';
 import type { Day } from '../model';
+import { addDays, dayAsUtc, daysBetween, startOfMonth } from './days';
 
 export type CalendarSpan = 'week' | 'month';
 

@@ -1,5 +1,6 @@
-import type { Wear, WearLayer } from '../model';
 import { each, type Work } from '@/lib/work';
+
+import type { Wear, WearLayer } from '../model';
 
 /** Something of each layer of these wears, by the layer's id. */
 export function* byLayer<Value>(

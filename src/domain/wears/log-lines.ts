@@ -1,6 +1,6 @@
+import type { Day } from '../model';
 import { sameMonth } from '../time/calendar';
 import { addDays, daysBetween } from '../time/days';
-import type { Day } from '../model';
 
 /** So many empty days get a line each. A longer run shares one. */
 const MAX_EMPTY_LINES = 3;

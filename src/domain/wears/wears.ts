@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { deduction } from '../amounts';
-import { resolveWornAt, type LocalTime, type ZonedInstant } from '../time/days';
 import { fields } from '../fields';
 import { chainsOf, newEntry, reversalOf, type Chain } from '../ledger/ledger';
 import type { Instant, LedgerEntry, SprayRate, Wear, WearLayer } from '../model';
-import { nextStamp, type CommandContext } from '../time/command-context';
 import { RuleError } from '../rule-error';
+import { nextStamp, type CommandContext } from '../time/command-context';
+import { resolveWornAt, type LocalTime, type ZonedInstant } from '../time/days';
 
 export const wearContent = z.object({
   layers: fields.layers,

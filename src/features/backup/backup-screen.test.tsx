@@ -1,16 +1,15 @@
-import { press } from '@test/steps';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { localTime } from '@/domain/time/days';
+import { addCorrection } from '@/store/ledger/commands';
+import { deleteWear } from '@/store/wears/commands';
 import { read, write } from '@test/backups';
 import { HOUR, openDevice, prepareApp } from '@test/device';
 import { deviceFiles, filesIn, PICKED_FOLDER, willPick } from '@test/fakes/files';
 import { failStatement } from '@test/fakes/sqlite';
 import { balances } from '@test/invariants';
 import { renderApp } from '@test/render-app';
-
-import { localTime } from '@/domain/time/days';
-import { addCorrection } from '@/store/ledger/commands';
-import { deleteWear } from '@/store/wears/commands';
+import { press } from '@test/steps';
 
 // A press waits for its handler, which would wait for a frame that fake timers never bring.
 jest.mock('@/platform/next-paint', () => ({ nextPaint: async () => {} }));

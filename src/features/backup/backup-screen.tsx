@@ -2,32 +2,32 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 
-import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
-import { useGoBack } from '@/components/navigation/use-go-back';
-import type { PickedFile } from '@/platform/file-types';
-import { pickFile } from '@/platform/files';
-import type { RestoreOutcome } from '@/store/backup/restore';
-import { useFormat } from '@/store/react/settings-provider';
-import { Button } from '@/ui/controls/button';
-import { Column } from '@/ui/layout/layout';
-import { Notice } from '@/ui/controls/notice';
-import { Screen } from '@/ui/screen/screen';
-import { SectionHeading } from '@/ui/controls/section-heading';
-import { Text } from '@/ui/text/text';
-
 import { JobProgress } from '@/components/jobs/job-progress';
-import { CreateBackup } from './create-backup';
 import {
   explainFailure,
   isCancelled,
   previewRestore,
   type RestorePreview,
 } from '@/components/jobs/jobs';
-import { PreviewScreen } from './restore/preview-screen';
-import { UndoCopies } from './undo-copies';
-import { differenceLines } from '@/components/jobs/words';
 import { UndoableResult } from '@/components/jobs/undoable-result';
 import { useLongJob } from '@/components/jobs/use-long-job';
+import { differenceLines } from '@/components/jobs/words';
+import { useGoBack } from '@/components/navigation/use-go-back';
+import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
+import type { PickedFile } from '@/platform/file-types';
+import { pickFile } from '@/platform/files';
+import type { RestoreOutcome } from '@/store/backup/restore';
+import { useFormat } from '@/store/react/settings-provider';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/controls/notice';
+import { SectionHeading } from '@/ui/controls/section-heading';
+import { Column } from '@/ui/layout/layout';
+import { Screen } from '@/ui/screen/screen';
+import { Text } from '@/ui/text/text';
+
+import { CreateBackup } from './create-backup';
+import { PreviewScreen } from './restore/preview-screen';
+import { UndoCopies } from './undo-copies';
 
 const UNREADABLE = 'The file couldn’t be opened. If it is in a cloud folder, download it first.';
 

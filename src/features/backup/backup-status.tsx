@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { momentText } from '@/components/jobs/words';
 import { unsavedChanges } from '@/domain/backup/backup-log';
 import { localTimeIn } from '@/domain/time/days';
 import { deviceZone } from '@/platform/clock';
@@ -9,7 +10,6 @@ import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 
 import { StatusCard } from './status-card';
-import { momentText } from '@/components/jobs/words';
 
 export function BackupStatus(): ReactElement {
   const log = useLiveQuery(getBackupLog);

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 
+import { JobProgress } from '@/components/jobs/job-progress';
+import { backupFileLabel, explainFailure, isCancelled, takeBackup } from '@/components/jobs/jobs';
+import { useLongJob } from '@/components/jobs/use-long-job';
 import type { BackupMark } from '@/domain/backup/backup-log';
 import { canSaveToFolder, chooseDestination, shareFile } from '@/platform/files';
 import { recordBackup } from '@/store/backup/backup-log';
 import { Button } from '@/ui/controls/button';
-import { Column } from '@/ui/layout/layout';
 import { Notice } from '@/ui/controls/notice';
-import { Text } from '@/ui/text/text';
 import { toast } from '@/ui/controls/toast';
+import { Column } from '@/ui/layout/layout';
+import { Text } from '@/ui/text/text';
 
-import { JobProgress } from '@/components/jobs/job-progress';
-import { useLongJob } from '@/components/jobs/use-long-job';
 import { BackupStatus } from './backup-status';
-import { backupFileLabel, explainFailure, isCancelled, takeBackup } from '@/components/jobs/jobs';
 
 const CREATING = 'Creating the backup…';
 const NOT_WRITTEN =

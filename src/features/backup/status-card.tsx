@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { IconDisc } from '@/ui/screen/empty-state';
-import { Box } from '@/ui/host';
 import type { IconName } from '@/ui/graphics/icon';
 import { Card, Column, Divider, Row } from '@/ui/layout/layout';
+import { IconDisc } from '@/ui/screen/empty-state';
 import { Text } from '@/ui/text/text';
 import { scalable } from '@/ui/theme/typography';
 
@@ -21,20 +20,20 @@ export function StatusCard({ icon, title, detail, facts }: Props): ReactElement 
       <Column>
         <Row gap="md">
           <IconDisc icon={icon} />
-          <Box style={styles.words}>
+          <View style={styles.words}>
             <Text preset="heading" heading={2}>
               {title}
             </Text>
             <Text preset="meta">{detail}</Text>
-          </Box>
+          </View>
         </Row>
         <Divider />
         <Row gap="md">
           {facts.map(({ label, value }) => (
-            <Box key={label} accessible style={styles.fact}>
+            <View key={label} accessible style={styles.fact}>
               <Text preset="meta">{label}</Text>
               <Text preset="amount">{value}</Text>
-            </Box>
+            </View>
           ))}
         </Row>
       </Column>

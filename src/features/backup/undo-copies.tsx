@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
+import { UndoSheet } from '@/components/jobs/undo-sheet';
+import { countsText, momentText } from '@/components/jobs/words';
 import { listUndoCopies } from '@/store/backup/queries';
 import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
-import { Column } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/controls/list-row';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { Column } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
-
-import { UndoSheet } from '@/components/jobs/undo-sheet';
-import { countsText, momentText } from '@/components/jobs/words';
 
 export function UndoCopies({ onUndone }: { onUndone: () => void }): ReactElement | null {
   const copies = useLiveQuery(listUndoCopies);

@@ -7,12 +7,12 @@ import { dismissReminder } from '@/store/backup/backup-log';
 import { getReminder } from '@/store/backup/queries';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
-import { Icon } from '@/ui/graphics/icon';
 import { IconButton } from '@/ui/controls/icon-button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/graphics/icon';
 import { Row } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 
 const REASONS = {
   import: 'Your import isn’t in a backup yet.',

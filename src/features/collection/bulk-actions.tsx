@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import type { Status } from '@/domain/model';
+import { STATUS_OPTIONS } from '@/components/fragrance/fragrance-options';
 import { TagsInput } from '@/components/fragrance/tags-input';
+import type { Status } from '@/domain/model';
 import { changeStatus, changeTags } from '@/store/fragrances/commands';
 import { listTags } from '@/store/fragrances/vocabulary';
 import { useFormat } from '@/store/react/settings-provider';
@@ -9,12 +10,11 @@ import { useCommands, type Attempt } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { ChipGroup } from '@/ui/controls/chip-group';
-import { Row } from '@/ui/layout/layout';
 import { Notice } from '@/ui/controls/notice';
-import { Sheet } from '@/ui/sheet/sheet';
 import { toast } from '@/ui/controls/toast';
+import { Row } from '@/ui/layout/layout';
+import { Sheet } from '@/ui/sheet/sheet';
 
-import { STATUS_OPTIONS } from '@/components/fragrance/fragrance-options';
 import { TagChoices } from './tag-choices';
 
 interface Props {

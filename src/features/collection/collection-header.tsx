@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BackupReminder } from './backup-reminder';
-import { TodayCard } from './today/today-card';
 import {
   listMatchingIds,
   type CollectionCounts,
@@ -12,13 +10,15 @@ import type { CollectionOrder } from '@/store/fragrances/collection-view';
 import { useFormat } from '@/store/react/settings-provider';
 import { useStore } from '@/store/react/store-provider';
 import { Button } from '@/ui/controls/button';
-import { Column, Row } from '@/ui/layout/layout';
 import { ActiveFilters } from '@/ui/fields/search-bar';
+import { Column, Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 
+import { BackupReminder } from './backup-reminder';
 import { NO_FILTERS, type AppliedFilter, type Filters } from './filters';
 import { SORT_LABELS } from './sorts';
+import { TodayCard } from './today/today-card';
 import type { Selection } from './use-selection';
 
 interface Props {

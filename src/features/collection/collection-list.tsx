@@ -1,17 +1,17 @@
 import { createContext, use, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FragranceRow } from '@/components/fragrance/fragrance-row';
 import type { Day } from '@/domain/model';
 import { useToday } from '@/platform/use-clock';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
-import { List, type ListRef } from '@/ui/list/list';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { List, type ListRef } from '@/ui/list/list';
 import { size, space } from '@/ui/theme/tokens';
 
-import { FragranceRow } from '@/components/fragrance/fragrance-row';
-import type { Selection } from './use-selection';
 import type { CollectionItems } from './use-collection-view';
+import type { Selection } from './use-selection';
 
 interface Item {
   kind: 'house' | 'row';

@@ -10,8 +10,8 @@ import { Screen } from '@/ui/screen/screen';
 import { SplitView } from '@/ui/screen/split-view';
 import { useWide } from '@/ui/theme/use-wide';
 
-import { EmptyCollection } from './empty-collection';
 import { Collection } from './collection';
+import { EmptyCollection } from './empty-collection';
 
 function openFullScreen(id: string): void {
   router.navigate(`/fragrances/${id}`);

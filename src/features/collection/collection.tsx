@@ -4,22 +4,22 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { COLLECTION_SORTS, type CollectionOrder } from '@/store/fragrances/collection-view';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { EmptyState } from '@/ui/screen/empty-state';
 import { FloatingButton } from '@/ui/controls/floating-button';
 import { IconButton } from '@/ui/controls/icon-button';
-import type { ListRef } from '@/ui/list/list';
 import { MenuSheet } from '@/ui/dialogs/menu-sheet';
-import { Screen } from '@/ui/screen/screen';
 import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
+import type { ListRef } from '@/ui/list/list';
+import { EmptyState } from '@/ui/screen/empty-state';
+import { Screen } from '@/ui/screen/screen';
 
 import { BulkActions } from './bulk-actions';
-import { FilterSheet } from './filter-sheet';
-import { appliedFilters, NO_FILTERS, type Filters } from './filters';
 import { CollectionHeader } from './collection-header';
 import { CollectionList } from './collection-list';
+import { FilterSheet } from './filter-sheet';
+import { appliedFilters, NO_FILTERS, type Filters } from './filters';
 import { SORT_LABELS } from './sorts';
-import { useSelection } from './use-selection';
 import { useCollectionView } from './use-collection-view';
+import { useSelection } from './use-selection';
 
 interface View {
   search: string;

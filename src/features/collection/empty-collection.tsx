@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RestoreButton } from './restore-button';
 import { Button } from '@/ui/controls/button';
-import { EmptyState } from '@/ui/screen/empty-state';
-import { Row } from '@/ui/layout/layout';
-import { Screen } from '@/ui/screen/screen';
 import { Vessel } from '@/ui/graphics/vessel';
+import { Row } from '@/ui/layout/layout';
+import { EmptyState } from '@/ui/screen/empty-state';
+import { Screen } from '@/ui/screen/screen';
+
+import { RestoreButton } from './restore-button';
 
 export function EmptyCollection(): ReactElement {
   return (

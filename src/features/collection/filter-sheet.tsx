@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
 
+import {
+  CONCENTRATION_OPTIONS,
+  FORMAT_OPTIONS,
+  STATUS_OPTIONS,
+} from '@/components/fragrance/fragrance-options';
 import { listTags } from '@/store/fragrances/vocabulary';
 import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
@@ -10,11 +15,6 @@ import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 
 import { appliedFilters, FLAGS, NO_FILTERS, type Filters } from './filters';
-import {
-  CONCENTRATION_OPTIONS,
-  FORMAT_OPTIONS,
-  STATUS_OPTIONS,
-} from '@/components/fragrance/fragrance-options';
 import { TagChoices } from './tag-choices';
 
 interface ChoicesProps {

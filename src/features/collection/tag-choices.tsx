@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { matchKey } from '@/domain/text/text';
 import { useFormat } from '@/store/react/settings-provider';
 import { MultiChipGroup } from '@/ui/controls/chip-group';
-import { Column } from '@/ui/layout/layout';
 import { SearchBar } from '@/ui/fields/search-bar';
+import { Column } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 
 const MAX_SHOWN = 16;

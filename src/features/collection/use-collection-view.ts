@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Paging } from '@/lib/paging';
-import { rememberOnDevice } from '@/store/settings/device-state';
 import {
   countCollection,
   listCollection,
@@ -13,6 +12,7 @@ import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { usePagedQuery } from '@/store/react/use-paged-query';
+import { rememberOnDevice } from '@/store/settings/device-state';
 
 export interface CollectionItems {
   rows: FragranceSummary[] | undefined;

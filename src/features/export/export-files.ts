@@ -1,7 +1,7 @@
-import { utf8 } from '@/lib/bytes';
 import { textSummary } from '@/domain/export/summary';
 import type { Formatter } from '@/domain/formatter';
 import type { Day } from '@/domain/model';
+import { utf8 } from '@/lib/bytes';
 import type { OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import type { OutgoingFile } from '@/platform/file-types';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { shareFile } from '@/platform/files';
@@ -12,12 +12,11 @@ import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useStore } from '@/store/react/store-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
-import { IconDisc } from '@/ui/screen/empty-state';
-import { Box } from '@/ui/host';
-import { Icon } from '@/ui/graphics/icon';
-import { Divider, Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/controls/list-row';
 import { Notice } from '@/ui/controls/notice';
+import { Icon } from '@/ui/graphics/icon';
+import { Divider, Row } from '@/ui/layout/layout';
+import { IconDisc } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
 import { useColors } from '@/ui/theme/theme';
@@ -81,7 +80,7 @@ export function ExportScreen(): ReactElement {
       <Text preset="callout" tone="secondary">
         Each file is made on this device, and goes only where you send it.
       </Text>
-      <Box>
+      <View>
         {files.map(({ kind, label, icon, detail }, index) => (
           <Fragment key={kind}>
             {index > 0 && <Divider />}
@@ -102,7 +101,7 @@ export function ExportScreen(): ReactElement {
             />
           </Fragment>
         ))}
-      </Box>
+      </View>
       {outcome === 'failed' ? (
         <Notice
           tone="error"
@@ -112,7 +111,7 @@ export function ExportScreen(): ReactElement {
       ) : (
         outcome && <Notice tone="success" title="File created" message={outcome.name} />
       )}
-      <Box>
+      <View>
         <Text preset="meta">
           An export leaves out the amount ledger. To keep everything, or to move to another device,
           make a backup.
@@ -124,7 +123,7 @@ export function ExportScreen(): ReactElement {
             onPress={() => router.push('/settings/backup')}
           />
         </Row>
-      </Box>
+      </View>
     </Screen>
   );
 }

@@ -1,17 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { FEEDBACK_SUBJECT, feedbackBody, feedbackProblem } from '@/domain/feedback';
+import { View } from 'react-native';
+
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
+import { FEEDBACK_SUBJECT, feedbackBody, feedbackProblem } from '@/domain/feedback';
 import { appVersion, deviceModel, feedbackRecipient } from '@/platform/app-info';
 import { composeMail, type Mail, type MailOutcome } from '@/platform/mail';
 import { getTotals } from '@/store/fragrances/totals';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
-import { Field } from '@/ui/fields/field';
-import { Box } from '@/ui/host';
 import { Notice } from '@/ui/controls/notice';
-import { Screen } from '@/ui/screen/screen';
 import { CheckboxRow } from '@/ui/controls/toggle-row';
+import { Field } from '@/ui/fields/field';
+import { Screen } from '@/ui/screen/screen';
+
 import { MailPreview } from './mail-preview';
 
 type Outcome = MailOutcome | 'failed';
@@ -79,7 +81,7 @@ export function FeedbackScreen(): ReactElement {
         }}
         error={step === 'refused' ? problem : undefined}
       />
-      <Box>
+      <View>
         <CheckboxRow label="Include app version" value={withVersion} onChange={setWithVersion} />
         <CheckboxRow label="Include device model" value={withModel} onChange={setWithModel} />
         <CheckboxRow
@@ -87,7 +89,7 @@ export function FeedbackScreen(): ReactElement {
           value={withCounts}
           onChange={setWithCounts}
         />
-      </Box>
+      </View>
       <MailPreview mail={mail} />
       {guard.sheet}
     </Screen>

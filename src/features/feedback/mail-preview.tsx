@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+
 import type { Mail } from '@/platform/mail';
-import { Card, Column, Divider } from '@/ui/layout/layout';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { Card, Column, Divider } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
 
 export function MailPreview({ mail: { recipient, subject, body } }: { mail: Mail }): ReactElement {

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/controls/button';
+import { Vessel } from '@/ui/graphics/vessel';
 import { EmptyState } from '@/ui/screen/empty-state';
 import { usePane } from '@/ui/screen/split-view';
-import { Vessel } from '@/ui/graphics/vessel';
 
 export function FragranceGone(): ReactElement {
   const { besideList } = usePane();

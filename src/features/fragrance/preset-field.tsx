@@ -12,8 +12,8 @@ import type { NumberRule } from '@/domain/text/numbers';
 import { useFormat } from '@/store/react/settings-provider';
 import { Chip } from '@/ui/controls/chip';
 import { ChipRow, type Option } from '@/ui/controls/chip-group';
-import { Field } from '@/ui/fields/field';
 import { Labelled } from '@/ui/controls/labelled';
+import { Field } from '@/ui/fields/field';
 import { space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 

@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { draftOf, filledSheets } from '@/domain/import/rows/draft';
-import { paced } from '@/lib/work';
 import { JobProgress } from '@/components/jobs/job-progress';
 import { UndoableResult } from '@/components/jobs/undoable-result';
 import { useLongJob } from '@/components/jobs/use-long-job';
+import { draftOf, filledSheets } from '@/domain/import/rows/draft';
+import { paced } from '@/lib/work';
 import type { ImportOutcome } from '@/store/import/commands';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
-import { Column } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/controls/list-row';
 import { Notice } from '@/ui/controls/notice';
-import { Screen } from '@/ui/screen/screen';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { Column } from '@/ui/layout/layout';
+import { Screen } from '@/ui/screen/screen';
 
 import type { OpenedFile } from './opened-file';
 import { additions, otherRows } from './words';
@@ -66,7 +66,7 @@ export function DoneStep({ opened, outcome, onOpen, onPick, onBack }: Props): Re
       {job.failure ? <Notice tone="error" message={job.failure} /> : null}
       <Column gap="xs">
         <SectionHeading title="Import more" />
-        <Box>
+        <View>
           {otherSheets.map((sheet) => (
             <ListRow
               key={sheet.name}
@@ -77,7 +77,7 @@ export function DoneStep({ opened, outcome, onOpen, onPick, onBack }: Props): Re
             />
           ))}
           <ListRow icon="folder" label="Another file or list" onPress={onPick} />
-        </Box>
+        </View>
       </Column>
     </Screen>
   );

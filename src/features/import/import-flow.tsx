@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import type { ImportDraft } from '@/domain/import/rows/draft';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
+import type { ImportDraft } from '@/domain/import/rows/draft';
 import type { ImportOutcome } from '@/store/import/commands';
 
 import { ColumnsStep } from './columns/columns-step';
 import { DoneStep } from './done-step';
 import type { OpenedFile } from './opened-file';
+import { PreviewStep } from './preview/preview-step';
 import { PasteStep } from './source/paste-step';
 import { PickStep } from './source/pick-step';
-import { PreviewStep } from './preview/preview-step';
 import { useDataset } from './use-dataset';
 
 type Step =

@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import type { ImportPlan } from '@/domain/import/plan/plan';
 import { scentLabel } from '@/domain/import/plan/plan-wears';
 import type { Targets } from '@/domain/import/rows/wear-matching';
 import { fullName } from '@/domain/labels';
-import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
-import { Column, Divider, Row } from '@/ui/layout/layout';
-import { List } from '@/ui/list/list';
 import { ListRow } from '@/ui/controls/list-row';
 import { MenuSheet, type MenuItem } from '@/ui/dialogs/menu-sheet';
+import { Column, Divider, Row } from '@/ui/layout/layout';
+import { List } from '@/ui/list/list';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
 import { size, space } from '@/ui/theme/tokens';
@@ -120,7 +119,7 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
         rowHeight={size.logRow}
         header={header}
         renderItem={(name) => (
-          <Box style={styles.row}>
+          <View style={styles.row}>
             <ListRow
               label={scentLabel(name.scent)}
               detail={outcome(name)}
@@ -128,7 +127,7 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
               onPress={() => setChoosing(name)}
             />
             <Divider />
-          </Box>
+          </View>
         )}
       />
       <MenuSheet

@@ -1,5 +1,5 @@
-import { firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
 import { openFile, openText, type Source } from '@/domain/import/files/open-file';
+import { firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
 import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import type { PickedFile } from '@/platform/file-types';

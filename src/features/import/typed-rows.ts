@@ -1,6 +1,6 @@
-import type { ImportDraft } from '@/domain/import/rows/draft';
 import { excerpt } from '@/domain/import/problems';
 import type { Row } from '@/domain/import/row';
+import type { ImportDraft } from '@/domain/import/rows/draft';
 import { mendedRow } from '@/domain/import/rows/sheet-reader';
 
 /** Finds a row by its number, as it stands after the person's mends. */

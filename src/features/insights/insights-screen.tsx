@@ -5,8 +5,8 @@ import type { Period } from '@/domain/insights/period';
 import { readOverview } from '@/store/insights/overview';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
-import { EmptyState, Loading } from '@/ui/screen/empty-state';
 import { Row } from '@/ui/layout/layout';
+import { EmptyState, Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { useWide } from '@/ui/theme/use-wide';
 

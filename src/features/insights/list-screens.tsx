@@ -1,16 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useGoBack } from '@/components/navigation/use-go-back';
 import { periodFromKey, type Scope } from '@/domain/insights/period';
 import { periodName } from '@/domain/insights/words';
-import { useGoBack } from '@/components/navigation/use-go-back';
 import { useToday } from '@/platform/use-clock';
 import { usePagedQuery } from '@/store/react/use-paged-query';
-import { EmptyState } from '@/ui/screen/empty-state';
-import { Box } from '@/ui/host';
 import { Divider } from '@/ui/layout/layout';
 import { List } from '@/ui/list/list';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
@@ -36,10 +35,10 @@ function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
         keyOf={ranking.keyOf}
         rowHeight={ROW_HEIGHT + 1}
         renderItem={(row) => (
-          <Box style={styles.row}>
+          <View style={styles.row}>
             <ranking.Row row={row} today={scope.today} />
             <Divider />
-          </Box>
+          </View>
         )}
         empty={<EmptyState title="Nothing here" message={ranking.empty} />}
         paging={paging}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { yearOf } from '@/domain/time/days';
 import { DAY_COUNTS, periodFromKey, periodKey, type Period } from '@/domain/insights/period';
 import type { Day } from '@/domain/model';
+import { yearOf } from '@/domain/time/days';
 import { IconButton } from '@/ui/controls/icon-button';
-import { Row } from '@/ui/layout/layout';
 import { Segmented } from '@/ui/controls/segmented';
+import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Combination, Scent, Tally, UnwornScent, WornScent } from '@/domain/insights/figures';
 import { containerWords, ratingText } from '@/domain/insights/words';
 import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
+import { Touchable } from '@/ui/controls/touchable';
 import { LevelBar } from '@/ui/graphics/level-bar';
 import { Span, Text } from '@/ui/text/text';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 import { scalable } from '@/ui/theme/typography';
 
 export const ROW_HEIGHT = 56;
@@ -55,18 +54,18 @@ function ScentRow({ scent, spoken, note, children }: ScentRowProps): ReactElemen
       onPress={() => open(scent)}
       style={styles.scent}
     >
-      <Box style={styles.line}>
+      <View style={styles.line}>
         <Text preset="name" style={words}>
           {scent.name}
         </Text>
         {children}
-      </Box>
-      <Box style={styles.line}>
+      </View>
+      <View style={styles.line}>
         <Text preset="meta" ltr style={words}>
           {[scent.house, ...containerWords(scent)].join(' · ')}
         </Text>
         {note ? <Text preset="meta">{note}</Text> : null}
-      </Box>
+      </View>
     </Touchable>
   );
 }
@@ -76,12 +75,12 @@ function Share({ wears, most }: { wears: number; most: number }): ReactElement {
   const { number } = useFormat();
   const room = useRoom();
   return (
-    <Box style={[styles.share, room(NAME_ROOM)]}>
+    <View style={[styles.share, room(NAME_ROOM)]}>
       <LevelBar bare fraction={wears / most} style={styles.bar} />
       <Text preset="amount" align="right" style={room(number(most).length * 10)}>
         {number(wears)}
       </Text>
-    </Box>
+    </View>
   );
 }
 
@@ -96,10 +95,10 @@ export function TopRow({ row, most }: { row: WornScent; most: number }): ReactEl
 export function TallyRow({ row, most }: { row: Tally; most: number }): ReactElement {
   const room = useRoom();
   return (
-    <Box accessible style={[styles.line, styles.tally]}>
+    <View accessible style={[styles.line, styles.tally]}>
       <Text style={[styles.words, room(NAME_ROOM)]}>{row.label}</Text>
       <Share wears={row.wears} most={most} />
-    </Box>
+    </View>
   );
 }
 
@@ -132,8 +131,8 @@ export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
   const { count } = useFormat();
   const room = useRoom();
   return (
-    <Box testID="combination-row" style={[styles.line, styles.combination]}>
-      <Box style={[styles.words, styles.layers, room(NAME_ROOM)]}>
+    <View testID="combination-row" style={[styles.line, styles.combination]}>
+      <View style={[styles.words, styles.layers, room(NAME_ROOM)]}>
         {row.scents.map((scent, index) => (
           <Touchable
             key={index}
@@ -146,17 +145,17 @@ export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
                 +
               </Text>
             )}
-            <Box style={styles.shrink}>
+            <View style={styles.shrink}>
               <Text preset="name">{scent.name}</Text>
               <Text preset="meta">{containerWords(scent).join(' · ')}</Text>
-            </Box>
+            </View>
           </Touchable>
         ))}
-      </Box>
+      </View>
       <Text preset="meta" align="right">
         {count(row.wears, 'wear')}
       </Text>
-    </Box>
+    </View>
   );
 }
 

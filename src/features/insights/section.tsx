@@ -1,20 +1,19 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box } from '@/ui/host';
-import { Divider } from '@/ui/layout/layout';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { Divider } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 import { useWide } from '@/ui/theme/use-wide';
 
 /** One column, or two on a tablet. Its cells stay mounted when that changes. */
 export function Grid({ children }: { children: ReactNode }): ReactElement {
-  return <Box style={styles.grid}>{children}</Box>;
+  return <View style={styles.grid}>{children}</View>;
 }
 
 export function Cell({ children }: { children: ReactNode }): ReactElement {
-  return <Box style={useWide() ? styles.half : styles.whole}>{children}</Box>;
+  return <View style={useWide() ? styles.half : styles.whole}>{children}</View>;
 }
 
 interface SectionProps extends Pick<
@@ -32,7 +31,7 @@ export function Section({ empty, first, children, ...heading }: SectionProps): R
   const topsColumn = useWide() && first;
   return (
     <Cell>
-      <Box role="group" aria-label={heading.title}>
+      <View role="group" aria-label={heading.title}>
         {!topsColumn && <Divider />}
         <SectionHeading {...heading} style={styles.heading} />
         {empty ? (
@@ -42,7 +41,7 @@ export function Section({ empty, first, children, ...heading }: SectionProps): R
         ) : (
           children
         )}
-      </Box>
+      </View>
     </Cell>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { appVersion, runsInExpoGo } from '@/platform/app-info';
+import { Vessel } from '@/ui/graphics/vessel';
 import { Column, Row } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
-import { Vessel } from '@/ui/graphics/vessel';
 
 const STORAGE = Platform.select({
   ios: 'Your records are in a database on this device, which the app keeps out of iCloud and computer backups. It asks for no permissions.',

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
+
 import { checked, numberFields, typedNumber } from '@/domain/fields';
 import { RuleError } from '@/domain/rule-error';
-import { changeSetting } from '@/store/settings/commands';
-import { useFormat, useSettings } from '@/store/react/settings-provider';
 import type { Store } from '@/store/db/store';
+import { useFormat, useSettings } from '@/store/react/settings-provider';
+import { changeSetting } from '@/store/settings/commands';
 import { ListRow } from '@/ui/controls/list-row';
+
 import { EditSheet } from './edit-sheet';
 
 const RATE = numberFields.sprayRate;

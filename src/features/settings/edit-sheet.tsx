@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+
 import type { Store } from '@/store/db/store';
 import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';

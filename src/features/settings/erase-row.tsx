@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
+
 import { eraseAllData } from '@/store/backup/erase';
 import { getTotals } from '@/store/fragrances/totals';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
-import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { ListRow } from '@/ui/controls/list-row';
-import { Text } from '@/ui/text/text';
 import { toast } from '@/ui/controls/toast';
+import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
+import { Text } from '@/ui/text/text';
 
 export function EraseRow(): ReactElement {
   const { run } = useCommands();

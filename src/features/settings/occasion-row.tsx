@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Box } from '@/ui/host';
-import { Icon } from '@/ui/graphics/icon';
+import { View } from 'react-native';
+
 import { IconButton } from '@/ui/controls/icon-button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 import { scalable } from '@/ui/theme/typography';
 
 interface OccasionRowProps {
@@ -27,12 +28,12 @@ export function OccasionRow({
 }: OccasionRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={styles.row}>
+    <View style={styles.row}>
       <Touchable aria-label={`Rename ${label}`} onPress={onRename} style={styles.name}>
         <Text style={styles.label}>{label}</Text>
         <Icon name="edit" size={14} tone="outline" />
       </Touchable>
-      <Box style={styles.tools}>
+      <View style={styles.tools}>
         <IconButton
           icon="arrowUp"
           label={`Move ${label} up`}
@@ -46,8 +47,8 @@ export function OccasionRow({
           onPress={() => onMove(1)}
         />
         <IconButton icon="delete" label={`Remove ${label}`} tone="secondary" onPress={onRemove} />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

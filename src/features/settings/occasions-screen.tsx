@@ -1,21 +1,23 @@
 import { useState, type ReactElement } from 'react';
-import type { Occasion } from '@/domain/model';
+import { View } from 'react-native';
+
 import { useGoBack } from '@/components/navigation/use-go-back';
+import type { Occasion } from '@/domain/model';
+import { useOccasions } from '@/store/react/settings-provider';
+import { useCommands } from '@/store/react/use-commands';
 import {
   addOccasion,
   moveOccasion,
   removeOccasion,
   renameOccasion,
 } from '@/store/settings/occasions';
-import { useOccasions } from '@/store/react/settings-provider';
-import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/controls/notice';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { EmptyState } from '@/ui/screen/empty-state';
-import { Box } from '@/ui/host';
-import { Notice } from '@/ui/controls/notice';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
+
 import { EditSheet } from './edit-sheet';
 import { OccasionRow } from './occasion-row';
 
@@ -46,7 +48,7 @@ export function OccasionsScreen(): ReactElement {
       {occasions.length === 0 && (
         <EmptyState icon="tag" title="No occasions" message="Add the ones that you dress for." />
       )}
-      <Box>
+      <View>
         {occasions.map((occasion, index) => (
           <OccasionRow
             key={occasion.id}
@@ -58,7 +60,7 @@ export function OccasionsScreen(): ReactElement {
             onRemove={() => setRemoved(occasion)}
           />
         ))}
-      </Box>
+      </View>
       <EditSheet
         title={edited?.id ? 'Rename occasion' : 'New occasion'}
         initial={edited?.label}

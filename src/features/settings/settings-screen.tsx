@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { changeSetting } from '@/store/settings/commands';
+import { View } from 'react-native';
+
 import { useSettings } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
-import { Box } from '@/ui/host';
-import { Column, Divider } from '@/ui/layout/layout';
+import { changeSetting } from '@/store/settings/commands';
 import { ListRow } from '@/ui/controls/list-row';
 import { Notice } from '@/ui/controls/notice';
-import { Screen } from '@/ui/screen/screen';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Segmented } from '@/ui/controls/segmented';
+import { Column, Divider } from '@/ui/layout/layout';
+import { Screen } from '@/ui/screen/screen';
+
 import { DefaultRateRow } from './default-rate-row';
 import { EraseRow } from './erase-row';
 
@@ -99,7 +101,7 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
   return (
     <Column gap="sm">
       <SectionHeading title={title} />
-      <Box>{children}</Box>
+      <View>{children}</View>
     </Column>
   );
 }

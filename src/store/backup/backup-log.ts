@@ -6,10 +6,10 @@ import {
 } from '@/domain/backup/backup-log';
 
 import type { Db } from '../db/driver';
-import { getBackupLog } from './queries';
 import type { Store } from '../db/store';
 import { BACKUP_LOG } from '../db/unsaved-changes';
 import { putDeviceState } from '../settings/commands';
+import { getBackupLog } from './queries';
 
 export async function updateBackupLog(
   tx: Db,

@@ -1,15 +1,14 @@
 import { existsSync, readFileSync } from 'node:fs';
 
+import { shareFile } from '@/platform/files';
 import { openDevice } from '@test/device';
 import { filesIn } from '@test/fakes/files';
 import { databaseFile } from '@test/node-sqlite';
 
-import { shareFile } from '@/platform/files';
-
 import { deviceState, undoCopies, undoCopyParts } from '../db/schema';
-import { eraseAllData } from './erase';
-import { removeOccasion } from '../settings/occasions';
 import { changeSetting, putDeviceState } from '../settings/commands';
+import { removeOccasion } from '../settings/occasions';
+import { eraseAllData } from './erase';
 
 test('erasing leaves a fresh install, with no trace in the files', async () => {
   const { store, add, wear, data } = await openDevice({ name: 'erased.db' });

@@ -1,19 +1,17 @@
+import fc from 'fast-check';
 import { isDeepStrictEqual } from 'node:util';
 
-import fc from 'fast-check';
-
+import { balancesAfter } from '@/domain/backup/merge/balances';
+import { idsOfDropped } from '@/domain/backup/merge/keep';
+import { mergeDatasets } from '@/domain/backup/merge/merge';
+import { planMerge } from '@/domain/backup/merge/plan';
+import { occasionId } from '@/domain/ids';
+import type { Dataset } from '@/domain/model';
 import { atOnce } from '@test/at-once';
 import { read, sorted, write } from '@test/backups';
 import { HOUR, openDevice, type TestDevice } from '@test/device';
 import { balances, expectConsistent, expectEntriesKept } from '@test/invariants';
 import { anyStep, nth, runStep } from '@test/random-commands';
-
-import { occasionId } from '@/domain/ids';
-import { balancesAfter } from '@/domain/backup/merge/balances';
-import { idsOfDropped } from '@/domain/backup/merge/keep';
-import { mergeDatasets } from '@/domain/backup/merge/merge';
-import { planMerge } from '@/domain/backup/merge/plan';
-import type { Dataset } from '@/domain/model';
 
 import { addOccasion, removeOccasion } from '../settings/occasions';
 import { mergeBackup } from './restore';

@@ -1,12 +1,11 @@
+import { balancesAfter } from '@/domain/backup/merge/balances';
+import { planMerge } from '@/domain/backup/merge/plan';
+import type { Dataset } from '@/domain/model';
+import { localTime } from '@/domain/time/days';
 import { atOnce } from '@test/at-once';
 import { mergeInto, sorted } from '@test/backups';
 import { DAY, fragranceDraft, HOUR, openDevice, type TestDevice } from '@test/device';
 import { expectConsistent } from '@test/invariants';
-
-import { localTime } from '@/domain/time/days';
-import { balancesAfter } from '@/domain/backup/merge/balances';
-import { planMerge } from '@/domain/backup/merge/plan';
-import type { Dataset } from '@/domain/model';
 
 import { changeStatus, deleteFragrance, editFragrance } from '../fragrances/commands';
 import { addCorrection, reverseEntry } from '../ledger/commands';

@@ -6,9 +6,9 @@ import {
   type BackupLog,
   type Standing,
 } from '@/domain/backup/backup-log';
-import { utf8, type Bytes } from '@/lib/bytes';
 import type { Instant } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
+import { utf8, type Bytes } from '@/lib/bytes';
 import { now } from '@/platform/clock';
 
 import type { Db } from '../db/driver';

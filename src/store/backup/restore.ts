@@ -17,11 +17,11 @@ import { counter, progressBetween, unwatched, type OnProgress } from '@/lib/prog
 import { paced } from '@/lib/work';
 
 import { countRecords, eraseDataset, writeRecords } from '../db/apply-changes';
-import type { UndoableAction } from './queries';
-import { readSnapshot, type Snapshot } from './dataset';
 import type { Store } from '../db/store';
 import { addUnsavedChanges } from '../db/unsaved-changes';
 import { updateBackupLog } from './backup-log';
+import { readSnapshot, type Snapshot } from './dataset';
+import type { UndoableAction } from './queries';
 import { keepCopy, writeInBulk, type OpenedCopy } from './undo-copies';
 
 type BackupFile = Pick<Backup, 'createdAt' | 'data'>;

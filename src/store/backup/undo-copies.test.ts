@@ -1,3 +1,6 @@
+import { reminderReason, unsavedChanges } from '@/domain/backup/backup-log';
+import { differencesBetween } from '@/domain/backup/merge/differences';
+import { KEEP_EVERYTHING, planMerge } from '@/domain/backup/merge/plan';
 import { atOnce } from '@test/at-once';
 import { BACKUP_TIME, backupOf, mergeInto, read, tools, write } from '@test/backups';
 import { DAY, openDevice, type TestDevice } from '@test/device';
@@ -5,18 +8,14 @@ import { recordStatements } from '@test/fakes/sqlite';
 import { draftFrom } from '@test/imports';
 import { sampleData } from '@test/sample-data';
 
-import { reminderReason, unsavedChanges } from '@/domain/backup/backup-log';
-import { differencesBetween } from '@/domain/backup/merge/differences';
-import { KEEP_EVERYTHING, planMerge } from '@/domain/backup/merge/plan';
-
-import { getBackupLog, listUndoCopies } from './queries';
-import { readSnapshot } from './dataset';
-import { dismissReminder, recordBackup } from './backup-log';
 import { changeStatus, deleteFragrance } from '../fragrances/commands';
 import { importSheet } from '../import/commands';
+import { deleteWear, editWear } from '../wears/commands';
+import { dismissReminder, recordBackup } from './backup-log';
+import { readSnapshot } from './dataset';
+import { getBackupLog, listUndoCopies } from './queries';
 import { bringBackCopy, mergeBackup, replaceWithBackup } from './restore';
 import { readUndoCopy } from './undo-copies';
-import { deleteWear, editWear } from '../wears/commands';
 
 const copyOf = (device: TestDevice, id: number) => readUndoCopy(device.store, id, tools.zone);
 const copies = (device: TestDevice) => device.store.read(listUndoCopies);

@@ -4,14 +4,16 @@ import { readBackup } from '@/domain/backup/backup-file';
 import { standingOf } from '@/domain/backup/backup-log';
 import { encodeData } from '@/domain/backup/encode';
 import { seal } from '@/domain/backup/envelope';
-import { joinBytes, type Bytes } from '@/lib/bytes';
 import type { Dataset, Instant } from '@/domain/model';
 import type { CommandContext, Zone } from '@/domain/time/command-context';
+import { joinBytes, type Bytes } from '@/lib/bytes';
 import { counter, progressBetween, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import { sha256 } from '@/platform/hash';
 
 import type { Db } from '../db/driver';
+import { undoCopies } from '../db/schema';
+import type { Store } from '../db/store';
 import {
   getBackupLog,
   listUndoCopies,
@@ -20,8 +22,6 @@ import {
   type UndoableAction,
   type UndoCopy,
 } from './queries';
-import { undoCopies } from '../db/schema';
-import type { Store } from '../db/store';
 
 const COPIES_KEPT = 5;
 const PART_BYTES = 250_000;

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 
-import { localTime } from '@/domain/time/days';
 import type { Changes, Fragrance, Tombstone, Wear } from '@/domain/model';
 import { fold, matchKey } from '@/domain/text/text';
+import { localTime } from '@/domain/time/days';
 import { flatMapped, paced } from '@/lib/work';
 
 import { isAmong, upsertRows, type OnRows } from './bulk';

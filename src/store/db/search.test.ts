@@ -1,7 +1,7 @@
-import { editFragrance } from '../fragrances/commands';
 import { fragranceDraft, openDevice } from '@test/device';
 
 import { listCollection } from '../fragrances/collection';
+import { editFragrance } from '../fragrances/commands';
 import { listWears } from '../wears/queries';
 
 const page = { limit: 50, offset: 0 };

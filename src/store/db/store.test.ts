@@ -1,6 +1,5 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-
 import { openDatabaseAsync } from 'expo-sqlite';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import { openDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';

@@ -1,8 +1,8 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Instant } from '@/domain/model';
-import type { CommandContext, Zone } from '@/domain/time/command-context';
 import { defaultOccasions } from '@/domain/occasions';
+import type { CommandContext, Zone } from '@/domain/time/command-context';
 
 import { upsertRows } from './bulk';
 import { createDriver, type Db } from './driver';

@@ -2,8 +2,8 @@ import { and, asc, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm'
 
 import { LOW_PERCENT } from '@/domain/amounts';
 import type { Concentration, ContainerFormat, Status } from '@/domain/model';
-import type { Page } from '@/lib/paging';
 import { matchKey } from '@/domain/text/text';
+import type { Page } from '@/lib/paging';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';

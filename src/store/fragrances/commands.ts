@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 
-import { sizeCorrection } from '@/domain/ledger/corrections';
 import { checked, fields } from '@/domain/fields';
 import {
   fragranceDraft,
@@ -10,19 +9,20 @@ import {
   type FragranceDetails,
   type FragranceDraft,
 } from '@/domain/fragrances';
+import { sizeCorrection } from '@/domain/ledger/corrections';
 import type { Amount, Fragrance, LedgerEntry, SprayRate, Status } from '@/domain/model';
-import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
 import { matchKey } from '@/domain/text/text';
+import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 
 import { applyChanges } from '../db/apply-changes';
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { getFullStart } from '../ledger/full-start';
-import { getLedgerHead } from '../ledger/history';
 import { fragranceRecord } from '../db/records';
 import { fragrances, wearLayers } from '../db/schema';
 import type { Store } from '../db/store';
+import { getFullStart } from '../ledger/full-start';
+import { getLedgerHead } from '../ledger/history';
 
 export async function readFragrances(db: Db, ids: string[]): Promise<Fragrance[]> {
   return db.select(fragranceRecord).from(fragrances).where(isAmong(fragrances.id, ids));

@@ -1,6 +1,6 @@
 import type { Db } from '../db/driver';
-import { getFragrance, listOtherContainers, type FragranceDetail } from './detail';
 import type { FragranceSummary } from '../ledger/summary';
+import { getFragrance, listOtherContainers, type FragranceDetail } from './detail';
 
 export interface Containers {
   fragrance: FragranceDetail;

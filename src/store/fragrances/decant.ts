@@ -1,15 +1,15 @@
-import { decantEntries, type DecantSide } from '@/domain/ledger/corrections';
-import { localTimeIn } from '@/domain/time/days';
 import { checked, fields } from '@/domain/fields';
 import { newFragrance } from '@/domain/fragrances';
+import { decantEntries, type DecantSide } from '@/domain/ledger/corrections';
 import type { Amount, ContainerFormat, Fragrance } from '@/domain/model';
-import type { CommandContext } from '@/domain/time/command-context';
 import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
+import type { CommandContext } from '@/domain/time/command-context';
+import { localTimeIn } from '@/domain/time/days';
 
 import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
-import { findEntry, getLedgerHead } from '../ledger/history';
 import type { Store } from '../db/store';
+import { findEntry, getLedgerHead } from '../ledger/history';
 import { readFragrances } from './commands';
 
 export interface DecantDraft {

@@ -5,9 +5,9 @@ import { queryPlan, recordStatements } from '@test/fakes/sqlite';
 import { balances } from '@test/invariants';
 import { sampleData } from '@test/sample-data';
 
-import { countCollection, listCollection } from './collection';
 import { listLedger } from '../ledger/lines';
 import { listWears } from '../wears/queries';
+import { countCollection, listCollection } from './collection';
 
 const data = sampleData({ fragrances: 90, wears: 400, seed: 3, now: Date.parse('2026-03-10') });
 const favourite = data.fragrances[0].id;

@@ -1,9 +1,8 @@
+import { openFile } from '@/domain/import/files/open-file';
+import { firstDraft } from '@/domain/import/rows/draft';
 import { atOnce } from '@test/at-once';
 import { read, write } from '@test/backups';
 import { openDevice } from '@test/device';
-
-import { firstDraft } from '@/domain/import/rows/draft';
-import { openFile } from '@/domain/import/files/open-file';
 
 import { importSheet } from './commands';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { fragrancesCsv, wearsCsv } from '@/domain/export/csv';
-import type { ImportDraft } from '@/domain/import/rows/draft';
 import { planImport } from '@/domain/import/plan/plan-import';
 import { driftsOf } from '@/domain/import/plan/records';
+import type { ImportDraft } from '@/domain/import/rows/draft';
 import { atOnce } from '@test/at-once';
 import { namedZone, openDevice, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
@@ -13,10 +13,10 @@ import { anyStep, runStep } from '@test/random-commands';
 
 import { readSnapshot } from '../backup/dataset';
 import { readExportedFragrances, readExportedWears } from '../backup/export';
-import { importSheet } from './commands';
 import { bringBackCopy } from '../backup/restore';
 import { readUndoCopy } from '../backup/undo-copies';
 import { deleteWear } from '../wears/commands';
+import { importSheet } from './commands';
 
 const NOW = Date.parse('2026-06-15T09:00:00Z');
 const NOTHING_NEW = 'There is nothing new to import.';

@@ -1,18 +1,18 @@
 import { LARGE_IMPORT } from '@/domain/backup/backup-log';
-import type { ImportDraft } from '@/domain/import/rows/draft';
 import { tallyOf, type ImportPlan, type Tally } from '@/domain/import/plan/plan';
 import { planImport } from '@/domain/import/plan/plan-import';
 import { changesOf } from '@/domain/import/plan/records';
-import { counter, progressBetween, unwatched, type OnProgress } from '@/lib/progress';
+import type { ImportDraft } from '@/domain/import/rows/draft';
 import { RuleError } from '@/domain/rule-error';
+import { counter, progressBetween, unwatched, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 
-import { applyChanges, countRecords } from '../db/apply-changes';
+import { updateBackupLog } from '../backup/backup-log';
 import { readSnapshot, type Snapshot } from '../backup/dataset';
+import { keepCopy, writeInBulk } from '../backup/undo-copies';
+import { applyChanges, countRecords } from '../db/apply-changes';
 import type { Store } from '../db/store';
 import { countChanges } from '../db/unsaved-changes';
-import { updateBackupLog } from '../backup/backup-log';
-import { keepCopy, writeInBulk } from '../backup/undo-copies';
 
 export interface ImportOutcome {
   /** The copy of the data as it was before. */

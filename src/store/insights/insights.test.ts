@@ -1,16 +1,16 @@
-import { localTimeIn } from '@/domain/time/days';
 import type { Period, Scope } from '@/domain/insights/period';
 import { FORMATS } from '@/domain/model';
+import { localTimeIn } from '@/domain/time/days';
 import type { Page } from '@/lib/paging';
 import { DAY, HOUR, namedZone, openDevice, type TestDevice } from '@test/device';
 import { queryPlan, recordStatements } from '@test/fakes/sqlite';
 import { naiveInsights } from '@test/insights-oracle';
 import { seededRandom } from '@test/random';
 
+import type { Db } from '../db/driver';
 import { decant } from '../fragrances/decant';
 import { addCorrection, reverseEntry } from '../ledger/commands';
 import { deleteWear, editWear } from '../wears/commands';
-import type { Db } from '../db/driver';
 import { readBreakdown } from './breakdown';
 import { listFavorites, readOverview } from './overview';
 import { listCombinations, listUnworn, readRotation } from './rotation';

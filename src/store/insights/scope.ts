@@ -1,7 +1,7 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 
-import { DAY, dayAsUtc } from '@/domain/time/days';
 import { rangeOf, type Scope } from '@/domain/insights/period';
+import { DAY, dayAsUtc } from '@/domain/time/days';
 
 // The pieces of SQL that the figures share. `w` is a wear, `l` a layer and `f` a fragrance.
 

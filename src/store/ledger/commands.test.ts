@@ -1,20 +1,20 @@
 import { foldEdits } from '@/domain/ledger/ledger-view';
-import { countCollection } from '../fragrances/collection';
-import { readExportedFragrances } from '../backup/export';
-import { getFragrance } from '../fragrances/detail';
-import { getOtherSide, listLedger } from './lines';
 import { fragranceDraft, openDevice, wearDraft } from '@test/device';
 import { queryPlan, recordStatements } from '@test/fakes/sqlite';
 
-import { decant } from '../fragrances/decant';
+import { readExportedFragrances } from '../backup/export';
+import { countCollection } from '../fragrances/collection';
 import {
   addFragrance,
   changeSprayRate,
   deleteFragrance,
   editFragrance,
 } from '../fragrances/commands';
-import { addCorrection, reverseEntry } from './commands';
+import { decant } from '../fragrances/decant';
+import { getFragrance } from '../fragrances/detail';
 import { deleteWear, editWear, logWear } from '../wears/commands';
+import { addCorrection, reverseEntry } from './commands';
+import { getOtherSide, listLedger } from './lines';
 
 /** 100 ml at 0.10 a spray, worn once with 4 sprays. */
 async function wornBottle() {

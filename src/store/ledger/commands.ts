@@ -1,14 +1,14 @@
-import { correction, handReversal, measuredLevel } from '@/domain/ledger/corrections';
 import { checked, fields } from '@/domain/fields';
+import { correction, handReversal, measuredLevel } from '@/domain/ledger/corrections';
 import type { Amount, Instant, LedgerEntry } from '@/domain/model';
 import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
 
 import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
+import type { Store } from '../db/store';
 import { getReversalHistory } from './chain';
 import { findEntry, getLedgerHead } from './history';
 import { getOtherSide } from './lines';
-import type { Store } from '../db/store';
 
 export type CorrectionDraft = { fragranceId: string; reason: string } & (
   { change: Amount } | { setBalance: Amount }

@@ -1,4 +1,5 @@
 import { notifyManager, QueryObserver } from '@tanstack/react-query';
+
 import { openDevice } from '@test/device';
 
 import { changeSetting } from '../settings/commands';

@@ -6,8 +6,8 @@ import { claimDatabase } from '@/platform/database-lock';
 import { newId } from '@/platform/ids';
 
 import { NewerDatabaseError } from '../db/errors';
-import { createQueryCache } from './query-cache';
 import { DATABASE_NAME, openStore, type Store } from '../db/store';
+import { createQueryCache } from './query-cache';
 
 export type StoreProblem = 'unreadable' | 'newer' | 'otherTab';
 

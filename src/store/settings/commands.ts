@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import { nextStamp } from '@/domain/time/command-context';
 import { settingText, type SettingKey, type Settings } from '@/domain/settings';
+import { nextStamp } from '@/domain/time/command-context';
 
 import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';

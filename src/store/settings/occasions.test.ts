@@ -1,10 +1,9 @@
+import { occasionId } from '@/domain/ids';
 import { openDevice } from '@test/device';
 
-import { occasionId } from '@/domain/ids';
-
 import { applyChanges } from '../db/apply-changes';
-import { listOccasions } from './queries';
 import { addOccasion, moveOccasion, removeOccasion, renameOccasion } from './occasions';
+import { listOccasions } from './queries';
 
 async function setUp() {
   const device = await openDevice();

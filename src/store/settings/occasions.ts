@@ -10,9 +10,9 @@ import {
 } from '@/domain/occasion-edits';
 
 import { applyChanges } from '../db/apply-changes';
-import { listOccasions } from './queries';
 import { tombstones } from '../db/schema';
 import type { Store } from '../db/store';
+import { listOccasions } from './queries';
 
 function changeOccasions(store: Store, plan: (list: OccasionList) => Changes): Promise<void> {
   return store.write(async (tx, { now }) => {

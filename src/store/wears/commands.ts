@@ -2,8 +2,8 @@ import { eq } from 'drizzle-orm';
 
 import { checked } from '@/domain/fields';
 import type { Wear } from '@/domain/model';
-import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
+import type { CommandContext } from '@/domain/time/command-context';
 import {
   timeOfWear,
   wearDraft,
@@ -13,9 +13,9 @@ import {
 } from '@/domain/wears/wears';
 
 import type { Db } from '../db/driver';
-import { getSavedWear } from '../ledger/history';
 import { wears } from '../db/schema';
 import type { Store } from '../db/store';
+import { getSavedWear } from '../ledger/history';
 import {
   applyWearChange,
   markFinished,

@@ -1,11 +1,10 @@
-import { namedZone, openDevice, wearDraft } from '@test/device';
-
 import { balanceOf } from '@/domain/ledger/ledger';
+import { namedZone, openDevice, wearDraft } from '@test/device';
 
 import { changeSprayRate, changeStatus } from '../fragrances/commands';
 import { reverseEntry } from '../ledger/commands';
-import { putWearBack, undoWear } from './put-back-wear';
 import { logWear } from './commands';
+import { putWearBack, undoWear } from './put-back-wear';
 
 test('a wear comes back with its instant, offset, amounts and hand reversal', async () => {
   const device = await openDevice({ now: Date.parse('2026-03-10T08:00:42.123Z') });

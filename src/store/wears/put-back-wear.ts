@@ -4,8 +4,8 @@ import { restoreWear, type SavedWear } from '@/domain/wears/wears';
 
 import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
-import { getLedgerHead, getSavedWear } from '../ledger/history';
 import type { Store } from '../db/store';
+import { getLedgerHead, getSavedWear } from '../ledger/history';
 import {
   applyWearChange,
   markFinished,

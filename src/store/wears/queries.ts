@@ -8,8 +8,8 @@ import type { Db } from '../db/driver';
 import { prepared, type Prepared } from '../db/prepared';
 import { parsed } from '../db/records';
 import { fragrances, wears } from '../db/schema';
-import { getSavedWear } from '../ledger/history';
 import { matchesSearch } from '../db/search';
+import { getSavedWear } from '../ledger/history';
 import { fragranceSummary, type FragranceSummary } from '../ledger/summary';
 
 export interface WearFilter {

@@ -1,15 +1,15 @@
 import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
 
-import { addDays } from '@/domain/time/days';
 import type { Day, Wear, WearLayer } from '@/domain/model';
+import { addDays } from '@/domain/time/days';
 import { MAX_RECENTS, recentsOf, type PastLayer, type Recent } from '@/domain/wears/recents';
 
 import type { Db } from '../db/driver';
 import { prepared } from '../db/prepared';
 import { parsed, wearRecord } from '../db/records';
 import { fragrances, wears } from '../db/schema';
-import { getDeviceState } from '../settings/queries';
 import { usualSprays, type FragranceSummary } from '../ledger/summary';
+import { getDeviceState } from '../settings/queries';
 import { newestWearFirst, wornIn } from './queries';
 
 // Each read takes a fixed number of rows off the end of an index, so it costs the same at any size.

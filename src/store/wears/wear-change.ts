@@ -1,14 +1,14 @@
 import { revised } from '@/domain/fragrances';
 import { answerDrift, findDrift, type Drift, type LevelChoice } from '@/domain/ledger/measurement';
 import type { Changes, Fragrance, Instant, LedgerEntry, SprayRate, Wear } from '@/domain/model';
-import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
+import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 import { cancelWear, layerTimesOf, type SavedWear, type WearDraft } from '@/domain/wears/wears';
 
 import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
-import { getHistory, listMeasuredAfter } from '../ledger/history';
 import { readFragrances } from '../fragrances/commands';
+import { getHistory, listMeasuredAfter } from '../ledger/history';
 
 // The steps that the commands on a wear have in common.
 

@@ -1,8 +1,8 @@
 import { localTime } from '@/domain/time/days';
-import { countWearsByDay, getWear } from './queries';
 import { namedZone, openDevice } from '@test/device';
 
 import { editWear } from './commands';
+import { countWearsByDay, getWear } from './queries';
 
 async function traveller(zone, now) {
   const device = await openDevice({ now: Date.parse(now) });

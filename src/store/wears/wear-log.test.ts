@@ -1,7 +1,7 @@
 import { namedZone, openDevice } from '@test/device';
 import { queryPlan, recordStatements } from '@test/fakes/sqlite';
 
-import { listLog, listKnownOccasions, readMarks, type LogEntry, type LogView } from './wear-log';
+import { listKnownOccasions, listLog, readMarks, type LogEntry, type LogView } from './wear-log';
 
 const TODAY = '2026-03-10';
 

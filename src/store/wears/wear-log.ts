@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import { placeInLog, type LogPlace } from '@/domain/wears/log-lines';
 import type { Day } from '@/domain/model';
+import { placeInLog, type LogPlace } from '@/domain/wears/log-lines';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, View, type GestureResponderEvent } from 'react-native';
+
 import { adjustable, onKeys } from '../controls/keys';
-import { LazyBars } from './lazy-bars';
 import { Text } from '../text/text';
 import { makeStyles, useColors } from '../theme/theme';
 import { space } from '../theme/tokens';
+import { LazyBars } from './lazy-bars';
 
 interface BarChartProps {
   /** The whole chart in words, for screen readers. */

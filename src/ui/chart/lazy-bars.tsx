@@ -7,7 +7,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+
 import { nextPaint } from '@/platform/next-paint';
+
 import type { Bars, BarsProps } from './bar-shape';
 import { loadVictoryBars } from './load-victory-bars';
 import { PlainBars } from './plain-bars';

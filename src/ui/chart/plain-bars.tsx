@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Path, Svg } from '../svg';
+import { Path, Svg } from 'react-native-svg';
+
 import { barShape, type BarsProps } from './bar-shape';
 
 /** The bars while Skia loads, and in a browser that can't run it. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Bar, CartesianChart } from 'victory-native';
+
 import { barShape, type BarsProps } from './bar-shape';
 
 // The axes are text and views around the canvas, where they follow the theme and the text size.

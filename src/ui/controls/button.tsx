@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+
 import { Icon, type IconName } from '../graphics/icon';
 import { Text, type Tone } from '../text/text';
 import { makeStyles, useColors } from '../theme/theme';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+
 import { Chip, CHIP_BLEED, StretchedChips } from './chip';
-import { Box, type BoxProps } from '../host';
 import { Labelled, type LabelledProps } from './labelled';
 
 const GAP = 6;
@@ -14,8 +14,8 @@ export interface Option<Value> {
 }
 
 /** Chips that wrap. */
-export function ChipRow({ style, ...rest }: BoxProps): ReactElement {
-  return <Box {...rest} style={[styles.row, style]} />;
+export function ChipRow({ style, ...rest }: ViewProps): ReactElement {
+  return <View {...rest} style={[styles.row, style]} />;
 }
 
 interface GroupProps<Value> extends LabelledProps {

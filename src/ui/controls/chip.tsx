@@ -1,11 +1,12 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Box } from '../host';
+import { View } from 'react-native';
+
 import { Icon, type IconName } from '../graphics/icon';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
-import { Touchable, type TouchableProps } from './touchable';
 import { scalable } from '../theme/typography';
+import { Touchable, type TouchableProps } from './touchable';
 
 /** Among chips that are stretched to fill a line, short ones need little padding of their own. */
 export const StretchedChips = createContext(false);
@@ -57,7 +58,7 @@ export function Chip({
       {...rest}
       style={[styles.target, snug && styles.snugTarget, style]}
     >
-      <Box
+      <View
         style={[
           styles.pill,
           Boolean(detail) && styles.tall,
@@ -69,17 +70,17 @@ export function Chip({
         {glyph && <Icon name={glyph} size={14} tone="accent" />}
         {leading}
         {detail ? (
-          <Box style={styles.shrink}>
+          <View style={styles.shrink}>
             {title}
             <Text preset="caption" tone={marked ? 'accent' : 'secondary'} align="center">
               {detail}
             </Text>
-          </Box>
+          </View>
         ) : (
           title
         )}
         {removable && <Icon name="close" size={14} tone="accent" />}
-      </Box>
+      </View>
     </Touchable>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Button, type ButtonProps } from './button';
+
 import { useScreenInsets } from '../theme/insets';
 import { makeStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
+import { Button, type ButtonProps } from './button';
 
 /** In a lower window, the right corner is where the first screenful has its controls. */
 const ROOMY_HEIGHT = 640;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Icon, type IconName } from '../graphics/icon';
 import type { Tone } from '../text/text';
 import { makeStyles } from '../theme/theme';

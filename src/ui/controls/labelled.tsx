@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Box } from '../host';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
 import { Text } from '../text/text';
-import { space } from '../theme/tokens';
 import { useAnnouncement } from '../text/use-announcement';
+import { space } from '../theme/tokens';
 
 export function FieldError({
   message,
@@ -44,12 +44,12 @@ export function Labelled({
   children,
 }: LabelledProps & { messageId?: string; children: ReactNode }): ReactElement {
   return (
-    <Box style={[styles.block, style]}>
+    <View style={[styles.block, style]}>
       {!hideLabel && (
-        <Box style={styles.labelLine}>
+        <View style={styles.labelLine}>
           <Text preset="label">{label}</Text>
           {typeof aside === 'string' ? <Text preset="meta">{aside}</Text> : aside}
-        </Box>
+        </View>
       )}
       {children}
       {error ? <FieldError id={messageId} message={error} /> : null}
@@ -58,7 +58,7 @@ export function Labelled({
           {hint}
         </Text>
       ) : null}
-    </Box>
+    </View>
   );
 }
 

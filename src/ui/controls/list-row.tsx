@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '../host';
+import { StyleSheet, View } from 'react-native';
+
 import { Icon, type IconName } from '../graphics/icon';
 import { Text } from '../text/text';
 import { size, space } from '../theme/tokens';
@@ -40,10 +40,10 @@ export function ListRow({
     >
       {icon && <Icon name={icon} tone={danger ? 'danger' : 'accent'} />}
       {leading}
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text tone={danger ? 'danger' : 'ink'}>{label}</Text>
         {detail ? <Text preset="meta">{detail}</Text> : null}
-      </Box>
+      </View>
       {value ? (
         <Text preset="callout" tone="secondary" align="right" style={styles.value}>
           {value}

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Button, type ButtonProps } from './button';
-import { Box } from '../host';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
 import { Icon } from '../graphics/icon';
 import { Text } from '../text/text';
+import { useAnnouncement } from '../text/use-announcement';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
-import { useAnnouncement } from '../text/use-announcement';
+import { Button, type ButtonProps } from './button';
 
 interface NoticeProps {
   tone?: 'info' | 'success' | 'warning' | 'error';
@@ -29,9 +29,12 @@ export function Notice({
   const failed = tone === 'error';
   useAnnouncement(tone === 'info' ? undefined : [title, message].filter(Boolean).join('. '));
   return (
-    <Box role={failed ? 'alert' : 'status'} style={[styles.notice, failed && styles.failed, style]}>
+    <View
+      role={failed ? 'alert' : 'status'}
+      style={[styles.notice, failed && styles.failed, style]}
+    >
       <Icon name={tone} tone={failed ? 'danger' : 'accent'} />
-      <Box style={styles.words}>
+      <View style={styles.words}>
         {title ? (
           <Text preset="button" tone={failed ? 'danger' : 'ink'}>
             {title}
@@ -40,14 +43,14 @@ export function Notice({
         {message ? <Text preset="callout">{message}</Text> : null}
         {children}
         {actions?.length ? (
-          <Box style={styles.actions}>
+          <View style={styles.actions}>
             {actions.map((action) => (
               <Button key={action.label} variant="text" {...action} style={styles.action} />
             ))}
-          </Box>
+          </View>
         ) : null}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

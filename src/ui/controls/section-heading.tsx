@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button, type ButtonProps } from './button';
+
 import { Row } from '../layout/layout';
 import { Text } from '../text/text';
+import { Button, type ButtonProps } from './button';
 
 interface SectionHeadingProps {
   title: string;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import type { Option } from './chip-group';
-import { Box } from '../host';
+import { View } from 'react-native';
+
 import { Icon } from '../graphics/icon';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
+import type { Option } from './chip-group';
 import { Touchable } from './touchable';
 
 interface SegmentedProps<Value> {
@@ -23,7 +24,7 @@ export function Segmented<Value>({
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <Box role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -34,16 +35,16 @@ export function Segmented<Value>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <Box style={[styles.segment, chosen && styles.chosen]}>
+            <View style={[styles.segment, chosen && styles.chosen]}>
               {chosen && <Icon name="check" size={14} tone="accent" />}
               <Text preset="chip" tone={chosen ? 'accent' : 'secondary'} strong={chosen}>
                 {option.label}
               </Text>
-            </Box>
+            </View>
           </Touchable>
         );
       })}
-    </Box>
+    </View>
   );
 }
 

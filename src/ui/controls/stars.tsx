@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { Box } from '../host';
-import { Path, Svg } from '../svg';
-import { adjustable } from './keys';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+
 import { Row } from '../layout/layout';
 import { Text } from '../text/text';
 import { useColors } from '../theme/theme';
 import { radius, size } from '../theme/tokens';
+import { adjustable } from './keys';
 import { Touchable } from './touchable';
 
 const RATINGS = [1, 2, 3, 4, 5];
@@ -67,7 +67,7 @@ export function StarsInput({ value, onChange }: StarsInputProps): ReactElement {
   return (
     <Row spread style={styles.line}>
       <Text preset="label">{LABEL}</Text>
-      <Box
+      <View
         {...(Platform.OS === 'web' && { role: 'radiogroup', 'aria-label': LABEL })}
         {...adjustable(LABEL, value ? `${value} of 5 stars` : 'Not rated', step)}
         style={styles.stars}
@@ -84,7 +84,7 @@ export function StarsInput({ value, onChange }: StarsInputProps): ReactElement {
             <Stars value={rating <= (value ?? 0) ? 1 : 0} of={1} size={26} />
           </Touchable>
         ))}
-      </Box>
+      </View>
     </Row>
   );
 }

@@ -1,12 +1,12 @@
 import { requireOptionalNativeModule } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '../host';
+
 import { Text } from '../text/text';
+import { useAnnouncement } from '../text/use-announcement';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
-import { useAnnouncement } from '../text/use-announcement';
 
 const SECONDS = 2;
 
@@ -38,11 +38,11 @@ export function ToastHost(): ReactElement | null {
   }, [shown]);
   if (!shown) return null;
   return (
-    <Box style={[styles.toast, { top }]}>
+    <View style={[styles.toast, { top }]}>
       <Text preset="button" tone="page" align="center">
         {shown.title}
       </Text>
-    </Box>
+    </View>
   );
 }
 

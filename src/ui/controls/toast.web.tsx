@@ -2,6 +2,7 @@ import { toast as burntToast } from 'burnt';
 import { Toaster } from 'burnt/web';
 import type { CSSProperties, ReactElement } from 'react';
 import { createPortal } from 'react-dom';
+
 import { useColors } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 import { sansFamily } from '../theme/typography';

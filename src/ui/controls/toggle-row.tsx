@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform, Switch } from 'react-native';
-import { Box } from '../host';
+import { Platform, Switch, View } from 'react-native';
+
 import { Icon } from '../graphics/icon';
-import { ListRow } from './list-row';
 import { makeStyles, useColors } from '../theme/theme';
 import { radius } from '../theme/tokens';
+import { ListRow } from './list-row';
 
 interface ToggleRowProps {
   label: string;
@@ -43,9 +43,9 @@ export function CheckboxRow({ value, onChange, ...rest }: ToggleRowProps): React
 export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={[styles.box, checked && styles.on]}>
+    <View style={[styles.box, checked && styles.on]}>
       {checked && <Icon name="check" size={16} tone="page" />}
-    </Box>
+    </View>
   );
 }
 
@@ -55,20 +55,20 @@ function SwitchMark({ on }: { on: boolean }): ReactElement {
   // The web's Switch is an input, which may not sit inside another control.
   if (Platform.OS === 'web') {
     return (
-      <Box style={[styles.track, on && styles.on, on && styles.trackOn]}>
-        <Box style={[styles.thumb, on && styles.thumbOn]} />
-      </Box>
+      <View style={[styles.track, on && styles.on, on && styles.trackOn]}>
+        <View style={[styles.thumb, on && styles.thumbOn]} />
+      </View>
     );
   }
   return (
-    <Box aria-hidden style={styles.passive}>
+    <View aria-hidden style={styles.passive}>
       <Switch
         value={on}
         thumbColor={colors.surface}
         trackColor={{ false: colors.outline, true: colors.accent }}
         ios_backgroundColor={colors.outline}
       />
-    </Box>
+    </View>
   );
 }
 

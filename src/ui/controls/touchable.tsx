@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
-import type { BoxProps } from '../host';
+import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+
 import { makeStyles } from '../theme/theme';
 
 /** What only a phone's screen reader or large content viewer takes. */
@@ -10,7 +10,7 @@ type ForPhones =
   | 'accessibilityShowsLargeContentViewer'
   | 'accessibilityState';
 
-export interface TouchableProps extends BoxProps, Pick<PressableProps, ForPhones> {
+export interface TouchableProps extends ViewProps, Pick<PressableProps, ForPhones> {
   'aria-current'?: boolean | string;
   disabled?: boolean;
   /** Controls dim when pressed; rows are highlighted. */

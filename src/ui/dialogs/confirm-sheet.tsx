@@ -1,12 +1,13 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+
 import { Button } from '../controls/button';
+import { Notice } from '../controls/notice';
 import { Field } from '../fields/field';
 import { Row } from '../layout/layout';
-import { Notice } from '../controls/notice';
 import { Sheet } from '../sheet/sheet';
 import type { SheetProps } from '../sheet/sheet-panel';
-import { Text } from '../text/text';
 import { useOpenings } from '../sheet/use-openings';
+import { Text } from '../text/text';
 
 interface ConfirmSheetProps extends Pick<SheetProps, 'open' | 'title' | 'onClose' | 'onClosed'> {
   message?: string;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { ConfirmSheet } from './confirm-sheet';
 
 interface DiscardSheetProps {

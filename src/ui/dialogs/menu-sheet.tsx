@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Box } from '../host';
-import { Icon } from '../graphics/icon';
+import { View } from 'react-native';
+
 import { ListRow, type ListRowProps } from '../controls/list-row';
+import { Icon } from '../graphics/icon';
 import { Sheet } from '../sheet/sheet';
 import type { SheetProps } from '../sheet/sheet-panel';
 
@@ -23,7 +24,7 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactElement {
   const isChoice = items.some((item) => item.selected !== undefined);
   return (
     <Sheet {...sheet}>
-      <Box
+      <View
         role={isChoice ? 'radiogroup' : undefined}
         aria-label={isChoice ? sheet.title : undefined}
       >
@@ -40,7 +41,7 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactElement {
             }}
           />
         ))}
-      </Box>
+      </View>
     </Sheet>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '../host';
-import { Icon } from '../graphics/icon';
+import { StyleSheet, View } from 'react-native';
+
 import { IconButton } from '../controls/icon-button';
-import { useInputStyles } from './input';
 import { Labelled, type LabelledProps } from '../controls/labelled';
+import { Icon } from '../graphics/icon';
 import { Text } from '../text/text';
 import { size, space } from '../theme/tokens';
+import { useInputStyles } from './input';
 
 /** What the phones' and the web's pickers have in common. */
 export interface DateTimePickerProps extends LabelledProps {
@@ -41,7 +41,7 @@ export function DateTimeBox({
   const box = useInputStyles();
   return (
     <Labelled {...labelled}>
-      <Box
+      <View
         style={[
           box.box,
           styles.box,
@@ -49,13 +49,13 @@ export function DateTimeBox({
           Boolean(labelled.error) && box.invalid,
         ]}
       >
-        <Box style={styles.face}>
+        <View style={styles.face}>
           {!canClear && <Icon name={mode === 'date' ? 'calendar' : 'clock'} size={18} />}
           <Text aria-hidden tone={value ? 'ink' : 'secondary'} style={styles.text}>
             {text}
           </Text>
           {children}
-        </Box>
+        </View>
         {canClear ? (
           <IconButton
             icon="close"
@@ -65,7 +65,7 @@ export function DateTimeBox({
             style={styles.clear}
           />
         ) : null}
-      </Box>
+      </View>
     </Labelled>
   );
 }

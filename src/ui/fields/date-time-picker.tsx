@@ -1,14 +1,16 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
+
 import { localTime, localTimeIn } from '@/domain/time/days';
 import { deviceZone, now } from '@/platform/clock';
 import { useRegion } from '@/platform/region';
+
 import { Button } from '../controls/button';
-import { DateTimeBox, type DateTimePickerProps } from './date-time-box';
+import { Touchable } from '../controls/touchable';
 import { Sheet } from '../sheet/sheet';
 import { useColors, useScheme } from '../theme/theme';
-import { Touchable } from '../controls/touchable';
+import { DateTimeBox, type DateTimePickerProps } from './date-time-box';
 
 function localDate(day: string, time: string): Date {
   return new Date(deviceZone.instantAt(day, time));

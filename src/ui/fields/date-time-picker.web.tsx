@@ -1,9 +1,11 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
+
 import { isDay } from '@/domain/time/days';
-import { DateTimeBox, type DateTimePickerProps } from './date-time-box';
+
 import { useColors } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 import { sansFamily } from '../theme/typography';
+import { DateTimeBox, type DateTimePickerProps } from './date-time-box';
 
 /** The browser's own input lies over the text, unseen until it has the focus. */
 export function DateTimePicker(props: DateTimePickerProps): ReactElement {

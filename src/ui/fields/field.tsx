@@ -7,14 +7,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Box } from '../host';
-import { Input, useInputStyles, type InputProps } from './input';
+import { View } from 'react-native';
+
 import { FieldError, Labelled, type LabelledProps } from '../controls/labelled';
 import { Card, Divider } from '../layout/layout';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { scalable } from '../theme/typography';
+import { Input, useInputStyles, type InputProps } from './input';
 
 const InGroup = createContext(false);
 
@@ -71,24 +72,24 @@ export function Field({
 
   if (grouped) {
     return (
-      <Box style={[styles.groupRow, focused && styles.groupFocus, style]}>
-        <Box style={styles.groupLine}>
+      <View style={[styles.groupRow, focused && styles.groupFocus, style]}>
+        <View style={styles.groupLine}>
           <Text preset="label" tone={focused ? 'accent' : 'secondary'} style={styles.groupLabel}>
             {label}
           </Text>
           {entry}
-        </Box>
+        </View>
         {error ? (
-          <Box style={styles.groupError}>
+          <View style={styles.groupError}>
             <FieldError id={messageId} message={error} />
-          </Box>
+          </View>
         ) : null}
-      </Box>
+      </View>
     );
   }
   return (
     <Labelled {...{ label, hideLabel, aside, hint, error, style, messageId }}>
-      <Box style={[box.box, focused && box.focused, Boolean(error) && box.invalid]}>{entry}</Box>
+      <View style={[box.box, focused && box.focused, Boolean(error) && box.invalid]}>{entry}</View>
     </Labelled>
   );
 }

@@ -5,6 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+
 import { Field, type FieldProps } from './field';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends Omit<

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+
 import { makeStyles, useColors, useScheme } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { sansFamily, typography } from '../theme/typography';

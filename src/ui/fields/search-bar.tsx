@@ -1,17 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '../controls/button';
 import { Chip } from '../controls/chip';
 import { ChipRow } from '../controls/chip-group';
-import { Box } from '../host';
-import { Icon, type IconName } from '../graphics/icon';
 import { IconButton } from '../controls/icon-button';
-import { Input, useInputStyles, type InputProps } from './input';
+import { Touchable } from '../controls/touchable';
+import { Icon, type IconName } from '../graphics/icon';
 import { Row } from '../layout/layout';
 import { Text } from '../text/text';
 import { space } from '../theme/tokens';
-import { Touchable } from '../controls/touchable';
 import { scalable } from '../theme/typography';
+import { Input, useInputStyles, type InputProps } from './input';
 
 interface SearchBarProps extends Omit<InputProps, 'style' | 'children' | 'onFocus' | 'onBlur'> {
   value: string;
@@ -25,7 +25,7 @@ export function SearchBar({ children, ...input }: SearchBarProps): ReactElement 
   const [focused, setFocused] = useState(false);
   return (
     <Row>
-      <Box style={[box.box, styles.search, focused && box.focused]}>
+      <View style={[box.box, styles.search, focused && box.focused]}>
         <Icon name="search" size={18} />
         <Input
           aria-label="Search"
@@ -46,7 +46,7 @@ export function SearchBar({ children, ...input }: SearchBarProps): ReactElement 
             style={styles.clear}
           />
         )}
-      </Box>
+      </View>
       {children}
     </Row>
   );

@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
+
 import { parseNumber } from '@/domain/text/numbers';
-import { Box } from '../host';
+
 import { IconButton } from '../controls/icon-button';
-import { Input, useInputStyles } from './input';
 import { adjustable } from '../controls/keys';
 import { FieldError } from '../controls/labelled';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 import { scalable, typography } from '../theme/typography';
+import { Input, useInputStyles } from './input';
 
 // Past the stepper's own limits too, so that a step from 51 leads to 50.
 const ANY_COUNT = { decimals: 0, min: 0, max: Infinity };
@@ -69,8 +70,8 @@ export function Stepper({
   }
 
   return (
-    <Box style={styles.block}>
-      <Box
+    <View style={styles.block}>
+      <View
         {...adjustable(name, `${value} ${unitText}`, step)}
         style={[styles.pill, editing && box.focused, Boolean(problem) && styles.invalid]}
       >
@@ -80,7 +81,7 @@ export function Stepper({
           disabled={count !== undefined && count <= min}
           onPress={() => step(-1)}
         />
-        <Box style={[styles.reading, { minWidth: scalable(76 * fontScale), paddingRight: slack }]}>
+        <View style={[styles.reading, { minWidth: scalable(76 * fontScale), paddingRight: slack }]}>
           <Input
             aria-label={label}
             aria-invalid={Boolean(problem)}
@@ -101,16 +102,16 @@ export function Stepper({
           <Text preset="chip" aria-hidden style={[styles.unit, { marginLeft: space.xs - slack }]}>
             {unitText}
           </Text>
-        </Box>
+        </View>
         <IconButton
           icon="add"
           label={subject ? `One more, ${subject}` : 'One more'}
           disabled={count !== undefined && count >= max}
           onPress={() => step(1)}
         />
-      </Box>
+      </View>
       <FieldError message={problem} />
-    </Box>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+
 import { glyphs, Icon } from './icon';
 
 test.each(Object.keys(glyphs))('the %s icon draws each of its shapes', async (name) => {

@@ -11,8 +11,8 @@ import { __iconData as ChevronDown } from 'lucide-react-native/icons/chevron-dow
 import { __iconData as ChevronLeft } from 'lucide-react-native/icons/chevron-left';
 import { __iconData as ChevronRight } from 'lucide-react-native/icons/chevron-right';
 import { __iconData as ChevronUp } from 'lucide-react-native/icons/chevron-up';
-import { __iconData as CircleAlert } from 'lucide-react-native/icons/circle-exclamation-point';
 import { __iconData as CircleCheck } from 'lucide-react-native/icons/circle-check';
+import { __iconData as CircleAlert } from 'lucide-react-native/icons/circle-exclamation-point';
 import { __iconData as ClipboardPaste } from 'lucide-react-native/icons/clipboard-paste';
 import { __iconData as Clock } from 'lucide-react-native/icons/clock';
 import { __iconData as Diff } from 'lucide-react-native/icons/diff';
@@ -45,7 +45,8 @@ import { __iconData as TriangleAlert } from 'lucide-react-native/icons/triangle-
 import { __iconData as Undo2 } from 'lucide-react-native/icons/undo-2';
 import { __iconData as X } from 'lucide-react-native/icons/x';
 import { memo, type ElementType, type ReactElement } from 'react';
-import { Circle, Line, Path, Rect, Svg } from '../svg';
+import { Circle, Line, Path, Rect, Svg } from 'react-native-svg';
+
 import { useColors } from '../theme/theme';
 import type { Colors } from '../theme/tokens';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Box } from '../host';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
@@ -19,7 +19,7 @@ export function LevelBar({ fraction, label, bare, style }: LevelBarProps): React
   const styles = useStyles();
   const percent = Math.min(1, Math.max(0, fraction)) * 100;
   return (
-    <Box
+    <View
       {...(label && {
         accessible: true,
         role: 'progressbar',
@@ -30,20 +30,20 @@ export function LevelBar({ fraction, label, bare, style }: LevelBarProps): React
       })}
       style={[bare ? styles.bare : styles.track, style]}
     >
-      <Box style={[styles.liquid, { width: `${percent}%` }]} />
-    </Box>
+      <View style={[styles.liquid, { width: `${percent}%` }]} />
+    </View>
   );
 }
 
 /** A long step: what is happening, and how far it is. */
 export function Progress({ label, fraction }: { label: string; fraction: number }): ReactElement {
   return (
-    <Box style={useStyles().progress}>
+    <View style={useStyles().progress}>
       <Text preset="callout" aria-live="polite">
         {label}
       </Text>
       <LevelBar label={label} fraction={fraction} />
-    </Box>
+    </View>
   );
 }
 

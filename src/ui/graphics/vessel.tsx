@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { Path, Svg } from '../svg';
+import { Path, Svg } from 'react-native-svg';
+
 import { useColors } from '../theme/theme';
 import { levelHeight, liquidPath, vesselShapes, widen } from './vessel-shapes';
 

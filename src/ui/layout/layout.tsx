@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, type BoxProps } from '../host';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 
-interface ColumnProps extends BoxProps {
+interface ColumnProps extends ViewProps {
   gap?: keyof typeof space;
 }
 
 export function Column({ gap = 'md', style, ...rest }: ColumnProps): ReactElement {
-  return <Box {...rest} style={[gaps[gap], style]} />;
+  return <View {...rest} style={[gaps[gap], style]} />;
 }
 
 interface RowProps extends ColumnProps {
@@ -22,18 +22,18 @@ interface RowProps extends ColumnProps {
 export function Row({ gap = 'sm', spread, wrap = true, style, ...rest }: RowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Box
+    <View
       {...rest}
       style={[styles.row, gaps[gap], spread && styles.spread, wrap && styles.wrap, style]}
     />
   );
 }
 
-export function Divider({ style }: Pick<BoxProps, 'style'>): ReactElement {
-  return <Box style={[useStyles().divider, style]} />;
+export function Divider({ style }: Pick<ViewProps, 'style'>): ReactElement {
+  return <View style={[useStyles().divider, style]} />;
 }
 
-interface CardProps extends BoxProps {
+interface CardProps extends ViewProps {
   /** The rounder, softly shadowed card of the day's wear. */
   raised?: boolean;
   padded?: boolean;
@@ -42,7 +42,10 @@ interface CardProps extends BoxProps {
 export function Card({ raised, padded = true, style, ...rest }: CardProps): ReactElement {
   const styles = useStyles();
   return (
-    <Box {...rest} style={[styles.card, raised && styles.raised, padded && styles.padded, style]} />
+    <View
+      {...rest}
+      style={[styles.card, raised && styles.raised, padded && styles.padded, style]}
+    />
   );
 }
 

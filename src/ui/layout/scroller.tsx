@@ -7,6 +7,7 @@ import {
   type ScrollViewInstance,
   type ScrollViewProps,
 } from 'react-native';
+
 import { space } from '../theme/tokens';
 
 /** Leaves room for the field's label above it and its error below. */

@@ -9,10 +9,12 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet } from 'react-native';
+
 import type { Paging } from '@/lib/paging';
+
+import { onKeys } from '../controls/keys';
 import { Loading } from '../screen/empty-state';
 import { useScreenInsets } from '../theme/insets';
-import { onKeys } from '../controls/keys';
 import { size, space } from '../theme/tokens';
 import { useSettled } from '../use-settled';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { Box } from '../host';
+import { ActivityIndicator, View } from 'react-native';
+
 import { Icon, type IconName } from '../graphics/icon';
 import { Text } from '../text/text';
 import { makeStyles, useColors } from '../theme/theme';
@@ -25,9 +25,9 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={styles.state}>
+    <View style={styles.state}>
       {picture ?? (icon && <IconDisc icon={icon} size={64} />)}
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text preset="heading" heading={2} align="center">
           {title}
         </Text>
@@ -36,17 +36,17 @@ export function EmptyState({
             {message}
           </Text>
         ) : null}
-      </Box>
-      {children ? <Box style={styles.actions}>{children}</Box> : null}
-    </Box>
+      </View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
   );
 }
 
 export function IconDisc({ icon, size = 44 }: { icon: IconName; size?: number }): ReactElement {
   return (
-    <Box style={[useStyles().disc, { width: size, height: size, borderRadius: size / 2 }]}>
+    <View style={[useStyles().disc, { width: size, height: size, borderRadius: size / 2 }]}>
       <Icon name={icon} size={Math.round(size * 0.45)} tone="accent" />
-    </Box>
+    </View>
   );
 }
 
@@ -61,9 +61,9 @@ export function Loading(): ReactElement {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <Box style={useStyles().state}>
+    <View style={useStyles().state}>
       {slow && <ActivityIndicator aria-label="Loading" color={colors.liquid} />}
-    </Box>
+    </View>
   );
 }
 

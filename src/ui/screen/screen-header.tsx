@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '../host';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '../controls/touchable';
 import { Icon } from '../graphics/icon';
 import { Text } from '../text/text';
 import { size, space } from '../theme/tokens';
-import { Touchable } from '../controls/touchable';
 
 export interface ScreenHeaderProps {
   /** Large on a tab and under Back; centred beside Cancel. */
@@ -32,9 +32,9 @@ export function ScreenHeader({
     </Text>
   ) : null;
   return (
-    <Box style={styles.header}>
+    <View style={styles.header}>
       {exit && (
-        <Box style={styles.side}>
+        <View style={styles.side}>
           <Touchable
             aria-label={back && back.label !== 'Back' ? `Back to ${back.label}` : undefined}
             onPress={exit.onPress}
@@ -43,14 +43,14 @@ export function ScreenHeader({
             {back && <Icon name="left" size={24} tone="accent" />}
             <Text tone="accent">{exit.label}</Text>
           </Touchable>
-        </Box>
+        </View>
       )}
       {!back && heading}
-      <Box style={[styles.side, styles.actions, !actions && onCancel && styles.counterweight]}>
+      <View style={[styles.side, styles.actions, !actions && onCancel && styles.counterweight]}>
         {actions}
-      </Box>
+      </View>
       {back && heading}
-    </Box>
+    </View>
   );
 }
 

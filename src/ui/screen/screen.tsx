@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, type ScrollViewInstance } from 'react-native';
-import { Box } from '../host';
-import { useScreenInsets } from '../theme/insets';
-import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { KeyboardAvoidingView, View, type ScrollViewInstance } from 'react-native';
+
 import { Scroller } from '../layout/scroller';
-import { usePane } from './split-view';
+import { useScreenInsets } from '../theme/insets';
 import { makeStyles } from '../theme/theme';
 import { size, space } from '../theme/tokens';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { usePane } from './split-view';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Stays under the header, within the margins: a search bar, a segmented control. */
@@ -45,10 +45,10 @@ export function Screen({
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <Box style={column}>
+      <View style={column}>
         <ScreenHeader {...header} back={header.back ?? back} />
-        {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
-      </Box>
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      </View>
       {scroll ? (
         <Scroller
           ref={scrollRef}
@@ -61,12 +61,12 @@ export function Screen({
           {children}
         </Scroller>
       ) : (
-        <Box style={[styles.fill, column]}>{children}</Box>
+        <View style={[styles.fill, column]}>{children}</View>
       )}
       {footer ? (
-        <Box style={[styles.footerBar, { paddingBottom: bottom }]}>
-          <Box style={[styles.footer, column]}>{footer}</Box>
-        </Box>
+        <View style={[styles.footerBar, { paddingBottom: bottom }]}>
+          <View style={[styles.footer, column]}>{footer}</View>
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

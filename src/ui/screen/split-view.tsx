@@ -1,11 +1,12 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Box } from '../host';
+import { View } from 'react-native';
+
 import { CoveredEdges } from '../theme/insets';
-import type { ScreenHeaderProps } from './screen-header';
 import { makeStyles } from '../theme/theme';
 import { size } from '../theme/tokens';
-import { useAndroidBack } from './use-android-back';
 import { useWide } from '../theme/use-wide';
+import type { ScreenHeaderProps } from './screen-header';
+import { useAndroidBack } from './use-android-back';
 
 interface Pane {
   besideList: boolean;
@@ -37,18 +38,18 @@ export function SplitView({ list, detail, closeDetail }: SplitViewProps): ReactE
   const back = wide ? undefined : closeDetail;
   useAndroidBack(back?.onPress);
   return (
-    <Box style={styles.split}>
-      <Box style={wide ? styles.listPane : back ? styles.hidden : styles.whole}>
+    <View style={styles.split}>
+      <View style={wide ? styles.listPane : back ? styles.hidden : styles.whole}>
         <CoveredEdges value={wide ? { ...covered, right: 0 } : covered}>{list}</CoveredEdges>
-      </Box>
+      </View>
       {(wide || back) && (
-        <Box style={wide ? styles.detailPane : styles.whole}>
+        <View style={wide ? styles.detailPane : styles.whole}>
           <PaneContext value={wide ? BESIDE_LIST : { besideList: false, back }}>
             {detail}
           </PaneContext>
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

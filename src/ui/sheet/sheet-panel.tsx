@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '../host';
+
 import { IconButton } from '../controls/icon-button';
 import { Scroller } from '../layout/scroller';
 import { Text } from '../text/text';
@@ -35,23 +35,23 @@ export const SheetPanel = memo(
   }: SheetProps): ReactElement {
     const { bottom } = useSafeAreaInsets();
     return (
-      <Box style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
-        <Box style={styles.header}>
+      <View style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
+        <View style={styles.header}>
           <Text preset="heading" heading={2} style={styles.fill}>
             {title}
           </Text>
           <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
-        </Box>
-        {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
+        </View>
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {full ? (
-          <Box style={styles.fill}>{children}</Box>
+          <View style={styles.fill}>{children}</View>
         ) : (
           <Scroller alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
           </Scroller>
         )}
-        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
-      </Box>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
     );
   },
   (_, next) => !next.open,

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { createPortal } from 'react-dom';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
 import type { SheetWindowProps } from './sheet-window';
 
 const TAB_STOPS = ':is(button, input, textarea, [tabindex]):not([tabindex="-1"], :disabled)';

@@ -3,14 +3,14 @@ import { useEffect, useLayoutEffect, useReducer, useRef, useState, type ReactEle
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '../host';
+
+import { makeStyles } from '../theme/theme';
+import { radius, size, space } from '../theme/tokens';
+import { useSettled } from '../use-settled';
 import { SheetPanel, type SheetProps } from './sheet-panel';
 import { SheetWindow } from './sheet-window';
 import { coverLastPress, TapShield } from './tap-shield';
-import { makeStyles } from '../theme/theme';
-import { radius, size, space } from '../theme/tokens';
 import { useOpenings } from './use-openings';
-import { useSettled } from '../use-settled';
 import { useSheetCounted } from './use-sheet-hold';
 import { SLIDE_MS, useSheetPresence } from './use-sheet-presence';
 
@@ -69,7 +69,7 @@ function PresentSheet(props: SheetProps): ReactElement {
         style={[styles.column, { marginTop }]}
         onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
       >
-        <Box style={[styles.frame, { maxHeight: frame }]}>
+        <View style={[styles.frame, { maxHeight: frame }]}>
           <BottomSheet
             ref={sheet}
             // Unclipped, or a browser would scroll the column to a field that is focused mid-slide.
@@ -90,7 +90,7 @@ function PresentSheet(props: SheetProps): ReactElement {
               <SheetPanel key={opening} {...props} />
             </BottomSheetView>
           </BottomSheet>
-        </Box>
+        </View>
       </View>
       <TapShield />
     </SheetWindow>
@@ -100,14 +100,14 @@ function PresentSheet(props: SheetProps): ReactElement {
 function Handle(): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={styles.handle}>
-      <Box style={styles.grabber} />
-    </Box>
+    <View style={styles.handle}>
+      <View style={styles.grabber} />
+    </View>
   );
 }
 
 function Background(): ReactElement {
-  return <Box style={useStyles().background} />;
+  return <View style={useStyles().background} />;
 }
 
 const useStyles = makeStyles((colors) => ({

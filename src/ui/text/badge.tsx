@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text } from './text';
+
 import { makeStyles } from '../theme/theme';
 import { radius } from '../theme/tokens';
+import { Text } from './text';
 
 interface BadgeProps {
   label: string;

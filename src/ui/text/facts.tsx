@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Box } from '../host';
-import { Text } from './text';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
 import { space } from '../theme/tokens';
 import { scalable } from '../theme/typography';
+import { Text } from './text';
 
 /** Holds a date with its year on one line. */
 const MIN_WIDTH = 110;
@@ -27,9 +27,9 @@ export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
   const fitting = Math.floor((width - 2 * space.margin) / (MIN_WIDTH * fontScale));
   const perLine = Math.max(1, Math.min(columns, fitting));
   return (
-    <Box style={styles.grid}>
+    <View style={styles.grid}>
       {facts.map(({ label, value, wide, testID }) => (
-        <Box
+        <View
           key={label}
           accessible
           style={[styles.fact, { width: wide ? '100%' : `${Math.floor(1000 / perLine) / 10}%` }]}
@@ -42,9 +42,9 @@ export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
               {value}
             </Text>
           )}
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }
 

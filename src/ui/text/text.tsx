@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { InnerWords, Words, type WordsProps } from '../host';
+import { StyleSheet, Text as NativeText, type TextProps as NativeProps } from 'react-native';
+
 import { makeStyles } from '../theme/theme';
 import { MAX_GROWTH, typography, type Preset } from '../theme/typography';
 
 export type Tone = 'ink' | 'secondary' | 'accent' | 'danger' | 'page';
 
-interface SpanProps extends WordsProps {
+interface SpanProps extends NativeProps {
+  'aria-live'?: 'polite';
   preset?: Preset;
   tone?: Tone;
   /** Semibold, for the sans presets. The serif has one weight. */
@@ -38,7 +39,7 @@ export function Text({
 }: TextProps): ReactElement {
   const tones = useTones();
   return (
-    <Words
+    <NativeText
       role={heading && 'heading'}
       aria-level={heading}
       maxFontSizeMultiplier={MAX_GROWTH[preset]}
@@ -61,7 +62,7 @@ export function Text({
 export function Span({ preset, tone, strong, tabular, style, ...rest }: SpanProps): ReactElement {
   const tones = useTones();
   return (
-    <InnerWords
+    <NativeText
       maxFontSizeMultiplier={preset && (MAX_GROWTH[preset] ?? 0)}
       {...rest}
       style={[

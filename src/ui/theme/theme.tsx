@@ -6,6 +6,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+
 import { palettes, type Colors, type Scheme } from './tokens';
 
 const SchemeContext = createContext<Scheme>('light');

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
+
 import { size } from './tokens';
 
 function subscribe(notify: () => void): () => void {

@@ -1,9 +1,9 @@
 import type { Stock } from '@/domain/amounts';
-import { byLayer } from '@/domain/wears/by-layer';
 import { resizesOf } from '@/domain/ledger/corrections';
 import { balanceOf, chainsOf, type History } from '@/domain/ledger/ledger';
 import { answerDrift, findDrift, measurementOf, type Drift } from '@/domain/ledger/measurement';
 import type { Amount, Dataset, Fragrance, Instant, LedgerEntry } from '@/domain/model';
+import { byLayer } from '@/domain/wears/by-layer';
 import { each, flatMapped, groupedBy, LEDGER_BATCH, type Work } from '@/lib/work';
 
 /** A balance that a merge would move. */

@@ -1,8 +1,9 @@
-import { localTime } from '@/domain/time/days';
 import { idOf } from '@/domain/ids';
 import { fullName } from '@/domain/labels';
 import type { Dataset, Day, Wear, WearLayer } from '@/domain/model';
+import { localTime } from '@/domain/time/days';
 import { each, flatMapped, keyedBy, type Work } from '@/lib/work';
+
 import { sameContent } from './same-content';
 
 export const ENTITIES = [

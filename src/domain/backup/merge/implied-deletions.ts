@@ -1,6 +1,6 @@
-import { byLayer } from '@/domain/wears/by-layer';
 import { idOf } from '@/domain/ids';
 import type { Dataset, Tombstone } from '@/domain/model';
+import { byLayer } from '@/domain/wears/by-layer';
 import { each, filtered, keyedBy, type Work } from '@/lib/work';
 
 /**

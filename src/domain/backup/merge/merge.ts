@@ -1,10 +1,11 @@
-import { canonicalJson } from '../canonical-json';
-import { byLayer } from '@/domain/wears/by-layer';
 import { idOf } from '@/domain/ids';
 import { chainsOf, newEntry, reversalOf } from '@/domain/ledger/ledger';
 import type { Dataset, Instant, LedgerEntry, Tombstone, Wear } from '@/domain/model';
 import { compareText } from '@/domain/text/text';
+import { byLayer } from '@/domain/wears/by-layer';
 import { each, filtered, flatMapped, keyedBy, mapped, type Work } from '@/lib/work';
+
+import { canonicalJson } from '../canonical-json';
 import { sameContent } from './same-content';
 
 /** Positive if the first of two versions of a record wins. */

@@ -1,10 +1,11 @@
-import { InconsistentData } from '../format';
-import { checkIntegrity } from '../integrity';
 import { idOf } from '@/domain/ids';
 import type { Dataset } from '@/domain/model';
-import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
+import type { CommandContext } from '@/domain/time/command-context';
 import { filtered, keyedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
+
+import { InconsistentData } from '../format';
+import { checkIntegrity } from '../integrity';
 import { compareBalances, type BalanceChange, type LevelDrift } from './balances';
 import { countEdits, differencesBetween, type Differences } from './differences';
 import { withImpliedDeletions } from './implied-deletions';

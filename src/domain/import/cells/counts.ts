@@ -1,8 +1,9 @@
-import { numberFields } from '../../fields';
-import { optionsOf } from '@/lib/options';
-import type { Heading } from '../vocabulary/headings';
-import type { Ask } from '../questions';
 import { remembered } from '@/lib/memoize';
+import { optionsOf } from '@/lib/options';
+
+import { numberFields } from '../../fields';
+import type { Ask } from '../questions';
+import type { Heading } from '../vocabulary/headings';
 import { isCountWord } from '../vocabulary/value-words';
 import { shareOf, unreadable, type Cell, type CellReader } from './cell';
 import { readMeasures } from './measures';

@@ -1,4 +1,5 @@
 import { addDays } from '@/domain/time/days';
+
 import { isDateFiller, monthsOfWord } from '../vocabulary/date-words';
 import { unreadable, type Cell } from './cell';
 

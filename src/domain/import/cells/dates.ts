@@ -1,9 +1,10 @@
 import { isDay, yearOf } from '@/domain/time/days';
-import type { Day } from '../../model';
+import { remembered } from '@/lib/memoize';
 import { each, type Work } from '@/lib/work';
+
+import type { Day } from '../../model';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
-import { remembered } from '@/lib/memoize';
 import { unreadable, type CellReader } from './cell';
 import { spellDate, twoDigits, type Clock, type DateParts, type Order } from './date-spellings';
 

@@ -1,7 +1,8 @@
+import { remembered } from '@/lib/memoize';
 import { optionsOf } from '@/lib/options';
+
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
-import { remembered } from '@/lib/memoize';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import { wordKey } from '../vocabulary/word-table';
 import { shareOf } from './cell';

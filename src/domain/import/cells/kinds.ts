@@ -1,7 +1,8 @@
+import { searchTerms } from '@/domain/text/text';
+import { optionsOf } from '@/lib/options';
+
 import { CONCENTRATION_LABELS, STATUS_LABELS } from '../../labels';
 import type { Amount, Concentration, ContainerFormat, Status } from '../../model';
-import { optionsOf } from '@/lib/options';
-import { searchTerms } from '@/domain/text/text';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
 import {

@@ -1,11 +1,12 @@
+import { remembered } from '@/lib/memoize';
+import { optionsOf } from '@/lib/options';
+
 import { numberFields } from '../../fields';
 import type { Amount } from '../../model';
-import { optionsOf } from '@/lib/options';
-import type { Heading } from '../vocabulary/headings';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
-import { remembered } from '@/lib/memoize';
 import type { Unit } from '../vocabulary/heading-words';
+import type { Heading } from '../vocabulary/headings';
 import { isLevelWord, isUsedWord, levelsOfWord } from '../vocabulary/value-words';
 import { unreadable, type CellReader } from './cell';
 import { readMeasures } from './measures';

@@ -1,4 +1,5 @@
 import { searchTerms } from '@/domain/text/text';
+
 import { unitsOfWord, type Unit } from '../vocabulary/heading-words';
 
 export interface Measure {

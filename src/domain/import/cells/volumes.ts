@@ -1,7 +1,8 @@
+import { optionsOf } from '@/lib/options';
+
 import { ML_PER_FL_OZ, NOMINAL_SIZES } from '../../amounts';
 import { numberFields } from '../../fields';
 import type { Amount, ContainerFormat, SprayRate } from '../../model';
-import { optionsOf } from '@/lib/options';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
 import type { Unit } from '../vocabulary/heading-words';

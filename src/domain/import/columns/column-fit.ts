@@ -6,8 +6,8 @@ import { looksLikeConcentration } from '../cells/kinds';
 import { readMeasures } from '../cells/measures';
 import { groupOf } from '../table/groups';
 import type { Heading } from '../vocabulary/headings';
-import type { Role } from '../vocabulary/roles';
 import { isWellKnownHouse } from '../vocabulary/house-names';
+import type { Role } from '../vocabulary/roles';
 import {
   formatsOfWord,
   isNo,

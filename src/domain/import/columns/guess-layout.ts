@@ -1,16 +1,16 @@
-import { fitOfHeading, holdsNames, roleOfTicks, roleOfValues, type Column } from './column-fit';
+import { columnTexts, type Table } from '../table/table';
+import { isLayerWord } from '../vocabulary/heading-words';
 import { namesPartOfDay, readHeading } from '../vocabulary/headings';
-import { ownExportLayout } from './own-export';
 import {
-  ROLES_OF_KIND,
   canRepeat,
+  ROLES_OF_KIND,
   type Layout,
   type Role,
   type SheetKind,
 } from '../vocabulary/roles';
-import { columnTexts, type Table } from '../table/table';
-import { isLayerWord } from '../vocabulary/heading-words';
 import { isFormulaError, isPlaceholder, isYes } from '../vocabulary/value-words';
+import { fitOfHeading, holdsNames, roleOfTicks, roleOfValues, type Column } from './column-fit';
+import { ownExportLayout } from './own-export';
 
 const SAMPLE_CELLS = 100;
 const LEAST_FIT = 0.3;

@@ -1,5 +1,6 @@
 import { FRAGRANCE_COLUMNS, WEAR_COLUMNS } from '@/domain/export/columns';
 import type { Instant } from '@/domain/model';
+
 import type { Layout, Role, SheetKind } from '../vocabulary/roles';
 
 const FRAGRANCE_ROLES: Record<keyof typeof FRAGRANCE_COLUMNS, Role> = {

@@ -1,4 +1,4 @@
-import { TextDecoder, normalizeEncoding } from '@exodus/bytes/encoding-browser.js';
+import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { analyse } from 'chardet';
 
 /** The encodings that a person can choose from, by their WHATWG names. */

@@ -1,4 +1,5 @@
 import { unwatched, type OnProgress } from '@/lib/progress';
+
 import { RuleError } from '../../rule-error';
 import { EMPTY_FILE, FILE_TOO_LARGE, MAX_FILE_BYTES, SAVE_AGAIN } from '../limits';
 import { decodeText, guessEncoding, tellingWord } from './encoding';

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
 import { RuleError } from '../../rule-error';
+import { checkRowCount, HEADING_SEARCH_ROWS, MAX_ROWS } from '../limits';
 import { headingScore } from '../vocabulary/headings';
-import { HEADING_SEARCH_ROWS, MAX_ROWS, checkRowCount } from '../limits';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 /** Excel's `sep=;`, and a code fence around the text. Their lines stay, for the row numbers. */

@@ -3,11 +3,11 @@ import readXlsxFile from 'read-excel-file/universal';
 
 import { RuleError } from '../../rule-error';
 import {
+  checkRowCount,
   HEADING_SEARCH_ROWS,
   MAX_UNPACKED_BYTES,
   SAVE_AGAIN,
   WORKBOOK_TOO_LARGE,
-  checkRowCount,
 } from '../limits';
 import { numberText, shownValues } from './shown-values';
 

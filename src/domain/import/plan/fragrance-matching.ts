@@ -1,11 +1,12 @@
 import type { Fragrance } from '@/domain/model';
 import { matchKey } from '@/domain/text/text';
+import { remembered } from '@/lib/memoize';
 import type { Work } from '@/lib/work';
-import { UNKNOWN_HOUSE, readName } from '../cells/names';
+
+import { readName, UNKNOWN_HOUSE } from '../cells/names';
 import type { FragranceRow } from '../rows/fragrance-rows';
 import { pairOff } from './pair-off';
 import type { ImportPlan } from './plan';
-import { remembered } from '@/lib/memoize';
 
 interface FragranceMatches extends Pick<ImportPlan, 'completed'> {
   added: FragranceRow[];

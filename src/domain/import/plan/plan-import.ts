@@ -1,20 +1,21 @@
-import { localTimeIn } from '@/domain/time/days';
 import { fullName } from '@/domain/labels';
 import type { Dataset } from '@/domain/model';
-import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
+import type { CommandContext } from '@/domain/time/command-context';
+import { localTimeIn } from '@/domain/time/days';
 import type { Work } from '@/lib/work';
+
 import { FORMAT_RULE } from '../cells/kinds';
-import type { ImportDraft } from '../rows/draft';
-import { matchFragrances } from './fragrance-matching';
-import { readFragranceRows } from '../rows/fragrance-rows';
-import type { ImportPlan } from './plan';
-import { planWears } from './plan-wears';
 import { counted, fileNote, quoted, type Problem } from '../problems';
 import { inquiry } from '../questions';
-import { layoutGap } from '../vocabulary/roles';
+import type { ImportDraft } from '../rows/draft';
+import { readFragranceRows } from '../rows/fragrance-rows';
 import { sheetReader, type SheetReader } from '../rows/sheet-reader';
 import { columnName, columnTexts } from '../table/table';
+import { layoutGap } from '../vocabulary/roles';
+import { matchFragrances } from './fragrance-matching';
+import type { ImportPlan } from './plan';
+import { planWears } from './plan-wears';
 
 function* planFragrances(
   sheet: SheetReader,

@@ -1,21 +1,22 @@
 import { fullName } from '@/domain/labels';
 import type { Dataset } from '@/domain/model';
-import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
 import { readSettings } from '@/domain/settings';
+import type { CommandContext } from '@/domain/time/command-context';
 import { filtered, flatMapped, mapped, type Work } from '@/lib/work';
+
 import { UNKNOWN_HOUSE } from '../cells/names';
+import { counted, fileNote, quoted } from '../problems';
 import { textChecks } from '../rows/checked-text';
 import { indexCollection } from '../rows/collection-index';
 import type { FragranceRow } from '../rows/fragrance-rows';
-import type { ImportPlan, PlannedLayer, PlannedWear } from './plan';
-import { fixedIdOf, presentWears, withSignatures, type MatchedWear } from './present-wears';
-import { counted, fileNote, quoted } from '../problems';
 import type { Scent } from '../rows/scent-reader';
 import type { SheetReader } from '../rows/sheet-reader';
-import { usualDoses } from './usual-doses';
 import { nameMatcher, type Targets, type WornName } from '../rows/wear-matching';
 import { readWearRows } from '../rows/wear-rows';
+import type { ImportPlan, PlannedLayer, PlannedWear } from './plan';
+import { fixedIdOf, presentWears, withSignatures, type MatchedWear } from './present-wears';
+import { usualDoses } from './usual-doses';
 
 export function scentLabel({ house, typedName }: Scent): string {
   return house ? fullName({ house, name: typedName }) : typedName;

@@ -1,7 +1,8 @@
 import type { Fragrance } from '@/domain/model';
-import type { FragranceRow } from '../rows/fragrance-rows';
+
 import type { Problem } from '../problems';
 import type { Answers, Question } from '../questions';
+import type { FragranceRow } from '../rows/fragrance-rows';
 import type { WornName } from '../rows/wear-matching';
 import type { WearRow } from '../rows/wear-rows';
 

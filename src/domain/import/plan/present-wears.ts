@@ -1,14 +1,15 @@
 import { v5 } from 'uuid';
 
-import { localTime } from '@/domain/time/days';
 import { ID_NAMESPACE } from '@/domain/ids';
 import type { Dataset, Fragrance, Wear } from '@/domain/model';
 import { matchKey } from '@/domain/text/text';
-import { groupedBy, mapped, type Work } from '@/lib/work';
-import { pairOff } from './pair-off';
+import { localTime } from '@/domain/time/days';
 import { remembered } from '@/lib/memoize';
+import { groupedBy, mapped, type Work } from '@/lib/work';
+
 import type { WornName } from '../rows/wear-matching';
 import type { WearRow } from '../rows/wear-rows';
+import { pairOff } from './pair-off';
 
 export interface MatchedWear {
   row: WearRow;

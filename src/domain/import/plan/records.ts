@@ -1,8 +1,7 @@
-import { byLayer } from '@/domain/wears/by-layer';
-import { headOf, measuredLevel } from '@/domain/ledger/corrections';
 import { fields } from '@/domain/fields';
 import { newFragrance } from '@/domain/fragrances';
 import { idOf } from '@/domain/ids';
+import { headOf, measuredLevel } from '@/domain/ledger/corrections';
 import type { History } from '@/domain/ledger/ledger';
 import {
   answerDrift,
@@ -13,8 +12,10 @@ import {
 } from '@/domain/ledger/measurement';
 import type { Changes, Dataset, Fragrance, LedgerEntry, Wear } from '@/domain/model';
 import { nextStamp, type CommandContext } from '@/domain/time/command-context';
+import { byLayer } from '@/domain/wears/by-layer';
 import { writeWear } from '@/domain/wears/wears';
 import { each, groupedBy, keyedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
+
 import { UNKNOWN_HOUSE } from '../cells/names';
 import type { FragranceRow } from '../rows/fragrance-rows';
 import type { ImportPlan } from './plan';

@@ -1,4 +1,5 @@
 import type { Amount } from '@/domain/model';
+
 import { detailsOf, type ImportPlan } from './plan';
 import { scentLabel } from './plan-wears';
 

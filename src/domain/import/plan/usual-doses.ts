@@ -1,7 +1,7 @@
 import { DEFAULT_SPRAYS } from '@/domain/amounts';
 import type { Instant } from '@/domain/model';
-import { groupedBy, type Work } from '@/lib/work';
 import { remembered } from '@/lib/memoize';
+import { groupedBy, type Work } from '@/lib/work';
 
 export interface Dose {
   /** Any key of the container. */

@@ -1,9 +1,10 @@
 import { idOf } from '@/domain/ids';
 import type { Fragrance } from '@/domain/model';
 import { matchKey } from '@/domain/text/text';
-import { groupedBy, keyedBy, mapped, type Work } from '@/lib/work';
-import { readName } from '../cells/names';
 import { remembered } from '@/lib/memoize';
+import { groupedBy, keyedBy, mapped, type Work } from '@/lib/work';
+
+import { readName } from '../cells/names';
 import type { Scent } from './scent-reader';
 
 /** Finds a scent's containers whatever the case, accents and punctuation. */

@@ -1,11 +1,12 @@
 import type { ContainerFormat, Status } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
-import { readFormat, statusReader, type StatusCell } from '../cells/kinds';
-import { groupOf } from '../table/groups';
-import { quoted } from '../problems';
 import { remembered } from '@/lib/memoize';
-import type { RowReader, SheetReader } from './sheet-reader';
+
+import { readFormat, statusReader, type StatusCell } from '../cells/kinds';
+import { quoted } from '../problems';
+import { groupOf } from '../table/groups';
 import { isNo, isYes, statusesOfWord } from '../vocabulary/value-words';
+import type { RowReader, SheetReader } from './sheet-reader';
 
 export interface ContainerKind {
   status: Status;

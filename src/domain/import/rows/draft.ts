@@ -1,12 +1,13 @@
 import { RuleError } from '@/domain/rule-error';
 import type { Work } from '@/lib/work';
-import type { Sheet, Source } from '../files/open-file';
+
 import { guessLayout } from '../columns/guess-layout';
+import type { Sheet, Source } from '../files/open-file';
 import { EMPTY_FILE, HEADING_SEARCH_ROWS } from '../limits';
 import type { Answers } from '../questions';
-import { layoutGap, type Layout } from '../vocabulary/roles';
 import type { Mends } from '../row';
 import { findTable, type Table } from '../table/table';
+import { layoutGap, type Layout } from '../vocabulary/roles';
 import type { Targets } from './wear-matching';
 
 /** A sheet with all that the person has said about it. The preview and the import both follow from it. */

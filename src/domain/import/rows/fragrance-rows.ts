@@ -4,22 +4,23 @@ import { fragranceDraft, type FragranceDraft } from '@/domain/fragrances';
 import type { Amount, Dataset, Day, Instant } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { readSettings } from '@/domain/settings';
+import { remembered } from '@/lib/memoize';
 import { mapped, type Work } from '@/lib/work';
+
 import { readQuantity } from '../cells/counts';
 import { dateReader } from '../cells/dates';
 import { formatAmongConcentrations, formatOfSize, readConcentration } from '../cells/kinds';
 import { levelReader, type Level } from '../cells/levels';
 import { UNKNOWN_HOUSE } from '../cells/names';
 import { readSprayRate, sizeReader } from '../cells/volumes';
+import { readId, readInstant } from '../columns/own-export';
+import { checkRowCount } from '../limits';
+import { quoted } from '../problems';
+import { isNo, isYes } from '../vocabulary/value-words';
 import { textChecks } from './checked-text';
 import { kindReader } from './container-kind';
-import { checkRowCount } from '../limits';
-import { readId, readInstant } from '../columns/own-export';
-import { quoted } from '../problems';
-import { remembered } from '@/lib/memoize';
 import { scentReader, type Scent } from './scent-reader';
 import type { RowReader, SheetReader } from './sheet-reader';
-import { isNo, isYes } from '../vocabulary/value-words';
 
 /** One container. A row with a quantity of two gives two. */
 export interface FragranceRow {

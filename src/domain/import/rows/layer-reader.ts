@@ -1,15 +1,16 @@
 import { MAX_LAYERS, numberFields } from '@/domain/fields';
 import type { Fragrance } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
+import { remembered } from '@/lib/memoize';
+
 import { readSprays } from '../cells/counts';
 import { readConcentration, readFormat } from '../cells/kinds';
-import type { CollectionIndex } from './collection-index';
-import { namesPartOfDay } from '../vocabulary/headings';
 import { readId } from '../columns/own-export';
-import { remembered } from '@/lib/memoize';
+import { namesPartOfDay } from '../vocabulary/headings';
+import { isNothingWorn, isPlaceholder } from '../vocabulary/value-words';
+import type { CollectionIndex } from './collection-index';
 import { scentReader, type Scent } from './scent-reader';
 import type { RowReader, SheetReader } from './sheet-reader';
-import { isNothingWorn, isPlaceholder } from '../vocabulary/value-words';
 
 export interface LayerCell {
   scent: Scent;

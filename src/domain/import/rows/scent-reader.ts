@@ -1,10 +1,11 @@
 import type { Fragrance } from '@/domain/model';
+import { remembered } from '@/lib/memoize';
+
 import { houseSplitter } from '../cells/houses';
 import { readName, withoutBullet, type Named } from '../cells/names';
-import { remembered } from '@/lib/memoize';
-import type { SheetReader } from './sheet-reader';
 import { isPlaceholder } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';
+import type { SheetReader } from './sheet-reader';
 
 export interface Scent extends Named {
   house: string | null;

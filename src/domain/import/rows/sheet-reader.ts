@@ -1,19 +1,20 @@
 import { unguardFormula } from '@/domain/export/formula-guard';
 import type { Day } from '@/domain/model';
-import { optionsOf } from '@/lib/options';
 import { RuleError } from '@/domain/rule-error';
 import { cleanText } from '@/domain/text/text';
+import { remembered } from '@/lib/memoize';
+import { optionsOf } from '@/lib/options';
 import { flatMapped, mapped, type Work } from '@/lib/work';
+
 import type { CellReader } from '../cells/cell';
-import type { ImportDraft } from './draft';
-import { readHeading, type Heading } from '../vocabulary/headings';
 import { quoted, type Problem } from '../problems';
 import type { Ask } from '../questions';
-import { remembered } from '@/lib/memoize';
-import type { Role } from '../vocabulary/roles';
 import type { Row } from '../row';
 import { columnName, columnTexts } from '../table/table';
+import { readHeading, type Heading } from '../vocabulary/headings';
+import type { Role } from '../vocabulary/roles';
 import { isDitto, isFormulaError, isPlaceholder } from '../vocabulary/value-words';
+import type { ImportDraft } from './draft';
 
 const ASIDE_REASONS: Record<NonNullable<Row['aside']>, string> = {
   title: 'This is a title, not a record.',

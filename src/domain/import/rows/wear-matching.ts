@@ -1,8 +1,9 @@
 import type { Fragrance } from '@/domain/model';
 import { matchKey } from '@/domain/text/text';
+import { remembered } from '@/lib/memoize';
+
 import type { CollectionIndex } from './collection-index';
 import type { LayerCell } from './layer-reader';
-import { remembered } from '@/lib/memoize';
 import type { Scent } from './scent-reader';
 
 /** By a name's key: 'create', 'skip', or the id of the fragrance that the person mapped it to. */

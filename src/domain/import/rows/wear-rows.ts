@@ -1,19 +1,20 @@
-import { instantAtOffset, localTime, type ZonedInstant } from '@/domain/time/days';
 import type { Dataset, Day } from '@/domain/model';
-import type { CommandContext } from '@/domain/time/command-context';
 import { RuleError } from '@/domain/rule-error';
 import { matchKey } from '@/domain/text/text';
+import type { CommandContext } from '@/domain/time/command-context';
+import { instantAtOffset, localTime, type ZonedInstant } from '@/domain/time/days';
 import type { WearContent } from '@/domain/wears/wears';
+import { remembered } from '@/lib/memoize';
 import type { Work } from '@/lib/work';
+
 import { longevityReader, ratingReader, ratingScale } from '../cells/counts';
 import { readOffset, readTime, type Clock } from '../cells/date-spellings';
 import { dateReader } from '../cells/dates';
+import { readId, readInstant } from '../columns/own-export';
+import { fileNote, quoted } from '../problems';
 import { textChecks } from './checked-text';
 import type { CollectionIndex } from './collection-index';
 import { layerReader, type LayerCell } from './layer-reader';
-import { readId, readInstant } from '../columns/own-export';
-import { fileNote, quoted } from '../problems';
-import { remembered } from '@/lib/memoize';
 import type { RowReader, SheetReader } from './sheet-reader';
 
 export interface WearRow extends ZonedInstant, Omit<WearContent, 'layers'> {

@@ -1,4 +1,5 @@
 import { mapped, type Work } from '@/lib/work';
+
 import type { Row } from '../row';
 import { formatsOfWord, isWantWord, isWishList, statusesOfWord } from '../vocabulary/value-words';
 

@@ -1,4 +1,5 @@
 import { mapped, type Work } from '@/lib/work';
+
 import { shareOf } from '../cells/cell';
 import { looksLikeDate } from '../cells/dates';
 import { withoutBullet } from '../cells/names';

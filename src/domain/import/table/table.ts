@@ -1,13 +1,14 @@
 import { cleanText } from '@/domain/text/text';
 import { mapped, type Work } from '@/lib/work';
+
 import { shareOf } from '../cells/cell';
-import { withGroups } from './groups';
-import { headingScore, readHeading } from '../vocabulary/headings';
-import { HEADING_SEARCH_ROWS, checkColumnCount, checkRowCount } from '../limits';
-import { shapeList } from './lists';
+import { checkColumnCount, checkRowCount, HEADING_SEARCH_ROWS } from '../limits';
 import type { Row } from '../row';
 import { isTotalsWord, unitsOfWord } from '../vocabulary/heading-words';
+import { headingScore, readHeading } from '../vocabulary/headings';
 import { isWellKnownHouse } from '../vocabulary/house-names';
+import { withGroups } from './groups';
+import { shapeList } from './lists';
 
 export interface Table {
   /** One for each column, and blank where there is none. */

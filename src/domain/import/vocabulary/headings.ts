@@ -1,5 +1,5 @@
 import { searchTerms } from '@/domain/text/text';
-import type { Role } from './roles';
+
 import {
   isFillerWord,
   isForeignWord,
@@ -9,6 +9,7 @@ import {
   unitsOfWord,
   type Unit,
 } from './heading-words';
+import type { Role } from './roles';
 
 export interface Heading {
   /** The roles that the heading may name. */

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Column } from '@/ui/layout/layout';
-import { SectionHeading } from '@/ui/controls/section-heading';
-
 import type { RestorePreview } from '@/components/jobs/jobs';
 import { RecordList } from '@/components/jobs/record-list';
+import { SectionHeading } from '@/ui/controls/section-heading';
+import { Column } from '@/ui/layout/layout';
 
 /** The fragrances and wears that differ between the two sides, and which version a merge keeps. */
 export function Conflicts({ preview }: { preview: RestorePreview }): ReactElement | null {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ENTITIES, type Differences, type Entity } from '@/domain/backup/merge/differences';
 import type { Dataset } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
@@ -39,7 +39,7 @@ export function CountsTable({ data, differences }: Props): ReactElement {
     const counts = [countOf(data, entity), added.length, edited.length];
     const [total, fresh, conflicting] = counts.map((count) => format.number(count));
     return (
-      <Box
+      <View
         key={entity}
         accessible
         role="group"
@@ -49,7 +49,7 @@ export function CountsTable({ data, differences }: Props): ReactElement {
         <Text preset="callout" style={styles.label}>
           {LABELS[entity]}
         </Text>
-        <Box style={styles.cells}>
+        <View style={styles.cells}>
           {counts.map((count, column) => (
             <Text
               key={COLUMNS[column]}
@@ -63,27 +63,27 @@ export function CountsTable({ data, differences }: Props): ReactElement {
               {format.number(count)}
             </Text>
           ))}
-        </Box>
-      </Box>
+        </View>
+      </View>
     );
   }
 
   return (
-    <Box>
-      <Box style={styles.row}>
+    <View>
+      <View style={styles.row}>
         <Text preset="overline" heading={2} style={styles.label}>
           Records
         </Text>
-        <Box aria-hidden style={styles.cells}>
+        <View aria-hidden style={styles.cells}>
           {COLUMNS.map((title, column) => (
             <Text key={title} preset="meta" align="right" style={{ flex: COLUMN_WIDTHS[column] }}>
               {title}
             </Text>
           ))}
-        </Box>
-      </Box>
+        </View>
+      </View>
       {ENTITIES.map(renderRow)}
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { RecordList } from '@/components/jobs/record-list';
+import { countsText } from '@/components/jobs/words';
 import type { RecordName } from '@/domain/backup/merge/differences';
 import { idsOfDropped, type Dropped } from '@/domain/backup/merge/keep';
 import type { Side } from '@/domain/backup/merge/plan';
@@ -7,9 +9,6 @@ import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
 import { Card, Column, Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
-
-import { RecordList } from '@/components/jobs/record-list';
-import { countsText } from '@/components/jobs/words';
 
 export type DeletionAnswer = 'keep' | 'delete';
 

@@ -1,31 +1,31 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollViewInstance, type ViewProps } from 'react-native';
 
+import { BalanceChanges } from '@/components/jobs/balance-changes';
+import { JobProgress } from '@/components/jobs/job-progress';
+import type { RestorePreview } from '@/components/jobs/jobs';
+import { KeepLevelList } from '@/components/jobs/keep-level-list';
+import { useLongJob } from '@/components/jobs/use-long-job';
+import { momentText } from '@/components/jobs/words';
 import { BACKUP_VERSION } from '@/domain/backup/format';
 import { balancesAfter } from '@/domain/backup/merge/balances';
 import { KEEP_EVERYTHING } from '@/domain/backup/merge/plan';
 import { mergeBackup, replaceWithBackup, type RestoreOutcome } from '@/store/backup/restore';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Row } from '@/ui/layout/layout';
 import { Notice } from '@/ui/controls/notice';
-import { Screen } from '@/ui/screen/screen';
-import { Span, Text } from '@/ui/text/text';
 import { toast } from '@/ui/controls/toast';
+import { Row } from '@/ui/layout/layout';
+import { Screen } from '@/ui/screen/screen';
 import { useAndroidBack } from '@/ui/screen/use-android-back';
+import { Span, Text } from '@/ui/text/text';
 
-import { JobProgress } from '@/components/jobs/job-progress';
-import { KeepLevelList } from '@/components/jobs/keep-level-list';
-import { useLongJob } from '@/components/jobs/use-long-job';
-import { BalanceChanges } from '@/components/jobs/balance-changes';
+import { StatusCard } from '../status-card';
 import { Conflicts } from './conflicts';
 import { CountsTable } from './counts-table';
 import { DeletionQuestion } from './deletion-question';
-import type { RestorePreview } from '@/components/jobs/jobs';
 import { ReplaceSheet } from './replace-sheet';
-import { StatusCard } from '../status-card';
 import { useDeletionChoices } from './use-deletion-choices';
-import { momentText } from '@/components/jobs/words';
 
 /** Any taller, as with large text, and the footer would leave the preview no room. */
 const MAX_FOOTER_TEXT = 60;

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useFormat } from '@/store/react/settings-provider';
-import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
-
 import type { RestorePreview } from '@/components/jobs/jobs';
 import { countsText } from '@/components/jobs/words';
+import { useFormat } from '@/store/react/settings-provider';
+import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 
 interface Props {
   open: boolean;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { planAgain, type RestorePreview } from '@/components/jobs/jobs';
+import type { LongJob } from '@/components/jobs/use-long-job';
 import { idsOfDropped } from '@/domain/backup/merge/keep';
 import { KEEP_EVERYTHING, type MergePlan, type Side } from '@/domain/backup/merge/plan';
 
-import type { LongJob } from '@/components/jobs/use-long-job';
 import type { DeletionAnswer } from './deletion-question';
-import { planAgain, type RestorePreview } from '@/components/jobs/jobs';
 
 const SIDES: Side[] = ['device', 'backup'];
 

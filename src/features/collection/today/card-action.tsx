@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Touchable, type TouchableProps } from '@/ui/controls/touchable';
 import { Icon, type IconName } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable, type TouchableProps } from '@/ui/controls/touchable';
 
 interface Props extends Omit<TouchableProps, 'children' | 'feedback' | 'style'> {
   icon: IconName;

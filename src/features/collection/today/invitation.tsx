@@ -1,21 +1,20 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { FORMAT_LABELS } from '@/domain/labels';
-import type { Recent } from '@/domain/wears/recents';
-import type { WearDraft } from '@/domain/wears/wears';
 import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { WearNames } from '@/components/wear/wear-names';
 import { totalSprays } from '@/components/wear/wear-words';
+import { FORMAT_LABELS } from '@/domain/labels';
+import type { Recent } from '@/domain/wears/recents';
+import type { WearDraft } from '@/domain/wears/wears';
 import { newId } from '@/platform/ids';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
+import { Touchable } from '@/ui/controls/touchable';
 import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 import { scalable } from '@/ui/theme/typography';
 
 interface Props {
@@ -43,8 +42,8 @@ export function Invitation({ recents, another, onLog }: Props): ReactElement {
   }
 
   return (
-    <Box style={styles.invitation}>
-      <Box style={styles.words}>
+    <View style={styles.invitation}>
+      <View style={styles.words}>
         <Row spread>
           <Text preset="overline">Today</Text>
           <Button variant="text" icon="search" label="Find…" onPress={() => setFinding(true)} />
@@ -52,7 +51,7 @@ export function Invitation({ recents, another, onLog }: Props): ReactElement {
         <Text preset="heading" heading={2} style={styles.question}>
           {another ? 'What else are you wearing?' : 'What are you wearing?'}
         </Text>
-      </Box>
+      </View>
       {recents.length > 0 && (
         <ScrollView
           horizontal
@@ -76,7 +75,7 @@ export function Invitation({ recents, another, onLog }: Props): ReactElement {
         onClose={() => setFinding(false)}
         onPick={({ id: fragranceId, usualSprays }) => log([{ fragranceId, sprays: usualSprays }])}
       />
-    </Box>
+    </View>
   );
 }
 

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
+import { balanceText, isGone, stockWarning } from '@/components/fragrance/fragrance-words';
 import { stockState } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
 import { STATUS_LABELS } from '@/domain/labels';
-import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
-import { balanceText, isGone, stockWarning } from '@/components/fragrance/fragrance-words';
-import type { TodayLayer } from '@/store/wears/today';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
-import { Row } from '@/ui/layout/layout';
+import type { TodayLayer } from '@/store/wears/today';
 import { Stepper } from '@/ui/fields/stepper';
+import { Row } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
 import { scalable } from '@/ui/theme/typography';
 
@@ -63,14 +62,14 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
         style={[styles.scent, { flexBasis: scalable(widthFor(fragrance.name) * fontScale) }]}
       >
         <FragranceVessel fragrance={fragrance} />
-        <Box style={styles.words}>
+        <View style={styles.words}>
           <Text preset="meta">{fragrance.house}</Text>
           <Text preset="name">{fragrance.name}</Text>
           <Text preset="meta" tone={state === 'negative' ? 'danger' : 'secondary'} tabular>
             {state === 'low' && <Span tone="danger" strong>{`${stockWarning(fragrance)} `}</Span>}
             {isGone(fragrance) ? STATUS_LABELS[fragrance.status] : left}
           </Text>
-        </Box>
+        </View>
       </Row>
       <Stepper
         label="Sprays"

@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
+import { EmptiedNotice } from '@/components/wear/emptied-notice';
 import { MAX_LAYERS, numberFields } from '@/domain/fields';
 import type { Day, WearLayer } from '@/domain/model';
 import type { WearDraft } from '@/domain/wears/wears';
-import { EmptiedNotice } from '@/components/wear/emptied-notice';
-import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import type { FragranceSummary } from '@/store/ledger/summary';
-import type { TodayWear } from '@/store/wears/today';
 import { useFormat } from '@/store/react/settings-provider';
+import type { TodayWear } from '@/store/wears/today';
 import { Button } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Column, Divider, Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
@@ -93,7 +92,7 @@ export function OpenWear({
           <Review wear={wear} edit={edit} onReview={onReview} />
         </Column>
       </Column>
-      <Box style={[card.band, styles.actions]}>
+      <View style={[card.band, styles.actions]}>
         <CardAction
           icon="layers"
           label="Add layer"
@@ -109,7 +108,7 @@ export function OpenWear({
         />
         <CardAction icon="edit" label="Edit" onPress={() => router.navigate(`/wears/${id}/edit`)} />
         <CardAction icon="add" label="Another" aria-label="Log another wear" onPress={onAnother} />
-      </Box>
+      </View>
       {layers.map(({ fragrance }) => (
         <EmptiedNotice
           key={fragrance.id}

@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react';
 
-import type { Wear } from '@/domain/model';
 import { LongevityChips } from '@/components/wear/longevity-chips';
 import type { WearCommands } from '@/components/wear/use-wear-commands';
+import type { Wear } from '@/domain/model';
 import { now } from '@/platform/clock';
 import { StarsInput } from '@/ui/controls/stars';
 

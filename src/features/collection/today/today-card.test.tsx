@@ -1,11 +1,10 @@
-import { press } from '@test/steps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { addCorrection } from '@/store/ledger/commands';
 import { prepareApp, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';
-
-import { addCorrection } from '@/store/ledger/commands';
+import { press } from '@test/steps';
 
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const on = (day: string) => ({ when: { day, time: '19:00' } });

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import type { Day } from '@/domain/model';
 import { useWearCommands } from '@/components/wear/use-wear-commands';
+import type { Day } from '@/domain/model';
 import { useClock, useToday } from '@/platform/use-clock';
-import { rememberOnDevice } from '@/store/settings/device-state';
-import type { UndoneWear } from '@/store/wears/put-back-wear';
-import { COLLAPSED_KEY, getToday, type Today, type TodayWear } from '@/store/wears/today';
 import { caughtUp } from '@/store/react/query-cache';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
-import { Card } from '@/ui/layout/layout';
+import { rememberOnDevice } from '@/store/settings/device-state';
+import type { UndoneWear } from '@/store/wears/put-back-wear';
+import { COLLAPSED_KEY, getToday, type Today, type TodayWear } from '@/store/wears/today';
 import { Notice } from '@/ui/controls/notice';
+import { Card } from '@/ui/layout/layout';
 import { useTapShield } from '@/ui/sheet/tap-shield';
 import { useSheetHold } from '@/ui/sheet/use-sheet-hold';
 

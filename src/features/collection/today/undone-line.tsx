@@ -5,8 +5,8 @@ import type { TodayWear } from '@/store/wears/today';
 import { Button } from '@/ui/controls/button';
 import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
-import { space } from '@/ui/theme/tokens';
 import { useAnnouncement } from '@/ui/text/use-announcement';
+import { space } from '@/ui/theme/tokens';
 
 import { useCardStyles } from './card-styles';
 import { namesOf } from './wear-words';

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { Day } from '@/domain/model';
 import { WearNames } from '@/components/wear/wear-names';
 import { totalSprays } from '@/components/wear/wear-words';
-import type { TodayWear } from '@/store/wears/today';
+import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
+import type { TodayWear } from '@/store/wears/today';
+import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 
 import { useCardStyles } from './card-styles';
 import { namesOf, whenText } from './wear-words';
@@ -36,10 +35,10 @@ export function WearLine({ wear, today, prominent, onPress }: Props): ReactEleme
       onPress={onPress}
       style={[styles.line, prominent ? styles.prominent : [card.band, styles.compact]]}
     >
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text preset="overline">{facts}</Text>
         <WearNames names={namesOf(wear)} />
-      </Box>
+      </View>
       <Icon name="down" tone="accent" />
     </Touchable>
   );

@@ -1,6 +1,6 @@
+import { wornTime } from '@/components/wear/wear-words';
 import type { Formatter } from '@/domain/formatter';
 import type { Day } from '@/domain/model';
-import { wornTime } from '@/components/wear/wear-words';
 import type { TodayWear } from '@/store/wears/today';
 
 export function namesOf({ layers }: TodayWear): string[] {

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/domain/model';
 import type { TodayWear } from '@/store/wears/today';
-import { Box } from '@/ui/host';
 import { space } from '@/ui/theme/tokens';
 
 import { Review, type ReviewProps } from './review';
@@ -21,9 +20,9 @@ export function YesterdaysWear({ today, onOpen, ...review }: Props): ReactElemen
   return (
     <>
       <WearLine wear={review.wear} today={today} onPress={onOpen} />
-      <Box style={[styles.review, !unrated && styles.withHours]}>
+      <View style={[styles.review, !unrated && styles.withHours]}>
         <Review {...review} starsOnly={unrated} />
-      </Box>
+      </View>
     </>
   );
 }

@@ -2,11 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { BalanceChange } from '@/components/correction/balance-change';
+import { FormSheet } from '@/components/correction/form-sheet';
+import { FORMAT_OPTIONS } from '@/components/fragrance/fragrance-options';
+import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
+import { FragranceRow } from '@/components/fragrance/fragrance-row';
 import { numberFields } from '@/domain/fields';
 import type { ContainerFormat } from '@/domain/model';
-import { FORMAT_OPTIONS } from '@/components/fragrance/fragrance-options';
-import { FragranceRow } from '@/components/fragrance/fragrance-row';
-import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { newId } from '@/platform/ids';
 import { useToday } from '@/platform/use-clock';
 import { decant, type DecantDraft } from '@/store/fragrances/decant';
@@ -14,15 +16,13 @@ import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { ChipGroup } from '@/ui/controls/chip-group';
-import { Icon } from '@/ui/graphics/icon';
 import { Notice } from '@/ui/controls/notice';
 import { toast } from '@/ui/controls/toast';
+import { Icon } from '@/ui/graphics/icon';
 
-import { BalanceChange } from '@/components/correction/balance-change';
-import { decantForm, pourPresets } from './decant-amount';
-import { FormSheet } from '@/components/correction/form-sheet';
 import { PresetField } from '../preset-field';
 import { typedValue } from '../typed-value';
+import { decantForm, pourPresets } from './decant-amount';
 
 type Destination =
   | { type: 'new'; format: ContainerFormat }

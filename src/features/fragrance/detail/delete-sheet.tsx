@@ -5,10 +5,10 @@ import type { FragranceDetail } from '@/store/fragrances/detail';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';
+import { toast } from '@/ui/controls/toast';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { Sheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
-import { toast } from '@/ui/controls/toast';
 
 interface Props {
   open: boolean;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { CorrectionSheet } from '@/components/correction/correction-sheet';
 import type { Containers } from '@/store/fragrances/containers';
 import { useFormat } from '@/store/react/settings-provider';
 import { MenuSheet, type MenuItem } from '@/ui/dialogs/menu-sheet';
 
-import { CorrectionSheet } from '@/components/correction/correction-sheet';
 import { DecantSheet } from './decant-sheet';
 import { DeleteSheet } from './delete-sheet';
 import { SprayRateSheet } from './spray-rate-sheet';

@@ -11,10 +11,10 @@ import type { ScreenHeaderProps } from '@/ui/screen/screen-header';
 import { usePane } from '@/ui/screen/split-view';
 import { space } from '@/ui/theme/tokens';
 
-import { DetailSheets, type SheetName } from './detail-sheets';
 import { Ledger } from '../ledger/ledger';
-import { Overview } from './overview';
 import { useRoomy } from '../use-roomy';
+import { DetailSheets, type SheetName } from './detail-sheets';
+import { Overview } from './overview';
 
 // Its glyph, not its touch target, lines up with the margin.
 const AT_MARGIN = { marginRight: -space.md };

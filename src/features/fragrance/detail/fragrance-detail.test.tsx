@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DAY, prepareApp, wearDraft } from '@test/device';
-import { queryPlan, recordStatements } from '@test/fakes/sqlite';
-import { FULL_DISK, expectBalance, fillDisk, openDetail } from '@test/fragrance-steps';
-import { renderApp } from '@test/render-app';
-import { press, type } from '@test/steps';
 
 import { decant } from '@/store/fragrances/decant';
 import { addCorrection } from '@/store/ledger/commands';
 import { changeSetting } from '@/store/settings/commands';
 import { editWear, logWear } from '@/store/wears/commands';
+import { DAY, prepareApp, wearDraft } from '@test/device';
+import { queryPlan, recordStatements } from '@test/fakes/sqlite';
+import { expectBalance, fillDisk, FULL_DISK, openDetail } from '@test/fragrance-steps';
+import { renderApp } from '@test/render-app';
+import { press, type } from '@test/steps';
 
 test('a decant warns of more than is left, and offers all that is', async () => {
   await openDetail(({ add }) => add({ initialAmount: 20 }));

@@ -11,8 +11,8 @@ import { usePagedQuery } from '@/store/react/use-paged-query';
 import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 
-import { DetailView } from './detail-view';
 import { FragranceGone } from '../fragrance-gone';
+import { DetailView } from './detail-view';
 
 interface Props {
   id: string;

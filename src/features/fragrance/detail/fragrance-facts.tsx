@@ -4,9 +4,9 @@ import { fillFraction } from '@/domain/amounts';
 import { useToday } from '@/platform/use-clock';
 import type { FragranceDetail } from '@/store/fragrances/detail';
 import { useFormat } from '@/store/react/settings-provider';
+import { Row } from '@/ui/layout/layout';
 import { Badge } from '@/ui/text/badge';
 import { Facts, type Fact } from '@/ui/text/facts';
-import { Row } from '@/ui/layout/layout';
 
 /** In characters. */
 const TAGS_IN_A_CELL = 12;

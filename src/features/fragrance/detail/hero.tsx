@@ -1,17 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { deduction, fillFraction } from '@/domain/amounts';
 import { FragranceMeta } from '@/components/fragrance/fragrance-meta';
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { balanceText, isGone, stockWarning } from '@/components/fragrance/fragrance-words';
+import { deduction, fillFraction } from '@/domain/amounts';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
-import { Column, Row } from '@/ui/layout/layout';
 import { LevelBar } from '@/ui/graphics/level-bar';
+import { Column, Row } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
-
 import { scalable } from '@/ui/theme/typography';
 
 /** Set smaller, so that the balance stays on the first screen and no word is broken. */
@@ -32,7 +30,7 @@ export function Hero({ fragrance, large, corner }: Props): ReactElement {
       <FragranceVessel fragrance={fragrance} height={large ? 200 : small ? 104 : 148} marks />
       <Column style={styles.words}>
         <Row wrap={false} style={styles.titleLine}>
-          <Box style={styles.title}>
+          <View style={styles.title}>
             <Text preset={large ? 'body' : 'meta'} tone="secondary">
               {house}
             </Text>
@@ -40,7 +38,7 @@ export function Hero({ fragrance, large, corner }: Props): ReactElement {
               {name}
             </Text>
             <FragranceMeta fragrance={fragrance} />
-          </Box>
+          </View>
           {corner}
         </Row>
         <Balance fragrance={fragrance} />

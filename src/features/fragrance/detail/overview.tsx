@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FragranceRow } from '@/components/fragrance/fragrance-row';
 import { useToday } from '@/platform/use-clock';
 import type { Containers } from '@/store/fragrances/containers';
 import { Button, type ButtonProps } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
-import { Column, Row } from '@/ui/layout/layout';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { Column, Row } from '@/ui/layout/layout';
 import { space } from '@/ui/theme/tokens';
 
 import { FragranceFacts } from './fragrance-facts';
@@ -55,7 +54,7 @@ export function Overview(props: Props): ReactElement {
       <StockNotice fragrance={fragrance} onCorrect={onCorrect} onEdit={onEdit} />
       <FragranceFacts fragrance={fragrance} columns={large ? 4 : 3} />
       {others.length > 0 && (
-        <Box>
+        <View>
           <SectionHeading large title="Other containers" />
           {others.map((other, index) => (
             <FragranceRow
@@ -67,7 +66,7 @@ export function Overview(props: Props): ReactElement {
               onPress={() => onOpen(other.id)}
             />
           ))}
-        </Box>
+        </View>
       )}
     </Column>
   );

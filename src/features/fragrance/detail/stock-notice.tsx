@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { stockState } from '@/domain/amounts';
 import { isGone } from '@/components/fragrance/fragrance-words';
+import { stockState } from '@/domain/amounts';
 import { changeStatus } from '@/store/fragrances/commands';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';

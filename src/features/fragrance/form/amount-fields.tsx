@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { LevelChips } from '@/components/correction/level-chips';
 import { numberFields } from '@/domain/fields';
 import { levelAt } from '@/domain/presets';
 import { useFormat } from '@/store/react/settings-provider';
 import { FormField } from '@/ui/fields/form-field';
 import { Span, Text } from '@/ui/text/text';
 
-import type { FormControl } from './form-schema';
-import { LevelChips } from '@/components/correction/level-chips';
 import { PresetField } from '../preset-field';
 import { sizePresets } from '../size-presets';
 import { typedValue } from '../typed-value';
+import type { FormControl } from './form-schema';
 
 interface Props {
   control: FormControl;

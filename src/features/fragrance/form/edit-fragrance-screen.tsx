@@ -1,22 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import type { FragranceDraft } from '@/domain/fragrances';
+import { CorrectionSheet } from '@/components/correction/correction-sheet';
 import { useGoBack } from '@/components/navigation/use-go-back';
+import type { FragranceDraft } from '@/domain/fragrances';
 import { editFragrance } from '@/store/fragrances/commands';
 import { getFragrance, type FragranceDetail } from '@/store/fragrances/detail';
 import { getFullStart } from '@/store/ledger/full-start';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
+import { toast } from '@/ui/controls/toast';
 import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
-import { toast } from '@/ui/controls/toast';
 
-import { CorrectionSheet } from '@/components/correction/correction-sheet';
+import { FragranceGone } from '../fragrance-gone';
 import { formValues } from './form-schema';
 import { FragranceForm } from './fragrance-form';
-import { FragranceGone } from '../fragrance-gone';
 import { ResizeOffer } from './resize-offer';
 
 export function EditFragranceScreen(): ReactElement {

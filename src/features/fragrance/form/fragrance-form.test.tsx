@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { prepareApp } from '@test/device';
-import { setDeviceLocale } from '@test/fakes/localization';
-import { FULL_DISK, expectBalance, fillDisk, openDetail } from '@test/fragrance-steps';
-import { renderApp } from '@test/render-app';
-import { press, type } from '@test/steps';
 
 import { addCorrection } from '@/store/ledger/commands';
 import { changeSetting } from '@/store/settings/commands';
+import { prepareApp } from '@test/device';
+import { setDeviceLocale } from '@test/fakes/localization';
+import { expectBalance, fillDisk, FULL_DISK, openDetail } from '@test/fragrance-steps';
+import { renderApp } from '@test/render-app';
+import { press, type } from '@test/steps';
 
 async function fillForm() {
   await renderApp('/fragrances/new');

@@ -3,12 +3,12 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
-import type { FragranceDraft } from '@/domain/fragrances';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
+import type { FragranceDraft } from '@/domain/fragrances';
 import { nextPaint } from '@/platform/next-paint';
 import { Button } from '@/ui/controls/button';
-import { Row } from '@/ui/layout/layout';
 import { Notice } from '@/ui/controls/notice';
+import { Row } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
 import { space } from '@/ui/theme/tokens';
 

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { TagsInput } from '@/components/fragrance/tags-input';
 import { DateField } from '@/ui/fields/date-field';
 import { FormField } from '@/ui/fields/form-field';
 import { Row } from '@/ui/layout/layout';
 import { scalable } from '@/ui/theme/typography';
 
-import { TagsInput } from '@/components/fragrance/tags-input';
+import { SprayRateField } from '../spray-rate-field';
 import { InitialAmountField } from './amount-fields';
 import { ChoiceField } from './choice-field';
 import type { FormControl, FormValues } from './form-schema';
-import { SprayRateField } from '../spray-rate-field';
 
 /** The fields here that can be invalid. */
 export const DETAIL_FIELDS: readonly (keyof FormValues)[] = [

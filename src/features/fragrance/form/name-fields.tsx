@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Suggestions } from '@/components/fragrance/suggestions';
 import type { FragranceDraft } from '@/domain/fragrances';
 import { suggestHouses } from '@/store/fragrances/vocabulary';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { FieldGroup } from '@/ui/fields/field';
 import { FormField } from '@/ui/fields/form-field';
-import { Box } from '@/ui/host';
 import { space } from '@/ui/theme/tokens';
 
 import type { FormControl, FormValues } from './form-schema';
-import { Suggestions } from '@/components/fragrance/suggestions';
 
 const MAX_SUGGESTIONS = 3;
 
@@ -33,7 +32,7 @@ export function NameFields({ form, autoFocus }: Props): ReactElement {
 
   return (
     <FieldGroup>
-      <Box>
+      <View>
         <FormField
           control={control}
           name="house"
@@ -47,7 +46,7 @@ export function NameFields({ form, autoFocus }: Props): ReactElement {
           onSubmitEditing={() => setFocus('name')}
         />
         {suggesting && <HouseSuggestions control={control} onPick={pickHouse} />}
-      </Box>
+      </View>
       <FormField
         control={control}
         name="name"

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import type { FragranceDraft } from '@/domain/fragrances';
+import { useFragranceRequest } from '@/components/fragrance/fragrance-request';
+import { useReadDetail } from '@/components/fragrance/use-read-detail';
 import { useGoBack } from '@/components/navigation/use-go-back';
+import type { FragranceDraft } from '@/domain/fragrances';
 import { newId } from '@/platform/ids';
 import { addFragrance } from '@/store/fragrances/commands';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
@@ -10,10 +12,8 @@ import { useCommands } from '@/store/react/use-commands';
 import { toast } from '@/ui/controls/toast';
 import { useWide } from '@/ui/theme/use-wide';
 
-import { useFragranceRequest } from '@/components/fragrance/fragrance-request';
 import { BLANK_DETAILS, formValues } from './form-schema';
 import { FragranceForm } from './fragrance-form';
-import { useReadDetail } from '@/components/fragrance/use-read-detail';
 
 export function NewFragranceScreen(): ReactElement {
   const [id, setId] = useState(newId);

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { initialOutweighs, type FullStart } from '@/domain/ledger/corrections';
+import { BalanceChange } from '@/components/correction/balance-change';
 import { numberFields } from '@/domain/fields';
+import { initialOutweighs, type FullStart } from '@/domain/ledger/corrections';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
+import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Column } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
-import { SwitchRow } from '@/ui/controls/toggle-row';
 
-import { BalanceChange } from '@/components/correction/balance-change';
-import type { FormControl } from './form-schema';
 import { typedValue } from '../typed-value';
+import type { FormControl } from './form-schema';
 
 interface Props {
   control: FormControl;

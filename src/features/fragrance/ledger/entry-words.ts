@@ -1,7 +1,7 @@
-import { localTime } from '@/domain/time/days';
 import type { Formatter } from '@/domain/formatter';
 import type { LedgerRow } from '@/domain/ledger/ledger-view';
 import type { Day, EntryKind } from '@/domain/model';
+import { localTime } from '@/domain/time/days';
 import { deviceZone } from '@/platform/clock';
 
 const TITLES: Record<EntryKind, string> = {

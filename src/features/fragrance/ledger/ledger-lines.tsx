@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { reversalRefusal } from '@/domain/ledger/ledger';
 import type { LedgerRow } from '@/domain/ledger/ledger-view';
 import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
-import { Icon } from '@/ui/graphics/icon';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 import { scalable } from '@/ui/theme/typography';
 
 import { entryWords, type EntryWords } from './entry-words';
@@ -27,7 +27,7 @@ interface Look {
 export function LedgerHeading({ table, tracked }: Look): ReactElement {
   const styles = useStyles();
   const columns = (
-    <Box aria-hidden style={styles.cells}>
+    <View aria-hidden style={styles.cells}>
       <Text preset="meta" align="right" style={styles.figureCell}>
         Change, ml
       </Text>
@@ -36,8 +36,8 @@ export function LedgerHeading({ table, tracked }: Look): ReactElement {
           Balance, ml
         </Text>
       )}
-      <Box style={styles.action} />
-    </Box>
+      <View style={styles.action} />
+    </View>
   );
   const caption = tracked ? 'Change and balance, ml' : 'Change, ml';
   return (
@@ -58,7 +58,7 @@ function Description({ title, day, note, table, quiet }: DescriptionProps): Reac
     </Text>
   );
   return table ? (
-    <Box style={styles.cells}>
+    <View style={styles.cells}>
       <Text preset="callout" tone="secondary" style={styles.dayCell}>
         {day}
       </Text>
@@ -66,7 +66,7 @@ function Description({ title, day, note, table, quiet }: DescriptionProps): Reac
       <Text preset="callout" tone="secondary" style={styles.noteCell}>
         {note}
       </Text>
-    </Box>
+    </View>
   ) : (
     <>
       {name}
@@ -100,7 +100,7 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
 
   const description = <Description {...words} table={table} quiet={quiet} />;
   const figures = (
-    <Box aria-hidden style={table ? styles.cells : styles.figures}>
+    <View aria-hidden style={table ? styles.cells : styles.figures}>
       <Text
         preset="amount"
         tone={quiet ? 'secondary' : 'ink'}
@@ -120,10 +120,10 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
           {balance}
         </Text>
       )}
-    </Box>
+    </View>
   );
   return (
-    <Box testID="ledger-row" style={[styles.line, superseded && styles.superseded]}>
+    <View testID="ledger-row" style={[styles.line, superseded && styles.superseded]}>
       {wearId ? (
         <Touchable
           aria-label={spoken}
@@ -134,12 +134,12 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
           {description}
         </Touchable>
       ) : (
-        <Box accessible role="group" aria-label={spoken} style={styles.description}>
+        <View accessible role="group" aria-label={spoken} style={styles.description}>
           {description}
-        </Box>
+        </View>
       )}
       {table && figures}
-      <Box style={table && styles.action}>
+      <View style={table && styles.action}>
         {reversalRefusal(row) === null ? (
           <Button
             variant="text"
@@ -155,9 +155,9 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
             </Text>
           )
         )}
-      </Box>
+      </View>
       {!table && figures}
-    </Box>
+    </View>
   );
 }
 
@@ -185,9 +185,9 @@ export function EditsLine({
       onPress={onToggle}
       style={styles.line}
     >
-      <Box style={styles.description}>
+      <View style={styles.description}>
         <Description title="Wear edited" day={day} note={note} table={table} quiet />
-      </Box>
+      </View>
       <Icon name={unfolded ? 'up' : 'down'} size={18} />
     </Touchable>
   );

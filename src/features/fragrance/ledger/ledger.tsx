@@ -7,9 +7,9 @@ import type { FragranceSummary } from '@/store/ledger/summary';
 import { List } from '@/ui/list/list';
 import { size } from '@/ui/theme/tokens';
 
+import { useRoomy } from '../use-roomy';
 import { EditsLine, EntryLine, LedgerHeading } from './ledger-lines';
 import { ReverseSheet } from './reverse-sheet';
-import { useRoomy } from '../use-roomy';
 
 interface Props {
   rows: LedgerRow[] | undefined;

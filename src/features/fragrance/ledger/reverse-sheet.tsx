@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { BalanceChange } from '@/components/correction/balance-change';
 import { negate } from '@/domain/amounts';
 import { containerName } from '@/domain/ledger/corrections';
 import type { LedgerRow } from '@/domain/ledger/ledger-view';
@@ -11,11 +12,10 @@ import { caughtUp } from '@/store/react/query-cache';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
-import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { toast } from '@/ui/controls/toast';
 import { SwitchRow } from '@/ui/controls/toggle-row';
+import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 
-import { BalanceChange } from '@/components/correction/balance-change';
 import { entryWords } from './entry-words';
 
 interface Props {

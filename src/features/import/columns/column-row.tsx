@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { excerpt } from '@/domain/import/problems';
 import { ROLE_LABELS, type Role } from '@/domain/import/vocabulary/roles';
-import { Box } from '@/ui/host';
+import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 import { scalable } from '@/ui/theme/typography';
 
 export interface ShownColumn {
@@ -41,16 +41,16 @@ export function ColumnRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text>{name}</Text>
         <Text preset="meta">{sampleLine(column)}</Text>
-      </Box>
-      <Box style={[styles.pill, role ? styles.used : styles.unused]}>
+      </View>
+      <View style={[styles.pill, role ? styles.used : styles.unused]}>
         <Text preset="chip" tone={role ? 'accent' : 'secondary'} strong={!!role}>
           {role ? ROLE_LABELS[role] : 'Use as'}
         </Text>
         <Icon name="down" size={14} tone={role ? 'accent' : 'secondary'} />
-      </Box>
+      </View>
     </Touchable>
   );
 }

@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import type { ImportDraft } from '@/domain/import/rows/draft';
 import { guessLayout } from '@/domain/import/columns/guess-layout';
-import { layoutGap, withRole } from '@/domain/import/vocabulary/roles';
+import type { ImportDraft } from '@/domain/import/rows/draft';
 import { columnName, columnTexts } from '@/domain/import/table/table';
+import { layoutGap, withRole } from '@/domain/import/vocabulary/roles';
 import { optionsOf } from '@/lib/options';
 import { Button } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
-import { Column } from '@/ui/layout/layout';
 import { Notice } from '@/ui/controls/notice';
-import { Screen } from '@/ui/screen/screen';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Segmented } from '@/ui/controls/segmented';
+import { Column } from '@/ui/layout/layout';
+import { Screen } from '@/ui/screen/screen';
 import { useAndroidBack } from '@/ui/screen/use-android-back';
 
-import { ColumnRow, type ShownColumn } from './column-row';
-import { FileCard } from '../source/file-card';
 import type { OpenedFile } from '../opened-file';
+import { FileCard } from '../source/file-card';
+import { ColumnRow, type ShownColumn } from './column-row';
 import { RoleSheet } from './role-sheet';
 
 const KINDS = optionsOf({ fragrances: 'Collection', wears: 'Wear history' });
@@ -54,11 +54,11 @@ export function ColumnsStep({ opened, onChange, onPreview, onBack }: Props): Rea
     return (
       <Column gap="xs">
         <SectionHeading title={title} aside={aside} />
-        <Box>
+        <View>
           {shown.map((column) => (
             <ColumnRow key={column.index} column={column} onPress={() => setChosen(column)} />
           ))}
-        </Box>
+        </View>
       </Column>
     );
   }

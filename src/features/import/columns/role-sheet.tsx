@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import {
-  ROLES_OF_KIND,
   ROLE_LABELS,
+  ROLES_OF_KIND,
   type Role,
   type SheetKind,
 } from '@/domain/import/vocabulary/roles';

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import type { ImportDraft } from '@/domain/import/rows/draft';
 import type { Problem } from '@/domain/import/problems';
-import { ROLES_OF_KIND } from '@/domain/import/vocabulary/roles';
 import type { Row as SheetRow } from '@/domain/import/row';
+import type { ImportDraft } from '@/domain/import/rows/draft';
 import { columnName } from '@/domain/import/table/table';
+import { ROLES_OF_KIND } from '@/domain/import/vocabulary/roles';
 import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/controls/notice';
 import { Field } from '@/ui/fields/field';
 import { Row } from '@/ui/layout/layout';
-import { Notice } from '@/ui/controls/notice';
 import { Sheet } from '@/ui/sheet/sheet';
 
 const LONG_CELL = 40;

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import type { Tally } from '@/domain/import/plan/plan';
 import { JobProgress, type Meter } from '@/components/jobs/job-progress';
 import type { LongJob } from '@/components/jobs/use-long-job';
+import type { Tally } from '@/domain/import/plan/plan';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';

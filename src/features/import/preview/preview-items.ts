@@ -1,5 +1,5 @@
-import type { FragranceRow } from '@/domain/import/rows/fragrance-rows';
 import type { ImportPlan, PlannedWear } from '@/domain/import/plan/plan';
+import type { FragranceRow } from '@/domain/import/rows/fragrance-rows';
 import { groupedBy, mapped, type Work } from '@/lib/work';
 
 export type PreviewTab = 'added' | 'problems' | 'present';

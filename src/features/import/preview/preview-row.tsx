@@ -1,23 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import type { FragranceRow } from '@/domain/import/rows/fragrance-rows';
-import { detailsOf, type PlannedWear } from '@/domain/import/plan/plan';
 import { FragranceMeta } from '@/components/fragrance/fragrance-meta';
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { WearNames } from '@/components/wear/wear-names';
 import { totalSprays } from '@/components/wear/wear-words';
+import { detailsOf, type PlannedWear } from '@/domain/import/plan/plan';
+import type { FragranceRow } from '@/domain/import/rows/fragrance-rows';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
-import { Icon } from '@/ui/graphics/icon';
 import { Stars } from '@/ui/controls/stars';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 import { scalable } from '@/ui/theme/typography';
 
-import type { PreviewItem } from './preview-items';
 import { joined } from '../words';
+import type { PreviewItem } from './preview-items';
 
 interface FrameProps {
   leading?: ReactNode;
@@ -37,10 +37,10 @@ function Frame({ leading, trailing, onPress, children }: FrameProps): ReactEleme
       style={styles.row}
     >
       {leading}
-      <Box style={styles.body}>
-        <Box style={styles.words}>{children}</Box>
-        <Box style={styles.trailing}>{trailing}</Box>
-      </Box>
+      <View style={styles.body}>
+        <View style={styles.words}>{children}</View>
+        <View style={styles.trailing}>{trailing}</View>
+      </View>
     </Touchable>
   );
 }
@@ -91,9 +91,9 @@ function NewWear({ wear, onPress }: { wear: PlannedWear; onPress: () => void }):
   const format = useFormat();
   const { day, layers, occasion, rating, longevityHours } = wear;
   const stars = rating && (
-    <Box role="img" aria-label={`${rating} of 5 stars`}>
+    <View role="img" aria-label={`${rating} of 5 stars`}>
       <Stars value={rating} />
-    </Box>
+    </View>
   );
   return (
     <Frame onPress={onPress} trailing={stars}>

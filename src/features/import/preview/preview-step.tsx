@@ -1,28 +1,28 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ImportDraft } from '@/domain/import/rows/draft';
-import { tallyOf } from '@/domain/import/plan/plan';
 import { KeepLevelList } from '@/components/jobs/keep-level-list';
 import { useLongJob } from '@/components/jobs/use-long-job';
+import { tallyOf } from '@/domain/import/plan/plan';
+import type { ImportDraft } from '@/domain/import/rows/draft';
 import { importSheet, type ImportOutcome } from '@/store/import/commands';
 import { useFormat } from '@/store/react/settings-provider';
+import { Segmented } from '@/ui/controls/segmented';
 import { Column } from '@/ui/layout/layout';
 import { List, type ListRef } from '@/ui/list/list';
 import { Screen } from '@/ui/screen/screen';
-import { Segmented } from '@/ui/controls/segmented';
-import { size, space } from '@/ui/theme/tokens';
 import { useAndroidBack } from '@/ui/screen/use-android-back';
+import { size, space } from '@/ui/theme/tokens';
 
-import { MendSheet } from './mend-sheet';
 import { NamesStep } from '../names-step';
+import { rowFinder, typedName } from '../typed-rows';
+import type { DatasetSource } from '../use-dataset';
+import { useFirstRows } from '../use-first-rows';
+import { MendSheet } from './mend-sheet';
 import { PreviewFooter } from './preview-footer';
 import type { PreviewItem, PreviewTab } from './preview-items';
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
-import { rowFinder, typedName } from '../typed-rows';
-import type { DatasetSource } from '../use-dataset';
-import { useFirstRows } from '../use-first-rows';
 import { usePreview } from './use-preview';
 
 const TAB_LABELS: Record<PreviewTab, string> = {

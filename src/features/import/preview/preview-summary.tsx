@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ImportPlan, Tally } from '@/domain/import/plan/plan';
 import type { Answers } from '@/domain/import/questions';
 import { useFormat } from '@/store/react/settings-provider';
 import { ChipGroup } from '@/ui/controls/chip-group';
-import { Box } from '@/ui/host';
+import { ListRow } from '@/ui/controls/list-row';
 import { Icon } from '@/ui/graphics/icon';
 import { Card, Column, Row } from '@/ui/layout/layout';
-import { ListRow } from '@/ui/controls/list-row';
 import { Span, Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 
@@ -87,7 +86,7 @@ export function PreviewSummary({
   );
   return (
     <>
-      <Box>
+      <View>
         {tally.wears + tally.fragrances === 0 ? (
           <Text preset="heading">
             {tally.completed ? 'No new fragrances' : 'Nothing new to import'}
@@ -99,7 +98,7 @@ export function PreviewSummary({
           />
         )}
         {others ? <Text preset="meta">{others}</Text> : null}
-      </Box>
+      </View>
       {questions.length > 0 && (
         <Card>
           <Column gap="margin">

@@ -1,21 +1,21 @@
 import { useEffect, useState } from 'react';
 
-import type { ImportDraft } from '@/domain/import/rows/draft';
+import { newMeter, type Meter } from '@/components/jobs/job-progress';
 import type { ImportPlan } from '@/domain/import/plan/plan';
 import { planImport } from '@/domain/import/plan/plan-import';
 import { driftsOf, type NamedDrift } from '@/domain/import/plan/records';
-import { progressBetween, type OnProgress } from '@/lib/progress';
+import type { ImportDraft } from '@/domain/import/rows/draft';
 import { RuleError } from '@/domain/rule-error';
+import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
-import { newMeter, type Meter } from '@/components/jobs/job-progress';
 import { deviceZone, now } from '@/platform/clock';
 import { newId } from '@/platform/ids';
 import { nextPaint } from '@/platform/next-paint';
 import { takingTurns } from '@/platform/turns';
 import type { Snapshot } from '@/store/backup/dataset';
 
-import { previewItems, type PreviewItems } from './preview-items';
 import type { DatasetSource } from '../use-dataset';
+import { previewItems, type PreviewItems } from './preview-items';
 
 export interface Preview {
   /** The draft and the data that it was worked out from. */

@@ -1,23 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { draftOf, filledSheets } from '@/domain/import/rows/draft';
+import { JobProgress } from '@/components/jobs/job-progress';
+import { useLongJob } from '@/components/jobs/use-long-job';
 import { ENCODING_LABELS } from '@/domain/import/files/encoding';
 import type { Sheet } from '@/domain/import/files/open-file';
 import { quoted } from '@/domain/import/problems';
+import { draftOf, filledSheets } from '@/domain/import/rows/draft';
 import type { OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
-import { JobProgress } from '@/components/jobs/job-progress';
-import { useLongJob } from '@/components/jobs/use-long-job';
 import { useFormat } from '@/store/react/settings-provider';
-import { IconDisc } from '@/ui/screen/empty-state';
-import { Box } from '@/ui/host';
-import { Card, Divider, Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/controls/list-row';
-import { MenuSheet } from '@/ui/dialogs/menu-sheet';
 import { Notice } from '@/ui/controls/notice';
-import { Text } from '@/ui/text/text';
 import { SwitchRow } from '@/ui/controls/toggle-row';
+import { MenuSheet } from '@/ui/dialogs/menu-sheet';
+import { Card, Divider, Row } from '@/ui/layout/layout';
+import { IconDisc } from '@/ui/screen/empty-state';
+import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 
 import { openPicked, type OpenedFile } from '../opened-file';
@@ -53,12 +52,12 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
       <Card style={styles.card}>
         <Row gap="md" wrap={false} style={styles.file}>
           <IconDisc icon={file ? 'spreadsheet' : 'paste'} />
-          <Box style={styles.words}>
+          <View style={styles.words}>
             <Text preset="name">{file?.name ?? 'Pasted list'}</Text>
             <Text preset="meta">
               {format.count(draft.table.rows.filter(({ aside }) => !aside).length, 'row')}
             </Text>
-          </Box>
+          </View>
         </Row>
         <Divider />
         {sheets.length > 1 && (

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { JobProgress } from '@/components/jobs/job-progress';
 import { useLongJob } from '@/components/jobs/use-long-job';
+import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { pickFile } from '@/platform/files';
 import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';
-import { Box } from '@/ui/host';
+import { Notice } from '@/ui/controls/notice';
 import { Icon, type IconName } from '@/ui/graphics/icon';
 import { Card, Column, Row } from '@/ui/layout/layout';
-import { Notice } from '@/ui/controls/notice';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
 
@@ -83,12 +82,12 @@ export function PickStep({ onOpen, onPaste, onBack }: Props): ReactElement {
         {POINTS.map(({ icon, title, text }) => (
           <Row key={title} gap="lg" wrap={false} style={styles.point}>
             <Icon name={icon} size={22} tone="accent" />
-            <Box style={styles.words}>
+            <View style={styles.words}>
               <Text preset="name">{title}</Text>
               <Text preset="callout" tone="secondary">
                 {text}
               </Text>
-            </Box>
+            </View>
           </Row>
         ))}
       </Column>

@@ -1,31 +1,30 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-
-import { localTime } from '@/domain/time/days';
-import { getWear, type WearDetail as Wear } from '@/store/wears/queries';
-import { caughtUp } from '@/store/react/query-cache';
-import { useFormat } from '@/store/react/settings-provider';
-import { useLiveQuery } from '@/store/react/use-live-query';
-import { Button } from '@/ui/controls/button';
-import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
-import { Loading } from '@/ui/screen/empty-state';
-import { Facts } from '@/ui/text/facts';
-import { Box } from '@/ui/host';
-import { Column, Row } from '@/ui/layout/layout';
-import { Screen } from '@/ui/screen/screen';
-import type { ScreenHeaderProps } from '@/ui/screen/screen-header';
-import { SectionHeading } from '@/ui/controls/section-heading';
-import { usePane } from '@/ui/screen/split-view';
-import { Stars } from '@/ui/controls/stars';
-import { Text } from '@/ui/text/text';
-import { toast } from '@/ui/controls/toast';
-import { space } from '@/ui/theme/tokens';
+import { StyleSheet, View } from 'react-native';
 
 import { useWearCommands } from '@/components/wear/use-wear-commands';
 import { WearNames } from '@/components/wear/wear-names';
-import { MissingWear } from '../missing-wear';
 import { foreignZone, longDay, totalSprays, wornTime } from '@/components/wear/wear-words';
+import { localTime } from '@/domain/time/days';
+import { caughtUp } from '@/store/react/query-cache';
+import { useFormat } from '@/store/react/settings-provider';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { getWear, type WearDetail as Wear } from '@/store/wears/queries';
+import { Button } from '@/ui/controls/button';
+import { SectionHeading } from '@/ui/controls/section-heading';
+import { Stars } from '@/ui/controls/stars';
+import { toast } from '@/ui/controls/toast';
+import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
+import { Column, Row } from '@/ui/layout/layout';
+import { Loading } from '@/ui/screen/empty-state';
+import { Screen } from '@/ui/screen/screen';
+import type { ScreenHeaderProps } from '@/ui/screen/screen-header';
+import { usePane } from '@/ui/screen/split-view';
+import { Facts } from '@/ui/text/facts';
+import { Text } from '@/ui/text/text';
+import { space } from '@/ui/theme/tokens';
+
+import { MissingWear } from '../missing-wear';
 import { WornLayers } from './worn-layers';
 
 interface Props {
@@ -131,9 +130,9 @@ function Impressions({ wear }: { wear: Wear }): ReactElement {
   const format = useFormat();
   const { occasion, rating, longevityHours } = wear;
   const stars = rating && (
-    <Box role="img" aria-label={format.count(rating, 'star')} style={styles.stars}>
+    <View role="img" aria-label={format.count(rating, 'star')} style={styles.stars}>
       <Stars value={rating} size={18} />
-    </Box>
+    </View>
   );
   return (
     <Facts

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { FORMAT_LABELS } from '@/domain/labels';
 import { balanceText } from '@/components/fragrance/fragrance-words';
-import type { WornLayer } from '@/store/wears/queries';
+import { FORMAT_LABELS } from '@/domain/labels';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
-import { Column, Divider } from '@/ui/layout/layout';
+import type { WornLayer } from '@/store/wears/queries';
 import { SectionHeading } from '@/ui/controls/section-heading';
+import { Touchable } from '@/ui/controls/touchable';
+import { Column, Divider } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 
 import { LayerTitle } from '../form/layer-summary';
 
@@ -19,12 +19,12 @@ export function WornLayers({ layers }: { layers: WornLayer[] }): ReactElement {
   return (
     <Column gap="sm">
       <SectionHeading large title="Layers" />
-      <Box>
+      <View>
         <Divider />
         {layers.map((layer) => (
           <LayerLink key={layer.fragranceId} layer={layer} />
         ))}
-      </Box>
+      </View>
     </Column>
   );
 }
@@ -50,14 +50,14 @@ function LayerLink({ layer }: { layer: WornLayer }): ReactElement {
       style={styles.row}
     >
       <LayerTitle fragrance={fragrance} icon="right" detail={left} />
-      <Box style={styles.figures}>
+      <View style={styles.figures}>
         <Text preset="amount" align="right">
           {dose}
         </Text>
         <Text preset="meta" tabular align="right">
           {used}
         </Text>
-      </Box>
+      </View>
     </Touchable>
   );
 }

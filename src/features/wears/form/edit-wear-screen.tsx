@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getWear } from '@/store/wears/queries';
 import { useLiveQuery } from '@/store/react/use-live-query';
+import { getWear } from '@/store/wears/queries';
 import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 

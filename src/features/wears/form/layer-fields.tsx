@@ -1,15 +1,15 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { MAX_LAYERS } from '@/domain/fields';
 import { listSummaries } from '@/store/fragrances/collection';
-import type { WearDetail } from '@/store/wears/queries';
 import { useLiveQuery } from '@/store/react/use-live-query';
+import type { WearDetail } from '@/store/wears/queries';
 import { Button } from '@/ui/controls/button';
 import { Labelled } from '@/ui/controls/labelled';
 import { Card, Divider } from '@/ui/layout/layout';
 
-import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { LayerSlot } from './layer-slot';
 import { EMPTY_SLOT, withFragrance, type Slot, type WearControl } from './wear-values';
 

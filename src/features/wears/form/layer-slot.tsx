@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { EmptiedNotice, type Finishing } from '@/components/wear/emptied-notice';
 import { numberFields } from '@/domain/fields';
 import { FORMAT_LABELS } from '@/domain/labels';
 import { previewLayer, type SavedLayer } from '@/domain/wears/layer-preview';
 import type { FragranceSummary } from '@/store/ledger/summary';
-import { Box } from '@/ui/host';
-import { Icon } from '@/ui/graphics/icon';
 import { IconButton } from '@/ui/controls/icon-button';
 import { FieldError } from '@/ui/controls/labelled';
-import { Row } from '@/ui/layout/layout';
+import { Touchable } from '@/ui/controls/touchable';
 import { Stepper } from '@/ui/fields/stepper';
+import { Icon } from '@/ui/graphics/icon';
+import { Vessel } from '@/ui/graphics/vessel';
+import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 import { scalable } from '@/ui/theme/typography';
-import { Vessel } from '@/ui/graphics/vessel';
 
-import { EmptiedNotice, type Finishing } from '@/components/wear/emptied-notice';
 import { LayerAmounts, LayerTitle } from './layer-summary';
 import { typedSprays } from './wear-values';
 
@@ -42,7 +41,7 @@ export function LayerSlot(props: Props): ReactElement {
   const preview = fragrance && dose ? previewLayer(fragrance, dose, saved) : null;
   const subject = fragrance?.name ?? `layer ${position}`;
   return (
-    <Box testID="layer" style={styles.slot}>
+    <View testID="layer" style={styles.slot}>
       <Row wrap={false}>
         <Touchable
           aria-label={
@@ -79,9 +78,9 @@ export function LayerSlot(props: Props): ReactElement {
       </Row>
       <FieldError message={errors?.fragrance?.message} />
       <Row style={styles.dose}>
-        <Box style={styles.amounts}>
+        <View style={styles.amounts}>
           {fragrance && preview && <LayerAmounts {...preview} tracked={fragrance.tracked} />}
-        </Box>
+        </View>
         <Stepper
           label="Sprays"
           subject={subject}
@@ -101,7 +100,7 @@ export function LayerSlot(props: Props): ReactElement {
           style={styles.notice}
         />
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
-import type { LayerPreview } from '@/domain/wears/layer-preview';
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { isGone } from '@/components/fragrance/fragrance-words';
+import { FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
+import type { LayerPreview } from '@/domain/wears/layer-preview';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
 import { Icon, type IconName } from '@/ui/graphics/icon';
 import { Row } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
@@ -26,7 +25,7 @@ export function LayerTitle({ fragrance, icon, detail }: TitleProps): ReactElemen
   return (
     <>
       <FragranceVessel fragrance={fragrance} />
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text ltr preset="meta">
           {facts.filter(Boolean).join(' · ')}
         </Text>
@@ -37,7 +36,7 @@ export function LayerTitle({ fragrance, icon, detail }: TitleProps): ReactElemen
           <Icon name={icon} size={16} tone="accent" />
         </Row>
         {detail && <Text preset="meta">{detail}</Text>}
-      </Box>
+      </View>
     </>
   );
 }

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { newId } from '@/platform/ids';
 import { useToday } from '@/platform/use-clock';
 import { listSummaries } from '@/store/fragrances/collection';
-import { getWear } from '@/store/wears/queries';
 import { useLiveQuery } from '@/store/react/use-live-query';
+import { getWear } from '@/store/wears/queries';
 import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 

@@ -1,14 +1,14 @@
-import { press, sheetGone, type } from '@test/steps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { localTimeIn } from '@/domain/time/days';
 import { deviceZone } from '@/platform/clock';
-import { addCorrection, reverseEntry } from '@/store/ledger/commands';
 import { changeSprayRate } from '@/store/fragrances/commands';
+import { addCorrection, reverseEntry } from '@/store/ledger/commands';
 import { DAY, prepareApp, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { expectConsistent } from '@test/invariants';
 import { renderApp } from '@test/render-app';
+import { press, sheetGone, type } from '@test/steps';
 import { expectWears, pick } from '@test/wear-steps';
 
 const MOLECULE = {

@@ -3,22 +3,22 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Controller, useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import type { ScrollViewInstance } from 'react-native';
 
-import type { WearDraft } from '@/domain/wears/wears';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
-import type { WearDetail } from '@/store/wears/queries';
-import { caughtUp } from '@/store/react/query-cache';
-import { useOccasions } from '@/store/react/settings-provider';
-import { Button } from '@/ui/controls/button';
-import { FormField } from '@/ui/fields/form-field';
-import { Column } from '@/ui/layout/layout';
-import { Notice } from '@/ui/controls/notice';
-import { Screen } from '@/ui/screen/screen';
-import { StarsInput } from '@/ui/controls/stars';
-import { toast } from '@/ui/controls/toast';
-
 import { LongevityChips } from '@/components/wear/longevity-chips';
 import { useWearCommands } from '@/components/wear/use-wear-commands';
+import type { WearDraft } from '@/domain/wears/wears';
+import { caughtUp } from '@/store/react/query-cache';
+import { useOccasions } from '@/store/react/settings-provider';
+import type { WearDetail } from '@/store/wears/queries';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/controls/notice';
+import { StarsInput } from '@/ui/controls/stars';
+import { toast } from '@/ui/controls/toast';
+import { FormField } from '@/ui/fields/form-field';
+import { Column } from '@/ui/layout/layout';
+import { Screen } from '@/ui/screen/screen';
+
 import { LayerFields } from './layer-fields';
 import { OccasionField } from './occasion-field';
 import { finishedIds, wearFormSchema, type WearValues } from './wear-values';

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { foreignZone } from '@/components/wear/wear-words';
 import { localTime, type LocalTime, type ZonedInstant } from '@/domain/time/days';
 import { useClock, useToday } from '@/platform/use-clock';
-import { DateField, TimeField } from '@/ui/fields/date-field';
 import { FieldError } from '@/ui/controls/labelled';
+import { DateField, TimeField } from '@/ui/fields/date-field';
 import { Column, Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 
 import type { WearControl } from './wear-values';
-import { foreignZone } from '@/components/wear/wear-words';
 
 interface Props {
   control: WearControl;

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { dayNumber, longDay } from '@/components/wear/wear-words';
 import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
+import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
-
-import { dayNumber, longDay } from '@/components/wear/wear-words';
 
 const MAX_DOTS = 3;
 /** Seven to a line leave no room for more. */
@@ -53,7 +52,7 @@ export function CalendarDay({
       onPress={() => onPress(day)}
       style={styles.target}
     >
-      <Box style={[styles.face, isToday && styles.today, chosen && styles.chosen]}>
+      <View style={[styles.face, isToday && styles.today, chosen && styles.chosen]}>
         {withWeekday && (
           <Text
             preset="caption"
@@ -66,13 +65,13 @@ export function CalendarDay({
         <Text preset="name" tone={chosen ? 'page' : 'ink'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {dayNumber(day, format)}
         </Text>
-        <Box style={styles.marks}>
+        <View style={styles.marks}>
           {Array.from({ length: Math.min(MAX_DOTS, wears ?? 0) }, (_, index) => (
-            <Box key={index} style={[styles.dot, chosen && styles.onChosen]} />
+            <View key={index} style={[styles.dot, chosen && styles.onChosen]} />
           ))}
           {missed && <Icon name="add" size={10} tone={chosen ? 'page' : 'accent'} />}
-        </Box>
-      </Box>
+        </View>
+      </View>
     </Touchable>
   );
 }

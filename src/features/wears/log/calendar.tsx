@@ -1,25 +1,24 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { sameMonth, turnPage, weeksOf, type CalendarSpan } from '@/domain/time/calendar';
+import { monthName } from '@/components/wear/wear-words';
 import type { Day } from '@/domain/model';
+import { sameMonth, turnPage, weeksOf, type CalendarSpan } from '@/domain/time/calendar';
 import { useRegion } from '@/platform/region';
-import { readMarks } from '@/store/wears/wear-log';
 import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
+import { readMarks } from '@/store/wears/wear-log';
 import { Button } from '@/ui/controls/button';
-import { DateField } from '@/ui/fields/date-field';
-import { Box } from '@/ui/host';
-import { Icon } from '@/ui/graphics/icon';
 import { IconButton } from '@/ui/controls/icon-button';
+import { Touchable } from '@/ui/controls/touchable';
+import { DateField } from '@/ui/fields/date-field';
+import { Icon } from '@/ui/graphics/icon';
 import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 import { size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
 
 import { CalendarDay } from './calendar-day';
 import { countFilters, type LogFilters } from './log-filters';
-import { monthName } from '@/components/wear/wear-words';
 
 interface Props {
   hidden: boolean;
@@ -64,7 +63,7 @@ export function Calendar({
   }
 
   return (
-    <Box style={[styles.calendar, hidden && styles.hidden]}>
+    <View style={[styles.calendar, hidden && styles.hidden]}>
       <Row gap="xs" style={styles.bar}>
         <Touchable
           aria-expanded={span === 'month'}
@@ -75,7 +74,7 @@ export function Calendar({
           <Text preset="button">{monthName(chosen, format)}</Text>
           <Icon name={span === 'week' ? 'down' : 'up'} size={16} tone="accent" />
         </Touchable>
-        <Box style={styles.turns}>
+        <View style={styles.turns}>
           {chosen !== latest && (
             <Button
               small
@@ -96,22 +95,22 @@ export function Calendar({
             disabled={showsLatest}
             onPress={() => turn(1)}
           />
-        </Box>
+        </View>
       </Row>
       {span === 'month' && (
-        <Box aria-hidden style={styles.week}>
+        <View aria-hidden style={styles.week}>
           {weeks[0]!.map((day) => (
             <Text key={day} preset="caption" align="center" style={styles.cell}>
               {format.date(day, { weekday: 'narrow' })}
             </Text>
           ))}
-        </Box>
+        </View>
       )}
       {weeks.map((week, row) => (
-        <Box key={row} style={styles.week}>
+        <View key={row} style={styles.week}>
           {week.map((day, column) => {
             if (span === 'month' && !sameMonth(day, chosen))
-              return <Box key={column} style={styles.cell} />;
+              return <View key={column} style={styles.cell} />;
             const wears =
               marks?.first === first && marks.last === last ? (marks.counts[day] ?? 0) : undefined;
             const missed = wears === 0 && !filtered && day <= today;
@@ -129,10 +128,10 @@ export function Calendar({
               />
             );
           })}
-        </Box>
+        </View>
       ))}
       {span === 'month' && <GoToDate today={today} onJump={jump} />}
-    </Box>
+    </View>
   );
 }
 

@@ -2,18 +2,18 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { listKnownOccasions } from '@/store/wears/wear-log';
+import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { useLiveQuery } from '@/store/react/use-live-query';
+import { listKnownOccasions } from '@/store/wears/wear-log';
 import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { ChipGroup, ChipRow, MultiChipGroup } from '@/ui/controls/chip-group';
-import { DateField } from '@/ui/fields/date-field';
 import { FieldError, Labelled } from '@/ui/controls/labelled';
+import { DateField } from '@/ui/fields/date-field';
 import { Column, Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 import { scalable } from '@/ui/theme/typography';
 
-import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { countFilters, NO_FILTERS, type LogFilters } from './log-filters';
 import { useFragranceLabel } from './use-fragrance-label';
 

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-
-import type { Gap } from '@/domain/wears/log-lines';
-import type { Day } from '@/domain/model';
-import type { LogEntry } from '@/store/wears/wear-log';
-import { useFormat } from '@/store/react/settings-provider';
-import { Box } from '@/ui/host';
-import { Icon } from '@/ui/graphics/icon';
-import { Stars } from '@/ui/controls/stars';
-import { Text } from '@/ui/text/text';
-import { makeStyles } from '@/ui/theme/theme';
-import { size, space } from '@/ui/theme/tokens';
-import { Touchable } from '@/ui/controls/touchable';
-import { scalable } from '@/ui/theme/typography';
+import { View } from 'react-native';
 
 import { WearNames } from '@/components/wear/wear-names';
 import { dayNumber, longDay, monthName, totalSprays, wornTime } from '@/components/wear/wear-words';
+import type { Day } from '@/domain/model';
+import type { Gap } from '@/domain/wears/log-lines';
+import { useFormat } from '@/store/react/settings-provider';
+import type { LogEntry } from '@/store/wears/wear-log';
+import { Stars } from '@/ui/controls/stars';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/graphics/icon';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { size, space } from '@/ui/theme/tokens';
+import { scalable } from '@/ui/theme/typography';
 
 interface WearRowProps {
   entry: LogEntry;
@@ -73,17 +72,17 @@ function WearRow({ entry, today, current, onOpen }: WearRowProps): ReactElement 
       {opensDay ? (
         <DateMark testID="wear-day" day={day} today={today} />
       ) : (
-        <Box style={styles.date} />
+        <View style={styles.date} />
       )}
-      <Box style={[styles.cell, styles.wear]}>
+      <View style={[styles.cell, styles.wear]}>
         <WearNames names={names} />
-        <Box style={styles.line}>
+        <View style={styles.line}>
           <Text preset="meta" style={styles.facts}>
             {facts.join(' · ')}
           </Text>
           {rating ? <Stars value={rating} /> : null}
-        </Box>
-      </Box>
+        </View>
+      </View>
     </Touchable>
   );
 }
@@ -109,7 +108,7 @@ function GapRow({
       style={styles.row}
     >
       <DateMark quiet day={gap.day} today={today} />
-      <Box style={[styles.cell, styles.gap]}>
+      <View style={[styles.cell, styles.gap]}>
         <Text preset="callout" tone="secondary" style={styles.facts}>
           {words}
         </Text>
@@ -117,7 +116,7 @@ function GapRow({
         <Text preset="label" tone="accent" strong>
           Add
         </Text>
-      </Box>
+      </View>
     </Touchable>
   );
 }
@@ -134,7 +133,7 @@ function DateMark({ day, today, quiet, testID }: DateMarkProps): ReactElement {
   const format = useFormat();
   const isToday = day === today;
   return (
-    <Box testID={testID} style={[styles.cell, styles.date, quiet && styles.quietDate]}>
+    <View testID={testID} style={[styles.cell, styles.date, quiet && styles.quietDate]}>
       <Text
         preset="heading"
         tone={isToday ? 'accent' : quiet ? 'secondary' : 'ink'}
@@ -145,7 +144,7 @@ function DateMark({ day, today, quiet, testID }: DateMarkProps): ReactElement {
       <Text preset="meta" tone={isToday ? 'accent' : 'secondary'} strong={isToday}>
         {isToday ? 'Today' : format.date(day, { weekday: 'short' })}
       </Text>
-    </Box>
+    </View>
   );
 }
 

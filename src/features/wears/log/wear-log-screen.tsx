@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { deselect, select } from '@/components/navigation/split-selection';
-import { getWear } from '@/store/wears/queries';
 import { useReadAhead } from '@/store/react/use-live-query';
+import { getWear } from '@/store/wears/queries';
 import { EmptyState } from '@/ui/screen/empty-state';
 import { SplitView } from '@/ui/screen/split-view';
 import { useWide } from '@/ui/theme/use-wide';

@@ -1,4 +1,3 @@
-import { press, sheetGone, type } from '@test/steps';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { localTimeIn } from '@/domain/time/days';
@@ -7,6 +6,7 @@ import { addCorrection } from '@/store/ledger/commands';
 import { DAY, prepareApp } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';
+import { press, sheetGone, type } from '@test/steps';
 import { expectWears, pick } from '@test/wear-steps';
 
 const LAYERED = 'Philosykos and Terre d’Hermès';

@@ -4,20 +4,20 @@ import { useRef, useState, type ReactElement } from 'react';
 import { idOf } from '@/domain/ids';
 import type { Day } from '@/domain/model';
 import { useToday } from '@/platform/use-clock';
-import { listLog } from '@/store/wears/wear-log';
 import { usePagedQuery } from '@/store/react/use-paged-query';
+import { listLog } from '@/store/wears/wear-log';
 import { FloatingButton } from '@/ui/controls/floating-button';
+import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
 import { List, type ListRef } from '@/ui/list/list';
 import { Screen } from '@/ui/screen/screen';
-import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
 import { size } from '@/ui/theme/tokens';
 
 import { Calendar } from './calendar';
-import { LogItem } from './log-item';
 import { EmptyLog } from './empty-log';
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
 import { countFilters, NO_FILTERS, type LogFilters } from './log-filters';
+import { LogItem } from './log-item';
 
 interface Props {
   selectedId: string | undefined;

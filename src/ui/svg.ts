@@ -1,1 +1,0 @@
-export { Circle, Line, Path, Rect, Svg } from 'react-native-svg';
