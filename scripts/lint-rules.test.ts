@@ -13,7 +13,7 @@ const CASES = [
   ['ui', "import '@/store/db/store'", 'ui may not import store'],
   ['features/wears', "import 'drizzle-orm'", 'Only store imports'],
   ['features/wears', "import('expo-sharing')", 'Only platform imports'],
-  ['features/wears', "import '@/shell/themed'", 'private'],
+  ['features/wears', "import '@/features/export/export-screen'", 'No feature imports another'],
   ['features/wears', "import '@test/sample-data'", 'no test code'],
 ];
 

@@ -4,6 +4,7 @@ import {
   Stack,
   ThemeProvider as NavigationTheme,
   usePathname,
+  useSegments,
 } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -11,16 +12,81 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { sweepCachedFiles } from '@/platform/files';
 import { SettingsProvider, useSettings } from '@/store/react/settings-provider';
-import { StoreProvider } from '@/store/react/store-provider';
+import { StoreProvider, type StoreProblem } from '@/store/react/store-provider';
 import { ToastHost } from '@/ui/controls/toast';
 import { TapArea, useTapShield } from '@/ui/sheet/tap-shield';
 import { useColors, useScheme } from '@/ui/theme/theme';
 
-import { PageTitle } from './page-title';
+import { ProblemScreen, type Problem } from './problem-screen';
 import { PromptNavigation } from './prompt-navigation';
 import { stacking } from './stacking';
-import { StoreProblemScreen } from './store-problem-screen';
 import { Themed, useSerifSettled } from './themed';
+
+const PROBLEMS: Record<StoreProblem, Problem> = {
+  unreadable: {
+    icon: 'warning',
+    title: 'Your data can’t be opened',
+    message:
+      'Nothing has been changed or erased. Check that this device has free space and, in a browser, that the window isn’t private. Reinstalling the app or clearing its storage would erase your data.',
+  },
+  newer: {
+    icon: 'lock',
+    title: 'Update the app to continue',
+    message:
+      'Your data was written by a newer version of Fragrance Wear Log. It is untouched, and will open in that version or a later one.',
+  },
+  otherTab: {
+    icon: 'layers',
+    title: 'Already open in another tab',
+    message:
+      'Only one tab can hold your data at a time. Close the other one, and this tab carries on by itself.',
+  },
+};
+
+function StoreProblemScreen({
+  problem,
+  retry,
+}: {
+  problem: StoreProblem;
+  retry: () => void;
+}): ReactElement {
+  return (
+    <ProblemScreen {...PROBLEMS[problem]} onRetry={problem === 'unreadable' ? retry : undefined} />
+  );
+}
+
+const APP_NAME = 'Fragrance Wear Log';
+
+const TITLES: Record<string, string> = {
+  '(tabs)': 'Collection',
+  '(tabs)/wears': 'Wear Log',
+  '(tabs)/insights': 'Insights',
+  '(tabs)/settings': 'Settings',
+  'fragrances/new': 'New fragrance',
+  'fragrances/[id]': 'Fragrance',
+  'fragrances/[id]/edit': 'Edit fragrance',
+  'wears/new': 'Log wear',
+  'wears/[id]': 'Wear',
+  'wears/[id]/edit': 'Edit wear',
+  'insights/combinations': 'Combinations',
+  'insights/favorites': 'Favorites',
+  'insights/unworn': 'Unworn scents',
+  'settings/about': 'About and privacy',
+  'settings/backup': 'Backup & Restore',
+  'settings/export': 'Export',
+  'settings/feedback': 'Send feedback',
+  'settings/occasions': 'Occasions',
+  import: 'Import',
+};
+
+/** Names the kind of page, never a record: browsers sync their history. */
+function PageTitle(): null {
+  const title = TITLES[useSegments().join('/')];
+  useEffect(() => {
+    document.title = title ? `${title} · ${APP_NAME}` : APP_NAME;
+  }, [title]);
+  return null;
+}
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -4,5 +4,3 @@ declare module 'react-dom' {
 
   export function createPortal(children: ReactNode, container: Element): ReactPortal;
 }
-
-declare module '*.css';

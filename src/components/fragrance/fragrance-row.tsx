@@ -1,20 +1,41 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Day } from '@/domain/model';
+import type { Stock } from '@/domain/amounts';
+import type { Day, Fragrance } from '@/domain/model';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { CheckMark } from '@/ui/controls/toggle-row';
 import { Touchable, type TouchableProps } from '@/ui/controls/touchable';
-import { Text } from '@/ui/text/text';
+import { Span, Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 
-import { FragranceBalance } from './fragrance-balance';
 import { FragranceMeta } from './fragrance-meta';
 import { FragranceVessel } from './fragrance-vessel';
-import { isGone, lastWornText, spokenLabel } from './fragrance-words';
+import { balanceText, isGone, lastWornText, spokenLabel, stockWarning } from './fragrance-words';
+
+/** The amount left, after a word of warning where one is due. */
+function FragranceBalance({
+  fragrance,
+}: {
+  fragrance: Stock & Pick<Fragrance, 'status'>;
+}): ReactElement {
+  const format = useFormat();
+  const warning = stockWarning(fragrance);
+  const quiet = isGone(fragrance) || !fragrance.tracked;
+  return (
+    <Text
+      preset={fragrance.tracked ? 'amount' : 'meta'}
+      tone={quiet ? 'secondary' : 'ink'}
+      align="right"
+    >
+      {warning && <Span preset="caption" tone="danger" strong>{`${warning} `}</Span>}
+      {balanceText(fragrance, format)}
+    </Text>
+  );
+}
 
 interface Props extends Omit<TouchableProps, 'children' | 'feedback'> {
   fragrance: FragranceSummary;

@@ -2,13 +2,64 @@ import { useRef, useState, type ReactElement } from 'react';
 
 import type { LevelChoice } from '@/domain/ledger/measurement';
 import type { Wear } from '@/domain/model';
+import { localTimeIn } from '@/domain/time/days';
 import type { WearDraft } from '@/domain/wears/wears';
+import { deviceZone } from '@/platform/clock';
+import { useToday } from '@/platform/use-clock';
+import { useFormat } from '@/store/react/settings-provider';
 import { useCommands, type Attempt, type Failure } from '@/store/react/use-commands';
 import { deleteWear, editWear, logWear } from '@/store/wears/commands';
 import { putWearBack, undoWear, type UndoneWear } from '@/store/wears/put-back-wear';
 import type { LevelChoices, LevelQuestion, WearOutcome } from '@/store/wears/wear-change';
+import { Button } from '@/ui/controls/button';
+import { Column } from '@/ui/layout/layout';
+import { Sheet } from '@/ui/sheet/sheet';
+import { Span, Text } from '@/ui/text/text';
 
-import { LevelSheet } from './level-sheet';
+interface Props<Asked> {
+  question: Asked;
+  /** Null when the sheet is closed without an answer. */
+  onAnswer: (choice: LevelChoice | null) => void;
+}
+
+function LevelSheet({ question, onAnswer }: Props<LevelQuestion | null>): ReactElement {
+  return (
+    <Sheet open={question !== null} title="Keep the measured level?" onClose={() => onAnswer(null)}>
+      {question && <Question question={question} onAnswer={onAnswer} />}
+    </Sheet>
+  );
+}
+
+function Question({ question, onAnswer }: Props<LevelQuestion>): ReactElement {
+  const format = useFormat();
+  const today = useToday();
+  const { name, measurement, keptBalance, changedBalance } = question;
+  const { day } = localTimeIn(deviceZone, measurement.measuredAt);
+  const measured = `measured ${day === today ? 'today' : format.day(day, today)}`;
+  return (
+    <>
+      <Text tone="secondary">
+        This reaches back to before you measured{' '}
+        <Span tone="ink" strong>
+          {name}
+        </Span>{' '}
+        at {format.volume(measurement.level)}. Keep what you measured, or let the balance follow the
+        wear?
+      </Text>
+      <Column gap="sm">
+        <Button
+          label={`Keep ${format.volume(keptBalance)} (${measured})`}
+          onPress={() => onAnswer('keep')}
+        />
+        <Button
+          variant="tonal"
+          label={`Change to ${format.volume(changedBalance)}`}
+          onPress={() => onAnswer('change')}
+        />
+      </Column>
+    </>
+  );
+}
 
 /** Each resolves to false if nothing was written: the write failed, or the person backed out. */
 export interface WearCommands {

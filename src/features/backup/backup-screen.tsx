@@ -9,16 +9,20 @@ import {
   previewRestore,
   type RestorePreview,
 } from '@/components/jobs/jobs';
+import { UndoSheet } from '@/components/jobs/undo-sheet';
 import { UndoableResult } from '@/components/jobs/undoable-result';
 import { useLongJob } from '@/components/jobs/use-long-job';
-import { differenceLines } from '@/components/jobs/words';
+import { countsText, differenceLines, momentText } from '@/components/jobs/words';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
 import type { PickedFile } from '@/platform/file-types';
 import { pickFile } from '@/platform/files';
+import { listUndoCopies } from '@/store/backup/queries';
 import type { RestoreOutcome } from '@/store/backup/restore';
 import { useFormat } from '@/store/react/settings-provider';
+import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
+import { ListRow } from '@/ui/controls/list-row';
 import { Notice } from '@/ui/controls/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Column } from '@/ui/layout/layout';
@@ -27,7 +31,33 @@ import { Text } from '@/ui/text/text';
 
 import { CreateBackup } from './create-backup';
 import { PreviewScreen } from './restore/preview-screen';
-import { UndoCopies } from './undo-copies';
+
+function UndoCopies({ onUndone }: { onUndone: () => void }): ReactElement | null {
+  const copies = useLiveQuery(listUndoCopies);
+  const format = useFormat();
+  const [chosen, setChosen] = useState<number | null>(null);
+  if (!copies?.length) return null;
+  return (
+    <Column gap="xs">
+      <SectionHeading title="Earlier copies" />
+      <Text preset="meta">
+        Your data as it was before each of the last five restores, imports and undos. They are on
+        this device only, so they are no backup.
+      </Text>
+      {copies.map(({ id, action, createdAt, fragrances, wears }) => (
+        <ListRow
+          key={id}
+          icon="undo"
+          label={`Before the ${action}`}
+          aria-label={`Before the ${action} of ${momentText(createdAt, format)}`}
+          detail={`${momentText(createdAt, format)} · ${countsText({ fragrances, wears }, format) || 'No fragrances'}`}
+          onPress={() => setChosen(id)}
+        />
+      ))}
+      <UndoSheet copyId={chosen} onClose={() => setChosen(null)} onUndone={onUndone} />
+    </Column>
+  );
+}
 
 const UNREADABLE = 'The file couldn’t be opened. If it is in a cloud folder, download it first.';
 

@@ -1,6 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useToday } from '@/platform/use-clock';
+import { dismissReminder } from '@/store/backup/backup-log';
+import { getReminder } from '@/store/backup/queries';
 import {
   listMatchingIds,
   type CollectionCounts,
@@ -9,17 +13,53 @@ import {
 import type { CollectionOrder } from '@/store/fragrances/collection-view';
 import { useFormat } from '@/store/react/settings-provider';
 import { useStore } from '@/store/react/store-provider';
+import { useCommands } from '@/store/react/use-commands';
+import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Touchable } from '@/ui/controls/touchable';
 import { ActiveFilters } from '@/ui/fields/search-bar';
+import { Icon } from '@/ui/graphics/icon';
 import { Column, Row } from '@/ui/layout/layout';
-import { Text } from '@/ui/text/text';
-import { space } from '@/ui/theme/tokens';
+import { Span, Text } from '@/ui/text/text';
+import { size, space } from '@/ui/theme/tokens';
 
-import { BackupReminder } from './backup-reminder';
 import { NO_FILTERS, type AppliedFilter, type Filters } from './filters';
 import { SORT_LABELS } from './sorts';
 import { TodayCard } from './today/today-card';
 import type { Selection } from './use-selection';
+
+const REASONS = {
+  import: 'Your import isn’t in a backup yet.',
+  time: 'Over 30 days without a backup.',
+};
+
+/** One quiet line, and nothing while no backup is due. */
+function BackupReminder({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+  const reason = useLiveQuery(getReminder, useToday());
+  const { run, failure } = useCommands();
+  if (!reason) return null;
+  return (
+    <Row wrap={false} gap="xs" style={style}>
+      <Touchable onPress={() => router.push('/settings/backup')} style={styles.link}>
+        <Icon name="backup" size={16} />
+        <Text preset="meta" style={styles.words}>
+          {failure?.message ?? REASONS[reason]}{' '}
+          <Span tone="accent" strong>
+            Back up
+          </Span>
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="close"
+        label="Dismiss backup reminder"
+        tone="secondary"
+        onPress={() => run(dismissReminder)}
+        style={styles.dismiss}
+      />
+    </Row>
+  );
+}
 
 interface Props {
   narrowed: boolean;
@@ -89,4 +129,13 @@ const styles = StyleSheet.create({
   reminder: { marginVertical: -space.md },
   // Its target overhangs the line, so that the rows stay under the finger that long-pressed one.
   selectAll: { marginVertical: -15 },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.touch,
+  },
+  words: { flex: 1 },
+  dismiss: { marginRight: -space.md },
 });

@@ -1,17 +1,65 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useReadDetail } from '@/components/fragrance/use-read-detail';
 import { deselect, select } from '@/components/navigation/split-selection';
 import { getCollectionView } from '@/store/fragrances/collection-view';
 import { useLiveQuery } from '@/store/react/use-live-query';
+import { Button, type ButtonProps } from '@/ui/controls/button';
+import { Vessel } from '@/ui/graphics/vessel';
+import { Row } from '@/ui/layout/layout';
 import { EmptyState, Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { SplitView } from '@/ui/screen/split-view';
 import { useWide } from '@/ui/theme/use-wide';
 
 import { Collection } from './collection';
-import { EmptyCollection } from './empty-collection';
+
+/** Goes to Backup & Restore, which opens the file picker at once. */
+function RestoreButton({ variant = 'tonal' }: Pick<ButtonProps, 'variant'>): ReactElement {
+  return (
+    <Button
+      label="Restore"
+      icon="restore"
+      variant={variant}
+      onPress={() => router.push('/settings/backup?restore=1')}
+    />
+  );
+}
+
+function EmptyCollection(): ReactElement {
+  return (
+    <Screen title="Collection">
+      <EmptyState
+        title="No fragrances yet"
+        message="Add a bottle, decant or sample, or bring the spreadsheet you already keep. Everything stays on this device."
+        picture={
+          <Row gap="xs" style={styles.collection}>
+            <Vessel format="decant" level={0.45} height={96} />
+            <Vessel format="bottle" level={0.7} height={128} />
+            <Vessel format="sample" level={0.6} height={96} />
+          </Row>
+        }
+      >
+        <Button
+          icon="add"
+          label="Add fragrance"
+          onPress={() => router.navigate('/fragrances/new')}
+        />
+        <Button
+          variant="tonal"
+          icon="import"
+          label="Import a spreadsheet"
+          onPress={() => router.navigate('/import')}
+        />
+        <RestoreButton variant="text" />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ collection: { alignItems: 'flex-end' } });
 
 function openFullScreen(id: string): void {
   router.navigate(`/fragrances/${id}`);

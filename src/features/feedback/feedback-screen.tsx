@@ -10,11 +10,36 @@ import { getTotals } from '@/store/fragrances/totals';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
+import { SectionHeading } from '@/ui/controls/section-heading';
 import { CheckboxRow } from '@/ui/controls/toggle-row';
 import { Field } from '@/ui/fields/field';
+import { Card, Column, Divider } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
+import { Span, Text } from '@/ui/text/text';
 
-import { MailPreview } from './mail-preview';
+function MailPreview({ mail: { recipient, subject, body } }: { mail: Mail }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionHeading title="Preview" aside="Exactly what will be sent" />
+      <Card>
+        <Column>
+          <Column gap="xs">
+            <Text preset="meta" selectable>
+              To: {recipient ? <Span tone="ink">{recipient}</Span> : 'you choose the recipient'}
+            </Text>
+            <Text preset="meta">
+              Subject: <Span tone="ink">{subject}</Span>
+            </Text>
+          </Column>
+          <Divider />
+          <Text preset="callout" selectable testID="feedback-preview">
+            {body}
+          </Text>
+        </Column>
+      </Card>
+    </Column>
+  );
+}
 
 type Outcome = MailOutcome | 'failed';
 

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useSettings } from '@/store/react/settings-provider';
+import { checked, numberFields, typedNumber } from '@/domain/fields';
+import { RuleError } from '@/domain/rule-error';
+import type { Store } from '@/store/db/store';
+import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { changeSetting } from '@/store/settings/commands';
 import { ListRow } from '@/ui/controls/list-row';
@@ -12,8 +15,44 @@ import { Segmented } from '@/ui/controls/segmented';
 import { Column, Divider } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
 
-import { DefaultRateRow } from './default-rate-row';
+import { EditSheet } from './edit-sheet';
 import { EraseRow } from './erase-row';
+
+const RATE = numberFields.sprayRate;
+
+async function saveRate(store: Store, text: string): Promise<void> {
+  const rate = checked(typedNumber(RATE), text);
+  if (rate === null) throw new RuleError(RATE.rangeMessage);
+  await changeSetting(store, 'defaultMlPerSpray', rate);
+}
+
+function DefaultRateRow(): ReactElement {
+  const rate = useSettings().defaultMlPerSpray;
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="spray"
+        label="Default ml per spray"
+        value={format.sprayRate(rate)}
+        onPress={() => setOpen(true)}
+      />
+      <EditSheet
+        title="Default spray"
+        initial={open ? format.editable(rate, RATE.decimals) : undefined}
+        field={{
+          label: 'Default ml per spray',
+          unit: 'ml',
+          inputMode: 'decimal',
+          hint: 'For fragrances that you add from now on. The others keep their own rate.',
+        }}
+        save={saveRate}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
 
 const UNITS = [
   { value: 'ml', label: 'ml' },

@@ -1,9 +1,11 @@
+import { DEFAULT_SPRAYS } from '@/domain/amounts';
 import { fullName } from '@/domain/labels';
-import type { Dataset } from '@/domain/model';
+import type { Dataset, Instant } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { readSettings } from '@/domain/settings';
 import type { CommandContext } from '@/domain/time/command-context';
-import { filtered, flatMapped, mapped, type Work } from '@/lib/work';
+import { remembered } from '@/lib/memoize';
+import { filtered, flatMapped, groupedBy, mapped, type Work } from '@/lib/work';
 
 import { UNKNOWN_HOUSE } from '../cells/names';
 import { counted, fileNote, quoted } from '../problems';
@@ -16,7 +18,26 @@ import { nameMatcher, type Targets, type WornName } from '../rows/wear-matching'
 import { readWearRows } from '../rows/wear-rows';
 import type { ImportPlan, PlannedLayer, PlannedWear } from './plan';
 import { fixedIdOf, presentWears, withSignatures, type MatchedWear } from './present-wears';
-import { usualDoses } from './usual-doses';
+
+interface Dose {
+  /** Any key of the container. */
+  of: string;
+  wornAt: Instant;
+  sprays: number;
+}
+
+const RECENT_WEARS = 5;
+
+/** As the Today card has it: the commonest dose of the last five wears, the latest of those that tie. */
+function* usualDoses(doses: readonly Dose[]): Work<(of: string) => number> {
+  const byContainer = yield* groupedBy(doses, ({ of }) => of);
+  return remembered((of) => {
+    const newestFirst = (byContainer.get(of) ?? []).sort((a, b) => b.wornAt - a.wornAt);
+    const recent = newestFirst.slice(0, RECENT_WEARS).map(({ sprays }) => sprays);
+    const times = (dose: number): number => recent.filter((sprays) => sprays === dose).length;
+    return [...recent].sort((a, b) => times(b) - times(a))[0] ?? DEFAULT_SPRAYS;
+  });
+}
 
 export function scentLabel({ house, typedName }: Scent): string {
   return house ? fullName({ house, name: typedName }) : typedName;

@@ -5,6 +5,7 @@ import { BalanceChanges } from '@/components/jobs/balance-changes';
 import { JobProgress } from '@/components/jobs/job-progress';
 import type { RestorePreview } from '@/components/jobs/jobs';
 import { KeepLevelList } from '@/components/jobs/keep-level-list';
+import { RecordList } from '@/components/jobs/record-list';
 import { useLongJob } from '@/components/jobs/use-long-job';
 import { momentText } from '@/components/jobs/words';
 import { BACKUP_VERSION } from '@/domain/backup/format';
@@ -14,18 +15,34 @@ import { mergeBackup, replaceWithBackup, type RestoreOutcome } from '@/store/bac
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
+import { SectionHeading } from '@/ui/controls/section-heading';
 import { toast } from '@/ui/controls/toast';
-import { Row } from '@/ui/layout/layout';
+import { Column, Row } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
 import { useAndroidBack } from '@/ui/screen/use-android-back';
 import { Span, Text } from '@/ui/text/text';
 
 import { StatusCard } from '../status-card';
-import { Conflicts } from './conflicts';
 import { CountsTable } from './counts-table';
 import { DeletionQuestion } from './deletion-question';
 import { ReplaceSheet } from './replace-sheet';
 import { useDeletionChoices } from './use-deletion-choices';
+
+/** The fragrances and wears that differ between the two sides, and which version a merge keeps. */
+function Conflicts({ preview }: { preview: RestorePreview }): ReactElement | null {
+  const { differences, keptOwn, nameOf } = preview;
+  const ids = [...differences.fragrances.edited, ...differences.wears.edited];
+  if (ids.length === 0) return null;
+
+  const noteOf = (id: string): string =>
+    keptOwn.has(id) ? 'this device’s edit stays' : 'the backup’s edit wins';
+  return (
+    <Column gap="xs">
+      <SectionHeading title="Different in the backup" aside="On merge" />
+      <RecordList ids={ids} nameOf={nameOf} noteOf={noteOf} />
+    </Column>
+  );
+}
 
 /** Any taller, as with large text, and the footer would leave the preview no room. */
 const MAX_FOOTER_TEXT = 60;

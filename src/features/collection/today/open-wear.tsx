@@ -12,15 +12,33 @@ import { useFormat } from '@/store/react/settings-provider';
 import type { TodayWear } from '@/store/wears/today';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
+import { Touchable, type TouchableProps } from '@/ui/controls/touchable';
+import { Icon, type IconName } from '@/ui/graphics/icon';
 import { Column, Divider, Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
-import { space } from '@/ui/theme/tokens';
+import { size, space } from '@/ui/theme/tokens';
 
-import { CardAction } from './card-action';
 import { useCardStyles } from './card-styles';
 import { LayerRow } from './layer-row';
 import { Review, type ReviewProps } from './review';
 import { whenText } from './wear-words';
+
+interface CardActionProps extends Omit<TouchableProps, 'children' | 'feedback' | 'style'> {
+  icon: IconName;
+  label: string;
+}
+
+/** The icon is above the words, so that four fit across the narrowest phone. */
+function CardAction({ icon, label, ...rest }: CardActionProps): ReactElement {
+  return (
+    <Touchable feedback="highlight" {...rest} style={styles.action}>
+      <Icon name={icon} size={18} tone="accent" />
+      <Text preset="caption" tone="accent" strong>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 const MAX_SPRAYS = numberFields.sprays.max;
 
@@ -133,4 +151,13 @@ const styles = StyleSheet.create({
   headerActions: { marginLeft: 'auto' },
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  action: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    minWidth: '25%',
+    minHeight: size.touch,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+  },
 });

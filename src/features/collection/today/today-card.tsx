@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useWearCommands } from '@/components/wear/use-wear-commands';
 import type { Day } from '@/domain/model';
@@ -13,15 +14,30 @@ import { Notice } from '@/ui/controls/notice';
 import { Card } from '@/ui/layout/layout';
 import { useTapShield } from '@/ui/sheet/tap-shield';
 import { useSheetHold } from '@/ui/sheet/use-sheet-hold';
+import { Text } from '@/ui/text/text';
+import { useAnnouncement } from '@/ui/text/use-announcement';
 
 import { useCardStyles } from './card-styles';
 import { cardView, choose, type Choice } from './card-view';
 import { Invitation } from './invitation';
 import { OpenWear } from './open-wear';
-import { SpokenStatus } from './spoken-status';
 import { UndoneLine } from './undone-line';
 import { WearLine } from './wear-line';
 import { YesterdaysWear } from './yesterdays-wear';
+
+/** Tells a screen reader what everyone else can see. Keep it mounted, and change the message. */
+function SpokenStatus({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Text role="status" style={styles.unseen}>
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, overflow: 'hidden' },
+});
 
 const SLEEPY_DOUBLE_TAP_MS = 500;
 

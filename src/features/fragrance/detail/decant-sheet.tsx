@@ -1,28 +1,52 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import * as z from 'zod';
 
 import { BalanceChange } from '@/components/correction/balance-change';
 import { FormSheet } from '@/components/correction/form-sheet';
 import { FORMAT_OPTIONS } from '@/components/fragrance/fragrance-options';
 import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { FragranceRow } from '@/components/fragrance/fragrance-row';
-import { numberFields } from '@/domain/fields';
-import type { ContainerFormat } from '@/domain/model';
+import { overfillMessage } from '@/components/fragrance/overfill';
+import { fields, numberFields, typedNumber } from '@/domain/fields';
+import type { Formatter } from '@/domain/formatter';
+import type { Amount, ContainerFormat } from '@/domain/model';
 import { newId } from '@/platform/ids';
 import { useToday } from '@/platform/use-clock';
 import { decant, type DecantDraft } from '@/store/fragrances/decant';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
-import { ChipGroup } from '@/ui/controls/chip-group';
+import { ChipGroup, type Option } from '@/ui/controls/chip-group';
 import { Notice } from '@/ui/controls/notice';
 import { toast } from '@/ui/controls/toast';
 import { Icon } from '@/ui/graphics/icon';
 
 import { PresetField } from '../preset-field';
+import { sizePresets } from '../size-presets';
 import { typedValue } from '../typed-value';
-import { decantForm, pourPresets } from './decant-amount';
+
+const typedPour = z.object({
+  amount: typedNumber(numberFields.amount).pipe(z.number('Enter the amount.')).pipe(fields.change),
+});
+
+/** `target` is the existing container that is poured into, if any. */
+function decantForm(target: FragranceSummary | null): typeof typedPour {
+  return typedPour.superRefine(({ amount }, context) => {
+    const message = target && overfillMessage(target.balance + amount, target.size);
+    if (message) context.addIssue({ code: 'custom', path: ['amount'], message });
+  });
+}
+
+/** More than the source holds can be typed, but is never offered. */
+function pourPresets({ tracked, balance }: FragranceSummary, format: Formatter): Option<Amount>[] {
+  const usual = sizePresets('decant', format);
+  if (!tracked || balance > numberFields.amount.max) return usual;
+  if (balance <= 0) return [];
+  const all = { value: balance, label: 'All that’s left' };
+  return [...usual.filter(({ value }) => value <= balance), all];
+}
 
 type Destination =
   | { type: 'new'; format: ContainerFormat }

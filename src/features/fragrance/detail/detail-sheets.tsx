@@ -1,14 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
 
 import { CorrectionSheet } from '@/components/correction/correction-sheet';
+import { FormSheet } from '@/components/correction/form-sheet';
+import { numberFields } from '@/domain/fields';
+import { changeSprayRate } from '@/store/fragrances/commands';
 import type { Containers } from '@/store/fragrances/containers';
+import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
+import { useCommands } from '@/store/react/use-commands';
+import { toast } from '@/ui/controls/toast';
 import { MenuSheet, type MenuItem } from '@/ui/dialogs/menu-sheet';
+import { Text } from '@/ui/text/text';
 
+import { typedSprayRate } from '../form/form-schema';
+import { SprayRateField } from '../spray-rate-field';
 import { DecantSheet } from './decant-sheet';
 import { DeleteSheet } from './delete-sheet';
-import { SprayRateSheet } from './spray-rate-sheet';
+
+const rateForm = z.object({ rate: typedSprayRate });
+
+interface SprayRateSheetProps {
+  open: boolean;
+  fragrance: FragranceSummary;
+  onClose: () => void;
+}
+
+function SprayRateSheet({ open, fragrance, onClose }: SprayRateSheetProps): ReactElement {
+  const format = useFormat();
+  const { run, failure } = useCommands();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(rateForm),
+    values: { rate: format.editable(fragrance.sprayRate, numberFields.sprayRate.decimals) },
+  });
+  const save = handleSubmit(async ({ rate }) => {
+    if (!(await run(changeSprayRate, fragrance.id, rate)).ok) return;
+    onClose();
+    toast('Saved');
+  });
+  return (
+    <FormSheet
+      open={open}
+      title="Change spray rate"
+      failure={failure?.message}
+      onSave={save}
+      onClose={onClose}
+    >
+      <Text tone="secondary">
+        It applies to later wears. Those already logged keep their amounts.
+      </Text>
+      <SprayRateField control={control} name="rate" />
+    </FormSheet>
+  );
+}
 
 export type SheetName = 'menu' | 'correction' | 'decant' | 'sprayRate' | 'delete';
 

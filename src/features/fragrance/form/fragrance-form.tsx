@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
+import { useForm, useFormState, useWatch, type FieldErrors } from 'react-hook-form';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import type { FragranceDraft } from '@/domain/fragrances';
 import { nextPaint } from '@/platform/next-paint';
+import { listSameScent } from '@/store/fragrances/detail';
+import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
 import { Row } from '@/ui/layout/layout';
@@ -14,10 +16,32 @@ import { space } from '@/ui/theme/tokens';
 
 import { LevelField, SizeField } from './amount-fields';
 import { ChoiceField } from './choice-field';
-import { DuplicateNotice } from './duplicate-notice';
 import { fragranceForm, type FormControl, type FormValues } from './form-schema';
 import { DETAIL_FIELDS, MoreDetails } from './more-details';
 import { NameFields } from './name-fields';
+
+function DuplicateNotice({
+  control,
+  id,
+}: {
+  control: FormControl;
+  id: string;
+}): ReactElement | null {
+  const [house, name, concentration, format] = useWatch({
+    control,
+    name: ['house', 'name', 'concentration', 'format'],
+  });
+  const duplicate = useLiveQuery(listSameScent, { house, name, id })?.some(
+    (other) => other.concentration === concentration && other.format === format,
+  );
+  if (!duplicate) return null;
+  return (
+    <Notice
+      tone="warning"
+      message="Possible duplicate: one like this is already in your collection. You can still save it."
+    />
+  );
+}
 
 interface Props {
   id: string;

@@ -4,20 +4,65 @@ import { View } from 'react-native';
 import { guessLayout } from '@/domain/import/columns/guess-layout';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import { columnName, columnTexts } from '@/domain/import/table/table';
-import { layoutGap, withRole } from '@/domain/import/vocabulary/roles';
+import {
+  layoutGap,
+  ROLE_LABELS,
+  ROLES_OF_KIND,
+  withRole,
+  type Role,
+  type SheetKind,
+} from '@/domain/import/vocabulary/roles';
 import { optionsOf } from '@/lib/options';
 import { Button } from '@/ui/controls/button';
+import { ChipGroup } from '@/ui/controls/chip-group';
 import { Notice } from '@/ui/controls/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Segmented } from '@/ui/controls/segmented';
 import { Column } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
 import { useAndroidBack } from '@/ui/screen/use-android-back';
+import { Sheet } from '@/ui/sheet/sheet';
+import { Text } from '@/ui/text/text';
 
 import type { OpenedFile } from '../opened-file';
 import { FileCard } from '../source/file-card';
-import { ColumnRow, type ShownColumn } from './column-row';
-import { RoleSheet } from './role-sheet';
+import { ColumnRow, sampleLine, type ShownColumn } from './column-row';
+
+interface RoleSheetProps {
+  /** Null while closed. */
+  column: ShownColumn | null;
+  kind: SheetKind;
+  onChoose: (column: number, role: Role | null) => void;
+  onClose: () => void;
+}
+
+function RoleSheet({ column, kind, onChoose, onClose }: RoleSheetProps): ReactElement {
+  const options = [
+    ...ROLES_OF_KIND[kind].map((role) => ({ value: role, label: ROLE_LABELS[role] })),
+    { value: null, label: 'Leave out' },
+  ];
+  return (
+    <Sheet open={column !== null} title={column?.name ?? ''} onClose={onClose}>
+      {column && (
+        <>
+          <Text preset="callout" tone="secondary">
+            {sampleLine(column, 120)}
+          </Text>
+          <ChipGroup<Role | null>
+            label="Import as"
+            columns={2}
+            options={options}
+            value={column.role}
+            onChange={(role) => {
+              onClose();
+              if (role !== column.role) onChoose(column.index, role);
+            }}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
 
 const KINDS = optionsOf({ fragrances: 'Collection', wears: 'Wear history' });
 const SAMPLE_CELLS = 12;

@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import { KeepLevelList } from '@/components/jobs/keep-level-list';
 import { useLongJob } from '@/components/jobs/use-long-job';
 import { tallyOf } from '@/domain/import/plan/plan';
+import { excerpt } from '@/domain/import/problems';
+import type { Row } from '@/domain/import/row';
 import type { ImportDraft } from '@/domain/import/rows/draft';
+import { mendedRow } from '@/domain/import/rows/sheet-reader';
 import { importSheet, type ImportOutcome } from '@/store/import/commands';
 import { useFormat } from '@/store/react/settings-provider';
 import { Segmented } from '@/ui/controls/segmented';
@@ -15,7 +18,6 @@ import { useAndroidBack } from '@/ui/screen/use-android-back';
 import { size, space } from '@/ui/theme/tokens';
 
 import { NamesStep } from '../names-step';
-import { rowFinder, typedName } from '../typed-rows';
 import type { DatasetSource } from '../use-dataset';
 import { useFirstRows } from '../use-first-rows';
 import { MendSheet } from './mend-sheet';
@@ -24,6 +26,18 @@ import type { PreviewItem, PreviewTab } from './preview-items';
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
 import { usePreview } from './use-preview';
+
+/** Finds a row by its number, as it stands after the person's mends. */
+function rowFinder(draft: ImportDraft): (number: number) => Row {
+  const rows = new Map(draft.table.rows.map((row) => [row.number, row]));
+  return (number) => mendedRow(draft, rows.get(number)!);
+}
+
+/** Enough of a row to know it by. */
+function typedName({ layout }: ImportDraft, { cells }: Row): string {
+  const name = cells[layout.roles.indexOf('name')] || cells.filter(Boolean).slice(0, 3).join(', ');
+  return excerpt(name);
+}
 
 const TAB_LABELS: Record<PreviewTab, string> = {
   added: 'New',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Path, Rect, Svg } from 'react-native-svg';
 
 import { JobProgress } from '@/components/jobs/job-progress';
 import { useLongJob } from '@/components/jobs/use-long-job';
@@ -9,12 +10,38 @@ import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
 import { Icon, type IconName } from '@/ui/graphics/icon';
+import { Vessel } from '@/ui/graphics/vessel';
 import { Card, Column, Row } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
+import { useColors } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 
 import { openPicked, type OpenedFile } from '../opened-file';
-import { SheetPicture } from '../sheet-picture';
+
+const GRID = 'M1 19h82M1 37h82M1 55h82M32 1v72M62 1v72';
+const WRITING = 'M8 28h16M39 28h15M69 28h7M8 46h12M39 46h11M69 46h5M8 64h17M39 64h14M69 64h7';
+
+/** A spreadsheet that becomes a shelf. */
+function SheetPicture(): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={styles.picture}>
+      <Svg width={84} height={74} fill="none">
+        <Path d="M1 19V9a8 8 0 0 1 8-8h66a8 8 0 0 1 8 8v10Z" fill={colors.selected} />
+        <Path d={GRID} stroke={colors.border} />
+        <Rect x={1} y={1} width={82} height={72} rx={8} stroke={colors.outline} strokeWidth={1.5} />
+        <Path d={WRITING} stroke={colors.liquid} strokeWidth={2.5} strokeLinecap="round" />
+      </Svg>
+      <Icon name="arrowRight" tone="outline" />
+      <View style={styles.collection}>
+        <Vessel format="bottle" level={0.8} height={76} />
+        <Vessel format="decant" level={0.55} height={60} />
+        <Vessel format="sample" level={0.9} height={48} />
+      </View>
+    </View>
+  );
+}
 
 const POINTS: { icon: IconName; title: string; text: string }[] = [
   {
@@ -98,4 +125,11 @@ export function PickStep({ onOpen, onPaste, onBack }: Props): ReactElement {
 const styles = StyleSheet.create({
   point: { alignItems: 'flex-start' },
   words: { flex: 1, gap: 2 },
+  picture: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingVertical: space.lg,
+  },
+  collection: { flexDirection: 'row', alignItems: 'flex-end' },
 });

@@ -1,17 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Controller, useForm, useFormState, type FieldErrors } from 'react-hook-form';
+import {
+  Controller,
+  useController,
+  useForm,
+  useFormState,
+  type FieldErrors,
+} from 'react-hook-form';
 import type { ScrollViewInstance } from 'react-native';
 
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import { LongevityChips } from '@/components/wear/longevity-chips';
 import { useWearCommands } from '@/components/wear/use-wear-commands';
+import type { Occasion } from '@/domain/model';
 import type { WearDraft } from '@/domain/wears/wears';
 import { caughtUp } from '@/store/react/query-cache';
 import { useOccasions } from '@/store/react/settings-provider';
 import type { WearDetail } from '@/store/wears/queries';
 import { Button } from '@/ui/controls/button';
+import { ChipGroup } from '@/ui/controls/chip-group';
 import { Notice } from '@/ui/controls/notice';
 import { StarsInput } from '@/ui/controls/stars';
 import { toast } from '@/ui/controls/toast';
@@ -20,9 +28,36 @@ import { Column } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
 
 import { LayerFields } from './layer-fields';
-import { OccasionField } from './occasion-field';
-import { finishedIds, wearFormSchema, type WearValues } from './wear-values';
+import { finishedIds, wearFormSchema, type WearControl, type WearValues } from './wear-values';
 import { WhenFields } from './when-fields';
+
+interface OccasionFieldProps {
+  control: WearControl;
+  occasions: Occasion[];
+  /** It stays on offer, in its own spelling, even if Settings no longer lists it. */
+  initial: string | null;
+}
+
+function OccasionField({ control, occasions, initial }: OccasionFieldProps): ReactElement | null {
+  const { field } = useController({ control, name: 'occasion' });
+  const labels = new Set(
+    occasions.map(({ label }) =>
+      label.toLowerCase() === initial?.toLowerCase() ? initial : label,
+    ),
+  );
+  if (initial) labels.add(initial);
+  if (labels.size === 0) return null;
+  return (
+    <ChipGroup
+      label="Occasion"
+      columns={labels.size === 4 ? 4 : 3}
+      options={[...labels].map((label) => ({ value: label, label }))}
+      value={field.value}
+      onChange={field.onChange}
+      onClear={() => field.onChange(null)}
+    />
+  );
+}
 
 const resolver = zodResolver(wearFormSchema);
 

@@ -6,18 +6,55 @@ import type { Day } from '@/domain/model';
 import { useToday } from '@/platform/use-clock';
 import { usePagedQuery } from '@/store/react/use-paged-query';
 import { listLog } from '@/store/wears/wear-log';
+import { Button } from '@/ui/controls/button';
 import { FloatingButton } from '@/ui/controls/floating-button';
 import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
 import { List, type ListRef } from '@/ui/list/list';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { size } from '@/ui/theme/tokens';
 
 import { Calendar } from './calendar';
-import { EmptyLog } from './empty-log';
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
 import { countFilters, NO_FILTERS, type LogFilters } from './log-filters';
 import { LogItem } from './log-item';
+
+interface EmptyLogProps {
+  /** What keeps wears out of the list. */
+  cause: 'none' | 'filter' | 'jump';
+  onShowAll: () => void;
+  onToday: () => void;
+}
+
+function EmptyLog({ cause, onShowAll, onToday }: EmptyLogProps): ReactElement {
+  switch (cause) {
+    case 'none':
+      return (
+        <EmptyState
+          icon="log"
+          title="No wears logged"
+          message="Log what you are wearing today, or choose a day that you missed."
+        />
+      );
+    case 'filter':
+      return (
+        <EmptyState
+          icon="search"
+          title="No matching wears"
+          message="Try other words, or fewer filters."
+        >
+          <Button variant="tonal" label="Show all wears" onPress={onShowAll} />
+        </EmptyState>
+      );
+    case 'jump':
+      return (
+        <EmptyState icon="calendar" title="No wears this far back">
+          <Button variant="tonal" label="Back to today" onPress={onToday} />
+        </EmptyState>
+      );
+  }
+}
 
 interface Props {
   selectedId: string | undefined;
