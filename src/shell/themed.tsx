@@ -1,3 +1,4 @@
+import { Newsreader_400Regular_Italic } from '@expo-google-fonts/newsreader/400Regular_Italic';
 import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
 import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
@@ -8,7 +9,7 @@ import { Platform } from 'react-native';
 import type { Appearance } from '@/domain/settings';
 import { paintWindow } from '@/platform/window-theme';
 import { ThemeProvider, useColors, useScheme } from '@/ui/theme/theme';
-import { SERIF_FONT } from '@/ui/theme/typography';
+import { ITALIC_FONT, SERIF_FONT } from '@/ui/theme/typography';
 
 interface ThemedProps {
   appearance: Appearance;
@@ -17,7 +18,10 @@ interface ThemedProps {
 
 /** A browser swaps the font in when it arrives, so only phones wait for it. */
 export function useSerifSettled(): boolean {
-  const [loaded, error] = useFonts({ [SERIF_FONT]: Newsreader_500Medium });
+  const [loaded, error] = useFonts({
+    [SERIF_FONT]: Newsreader_500Medium,
+    [ITALIC_FONT]: Newsreader_400Regular_Italic,
+  });
   return loaded || error !== null || Platform.OS === 'web';
 }
 

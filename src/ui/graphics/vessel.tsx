@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Path, Svg } from 'react-native-svg';
 
-import { useColors } from '../theme/theme';
+import { useColors, useTints } from '../theme/theme';
+import type { Tint } from '../theme/tokens';
 import { levelHeight, liquidPath, vesselShapes, widen } from './vessel-shapes';
 
 const BOX = { width: 28, height: 44, marksWidth: 5 };
@@ -14,6 +15,7 @@ interface VesselProps {
   format: keyof typeof vesselShapes;
   /** From 0 to 1, or null where the amount isn't tracked. */
   level: number | null;
+  tint?: Tint;
   /** Finished or no longer owned: dashed and empty. */
   gone?: boolean;
   height?: number;
@@ -24,11 +26,13 @@ interface VesselProps {
 export const Vessel = memo(function Vessel({
   format,
   level,
+  tint = 'amber',
   gone,
   height = BOX.height,
   marks,
 }: VesselProps): ReactElement {
   const colors = useColors();
+  const tints = useTints();
   const scale = height / BOX.height;
   const width = BOX.width + (marks ? BOX.marksWidth : 0);
   const shape = vesselShapes[format];
@@ -53,7 +57,7 @@ export const Vessel = memo(function Vessel({
       {!gone && level !== null && level > 0 && (
         <Path
           d={liquidPath(chamber, Math.min(1, Math.max(LOWEST_LEVEL, level)))}
-          fill={colors.liquid}
+          fill={tints[tint]}
         />
       )}
       <Path

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { palettes, type Colors, type Scheme } from './tokens';
+import { palettes, tints, type Colors, type Scheme, type Tint } from './tokens';
 
 const SchemeContext = createContext<Scheme>('light');
 
@@ -29,6 +29,10 @@ export function useScheme(): Scheme {
 
 export function useColors(): Colors {
   return palettes[useScheme()];
+}
+
+export function useTints(): Record<Tint, string> {
+  return tints[useScheme()];
 }
 
 /** Returns a hook for styles that are built once per scheme, not once per component. */

@@ -1,3 +1,32 @@
+/** A scent's liquid. Each has a contrast of 3 on every ground: for graphics, never for text. */
+const lightTints = {
+  amber: '#B0701F',
+  straw: '#9A8034',
+  vetiver: '#687B4B',
+  verdigris: '#518880',
+  marine: '#547594',
+  iris: '#8A78A3',
+  rose: '#B66E70',
+  garnet: '#8E3F50',
+  cognac: '#94532F',
+  smoke: '#77716D',
+};
+
+export type Tint = keyof typeof lightTints;
+
+const darkTints: Record<Tint, string> = {
+  amber: '#D39A48',
+  straw: '#D8C486',
+  vetiver: '#9BAD78',
+  verdigris: '#7FB3A9',
+  marine: '#86A5C2',
+  iris: '#AFA1CB',
+  rose: '#DFA8A6',
+  garnet: '#BE6A7B',
+  cognac: '#C27E56',
+  smoke: '#A8A29D',
+};
+
 const light = {
   page: '#F7F3EC',
   surface: '#FFFDF9',
@@ -35,6 +64,7 @@ const dark: Colors = {
 };
 
 export const palettes: Record<Scheme, Colors> = { light, dark };
+export const tints: Record<Scheme, Record<Tint, string>> = { light: lightTints, dark: darkTints };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, margin: 20, xl: 24, xxl: 32 } as const;
 

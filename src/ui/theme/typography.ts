@@ -1,6 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 
 export const SERIF_FONT = 'Newsreader_500Medium';
+export const ITALIC_FONT = 'Newsreader_400Regular_Italic';
 
 /** Phones use their own sans. The web's default list would leave Linux without a medium weight. */
 export const sansFamily: TextStyle =
@@ -27,12 +28,12 @@ export const MAX_GROWTH: Partial<Record<string, number>> = {
   heading: 1.75,
 };
 
-function serif(size: number, line: number, maxGrowth = 10): TextStyle {
-  if (Platform.OS !== 'web') return { fontFamily: SERIF_FONT, fontSize: size, lineHeight: line };
+function serif(size: number, line: number, maxGrowth = 10, font = SERIF_FONT): TextStyle {
+  if (Platform.OS !== 'web') return { fontFamily: font, fontSize: size, lineHeight: line };
   const capped = (points: number): number =>
     `min(${scalable(points)}, ${points * maxGrowth}px)` as unknown as number;
   return {
-    fontFamily: `${SERIF_FONT}, Georgia, serif`,
+    fontFamily: `${font}, Georgia, serif`,
     fontSize: capped(size),
     lineHeight: capped(line),
   };
@@ -44,6 +45,7 @@ export const typography = {
   heading: serif(22, 28, MAX_GROWTH.heading),
   name: serif(19, 24),
   nameSmall: serif(16, 20),
+  note: serif(17, 22, MAX_GROWTH.note, ITALIC_FONT),
   body: sans(16, 22),
   callout: sans(15, 20),
   amount: { ...sans(15, 20, '500'), fontVariant: ['tabular-nums'] },
