@@ -13,6 +13,7 @@ export interface FeedbackExtras {
   appVersion?: string;
   deviceModel?: string;
   totals?: Totals;
+  lastError?: string;
 }
 
 export function feedbackProblem(text: string): string | undefined {
@@ -25,12 +26,13 @@ export function feedbackProblem(text: string): string | undefined {
 
 export function feedbackBody(
   text: string,
-  { appVersion, deviceModel, totals }: FeedbackExtras,
+  { appVersion, deviceModel, totals, lastError }: FeedbackExtras,
 ): string {
   const extras = [
     appVersion && `App version: ${appVersion}`,
     deviceModel && `Device model: ${deviceModel}`,
     totals && `Fragrances: ${totals.fragrances}\nWears: ${totals.wears}`,
+    lastError && `Last error: ${lastError}`,
   ];
   return [cleanText(text), extras.filter(Boolean).join('\n')].filter(Boolean).join('\n\n');
 }

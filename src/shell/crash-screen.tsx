@@ -1,15 +1,17 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+
+import { reportError } from '@/platform/errors';
 
 import { ProblemScreen } from './problem-screen';
 
-/** The error itself stays unsaid: a database's message can hold the person's text. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const [line] = useState(() => reportError(error));
   return (
     <ProblemScreen
       icon="warning"
       title="Something went wrong"
-      message="This screen couldn’t be shown. What you had saved is unchanged."
+      message={`This screen couldn’t be shown. What you had saved is unchanged.\nDetail: ${line}`}
       onRetry={retry}
     />
   );

@@ -22,13 +22,7 @@ import { PromptNavigation } from './prompt-navigation';
 import { stacking } from './stacking';
 import { Themed, useSerifSettled } from './themed';
 
-const PROBLEMS: Record<StoreProblem, Problem> = {
-  unreadable: {
-    icon: 'warning',
-    title: 'Your data can’t be opened',
-    message:
-      'Nothing has been changed or erased. Check that this device has free space and, in a browser, that the window isn’t private. Reinstalling the app or clearing its storage would erase your data.',
-  },
+const PROBLEMS: Record<'newer' | 'otherTab', Problem> = {
   newer: {
     icon: 'lock',
     title: 'Update the app to continue',
@@ -50,8 +44,14 @@ function StoreProblemScreen({
   problem: StoreProblem;
   retry: () => void;
 }): ReactElement {
+  if (typeof problem === 'string') return <ProblemScreen {...PROBLEMS[problem]} />;
   return (
-    <ProblemScreen {...PROBLEMS[problem]} onRetry={problem === 'unreadable' ? retry : undefined} />
+    <ProblemScreen
+      icon="warning"
+      title="Your data can’t be opened"
+      message={problem.unreadable}
+      onRetry={retry}
+    />
   );
 }
 

@@ -14,13 +14,14 @@ import {
   type MergeChoices,
   type MergePlan,
 } from '@/domain/backup/merge/plan';
-import { RuleError } from '@/domain/rule-error';
 import { zonedInstantText } from '@/domain/time/days';
 import type { Bytes } from '@/lib/bytes';
 import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced, type Work } from '@/lib/work';
 import { deviceZone as zone, now } from '@/platform/clock';
-import type { FileLabel } from '@/platform/file-types';
+import { explainFailure } from '@/platform/errors';
+import type { FileLabel, PickedFile, SizeLimit } from '@/platform/file-types';
+import { pickFile } from '@/platform/files';
 import { sha256 } from '@/platform/hash';
 import { newId } from '@/platform/ids';
 import { readSnapshot, type Snapshot } from '@/store/backup/dataset';
@@ -28,11 +29,12 @@ import { getBackupLog } from '@/store/backup/queries';
 import { readUndoCopy, type OpenedCopy } from '@/store/backup/undo-copies';
 import type { Store } from '@/store/db/store';
 
-/** Puts `message` in place of any error that was not written for the person. */
-export function explainFailure<Result>(work: Promise<Result>, message: string): Promise<Result> {
-  return work.catch((error: unknown) => {
-    throw error instanceof RuleError ? error : new RuleError(message);
-  });
+/** For an import and a restore alike. Null if the person cancels. */
+export function chooseFile(limit: SizeLimit): Promise<PickedFile | null> {
+  return explainFailure(
+    pickFile(limit),
+    'The file couldn’t be opened. If it is in a cloud folder, download it first.',
+  );
 }
 
 /** Waits for a picker to close. A failure is left for the job that follows to report. */

@@ -4,7 +4,7 @@ import type { ScrollViewInstance } from 'react-native';
 
 import { JobProgress } from '@/components/jobs/job-progress';
 import {
-  explainFailure,
+  chooseFile,
   isCancelled,
   previewRestore,
   type RestorePreview,
@@ -16,7 +16,6 @@ import { countsText, differenceLines, momentText } from '@/components/jobs/words
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
 import type { PickedFile } from '@/platform/file-types';
-import { pickFile } from '@/platform/files';
 import { listUndoCopies } from '@/store/backup/queries';
 import type { RestoreOutcome } from '@/store/backup/restore';
 import { useFormat } from '@/store/react/settings-provider';
@@ -59,8 +58,6 @@ function UndoCopies({ onUndone }: { onUndone: () => void }): ReactElement | null
   );
 }
 
-const UNREADABLE = 'The file couldn’t be opened. If it is in a cloud folder, download it first.';
-
 export function BackupScreen(): ReactElement {
   const { restore } = useLocalSearchParams<{ restore?: string }>();
   const [fromCollection] = useState(restore !== undefined);
@@ -83,7 +80,7 @@ export function BackupScreen(): ReactElement {
 
   function pickBackup(): void {
     const limit = { maxBytes: MAX_BACKUP_BYTES, tooLarge: REFUSALS.tooLarge };
-    const picking = explainFailure(pickFile(limit), UNREADABLE);
+    const picking = chooseFile(limit);
     void isCancelled(picking).then((cancelled) => (cancelled ? undefined : check(picking)));
   }
 

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { JobProgress } from '@/components/jobs/job-progress';
-import { backupFileLabel, explainFailure, isCancelled, takeBackup } from '@/components/jobs/jobs';
+import { backupFileLabel, isCancelled, takeBackup } from '@/components/jobs/jobs';
 import { useLongJob } from '@/components/jobs/use-long-job';
 import { momentText } from '@/components/jobs/words';
 import { unsavedChanges, type BackupMark } from '@/domain/backup/backup-log';
 import { localTimeIn } from '@/domain/time/days';
 import { deviceZone } from '@/platform/clock';
+import { explainFailure } from '@/platform/errors';
 import { canSaveToFolder, chooseDestination, shareFile } from '@/platform/files';
 import { useToday } from '@/platform/use-clock';
 import { recordBackup } from '@/store/backup/backup-log';
@@ -53,10 +54,8 @@ function BackupStatus(): ReactElement {
 }
 
 const CREATING = 'Creating the backup…';
-const NOT_WRITTEN =
-  'The backup file couldn’t be written. Check that this device has free space, then try again.';
-const NOT_SAVED =
-  'The backup couldn’t be saved there. Choose another folder, or check that it has free space.';
+const NOT_WRITTEN = 'The backup file couldn’t be written. Try again.';
+const NOT_SAVED = 'The backup couldn’t be saved there. Choose another folder.';
 
 /** A file that was handed over, with `mark` until the person says whether they saved it. */
 type LastFile = { name: string; mark?: BackupMark };

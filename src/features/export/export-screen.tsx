@@ -3,6 +3,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useGoBack } from '@/components/navigation/use-go-back';
+import { describeFailure } from '@/platform/errors';
 import { shareFile } from '@/platform/files';
 import { nextPaint } from '@/platform/next-paint';
 import { takingTurns } from '@/platform/turns';
@@ -24,7 +25,7 @@ import { space } from '@/ui/theme/tokens';
 
 import { buildExport, type ExportKind } from './export-files';
 
-type Outcome = { name: string } | 'failed' | null;
+type Outcome = { name: string } | { failure: string } | null;
 
 const ROOMY = { paddingVertical: space.lg };
 
@@ -50,7 +51,11 @@ export function ExportScreen(): ReactElement {
     if (busy) return;
     setBusy(kind);
     setOutcome(null);
-    setOutcome(await share(kind).catch(() => 'failed' as const));
+    setOutcome(
+      await share(kind).catch((error: unknown) => ({
+        failure: describeFailure(error, 'Your records are unchanged. Try again.'),
+      })),
+    );
     setBusy(null);
   }
 
@@ -102,12 +107,8 @@ export function ExportScreen(): ReactElement {
           </Fragment>
         ))}
       </View>
-      {outcome === 'failed' ? (
-        <Notice
-          tone="error"
-          title="The file couldn’t be exported"
-          message="Your records are unchanged. Check that this device has free space, then try again."
-        />
+      {outcome && 'failure' in outcome ? (
+        <Notice tone="error" title="The file couldn’t be exported" message={outcome.failure} />
       ) : (
         outcome && <Notice tone="success" title="File created" message={outcome.name} />
       )}

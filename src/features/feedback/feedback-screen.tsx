@@ -5,6 +5,7 @@ import { useGoBack } from '@/components/navigation/use-go-back';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import { FEEDBACK_SUBJECT, feedbackBody, feedbackProblem } from '@/domain/feedback';
 import { appVersion, deviceModel, feedbackRecipient } from '@/platform/app-info';
+import { lastErrorLine, reportError } from '@/platform/errors';
 import { composeMail, type Mail, type MailOutcome } from '@/platform/mail';
 import { getTotals } from '@/store/fragrances/totals';
 import { useLiveQuery } from '@/store/react/use-live-query';
@@ -64,6 +65,8 @@ export function FeedbackScreen(): ReactElement {
   const [withVersion, setWithVersion] = useState(false);
   const [withModel, setWithModel] = useState(false);
   const [withCounts, setWithCounts] = useState(false);
+  const [lastError] = useState(lastErrorLine);
+  const [withError, setWithError] = useState(false);
   const [step, setStep] = useState<'writing' | 'refused' | 'sending' | Outcome>('writing');
   const guard = useLeaveGuard(text.trim() !== '' && step !== 'handedOver' && step !== 'saved');
   const problem = feedbackProblem(text);
@@ -74,13 +77,17 @@ export function FeedbackScreen(): ReactElement {
       appVersion: withVersion ? appVersion() : undefined,
       deviceModel: withModel ? deviceModel() : undefined,
       totals: withCounts ? totals : undefined,
+      lastError: withError ? lastError : undefined,
     }),
   };
 
   async function send(): Promise<void> {
     if (problem) return setStep('refused');
     setStep('sending');
-    const outcome = await composeMail(mail).catch((): Outcome => 'failed');
+    const outcome = await composeMail(mail).catch((error: unknown): Outcome => {
+      reportError(error);
+      return 'failed';
+    });
     if (outcome === 'sent') setText('');
     setStep(outcome);
   }
@@ -114,6 +121,9 @@ export function FeedbackScreen(): ReactElement {
           value={withCounts}
           onChange={setWithCounts}
         />
+        {lastError ? (
+          <CheckboxRow label="Include the last error" value={withError} onChange={setWithError} />
+        ) : null}
       </View>
       <MailPreview mail={mail} />
       {guard.sheet}

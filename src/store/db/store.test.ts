@@ -1,11 +1,12 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { readFileSync, writeFileSync } from 'node:fs';
 
+import { describeFailure } from '@/platform/errors';
 import { openDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { databaseFile } from '@test/node-sqlite';
 
-import { describeFailure, NewerDatabaseError } from './errors';
+import { NewerDatabaseError } from './errors';
 
 const name = 'store.db';
 

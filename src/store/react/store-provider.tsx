@@ -3,13 +3,17 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import { deviceZone, now } from '@/platform/clock';
 import { claimDatabase } from '@/platform/database-lock';
+import { describeFailure } from '@/platform/errors';
 import { newId } from '@/platform/ids';
 
 import { NewerDatabaseError } from '../db/errors';
 import { DATABASE_NAME, openStore, type Store } from '../db/store';
 import { createQueryCache } from './query-cache';
 
-export type StoreProblem = 'unreadable' | 'newer' | 'otherTab';
+export type StoreProblem = 'newer' | 'otherTab' | { unreadable: string };
+
+const UNREADABLE =
+  'Nothing has been changed or erased. In a browser, check that the window isn’t private. Reinstalling the app or clearing its storage would erase your data.';
 
 type State = { store: Store; queries: QueryClient } | { problem: StoreProblem } | null;
 
@@ -43,7 +47,12 @@ export function StoreProvider({ children, renderProblem }: Props): ReactNode {
     opening.then(
       (store) => setState({ store, queries: createQueryCache(store) }),
       (error) =>
-        setState({ problem: error instanceof NewerDatabaseError ? 'newer' : 'unreadable' }),
+        setState({
+          problem:
+            error instanceof NewerDatabaseError
+              ? 'newer'
+              : { unreadable: describeFailure(error, UNREADABLE) },
+        }),
     );
     return () => void opening.then((store) => store.close()).catch(() => undefined);
   }, [attempt]);

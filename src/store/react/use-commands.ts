@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { RuleError } from '@/domain/rule-error';
+import { describeFailure } from '@/platform/errors';
 
-import { describeFailure } from '../db/errors';
 import type { Store } from '../db/store';
 import { useStore } from './store-provider';
 

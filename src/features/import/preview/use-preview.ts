@@ -5,10 +5,10 @@ import type { ImportPlan } from '@/domain/import/plan/plan';
 import { planImport } from '@/domain/import/plan/plan-import';
 import { driftsOf, type NamedDrift } from '@/domain/import/plan/records';
 import type { ImportDraft } from '@/domain/import/rows/draft';
-import { RuleError } from '@/domain/rule-error';
 import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import { deviceZone, now } from '@/platform/clock';
+import { describeFailure } from '@/platform/errors';
 import { newId } from '@/platform/ids';
 import { nextPaint } from '@/platform/next-paint';
 import { takingTurns } from '@/platform/turns';
@@ -67,11 +67,8 @@ export function usePreview(draft: ImportDraft, readData: DatasetSource): Preview
     previewOf(readData, draft, onProgress).then(
       (next) => wanted && setPreview(next),
       (error: unknown) => {
-        const message =
-          error instanceof RuleError
-            ? error.message
-            : 'The preview couldn’t be made. Go back and try again.';
-        if (wanted) setFailed({ draft, message });
+        const unexpected = 'The preview couldn’t be made. Go back and try again.';
+        if (wanted) setFailed({ draft, message: describeFailure(error, unexpected) });
       },
     );
     return () => {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
 import { JobProgress } from '@/components/jobs/job-progress';
+import { chooseFile } from '@/components/jobs/jobs';
 import { useLongJob } from '@/components/jobs/use-long-job';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
-import { pickFile } from '@/platform/files';
 import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
@@ -73,7 +73,7 @@ export function PickStep({ onOpen, onPaste, onBack }: Props): ReactElement {
 
   async function choose(): Promise<void> {
     const picked = await picker.run(() =>
-      pickFile({ maxBytes: MAX_FILE_BYTES, tooLarge: FILE_TOO_LARGE }),
+      chooseFile({ maxBytes: MAX_FILE_BYTES, tooLarge: FILE_TOO_LARGE }),
     );
     const file = picked.ok && picked.result;
     const opened =
