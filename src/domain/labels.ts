@@ -28,3 +28,14 @@ export const STATUS_LABELS: Record<Status, string> = {
 export function fullName({ house, name }: { house: string; name: string }): string {
   return `${house} – ${name}`;
 }
+
+export interface Named {
+  name: string;
+  /** The house or format, where another fragrance has the same name. */
+  qualifier?: string | null;
+}
+
+/** "Chergui (Decant)", for plain text and screen readers. */
+export function distinctName({ name, qualifier }: Named): string {
+  return qualifier ? `${name} (${qualifier})` : name;
+}

@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { DEFAULT_SPRAYS, type Stock } from '@/domain/amounts';
 import type { Amount, Day, Fragrance, Instant } from '@/domain/model';
 
+import { qualifier } from '../db/qualifier';
 import { fragrances } from '../db/schema';
 
 // Expressions about the row of `fragrances` in the query that holds them.
@@ -63,6 +64,7 @@ type Shown = 'id' | 'house' | 'name' | 'concentration' | 'format' | 'size' | 'st
 export interface FragranceSummary extends Pick<Fragrance, Shown>, Stock {
   /** Equal for every spelling of one house. */
   houseKey: string;
+  qualifier: string | null;
   lastWornDay: Day | null;
   usualSprays: number;
 }
@@ -72,6 +74,7 @@ export const fragranceSummary = {
   house: fragrances.house,
   houseKey: fragrances.houseKey,
   name: fragrances.name,
+  qualifier,
   concentration: fragrances.concentration,
   format: fragrances.format,
   size: fragrances.size,

@@ -1,11 +1,13 @@
-import { and, count, desc, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
+import type { Named } from '@/domain/labels';
 import type { Amount, Day, Fragrance, SprayRate, Wear, WearLayer } from '@/domain/model';
 import type { Page } from '@/lib/paging';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
 import { prepared, type Prepared } from '../db/prepared';
+import { qualifier } from '../db/qualifier';
 import { parsed } from '../db/records';
 import { fragrances, wears } from '../db/schema';
 import { matchesSearch } from '../db/search';
@@ -19,6 +21,10 @@ export interface WearFilter {
   occasions?: string[];
   minRating?: number | null;
   fragranceId?: string | null;
+  /** A container, which stands for all those of its scent. */
+  scentOf?: string | null;
+  /** Exactly these containers, layered. */
+  combination?: string[] | null;
 }
 
 export interface WearSummary extends Pick<
@@ -26,7 +32,7 @@ export interface WearSummary extends Pick<
   'id' | 'wornAt' | 'utcOffset' | 'occasion' | 'rating'
 > {
   day: Day;
-  layers: (Omit<WearLayer, 'id'> & Pick<Fragrance, 'house' | 'name' | 'format'>)[];
+  layers: (Omit<WearLayer, 'id'> & Named & Pick<Fragrance, 'house' | 'format'>)[];
 }
 
 const wearSummary = {
@@ -37,15 +43,21 @@ const wearSummary = {
   occasion: wears.occasion,
   rating: wears.rating,
   layers: parsed<WearSummary['layers']>(sql`(
-    select json_group_array(json_object('fragranceId', f.id, 'house', f.house, 'name', f.name,
-      'format', f.format, 'sprays', l.sprays) order by l.position)
-    from wear_layers l join fragrances f on f.id = l.fragranceId where l.wearId = wears.id)`),
+    select json_group_array(json_object('fragranceId', l.fragranceId, 'house', house, 'name', name,
+      'qualifier', ${qualifier}, 'format', format, 'sprays', l.sprays) order by l.position)
+    from wear_layers l join fragrances on fragrances.id = l.fragranceId where l.wearId = wears.id)`),
 };
 
 export const newestWearFirst = [desc(wears.day), desc(wears.wornAt), desc(wears.id)];
 
+function wearsOfScent(id: string): SQL {
+  return sql`select l.wearId from fragrances f join wear_layers l on l.fragranceId = f.id
+    where (f.houseKey, f.nameKey) = (select houseKey, nameKey from fragrances where id = ${id})`;
+}
+
 function matching(filter: WearFilter): SQL | undefined {
-  const { search = '', from, to, occasions = [], minRating, fragranceId } = filter;
+  const { search = '', from, to, occasions = [], minRating } = filter;
+  const { fragranceId, scentOf, combination } = filter;
   return and(
     matchesSearch(search, wears.nameSearch, wears.notesSearch),
     from ? gte(wears.day, from) : undefined,
@@ -53,6 +65,8 @@ function matching(filter: WearFilter): SQL | undefined {
     occasions.length > 0 ? isAmong(sql`${wears.occasion} collate nocase`, occasions) : undefined,
     minRating ? gte(wears.rating, minRating) : undefined,
     fragranceId ? sql`instr(${wears.combination}, ${fragranceId})` : undefined,
+    scentOf ? sql`${wears.id} in (${wearsOfScent(scentOf)})` : undefined,
+    combination ? eq(wears.combination, [...combination].sort().join(' ')) : undefined,
   );
 }
 

@@ -1,10 +1,14 @@
 import { sql } from 'drizzle-orm';
 
-import type { Day } from '@/domain/model';
+import type { Named } from '@/domain/labels';
+import type { ContainerFormat, Day } from '@/domain/model';
 import { placeInLog, type LogPlace } from '@/domain/wears/log-lines';
 import type { Page } from '@/lib/paging';
 
+import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
+import { qualifier, scentQualifier } from '../db/qualifier';
+import { fragrances } from '../db/schema';
 import { countWearsByDay, listWears, type WearFilter, type WearSummary } from './queries';
 
 export type LogEntry = WearSummary & LogPlace;
@@ -50,6 +54,21 @@ export interface Marks {
 
 export async function readMarks(db: Db, filter: WearFilter, first: Day, last: Day): Promise<Marks> {
   return { first, last, counts: await countWearsByDay(db, within(filter, first, last)) };
+}
+
+interface SubjectName extends Named {
+  scentQualifier: string | null;
+  format: ContainerFormat;
+}
+
+/** For naming the fragrances that the log is narrowed to. */
+export async function listNames(db: Db, ids: string[]): Promise<SubjectName[]> {
+  if (ids.length === 0) return [];
+  return db
+    .select({ name: fragrances.name, format: fragrances.format, qualifier, scentQualifier })
+    .from(fragrances)
+    .where(isAmong(fragrances.id, ids))
+    .orderBy(fragrances.nameKey);
 }
 
 /** The occasions of Settings in their order, then those that only wears still have. */

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import { CorrectionSheet } from '@/components/correction/correction-sheet';
 import { FormSheet } from '@/components/correction/form-sheet';
+import { showWears } from '@/components/navigation/show-wears';
 import { numberFields } from '@/domain/fields';
 import { changeSprayRate } from '@/store/fragrances/commands';
 import type { Containers } from '@/store/fragrances/containers';
@@ -80,7 +80,7 @@ export function DetailSheets({ fragrance, others, shown, onShow, onDeleted }: Pr
       label: 'Show its wears',
       icon: 'log',
       disabled: fragrance.wearCount === 0,
-      onPress: () => router.dismissTo(`/wears?fragranceId=${fragrance.id}`),
+      onPress: () => showWears({ scentOf: fragrance.id }),
     },
     {
       label: 'Change spray rate',

@@ -4,8 +4,8 @@ import { useToday } from '@/platform/use-clock';
 import { useFormat } from '@/store/react/settings-provider';
 import { ActiveFilters, type ActiveFilter } from '@/ui/fields/search-bar';
 
-import { NO_FILTERS, type LogFilters } from './log-filters';
-import { useFragranceLabel } from './use-fragrance-label';
+import { NO_FILTERS, NO_SUBJECT, type LogFilters } from './log-filters';
+import { useSubjectLabel } from './use-subject-label';
 
 interface Props {
   filters: LogFilters;
@@ -15,8 +15,8 @@ interface Props {
 export function FilterChips({ filters, onChange }: Props): ReactElement {
   const format = useFormat();
   const today = useToday();
-  const { occasions, minRating, fragranceId } = filters;
-  const fragrance = useFragranceLabel(fragranceId);
+  const { occasions, minRating } = filters;
+  const subject = useSubjectLabel(filters);
   const from = filters.from && format.day(filters.from, today);
   const to = filters.to && format.day(filters.to, today);
   const range = from && to ? `${from} – ${to}` : from ? `From ${from}` : to && `Until ${to}`;
@@ -35,7 +35,7 @@ export function FilterChips({ filters, onChange }: Props): ReactElement {
         ...(minRating
           ? [chip(minRating === 5 ? '5 stars' : `${minRating}+ stars`, { minRating: null })]
           : []),
-        ...(fragranceId ? [chip(fragrance, { fragranceId: null })] : []),
+        ...(subject ? [chip(subject, NO_SUBJECT)] : []),
       ]}
       onClear={() => onChange(NO_FILTERS)}
     />

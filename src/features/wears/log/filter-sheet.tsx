@@ -14,8 +14,8 @@ import { Column, Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 import { scalable } from '@/ui/theme/typography';
 
-import { countFilters, NO_FILTERS, type LogFilters } from './log-filters';
-import { useFragranceLabel } from './use-fragrance-label';
+import { countFilters, NO_FILTERS, NO_SUBJECT, type LogFilters } from './log-filters';
+import { useSubjectLabel } from './use-subject-label';
 
 const RATINGS = [1, 2, 3, 4, 5].map((value) => ({
   value,
@@ -60,10 +60,10 @@ export function FilterSheet({ open, filters, onChange, onClose }: Props): ReactE
 }
 
 function Controls({ filters, onChange }: ControlsProps): ReactElement {
-  const { from, to, fragranceId } = filters;
+  const { from, to } = filters;
   const known = useLiveQuery(listKnownOccasions) ?? [];
   const occasions = [...new Set([...known, ...filters.occasions])];
-  const fragrance = useFragranceLabel(fragranceId);
+  const subject = useSubjectLabel(filters);
   const [picking, setPicking] = useState(false);
 
   function set(change: Partial<LogFilters>): void {
@@ -115,19 +115,17 @@ function Controls({ filters, onChange }: ControlsProps): ReactElement {
       />
       <Labelled label="Fragrance">
         <ChipRow>
-          {fragranceId && (
-            <Chip removable label={fragrance} onPress={() => set({ fragranceId: null })} />
-          )}
+          {subject && <Chip removable label={subject} onPress={() => set(NO_SUBJECT)} />}
           <Chip
             icon="search"
-            label={fragranceId ? 'Choose another' : 'Choose a fragrance'}
+            label={subject ? 'Choose another' : 'Choose a fragrance'}
             onPress={() => setPicking(true)}
           />
         </ChipRow>
       </Labelled>
       <FragrancePicker
         open={picking}
-        onPick={({ id }) => set({ fragranceId: id })}
+        onPick={({ id }) => set({ ...NO_SUBJECT, fragranceId: id })}
         onClose={() => setPicking(false)}
       />
     </>

@@ -2,14 +2,25 @@ import type { WearFilter } from '@/store/wears/queries';
 
 export type LogFilters = Required<Omit<WearFilter, 'search'>>;
 
+/** Whose wears are shown. These filters live in the address, so that other screens can link to them. */
+export type Subject = Pick<LogFilters, 'fragranceId' | 'scentOf' | 'combination'>;
+
+export const NO_SUBJECT: Subject = { fragranceId: null, scentOf: null, combination: null };
+
 export const NO_FILTERS: LogFilters = {
   from: null,
   to: null,
   occasions: [],
   minRating: null,
-  fragranceId: null,
+  ...NO_SUBJECT,
 };
 
-export function countFilters({ from, to, occasions, minRating, fragranceId }: LogFilters): number {
-  return [from ?? to, ...occasions, minRating, fragranceId].filter(Boolean).length;
+export function subjectIds({ fragranceId, scentOf, combination }: Subject): string[] {
+  const id = fragranceId ?? scentOf;
+  return id ? [id] : (combination ?? []);
+}
+
+export function countFilters(filters: LogFilters): number {
+  const { from, to, occasions, minRating } = filters;
+  return [from ?? to, ...occasions, minRating, subjectIds(filters)[0]].filter(Boolean).length;
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { WearNames } from '@/components/wear/wear-names';
 import { dayNumber, longDay, monthName, totalSprays, wornTime } from '@/components/wear/wear-words';
+import { distinctName } from '@/domain/labels';
 import type { Day } from '@/domain/model';
 import type { Gap } from '@/domain/wears/log-lines';
 import { useFormat } from '@/store/react/settings-provider';
@@ -51,7 +52,7 @@ function WearRow({ entry, today, current, onOpen }: WearRowProps): ReactElement 
   const styles = useStyles();
   const format = useFormat();
   const { day, layers, occasion, rating, opensDay } = entry;
-  const names = layers.map((layer) => layer.name);
+  const names = layers.map(distinctName);
   const facts = [
     wornTime(entry, format),
     totalSprays(layers, format),
@@ -75,7 +76,7 @@ function WearRow({ entry, today, current, onOpen }: WearRowProps): ReactElement 
         <View style={styles.date} />
       )}
       <View style={[styles.cell, styles.wear]}>
-        <WearNames names={names} />
+        <WearNames names={layers} />
         <View style={styles.line}>
           <Text preset="meta" style={styles.facts}>
             {facts.join(' · ')}

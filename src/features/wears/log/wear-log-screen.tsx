@@ -9,17 +9,30 @@ import { SplitView } from '@/ui/screen/split-view';
 import { useWide } from '@/ui/theme/use-wide';
 
 import { WearDetail } from '../detail/wear-detail';
+import type { Subject } from './log-filters';
 import { WearLog } from './wear-log';
+
+type Params = Partial<Record<'selected' | 'visit' | keyof Subject, string>>;
+
+function setSubject({ fragranceId, scentOf, combination }: Subject): void {
+  router.setParams({
+    fragranceId: fragranceId ?? undefined,
+    scentOf: scentOf ?? undefined,
+    combination: combination?.join(','),
+  });
+}
 
 function push(id: string): void {
   router.navigate(`/wears/${id}`);
 }
 
 export function WearLogScreen(): ReactElement {
-  const { selected, fragranceId } = useLocalSearchParams<{
-    selected?: string;
-    fragranceId?: string;
-  }>();
+  const { selected, visit, fragranceId, scentOf, combination } = useLocalSearchParams<Params>();
+  const subject = {
+    fragranceId: fragranceId || null,
+    scentOf: scentOf || null,
+    combination: combination ? String(combination).split(',') : null,
+  };
   const wide = useWide();
   const readAhead = useReadAhead();
   // Read first, so that the detail is drawn once and never empty.
@@ -27,7 +40,15 @@ export function WearLogScreen(): ReactElement {
     void readAhead(getWear, id).then(() => (wide ? select : push)(id));
   return (
     <SplitView
-      list={<WearLog selectedId={selected} fragranceId={fragranceId || null} onOpen={open} />}
+      list={
+        <WearLog
+          key={visit}
+          selectedId={selected}
+          subject={subject}
+          onSubject={setSubject}
+          onOpen={open}
+        />
+      }
       detail={
         selected ? (
           <WearDetail id={String(selected)} onDeleted={deselect} />

@@ -17,7 +17,7 @@ import { size } from '@/ui/theme/tokens';
 import { Calendar } from './calendar';
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
-import { countFilters, NO_FILTERS, type LogFilters } from './log-filters';
+import { countFilters, NO_FILTERS, subjectIds, type LogFilters, type Subject } from './log-filters';
 import { LogItem } from './log-item';
 
 interface EmptyLogProps {
@@ -58,12 +58,12 @@ function EmptyLog({ cause, onShowAll, onToday }: EmptyLogProps): ReactElement {
 
 interface Props {
   selectedId: string | undefined;
-  /** This filter lives in the address, so that a fragrance can link to its wears. */
-  fragranceId: string | null;
+  subject: Subject;
+  onSubject: (subject: Subject) => void;
   onOpen: (id: string) => void;
 }
 
-export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElement {
+export function WearLog({ selectedId, subject, onSubject, onOpen }: Props): ReactElement {
   const today = useToday();
   const list = useRef<ListRef>(null);
   useScrollToTop(list);
@@ -72,7 +72,7 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
   const [filtering, setFiltering] = useState(false);
   const [jumpedTo, setJumpedTo] = useState<Day | null>(null);
 
-  const filters = { ...ownFilters, fragranceId };
+  const filters = { ...ownFilters, ...subject };
   const filterCount = countFilters(filters);
   const searching = search.trim() !== '';
   const narrowed = searching || filterCount > 0;
@@ -86,8 +86,8 @@ export function WearLog({ selectedId, fragranceId, onOpen }: Props): ReactElemen
 
   function changeFilters(next: LogFilters): void {
     setOwnFilters(next);
-    if (next.fragranceId !== fragranceId)
-      router.setParams({ fragranceId: next.fragranceId ?? undefined });
+    if (subjectIds(next).join() !== subjectIds(subject).join() || next.scentOf !== subject.scentOf)
+      onSubject(next);
     setJumpedTo(null);
   }
 

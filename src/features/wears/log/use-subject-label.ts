@@ -1,0 +1,17 @@
+import { distinctName, FORMAT_LABELS } from '@/domain/labels';
+import { useLiveQuery } from '@/store/react/use-live-query';
+import { listNames } from '@/store/wears/wear-log';
+
+import { subjectIds, type Subject } from './log-filters';
+
+/** Null with no subject. One that is loading, or was deleted, gets a neutral name. */
+export function useSubjectLabel(subject: Subject): string | null {
+  const ids = subjectIds(subject);
+  const names = useLiveQuery(listNames, ids) ?? [];
+  const [first] = names;
+  if (ids.length === 0) return null;
+  if (!first) return ids.length > 1 ? 'One combination' : 'One fragrance';
+  if (subject.combination) return names.map(distinctName).join(' + ');
+  const name = distinctName({ name: first.name, qualifier: first.scentQualifier });
+  return subject.scentOf ? name : `${name} · ${FORMAT_LABELS[first.format]}`;
+}
