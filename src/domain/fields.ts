@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { CONCENTRATIONS, FORMATS, STATUSES } from './model';
+import { CONCENTRATIONS, FORMATS, LIQUID_COLORS, STATUSES } from './model';
 import { RuleError } from './rule-error';
 import { parseNumber, type NumberProblem, type NumberRule } from './text/numbers';
 import { cleanText, codePointLength, matchKey } from './text/text';
@@ -48,6 +48,7 @@ function distinctTags(tags: string[]): string[] {
   return [...byKey.values()];
 }
 
+const OWN_RATING = 'Your rating is from 0.5 to 5 stars, in halves.';
 const { longevity } = numberFields;
 const sprays = scaled(numberFields.sprays);
 
@@ -76,6 +77,13 @@ export const fields = {
   occasion: text('An occasion', MAX_NAME_LENGTH).min(1, 'Enter the occasion.'),
   sprays,
   rating: scaled(numberFields.rating).nullable(),
+  ownRating: z
+    .number(OWN_RATING)
+    .min(0.5, OWN_RATING)
+    .max(5, OWN_RATING)
+    .multipleOf(0.5, OWN_RATING)
+    .nullable(),
+  color: z.enum(LIQUID_COLORS).nullable(),
   longevityHours: z
     .number(longevity.rangeMessage)
     .min(longevity.min / 100, longevity.rangeMessage)

@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import { fields } from './fields';
 import { newEntry } from './ledger/ledger';
-import type { Amount, Day, Fragrance, Instant, LedgerEntry } from './model';
+import type { Amount, Day, Fragrance, LedgerEntry } from './model';
+import { INHERITED } from './scents';
 import { nextStamp, type CommandContext } from './time/command-context';
+import { localTimeIn } from './time/days';
 
 /** What the edit form can change. */
 export const fragranceDetails = z.object({
@@ -43,25 +45,52 @@ export const fragranceEdit = fragranceDetails.superRefine(checkRelatedFields);
 
 /** A null initial amount means a full container. */
 export const fragranceDraft = fragranceDetails
-  .extend({ initialAmount: fields.amount.nullable(), sprayRate: fields.sprayRate })
+  .extend({
+    initialAmount: fields.amount.nullable(),
+    sprayRate: fields.sprayRate,
+    rating: fields.ownRating.optional(),
+    color: fields.color.optional(),
+    goneOn: fields.day.nullish(),
+  })
   .superRefine(checkRelatedFields);
 
 export type FragranceDetails = z.output<typeof fragranceDetails>;
 export type FragranceDraft = z.output<typeof fragranceDraft>;
 
 export function newFragrance(
-  { initialAmount, ...details }: FragranceDraft,
+  { initialAmount, rating = null, color = null, goneOn = null, ...details }: FragranceDraft,
   id: string,
   { now, newId }: CommandContext,
 ): { fragrance: Fragrance; initial: LedgerEntry } {
   const level = initialAmount ?? details.size;
   const delta = level ?? 0;
   return {
-    fragrance: { ...details, id, createdAt: now, updatedAt: now },
+    fragrance: {
+      ...details,
+      id,
+      rating,
+      ratedAt: rating === null ? null : INHERITED,
+      color,
+      coloredAt: color === null ? null : INHERITED,
+      goneOn: details.status === 'owned' ? null : goneOn,
+      createdAt: now,
+      updatedAt: now,
+    },
     initial: newEntry({ id: newId(), fragranceId: id, kind: 'initial', delta, at: now, level }),
   };
 }
 
-export function revised(saved: Fragrance, change: Partial<Fragrance>, now: Instant): Fragrance {
-  return { ...saved, ...change, updatedAt: nextStamp(now, saved.updatedAt) };
+/**
+ * Every edit of a container goes through here. One that stops being owned is gone as of today,
+ * unless `change` names the day, and one that is owned again has no such day.
+ */
+export function revised(
+  saved: Fragrance,
+  change: Partial<Fragrance>,
+  { now, zone }: Pick<CommandContext, 'now' | 'zone'>,
+): Fragrance {
+  const next = { ...saved, ...change, updatedAt: nextStamp(now, saved.updatedAt) };
+  if (next.status === 'owned') return { ...next, goneOn: null };
+  if (saved.status !== 'owned' || change.goneOn !== undefined) return next;
+  return { ...next, goneOn: localTimeIn(zone, now).day };
 }

@@ -1,4 +1,4 @@
-import type { Concentration, ContainerFormat, Status } from './model';
+import type { Concentration, ContainerFormat, LiquidColor, Status } from './model';
 
 export const CONCENTRATION_LABELS: Record<Concentration, string> = {
   parfum: 'Parfum',
@@ -23,6 +23,19 @@ export const STATUS_LABELS: Record<Status, string> = {
   sold: 'Sold',
   gifted: 'Gifted',
   swapped: 'Swapped',
+};
+
+export const COLOR_LABELS: Record<LiquidColor, string> = {
+  amber: 'Amber',
+  straw: 'Straw',
+  vetiver: 'Vetiver',
+  verdigris: 'Verdigris',
+  marine: 'Marine',
+  iris: 'Iris',
+  rose: 'Rose',
+  garnet: 'Garnet',
+  cognac: 'Cognac',
+  smoke: 'Smoke',
 };
 
 export function fullName({ house, name }: { house: string; name: string }): string {

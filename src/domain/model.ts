@@ -19,6 +19,18 @@ export const CONCENTRATIONS = [
 ] as const;
 export const FORMATS = ['bottle', 'decant', 'sample'] as const;
 export const STATUSES = ['owned', 'finished', 'sold', 'gifted', 'swapped'] as const;
+export const LIQUID_COLORS = [
+  'amber',
+  'straw',
+  'vetiver',
+  'verdigris',
+  'marine',
+  'iris',
+  'rose',
+  'garnet',
+  'cognac',
+  'smoke',
+] as const;
 export const ENTRY_KINDS = ['initial', 'wear', 'correction', 'reversal'] as const;
 export const TOMBSTONE_KINDS = ['fragrance', 'wear', 'occasion'] as const;
 
@@ -31,12 +43,23 @@ export const ENTRY_CAUSES = [...REVERSAL_CAUSES, ...CORRECTION_CAUSES] as const;
 export type Concentration = (typeof CONCENTRATIONS)[number];
 export type ContainerFormat = (typeof FORMATS)[number];
 export type Status = (typeof STATUSES)[number];
+export type LiquidColor = (typeof LIQUID_COLORS)[number];
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 export type ReversalCause = (typeof REVERSAL_CAUSES)[number];
 export type EntryCause = (typeof ENTRY_CAUSES)[number];
 export type TombstoneKind = (typeof TOMBSTONE_KINDS)[number];
 
-export interface Fragrance {
+/** What belongs to a scent, and is the same on all its containers. See scents.ts. */
+export interface ScentTraits {
+  /** The person's own, from 0.5 to 5 in halves. */
+  rating: number | null;
+  ratedAt: Instant | null;
+  /** Null for the default tint. */
+  color: LiquidColor | null;
+  coloredAt: Instant | null;
+}
+
+export interface Fragrance extends ScentTraits {
   id: string;
   house: string;
   name: string;
@@ -47,6 +70,8 @@ export interface Fragrance {
   status: Status;
   acquiredOn: Day | null;
   openedOn: Day | null;
+  /** When it was finished or left the shelf. Null while it is owned, or if that isn't known. */
+  goneOn: Day | null;
   tags: string[];
   notes: string;
   sprayRate: SprayRate;

@@ -32,7 +32,7 @@ const refusalOf = (file: string | Uint8Array) =>
   );
 
 test('a backup reads back as the data that it was made from', async () => {
-  expect(await read(text)).toEqual({ createdAt: BACKUP_TIME, schemaVersion: 2, data, mended: 0 });
+  expect(await read(text)).toEqual({ createdAt: BACKUP_TIME, schemaVersion: 3, data, mended: 0 });
   const large = sampleData({ fragrances: 150, wears: 1200 });
   expect((await read(await write(large))).data).toEqual(large);
 });
@@ -145,7 +145,7 @@ test.each([
   ['rich text', '{\\rtf1\\ansi}', REFUSALS.foreign],
   ['another app’s JSON', '{"format":"other","data":{"notes":[]}}', REFUSALS.foreign],
   ['a JSON list', '[1,2]', REFUSALS.foreign],
-  ['a newer version', sealed({ shelves: [] }, 3), REFUSALS.newer],
+  ['a newer version', sealed({ shelves: [] }, 4), REFUSALS.newer],
   ['version 0', sealed({}, 0), REFUSALS.damaged],
   ['version 2 without its header hash', sealed({}, 2).replace('header', 'x'), REFUSALS.damaged],
   ['version 1 without its hash', sealed({}, 1).replace('sha256', 'x'), REFUSALS.damaged],

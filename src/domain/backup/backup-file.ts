@@ -4,6 +4,7 @@ import { paced, type Work } from '@/lib/work';
 
 import type { Dataset, Instant } from '../model';
 import { RuleError } from '../rule-error';
+import { shareTraits } from '../scents';
 import type { Zone } from '../time/command-context';
 import { decodeData, recordDecoder } from './decode';
 import { encodeData } from './encode';
@@ -37,6 +38,7 @@ function* makeSound(data: Dataset, schemaVersion: number): Work<number> {
     yield* migrateVersion1(data);
   }
   yield* checkIntegrity(data);
+  data.fragrances = shareTraits(data.fragrances);
   yield 0.4;
   yield* normaliseEntries(data);
   yield 0.9;

@@ -1,24 +1,33 @@
 import { joinBytes, utf8, type Bytes } from '@/lib/bytes';
 import { eachBatch, type Work } from '@/lib/work';
 
-import type { Dataset, Fragrance, LedgerEntry, Wear } from '../model';
+import type { Dataset, Fragrance, Instant, LedgerEntry, Wear } from '../model';
 import { instantText, zonedInstantText } from '../time/days';
 import type { Section } from './records';
 
 // Every key here is in alphabetical order, which makes JSON.stringify write the RFC 8785 form.
 
+function optionalInstant(instant: Instant | null): string | undefined {
+  return instant === null ? undefined : instantText(instant);
+}
+
 function fragranceRecord(fragrance: Fragrance): object {
   return {
     acquiredOn: fragrance.acquiredOn,
+    color: fragrance.color ?? undefined,
+    coloredAt: optionalInstant(fragrance.coloredAt),
     concentration: fragrance.concentration,
     createdAt: instantText(fragrance.createdAt),
     format: fragrance.format,
+    goneOn: fragrance.goneOn ?? undefined,
     house: fragrance.house,
     id: fragrance.id,
     mlPerSpray: fragrance.sprayRate / 1000,
     name: fragrance.name,
     notes: fragrance.notes,
     openedOn: fragrance.openedOn,
+    ratedAt: optionalInstant(fragrance.ratedAt),
+    rating: fragrance.rating ?? undefined,
     sizeMl: fragrance.size === null ? null : fragrance.size / 100,
     status: fragrance.status,
     tags: fragrance.tags,
@@ -37,7 +46,7 @@ function entryRecord(entry: LedgerEntry): object {
     kind: entry.kind,
     levelMl: entry.level === null ? undefined : entry.level / 100,
     linkedEntryId: entry.linkedEntryId ?? undefined,
-    measuredAt: entry.measuredAt === null ? undefined : instantText(entry.measuredAt),
+    measuredAt: optionalInstant(entry.measuredAt),
     mlPerSpray: entry.sprayRate === null ? undefined : entry.sprayRate / 1000,
     reason: entry.reason ?? undefined,
     reversesEntryId: entry.reversesEntryId ?? undefined,
@@ -69,7 +78,7 @@ function layerRecords({ id: wearId, layers }: Wear): object[] {
   }));
 }
 
-/** The canonical JSON of a version 2 file's `data`. `check` sees each record on its way there. */
+/** The canonical JSON of a file's `data`. `check` sees each record on its way there. */
 export function* encodeData(
   dataset: Dataset,
   check?: (section: Section, records: object[]) => void,

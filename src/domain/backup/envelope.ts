@@ -24,6 +24,11 @@ const OWN_HEADER = /^(\{(?:"\w+":(?:\d|"[\w:.-]+"),){5})"data":(?=\{)/;
 const OWN_ENDING = '}\n';
 const MAX_HEADER_BYTES = 400;
 
+/** Whether this app reads the version, and its header has a hash of its own. */
+function isSealed(version: unknown): version is number {
+  return Number.isInteger(version) && Number(version) >= 2 && Number(version) <= BACKUP_VERSION;
+}
+
 function headerJson({ createdAt, format, schemaVersion, sha256 }: JsonObject): string {
   return canonicalJson({ createdAt, format, schemaVersion, sha256 });
 }
@@ -53,7 +58,7 @@ async function unsealUntouched(
   const opening = OWN_HEADER.exec(String.fromCharCode(...file.subarray(0, MAX_HEADER_BYTES)));
   const header = opening && parseObject(`${opening[1]!.slice(0, -1)}}`);
   const end = file.length - OWN_ENDING.length;
-  if (header?.format !== BACKUP_FORMAT || header.schemaVersion !== BACKUP_VERSION) return null;
+  if (header?.format !== BACKUP_FORMAT || !isSealed(header.schemaVersion)) return null;
   if (String.fromCharCode(...file.subarray(end)) !== OWN_ENDING) return null;
   const start = opening![0].length;
   const json = file.slice(start, end);
@@ -63,7 +68,9 @@ async function unsealUntouched(
     header.headerSha256 === (await hash(utf8(headerJson(header))));
   await onProgress(1);
   const portions = portionsOf(file.subarray(start, end));
-  return intact ? { schemaVersion: BACKUP_VERSION, createdAt: header.createdAt, portions } : null;
+  return intact
+    ? { schemaVersion: header.schemaVersion, createdAt: header.createdAt, portions }
+    : null;
 }
 
 /** Each test has two marks to go by, so that damage to one doesn't make the file a stranger. */
@@ -104,7 +111,7 @@ async function unsealText(text: string, hash: Sha256): Promise<Envelope> {
   if (intact && typeof version === 'number' && version > BACKUP_VERSION) {
     throw new RuleError(REFUSALS.newer);
   }
-  if (intact && sha256 && (version === 1 || (version === 2 && headerSha256))) {
+  if (intact && sha256 && (version === 1 || (isSealed(version) && headerSha256))) {
     return { schemaVersion: version, createdAt, portions: [{ data, reached: 1 }] };
   }
   throw new RuleError(REFUSALS.damaged);

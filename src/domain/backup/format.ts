@@ -3,7 +3,7 @@ import type { Bytes } from '@/lib/bytes';
 import { RuleError } from '../rule-error';
 
 export const BACKUP_FORMAT = 'fragrance-ledger-backup';
-export const BACKUP_VERSION = 2;
+export const BACKUP_VERSION = 3;
 export const MAX_BACKUP_BYTES = 200_000_000;
 
 /** Lower-case hex of the SHA-256. */

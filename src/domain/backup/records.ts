@@ -7,6 +7,7 @@ import type {
   Fragrance,
   LedgerEntry,
   Occasion,
+  ScentTraits,
   Setting,
   Tombstone,
   Wear,
@@ -65,6 +66,13 @@ export function recordReaders(version: number, zone: Zone): RecordReaders {
     as.text(text) ? as.occasion(text) : null;
   const stampOf = (record: object): number =>
     version === 1 ? VERSION_1_STAMP : required(record, 'updatedAt', instant);
+  const sinceVersion3 = (record: object): ScentTraits & Pick<Fragrance, 'goneOn'> => ({
+    goneOn: optional(record, 'goneOn', as.day),
+    rating: optional(record, 'rating', as.ownRating),
+    ratedAt: optional(record, 'ratedAt', instant),
+    color: optional(record, 'color', as.color),
+    coloredAt: optional(record, 'coloredAt', instant),
+  });
 
   return {
     fragrances: (record) => ({
@@ -77,6 +85,8 @@ export function recordReaders(version: number, zone: Zone): RecordReaders {
       status: required(record, 'status', as.status),
       acquiredOn: optional(record, 'acquiredOn', as.day),
       openedOn: optional(record, 'openedOn', as.day),
+      // An older file's fields by these names are another program's, and are ignored.
+      ...sinceVersion3(version >= 3 ? record : {}),
       tags: optional(record, 'tags', as.tags) ?? [],
       notes: optional(record, 'notes', as.notes) ?? '',
       sprayRate: required(record, 'mlPerSpray', as.sprayRate),

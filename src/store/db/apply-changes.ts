@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
 
 import type { Changes, Fragrance, Tombstone, Wear } from '@/domain/model';
-import { fold, matchKey } from '@/domain/text/text';
+import { fold } from '@/domain/text/text';
 import { localTime } from '@/domain/time/days';
 import { flatMapped, paced } from '@/lib/work';
 
-import { isAmong, upsertRows, type OnRows } from './bulk';
+import { isAmong, jsonObject, readRows, upsertRows, type OnRows } from './bulk';
 import type { Db } from './driver';
+import { fragranceRow, withNamesakes } from './fragrance-rows';
+import { fragranceRecord, wearRecord } from './records';
 import {
   fragrances,
   ledgerEntries,
@@ -17,18 +19,6 @@ import {
   wears,
 } from './schema';
 import { addUnsavedChanges, countChanges } from './unsaved-changes';
-
-function fragranceRow(fragrance: Fragrance): typeof fragrances.$inferSelect {
-  const nameSearch = fold(`${fragrance.house} ${fragrance.name}`);
-  return {
-    ...fragrance,
-    houseKey: matchKey(fragrance.house),
-    nameKey: matchKey(fragrance.name),
-    tagKeys: fragrance.tags.map(matchKey),
-    nameSearch,
-    search: `${nameSearch} ${fold([...fragrance.tags, fragrance.notes].join(' '))}`,
-  };
-}
 
 function wearRow(wear: Wear): typeof wears.$inferSelect {
   const fragranceIds = wear.layers.map((layer) => layer.fragranceId);
@@ -62,15 +52,14 @@ function wornNames(ids: string): string {
 
 const WORN_IDS = '(select json_group_array(fragranceId) from wear_layers where wearId = wears.id)';
 
-async function saveFragrances(tx: Db, records: Fragrance[], onRows?: OnRows): Promise<void> {
-  if (records.length === 0) return;
-  const names = records.map((record) => [record.id, record.house, record.name]);
-  const renamed = await tx.values<[string]>(sql`
-    select f.id from jsonb_each(${JSON.stringify(names)})
-    join fragrances f on f.id = value->>0 where f.house <> value->>1 or f.name <> value->>2`);
-  await upsertRows(tx, fragrances, records, { toRow: fragranceRow, onRows });
-  if (renamed.length === 0) return;
-  const wearing = isAmong(wearLayers.fragranceId, renamed.flat());
+async function saveFragrances(tx: Db, changes: Changes, onRows?: OnRows): Promise<void> {
+  const { fragrances: saved = [], tombstones: buried = [] } = changes;
+  const deletedIds = idsOf(buried.filter(({ kind }) => kind === 'fragrance'));
+  if (saved.length + deletedIds.length === 0) return;
+  const { rows, renamedIds } = await withNamesakes(tx, saved, deletedIds);
+  await upsertRows(tx, fragrances, rows, { toRow: fragranceRow, onRows });
+  if (renamedIds.length === 0) return;
+  const wearing = isAmong(wearLayers.fragranceId, renamedIds);
   await tx
     .update(wears)
     .set({ nameSearch: sql.raw(wornNames(WORN_IDS)) })
@@ -109,12 +98,19 @@ export async function writeRecords(tx: Db, changes: Changes, onRows?: OnRows): P
     idsOf(records ?? []),
   );
   if (saved.length > 0) await tx.delete(tombstones).where(isAmong(tombstones.id, saved));
-  await saveFragrances(tx, changes.fragrances ?? [], onRows);
+  await saveFragrances(tx, changes, onRows);
   await saveWears(tx, changes.wears ?? [], onRows);
   await upsertRows(tx, ledgerEntries, changes.entries ?? [], { onRows });
   await upsertRows(tx, occasions, changes.occasions ?? [], { onRows });
   await upsertRows(tx, settings, changes.settings ?? [], { onRows });
   await bury(tx, changes.tombstones ?? [], onRows);
+}
+
+/** For after a migration, since the rules that derive a column can change with any version. */
+export async function refillDerivedColumns(tx: Db): Promise<void> {
+  const containers = await readRows<Fragrance>(tx, fragrances, jsonObject(fragranceRecord));
+  await saveFragrances(tx, { fragrances: containers });
+  await saveWears(tx, await readRows<Wear>(tx, wears, jsonObject(wearRecord)));
 }
 
 /** Writes what a person did, and counts it as not yet backed up. */

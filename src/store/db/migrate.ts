@@ -2,9 +2,10 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { NewerDatabaseError } from './errors';
 import initial from './migrations/0000_initial.sql';
+import scents from './migrations/0001_scents.sql';
 
 /** A database's `user_version` is the number of these that it has had. */
-const MIGRATIONS = [initial];
+const MIGRATIONS = [initial, scents];
 
 export async function schemaVersion(connection: SQLiteDatabase): Promise<number> {
   const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');

@@ -6,6 +6,7 @@ import {
   ENTRY_CAUSES,
   ENTRY_KINDS,
   FORMATS,
+  LIQUID_COLORS,
   STATUSES,
   TOMBSTONE_KINDS,
 } from '../../domain/model';
@@ -24,6 +25,11 @@ export const fragrances = sqliteTable(
     status: text({ enum: STATUSES }).notNull(),
     acquiredOn: text(),
     openedOn: text(),
+    goneOn: text(),
+    rating: real(),
+    ratedAt: integer(),
+    color: text({ enum: LIQUID_COLORS }),
+    coloredAt: integer(),
     tags: text({ mode: 'json' }).$type<string[]>().notNull(),
     notes: text().notNull(),
     sprayRate: integer().notNull(),
@@ -32,12 +38,21 @@ export const fragrances = sqliteTable(
     // Derived
     houseKey: text().notNull(),
     nameKey: text().notNull(),
+    /** Equal for the containers of one scent. */
+    scentKey: text().notNull().default(''),
     tagKeys: text({ mode: 'json' }).$type<string[]>().notNull(),
     nameSearch: text().notNull(),
     search: text().notNull(),
   },
   (table) => [
     index('fragrances_by_name').on(table.houseKey, table.nameKey, table.id),
+    index('fragrances_by_name_alone').on(
+      table.nameKey,
+      table.houseKey,
+      table.format,
+      table.concentration,
+    ),
+    index('fragrances_by_scent').on(table.scentKey),
     index('fragrances_by_added').on(table.createdAt),
   ],
 );

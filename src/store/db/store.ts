@@ -4,6 +4,7 @@ import type { Instant } from '@/domain/model';
 import { defaultOccasions } from '@/domain/occasions';
 import type { CommandContext, Zone } from '@/domain/time/command-context';
 
+import { refillDerivedColumns } from './apply-changes';
 import { upsertRows } from './bulk';
 import { createDriver, type Db } from './driver';
 import { migrate, needsMigration, schemaVersion } from './migrate';
@@ -68,6 +69,7 @@ async function setUp(connection: SQLiteDatabase, db: Db): Promise<void> {
     await transaction(connection, async () => {
       await migrate(connection, version);
       if (version === 0) await upsertRows(db, occasions, defaultOccasions());
+      else await refillDerivedColumns(db);
     });
   }
   await connection.execAsync('PRAGMA foreign_keys = ON');

@@ -42,10 +42,10 @@ function update(
   ids: string[],
   change: (saved: Fragrance) => Partial<Fragrance>,
 ): Promise<void> {
-  return store.write(async (tx, { now }) => {
+  return store.write(async (tx, context) => {
     const records = await readFragrances(tx, ids);
     if (records.length === 0) throw new RuleError(FRAGRANCE_GONE);
-    const changed = records.map((saved) => revised(saved, change(saved), now));
+    const changed = records.map((saved) => revised(saved, change(saved), context));
     await applyChanges(tx, { fragrances: changed });
   });
 }
@@ -73,7 +73,7 @@ export function editFragrance(
   return store.write(async (tx, context) => {
     const [saved] = await readFragrances(tx, [id]);
     if (!saved) throw new RuleError(FRAGRANCE_GONE);
-    const edited = revised(saved, checked(fragranceEdit, details), context.now);
+    const edited = revised(saved, checked(fragranceEdit, details), context);
     const entries = await resizeEntries(tx, saved, edited.size, correctBalance, context);
     await applyChanges(tx, { fragrances: [edited], entries });
   });

@@ -58,13 +58,26 @@ export const usualSprays = sql<number>`coalesce((
 /** As an order: what is owned comes first. */
 export const goneLast = sql`${fragrances.status} <> 'owned'`;
 
-type Shown = 'id' | 'house' | 'name' | 'concentration' | 'format' | 'size' | 'status' | 'sprayRate';
+type Shown =
+  | 'id'
+  | 'house'
+  | 'name'
+  | 'concentration'
+  | 'format'
+  | 'size'
+  | 'status'
+  | 'sprayRate'
+  | 'rating'
+  | 'color'
+  | 'goneOn';
 
 /** What a row shows of a fragrance. */
 export interface FragranceSummary extends Pick<Fragrance, Shown>, Stock {
   /** Equal for every spelling of one house. */
   houseKey: string;
   qualifier: string | null;
+  /** Equal for the containers of one scent. */
+  scentKey: string;
   lastWornDay: Day | null;
   usualSprays: number;
 }
@@ -80,6 +93,10 @@ export const fragranceSummary = {
   size: fragrances.size,
   status: fragrances.status,
   sprayRate: fragrances.sprayRate,
+  scentKey: fragrances.scentKey,
+  rating: fragrances.rating,
+  color: fragrances.color,
+  goneOn: fragrances.goneOn,
   balance,
   capacity,
   tracked,

@@ -48,7 +48,7 @@ export function undoWear(
     const stillEmpty = await emptyAmong(tx, emptied);
     const fragrances = emptied
       .filter((fragrance) => !stillEmpty.includes(fragrance))
-      .map((fragrance) => revised(fragrance, { status: 'owned' }, context.now));
+      .map((fragrance) => revised(fragrance, { status: 'owned' }, context));
     if (fragrances.length > 0) await applyChanges(tx, { fragrances });
     const reopenedIds = fragrances.map((fragrance) => fragrance.id);
     return { question, undone: { ...saved, deletedAt: change.deletedAt, reopenedIds } };

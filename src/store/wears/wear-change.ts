@@ -84,7 +84,7 @@ export function markFinished(
 ): Fragrance[] {
   return worn
     .filter(({ id, status }) => status === 'owned' && ids.includes(id))
-    .map((saved) => revised(saved, { status: 'finished' }, context.now));
+    .map((saved) => revised(saved, { status: 'finished' }, context));
 }
 
 export function planDelete(

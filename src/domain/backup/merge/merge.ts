@@ -1,9 +1,10 @@
 import { idOf } from '@/domain/ids';
 import { chainsOf, newEntry, reversalOf } from '@/domain/ledger/ledger';
 import type { Dataset, Instant, LedgerEntry, Tombstone, Wear } from '@/domain/model';
+import { shareTraits, withLatestTraits } from '@/domain/scents';
 import { compareText } from '@/domain/text/text';
 import { byLayer } from '@/domain/wears/by-layer';
-import { each, filtered, flatMapped, keyedBy, mapped, type Work } from '@/lib/work';
+import { each, filtered, flatMapped, groupedBy, keyedBy, mapped, type Work } from '@/lib/work';
 
 import { canonicalJson } from '../canonical-json';
 import { sameContent } from './same-content';
@@ -91,7 +92,12 @@ export function* mergeDatasets(mine: Dataset, theirs: Dataset): Work<Dataset> {
   const worn = new Set<string>();
   yield* each(wears, ({ layers }) => layers.forEach(({ fragranceId }) => worn.add(fragranceId)));
   const allFragrances = yield* union(mine.fragrances, theirs.fragrances, idOf, laterStamp);
-  const fragrances = yield* survivors('fragrance', allFragrances, worn);
+  const versions = yield* groupedBy([...mine.fragrances, ...theirs.fragrances], idOf);
+  const fragrances = shareTraits(
+    yield* mapped(yield* survivors('fragrance', allFragrances, worn), (fragrance) =>
+      withLatestTraits(fragrance, versions.get(fragrance.id)!),
+    ),
+  );
   const fragranceIds = yield* keyedBy(fragrances, idOf);
   const allEntries = yield* union(mine.entries, theirs.entries, idOf, truerEntry);
   const entries = yield* withOneInitial(
