@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { CONCENTRATIONS, FORMATS, LIQUID_COLORS, STATUSES } from './model';
 import { RuleError } from './rule-error';
 import { parseNumber, type NumberProblem, type NumberRule } from './text/numbers';
-import { cleanText, codePointLength, matchKey } from './text/text';
+import { cleanText, codePointLength, distinctLabels } from './text/text';
 import { isDay } from './time/days';
 
 export const MAX_LAYERS = 3;
@@ -41,11 +41,7 @@ function text(label: string, max: number): z.ZodString {
 
 /** A semicolon parts tags in CSV, so it parts them everywhere. The first spelling wins. */
 function distinctTags(tags: string[]): string[] {
-  const byKey = new Map<string, string>();
-  for (const tag of tags.flatMap((typed) => typed.split(';')).map(cleanText)) {
-    if (tag && !byKey.has(matchKey(tag))) byKey.set(matchKey(tag), tag);
-  }
-  return [...byKey.values()];
+  return distinctLabels(tags.flatMap((typed) => typed.split(';').map(cleanText)).filter(Boolean));
 }
 
 const OWN_RATING = 'Your rating is from 0.5 to 5 stars, in halves.';

@@ -130,6 +130,8 @@ export interface Occasion {
   id: string;
   label: string;
   sort: number;
+  /** The stamp of `sort`, where it is not `updatedAt`: moving an occasion is no edit of it. */
+  sortedAt: Instant | null;
   updatedAt: Instant;
 }
 

@@ -1,11 +1,13 @@
 import { checked, fields } from './fields';
 import { occasionId } from './ids';
 import type { Changes, Instant, Occasion, Tombstone } from './model';
+import { listed, sortStamp } from './occasions';
 import { RuleError } from './rule-error';
+import { matchKey } from './text/text';
 import { nextStamp } from './time/command-context';
 
 export interface OccasionList {
-  /** In their order. */
+  /** In every spelling that is stored. */
   occasions: Occasion[];
   /** Of the occasions that were removed. */
   tombstones: Tombstone[];
@@ -18,47 +20,62 @@ function find({ occasions }: OccasionList, id: string): Occasion {
   return occasion;
 }
 
-function labelled(list: OccasionList, typed: string, sort: number, renamedId?: string): Occasion {
+function spellingsOf({ occasions }: OccasionList, label: string): Occasion[] {
+  return occasions.filter((occasion) => matchKey(occasion.label) === matchKey(label));
+}
+
+function labelled(list: OccasionList, typed: string, sort: number, renamed?: Occasion): Occasion {
   const label = checked(fields.occasion, typed);
   const id = occasionId(label);
-  const existing = list.occasions.find((occasion) => occasion.id === id);
-  if (existing && id !== renamedId) {
-    throw new RuleError(`“${existing.label}” is already in the list.`);
+  const spellings = spellingsOf(list, label);
+  const [taken] = listed(spellings);
+  if (taken && !(renamed && spellings.includes(renamed))) {
+    throw new RuleError(`“${taken.label}” is already in the list.`);
   }
+  const existing = spellings.find((occasion) => occasion.id === id);
   const buried = list.tombstones.find((tombstone) => tombstone.id === id);
   return {
     id,
     label,
     sort,
+    sortedAt: existing?.sort === sort ? sortStamp(existing) : null,
     updatedAt: nextStamp(list.now, existing?.updatedAt ?? buried?.deletedAt),
   };
 }
 
 export function planAdding(list: OccasionList, label: string): Changes {
-  return { occasions: [labelled(list, label, (list.occasions.at(-1)?.sort ?? -1) + 1)] };
+  return { occasions: [labelled(list, label, (listed(list.occasions).at(-1)?.sort ?? -1) + 1)] };
 }
 
-export function planRemoving(list: OccasionList, id: string): Changes {
-  const deletedAt = nextStamp(list.now, find(list, id).updatedAt);
-  return { tombstones: [{ id, kind: 'occasion', deletedAt }] };
+export function planRemoving(list: OccasionList, id: string): { tombstones: Tombstone[] } {
+  return {
+    tombstones: spellingsOf(list, find(list, id).label).map((occasion) => ({
+      id: occasion.id,
+      kind: 'occasion',
+      deletedAt: nextStamp(list.now, occasion.updatedAt),
+    })),
+  };
 }
 
 /** The id follows from the label, so anything but a change of case is a removal and an addition. */
 export function planRenaming(list: OccasionList, id: string, label: string): Changes {
-  const renamed = labelled(list, label, find(list, id).sort, id);
-  return { occasions: [renamed], ...(renamed.id !== id && planRemoving(list, id)) };
+  const old = find(list, id);
+  const renamed = labelled(list, label, old.sort, old);
+  const { tombstones } = planRemoving(list, id);
+  return { occasions: [renamed], tombstones: tombstones.filter(({ id }) => id !== renamed.id) };
 }
 
 /** Numbers the whole list again, since a merge can leave two occasions with one number. */
 export function planMoving(list: OccasionList, id: string, by: 1 | -1): Changes {
   const moved = find(list, id);
-  const order = list.occasions.filter((occasion) => occasion !== moved);
-  order.splice(Math.max(0, list.occasions.indexOf(moved) + by), 0, moved);
+  const shown = listed(list.occasions);
+  const order = shown.filter((occasion) => occasion !== moved);
+  order.splice(Math.max(0, shown.indexOf(moved) + by), 0, moved);
   return {
     occasions: order.flatMap((occasion, sort) =>
       occasion.sort === sort
         ? []
-        : { ...occasion, sort, updatedAt: nextStamp(list.now, occasion.updatedAt) },
+        : { ...occasion, sort, sortedAt: nextStamp(list.now, sortStamp(occasion)) },
     ),
   };
 }

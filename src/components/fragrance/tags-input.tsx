@@ -2,7 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import { fields } from '@/domain/fields';
-import { matchKey } from '@/domain/text/text';
+import { matchKey, startKey } from '@/domain/text/text';
 import { listTags } from '@/store/fragrances/vocabulary';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
@@ -40,7 +40,7 @@ export function TagsInput({
   const [refusal, setRefusal] = useState<string>();
   const spellings = new Map(known?.map((tag) => [matchKey(tag), tag]));
   const chosen = new Set(tags.map(matchKey));
-  const typedKey = matchKey(text.trim());
+  const typedKey = startKey(text);
   const suggested = [...spellings]
     .filter(([key]) => !chosen.has(key) && key.includes(typedKey))
     .slice(0, MAX_SUGGESTIONS)

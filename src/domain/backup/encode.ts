@@ -108,10 +108,11 @@ export function* encodeData(
 
   yield* add('fragrances', fragrances, fragranceRecord);
   yield* add('ledgerEntries', entries, entryRecord);
-  yield* add('occasions', occasions, ({ id, label, sort, updatedAt }) => ({
+  yield* add('occasions', occasions, ({ id, label, sort, sortedAt, updatedAt }) => ({
     id,
     label,
     sort,
+    sortedAt: optionalInstant(sortedAt),
     updatedAt: instantText(updatedAt),
   }));
   yield* add('settings', settings, ({ key, updatedAt, value }) => ({

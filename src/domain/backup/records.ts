@@ -137,7 +137,8 @@ export function recordReaders(version: number, zone: Zone): RecordReaders {
     occasions(record) {
       const label = required(record, 'label', as.occasion);
       const sort = required(record, 'sort', as.integer);
-      return { id: occasionId(label), label, sort, updatedAt: stampOf(record) };
+      const sortedAt = version >= 3 ? optional(record, 'sortedAt', instant) : null;
+      return { id: occasionId(label), label, sort, sortedAt, updatedAt: stampOf(record) };
     },
     settings: (record) => ({
       key: required(record, 'key', as.text),

@@ -113,8 +113,8 @@ test('what version 1 leaves out is filled in', async () => {
   expect(data.entries).toMatchObject([{ level: 10000 }, { sprays: 4, sprayRate: 100 }]);
   expect(data.wears[0]).toMatchObject({ occasion: null, layers: [{ id: LAYER.toLowerCase() }] });
   expect(data.occasions).toEqual([
-    { id: occasionId('work'), label: 'Work', sort: 0, updatedAt: 1 },
-    { id: occasionId('gym'), label: 'Gym', sort: 2, updatedAt: 1 },
+    { id: occasionId('work'), label: 'Work', sort: 0, sortedAt: null, updatedAt: 1 },
+    { id: occasionId('gym'), label: 'Gym', sort: 2, sortedAt: null, updatedAt: 1 },
   ]);
   expect(data.settings).toEqual([{ key: 'volumeUnit', value: 'floz', updatedAt: 1 }]);
 });

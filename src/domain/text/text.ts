@@ -43,7 +43,7 @@ function plainLetters(text: string): string {
     .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]!);
 }
 
-/** Without case, accents or punctuation: the form in which text is searched and sorted. */
+/** Without case, accents or punctuation: the form in which text is searched. */
 export function fold(text: string): string {
   return plainLetters(text).replace(PUNCTUATION, '').replace(/\s+/g, ' ').trim();
 }
@@ -54,9 +54,51 @@ export function searchTerms(query: string): string[] {
   return [...new Set(words)].filter(Boolean);
 }
 
-/** Equal for two spellings of one name: "Jean-Paul" and "jean paul". */
+// Marks that writers of a script commonly leave out. Any other mark makes another word: a kana's
+// voicing, an Indic vowel, a Thai tone, the breve of й, the horn, hook and dot of Vietnamese.
+const ACCENTED = /([a-zα-ωæøеا])[\u0300-\u036F\u0653-\u0655]+/g;
+const ACCENTS = /[^\u0309\u031B\u0323]/g;
+const OPTIONAL_MARKS = /[\u0591-\u05BD\u05C1\u05C2\u064B-\u0652\uFE0E\uFE0F]/g;
+const DASHES = /[\p{Pd}\u2212]/gu;
+const GAP = /(?:(?!%)[\s\p{P}+])+/gu;
+
+/** What the spaces and punctuation between two characters add to a label's meaning. */
+function meaningOf(gap: string, before = '', after = ''): string {
+  if (/^\d\d$/.test(before + after)) return gap.replace(/\s/g, '').replace(',', '.') || ' ';
+  const isSign = !before || !after || /^([-+]+\s+|\s+[-+]+)$/.test(gap);
+  return isSign ? gap.replace(/[^-+*#?]/g, '') : '';
+}
+
+/**
+ * The one rule for when two tags, occasions, houses or names are the same. Case, accents and the
+ * punctuation between words don't count: "Jean-Paul" is "jean paul". But A+ is not A-, nor 1.5 15.
+ */
 export function matchKey(text: string): string {
-  return fold(text).replace(/ /g, '') || text;
+  const letters = text
+    .replace(JOINERS, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(OPTIONAL_MARKS, '')
+    .replace(ACCENTED, (marked, letter) => letter + marked.slice(1).replace(ACCENTS, ''))
+    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]!)
+    .replace(DASHES, '-')
+    .trim();
+  const key = letters.replace(GAP, (gap, at: number) =>
+    meaningOf(gap, letters[at - 1], letters[at + gap.length]),
+  );
+  return key || text.trim();
+}
+
+/** For suggestions: it occurs in the `matchKey` of any label that goes on from what is typed. */
+export function startKey(typed: string): string {
+  return matchKey(typed).replace(/(?!^)[-+*#?]+$/, '');
+}
+
+/** The first spelling of each label. */
+export function distinctLabels(labels: readonly string[]): string[] {
+  const byKey = new Map<string, string>();
+  for (const label of labels) if (!byKey.has(matchKey(label))) byKey.set(matchKey(label), label);
+  return [...byKey.values()];
 }
 
 /** By UTF-16 code unit, so that every device sorts alike. */

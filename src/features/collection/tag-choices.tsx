@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { matchKey } from '@/domain/text/text';
+import { matchKey, startKey } from '@/domain/text/text';
 import { useFormat } from '@/store/react/settings-provider';
 import { MultiChipGroup } from '@/ui/controls/chip-group';
 import { SearchBar } from '@/ui/fields/search-bar';
@@ -20,7 +20,7 @@ interface Props {
 export function TagChoices({ label, tags, chosen, onChange }: Props): ReactElement | null {
   const format = useFormat();
   const [search, setSearch] = useState('');
-  const wanted = matchKey(search.trim());
+  const wanted = startKey(search);
   const found = wanted ? tags.filter((tag) => matchKey(tag).includes(wanted)) : tags;
   const shown = [...new Set([...found.slice(0, MAX_SHOWN), ...chosen])];
   if (tags.length === 0 && shown.length === 0) return null;

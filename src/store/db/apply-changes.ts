@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Changes, Fragrance, Tombstone, Wear } from '@/domain/model';
-import { fold } from '@/domain/text/text';
+import { fold, matchKey } from '@/domain/text/text';
 import { localTime } from '@/domain/time/days';
 import { flatMapped, paced } from '@/lib/work';
 
@@ -26,6 +26,7 @@ function wearRow(wear: Wear): typeof wears.$inferSelect {
     ...wear,
     day: localTime(wear.wornAt, wear.utcOffset).day,
     combination: [...fragranceIds].sort().join(' '),
+    occasionKey: wear.occasion && matchKey(wear.occasion),
     notesSearch: wear.notes && fold(wear.notes),
     nameSearch: JSON.stringify(fragranceIds),
   };

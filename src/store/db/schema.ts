@@ -109,6 +109,7 @@ export const wears = sqliteTable(
     day: text().notNull(),
     /** The layers' fragrance ids, sorted and joined by spaces. */
     combination: text().notNull(),
+    occasionKey: text(),
     notesSearch: text().notNull(),
     nameSearch: text().notNull(),
   },
@@ -150,6 +151,7 @@ export const occasions = sqliteTable('occasions', {
   id: text().primaryKey(),
   label: text().notNull(),
   sort: integer().notNull(),
+  sortedAt: integer(),
   updatedAt: integer().notNull(),
 });
 

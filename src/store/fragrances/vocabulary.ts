@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { matchKey } from '@/domain/text/text';
+import { startKey } from '@/domain/text/text';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
@@ -22,7 +22,7 @@ export function listTags(db: Db, ids?: string[]): Promise<string[]> {
 
 /** Houses that hold the typed text, those that start with it first. */
 export async function suggestHouses(db: Db, typed: string, limit: number): Promise<string[]> {
-  const key = matchKey(typed.trim());
+  const key = startKey(typed);
   const rows = await db.values<[string]>(sql`
     select (select house from fragrances f where f.houseKey = houses.houseKey limit 1) from (
       select houseKey from fragrances where instr(houseKey, ${key}) group by houseKey

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import { TOP_COUNT, type Breakdown, type Tally } from '@/domain/insights/figures';
 import type { Scope } from '@/domain/insights/period';
-import { compareText } from '@/domain/text/text';
+import { compareText, matchKey } from '@/domain/text/text';
 
 import type { Db } from '../db/driver';
 import { readJson } from '../db/read-json';
@@ -39,12 +39,12 @@ function byWears(a: Tally, b: Tally): number {
   return b.wears - a.wears || compareText(a.label, b.label);
 }
 
-/** "Soirée" and "SOIRÉE" are one occasion, under its commoner spelling. SQLite folds only ASCII. */
+/** "Soirée" and "SOIRÉE" are one occasion, under its commoner spelling. */
 function mergeSpellings(tallies: Tally[]): Tally[] {
   const merged = new Map<string, Tally>();
   for (const { label, wears } of tallies.sort(byWears)) {
-    const known = merged.get(label.toLowerCase()) ?? { label, wears: 0 };
-    merged.set(label.toLowerCase(), { ...known, wears: known.wears + wears });
+    const known = merged.get(matchKey(label)) ?? { label, wears: 0 };
+    merged.set(matchKey(label), { ...known, wears: known.wears + wears });
   }
   return [...merged.values()].sort(byWears);
 }

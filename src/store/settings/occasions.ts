@@ -10,15 +10,14 @@ import {
 } from '@/domain/occasion-edits';
 
 import { applyChanges } from '../db/apply-changes';
-import { tombstones } from '../db/schema';
+import { occasions, tombstones } from '../db/schema';
 import type { Store } from '../db/store';
-import { listOccasions } from './queries';
 
 function changeOccasions(store: Store, plan: (list: OccasionList) => Changes): Promise<void> {
   return store.write(async (tx, { now }) => {
-    const occasions = await listOccasions(tx);
+    const stored = await tx.select().from(occasions);
     const removed = await tx.select().from(tombstones).where(eq(tombstones.kind, 'occasion'));
-    await applyChanges(tx, plan({ occasions, tombstones: removed, now }));
+    await applyChanges(tx, plan({ occasions: stored, tombstones: removed, now }));
   });
 }
 

@@ -1,6 +1,7 @@
-import { asc, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Occasion } from '@/domain/model';
+import { listed } from '@/domain/occasions';
 import { readSettings, type Settings } from '@/domain/settings';
 
 import type { Db } from '../db/driver';
@@ -8,9 +9,7 @@ import { prepared } from '../db/prepared';
 import { deviceState, occasions, settings } from '../db/schema';
 
 const allSettings = prepared((db) => db.select().from(settings));
-const allOccasions = prepared((db) =>
-  db.select().from(occasions).orderBy(asc(occasions.sort), asc(occasions.label)),
-);
+const allOccasions = prepared((db) => db.select().from(occasions));
 const stateByKey = prepared((db) =>
   db
     .select()
@@ -23,7 +22,7 @@ export async function getSettings(db: Db): Promise<Settings> {
 }
 
 export async function listOccasions(db: Db): Promise<Occasion[]> {
-  return allOccasions(db).all();
+  return listed(await allOccasions(db).all());
 }
 
 /** Null if nothing was stored. Whoever owns the key checks the value's shape. */

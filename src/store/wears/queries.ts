@@ -2,6 +2,7 @@ import { and, count, desc, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-
 
 import type { Named } from '@/domain/labels';
 import type { Amount, Day, Fragrance, SprayRate, Wear, WearLayer } from '@/domain/model';
+import { matchKey } from '@/domain/text/text';
 import type { Page } from '@/lib/paging';
 
 import { isAmong } from '../db/bulk';
@@ -62,7 +63,7 @@ function matching(filter: WearFilter): SQL | undefined {
     matchesSearch(search, wears.nameSearch, wears.notesSearch),
     from ? gte(wears.day, from) : undefined,
     to ? lte(wears.day, to) : undefined,
-    occasions.length > 0 ? isAmong(sql`${wears.occasion} collate nocase`, occasions) : undefined,
+    occasions.length > 0 ? isAmong(wears.occasionKey, occasions.map(matchKey)) : undefined,
     minRating ? gte(wears.rating, minRating) : undefined,
     fragranceId ? sql`instr(${wears.combination}, ${fragranceId})` : undefined,
     scentOf ? sql`${wears.id} in (${wearsOfScent(scentOf)})` : undefined,

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Named } from '@/domain/labels';
 import type { ContainerFormat, Day } from '@/domain/model';
+import { distinctLabels } from '@/domain/text/text';
 import { placeInLog, type LogPlace } from '@/domain/wears/log-lines';
 import type { Page } from '@/lib/paging';
 
@@ -9,6 +10,7 @@ import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
 import { qualifier, scentQualifier } from '../db/qualifier';
 import { fragrances } from '../db/schema';
+import { listOccasions } from '../settings/queries';
 import { countWearsByDay, listWears, type WearFilter, type WearSummary } from './queries';
 
 export type LogEntry = WearSummary & LogPlace;
@@ -73,11 +75,9 @@ export async function listNames(db: Db, ids: string[]): Promise<SubjectName[]> {
 
 /** The occasions of Settings in their order, then those that only wears still have. */
 export async function listKnownOccasions(db: Db): Promise<string[]> {
-  const rows = await db.values<[string]>(sql`
-    select label, min(removed), sort from (
-      select label, 0 as removed, sort from occasions
-      union all
-      select distinct occasion, 1, 0 from wears where occasion is not null)
-    group by label collate nocase order by 2, 3, 1`);
-  return rows.map(([label]) => label);
+  const listed = await listOccasions(db);
+  const worn = await db.values<[string]>(sql`
+    select occasion from wears where occasion is not null
+    group by occasion order by occasionKey, count(*) desc`);
+  return distinctLabels([...listed.map(({ label }) => label), ...worn.flat()]);
 }

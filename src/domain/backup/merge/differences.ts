@@ -43,7 +43,8 @@ function* differenceOf<Item>(
   return { ...difference, deleted: [...unmatched.keys()] };
 }
 
-const unstamped = (record: object): object => ({ ...record, createdAt: 0, updatedAt: 0 });
+const NO_STAMPS = { createdAt: 0, updatedAt: 0, ratedAt: 0, coloredAt: 0, sortedAt: 0 };
+const unstamped = (record: object): object => ({ ...record, ...NO_STAMPS });
 const shownOfWear = (wear: Wear): object => ({
   ...unstamped(wear),
   layers: wear.layers.map(({ fragranceId, sprays }) => [fragranceId, sprays]),

@@ -1,6 +1,7 @@
 import { idOf } from '@/domain/ids';
 import { chainsOf, newEntry, reversalOf } from '@/domain/ledger/ledger';
-import type { Dataset, Instant, LedgerEntry, Tombstone, Wear } from '@/domain/model';
+import type { Dataset, Instant, LedgerEntry, Occasion, Tombstone, Wear } from '@/domain/model';
+import { sortStamp } from '@/domain/occasions';
 import { shareTraits, withLatestTraits } from '@/domain/scents';
 import { compareText } from '@/domain/text/text';
 import { byLayer } from '@/domain/wears/by-layer';
@@ -66,6 +67,17 @@ function* withOneInitial(entries: LedgerEntry[]): Work<LedgerEntry[]> {
   });
 }
 
+function withLatestPlace(occasion: Occasion, all: Occasion[]): Occasion {
+  const [moved] = all
+    .filter(({ id }) => id === occasion.id)
+    .sort((a, b) => sortStamp(b) - sortStamp(a) || a.sort - b.sort);
+  const { sort } = moved!;
+  const sortedAt = sortStamp(moved!);
+  return sort === occasion.sort && sortedAt === sortStamp(occasion)
+    ? occasion
+    : { ...occasion, sort, sortedAt };
+}
+
 /** Two data sets as one. The order doesn't matter, and neither does the clock. */
 export function* mergeDatasets(mine: Dataset, theirs: Dataset): Work<Dataset> {
   const later: Preference<Tombstone> = (a, b) => a.deletedAt - b.deletedAt;
@@ -104,7 +116,9 @@ export function* mergeDatasets(mine: Dataset, theirs: Dataset): Work<Dataset> {
     yield* filtered(allEntries, ({ fragranceId }) => fragranceIds.has(fragranceId)),
   );
   const allOccasions = yield* union(mine.occasions, theirs.occasions, idOf, laterStamp);
-  const occasions = yield* survivors('occasion', allOccasions);
+  const occasions = (yield* survivors('occasion', allOccasions)).map((occasion) =>
+    withLatestPlace(occasion, [...mine.occasions, ...theirs.occasions]),
+  );
 
   return {
     fragrances,

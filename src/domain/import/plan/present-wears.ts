@@ -2,6 +2,7 @@ import { v5 } from 'uuid';
 
 import { ID_NAMESPACE } from '@/domain/ids';
 import type { Dataset, Fragrance, Wear } from '@/domain/model';
+import { scentKeys } from '@/domain/scents';
 import { matchKey } from '@/domain/text/text';
 import { localTime } from '@/domain/time/days';
 import { remembered } from '@/lib/memoize';
@@ -55,7 +56,7 @@ function sameDetails({ row }: MatchedWear, wear: Wear): boolean {
   return (
     sameDoses &&
     row.notes === wear.notes &&
-    row.occasion === wear.occasion &&
+    matchKey(row.occasion ?? '') === matchKey(wear.occasion ?? '') &&
     row.rating === wear.rating
   );
 }
@@ -77,8 +78,20 @@ export function* presentWears(wears: MatchedWear[], data: Dataset): Work<Set<Mat
   const fragrances = new Map<string, Fragrance>(
     data.fragrances.map((record) => [record.id, record]),
   );
-  const scentOf = remembered((id) => matchKey(fragrances.get(id)!.name));
-  const keyOf = (day: string, ids: string[]): string => [day, ...ids.map(scentOf).sort()].join(' ');
+  const nameOf = remembered((id) => matchKey(fragrances.get(id)!.name));
+  const keyOf = (day: string, ids: string[]): string => [day, ...ids.map(nameOf).sort()].join(' ');
+  const scents = new Map(
+    scentKeys(data.fragrances).map((key, index) => [data.fragrances[index]!.id, key]),
+  );
+  // A name without a house or a concentration may mean any scent that it matches.
+  const isOf = ({ names }: MatchedWear, { layers }: Wear): boolean =>
+    names.every(({ target, containers }) =>
+      [target as Fragrance, ...containers].some(({ id }) =>
+        layers.some(({ fragranceId }) => scents.get(fragranceId) === scents.get(id)),
+      ),
+    );
+  const couldBe = (item: MatchedWear, wear: Wear): boolean =>
+    sameTime(item, wear) && isOf(item, wear);
   const claimed = new Set(byId.values());
   const byContent = yield* pairOff(
     wears.filter(
@@ -98,7 +111,7 @@ export function* presentWears(wears: MatchedWear[], data: Dataset): Work<Set<Mat
           dayOf(wear),
           wear.layers.map((layer) => layer.fragranceId),
         ),
-      tests: [(item, wear) => sameTime(item, wear) && sameDetails(item, wear), sameTime],
+      tests: [(item, wear) => couldBe(item, wear) && sameDetails(item, wear), couldBe],
     },
   );
   return new Set([...byId.keys(), ...byContent.keys()]);

@@ -29,17 +29,24 @@ export function* indexCollection(collection: readonly Fragrance[]): Work<Collect
   const entries = yield* mapped([...collection].sort(likeliestFirst), (fragrance) => {
     const named = readName(fragrance.name);
     const concentration = fragrance.concentration ?? named.concentration;
-    return { fragrance, concentration, house: keyOf(fragrance.house), name: keyOf(named.name) };
+    const fullName = keyOf(`${fragrance.house} ${named.name}`);
+    return {
+      fragrance,
+      concentration,
+      fullName,
+      house: keyOf(fragrance.house),
+      name: keyOf(named.name),
+    };
   });
   const ids = yield* keyedBy(collection, idOf);
   const byName = yield* groupedBy(entries, ({ name }) => name);
-  const byFullName = yield* groupedBy(entries, ({ house, name }) => house + name);
+  const byFullName = yield* groupedBy(entries, ({ fullName }) => fullName);
 
   return {
     byId: (id) => ids.get(id),
     namesakesOf: ({ name }) => (byName.get(keyOf(name)) ?? []).map(({ fragrance }) => fragrance),
     containersOf({ house, name, concentration, format }) {
-      const fullName = keyOf(house ?? '') + keyOf(name);
+      const fullName = keyOf(`${house ?? ''} ${name}`);
       // "Dior Homme" alone is a name, though it starts with its house.
       const named =
         byFullName.get(fullName) ??

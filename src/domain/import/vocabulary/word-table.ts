@@ -1,11 +1,11 @@
-import { matchKey } from '@/domain/text/text';
+import { fold } from '@/domain/text/text';
 
 /** Lists of spellings, parted by commas, for each meaning. */
 export type Spellings<Meaning extends string> = Partial<Record<Meaning, string>>;
 
 /** Equal whatever the case, accents, punctuation and spaces. */
 export function wordKey(text: string): string {
-  return matchKey(text).replace(/_/g, '');
+  return (fold(text) || text).replace(/[ _]/g, '');
 }
 
 /** Gives every meaning of a text, in the table's order. */

@@ -14,6 +14,7 @@ import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import { LongevityChips } from '@/components/wear/longevity-chips';
 import { useWearCommands } from '@/components/wear/use-wear-commands';
 import type { Occasion } from '@/domain/model';
+import { matchKey } from '@/domain/text/text';
 import type { WearDraft } from '@/domain/wears/wears';
 import { caughtUp } from '@/store/react/query-cache';
 import { useOccasions } from '@/store/react/settings-provider';
@@ -42,7 +43,7 @@ function OccasionField({ control, occasions, initial }: OccasionFieldProps): Rea
   const { field } = useController({ control, name: 'occasion' });
   const labels = new Set(
     occasions.map(({ label }) =>
-      label.toLowerCase() === initial?.toLowerCase() ? initial : label,
+      initial && matchKey(label) === matchKey(initial) ? initial : label,
     ),
   );
   if (initial) labels.add(initial);

@@ -5,4 +5,6 @@ ALTER TABLE `fragrances` ADD `color` text;--> statement-breakpoint
 ALTER TABLE `fragrances` ADD `coloredAt` integer;--> statement-breakpoint
 ALTER TABLE `fragrances` ADD `scentKey` text DEFAULT '' NOT NULL;--> statement-breakpoint
 CREATE INDEX `fragrances_by_name_alone` ON `fragrances` (`nameKey`,`houseKey`,`format`,`concentration`);--> statement-breakpoint
-CREATE INDEX `fragrances_by_scent` ON `fragrances` (`scentKey`);
+CREATE INDEX `fragrances_by_scent` ON `fragrances` (`scentKey`);--> statement-breakpoint
+ALTER TABLE `occasions` ADD `sortedAt` integer;--> statement-breakpoint
+ALTER TABLE `wears` ADD `occasionKey` text;
