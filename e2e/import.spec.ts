@@ -157,3 +157,42 @@ test('the workbook reader and the encoding tables are fetched only when Import o
   await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
   for (const mark of marks) expect(await loaded(mark), mark).toBe(true);
 });
+
+test('the browser’s Back takes one step, keeps the mends, and asks before they are lost', async ({
+  page,
+}) => {
+  await page.goto('/settings');
+  await tap(page, /^Import/);
+  await chooseFile(page, csv('House,Name\nDior,Dune\nCaron,\n'));
+  await tap(page, 'Preview');
+  await choose(page, /To check/);
+  await tap(page, /Row 3 · Left out/);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Yatagan');
+  await tap(page, 'Save');
+  await expect(button(page, 'Import 2 fragrances')).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Check the columns' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('Not imported yet')).toBeVisible();
+  await expectAccessible(page);
+  await page.goBack();
+  await tap(page, 'Keep editing');
+  await chooseFile(page, 'german-excel.csv');
+  await tap(page, 'Keep them');
+  await tap(page, 'Continue');
+  await tap(page, 'Preview');
+  await tap(page, 'Import 2 fragrances');
+  await expect(page.getByText('Import complete')).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+});
+
+test('a reload in the middle of an import leads to its first step', async ({ page }) => {
+  await previewFile(page, 'german-excel.csv');
+  await expect(page).toHaveURL('/import/preview');
+  await page.reload();
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  await expect(page).toHaveURL('/import');
+});

@@ -81,7 +81,9 @@ const TITLES: Record<string, string> = {
 
 /** Names the kind of page, never a record: browsers sync their history. */
 function PageTitle(): null {
-  const title = TITLES[useSegments().join('/')];
+  const segments = useSegments();
+  // A step has the title of its task.
+  const title = TITLES[segments.join('/')] ?? TITLES[segments.slice(0, -1).join('/')];
   useEffect(() => {
     document.title = title ? `${title} · ${APP_NAME}` : APP_NAME;
   }, [title]);

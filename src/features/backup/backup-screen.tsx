@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 
@@ -11,7 +11,7 @@ import {
 } from '@/components/jobs/jobs';
 import { UndoSheet } from '@/components/jobs/undo-sheet';
 import { UndoableResult } from '@/components/jobs/undoable-result';
-import { useLongJob } from '@/components/jobs/use-long-job';
+import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { countsText, differenceLines, momentText } from '@/components/jobs/words';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
@@ -29,7 +29,6 @@ import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
 
 import { CreateBackup } from './create-backup';
-import { PreviewScreen } from './restore/preview-screen';
 
 function UndoCopies({ onUndone }: { onUndone: () => void }): ReactElement | null {
   const copies = useLiveQuery(listUndoCopies);
@@ -58,24 +57,32 @@ function UndoCopies({ onUndone }: { onUndone: () => void }): ReactElement | null
   );
 }
 
-export function BackupScreen(): ReactElement {
+export type Outcome = RestoreOutcome | 'undone' | null;
+
+interface Props {
+  outcome: Outcome;
+  onOutcome: (outcome: Outcome) => void;
+  onChecked: (preview: RestorePreview) => void;
+  /** The screen is in front again. */
+  onReturn: () => void;
+}
+
+export function BackupScreen({ outcome, onOutcome, onChecked, onReturn }: Props): ReactElement {
   const { restore } = useLocalSearchParams<{ restore?: string }>();
   const [fromCollection] = useState(restore !== undefined);
   const goBack = useGoBack(fromCollection ? '/' : '/settings');
   const format = useFormat();
-  const job = useLongJob();
+  const job = useGuardedJob();
   const scroll = useRef<ScrollViewInstance>(null);
-  const [preview, setPreview] = useState<RestorePreview | null>(null);
-  const [outcome, setOutcome] = useState<RestoreOutcome | 'undone' | null>(null);
+  useFocusEffect(onReturn);
 
   async function check(picking: Promise<PickedFile | null>): Promise<void> {
-    setOutcome(null);
+    onOutcome(null);
     scroll.current?.scrollTo({ y: 0 });
-    setPreview(
-      await job.run('Checking the backup…', async (store, onProgress) =>
-        previewRestore(store, (await picking)!.bytes, onProgress),
-      ),
+    const preview = await job.run('Checking the backup…', async (store, onProgress) =>
+      previewRestore(store, (await picking)!.bytes, onProgress),
     );
+    if (preview) onChecked(preview);
   }
 
   function pickBackup(): void {
@@ -93,16 +100,8 @@ export function BackupScreen(): ReactElement {
   }, [restore]);
 
   function showUndone(): void {
-    setOutcome('undone');
+    onOutcome('undone');
     scroll.current?.scrollTo({ y: 0 });
-  }
-
-  if (preview) {
-    const finish = (result: RestoreOutcome | null): void => {
-      setOutcome(result);
-      setPreview(null);
-    };
-    return <PreviewScreen preview={preview} onFinish={finish} />;
   }
 
   return (

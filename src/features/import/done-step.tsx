@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { JobProgress } from '@/components/jobs/job-progress';
 import { UndoableResult } from '@/components/jobs/undoable-result';
-import { useLongJob } from '@/components/jobs/use-long-job';
+import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { draftOf, filledSheets } from '@/domain/import/rows/draft';
 import { paced } from '@/lib/work';
 import type { ImportOutcome } from '@/store/import/commands';
@@ -30,7 +30,7 @@ interface Props {
 export function DoneStep({ opened, outcome, onOpen, onPick, onBack }: Props): ReactElement {
   const { copyId, tally } = outcome;
   const format = useFormat();
-  const job = useLongJob();
+  const job = useGuardedJob();
   const [undone, setUndone] = useState(false);
   const added = additions(tally, format);
   const otherSheets = filledSheets(opened.source).filter(

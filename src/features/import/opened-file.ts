@@ -7,6 +7,8 @@ import type { PickedFile } from '@/platform/file-types';
 export interface OpenedFile {
   /** Null for a pasted list. */
   file: PickedFile | null;
+  /** A pasted list, as it was when it was read. */
+  text?: string;
   source: Source;
   draft: ImportDraft;
 }
@@ -33,5 +35,5 @@ export async function openPicked(
 }
 
 export async function openPasted(text: string, onProgress: OnProgress): Promise<OpenedFile> {
-  return withDraft(null, openText(text), onProgress);
+  return { ...(await withDraft(null, openText(text), onProgress)), text };
 }

@@ -6,8 +6,10 @@ import { JobProgress } from '@/components/jobs/job-progress';
 import type { RestorePreview } from '@/components/jobs/jobs';
 import { KeepLevelList } from '@/components/jobs/keep-level-list';
 import { RecordList } from '@/components/jobs/record-list';
-import { useLongJob } from '@/components/jobs/use-long-job';
+import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { momentText } from '@/components/jobs/words';
+import { useGoBack } from '@/components/navigation/use-go-back';
+import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import { BACKUP_VERSION } from '@/domain/backup/format';
 import { balancesAfter } from '@/domain/backup/merge/balances';
 import { KEEP_EVERYTHING } from '@/domain/backup/merge/plan';
@@ -19,7 +21,6 @@ import { SectionHeading } from '@/ui/controls/section-heading';
 import { toast } from '@/ui/controls/toast';
 import { Column, Row } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
-import { useAndroidBack } from '@/ui/screen/use-android-back';
 import { Span, Text } from '@/ui/text/text';
 
 import { StatusCard } from '../status-card';
@@ -66,14 +67,13 @@ function Explanation({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactElement {
 
 interface Props {
   preview: RestorePreview;
-  /** With null if the person cancelled. */
-  onFinish: (outcome: RestoreOutcome | null) => void;
+  onRestored: (outcome: RestoreOutcome) => void;
 }
 
-export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
+export function PreviewScreen({ preview, onRestored }: Props): ReactElement {
   const { backup, snapshot, differences, nameOf } = preview;
   const format = useFormat();
-  const job = useLongJob();
+  const job = useGuardedJob();
   const { plan, questions, answers, deleted, answer } = useDeletionChoices(preview, job);
   const [changedLevels, setChangedLevels] = useState(KEEP_EVERYTHING.changedLevels);
   const [replacing, setReplacing] = useState(false);
@@ -82,16 +82,16 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
   const scroll = useRef<ScrollViewInstance>(null);
   const busy = job.progress !== null;
   const unanswered = questions.some((side) => !answers[side]);
-
-  function cancel(): void {
-    if (!busy) onFinish(null);
-  }
-  useAndroidBack(cancel);
+  const chosen = changedLevels.size > 0 || questions.some((side) => answers[side]);
+  const guard = useLeaveGuard(chosen && !busy);
+  const goBack = useGoBack('/settings/backup');
 
   function finish(outcome: RestoreOutcome | null, title: string): void {
     if (!outcome) return;
     toast(title);
-    onFinish(outcome);
+    onRestored(outcome);
+    guard.release();
+    goBack();
   }
 
   async function merge(): Promise<void> {
@@ -152,7 +152,7 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
   const counts = <CountsTable data={backup.data} differences={differences} />;
   const age = backup.schemaVersion === BACKUP_VERSION ? 'current' : 'older';
   return (
-    <Screen title="Restore preview" onCancel={cancel} footer={footer} scrollRef={scroll}>
+    <Screen title="Restore preview" onCancel={goBack} footer={footer} scrollRef={scroll}>
       <StatusCard
         icon="verified"
         title="Checksum matches"
@@ -192,6 +192,7 @@ export function PreviewScreen({ preview, onFinish }: Props): ReactElement {
         onConfirm={replace}
         onClose={() => setReplacing(false)}
       />
+      {guard.sheet}
     </Screen>
   );
 }

@@ -20,7 +20,6 @@ import { SectionHeading } from '@/ui/controls/section-heading';
 import { Segmented } from '@/ui/controls/segmented';
 import { Column } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
-import { useAndroidBack } from '@/ui/screen/use-android-back';
 import { Sheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 
@@ -69,7 +68,8 @@ const SAMPLE_CELLS = 12;
 
 interface Props {
   opened: OpenedFile;
-  onChange: (opened: OpenedFile) => void;
+  onReopen: (opened: OpenedFile) => void;
+  onChange: (draft: ImportDraft) => void;
   onPreview: () => void;
   onBack: () => void;
 }
@@ -83,16 +83,21 @@ function shownColumns({ table, layout }: ImportDraft): ShownColumn[] {
     .filter(({ samples }) => samples.length > 0);
 }
 
-export function ColumnsStep({ opened, onChange, onPreview, onBack }: Props): ReactElement {
+export function ColumnsStep({
+  opened,
+  onReopen,
+  onChange,
+  onPreview,
+  onBack,
+}: Props): ReactElement {
   const { draft } = opened;
   const { table, layout } = draft;
   const [chosen, setChosen] = useState<ShownColumn | null>(null);
-  useAndroidBack(onBack);
   const columns = shownColumns(draft);
   const gap = layoutGap(layout);
   // An answer about one column's cells need not hold for another's.
   const changeLayout = (changed: ImportDraft['layout']): void =>
-    onChange({ ...opened, draft: { ...draft, layout: changed, answers: {} } });
+    onChange({ ...draft, layout: changed, answers: {} });
 
   function renderColumns(title: string, aside: string, shown: ShownColumn[]): ReactElement | null {
     if (!shown.length) return null;
@@ -117,7 +122,7 @@ export function ColumnsStep({ opened, onChange, onPreview, onBack }: Props): Rea
 
   return (
     <Screen title="Check the columns" back={{ label: 'Import', onPress: onBack }} footer={footer}>
-      <FileCard opened={opened} onChange={onChange} />
+      <FileCard opened={opened} onChange={onReopen} />
       <Segmented
         label="The rows are"
         options={KINDS}

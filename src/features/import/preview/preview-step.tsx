@@ -2,7 +2,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { KeepLevelList } from '@/components/jobs/keep-level-list';
-import { useLongJob } from '@/components/jobs/use-long-job';
+import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { tallyOf } from '@/domain/import/plan/plan';
 import { excerpt } from '@/domain/import/problems';
 import type { Row } from '@/domain/import/row';
@@ -14,18 +14,15 @@ import { Segmented } from '@/ui/controls/segmented';
 import { Column } from '@/ui/layout/layout';
 import { List, type ListRef } from '@/ui/list/list';
 import { Screen } from '@/ui/screen/screen';
-import { useAndroidBack } from '@/ui/screen/use-android-back';
 import { size, space } from '@/ui/theme/tokens';
 
-import { NamesStep } from '../names-step';
-import type { DatasetSource } from '../use-dataset';
 import { useFirstRows } from '../use-first-rows';
 import { MendSheet } from './mend-sheet';
 import { PreviewFooter } from './preview-footer';
 import type { PreviewItem, PreviewTab } from './preview-items';
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
-import { usePreview } from './use-preview';
+import type { PreviewState } from './use-preview';
 
 /** Finds a row by its number, as it stands after the person's mends. */
 function rowFinder(draft: ImportDraft): (number: number) => Row {
@@ -46,29 +43,30 @@ const TAB_LABELS: Record<PreviewTab, string> = {
 };
 const TABS = Object.keys(TAB_LABELS) as PreviewTab[];
 
-interface Props {
+interface Props extends PreviewState {
   draft: ImportDraft;
-  readData: DatasetSource;
   onChange: (draft: ImportDraft) => void;
+  onMatchNames: () => void;
   onImported: (outcome: ImportOutcome) => void;
   onBack: () => void;
 }
 
 export function PreviewStep({
   draft,
-  readData,
+  preview,
+  progress,
+  failure,
   onChange,
+  onMatchNames,
   onImported,
   onBack,
 }: Props): ReactElement {
   const format = useFormat();
-  const job = useLongJob();
-  const { preview, progress, failure } = usePreview(draft, readData);
+  const job = useGuardedJob();
   const list = useRef<ListRef>(null);
   const [chosenTab, setTab] = useState<PreviewTab>('added');
   const [changedLevels, setChangedLevels] = useState<ReadonlySet<string>>(new Set());
   const [mending, setMending] = useState<number | null>(null);
-  const [matching, setMatching] = useState(false);
   const [insisting, setInsisting] = useState(false);
 
   const plan = preview?.plan;
@@ -78,12 +76,6 @@ export function PreviewStep({
   const tabs = TABS.filter((name) => items?.[name].length);
   const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0];
   const { rows, paging } = useFirstRows(tab && items?.[tab]);
-
-  function back(): void {
-    if (matching) setMatching(false);
-    else if (!job.progress) onBack();
-  }
-  useAndroidBack(back);
 
   function change(changes: Partial<ImportDraft>): void {
     if (!job.progress) onChange({ ...draft, ...changes });
@@ -98,16 +90,6 @@ export function PreviewStep({
       importSheet(store, draft, { changedLevels, previewed: preview ?? undefined, onProgress }),
     );
     if (outcome) onImported(outcome);
-  }
-
-  if (matching && plan) {
-    return (
-      <NamesStep
-        names={plan.openNames}
-        onChoose={(targets) => change({ targets: { ...draft.targets, ...targets } })}
-        onBack={back}
-      />
-    );
   }
 
   const footer = (
@@ -129,7 +111,7 @@ export function PreviewStep({
         answers={draft.answers}
         insisting={insisting}
         onAnswer={(id, value) => change({ answers: { ...draft.answers, [id]: value } })}
-        onOpenNames={() => setMatching(!job.progress)}
+        onOpenNames={() => !job.progress && onMatchNames()}
       />
       <KeepLevelList drifts={preview.drifts} changed={changedLevels} onChange={setChangedLevels} />
       {tab && tabs.join() !== 'added' && (
@@ -149,7 +131,7 @@ export function PreviewStep({
   return (
     <Screen
       title="Preview"
-      back={{ label: 'Columns', onPress: back }}
+      back={{ label: 'Columns', onPress: onBack }}
       scroll={false}
       footer={footer}
     >

@@ -26,7 +26,7 @@ export interface Preview {
   items: PreviewItems;
 }
 
-interface PreviewState {
+export interface PreviewState {
   /** The previous one while the draft is read again. */
   preview: Preview | null;
   /** Null once the preview is up to date. */
@@ -53,12 +53,15 @@ async function previewOf(
   return { draft, snapshot, plan, drifts, items };
 }
 
-export function usePreview(draft: ImportDraft, readData: DatasetSource): PreviewState {
+/** Without a draft it rests, and forgets its last preview. */
+export function usePreview(draft: ImportDraft | null, readData: DatasetSource): PreviewState {
   const [preview, setPreview] = useState<Preview | null>(null);
   const [meter] = useState(newMeter);
   const [failed, setFailed] = useState<{ draft: ImportDraft; message: string }>();
+  if (!draft && preview) setPreview(null);
 
   useEffect(() => {
+    if (!draft) return;
     let wanted = true;
     const takeTurns = takingTurns(meter.set);
     // A newer draft stops the work on this one.

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { JobProgress } from '@/components/jobs/job-progress';
-import { useLongJob } from '@/components/jobs/use-long-job';
+import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { ENCODING_LABELS } from '@/domain/import/files/encoding';
 import type { Sheet } from '@/domain/import/files/open-file';
 import { quoted } from '@/domain/import/problems';
@@ -31,7 +31,7 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
   const { file, source, draft } = opened;
   const { encoding } = source;
   const format = useFormat();
-  const job = useLongJob();
+  const job = useGuardedJob();
   const [menu, setMenu] = useState<'sheet' | 'encoding' | null>(null);
   const sheets = filledSheets(source);
 
@@ -42,7 +42,8 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
 
   function readSheet(sheet: Sheet, hasHeadings?: boolean): void {
     void reopen(async (onProgress) => ({
-      ...opened,
+      file,
+      source,
       draft: await paced(draftOf(sheet, hasHeadings), onProgress),
     }));
   }

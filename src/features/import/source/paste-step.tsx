@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { useLongJob } from '@/components/jobs/use-long-job';
+import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { Button } from '@/ui/controls/button';
 import { Field } from '@/ui/fields/field';
 import { Screen } from '@/ui/screen/screen';
-import { useAndroidBack } from '@/ui/screen/use-android-back';
 
 import { openPasted, type OpenedFile } from '../opened-file';
 
@@ -16,10 +15,9 @@ interface Props {
 }
 
 export function PasteStep({ text, onChangeText, onOpen, onBack }: Props): ReactElement {
-  const job = useLongJob();
+  const job = useGuardedJob();
   const [tried, setTried] = useState(false);
   const blank = !text.trim();
-  useAndroidBack(onBack);
 
   async function read(): Promise<void> {
     setTried(true);

@@ -4,7 +4,7 @@ import { Path, Rect, Svg } from 'react-native-svg';
 
 import { JobProgress } from '@/components/jobs/job-progress';
 import { chooseFile } from '@/components/jobs/jobs';
-import { useLongJob } from '@/components/jobs/use-long-job';
+import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';
@@ -62,14 +62,17 @@ const POINTS: { icon: IconName; title: string; text: string }[] = [
 ];
 
 interface Props {
+  /** Rows that the person has worked on, and then stepped back from. */
+  unfinished: OpenedFile | null;
+  onContinue: () => void;
   onOpen: (opened: OpenedFile) => void;
   onPaste: () => void;
   onBack: () => void;
 }
 
-export function PickStep({ onOpen, onPaste, onBack }: Props): ReactElement {
+export function PickStep({ unfinished, onContinue, onOpen, onPaste, onBack }: Props): ReactElement {
   const picker = useCommands();
-  const job = useLongJob();
+  const job = useGuardedJob();
 
   async function choose(): Promise<void> {
     const picked = await picker.run(() =>
@@ -102,6 +105,13 @@ export function PickStep({ onOpen, onPaste, onBack }: Props): ReactElement {
 
   return (
     <Screen title="Import" back={{ label: 'Back', onPress: onBack }} footer={footer}>
+      {unfinished && (
+        <Notice
+          title={unfinished.file?.name ?? 'Pasted list'}
+          message="Not imported yet. Your columns, answers and mends are kept."
+          actions={[{ label: 'Continue', onPress: onContinue }]}
+        />
+      )}
       <Card>
         <SheetPicture />
       </Card>

@@ -1,0 +1,1 @@
+export { Step as default } from '@/components/navigation/steps';

@@ -1,0 +1,1 @@
+export { BackupFlow as default } from '@/features/backup/backup-flow';
