@@ -1,14 +1,23 @@
 import { router } from 'expo-router';
 
+import type { Day } from '@/domain/model';
 import { newId } from '@/platform/ids';
 
-/** A scent is named by any of its containers, and a combination by those that it layers. */
-export type WearSubject = { scentOf: string } | { combination: readonly string[] };
+interface WearSubject {
+  /** A container, which stands for all those of its scent. */
+  scentOf?: string;
+  /** Exactly these containers, layered; with `byScent`, any containers of their scents. */
+  combination?: readonly string[];
+  byScent?: boolean;
+  from?: Day | null;
+  to?: Day | null;
+}
 
 /** Opens the Wear Log on these wears alone, from any screen. */
-export function showWears(subject: WearSubject): void {
+export function showWears({ combination, byScent, ...rest }: WearSubject): void {
+  const filters = { ...rest, combination: combination?.join(','), byScent: byScent && '1' };
   const params = {
-    ...('scentOf' in subject ? subject : { combination: subject.combination.join(',') }),
+    ...Object.fromEntries(Object.entries(filters).filter(([, value]) => value)),
     // The log starts afresh with each visit: no search, other filter or calendar jump.
     visit: newId(),
   };
