@@ -52,9 +52,7 @@ test.beforeEach(async ({ page }) => {
   await expect(wearRows(page).first()).toBeVisible();
 });
 
-test('rows stay under the finger while earlier ones are dropped and read again', async ({
-  page,
-}) => {
+test('rows stay under the finger while more are read', async ({ page }) => {
   await travel(page, 520, STEP);
   await travel(page, 500, -STEP);
   await scrollBy(page, -10 * STEP);

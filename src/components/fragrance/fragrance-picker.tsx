@@ -102,7 +102,7 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
   // Read afresh, since the rows on screen can be a keystroke behind.
   async function pickFirstMatch(): Promise<void> {
     if (!search.trim()) return;
-    const page = { limit: exclude.length + 1, offset: 0 };
+    const page = { limit: exclude.length + 1 };
     const read = await run((store) => store.read((db) => listCollection(db, filter, page)));
     const first = read.ok && read.result.find(canChoose);
     if (first) onPick(first);

@@ -8,6 +8,6 @@ const STEP = 300;
 export function useFirstRows<Row>(all: Row[] | undefined): { rows: Row[]; paging: Paging } {
   const [limit, setLimit] = useState(STEP);
   const rows = useMemo(() => all?.slice(0, limit) ?? [], [all, limit]);
-  const readLater = limit < (all?.length ?? 0) ? () => setLimit(limit + STEP) : undefined;
-  return { rows, paging: { slides: false, readLater, readEarlier: undefined, readTop: undefined } };
+  const readMore = limit < (all?.length ?? 0) ? () => setLimit(limit + STEP) : undefined;
+  return { rows, paging: { readMore } };
 }

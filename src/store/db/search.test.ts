@@ -4,7 +4,7 @@ import { listCollection } from '../fragrances/collection';
 import { editFragrance } from '../fragrances/commands';
 import { listWears } from '../wears/queries';
 
-const page = { limit: 50, offset: 0 };
+const page = { limit: 50 };
 
 let device;
 beforeAll(async () => {

@@ -69,7 +69,7 @@ function matching(filter: CollectionFilter): SQL | undefined {
 export async function listCollection(
   db: Db,
   view: CollectionView,
-  { limit, offset }: Page,
+  { limit }: Page,
 ): Promise<FragranceSummary[]> {
   const order = ORDERS[view.sort];
   // Choosing the page first keeps SQLite from summing a balance for every row that it sorts.
@@ -78,8 +78,7 @@ export async function listCollection(
     .from(fragrances)
     .where(matching(view))
     .orderBy(...order)
-    .limit(limit)
-    .offset(offset);
+    .limit(limit);
   return db
     .select(fragranceSummary)
     .from(fragrances)

@@ -1,5 +1,6 @@
 import { stockState } from '@/domain/amounts';
 import { matchKey } from '@/domain/text/text';
+import { longerPage } from '@/lib/paging';
 import { openDevice } from '@test/device';
 import { queryPlan, recordStatements } from '@test/fakes/sqlite';
 import { balances } from '@test/invariants';
@@ -11,7 +12,7 @@ import { countCollection, listCollection } from './collection';
 
 const data = sampleData({ fragrances: 90, wears: 400, seed: 3, now: Date.parse('2026-03-10') });
 const favourite = data.fragrances[0].id;
-const firstPage = { limit: 17, offset: 0 };
+const firstPage = { limit: 17 };
 const ids = (records) => records.map(({ id }) => id);
 const wearsOf = (id) => data.wears.filter((wear) => wear.layers.some((l) => l.fragranceId === id));
 
@@ -22,11 +23,9 @@ beforeAll(async () => {
 });
 
 async function allPages(query, filter) {
-  const rows = [];
-  for (let page = firstPage; ; page = { ...page, offset: rows.length }) {
-    const next = await device.store.read((db) => query(db, filter, page));
-    rows.push(...next);
-    if (next.length < page.limit) return rows;
+  for (let page = firstPage; ; page = longerPage(page)) {
+    const rows = await device.store.read((db) => query(db, filter, page));
+    if (rows.length < page.limit) return rows;
   }
 }
 
@@ -84,12 +83,12 @@ test('the ledger’s running balance goes from the current balance to the initia
   expect(rows.at(-1)).toMatchObject({ kind: 'initial', balanceAfter: rows.at(-1).delta });
 });
 
-test('a ledger page from any offset is that part of the whole ledger', async () => {
+test('a ledger page of any length is the start of the whole ledger', async () => {
   const read = (page) => device.store.read((db) => listLedger(db, favourite, page));
-  const whole = await read({ offset: 0, limit: 10_000 });
+  const whole = await read({ limit: 10_000 });
   expect(whole.some((row) => row.superseded)).toBe(true);
-  for (let offset = 0; offset <= whole.length + 1; offset++) {
-    expect(await read({ offset, limit: 3 })).toEqual(whole.slice(offset, offset + 3));
+  for (let limit = 1; limit <= whole.length + 1; limit++) {
+    expect(await read({ limit })).toEqual(whole.slice(0, limit));
   }
 });
 

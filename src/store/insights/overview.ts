@@ -109,5 +109,5 @@ export async function readOverview(db: Db, scope: Scope): Promise<Overview> {
 }
 
 export function listFavorites(db: Db, scope: Scope, page: Page): Promise<WornScent[]> {
-  return readJson(db, sql`with ${worn(scope)} select ${favorites(page.limit, page.offset)}`);
+  return readJson(db, sql`with ${worn(scope)} select ${favorites(page.limit)}`);
 }

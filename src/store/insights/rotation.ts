@@ -82,17 +82,10 @@ export async function readRotation(db: Db, scope: Scope): Promise<Rotation> {
   return { scope, ...figures };
 }
 
-export function listUnworn(db: Db, scope: Scope, { limit, offset }: Page): Promise<UnwornScent[]> {
-  return readJson(
-    db,
-    sql`with ${siblings(scope)}, ${owned(scope)} select ${unworn(limit, offset)}`,
-  );
+export function listUnworn(db: Db, scope: Scope, { limit }: Page): Promise<UnwornScent[]> {
+  return readJson(db, sql`with ${siblings(scope)}, ${owned(scope)} select ${unworn(limit)}`);
 }
 
-export function listCombinations(
-  db: Db,
-  scope: Scope,
-  { limit, offset }: Page,
-): Promise<Combination[]> {
-  return readJson(db, sql`with ${siblings(scope)} select ${combinations(scope, limit, offset)}`);
+export function listCombinations(db: Db, scope: Scope, { limit }: Page): Promise<Combination[]> {
+  return readJson(db, sql`with ${siblings(scope)} select ${combinations(scope, limit)}`);
 }

@@ -22,7 +22,7 @@ async function wornBottle() {
   const { store, newId } = device;
   const bottle = await device.add();
   const wear = await device.wear({ [bottle]: 4 });
-  const ledger = (id = bottle) => store.read((db) => listLedger(db, id, { limit: 100, offset: 0 }));
+  const ledger = (id = bottle) => store.read((db) => listLedger(db, id, { limit: 100 }));
   return {
     ...device,
     bottle,

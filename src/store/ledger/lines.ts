@@ -19,7 +19,7 @@ const superseded = sql`${ledgerEntries.cause} is 'edit' or ${reversals.cause} is
 const isReversal = eq(reversals.reversesEntryId, ledgerEntries.id);
 const newestFirst = sql`${ledgerEntries.at} desc, ledger_entries.rowid desc`;
 
-async function readEntries(db: Db, where: SQL, { limit, offset }: Page): Promise<StoredRow[]> {
+async function readEntries(db: Db, where: SQL, { limit }: Page): Promise<StoredRow[]> {
   return db
     .select({
       ...getTableColumns(ledgerEntries),
@@ -34,29 +34,23 @@ async function readEntries(db: Db, where: SQL, { limit, offset }: Page): Promise
     .leftJoin(wears, eq(wears.id, wearLayers.wearId))
     .where(where)
     .orderBy(newestFirst)
-    .limit(limit)
-    .offset(offset);
+    .limit(limit);
 }
 
 /** Newest first, with the initial entry last even where a wear is dated before it. */
 export async function listLedger(db: Db, fragranceId: string, page: Page): Promise<LedgerRow[]> {
   const own = eq(ledgerEntries.fragranceId, fragranceId);
   const later = sql`${own} and ${ledgerEntries.kind} <> 'initial'`;
-  const [entries, [current, rowsAbove, changeAbove]] = await Promise.all([
+  const [entries, [current]] = await Promise.all([
     readEntries(db, later, page),
-    db.get<[Amount, number, Amount]>(sql`
-      select (select ${balance} from ${fragrances} where id = ${fragranceId}), count(*), total(change)
-      from (
-        select iif(${superseded}, 0, ${ledgerEntries.delta}) as change
-        from ${ledgerEntries} left join ledger_entries reversals on ${isReversal}
-        where ${later} order by ${newestFirst} limit ${page.offset})`),
+    db.get<[Amount]>(sql`select (select ${balance} from ${fragrances} where id = ${fragranceId})`),
   ]);
-  if (entries.length < page.limit && rowsAbove === page.offset) {
+  if (entries.length < page.limit) {
     const initial = sql`${own} and ${ledgerEntries.kind} = 'initial'`;
-    entries.push(...(await readEntries(db, initial, { limit: 1, offset: 0 })));
+    entries.push(...(await readEntries(db, initial, { limit: 1 })));
   }
 
-  let running = current - changeAbove;
+  let running = current;
   return entries.map((entry) => {
     const ofWear = entry.kind === 'wear' || entry.wearLayerId !== null;
     const row = { ...entry, balanceAfter: running, layerGone: ofWear && entry.wearId === null };

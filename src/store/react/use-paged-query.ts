@@ -1,7 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
-import { earlierPage, FIRST_PAGE, isFull, laterPage, type Page, type Paging } from '@/lib/paging';
+import { FIRST_PAGE, longerPage, type Page, type Paging } from '@/lib/paging';
 
 import { useAnswer, type Query } from './use-live-query';
 
@@ -23,32 +23,27 @@ export interface PagedRows<Row> {
   paging: Paging;
 }
 
-/** A live query for the part of a long list that is around the screen. A new filter starts at the top. */
+/** A live query for as much of a long list as has been scrolled to. A new filter starts at the top. */
 export function usePagedQuery<Filter, Row>(
   query: Query<[Filter, Page], Row[]>,
   filter: Filter,
 ): PagedRows<Row> {
   const view = hashKey([filter]);
-  const [moved, move] = useState<{ view: string; page: Page }>();
-  if (moved && moved.view !== view) move(undefined);
-  const answer = useAnswer(query, [filter, moved?.view === view ? moved.page : FIRST_PAGE]);
+  const [grown, grow] = useState<{ view: string; page: Page }>();
+  if (grown && grown.view !== view) grow(undefined);
+  const answer = useAnswer(query, [filter, grown?.view === view ? grown.page : FIRST_PAGE]);
 
   const [keepRows] = useState(rowKeeper<Row>);
   const rows = useMemo(() => answer && keepRows(answer.result), [answer, keepRows]);
   const shownView = answer && hashKey([answer.args[0]]);
-  const paging = useMemo((): Paging => {
-    const page = answer?.args[1] ?? FIRST_PAGE;
-    // Asked for by rows that are about to be replaced, a move is dropped at the next render.
-    const moveTo = (next: Page): void => move({ view: shownView!, page: next });
-    const atEnd = !answer || answer.result.length < page.limit;
-    return {
-      view: shownView,
-      slides: isFull(page),
-      readLater: atEnd ? undefined : () => moveTo(laterPage(page)),
-      readEarlier: page.offset > 0 ? () => moveTo(earlierPage(page)) : undefined,
-      readTop: page.offset > 0 ? () => move(undefined) : undefined,
-    };
-  }, [answer, shownView]);
+  const atEnd = !answer || answer.result.length < answer.args[1].limit;
+  const paging: Paging = {
+    view: shownView,
+    // Asked for by rows that are about to be replaced, a longer page is dropped at the next render.
+    readMore: atEnd
+      ? undefined
+      : () => grow({ view: shownView!, page: longerPage(answer.args[1]) }),
+  };
 
   return { rows, outdated: answer !== undefined && shownView !== view, paging };
 }

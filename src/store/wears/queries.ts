@@ -74,15 +74,14 @@ function matching(filter: WearFilter): SQL | undefined {
 export async function listWears(
   db: Db,
   filter: WearFilter,
-  { limit, offset }: Page,
+  { limit }: Page,
 ): Promise<WearSummary[]> {
   return db
     .select(wearSummary)
     .from(wears)
     .where(matching(filter))
     .orderBy(...newestWearFirst)
-    .limit(limit)
-    .offset(offset);
+    .limit(limit);
 }
 
 /** Days without a matching wear are left out. */

@@ -36,15 +36,11 @@ function within(filter: WearFilter, first: Day | null, last: Day | null): WearFi
 export async function listLog(db: Db, view: LogView, page: Page): Promise<LogEntry[]> {
   const { filter, today, jumpedTo, withGaps } = view;
   const frame = { start: jumpedTo ?? today, withGaps };
-  // The wear above the page decides how its first one is headed.
-  const above = Math.min(1, page.offset);
-  const wears = await listWears(db, within(filter, null, jumpedTo), {
-    offset: page.offset - above,
-    limit: page.limit + above,
-  });
-  return wears
-    .map((wear, index) => ({ ...wear, ...placeInLog(wear.day, wears[index - 1]?.day, frame) }))
-    .slice(above);
+  const wears = await listWears(db, within(filter, null, jumpedTo), page);
+  return wears.map((wear, index) => ({
+    ...wear,
+    ...placeInLog(wear.day, wears[index - 1]?.day, frame),
+  }));
 }
 
 /** It names its days, so that a calendar can tell an empty day from one that is not read yet. */

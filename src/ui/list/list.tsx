@@ -4,19 +4,16 @@ import {
   useImperativeHandle,
   useLayoutEffect,
   useRef,
-  useState,
   type ReactElement,
   type Ref,
 } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Paging } from '@/lib/paging';
+import { FIRST_PAGE, type Paging } from '@/lib/paging';
 
-import { onKeys } from '../controls/keys';
 import { Loading } from '../screen/empty-state';
 import { useScreenInsets } from '../theme/insets';
 import { size, space } from '../theme/tokens';
-import { useSettled } from '../use-settled';
 
 export interface ListRef {
   scrollToTop(): void;
@@ -48,8 +45,6 @@ function scrollToTop(list: LegendListRef | null, animated: boolean): void {
 }
 
 const NO_ITEMS: never[] = [];
-const DRAW_DISTANCE = 250;
-const SETTLE_MS = 250;
 
 export function List<Item>({
   items,
@@ -64,26 +59,10 @@ export function List<Item>({
   ...rest
 }: ListProps<Item>): ReactElement {
   const paddingBottom = useScreenInsets().bottom + (floatingRoom ? size.floatingRoom : space.lg);
-  const [scrolled, setScrolled] = useState(false);
-  // False just after the rows have changed, and through a burst of keystrokes.
-  const settled = useSettled(items, SETTLE_MS, NO_ITEMS) === items;
-  // At the top, new rows fill the window first. Those past it follow, and no page is read ahead.
-  const drawDistance = scrolled || settled ? DRAW_DISTANCE : 0;
   const list = useRef<LegendListRef>(null);
-  const { view, slides, readTop } = paging ?? {};
-  // A first page is shown from its top, whether of a new view or after `readTop`.
-  useLayoutEffect(() => {
-    if (!slides) scrollToTop(list.current, false);
-  }, [view, slides]);
-  // Earlier rows, arriving on the way, would cut an animated scroll short.
-  useImperativeHandle(
-    ref,
-    () => ({ scrollToTop: readTop ?? (() => scrollToTop(list.current, true)) }),
-    [readTop],
-  );
-  // Only a jump gets to the top before the earlier rows do, and it is meant for the real top.
-  const nearTop = (): void =>
-    (list.current!.getState().scroll > 0 ? paging?.readEarlier : readTop)?.();
+  const view = paging?.view;
+  useLayoutEffect(() => scrollToTop(list.current, false), [view]);
+  useImperativeHandle(ref, () => ({ scrollToTop: () => scrollToTop(list.current, true) }), []);
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => renderItem(item, index),
     [renderItem],
@@ -97,21 +76,9 @@ export function List<Item>({
       extraData={renderRow}
       estimatedItemSize={rowHeight}
       recycleItems
-      drawDistance={drawDistance}
-      // The list takes up a new distance only along with new data.
-      dataVersion={drawDistance}
-      onEndReachedThreshold={scrolled ? 3 : 0.5}
-      onEndReached={paging?.readLater}
-      onStartReachedThreshold={3}
-      // Only where there are earlier rows: reaching the start holds back the next report of the end.
-      onStartReached={readTop && nearTop}
-      maintainVisibleContentPosition={scrolled && slides ? true : undefined}
-      onScroll={({ nativeEvent }) => {
-        const atTop = nativeEvent.contentOffset.y <= 0;
-        setScrolled(!atTop);
-        if (atTop) readTop?.();
-      }}
-      {...(readTop && onKeys({ Home: readTop }))}
+      // The first page is short, and is not to be followed by a second before any scroll.
+      onEndReachedThreshold={(items?.length ?? 0) > FIRST_PAGE.limit * 2 ? 3 : 0.5}
+      onEndReached={paging?.readMore}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
