@@ -3,7 +3,6 @@ import {
   SplashScreen,
   Stack,
   ThemeProvider as NavigationTheme,
-  usePathname,
   useSegments,
 } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
@@ -14,12 +13,10 @@ import { sweepCachedFiles } from '@/platform/files';
 import { SettingsProvider, useSettings } from '@/store/react/settings-provider';
 import { StoreProvider, type StoreProblem } from '@/store/react/store-provider';
 import { ToastHost } from '@/ui/controls/toast';
-import { TapArea, useTapShield } from '@/ui/sheet/tap-shield';
+import { SheetHost } from '@/ui/sheet/sheet-host';
 import { useColors, useScheme } from '@/ui/theme/theme';
 
 import { ProblemScreen, type Problem } from './problem-screen';
-import { PromptNavigation } from './prompt-navigation';
-import { stacking } from './stacking';
 import { Themed, useSerifSettled } from './themed';
 
 const PROBLEMS: Record<'newer' | 'otherTab', Problem> = {
@@ -110,21 +107,13 @@ export function RootLayout(): ReactElement {
 function App(): ReactElement {
   return (
     <Themed appearance={useSettings().appearance}>
-      <TapArea>
+      <SheetHost>
         <Screens />
-      </TapArea>
-      <RouteShield />
-      <PromptNavigation />
+      </SheetHost>
       <ToastHost />
       {Platform.OS === 'web' && <PageTitle />}
     </Themed>
   );
-}
-
-/** Apart from the screens, so that a change of route renders only this. */
-function RouteShield(): null {
-  useTapShield(usePathname());
-  return null;
 }
 
 function Screens(): ReactElement {
@@ -135,10 +124,7 @@ function Screens(): ReactElement {
     <NavigationTheme
       value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }}
     >
-      <Stack
-        screenLayout={stacking.layout}
-        screenOptions={{ headerShown: false, animation, ...stacking.options }}
-      />
+      <Stack screenOptions={{ headerShown: false, animation }} />
     </NavigationTheme>
   );
 }

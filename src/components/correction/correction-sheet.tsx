@@ -2,18 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { useSubmit } from '@/components/use-submit';
 import { numberFields } from '@/domain/fields';
 import { LEVEL_PRESETS, levelAt } from '@/domain/presets';
 import { newId } from '@/platform/ids';
 import { addCorrection } from '@/store/ledger/commands';
 import type { FragranceSummary } from '@/store/ledger/summary';
-import { caughtUp } from '@/store/react/query-cache';
 import { useFormat } from '@/store/react/settings-provider';
-import { useCommands } from '@/store/react/use-commands';
 import { Segmented } from '@/ui/controls/segmented';
-import { toast } from '@/ui/controls/toast';
 import { FormField } from '@/ui/fields/form-field';
-import type { SheetProps } from '@/ui/sheet/sheet-panel';
+import type { SheetState } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 
 import { BalanceChange } from './balance-change';
@@ -34,7 +32,7 @@ const MODE_OPTIONS = [
   { value: 'set', label: 'Set balance' },
 ] as const;
 
-interface Props extends Pick<SheetProps, 'open' | 'onClose' | 'onClosed'> {
+interface Props extends SheetState {
   fragrance: FragranceSummary;
 }
 
@@ -42,7 +40,7 @@ interface Props extends Pick<SheetProps, 'open' | 'onClose' | 'onClosed'> {
 export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
   const { size, balance, tracked } = fragrance;
   const format = useFormat();
-  const { run, failure } = useCommands();
+  const { submit, failure } = useSubmit({ close: sheet.onClose, done: 'Saved' });
   const [id, setId] = useState(newId);
   const { control, handleSubmit, setValue, clearErrors, reset } = useForm({
     resolver: zodResolver(correctionForm(fragrance)),
@@ -54,10 +52,7 @@ export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
   const newBalance = adjustment && balanceAfter(adjustment, balance);
 
   const save = handleSubmit(async (draft) => {
-    if (!(await run(addCorrection, id, { ...draft, fragranceId: fragrance.id })).ok) return;
-    await caughtUp();
-    sheet.onClose();
-    toast('Saved');
+    if (!(await submit(addCorrection, id, { ...draft, fragranceId: fragrance.id })).ok) return;
     setId(newId());
     reset();
   });

@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
-import { Sheet } from '@/ui/sheet/sheet';
-import type { SheetProps } from '@/ui/sheet/sheet-panel';
+import { Sheet, type SheetProps } from '@/ui/sheet/sheet';
 import { space } from '@/ui/theme/tokens';
 
 /** A phone on its side has no height to spare, so the preview goes beside Save. */

@@ -29,7 +29,7 @@ interface Props {
 /** Shown only where a wear uses up a container, or takes it below zero. */
 export function EmptiedNotice({ fragrance, left, finishing, style }: Props): ReactElement {
   const { run, failure } = useCommands();
-  const [sheet, setSheet] = useState<'open' | 'leaving' | null>(null);
+  const [correcting, setCorrecting] = useState(false);
   const { id, name, tracked } = fragrance;
   const belowZero = left < 0;
 
@@ -45,7 +45,7 @@ export function EmptiedNotice({ fragrance, left, finishing, style }: Props): Rea
   const effect = belowZero ? `This wear takes ${name} below zero.` : `This wear empties ${name}.`;
   const sentences = [left <= 0 && effect, chosen && `Saving marks ${name} as finished.`];
   const actions = [
-    ...(belowZero ? [{ label: 'Add correction', onPress: () => setSheet('open') }] : []),
+    ...(belowZero ? [{ label: 'Add correction', onPress: () => setCorrecting(true) }] : []),
     ...(isGone(fragrance) ? [] : [finishAction]),
   ];
   return (
@@ -60,13 +60,8 @@ export function EmptiedNotice({ fragrance, left, finishing, style }: Props): Rea
           <FieldError message={failure?.message} />
         </Notice>
       )}
-      {sheet && (
-        <CorrectionSheet
-          open={sheet === 'open'}
-          fragrance={fragrance}
-          onClose={() => setSheet('leaving')}
-          onClosed={() => setSheet(null)}
-        />
+      {correcting && (
+        <CorrectionSheet open fragrance={fragrance} onClose={() => setCorrecting(false)} />
       )}
     </>
   );

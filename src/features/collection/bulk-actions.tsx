@@ -2,16 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { STATUS_OPTIONS } from '@/components/fragrance/fragrance-options';
 import { TagsInput } from '@/components/fragrance/tags-input';
+import { useSubmit, type Ending } from '@/components/use-submit';
 import type { Status } from '@/domain/model';
 import { changeStatus, changeTags } from '@/store/fragrances/commands';
 import { listTags } from '@/store/fragrances/vocabulary';
 import { useFormat } from '@/store/react/settings-provider';
-import { useCommands, type Attempt } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { ChipGroup } from '@/ui/controls/chip-group';
 import { Notice } from '@/ui/controls/notice';
-import { toast } from '@/ui/controls/toast';
 import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 
@@ -19,24 +18,15 @@ import { TagChoices } from './tag-choices';
 
 interface Props {
   ids: string[];
-  /** Called once a change is saved and its sheet has left. */
   onDone: () => void;
 }
 
 export function BulkActions({ ids, onDone }: Props): ReactElement {
   const subject = useFormat().count(ids.length, 'fragrance');
-  const [sheet, setSheet] = useState<'status' | 'tags' | 'saved' | null>(null);
+  const [sheet, setSheet] = useState<'status' | 'tags' | null>(null);
   const none = ids.length === 0;
-  const closing = {
-    onClose: () => setSheet(null),
-    onClosed: () => sheet === 'saved' && onDone(),
-  };
-
-  function finish({ ok }: Attempt<void>): void {
-    if (!ok) return;
-    setSheet('saved');
-    toast(`${subject} changed`);
-  }
+  const close = (): void => setSheet(null);
+  const form = { ids, ending: { close: onDone, done: `${subject} changed` } };
 
   return (
     <>
@@ -56,11 +46,11 @@ export function BulkActions({ ids, onDone }: Props): ReactElement {
           onPress={() => setSheet('tags')}
         />
       </Row>
-      <Sheet open={sheet === 'status'} title={`Status of ${subject}`} {...closing}>
-        <StatusForm ids={ids} onAttempt={finish} />
+      <Sheet open={sheet === 'status'} title={`Status of ${subject}`} onClose={close}>
+        <StatusForm {...form} />
       </Sheet>
-      <Sheet open={sheet === 'tags'} title={`Tags of ${subject}`} {...closing}>
-        <TagsForm ids={ids} onAttempt={finish} />
+      <Sheet open={sheet === 'tags'} title={`Tags of ${subject}`} onClose={close}>
+        <TagsForm {...form} />
       </Sheet>
     </>
   );
@@ -68,11 +58,11 @@ export function BulkActions({ ids, onDone }: Props): ReactElement {
 
 interface FormProps {
   ids: string[];
-  onAttempt: (attempt: Attempt<void>) => void;
+  ending: Ending;
 }
 
-function StatusForm({ ids, onAttempt }: FormProps): ReactElement {
-  const { run, failure } = useCommands();
+function StatusForm({ ids, ending }: FormProps): ReactElement {
+  const { submit, failure } = useSubmit(ending);
   const [status, setStatus] = useState<Status>();
   return (
     <>
@@ -87,14 +77,14 @@ function StatusForm({ ids, onAttempt }: FormProps): ReactElement {
       <Button
         label="Save"
         disabled={!status}
-        onPress={() => status && run(changeStatus, ids, status).then(onAttempt)}
+        onPress={() => status && submit(changeStatus, ids, status)}
       />
     </>
   );
 }
 
-function TagsForm({ ids, onAttempt }: FormProps): ReactElement {
-  const { run, failure } = useCommands();
+function TagsForm({ ids, ending }: FormProps): ReactElement {
+  const { submit, failure } = useSubmit(ending);
   const present = useLiveQuery(listTags, ids);
   const [added, setAdded] = useState<string[]>([]);
   const [typed, setTyped] = useState('');
@@ -114,7 +104,7 @@ function TagsForm({ ids, onAttempt }: FormProps): ReactElement {
       <Button
         label="Save"
         disabled={add.length + remove.length === 0}
-        onPress={() => run(changeTags, ids, { add, remove }).then(onAttempt)}
+        onPress={() => submit(changeTags, ids, { add, remove })}
       />
     </>
   );

@@ -8,7 +8,7 @@ import { newId } from '@/platform/ids';
 
 import { NewerDatabaseError } from '../db/errors';
 import { DATABASE_NAME, openStore, type Store } from '../db/store';
-import { createQueryCache } from './query-cache';
+import { ChangeTeller, createQueryCache } from './query-cache';
 
 export type StoreProblem = 'newer' | 'otherTab' | { unreadable: string };
 
@@ -61,7 +61,10 @@ export function StoreProvider({ children, renderProblem }: Props): ReactNode {
   if ('problem' in state) return renderProblem(state.problem, () => setAttempt(attempt + 1));
   return (
     <StoreContext value={state.store}>
-      <QueryClientProvider client={state.queries}>{children}</QueryClientProvider>
+      <QueryClientProvider client={state.queries}>
+        {children}
+        <ChangeTeller />
+      </QueryClientProvider>
     </StoreContext>
   );
 }

@@ -4,6 +4,7 @@ import { RuleError } from '@/domain/rule-error';
 import { describeFailure } from '@/platform/errors';
 
 import type { Store } from '../db/store';
+import { caughtUp } from './query-cache';
 import { useStore } from './store-provider';
 
 export interface Failure {
@@ -15,7 +16,10 @@ export interface Failure {
 export type Attempt<Result> = { ok: true; result: Result } | ({ ok: false } & Failure);
 
 export interface CommandRunner {
-  /** Never rejects. A failure is returned, and kept in `failure` until the next run. */
+  /**
+   * Resolves once the open screens have read the change, so the caller's next step is drawn with it.
+   * Never rejects: a failure is returned, and kept in `failure` until the next run.
+   */
   run<Args extends unknown[], Result>(
     command: (store: Store, ...args: Args) => Promise<Result>,
     ...args: Args
@@ -31,7 +35,7 @@ export function useCommands(): CommandRunner {
     run(command, ...args) {
       setFailure(null);
       return command(store, ...args).then(
-        (result) => ({ ok: true, result }),
+        (result) => caughtUp().then(() => ({ ok: true, result })),
         (error: unknown) => {
           const field = error instanceof RuleError ? error.field : undefined;
           const failed = { message: describeFailure(error), field };

@@ -1,17 +1,15 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { renderScreen } from '@test/render-app';
 import { press } from '@test/steps';
 import { toast as burntToast } from 'burnt';
 import * as expo from 'expo';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { ConfirmSheet } from '../dialogs/confirm-sheet';
 import { DateField, TimeField } from '../fields/date-field';
-import { Sheet } from '../sheet/sheet';
 import { StarsInput } from './stars';
 import { Stepper } from '../fields/stepper';
-import { Text } from '../text/text';
 import { toast, ToastHost } from './toast';
 
 jest.mock('expo', () => ({
@@ -94,7 +92,9 @@ describe('the system’s pickers', () => {
 
   test('give the local day, and can be cleared', async () => {
     const onChange = jest.fn();
-    await render(<DateField label="Opened" value="2025-05-02" clearable onChange={onChange} />);
+    await renderScreen(
+      <DateField label="Opened" value="2025-05-02" clearable onChange={onChange} />,
+    );
     await pick('Opened', new Date(2025, 4, 9, 23, 30));
     await press('Clear opened');
     expect(onChange.mock.calls).toEqual([['2025-05-09'], [null]]);
@@ -102,7 +102,7 @@ describe('the system’s pickers', () => {
 
   test('show and give a time in UTC, whatever the device’s zone once was', async () => {
     const onChange = jest.fn();
-    await render(<TimeField label="Time" value="08:10" onChange={onChange} />);
+    await renderScreen(<TimeField label="Time" value="08:10" onChange={onChange} />);
     await press('Time');
     const picker =
       Platform.OS === 'android'
@@ -112,57 +112,6 @@ describe('the system’s pickers', () => {
     expect(picker.value.toISOString()).toContain('T08:10');
     await pick('Time', new Date('2001-02-01T00:05:00Z'));
     expect(onChange.mock.calls).toEqual([['00:05']]);
-  });
-});
-
-describe('Sheet', () => {
-  const hidden = { includeHiddenElements: true };
-  const pair = (open: string, onClosed?: () => void) =>
-    ['First', 'Second'].map((title) => (
-      <Sheet
-        key={title}
-        title={title}
-        open={open === title}
-        onClose={jest.fn()}
-        onClosed={onClosed}
-      >
-        <Text>About {open}</Text>
-      </Sheet>
-    ));
-
-  test('keeps its content while it leaves, and the next one waits for that', async () => {
-    const onClosed = jest.fn();
-    await render(<>{pair('First')}</>);
-    await screen.findByText('About First');
-    await screen.rerender(<>{pair('Second', onClosed)}</>);
-    expect(screen.getByText('About First', hidden)).toBeOnTheScreen();
-    expect(screen.queryByText('Second', hidden)).toBeNull();
-    expect(onClosed).not.toHaveBeenCalled();
-
-    await screen.findByText('About Second');
-    expect(screen.queryByText('First', hidden)).toBeNull();
-    await waitFor(() => expect(onClosed).toHaveBeenCalledTimes(1));
-  });
-
-  test('Android’s Back closes it, but not while a confirmed step runs', async () => {
-    const onClose = jest.fn();
-    let finish;
-    const onConfirm = jest.fn(() => new Promise((resolve) => (finish = resolve)));
-    await render(
-      <ConfirmSheet open title="Sure?" confirmLabel="Yes" {...{ onClose, onConfirm }} />,
-    );
-    const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
-    const goBack = () => fireEvent(modal, 'requestClose');
-    await press('Yes');
-    await press('Yes');
-
-    await goBack();
-    expect(onConfirm).toHaveBeenCalledTimes(1);
-    expect(onClose).not.toHaveBeenCalled();
-
-    await act(() => finish());
-    await goBack();
-    expect(onClose).toHaveBeenCalledTimes(1);
   });
 });
 

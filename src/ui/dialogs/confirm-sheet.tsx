@@ -4,12 +4,11 @@ import { Button } from '../controls/button';
 import { Notice } from '../controls/notice';
 import { Field } from '../fields/field';
 import { Row } from '../layout/layout';
-import { Sheet } from '../sheet/sheet';
-import type { SheetProps } from '../sheet/sheet-panel';
-import { useOpenings } from '../sheet/use-openings';
+import { Sheet, type SheetState } from '../sheet/sheet';
 import { Text } from '../text/text';
 
-interface ConfirmSheetProps extends Pick<SheetProps, 'open' | 'title' | 'onClose' | 'onClosed'> {
+interface ConfirmSheetProps extends SheetState {
+  title: string;
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -34,9 +33,8 @@ export function ConfirmSheet({
   onClose,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
-  const opening = useOpenings(sheet.open);
-  const [entry, setEntry] = useState({ opening, text: '' });
-  const typed = entry.opening === opening ? entry.text : '';
+  const [typed, setTyped] = useState('');
+  if (typed && !sheet.open) setTyped('');
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
   const allowed = !typedWord || typed.trim() === typedWord;
@@ -79,7 +77,7 @@ export function ConfirmSheet({
         <Field
           label={`Type ${typedWord} to confirm`}
           value={typed}
-          onChangeText={(text) => setEntry({ opening, text })}
+          onChangeText={setTyped}
           onSubmitEditing={confirm}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { ListRow, type ListRowProps } from '../controls/list-row';
 import { Icon } from '../graphics/icon';
-import { Sheet } from '../sheet/sheet';
-import type { SheetProps } from '../sheet/sheet-panel';
+import { Sheet, type SheetState } from '../sheet/sheet';
 
 export interface MenuItem extends Pick<
   ListRowProps,
@@ -15,7 +14,8 @@ export interface MenuItem extends Pick<
   onPress: () => void;
 }
 
-interface MenuSheetProps extends Pick<SheetProps, 'open' | 'title' | 'onClose' | 'onClosed'> {
+interface MenuSheetProps extends SheetState {
+  title: string;
   items: readonly MenuItem[];
 }
 

@@ -1,4 +1,14 @@
-import type { ReactElement, Ref } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { Platform, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { makeStyles, useColors, useScheme } from '../theme/theme';
@@ -9,9 +19,34 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInputInstance>;
 }
 
+/** Where an input is: on a screen, or in a sheet, which takes no focus until it is shown. */
+export const InputWindow = createContext<'screen' | 'waiting' | 'shown'>('screen');
+
 /** Bare themed text entry. The box around it shows the focus. */
-export function Input({ style, ...rest }: InputProps): ReactElement {
+export function Input({
+  ref,
+  style,
+  autoFocus,
+  value,
+  onChangeText,
+  ...rest
+}: InputProps): ReactElement {
   const colors = useColors();
+  const window = use(InputWindow);
+  const input = useRef<TextInputInstance>(null);
+  useImperativeHandle(ref, () => input.current!, []);
+  useEffect(() => {
+    if (autoFocus && window === 'shown') input.current?.focus();
+  }, [autoFocus, window]);
+
+  // A sheet's content gets its owner's text one render late. Without this echo a phone would put
+  // the old text back in between, which moves the caret and breaks off a composed character.
+  const [echo, setEcho] = useState<string>();
+  useLayoutEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect
+    if (echo !== undefined) setEcho(undefined);
+  }, [echo]);
+
   return (
     <TextInput
       placeholderTextColor={colors.secondary}
@@ -20,6 +55,13 @@ export function Input({ style, ...rest }: InputProps): ReactElement {
       selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       autoComplete="off"
       {...rest}
+      ref={input}
+      autoFocus={autoFocus && window === 'screen'}
+      value={echo ?? value}
+      onChangeText={(text) => {
+        if (window !== 'screen' && value !== undefined) setEcho(text);
+        onChangeText?.(text);
+      }}
       style={[useInputStyles().input, style]}
     />
   );

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,13 +7,10 @@ import { Scroller } from '../layout/scroller';
 import { Text } from '../text/text';
 import { size, space } from '../theme/tokens';
 
-export interface SheetProps {
-  open: boolean;
+export interface SheetContent {
   title: string;
   /** Asks to close: the Close button, Escape, Android's Back, the backdrop or a drag. */
   onClose: () => void;
-  /** Runs once the sheet has left the screen, however it was closed. */
-  onClosed?: () => void;
   /** Fills the height and neither scrolls nor sets margins, to hold a List. */
   full?: boolean;
   /** Stays under the title, within the margins. */
@@ -23,39 +20,35 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** Keeps its last content while the sheet leaves, though its owner's state has moved on. */
-export const SheetPanel = memo(
-  function SheetPanel({
-    title,
-    onClose,
-    full,
-    toolbar,
-    footer,
-    children,
-  }: SheetProps): ReactElement {
-    const { bottom } = useSafeAreaInsets();
-    return (
-      <View style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
-        <View style={styles.header}>
-          <Text preset="heading" heading={2} style={styles.fill}>
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
-        </View>
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-        {full ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <Scroller alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            {children}
-          </Scroller>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+export function SheetPanel({
+  title,
+  onClose,
+  full,
+  toolbar,
+  footer,
+  children,
+}: SheetContent): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
+      <View style={styles.header}>
+        <Text preset="heading" heading={2} style={styles.fill}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
       </View>
-    );
-  },
-  (_, next) => !next.open,
-);
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      {full ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <Scroller alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </Scroller>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -66,7 +66,7 @@ const WATCH_PRESSES = WEB ? { onPointerUp: notePress } : { onTouchEndCapture: no
 // A browser would take the focus from a field that has just got it.
 const KEEP_FOCUS = WEB && { onMouseDown: (event: SyntheticEvent) => event.preventDefault() };
 
-/** The cover itself. It goes last in the app and in each sheet, which is a window of its own. */
+/** The cover itself. It goes last in the app and in the sheets' window. */
 export function TapShield(): ReactElement | null {
   const press = useSyncExternalStore(subscribe, () => covered);
   if (!press) return null;

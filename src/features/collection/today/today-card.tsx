@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useWearCommands } from '@/components/wear/use-wear-commands';
 import type { Day } from '@/domain/model';
 import { useClock, useToday } from '@/platform/use-clock';
-import { caughtUp } from '@/store/react/query-cache';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { rememberOnDevice } from '@/store/settings/device-state';
@@ -81,7 +80,6 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
 
   async function showOnceSaved(id: string, saving: Promise<boolean>): Promise<void> {
     if (!(await saving)) return;
-    await caughtUp();
     setUndone(undefined);
     setLoggedId(id);
   }

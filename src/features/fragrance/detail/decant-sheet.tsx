@@ -9,6 +9,7 @@ import { FORMAT_OPTIONS } from '@/components/fragrance/fragrance-options';
 import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { FragranceRow } from '@/components/fragrance/fragrance-row';
 import { overfillMessage } from '@/components/fragrance/overfill';
+import { useSubmit } from '@/components/use-submit';
 import { fields, numberFields, typedNumber } from '@/domain/fields';
 import type { Formatter } from '@/domain/formatter';
 import type { Amount, ContainerFormat } from '@/domain/model';
@@ -17,10 +18,8 @@ import { useToday } from '@/platform/use-clock';
 import { decant, type DecantDraft } from '@/store/fragrances/decant';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
-import { useCommands } from '@/store/react/use-commands';
 import { ChipGroup, type Option } from '@/ui/controls/chip-group';
 import { Notice } from '@/ui/controls/notice';
-import { toast } from '@/ui/controls/toast';
 import { Icon } from '@/ui/graphics/icon';
 
 import { PresetField } from '../preset-field';
@@ -76,7 +75,7 @@ interface Props {
 export function DecantSheet({ open, source, others, onClose }: Props): ReactElement {
   const format = useFormat();
   const today = useToday();
-  const { run, failure } = useCommands();
+  const { submit, failure } = useSubmit({ close: onClose, done: 'Decanted' });
   const [id, setId] = useState(newId);
   const [destination, setDestination] = useState<Destination>(NEW_DECANT);
   const [picking, setPicking] = useState(false);
@@ -89,10 +88,8 @@ export function DecantSheet({ open, source, others, onClose }: Props): ReactElem
   const overdrawn = source.tracked && Boolean(poured) && poured! > source.balance;
 
   const save = handleSubmit(async ({ amount }) => {
-    if (!(await run(decant, id, { sourceId: source.id, amount, into: into(destination) })).ok)
+    if (!(await submit(decant, id, { sourceId: source.id, amount, into: into(destination) })).ok)
       return;
-    onClose();
-    toast('Decanted');
     setId(newId());
     setDestination(NEW_DECANT);
     reset();

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useSubmit } from '@/components/use-submit';
 import { changeStatus, deleteFragrance } from '@/store/fragrances/commands';
 import type { FragranceDetail } from '@/store/fragrances/detail';
 import { useFormat } from '@/store/react/settings-provider';
-import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';
-import { toast } from '@/ui/controls/toast';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { Sheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
@@ -20,20 +19,8 @@ interface Props {
 export function DeleteSheet({ fragrance, onDeleted, ...sheet }: Props): ReactElement {
   const { id, name, wearCount } = fragrance;
   const format = useFormat();
-  const { run, failure } = useCommands();
-
-  async function remove(): Promise<void> {
-    if (!(await run(deleteFragrance, id)).ok) return;
-    sheet.onClose();
-    toast('Deleted');
-    onDeleted();
-  }
-
-  async function finish(): Promise<void> {
-    if (!(await run(changeStatus, [id], 'finished')).ok) return;
-    sheet.onClose();
-    toast('Marked as finished');
-  }
+  const deleting = useSubmit({ close: onDeleted, done: 'Deleted' });
+  const finishing = useSubmit({ close: sheet.onClose, done: 'Marked as finished' });
 
   if (wearCount === 0) {
     return (
@@ -43,8 +30,8 @@ export function DeleteSheet({ fragrance, onDeleted, ...sheet }: Props): ReactEle
         message="Its ledger is deleted with it. This can’t be undone."
         confirmLabel="Delete"
         danger
-        error={failure?.message}
-        onConfirm={remove}
+        error={deleting.failure?.message}
+        onConfirm={() => deleting.submit(deleteFragrance, id)}
       />
     );
   }
@@ -64,8 +51,8 @@ export function DeleteSheet({ fragrance, onDeleted, ...sheet }: Props): ReactEle
       title={title}
       message={`${why} You can set its status to finished instead, which keeps its history.`}
       confirmLabel="Mark finished"
-      error={failure?.message}
-      onConfirm={finish}
+      error={finishing.failure?.message}
+      onConfirm={() => finishing.submit(changeStatus, [id], 'finished')}
     />
   );
 }

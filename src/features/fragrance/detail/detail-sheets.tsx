@@ -6,13 +6,12 @@ import * as z from 'zod';
 import { CorrectionSheet } from '@/components/correction/correction-sheet';
 import { FormSheet } from '@/components/correction/form-sheet';
 import { showWears } from '@/components/navigation/show-wears';
+import { useSubmit } from '@/components/use-submit';
 import { numberFields } from '@/domain/fields';
 import { changeSprayRate } from '@/store/fragrances/commands';
 import type { Containers } from '@/store/fragrances/containers';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
-import { useCommands } from '@/store/react/use-commands';
-import { toast } from '@/ui/controls/toast';
 import { MenuSheet, type MenuItem } from '@/ui/dialogs/menu-sheet';
 import { Text } from '@/ui/text/text';
 
@@ -31,16 +30,12 @@ interface SprayRateSheetProps {
 
 function SprayRateSheet({ open, fragrance, onClose }: SprayRateSheetProps): ReactElement {
   const format = useFormat();
-  const { run, failure } = useCommands();
+  const { submit, failure } = useSubmit({ close: onClose, done: 'Saved' });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(rateForm),
     values: { rate: format.editable(fragrance.sprayRate, numberFields.sprayRate.decimals) },
   });
-  const save = handleSubmit(async ({ rate }) => {
-    if (!(await run(changeSprayRate, fragrance.id, rate)).ok) return;
-    onClose();
-    toast('Saved');
-  });
+  const save = handleSubmit(({ rate }) => submit(changeSprayRate, fragrance.id, rate));
   return (
     <FormSheet
       open={open}

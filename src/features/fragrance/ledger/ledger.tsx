@@ -41,9 +41,8 @@ export function Ledger({ rows, fragrance, header, paging }: Props): ReactElement
   const today = useToday();
   const table = useRoomy();
   const [unfolded, setUnfolded] = useState<string[]>([]);
-  const [reversal, setReversal] = useState<{ row: LedgerRow; open: boolean }>();
+  const [reversing, reverse] = useState<LedgerRow>();
   const look = { today, table, tracked: fragrance.tracked };
-  const reverse = (row: LedgerRow): void => setReversal({ row, open: true });
   const toggle = (key: string): void =>
     setUnfolded((keys) =>
       keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
@@ -78,14 +77,8 @@ export function Ledger({ rows, fragrance, header, paging }: Props): ReactElement
           </>
         }
       />
-      {reversal && (
-        <ReverseSheet
-          key={reversal.row.id}
-          {...reversal}
-          fragrance={fragrance}
-          onClose={() => setReversal({ ...reversal, open: false })}
-          onClosed={() => setReversal((last) => (last?.open ? last : undefined))}
-        />
+      {reversing && (
+        <ReverseSheet row={reversing} fragrance={fragrance} onClose={() => reverse(undefined)} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { BalanceChange } from '@/components/correction/balance-change';
+import { useSubmit } from '@/components/use-submit';
 import { negate } from '@/domain/amounts';
 import { containerName } from '@/domain/ledger/corrections';
 import type { LedgerRow } from '@/domain/ledger/ledger-view';
@@ -8,38 +9,26 @@ import { useToday } from '@/platform/use-clock';
 import { reverseEntry } from '@/store/ledger/commands';
 import { previewReversal } from '@/store/ledger/reversal';
 import type { FragranceSummary } from '@/store/ledger/summary';
-import { caughtUp } from '@/store/react/query-cache';
 import { useFormat } from '@/store/react/settings-provider';
-import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
-import { toast } from '@/ui/controls/toast';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 
 import { entryWords } from './entry-words';
 
 interface Props {
-  open: boolean;
   row: LedgerRow;
   fragrance: FragranceSummary;
   onClose: () => void;
-  onClosed: () => void;
 }
 
-export function ReverseSheet({ open, row, fragrance, onClose, onClosed }: Props): ReactElement {
+export function ReverseSheet({ row, fragrance, onClose }: Props): ReactElement {
   const format = useFormat();
-  const { run, failure } = useCommands();
+  const { submit, failure } = useSubmit({ close: onClose, done: 'Reversed' });
   const preview = useLiveQuery(previewReversal, row);
   const [both, setBoth] = useState(true);
   const { title, day, change } = entryWords(row, format, useToday());
   const other = preview?.otherSide;
-
-  async function reverse(): Promise<void> {
-    if (!(await run(reverseEntry, row.id, both)).ok) return;
-    await caughtUp();
-    onClose();
-    toast('Reversed');
-  }
 
   const message = [
     `${title}, ${day}: ${change} ml.`,
@@ -48,14 +37,13 @@ export function ReverseSheet({ open, row, fragrance, onClose, onClosed }: Props)
   ];
   return (
     <ConfirmSheet
-      open={open && preview !== undefined}
+      open={preview !== undefined}
       title="Reverse this entry?"
       message={message.filter(Boolean).join(' ')}
       confirmLabel="Reverse entry"
       error={failure?.message}
-      onConfirm={reverse}
+      onConfirm={() => submit(reverseEntry, row.id, both)}
       onClose={onClose}
-      onClosed={onClosed}
     >
       {preview && fragrance.tracked && (
         <BalanceChange

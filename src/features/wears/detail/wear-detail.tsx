@@ -6,7 +6,6 @@ import { useWearCommands } from '@/components/wear/use-wear-commands';
 import { WearNames } from '@/components/wear/wear-names';
 import { foreignZone, longDay, totalSprays, wornTime } from '@/components/wear/wear-words';
 import { localTime } from '@/domain/time/days';
-import { caughtUp } from '@/store/react/query-cache';
 import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { getWear, type WearDetail as Wear } from '@/store/wears/queries';
@@ -40,7 +39,6 @@ export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
 
   async function remove(): Promise<void> {
     if (!(await wears.remove(id))) return;
-    await caughtUp();
     setConfirming(false);
     onDeleted();
     toast('Wear deleted');
@@ -97,9 +95,8 @@ export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
         error={wears.failure?.message}
         onConfirm={remove}
         onClose={() => setConfirming(false)}
-      >
-        {wears.levelSheet}
-      </ConfirmSheet>
+      />
+      {wears.levelSheet}
     </Screen>
   );
 }

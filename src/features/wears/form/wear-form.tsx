@@ -16,7 +16,6 @@ import { useWearCommands } from '@/components/wear/use-wear-commands';
 import type { Occasion } from '@/domain/model';
 import { matchKey } from '@/domain/text/text';
 import type { WearDraft } from '@/domain/wears/wears';
-import { caughtUp } from '@/store/react/query-cache';
 import { useOccasions } from '@/store/react/settings-provider';
 import type { WearDetail } from '@/store/wears/queries';
 import { Button } from '@/ui/controls/button';
@@ -99,8 +98,6 @@ export function WearForm({ id, initial, saved }: Props): ReactElement {
       : await wears.log(id, draft);
     saving.current = done;
     if (!done) return;
-    // So that the screen underneath comes back with the wear already on it.
-    await caughtUp();
     guard.release();
     goBack();
     toast('Saved');

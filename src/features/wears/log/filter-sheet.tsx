@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -34,37 +33,46 @@ interface Props extends ControlsProps {
 }
 
 export function FilterSheet({ open, filters, onChange, onClose }: Props): ReactElement {
-  // The picker inside can lead to the fragrance form, which this sheet would cover.
-  const focused = useIsFocused();
+  const [picking, setPicking] = useState(false);
   return (
-    <Sheet
-      open={open && focused}
-      title="Filter"
-      onClose={onClose}
-      footer={
-        <Row>
-          <Button
-            grow
-            variant="tonal"
-            label="Clear all"
-            disabled={countFilters(filters) === 0}
-            onPress={() => onChange(NO_FILTERS)}
-          />
-          <Button grow label="Done" onPress={onClose} />
-        </Row>
-      }
-    >
-      <Controls filters={filters} onChange={onChange} />
-    </Sheet>
+    <>
+      <Sheet
+        open={open}
+        title="Filter"
+        onClose={onClose}
+        footer={
+          <Row>
+            <Button
+              grow
+              variant="tonal"
+              label="Clear all"
+              disabled={countFilters(filters) === 0}
+              onPress={() => onChange(NO_FILTERS)}
+            />
+            <Button grow label="Done" onPress={onClose} />
+          </Row>
+        }
+      >
+        <Controls filters={filters} onChange={onChange} onFind={() => setPicking(true)} />
+      </Sheet>
+      <FragrancePicker
+        open={picking}
+        onPick={({ id }) => onChange({ ...filters, ...NO_SUBJECT, fragranceId: id })}
+        onClose={() => setPicking(false)}
+      />
+    </>
   );
 }
 
-function Controls({ filters, onChange }: ControlsProps): ReactElement {
+function Controls({
+  filters,
+  onChange,
+  onFind,
+}: ControlsProps & { onFind: () => void }): ReactElement {
   const { from, to } = filters;
   const known = useLiveQuery(listKnownOccasions) ?? [];
   const occasions = [...new Set([...known, ...filters.occasions])];
   const subject = useSubjectLabel(filters);
-  const [picking, setPicking] = useState(false);
 
   function set(change: Partial<LogFilters>): void {
     onChange({ ...filters, ...change });
@@ -119,15 +127,10 @@ function Controls({ filters, onChange }: ControlsProps): ReactElement {
           <Chip
             icon="search"
             label={subject ? 'Choose another' : 'Choose a fragrance'}
-            onPress={() => setPicking(true)}
+            onPress={onFind}
           />
         </ChipRow>
       </Labelled>
-      <FragrancePicker
-        open={picking}
-        onPick={({ id }) => set({ ...NO_SUBJECT, fragranceId: id })}
-        onClose={() => setPicking(false)}
-      />
     </>
   );
 }
