@@ -7,6 +7,14 @@ const ISO_8601 =
 /** Nearly every instant of a file, on a day that every month has. It needs no taking apart. */
 const USUAL_FORM = /^\d{4}-\d\d-(?:[01]\d|2[0-8])T\d\d:\d\d:\d\d\.\d{3}Z$/;
 
+/**
+ * An edit is stamped after the stamp before it, so one that came from the end of the year 9999 runs
+ * on into a form with six digits for the year.
+ */
+const PAST_9999 = /^\+01\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+/** Later ones are read as this, which leaves room to count on from any file. */
+const LATEST = Date.UTC(10_001, 0);
+
 export interface WrittenInstant {
   instant: Instant;
   /** Minutes east of UTC, if the text has an offset. `Z` is none. */
@@ -19,7 +27,10 @@ export function parseInstant(text: string, zone: Zone): WrittenInstant | null {
   if (!Number.isNaN(usual)) return { instant: usual, offset: null };
 
   const match = ISO_8601.exec(text);
-  if (!match) return null;
+  if (!match) {
+    const instant = PAST_9999.test(text) ? Math.min(Date.parse(text), LATEST) : NaN;
+    return Number.isNaN(instant) ? null : { instant, offset: null };
+  }
   const [, day, dayOfMonth, time, seconds = '00', fraction = '', z, sign, hours, minutes] = match;
   const clock = Date.parse(`${day}T${time}:${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}Z`);
   // Date.parse rolls 30 February over into March.

@@ -14,6 +14,7 @@ import type {
   WearLayer,
 } from '../model';
 import type { Zone } from '../time/command-context';
+import { MINUTE, type ZonedInstant } from '../time/days';
 import { cleanText } from '../text/text';
 import { byRule, id, mlTimes, optional, refuse, required, type Reader } from './field-readers';
 import { parseInstant, type WrittenInstant } from './instants';
@@ -35,6 +36,10 @@ export type Section = keyof RecordReaders;
 
 /** Version 1 has no stamp on occasions and settings. 1 beats a default, and loses to any edit. */
 const VERSION_1_STAMP = 1;
+
+/** A wear's day has four digits for the year. */
+const YEAR_0 = Date.parse('0000-01-01T00:00:00Z');
+const YEAR_10000 = Date.UTC(10_000, 0);
 
 const amount = mlTimes(100);
 const rate = mlTimes(1000);
@@ -62,6 +67,13 @@ export function recordReaders(version: number, zone: Zone): RecordReaders {
     (typeof text === 'string' && parseInstant(text, zone)) ||
     refuse('Not an ISO 8601 date and time.');
   const instant: Reader<number> = (text) => written(text).instant;
+  const wornTime: Reader<ZonedInstant> = (text) => {
+    const { instant: wornAt, offset } = written(text);
+    const utcOffset = offset ?? zone.offsetAt(wornAt);
+    const onTheClock = wornAt + utcOffset * MINUTE;
+    if (onTheClock < YEAR_0 || onTheClock >= YEAR_10000) refuse('Its day is out of range.');
+    return { wornAt, utcOffset };
+  };
   const occasionOrBlank: Reader<string | null> = (text) =>
     as.text(text) ? as.occasion(text) : null;
   const stampOf = (record: object): number =>
@@ -113,11 +125,11 @@ export function recordReaders(version: number, zone: Zone): RecordReaders {
       };
     },
     wears(record) {
-      const worn = required(record, 'wornAt', written);
+      const worn = required(record, 'wornAt', wornTime);
       return {
         id: required(record, 'id', id),
-        wornAt: worn.instant,
-        utcOffset: worn.offset ?? zone.offsetAt(worn.instant),
+        wornAt: worn.wornAt,
+        utcOffset: worn.utcOffset,
         layers: [],
         occasion: optional(record, 'occasion', occasionOrBlank),
         rating: optional(record, 'rating', as.rating),

@@ -25,6 +25,10 @@ const TOPICS = [
     'Data leaves the app only when you export, create a backup or send feedback, and goes only where you send it. Those files aren’t encrypted: whoever has one can read it.',
   ],
   [
+    'What you delete',
+    'A deleted record or note is wiped from the database, at the latest when you leave the app. But the undo copies made before your last five restores, imports and undos keep what they held, deleted records included, and so do your backups. Erase all data removes the undo copies.',
+  ],
+  [
     'No backup, no way back',
     'Nobody else has a copy. If you lose this device or remove the app without a backup, your data is lost. Create one in Backup & Restore, and keep it somewhere else.',
   ],

@@ -17,6 +17,7 @@ import { counter, progressBetween, unwatched, type OnProgress } from '@/lib/prog
 import { paced } from '@/lib/work';
 
 import { countRecords, eraseDataset, writeRecords } from '../db/apply-changes';
+import { noteEffects } from '../db/effects';
 import type { Store } from '../db/store';
 import { addUnsavedChanges } from '../db/unsaved-changes';
 import { updateBackupLog } from './backup-log';
@@ -111,6 +112,7 @@ function replace(
     );
     const comparing = progressBetween(onProgress, 0.1, 0.1);
     const differences = await paced(differencesBetween(current, data), comparing);
+    noteEffects(tx, { replacedAll: true });
     let copyId = null;
     if (!(await paced(areIdentical(current, data), comparing))) {
       copyId = await keepCopy(

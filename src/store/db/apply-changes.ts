@@ -7,6 +7,7 @@ import { flatMapped, paced } from '@/lib/work';
 
 import { isAmong, jsonObject, readRows, upsertRows, type OnRows } from './bulk';
 import type { Db } from './driver';
+import { noteEffects } from './effects';
 import { fragranceRow, withNamesakes } from './fragrance-rows';
 import { fragranceRecord, wearRecord } from './records';
 import {
@@ -57,10 +58,18 @@ async function saveFragrances(tx: Db, changes: Changes, onRows?: OnRows): Promis
   const { fragrances: saved = [], tombstones: buried = [] } = changes;
   const deletedIds = idsOf(buried.filter(({ kind }) => kind === 'fragrance'));
   if (saved.length + deletedIds.length === 0) return;
-  const { rows, renamedIds } = await withNamesakes(tx, saved, deletedIds);
+  const { rows, stored } = await withNamesakes(tx, saved, deletedIds);
   await upsertRows(tx, fragrances, rows, { toRow: fragranceRow, onRows });
-  if (renamedIds.length === 0) return;
-  const wearing = isAmong(wearLayers.fragranceId, renamedIds);
+  const lost = (keeps: (old: Fragrance, next: Fragrance) => boolean): Fragrance[] =>
+    saved.filter((next) => !keeps(stored.get(next.id) ?? next, next));
+  const renamed = lost((old, next) => old.house === next.house && old.name === next.name);
+  const rewritten = lost(
+    (old, { notes, tags }) =>
+      notes.includes(old.notes) && old.tags.every((tag) => tags.includes(tag)),
+  );
+  if (renamed.length + rewritten.length > 0) noteEffects(tx, { removedText: true });
+  if (renamed.length === 0) return;
+  const wearing = isAmong(wearLayers.fragranceId, idsOf(renamed));
   await tx
     .update(wears)
     .set({ nameSearch: sql.raw(wornNames(WORN_IDS)) })
@@ -69,7 +78,13 @@ async function saveFragrances(tx: Db, changes: Changes, onRows?: OnRows): Promis
 
 async function saveWears(tx: Db, records: Wear[], onRows?: OnRows): Promise<void> {
   if (records.length === 0) return;
-  await tx.delete(wearLayers).where(isAmong(wearLayers.wearId, idsOf(records)));
+  const replaced = await tx.values<[string, string]>(sql`
+    delete from wear_layers where ${isAmong(wearLayers.wearId, idsOf(records))}
+    returning wearId, (select notes from wears where wears.id = wearId)`);
+  const oldNotes = new Map(replaced);
+  if (records.some(({ id, notes }) => !notes.includes(oldNotes.get(id) ?? ''))) {
+    noteEffects(tx, { removedText: true });
+  }
   const computed = { nameSearch: wornNames };
   await upsertRows(tx, wears, records, { toRow: wearRow, computed, onRows });
   // Layers are part of their wears, which have been counted.
@@ -79,6 +94,7 @@ async function saveWears(tx: Db, records: Wear[], onRows?: OnRows): Promise<void
 }
 
 async function bury(tx: Db, records: Tombstone[], onRows?: OnRows): Promise<void> {
+  if (records.length > 0) noteEffects(tx, { removedText: true });
   // Wears go first, since their layers hold on to fragrances.
   const tables = { wear: wears, fragrance: fragrances, occasion: occasions };
   for (const [kind, table] of Object.entries(tables)) {
@@ -124,4 +140,5 @@ export async function applyChanges(tx: Db, changes: Changes, onRows?: OnRows): P
 export async function eraseDataset(tx: Db): Promise<void> {
   const tables = [wearLayers, wears, ledgerEntries, fragrances, occasions, settings, tombstones];
   for (const table of tables) await tx.delete(table);
+  noteEffects(tx, { removedText: true });
 }

@@ -45,7 +45,7 @@ export async function withNamesakes(
   tx: Db,
   saved: Fragrance[],
   deletedIds: string[],
-): Promise<{ rows: KeyedFragrance[]; renamedIds: string[] }> {
+): Promise<{ rows: KeyedFragrance[]; stored: ReadonlyMap<string, Fragrance> }> {
   const ids = new Set([...saved.map(({ id }) => id), ...deletedIds]);
   const namesakes = await readNamesakes(tx, saved, [...ids]);
   const stored = new Map(namesakes.map((row) => [row.id, row]));
@@ -62,9 +62,5 @@ export async function withNamesakes(
     const scentKey = keys[index]!;
     return container === old && scentKey === old.scentKey ? [] : { ...container, scentKey };
   });
-  const renamed = saved.filter(({ id, house, name }) => {
-    const old = stored.get(id);
-    return old && (old.house !== house || old.name !== name);
-  });
-  return { rows, renamedIds: renamed.map(({ id }) => id) };
+  return { rows, stored };
 }

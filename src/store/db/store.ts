@@ -7,9 +7,11 @@ import type { CommandContext, Zone } from '@/domain/time/command-context';
 import { refillDerivedColumns } from './apply-changes';
 import { upsertRows } from './bulk';
 import { createDriver, type Db } from './driver';
+import { takeEffects, type Effects } from './effects';
 import { migrate, needsMigration, schemaVersion } from './migrate';
 import { createQueue } from './queue';
 import { occasions } from './schema';
+import { mayHoldTraces, rememberTraces, REWRITE_TABLES } from './traces';
 
 export const DATABASE_NAME = 'fragrance-wear-log.db';
 
@@ -25,9 +27,11 @@ export interface Store {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
   /** One transaction, announced once to subscribers when it has committed. */
   write<Result>(command: (tx: Db, context: CommandContext) => Promise<Result>): Promise<Result>;
-  subscribe(onChange: () => void): () => void;
+  subscribe(onChange: (effects: Effects) => void): () => void;
   /** Empties the write-ahead log, in which old pages linger. If it can't, a later one will. */
   checkpoint(): Promise<void>;
+  /** Clears what is left of removed text, if any can be. Slow, so for when nobody is waiting. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -75,6 +79,16 @@ async function setUp(connection: SQLiteDatabase, db: Db): Promise<void> {
   await connection.execAsync('PRAGMA foreign_keys = ON');
 }
 
+async function scrub(connection: SQLiteDatabase, db: Db): Promise<void> {
+  if (!(await mayHoldTraces(db))) return;
+  await connection.execAsync('PRAGMA foreign_keys = OFF');
+  try {
+    await transaction(connection, () => connection.execAsync(REWRITE_TABLES));
+  } finally {
+    await connection.execAsync('PRAGMA foreign_keys = ON');
+  }
+}
+
 export async function openStore(name: string, device: Device): Promise<Store> {
   const connection = await openDatabaseAsync(name, { useNewConnection: true });
   const db = createDriver(connection);
@@ -85,26 +99,36 @@ export async function openStore(name: string, device: Device): Promise<Store> {
     throw error;
   }
 
-  const listeners = new Set<() => void>();
+  const listeners = new Set<(effects: Effects) => void>();
   const queue = createQueue();
+  const checkpoint = (): Promise<void> =>
+    queue
+      .exclusive(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'))
+      .catch(() => undefined);
 
   return {
     read: (query) => queue.shared(() => query(db)),
     async write(command) {
+      let effects: Effects = {};
       const result = await queue.exclusive(() =>
-        transaction(connection, () => command(db, { ...device, now: device.now() })),
+        transaction(connection, async () => {
+          const context = { ...device, now: device.now() };
+          const outcome = await command(db, context).finally(() => (effects = takeEffects(db)));
+          if (effects.removedText) await rememberTraces(db);
+          return outcome;
+        }),
       );
-      listeners.forEach((listener) => listener());
+      listeners.forEach((listener) => listener(effects));
+      // Behind the reads that the screens have just asked for, so that they don't wait for it.
+      if (effects.removedText) void checkpoint();
       return result;
     },
     subscribe(onChange) {
       listeners.add(onChange);
       return () => listeners.delete(onChange);
     },
-    checkpoint: () =>
-      queue
-        .exclusive(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'))
-        .catch(() => undefined),
+    checkpoint,
+    scrub: () => queue.exclusive(() => scrub(connection, db)).then(checkpoint),
     close: () => queue.exclusive(() => connection.closeAsync()),
   };
 }

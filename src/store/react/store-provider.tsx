@@ -1,9 +1,10 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 
 import { deviceZone, now } from '@/platform/clock';
 import { claimDatabase } from '@/platform/database-lock';
-import { describeFailure } from '@/platform/errors';
+import { describeFailure, reportError } from '@/platform/errors';
 import { newId } from '@/platform/ids';
 
 import { NewerDatabaseError } from '../db/errors';
@@ -56,6 +57,14 @@ export function StoreProvider({ children, renderProblem }: Props): ReactNode {
     );
     return () => void opening.then((store) => store.close()).catch(() => undefined);
   }, [attempt]);
+
+  const store = state && 'store' in state ? state.store : null;
+  useEffect(() => {
+    const leaving = AppState.addEventListener('change', (status) => {
+      if (status === 'background') store?.scrub().catch(reportError);
+    });
+    return () => leaving.remove();
+  }, [store]);
 
   if (!state) return null;
   if ('problem' in state) return renderProblem(state.problem, () => setAttempt(attempt + 1));
