@@ -23,6 +23,8 @@ export interface Envelope {
 const OWN_HEADER = /^(\{(?:"\w+":(?:\d|"[\w:.-]+"),){5})"data":(?=\{)/;
 const OWN_ENDING = '}\n';
 const MAX_HEADER_BYTES = 400;
+/** No less than what `seal` adds to the data. */
+export const ENVELOPE_BYTES = MAX_HEADER_BYTES;
 
 /** Whether this app reads the version, and its header has a hash of its own. */
 function isSealed(version: unknown): version is number {

@@ -71,7 +71,7 @@ export function recordReaders(version: number, zone: Zone): RecordReaders {
     const { instant: wornAt, offset } = written(text);
     const utcOffset = offset ?? zone.offsetAt(wornAt);
     const onTheClock = wornAt + utcOffset * MINUTE;
-    if (onTheClock < YEAR_0 || onTheClock >= YEAR_10000) refuse('Its day is out of range.');
+    if (!(onTheClock >= YEAR_0 && onTheClock < YEAR_10000)) refuse('Its day is out of range.');
     return { wornAt, utcOffset };
   };
   const occasionOrBlank: Reader<string | null> = (text) =>

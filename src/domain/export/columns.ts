@@ -17,6 +17,9 @@ export const FRAGRANCE_COLUMNS = {
   balance: 'Balance (ml)',
   id: 'ID',
   initialAmount: 'Initial amount (ml)',
+  rating: 'My rating',
+  color: 'Color',
+  goneOn: 'Gone on',
 } as const;
 
 export const WEAR_COLUMNS = {

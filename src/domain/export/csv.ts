@@ -3,7 +3,13 @@ import Papa from 'papaparse';
 import { joinBytes, utf8, type Bytes } from '@/lib/bytes';
 import { eachBatch, type Work } from '@/lib/work';
 
-import { CONCENTRATION_LABELS, FORMAT_LABELS, fullName, STATUS_LABELS } from '../labels';
+import {
+  COLOR_LABELS,
+  CONCENTRATION_LABELS,
+  FORMAT_LABELS,
+  fullName,
+  STATUS_LABELS,
+} from '../labels';
 import type { Amount } from '../model';
 import { instantText, zonedInstantText } from '../time/days';
 import { FRAGRANCE_COLUMNS, TAG_SEPARATOR, WEAR_COLUMNS } from './columns';
@@ -69,6 +75,9 @@ export function fragrancesCsv(fragrances: readonly ExportedFragrance[]): Work<By
     balance: ml(fragrance.balance),
     id: idText(fragrance.id),
     initialAmount: ml(fragrance.initialAmount),
+    rating: fragrance.rating,
+    color: fragrance.color && COLOR_LABELS[fragrance.color],
+    goneOn: fragrance.goneOn,
   }));
 }
 

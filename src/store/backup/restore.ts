@@ -23,6 +23,7 @@ import { addUnsavedChanges } from '../db/unsaved-changes';
 import { updateBackupLog } from './backup-log';
 import { readSnapshot, type Snapshot } from './dataset';
 import type { UndoableAction } from './queries';
+import { refuseIfTooLarge } from './size-limit';
 import { keepCopy, writeInBulk, type OpenedCopy } from './undo-copies';
 
 type BackupFile = Pick<Backup, 'createdAt' | 'data'>;
@@ -82,6 +83,7 @@ export function mergeBackup(
       changes,
       counter(progressBetween(onProgress, 0.4, 1), countRecords(changes)),
     );
+    if (copyId !== null) await refuseIfTooLarge(tx, 'merge', copyId, changes);
     await addUnsavedChanges(tx, edits);
     // An old file that brought nothing doesn't take the place of the last backup.
     if (edits > 0 || beyondBackup === 0) {

@@ -9,6 +9,7 @@ import { paced } from '@/lib/work';
 
 import { updateBackupLog } from '../backup/backup-log';
 import { readSnapshot, type Snapshot } from '../backup/dataset';
+import { refuseIfTooLarge } from '../backup/size-limit';
 import { keepCopy, writeInBulk } from '../backup/undo-copies';
 import { applyChanges, countRecords } from '../db/apply-changes';
 import type { Store } from '../db/store';
@@ -59,6 +60,7 @@ export function importSheet(
       changes,
       counter(progressBetween(onProgress, 0.4, 1), countRecords(changes)),
     );
+    await refuseIfTooLarge(tx, 'import', copyId, changes);
     if (countChanges(changes) >= LARGE_IMPORT) {
       await updateBackupLog(tx, (log) => ({ ...log, importedChanges: log.changes }));
     }

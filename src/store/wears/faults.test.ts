@@ -152,7 +152,10 @@ describe.each([
       expect(connection.prepare('pragma foreign_key_check').all()).toHaveLength(0);
       expect(announced).not.toHaveBeenCalled();
     }
-    expect(statements.filter(({ sql }) => sql === 'COMMIT')).toHaveLength(2);
+    expect(announced).toHaveBeenCalledTimes(1);
+    // The one that failed, the one that held, and perhaps one for tidying up.
+    const commits = statements.filter(({ sql }) => sql === 'COMMIT');
+    expect(commits).toHaveLength(name === 'eraseAllData' ? 3 : 2);
     expect(dump(connection)).not.toBe(before);
   });
 });

@@ -3,7 +3,7 @@ import type { Instant } from '@/domain/model';
 
 import type { Layout, Role, SheetKind } from '../vocabulary/roles';
 
-const FRAGRANCE_ROLES: Record<keyof typeof FRAGRANCE_COLUMNS, Role> = {
+const FRAGRANCE_ROLES: Record<keyof typeof FRAGRANCE_COLUMNS, Role | null> = {
   house: 'house',
   name: 'name',
   concentration: 'concentration',
@@ -20,6 +20,9 @@ const FRAGRANCE_ROLES: Record<keyof typeof FRAGRANCE_COLUMNS, Role> = {
   balance: 'left',
   id: 'id',
   initialAmount: 'initial',
+  rating: null,
+  color: null,
+  goneOn: null,
 };
 
 const WEAR_ROLES: Record<keyof typeof WEAR_COLUMNS, Role> = {
@@ -43,12 +46,12 @@ function layoutOf<Key extends string>(
   headings: readonly string[],
   kind: SheetKind,
   columns: Record<Key, string>,
-  roles: Record<Key, Role>,
+  roles: Record<Key, Role | null>,
 ): Layout | null {
   const keys = Object.keys(columns) as Key[];
   const found = headings.map((heading) => keys.find((key) => columns[key] === heading));
   // A column or two may have been deleted in a spreadsheet since.
-  if (keys.filter((key) => !found.includes(key)).length > 3) return null;
+  if (keys.filter((key) => roles[key] && !found.includes(key)).length > 3) return null;
   return { kind, roles: found.map((key) => (key ? roles[key] : null)), ownExport: true };
 }
 
