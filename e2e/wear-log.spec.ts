@@ -76,7 +76,8 @@ test('the calendar opens to a month, jumps years back, and returns to today', as
   await expect(rowOf(september)).toBeInViewport();
 
   await button(page, 'September 2025').click();
-  await page.getByLabel('Go to date').fill(longAgo);
+  await button(page, 'Go to date').click();
+  await page.getByLabel('Date', { exact: true }).fill(longAgo);
   await button(page, 'Go').click();
   await expect(rowOf(longAgo)).toBeInViewport();
 
@@ -186,7 +187,7 @@ test('a tablet shows the detail beside the log, and keeps it through rotation', 
   await expect(page.locator('[data-testid="wear-row"][aria-current]')).toBeVisible();
   await button(page, 'Delete wear').click();
   await button(sheet(page), 'Delete').click();
-  await expect(page.getByText('Choose a wear')).toBeVisible();
+  await expect(page.getByTestId('month-totals')).toBeVisible();
 });
 
 test('a log that was opened upright shows a wear beside it once the tablet is turned', async ({
@@ -195,7 +196,7 @@ test('a log that was opened upright shows a wear beside it once the tablet is tu
   await seed(page, years, '/wears');
   await expect(wearRows(page).first()).toBeVisible();
   await page.setViewportSize(TABLET);
-  await expect(page.getByText('Choose a wear')).toBeVisible();
+  await expect(page.getByTestId('month-totals')).toBeVisible();
   await wearRows(page).first().click();
   await expect(page).toHaveURL(/\/wears\?selected=/);
 });

@@ -17,6 +17,8 @@ export function findClipped(page: Page): Promise<string[]> {
           const style = getComputedStyle(frame);
           const mode = style[overflow];
           if (mode === 'visible') continue;
+          // An excerpt ends in an ellipsis, and a press shows the whole.
+          if (style.webkitLineClamp !== 'none') return false;
           const edges = frame.getBoundingClientRect();
           const scrolls = mode === 'auto' || mode === 'scroll';
           // A scrolling area needs room for at least one control.

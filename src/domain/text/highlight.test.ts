@@ -1,4 +1,4 @@
-import { fromFirstHit, markMatches, type Run } from './highlight';
+import { excerpt, markMatches, type Run } from './highlight';
 
 const shown = (runs: Run[]) => runs.map(({ text, hit }) => (hit ? `[${text}]` : text)).join('');
 
@@ -17,9 +17,7 @@ test.each([
 
 test('an excerpt reaches a hit deep in a long note, and leaves an early one in its place', () => {
   const note = `Bright at first. ${'Then more of the same. '.repeat(20)}At last a little leather.`;
-  expect(shown(fromFirstHit(markMatches(note, 'leather')))).toBe(
-    '…same. At last a little [leather].',
-  );
-  expect(shown(fromFirstHit(markMatches(note, 'first')))).toMatch(/^Bright at \[first\]/);
-  expect(shown(fromFirstHit(markMatches(note, 'oud')))).toBe(note);
+  expect(shown(excerpt(note, 'leather', 60))).toBe('…same. At last a little [leather].');
+  expect(shown(excerpt(note, 'first', 21))).toBe('Bright at [first]. Then…');
+  expect(shown(excerpt('Two\n\nlines', 'oud', 60))).toBe('Two lines');
 });

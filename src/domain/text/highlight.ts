@@ -31,7 +31,7 @@ function narrowed(word: string, term: string): string[] {
 /** The text in runs, with each word that a search term occurs in as a hit. */
 export function markMatches(text: string, search: string): Run[] {
   const terms = searchTerms(search);
-  if (terms.length === 0) return [{ text, hit: false }];
+  if (terms.length === 0) return text ? [{ text, hit: false }] : [];
   const runs: Run[] = [];
   function add(part: string | undefined, hit: boolean): void {
     const last = runs.at(-1);
@@ -57,12 +57,23 @@ export function isMatch(text: string, search: string): boolean {
   return markMatches(text, search).some((run) => run.hit);
 }
 
-/** Starts a little before the first hit, so that two lines are enough to show it. */
-export function fromFirstHit(runs: Run[]): Run[] {
+function fromFirstHit(runs: Run[]): Run[] {
   const [first, ...rest] = runs;
   if (!first || first.hit || rest.length === 0) return runs;
   const letters = Array.from(first.text);
   if (letters.length <= 2 * LEAD) return runs;
   const lead = letters.slice(-LEAD).join('');
   return [{ text: `…${lead.replace(/^\S*\s+/, '')}`, hit: false }, ...rest];
+}
+
+/** One line of at most `length` letters. It starts a little before the first hit, so that shows. */
+export function excerpt(text: string, search: string, length: number): Run[] {
+  let room = length;
+  return fromFirstHit(markMatches(text.replace(/\s+/g, ' '), search)).flatMap((run) => {
+    if (room < 0) return [];
+    const letters = Array.from(run.text);
+    const kept = letters.slice(0, room).join('');
+    room -= letters.length;
+    return { ...run, text: room < 0 ? `${kept}…` : kept };
+  });
 }

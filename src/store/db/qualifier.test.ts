@@ -12,8 +12,8 @@ test('a name gets only the words that tell it from its namesakes', async () => {
     [{ house: 'Yves Saint Laurent', name: 'L’Homme' }, 'Yves Saint Laurent', 'Yves Saint Laurent'],
     [{ house: 'Prada', name: "L'Homme" }, 'Prada · Bottle', 'Prada'],
     [{ house: 'Prada', name: 'L’Homme', format: 'sample' }, 'Prada · Sample', 'Prada'],
-    [{ house: 'Guerlain', name: 'Shalimar', concentration: 'edp' }, 'EDP', null],
-    [{ house: 'Guerlain', name: 'Shalimar', concentration: 'edt' }, 'EDT', null],
+    [{ house: 'Guerlain', name: 'Shalimar', concentration: 'edp' }, 'EDP', 'EDP'],
+    [{ house: 'Guerlain', name: 'Shalimar', concentration: 'edt' }, 'EDT', 'EDT'],
   ];
   for (const [details] of cases) await device.add(details);
   const found = await device.store.read((db) =>

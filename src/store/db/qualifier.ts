@@ -22,6 +22,7 @@ function joined(...parts: string[]): SQL<string | null> {
 const SAME_HOUSE = 'n.houseKey = fragrances.houseKey';
 
 const house = ifNamesake('n.houseKey <> fragrances.houseKey', 'fragrances.house');
+const concentration = label('concentration', CONCENTRATION_LABELS);
 
 /**
  * What tells a container from the others of its name: its house if theirs differs, its format if
@@ -32,10 +33,13 @@ export const qualifier = joined(
   ifNamesake(
     `${SAME_HOUSE} and n.format = fragrances.format
       and n.concentration is not fragrances.concentration`,
-    label('concentration', CONCENTRATION_LABELS),
+    concentration,
   ),
   ifNamesake(`${SAME_HOUSE} and n.format <> fragrances.format`, label('format', FORMAT_LABELS)),
 );
 
 /** The same for a line that stands for all the containers of a scent. */
-export const scentQualifier = joined(house);
+export const scentQualifier = joined(
+  house,
+  ifNamesake(`${SAME_HOUSE} and n.scentKey <> fragrances.scentKey`, concentration),
+);

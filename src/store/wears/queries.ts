@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Named } from '@/domain/labels';
 import type { Amount, Day, Fragrance, SprayRate, Wear, WearLayer } from '@/domain/model';
@@ -26,14 +26,16 @@ export interface WearFilter {
   scentOf?: string | null;
   /** Exactly these containers, layered. */
   combination?: string[] | null;
+  /** In the combination, any container of a scent will do. */
+  byScent?: boolean;
 }
 
 export interface WearSummary extends Pick<
   Wear,
-  'id' | 'wornAt' | 'utcOffset' | 'occasion' | 'rating'
+  'id' | 'wornAt' | 'utcOffset' | 'occasion' | 'rating' | 'longevityHours' | 'notes'
 > {
   day: Day;
-  layers: (Omit<WearLayer, 'id'> & Named & Pick<Fragrance, 'house' | 'format'>)[];
+  layers: (Omit<WearLayer, 'id'> & Named & Pick<Fragrance, 'house' | 'format' | 'color'>)[];
 }
 
 const wearSummary = {
@@ -43,22 +45,36 @@ const wearSummary = {
   day: wears.day,
   occasion: wears.occasion,
   rating: wears.rating,
+  longevityHours: wears.longevityHours,
+  notes: wears.notes,
   layers: parsed<WearSummary['layers']>(sql`(
     select json_group_array(json_object('fragranceId', l.fragranceId, 'house', house, 'name', name,
-      'qualifier', ${qualifier}, 'format', format, 'sprays', l.sprays) order by l.position)
+      'qualifier', ${qualifier}, 'format', format, 'color', color, 'sprays', l.sprays) order by l.position)
     from wear_layers l join fragrances on fragrances.id = l.fragranceId where l.wearId = wears.id)`),
 };
 
 export const newestWearFirst = [desc(wears.day), desc(wears.wornAt), desc(wears.id)];
 
-function wearsOfScent(id: string): SQL {
+/** The ids of the wears of a container's scent. */
+export function wearsOfScent(id: string): SQL {
   return sql`select l.wearId from fragrances f join wear_layers l on l.fragranceId = f.id
-    where (f.houseKey, f.nameKey) = (select houseKey, nameKey from fragrances where id = ${id})`;
+    where f.scentKey = (select scentKey from fragrances where id = ${id})`;
 }
 
-function matching(filter: WearFilter): SQL | undefined {
+function layersContainers(ids: string[]): SQL {
+  return eq(wears.combination, [...ids].sort().join(' '));
+}
+
+function layersScents(ids: string[]): SQL {
+  const scents = sql`select json_group_array(distinct f.scentKey order by f.scentKey) from fragrances f`;
+  return sql`${wears.id} in (${wearsOfScent(ids[0]!)})
+    and (${scents} join wear_layers l on l.fragranceId = f.id where l.wearId = wears.id)
+      = (${scents} where ${isAmong(sql`f.id`, ids)})`;
+}
+
+export function matching(filter: WearFilter): SQL | undefined {
   const { search = '', from, to, occasions = [], minRating } = filter;
-  const { fragranceId, scentOf, combination } = filter;
+  const { fragranceId, scentOf, combination, byScent } = filter;
   return and(
     matchesSearch(search, wears.nameSearch, wears.notesSearch),
     from ? gte(wears.day, from) : undefined,
@@ -67,7 +83,7 @@ function matching(filter: WearFilter): SQL | undefined {
     minRating ? gte(wears.rating, minRating) : undefined,
     fragranceId ? sql`instr(${wears.combination}, ${fragranceId})` : undefined,
     scentOf ? sql`${wears.id} in (${wearsOfScent(scentOf)})` : undefined,
-    combination ? eq(wears.combination, [...combination].sort().join(' ')) : undefined,
+    combination ? (byScent ? layersScents : layersContainers)(combination) : undefined,
   );
 }
 
@@ -82,16 +98,6 @@ export async function listWears(
     .where(matching(filter))
     .orderBy(...newestWearFirst)
     .limit(limit);
-}
-
-/** Days without a matching wear are left out. */
-export async function countWearsByDay(db: Db, filter: WearFilter): Promise<Record<Day, number>> {
-  const rows = await db
-    .select({ day: wears.day, wears: count() })
-    .from(wears)
-    .where(matching(filter))
-    .groupBy(wears.day);
-  return Object.fromEntries(rows.map((row) => [row.day, row.wears]));
 }
 
 export interface WornLayer extends WearLayer {

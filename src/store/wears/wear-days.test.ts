@@ -2,7 +2,8 @@ import { localTime } from '@/domain/time/days';
 import { namedZone, openDevice } from '@test/device';
 
 import { editWear } from './commands';
-import { countWearsByDay, getWear } from './queries';
+import { getWear } from './queries';
+import { readMarks } from './wear-log';
 
 async function traveller(zone, now) {
   const device = await openDevice({ now: Date.parse(now) });
@@ -11,7 +12,12 @@ async function traveller(zone, now) {
   return {
     ...device,
     log: (when = null) => device.wear({ [bottle]: 1 }, { when }),
-    days: () => device.store.read((db) => countWearsByDay(db, {})),
+    async days() {
+      const { days } = await device.store.read((db) =>
+        readMarks(db, {}, '2000-01-01', '2099-12-31'),
+      );
+      return Object.fromEntries(Object.entries(days).map(([day, { wears }]) => [day, wears]));
+    },
     async shown(id) {
       const { wornAt, utcOffset } = await device.store.read((db) => getWear(db, id));
       return { ...localTime(wornAt, utcOffset), utcOffset };

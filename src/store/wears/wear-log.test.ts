@@ -81,7 +81,9 @@ test('marks count the wears that both the page and the filter hold', async () =>
   const marks = await device.store.read((db) =>
     readMarks(db, { from: '2026-03-03' }, '2026-03-02', '2026-03-08'),
   );
-  expect(marks.counts).toEqual({ '2026-03-04': 2 });
+  expect(marks.days).toEqual({
+    '2026-03-04': { wears: 2, scents: [expect.objectContaining({ name: 'Philosykos' })] },
+  });
 });
 
 test('occasions that only old wears have come last, and each is listed once', async () => {

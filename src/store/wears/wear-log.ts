@@ -1,7 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Named } from '@/domain/labels';
-import type { ContainerFormat, Day } from '@/domain/model';
+import type { ContainerFormat, Day, LiquidColor } from '@/domain/model';
+import { tintOf } from '@/domain/scents';
 import { distinctLabels } from '@/domain/text/text';
 import { placeInLog, type LogPlace } from '@/domain/wears/log-lines';
 import type { Page } from '@/lib/paging';
@@ -9,11 +10,14 @@ import type { Page } from '@/lib/paging';
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
 import { qualifier, scentQualifier } from '../db/qualifier';
-import { fragrances } from '../db/schema';
+import { fragrances, wearLayers, wears } from '../db/schema';
 import { listOccasions } from '../settings/queries';
-import { countWearsByDay, listWears, type WearFilter, type WearSummary } from './queries';
+import { listWears, matching, type WearFilter, type WearSummary } from './queries';
 
-export type LogEntry = WearSummary & LogPlace;
+export interface LogEntry extends WearSummary, LogPlace {
+  /** The search that found it, so that a row never marks the words of another. */
+  search: string;
+}
 
 export interface LogView {
   filter: WearFilter;
@@ -36,22 +40,54 @@ function within(filter: WearFilter, first: Day | null, last: Day | null): WearFi
 export async function listLog(db: Db, view: LogView, page: Page): Promise<LogEntry[]> {
   const { filter, today, jumpedTo, withGaps } = view;
   const frame = { start: jumpedTo ?? today, withGaps };
-  const wears = await listWears(db, within(filter, null, jumpedTo), page);
-  return wears.map((wear, index) => ({
+  const found = await listWears(db, within(filter, null, jumpedTo), page);
+  return found.map((wear, index) => ({
     ...wear,
-    ...placeInLog(wear.day, wears[index - 1]?.day, frame),
+    ...placeInLog(wear.day, found[index - 1]?.day, frame),
+    search: filter.search ?? '',
   }));
+}
+
+export interface DayMarks {
+  wears: number;
+  /** In the order in which they were put on. */
+  scents: (Named & { scentKey: string; tint: LiquidColor })[];
 }
 
 /** It names its days, so that a calendar can tell an empty day from one that is not read yet. */
 export interface Marks {
   first: Day;
   last: Day;
-  counts: Record<Day, number>;
+  /** Days without a matching wear are left out. */
+  days: Record<Day, DayMarks>;
 }
 
 export async function readMarks(db: Db, filter: WearFilter, first: Day, last: Day): Promise<Marks> {
-  return { first, last, counts: await countWearsByDay(db, within(filter, first, last)) };
+  const { house, name, color, scentKey } = fragrances;
+  const layers = await db
+    .select({
+      day: wears.day,
+      position: wearLayers.position,
+      house,
+      name,
+      color,
+      scentKey,
+      qualifier: scentQualifier,
+    })
+    .from(wears)
+    .innerJoin(wearLayers, eq(wearLayers.wearId, wears.id))
+    .innerJoin(fragrances, eq(fragrances.id, wearLayers.fragranceId))
+    .where(matching(within(filter, first, last)))
+    .orderBy(wears.day, wears.wornAt, wears.id, wearLayers.position);
+  const days: Marks['days'] = {};
+  for (const layer of layers) {
+    const { name, qualifier, scentKey } = layer;
+    const marks = (days[layer.day] ??= { wears: 0, scents: [] });
+    if (layer.position === 1) marks.wears++;
+    if (marks.scents.some((scent) => scent.scentKey === scentKey)) continue;
+    marks.scents.push({ name, qualifier, scentKey, tint: tintOf(layer) });
+  }
+  return { first, last, days };
 }
 
 interface SubjectName extends Named {

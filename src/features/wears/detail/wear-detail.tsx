@@ -74,7 +74,7 @@ export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
       {wear.notes !== '' && (
         <Column gap="sm">
           <SectionHeading large title="Notes" />
-          <Text selectable testID="wear-notes">
+          <Text preset="note" selectable testID="wear-notes">
             {wear.notes}
           </Text>
         </Column>
@@ -111,11 +111,7 @@ function Heading({ wear }: { wear: Wear }): ReactElement {
       <Text preset="callout" tone="secondary">
         {longDay(localTime(wear.wornAt, wear.utcOffset).day, format)}
       </Text>
-      <WearNames
-        preset="title"
-        heading={1}
-        names={wear.layers.map((layer) => layer.fragrance.name)}
-      />
+      <WearNames preset="title" heading={1} names={wear.layers.map((layer) => layer.fragrance)} />
       <Text preset="callout" tone="secondary">
         {time} · {totalSprays(wear.layers, format)}
       </Text>

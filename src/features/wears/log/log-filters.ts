@@ -3,9 +3,14 @@ import type { WearFilter } from '@/store/wears/queries';
 export type LogFilters = Required<Omit<WearFilter, 'search'>>;
 
 /** Whose wears are shown. These filters live in the address, so that other screens can link to them. */
-export type Subject = Pick<LogFilters, 'fragranceId' | 'scentOf' | 'combination'>;
+export type Subject = Pick<LogFilters, 'fragranceId' | 'scentOf' | 'combination' | 'byScent'>;
 
-export const NO_SUBJECT: Subject = { fragranceId: null, scentOf: null, combination: null };
+export const NO_SUBJECT: Subject = {
+  fragranceId: null,
+  scentOf: null,
+  combination: null,
+  byScent: false,
+};
 
 export const NO_FILTERS: LogFilters = {
   from: null,

@@ -3,24 +3,32 @@ import { View } from 'react-native';
 
 import { WearNames } from '@/components/wear/wear-names';
 import { dayNumber, longDay, monthName, totalSprays, wornTime } from '@/components/wear/wear-words';
-import { distinctName } from '@/domain/labels';
+import { distinctName, type Named } from '@/domain/labels';
 import type { Day } from '@/domain/model';
+import { tintOf } from '@/domain/scents';
+import { excerpt, isMatch, markMatches } from '@/domain/text/highlight';
 import type { Gap } from '@/domain/wears/log-lines';
 import { useFormat } from '@/store/react/settings-provider';
 import type { LogEntry } from '@/store/wears/wear-log';
 import { Stars } from '@/ui/controls/stars';
 import { Touchable } from '@/ui/controls/touchable';
+import { ColorDot } from '@/ui/graphics/color-dot';
 import { Icon } from '@/ui/graphics/icon';
+import { Marked } from '@/ui/text/marked';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
+
+/** More than two lines hold, at any width. */
+const EXCERPT_LENGTH = 240;
 
 interface WearRowProps {
   entry: LogEntry;
   today: Day;
   /** Its detail is open beside the list. */
   current: boolean;
+  wholeNote: boolean;
   onOpen: (id: string) => void;
 }
 
@@ -48,10 +56,17 @@ export function LogItem({ onStartWear, ...row }: Props): ReactElement {
   );
 }
 
-function WearRow({ entry, today, current, onOpen }: WearRowProps): ReactElement {
+/** A row has no house, unless that is what the search found. */
+function asFound({ name, qualifier, house }: LogEntry['layers'][number], search: string): Named {
+  if (!isMatch(house, search) || qualifier?.startsWith(house)) return { name, qualifier };
+  return { name, qualifier: qualifier ? `${house} · ${qualifier}` : house };
+}
+
+function WearRow({ entry, today, current, wholeNote, onOpen }: WearRowProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-  const { day, layers, occasion, rating, opensDay } = entry;
+  const { day, layers, occasion, rating, opensDay, notes, search } = entry;
+  const note = wholeNote ? markMatches(notes, search) : excerpt(notes, search, EXCERPT_LENGTH);
   const names = layers.map(distinctName);
   const facts = [
     wornTime(entry, format),
@@ -60,6 +75,7 @@ function WearRow({ entry, today, current, onOpen }: WearRowProps): ReactElement 
   ];
   const spoken = [names.join(' and '), day === today ? 'Today' : longDay(day, format), ...facts];
   if (rating) spoken.push(format.count(rating, 'star'));
+  if (note.length > 0) spoken.push(note.map((run) => run.text).join(''));
   return (
     <Touchable
       testID="wear-row"
@@ -76,13 +92,26 @@ function WearRow({ entry, today, current, onOpen }: WearRowProps): ReactElement 
         <View style={styles.date} />
       )}
       <View style={[styles.cell, styles.wear]}>
-        <WearNames names={layers} />
+        <View style={styles.layers}>
+          {layers.map((layer, index) => (
+            <View key={index} style={styles.layer}>
+              <ColorDot tint={tintOf(layer)} />
+              <WearNames names={[asFound(layer, search)]} search={search} style={styles.name} />
+              {index < layers.length - 1 && <Text preset="meta">+</Text>}
+            </View>
+          ))}
+        </View>
         <View style={styles.line}>
           <Text preset="meta" style={styles.facts}>
             {facts.join(' · ')}
           </Text>
           {rating ? <Stars value={rating} /> : null}
         </View>
+        {note.length > 0 && (
+          <Text preset="note" numberOfLines={wholeNote ? undefined : 2} style={styles.note}>
+            <Marked runs={note} />
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -161,5 +190,10 @@ const useStyles = makeStyles((colors) => ({
   wear: { flex: 1, minHeight: size.logRow },
   gap: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  layers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  // A dot's baseline is its foot, so it sits by the first line of a name that wraps.
+  layer: { flexDirection: 'row', alignItems: 'baseline', gap: 6, maxWidth: '100%' },
+  name: { flexShrink: 1 },
+  note: { marginTop: 2 },
   facts: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -11,7 +11,9 @@ export function useSubjectLabel(subject: Subject): string | null {
   const [first] = names;
   if (ids.length === 0) return null;
   if (!first) return ids.length > 1 ? 'One combination' : 'One fragrance';
-  if (subject.combination) return names.map(distinctName).join(' + ');
-  const name = distinctName({ name: first.name, qualifier: first.scentQualifier });
-  return subject.scentOf ? name : `${name} · ${FORMAT_LABELS[first.format]}`;
+  const scents = names.map(({ name, scentQualifier }) =>
+    distinctName({ name, qualifier: scentQualifier }),
+  );
+  if (subject.fragranceId) return `${scents[0]} · ${FORMAT_LABELS[first.format]}`;
+  return (subject.scentOf || subject.byScent ? scents : names.map(distinctName)).join(' + ');
 }

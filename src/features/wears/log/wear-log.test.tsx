@@ -36,7 +36,7 @@ test('a row is spoken as one phrase, and days without a wear offer to add one', 
   await renderApp('/wears');
   await expectWears(...ALL);
   expect(screen.getByRole('button', { name: new RegExp(`^${LAYERED}`) })).toHaveAccessibleName(
-    /, 8:10( AM)?, 6 sprays, Work, 4 stars$/,
+    /, 8:10( AM)?, 6 sprays, Work, 4 stars, Greener$/,
   );
   expect(screen.getAllByTestId('wear-day')).toHaveLength(2);
   expect(screen.getAllByText('Nothing logged')).toHaveLength(2);

@@ -1,9 +1,7 @@
-import { router, useScrollToTop } from 'expo-router';
+import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { idOf } from '@/domain/ids';
-import type { Day } from '@/domain/model';
-import { useToday } from '@/platform/use-clock';
 import { usePagedQuery } from '@/store/react/use-paged-query';
 import { listLog } from '@/store/wears/wear-log';
 import { Button } from '@/ui/controls/button';
@@ -14,11 +12,12 @@ import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { size } from '@/ui/theme/tokens';
 
-import { Calendar } from './calendar';
+import { Calendar } from './calendar/calendar';
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
-import { countFilters, NO_FILTERS, subjectIds, type LogFilters, type Subject } from './log-filters';
+import { countFilters, NO_FILTERS, subjectIds } from './log-filters';
 import { LogItem } from './log-item';
+import type { LogControls } from './use-log-controls';
 
 interface EmptyLogProps {
   /** What keeps wears out of the list. */
@@ -57,25 +56,22 @@ function EmptyLog({ cause, onShowAll, onToday }: EmptyLogProps): ReactElement {
 }
 
 interface Props {
+  log: LogControls;
   selectedId: string | undefined;
-  subject: Subject;
-  onSubject: (subject: Subject) => void;
   onOpen: (id: string) => void;
 }
 
-export function WearLog({ selectedId, subject, onSubject, onOpen }: Props): ReactElement {
-  const today = useToday();
+export function WearLog({ log, selectedId, onOpen }: Props): ReactElement {
+  const { today, search, filters, jumpedTo, setSearch, setFilters, jump, startWear } = log;
   const list = useRef<ListRef>(null);
   useScrollToTop(list);
-  const [search, setSearch] = useState('');
-  const [ownFilters, setOwnFilters] = useState(NO_FILTERS);
   const [filtering, setFiltering] = useState(false);
-  const [jumpedTo, setJumpedTo] = useState<Day | null>(null);
 
-  const filters = { ...ownFilters, ...subject };
   const filterCount = countFilters(filters);
   const searching = search.trim() !== '';
   const narrowed = searching || filterCount > 0;
+  // The wears of one scent or combination are opened for their notes.
+  const rereading = subjectIds(filters).length > 0;
   const top = searching ? null : jumpedTo;
   const { rows, outdated, paging } = usePagedQuery(listLog, {
     filter: { ...filters, search },
@@ -84,26 +80,9 @@ export function WearLog({ selectedId, subject, onSubject, onOpen }: Props): Reac
     withGaps: !narrowed,
   });
 
-  function changeFilters(next: LogFilters): void {
-    setOwnFilters(next);
-    if (subjectIds(next).join() !== subjectIds(subject).join() || next.scentOf !== subject.scentOf)
-      onSubject(next);
-    setJumpedTo(null);
-  }
-
-  function jump(day: Day): void {
-    setJumpedTo(day < today ? day : null);
-  }
-
-  function startWear(day: Day): void {
-    // The new wear must be in the log on the way back.
-    if (jumpedTo && day > jumpedTo) jump(day);
-    router.navigate(day < today ? `/wears/new?day=${day}` : '/wears/new');
-  }
-
   function showAll(): void {
     setSearch('');
-    changeFilters(NO_FILTERS);
+    setFilters(NO_FILTERS);
   }
 
   const cause = top ? 'jump' : narrowed ? 'filter' : 'none';
@@ -121,7 +100,7 @@ export function WearLog({ selectedId, subject, onSubject, onOpen }: Props): Reac
               onPress={() => setFiltering(true)}
             />
           </SearchBar>
-          {filterCount > 0 && <FilterChips filters={filters} onChange={changeFilters} />}
+          {filterCount > 0 && <FilterChips filters={filters} onChange={setFilters} />}
         </>
       }
     >
@@ -137,20 +116,12 @@ export function WearLog({ selectedId, subject, onSubject, onOpen }: Props): Reac
             entry={entry}
             today={today}
             current={entry.id === selectedId}
+            wholeNote={rereading}
             onOpen={onOpen}
             onStartWear={startWear}
           />
         )}
-        header={
-          <Calendar
-            hidden={searching}
-            today={today}
-            chosen={jumpedTo ?? today}
-            filters={filters}
-            onJump={jump}
-            onStartWear={startWear}
-          />
-        }
+        header={<Calendar hidden={searching} {...{ today, filters, jumpedTo, jump, startWear }} />}
         empty={
           outdated && cause !== 'filter' ? null : (
             <EmptyLog cause={cause} onShowAll={showAll} onToday={() => jump(today)} />
@@ -161,7 +132,7 @@ export function WearLog({ selectedId, subject, onSubject, onOpen }: Props): Reac
       <FilterSheet
         open={filtering}
         filters={filters}
-        onChange={changeFilters}
+        onChange={setFilters}
         onClose={() => setFiltering(false)}
       />
     </Screen>
