@@ -1,15 +1,24 @@
 import { correction, measuredLevel, type LedgerHead } from '@/domain/ledger/corrections';
 import { DAY } from '@/domain/time/days';
 import { newFragrance } from '@/domain/fragrances';
-import { CONCENTRATIONS, type Dataset, type Fragrance, type LedgerEntry } from '@/domain/model';
+import {
+  CONCENTRATIONS,
+  LIQUID_COLORS,
+  type Dataset,
+  type Fragrance,
+  type LedgerEntry,
+} from '@/domain/model';
 import type { CommandContext } from '@/domain/time/command-context';
 import { defaultOccasions } from '@/domain/occasions';
+import { shareTraits, withTrait } from '@/domain/scents';
 import { cancelWear, writeWear } from '@/domain/wears/wears';
 
 import { seededRandom } from './random';
 import { HOUSE_WORDS, KNOWN_SCENTS, NAME_WORDS, SENTENCES, TAGS } from './sample-names';
 
 const HOUR = DAY / 24;
+/** Every other decant and sample is of the bottle that comes this many places before it. */
+const BOTTLE_BEFORE = 19;
 const SIZES = { bottle: [3000, 5000, 7500, 10000], decant: [500, 1000], sample: [150, 200] };
 
 export interface SampleOptions {
@@ -20,8 +29,9 @@ export interface SampleOptions {
 }
 
 /**
- * A collection as years of use leave it: a few favourites take most wears, and there are layers,
- * edits, deletions, corrections and long notes. Times are in UTC, and the last wear is yesterday.
+ * A collection as years of use leave it: a few favourites take most wears, and there are ratings,
+ * colors, scents in two containers, layers, edits, deletions, corrections and long notes. Times
+ * are in UTC, and the last wear is yesterday.
  */
 export function sampleData({ seed = 1, now = Date.now(), ...size }: SampleOptions): Dataset {
   const random = seededRandom(seed);
@@ -50,6 +60,23 @@ export function sampleData({ seed = 1, now = Date.now(), ...size }: SampleOption
   const days = Math.min(Math.ceil(size.wears / 1.2) + 1, 15 * 365);
   const start = now - (now % DAY) - days * DAY;
 
+  // A generator of its own, so that tastes can change without changing the history.
+  const taste = seededRandom(seed + 1);
+  const withScent = (fragrance: Fragrance, index: number): Fragrance => {
+    const poured = index >= KNOWN_SCENTS.length && [5, 7].includes(index % 8);
+    if (poured) {
+      const { house, name, concentration } = data.fragrances[index - BOTTLE_BEFORE]!;
+      return { ...fragrance, house, name, concentration };
+    }
+    const { createdAt } = fragrance;
+    const rated = taste.chance(0.6)
+      ? withTrait(fragrance, 'rating', taste.pick([2.5, 3, 3.5, 4, 4, 4.5, 5]), createdAt)
+      : fragrance;
+    return taste.chance(0.3)
+      ? withTrait(rated, 'color', taste.pick(LIQUID_COLORS), createdAt)
+      : rated;
+  };
+
   for (let index = 0; index < size.fragrances; index++) {
     const suffix = chance(0.3) ? ` ${1 + below(99)}` : '';
     const [house, name] = KNOWN_SCENTS[index] ?? [
@@ -77,10 +104,12 @@ export function sampleData({ seed = 1, now = Date.now(), ...size }: SampleOption
       random.uuid(),
       at(createdAt),
     );
-    data.fragrances.push(fragrance);
+    data.fragrances.push(withScent(fragrance, index));
     heads.set(fragrance.id, { fragranceId: fragrance.id, balance: 0, lastCorrectionAt: createdAt });
     post([initial]);
   }
+
+  data.fragrances = shareTraits(data.fragrances);
 
   const rates = new Map(data.fragrances.map(({ id, sprayRate }) => [id, sprayRate]));
   const rateOf = (id: string) => rates.get(id)!;

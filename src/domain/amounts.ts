@@ -27,6 +27,26 @@ export function deduction(sprays: number, rate: SprayRate): Amount {
   return negate(Math.floor((sprays * rate + 5) / 10));
 }
 
+/** How many of the latest wears tell what is usual. */
+export const USUAL_OF_LAST = 5;
+
+/** The commonest of the last few values, which come newest first; the latest of those that tie. */
+export function usualOf<Value>(newestFirst: readonly Value[]): Value | undefined {
+  const last = newestFirst.slice(0, USUAL_OF_LAST);
+  const counts = last.map((value) => last.filter((other) => other === value).length);
+  return last[counts.indexOf(Math.max(...counts))];
+}
+
+/** The dose offered for a scent, from those of its wears in any container, newest first. */
+export function usualDose(newestFirst: readonly number[]): number {
+  return usualOf(newestFirst) ?? DEFAULT_SPRAYS;
+}
+
+/** Whole wears of this dose. */
+export function wearsLeft(balance: Amount, sprays: number, rate: SprayRate): number {
+  return Math.max(0, Math.floor(balance / negate(deduction(sprays, rate))));
+}
+
 export interface Stock {
   balance: Amount;
   /** The greater of the size and the initial amount. A correction of the size mends the latter. */

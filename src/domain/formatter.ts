@@ -38,6 +38,8 @@ export interface Formatter {
   day(day: Day, today: Day): string;
   /** "Today", "Yesterday", "3 days ago", "4 months ago" */
   daysAgo(day: Day, today: Day): string;
+  /** For a narrow column: "Today", "3 d ago", "4 mo ago" */
+  shortAgo(day: Day, today: Day): string;
   /** "8:10" or "8:10 AM", from HH:mm. */
   time(time: string): string;
 }
@@ -65,6 +67,12 @@ function cached<Args extends unknown[], Result>(
     if (!results.has(key)) results.set(key, work(...args));
     return results.get(key)!;
   };
+}
+
+function roundSpan(days: number): { amount: number; unit: string; short: string } {
+  if (days < 61) return { amount: days, unit: 'day', short: 'd' };
+  if (days < 731) return { amount: Math.floor(days / 30.44), unit: 'month', short: 'mo' };
+  return { amount: Math.floor(days / 365.25), unit: 'year', short: 'y' };
 }
 
 function buildFormatter({ locale, uses24HourClock }: Region, unit: VolumeUnit): Formatter {
@@ -128,9 +136,12 @@ function buildFormatter({ locale, uses24HourClock }: Region, unit: VolumeUnit): 
     daysAgo(day, today) {
       const days = daysBetween(day, today);
       if (days <= 1) return days === 1 ? 'Yesterday' : 'Today';
-      if (days < 61) return `${count(days, 'day')} ago`;
-      if (days < 731) return `${count(Math.floor(days / 30.44), 'month')} ago`;
-      return `${count(Math.floor(days / 365.25), 'year')} ago`;
+      const { amount, unit: noun } = roundSpan(days);
+      return `${count(amount, noun)} ago`;
+    },
+    shortAgo(day, today) {
+      const { amount, short } = roundSpan(daysBetween(day, today));
+      return amount > 0 ? `${number(amount)} ${short} ago` : 'Today';
     },
     time: (time) =>
       isolated(

@@ -14,7 +14,8 @@ import { scalable } from '@/ui/theme/typography';
 
 import { FragranceMeta } from './fragrance-meta';
 import { FragranceVessel } from './fragrance-vessel';
-import { balanceText, isGone, lastWornText, spokenLabel, stockWarning } from './fragrance-words';
+import { balanceText, isGone, NEVER_WORN, spokenLabel, stockWarning } from './fragrance-words';
+import { SmallRating } from './small-rating';
 
 /** The amount left, after a word of warning where one is due. */
 function FragranceBalance({
@@ -92,20 +93,34 @@ export function FragranceRow({
       )}
       <View style={[styles.body, divider && !marked && styles.divider]}>
         <View style={styles.words}>
-          <Text preset="meta">{fragrance.house}</Text>
-          <Text preset="name" tone={isGone(fragrance) ? 'secondary' : 'ink'}>
-            {fragrance.name}
-          </Text>
-          <FragranceMeta fragrance={fragrance} onSelected={marked} />
-        </View>
-        {trailing ?? (
-          <View style={styles.figures}>
-            <FragranceBalance fragrance={fragrance} />
-            <Text preset="meta" align="right">
-              {lastWornText(fragrance.lastWornDay, format, today)}
-            </Text>
+          <View style={styles.line}>
+            <View style={[styles.lead, styles.title]}>
+              <Text
+                preset="name"
+                tone={isGone(fragrance) ? 'secondary' : 'ink'}
+                style={styles.name}
+              >
+                {fragrance.name}
+              </Text>
+              {fragrance.rating !== null && <SmallRating value={fragrance.rating} />}
+            </View>
+            {!trailing && <FragranceBalance fragrance={fragrance} />}
           </View>
-        )}
+          <View style={styles.line}>
+            <FragranceMeta
+              fragrance={fragrance}
+              house={fragrance.house}
+              onSelected={marked}
+              style={styles.lead}
+            />
+            {!trailing && (
+              <Text preset="meta" align="right">
+                {fragrance.lastWornDay ? format.shortAgo(fragrance.lastWornDay, today) : NEVER_WORN}
+              </Text>
+            )}
+          </View>
+        </View>
+        {trailing}
       </View>
     </Touchable>
   );
@@ -115,7 +130,7 @@ const useStyles = makeStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.lg,
+    gap: 14,
     paddingHorizontal: space.margin,
   },
   bleed: { marginHorizontal: -space.margin },
@@ -137,6 +152,15 @@ const useStyles = makeStyles((colors) => ({
     borderColor: 'transparent',
   },
   divider: { borderColor: colors.hairline },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(104), gap: 1 },
-  figures: { maxWidth: '100%', marginLeft: 'auto', gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(104), gap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  lead: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(104) },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  name: { flexShrink: 1 },
 }));

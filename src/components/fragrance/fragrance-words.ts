@@ -6,6 +6,8 @@ import type { FragranceSummary } from '@/store/ledger/summary';
 
 type WithStatus = Pick<Fragrance, 'status'>;
 
+export const NEVER_WORN = 'Never worn';
+
 const WARNINGS: Partial<Record<StockState, string>> = {
   low: 'Low',
   empty: 'Empty',
@@ -27,16 +29,17 @@ export function stockWarning(fragrance: Stock & WithStatus): string | undefined 
 }
 
 export function lastWornText(lastWornDay: Day | null, format: Formatter, today: Day): string {
-  return lastWornDay ? format.daysAgo(lastWornDay, today) : 'Never worn';
+  return lastWornDay ? format.daysAgo(lastWornDay, today) : NEVER_WORN;
 }
 
 /** All that a row shows, as one phrase for a screen reader. */
 export function spokenLabel(fragrance: FragranceSummary, format: Formatter, today: Day): string {
-  const { house, name, concentration, lastWornDay } = fragrance;
+  const { house, name, concentration, rating, lastWornDay } = fragrance;
   const lastWorn = lastWornText(lastWornDay, format, today).toLowerCase();
   return [
     house,
     name,
+    rating !== null && `rated ${format.number(rating)} of 5`,
     concentration && CONCENTRATION_LABELS[concentration],
     FORMAT_LABELS[fragrance.format],
     STATUS_LABELS[fragrance.status],

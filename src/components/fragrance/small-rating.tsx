@@ -24,5 +24,5 @@ export function SmallRating({ value, prominent }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rating: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  rating: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
 });

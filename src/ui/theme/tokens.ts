@@ -74,7 +74,7 @@ export const radius = { badge: 6, input: 12, group: 16, card: 20, pill: 24 } as 
 export const size = {
   touch: 48,
   chip: 36,
-  collectionRow: 80,
+  collectionRow: 65,
   logRow: 68,
   ledgerRow: 48,
   floatingRoom: 80,

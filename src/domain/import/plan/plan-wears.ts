@@ -1,7 +1,8 @@
-import { DEFAULT_SPRAYS } from '@/domain/amounts';
+import { usualDose } from '@/domain/amounts';
 import { fullName } from '@/domain/labels';
 import type { Dataset, Instant } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
+import { scentKeys } from '@/domain/scents';
 import { readSettings } from '@/domain/settings';
 import type { CommandContext } from '@/domain/time/command-context';
 import { remembered } from '@/lib/memoize';
@@ -26,16 +27,15 @@ interface Dose {
   sprays: number;
 }
 
-const RECENT_WEARS = 5;
-
-/** As the Today card has it: the commonest dose of the last five wears, the latest of those that tie. */
-function* usualDoses(doses: readonly Dose[]): Work<(of: string) => number> {
-  const byContainer = yield* groupedBy(doses, ({ of }) => of);
+/** As everywhere in the app, the containers of a scent have one usual dose. */
+function* usualDoses(data: Dataset, doses: readonly Dose[]): Work<(of: string) => number> {
+  const keys = scentKeys(data.fragrances);
+  const scents = new Map(data.fragrances.map(({ id }, index) => [id, keys[index]!]));
+  const scentOf = (container: string): string => scents.get(container) ?? container;
+  const byScent = yield* groupedBy(doses, ({ of }) => scentOf(of));
   return remembered((of) => {
-    const newestFirst = (byContainer.get(of) ?? []).sort((a, b) => b.wornAt - a.wornAt);
-    const recent = newestFirst.slice(0, RECENT_WEARS).map(({ sprays }) => sprays);
-    const times = (dose: number): number => recent.filter((sprays) => sprays === dose).length;
-    return [...recent].sort((a, b) => times(b) - times(a))[0] ?? DEFAULT_SPRAYS;
+    const newestFirst = (byScent.get(scentOf(of)) ?? []).sort((a, b) => b.wornAt - a.wornAt);
+    return usualDose(newestFirst.map(({ sprays }) => sprays));
   });
 }
 
@@ -129,7 +129,7 @@ export function* planWears(
     sheet.problems.push(
       fileNote(`The usual dose is taken for ${counted(undosed, 'wear')} without sprays.`),
     );
-  const usualDose = yield* usualDoses([
+  const doseOf = yield* usualDoses(data, [
     ...(yield* flatMapped(data.wears, ({ layers, wornAt }) =>
       layers.map(({ fragranceId, sprays }) => ({ of: fragranceId, wornAt, sprays })),
     )),
@@ -150,7 +150,7 @@ export function* planWears(
   const wears = yield* mapped(accepted, (wear): PlannedWear => {
     const layers = wear.names.map((name, nth) => ({
       fragrance: fragranceOf(name, wear.row.row),
-      sprays: wear.row.layers[nth]!.sprays ?? usualDose(containerKey(name)),
+      sprays: wear.row.layers[nth]!.sprays ?? doseOf(containerKey(name)),
     }));
     return { ...wear.row, id: fixedIdOf(wear), layers };
   });
