@@ -14,6 +14,7 @@ const uncompiled = [
   'd3-',
   'internmap',
   'its-fine',
+  'saxen',
   'uuid',
   'canonicalize',
   '@exodus/bytes',

@@ -5,6 +5,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { draftOf, firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
+import { tellingWord } from '@/domain/import/files/encoding';
 import { openFile, type Source } from '@/domain/import/files/open-file';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan/plan-import';
@@ -26,10 +27,9 @@ function chosenDraft(source: Source, sheetName: string | undefined): Work<Import
 /** The choices that the app shows beside the columns. */
 function sourceNotes({ sheets, encoding }: Source, { sheetName }: ImportDraft): string[] {
   const others = sheets.map(({ name }) => name).filter((name) => name !== sheetName);
-  const guessed = encoding && !encoding.name.startsWith('utf-');
   return [
     others.length && `This is the sheet "${sheetName}". Use --sheet for: ${others.join(', ')}.`,
-    guessed && `Read as ${encoding.name}. If "${encoding.example}" is wrong, use --encoding.`,
+    encoding && `Read as ${encoding.name}. If "${tellingWord(encoding)}" is wrong, use --encoding.`,
   ].filter((note) => typeof note === 'string');
 }
 

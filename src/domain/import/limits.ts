@@ -4,23 +4,27 @@ const MB = 1024 * 1024;
 
 export const MAX_FILE_BYTES = 20 * MB;
 export const MAX_UNPACKED_BYTES = 200 * MB;
-export const MAX_ROWS = 100_000;
+const MAX_ROWS = 100_000;
 const MAX_COLUMNS = 200;
+/** In characters. A spreadsheet's cell holds 32,767. */
+const LONGEST_LINE = 1_000_000;
+/** No number, date or name is longer, so no pattern is tried on more. */
+export const LONGEST_VALUE = 200;
 /** How far down a sheet the headings may stand, under titles and empty rows. */
 export const HEADING_SEARCH_ROWS = 30;
 
 export const EMPTY_FILE = 'This file is empty. Export it again, or choose another.';
 export const SAVE_AGAIN = 'Open it in your spreadsheet app and save it as .xlsx or CSV.';
-const SPLIT_IT = 'Split it into smaller files and import them one after the other.';
+export const SPLIT_IT = 'Split it into smaller files and import them one after the other.';
 export const FILE_TOO_LARGE = `This file is larger than 20 MB. ${SPLIT_IT}`;
-export const WORKBOOK_TOO_LARGE = `This workbook unpacks to more than 200 MB. ${SPLIT_IT}`;
 
 export function checkRowCount(count: number): void {
   if (count > MAX_ROWS) throw new RuleError(`This file has more than 100,000 rows. ${SPLIT_IT}`);
 }
 
-export function checkColumnCount(count: number): void {
-  if (count > MAX_COLUMNS) {
-    throw new RuleError('This file has more than 200 columns. Delete those that you don’t need.');
-  }
+export function checkRowWidth(row: number, columns: number, length = 0): void {
+  if (columns <= MAX_COLUMNS && length <= LONGEST_LINE) return;
+  throw new RuleError(
+    `Row ${row} has more than 200 columns or a million characters. Delete what you don’t need.`,
+  );
 }

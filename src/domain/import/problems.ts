@@ -1,13 +1,31 @@
+import { groupedBy, type Work } from '@/lib/work';
+
 export interface Problem {
   /** As a spreadsheet numbers it. Null for a note about the whole file. */
   row: number | null;
   /** A `skipped` row is not imported. A `changed` one is, but not quite as it was typed. */
   outcome: 'skipped' | 'changed' | 'note';
   message: string;
+  /** For what is said once of many rows. */
+  rows?: number[];
 }
 
 export function fileNote(message: string): Problem {
   return { row: null, outcome: 'note', message };
+}
+
+/** What three rows or more have in common becomes one note. A row that is left out stays listed. */
+export function* saidOnce(problems: Problem[]): Work<Problem[]> {
+  const kinds = yield* groupedBy(problems, (problem) =>
+    problem.row === null || problem.outcome === 'skipped'
+      ? problem
+      : problem.message.replace(/“.*”|(?<= )[\d.+ -]+(?!:)/g, ''),
+  );
+  return [...kinds.values()].flatMap((alike) => {
+    const rows = [...new Set(alike.map(({ row }) => row!))];
+    const message = `${rows.length} rows are like row ${rows[0]}. ${alike[0]!.message}`;
+    return rows.length < 3 ? alike : [{ ...fileNote(message), rows }];
+  });
 }
 
 const LONGEST_QUOTE = 60;

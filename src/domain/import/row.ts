@@ -1,15 +1,30 @@
 export interface Row {
   /** As a spreadsheet numbers it. */
   number: number;
-  /** One for each column. */
+  /** In a table, one for each column. */
   cells: string[];
+  /** How many cells a line of text had, with the empty ones at its end. */
+  width?: number;
   /** Why the row seems to be no record. */
-  aside?: 'title' | 'headings' | 'totals' | 'group';
+  aside?: 'title' | 'headings' | 'totals' | 'group' | 'house' | 'remark';
   /** The status or format of the heading above it, such as "Samples" or "Sold". */
   group?: string;
   /** It had more cells than there are columns. The last cell holds the rest. */
   overflows?: boolean;
 }
 
+export interface Sheet {
+  name: string;
+  /** Only those with content, each up to its last filled cell. */
+  rows: Row[];
+}
+
 /** By row number: the cells as the person mended them, or null for a row to leave out. */
 export type Mends = Readonly<Record<number, string[] | null>>;
+
+/** By a worn name's key: 'create', 'skip', or the id of the fragrance that it is mapped to. */
+export type Targets = Readonly<Record<string, string>>;
+
+export function filled(cells: readonly string[]): string[] {
+  return cells.filter(Boolean);
+}

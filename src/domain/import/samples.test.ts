@@ -36,33 +36,42 @@ describe('typed sizes', () => {
   it('reads what it can and reports the rest', async () => {
     const { fragrances, problems } = await sample('typed-sizes.csv');
     expect(fragrances.map(({ sizeMl }) => sizeMl)).toEqual([100, 0.7, 10, null, null, null, 30]);
-    expect(fragrances[0]).toMatchObject({ notes: '- green, milky', acquiredOn: null });
+    expect(fragrances[0]).toMatchObject({
+      notes: '- green, milky\nacquired: Airport shop',
+      acquiredOn: null,
+    });
     expect(fragrances[2]).toMatchObject({ status: 'sold', format: 'decant' });
     expect(fragrances[3].notes).toContain('a few sprays');
     expect(fragrances[4].house).toBe('Unknown house');
     expect(fragrances[6]).toMatchObject({ name: '02', status: 'owned' });
     expect(problems).toEqual([
-      about(null, 'Columns left out: “acquired”'),
-      about(null, 'format of 6 fragrances is guessed'),
+      about(null, 'format of 4 fragrances is guessed'),
       about(5, 'a few sprays'),
       about(6, 'Unknown house'),
     ]);
   });
 
   it('asks once about each unknown status, and follows the answers', async () => {
-    const answers = { 'status:sampled': 'finished', 'status:want': 'skip' };
+    const answers = { 'status:want': 'skip' };
     const { fragrances, questions, problems } = await sample('typed-sizes.csv', { answers });
     expect(questions.map(({ id }) => id)).toEqual(Object.keys(answers));
-    expect(fragrances.filter(({ status }) => status === 'finished')).toHaveLength(2);
+    expect(fragrances.filter(({ format }) => format === 'sample')).toHaveLength(2);
     expect(fragrances.map(({ name }) => name)).not.toContain('Oud Wood');
     expect(problems).toContainEqual(about(7, 'skip the status “want”'));
   });
 });
 
-it('reads Parfumo’s export, without the price', async () => {
+it('reads Parfumo’s export', async () => {
   const { fragrances } = await sample('parfumo-export.csv');
   expect(fragrances).toMatchObject([
-    { house: 'Dior', name: 'Eau Sauvage', concentration: 'edt', sizeMl: 100, notes: 'Summer' },
+    {
+      house: 'Dior',
+      name: 'Eau Sauvage',
+      concentration: 'edt',
+      sizeMl: 100,
+      tags: ['Men'],
+      notes: 'Summer\nYear: 1966\nPaid: € 90,00',
+    },
     { name: 'Shalimar', concentration: 'extrait', sizeMl: 30 },
     { name: 'Shalimar', concentration: 'extrait', sizeMl: 30 },
     { name: 'Gold (Bold)', concentration: null, sizeMl: null },

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { JobProgress } from '@/components/jobs/job-progress';
 import { UndoableResult } from '@/components/jobs/undoable-result';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
-import { draftOf, filledSheets } from '@/domain/import/rows/draft';
+import { draftOf } from '@/domain/import/rows/draft';
 import { paced } from '@/lib/work';
 import type { ImportOutcome } from '@/store/import/commands';
 import { useFormat } from '@/store/react/settings-provider';
@@ -33,9 +33,7 @@ export function DoneStep({ opened, outcome, onOpen, onPick, onBack }: Props): Re
   const job = useGuardedJob();
   const [undone, setUndone] = useState(false);
   const added = additions(tally, format);
-  const otherSheets = filledSheets(opened.source).filter(
-    ({ name }) => name !== opened.draft.sheetName,
-  );
+  const otherSheets = opened.source.sheets.filter(({ name }) => name !== opened.draft.sheetName);
   const toLog = tally.wears > 0 && !undone;
 
   async function openSheet(sheet: (typeof otherSheets)[number]): Promise<void> {

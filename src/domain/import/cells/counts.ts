@@ -1,7 +1,7 @@
 import { remembered } from '@/lib/memoize';
-import { optionsOf } from '@/lib/options';
 
 import { numberFields } from '../../fields';
+import { LONGEST_VALUE } from '../limits';
 import type { Ask } from '../questions';
 import type { Heading } from '../vocabulary/headings';
 import { isCountWord } from '../vocabulary/value-words';
@@ -72,7 +72,8 @@ interface Score {
 export function readScore(text: string): Score | null {
   if (/^[★⭐*][★⭐*☆½\s\uFE0F]*$/.test(text)) {
     const points = text.match(/[★⭐*]/g)!.length + (text.includes('½') ? 0.5 : 0);
-    return { points, outOf: points > 5 ? 10 : 5, exact: true };
+    const drawn = text.match(/[★⭐*☆½]/g)!.length;
+    return { points, outOf: drawn > 5 ? 10 : text.includes('☆') ? 5 : null, exact: true };
   }
   const { measures, words, rough } = readMeasures(text);
   const [measure] = measures;
@@ -86,29 +87,30 @@ export function ratingScale(texts: readonly string[], heading: Heading, ask: Ask
   if (heading.scale) return heading.scale;
   const scoreOf = remembered(readScore);
   const points = texts.flatMap((text) => {
-    const score = scoreOf(text);
-    return score && score.outOf === null ? [score.points] : [];
+    const score = scoreOf(text.slice(0, LONGEST_VALUE));
+    return score && (score.outOf === null || /^[★⭐*]+$/.test(text)) ? [score.points] : [];
   });
   if (shareOf(points, (value) => value > 20) > 0.5) return 100;
   const high = points.filter((value) => value > 5 && value <= 10);
   if (!high.length) return 5;
   if (high.length * 2 >= points.length) return 10;
-  const scale = ask({
+  const scale = ask<string>({
     id: 'ratingScale',
     text: `Most ratings are 5 or less, but one is ${high[0]}. What are they out of?`,
-    options: optionsOf({ 5: 'Out of 5', 10: 'Out of 10' } as Record<string, string>),
+    options: { 5: ['Out of 5', 'Too high'], 10: ['Out of 10', `${high[0]! / 2} stars`] },
     assumed: '10',
   });
   return Number(scale);
 }
 
-export function ratingReader(scale: number): CellReader<number> {
+/** `step` is 1 for whole stars and 0.5 for halves. */
+export function ratingReader(scale: number, step: number): CellReader<number> {
   return (text) => {
     const score = readScore(text);
     const outOf = score?.outOf ?? scale;
     const stars = ((score?.points ?? NaN) * 5) / outOf;
     if (!(stars > 0 && stars <= 5)) return unreadable(`is not a rating from 1 to ${outOf}.`);
-    const value = Math.max(1, Math.round(stars));
+    const value = Math.max(1, Math.round(stars / step)) * step;
     return score!.exact && value === stars ? { value } : { value, doubt: `became ${value} of 5.` };
   };
 }

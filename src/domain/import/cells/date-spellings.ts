@@ -28,6 +28,9 @@ export interface SpelledDate {
 const LONGEST_DATE = 70;
 const CLOCK =
   /(?:^|[\sT,])(\d\d?)(?:[:h](\d\d)(?::\d\d(?:\.\d+)?)?|(?=\s*[ap]\.?m))\s*(?:([ap])\.?m\b\.?)?\s*(z|utc|gmt)?\s*([+-]\d\d:?\d\d|[+-]\d\d?)?$/i;
+/** An offset follows a "T" or seconds, so it is no span. */
+const SPAN =
+  /((?:^|[\s,])\d\d?(?::\d\d|(?::\d\d)? ?[ap]m)) ?(?:[-–]|to) ?\d\d?(?::\d\d)?(?: ?[ap]m)?$/i;
 /** A spreadsheet counts days from here, and shows the count in a cell that lost its format. */
 const SERIAL_DAY_ZERO = '1899-12-30';
 
@@ -41,8 +44,9 @@ export function readOffset(text: string): number | null {
   return 0 + (sign === '-' ? -1 : 1) * (+hours * 60 + +minutes);
 }
 
-/** Takes a time of day off the end of a text. */
-function splitClock(text: string): { rest: string; clock: Clock | null } {
+/** Takes a time of day off the end of a text. Of a span, such as "8:00-10:00", that is its start. */
+function splitClock(typed: string): { rest: string; clock: Clock | null } {
+  const text = typed.replace(SPAN, '$1');
   const match = CLOCK.exec(text);
   if (!match) return { rest: text, clock: null };
   const [, typedHour, minute = '00', half, utc, offset] = match;
@@ -62,7 +66,8 @@ export function readTime(text: string): Cell<Clock> {
       .replace(/\s*uhr$/i, '')
       .replace(/^(\d\d?)\.(\d\d)\b/, '$1:$2'),
   );
-  return clock ? { value: clock } : unreadable('is not a time of day.');
+  if (!clock) return unreadable('is not a time of day.');
+  return SPAN.test(text) ? { value: clock, doubt: `became ${clock.time}.` } : { value: clock };
 }
 
 function fixed(

@@ -1,12 +1,14 @@
 import { isDay, yearOf } from '@/domain/time/days';
 import { remembered } from '@/lib/memoize';
-import { each, type Work } from '@/lib/work';
+import { each, mapped, type Work } from '@/lib/work';
 
 import type { Day } from '../../model';
 import { quoted } from '../problems';
-import type { Ask } from '../questions';
-import { unreadable, type CellReader } from './cell';
+import { mapOf, type Ask } from '../questions';
+import { shareOf, unreadable, type Cell } from './cell';
 import { spellDate, twoDigits, type Clock, type DateParts, type Order } from './date-spellings';
+
+type Readings = Partial<Record<Order, DateParts>>;
 
 export interface DateCell {
   day: Day;
@@ -15,11 +17,7 @@ export interface DateCell {
   partial: boolean;
 }
 
-const ORDER_LABELS: Record<Order, string> = {
-  dmy: 'Day first',
-  mdy: 'Month first',
-  ymd: 'Year first',
-};
+const ORDER_LABELS = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' };
 const ORDERS = Object.keys(ORDER_LABELS) as Order[];
 const LEAP_YEAR = 2000;
 const YEARS_OFFERED = 6;
@@ -30,7 +28,7 @@ function dayOf({ year, month, day }: DateParts, fullYear = year ?? LEAP_YEAR): D
 }
 
 /** The orders in which a date's numbers make a real day. */
-function possibleOrders(readings: Partial<Record<Order, DateParts>>): Order[] {
+function possibleOrders(readings: Readings): Order[] {
   return ORDERS.filter((order) => readings[order] && dayOf(readings[order]));
 }
 
@@ -38,12 +36,31 @@ export function looksLikeDate(text: string): boolean {
   return Object.values(spellDate(text)?.readings ?? {}).some((parts) => dayOf(parts));
 }
 
-/** `texts` are all the dates of the file: a single 3/19 settles the order of the rest. */
+/** For dates in order, how many New Years lie between each and the latest. */
+function yearsBack(months: (number | undefined)[]): number[] {
+  let [last, years] = [0, 0];
+  const steps: number[] = [];
+  const turns = months.map((month = last) => {
+    const step = last && month - last;
+    const turn = Math.abs(step) > 6 ? -Math.sign(step) : 0;
+    if (step) steps.push(turn || Math.sign(step));
+    last = month;
+    return (years += turn);
+  });
+  const inOrder = Math.abs(shareOf(steps, (step) => step > 0) - 0.5) > 0.3;
+  const latest = turns.reduce((a, b) => Math.max(a, b), 0);
+  return turns.map((turn) => (inOrder ? latest - turn : 0));
+}
+
+/**
+ * `texts` are all the dates of the file, in order: a single 3/19 settles the order of the rest. The
+ * reader takes a date's place among them, which tells the year of one that has none.
+ */
 export function* dateReader(
   texts: readonly string[],
   today: Day,
   ask: Ask,
-): Work<CellReader<DateCell>> {
+): Work<(text: string, place?: number) => Cell<DateCell>> {
   const spell = remembered(spellDate);
   const thisYear = yearOf(today);
   let fileOrders = ORDERS;
@@ -53,42 +70,56 @@ export function* dateReader(
     if (possible.length) fileOrders = fileOrders.filter((order) => possible.includes(order));
   });
 
-  function choose(
-    text: string,
-    readings: Partial<Record<Order, DateParts>>,
-  ): DateParts | undefined {
+  function choose(text: string, readings: Readings): DateParts | undefined {
     const possible = possibleOrders(readings);
     const orders = fileOrders.length ? fileOrders.filter((o) => possible.includes(o)) : possible;
     const days = new Set(orders.map((order) => dayOf(readings[order]!)));
     if (days.size < 2) return orders[0] && readings[orders[0]];
+    const dayIn = (parts: DateParts): string => dayOf(parts, parts.year ?? thisYear) ?? '';
     const order = ask({
       id: 'dateOrder',
       text: `In dates such as ${quoted(text)}, does the day or the month come first?`,
-      options: orders.map((value) => ({ value, label: ORDER_LABELS[value] })),
+      options: mapOf(orders, (order) => [ORDER_LABELS[order], dayIn(readings[order]!)] as const),
       assumed: orders[0]!,
     });
     return readings[order];
   }
 
-  function fullYear(text: string, parts: DateParts): number {
+  function partsOf(text: string): DateParts | undefined {
+    const readings = spell(text)?.readings;
+    const parts = readings && ('fixed' in readings ? readings.fixed : choose(text, readings));
+    return parts && dayOf(parts) ? parts : undefined;
+  }
+  const yearless = remembered((text) => {
+    const readings = Object.values(spell(text)?.readings ?? {});
+    return readings.some(({ year }) => year === null) ? partsOf(text) : undefined;
+  });
+  const dates = yield* mapped(texts, yearless);
+  const back = yearsBack(dates.map((parts) => parts?.month ?? undefined));
+  const isPast = dates.every(
+    (parts, at) => !parts || back[at] || (dayOf(parts, thisYear) ?? '') <= today,
+  );
+
+  function fullYear(text: string, parts: DateParts, earlier: number): number {
     const { year } = parts;
-    if (year !== null)
-      return year >= 100 ? year : year + (2000 + year > thisYear + 1 ? 1900 : 2000);
-    const years = Array.from({ length: YEARS_OFFERED }, (_, back) => String(thisYear - back));
-    return +ask({
+    if (year !== null) return year >= 100 ? year : year + (year > thisYear - 1999 ? 1900 : 2000);
+    const years = Array.from({ length: YEARS_OFFERED }, (_, before) => String(thisYear - before));
+    const latest = ask({
       id: 'year',
-      text: `Dates such as ${quoted(text)} have no year. Which is it?`,
-      options: years.map((value) => ({ value, label: value })),
-      assumed: years[(dayOf(parts, thisYear) ?? '') > today ? 1 : 0]!,
+      text: `Dates such as ${quoted(text)} have no year. In which is the latest?`,
+      options: mapOf(years, (latest) => [latest, dayOf(parts, +latest - earlier) ?? ''] as const),
+      assumed: years[isPast ? 0 : 1]!,
     });
+    return +latest - earlier;
   }
 
-  return (text) => {
-    const { readings, clock = null } = spell(text) ?? {};
-    const parts = readings && ('fixed' in readings ? readings.fixed : choose(text, readings));
-    const day = parts && dayOf(parts) && dayOf(parts, fullYear(text, parts));
+  const read = remembered((key): Cell<DateCell> => {
+    const text = key.slice(key.indexOf(' ') + 1);
+    const parts = partsOf(text);
+    const day = parts && dayOf(parts, fullYear(text, parts, parseInt(key, 10)));
     if (!day) return unreadable('is not a date.');
-    const partial = parts.day === null;
-    return { value: { day, clock, partial }, doubt: partial ? `became ${day}.` : undefined };
-  };
+    const value = { day, clock: spell(text)!.clock, partial: parts.day === null };
+    return { value, doubt: value.partial ? `became ${day}.` : undefined };
+  });
+  return (text, place = -1) => read(`${back[place] ?? 0} ${text}`);
 }

@@ -1,6 +1,6 @@
 import { remembered } from '@/lib/memoize';
-import { optionsOf } from '@/lib/options';
 
+import { LONGEST_VALUE } from '../limits';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
 import { isWellKnownHouse } from '../vocabulary/house-names';
@@ -20,7 +20,8 @@ const BY = /^(.+)\s+by\s+(.+)$/i;
 const BRACKETED = /^(.+?)\s*\(([^()]+)\)$/;
 
 /** The two sides of the first spaced dash, unless the second is only a detail: "Aventus - EDP". */
-function dashed(text: string): [string, string] | null {
+export function dashed(text: string): [string, string] | null {
+  if (text.length > LONGEST_VALUE) return null;
   const [, first, second] = DASH.exec(text) ?? [];
   return first && readName(text).name !== first ? [first, second!] : null;
 }
@@ -41,21 +42,30 @@ export function houseSplitter(
   ask: Ask,
 ): (text: string) => HouseAndName {
   const houses = new Set([...new Set(ownHouses)].map(wordKey));
-  const isHouse = remembered((text) => houses.has(wordKey(text)) || isWellKnownHouse(text));
+  const isHouse = (text: string): boolean => houses.has(wordKey(text)) || isWellKnownHouse(text);
   const pairs = [...new Set(texts)].slice(0, 300).flatMap((text) => {
     const pair = dashed(text);
     return pair ? [pair] : [];
   });
   const doubtful = housesSeemLast(pairs, isHouse);
 
-  function houseComesLast(text: string): boolean {
-    const options = optionsOf({ house: 'The house', name: 'The name' });
-    const question = `In ${quoted(text)}, which comes first?`;
-    return (
-      doubtful && ask({ id: 'houseOrder', text: question, options, assumed: 'name' }) === 'name'
-    );
+  // "Papillon - Salome" shows where "Papillon Anubis" parts.
+  for (const pair of doubtful ? [] : pairs) houses.add(wordKey(pair[0]));
+
+  function houseComesLast(text: string, [first, last]: [string, string]): boolean {
+    const answer = ask({
+      id: 'houseOrder',
+      text: `In ${quoted(text)}, which comes first?`,
+      options: {
+        house: ['The house', `${last} by ${first}`],
+        name: ['The name', `${first} by ${last}`],
+      },
+      assumed: 'name',
+    });
+    return answer === 'name';
   }
 
+  const isKnown = remembered(isHouse);
   function knownHouseFirst(text: string): HouseAndName | null {
     const words = text.split(' ');
     for (let count = Math.min(LONGEST_HOUSE_WORDS, words.length - 1); count > 0; count--) {
@@ -64,7 +74,7 @@ export function houseSplitter(
         .join(' ')
         .replace(/[,:/ -]+$/, '');
       const name = words.slice(count).join(' ');
-      if (isHouse(house)) return { house, name };
+      if (isKnown(house)) return { house, name };
     }
     return null;
   }
@@ -76,8 +86,10 @@ export function houseSplitter(
   }
 
   return (text) => {
+    if (text.length > LONGEST_VALUE) return { house: null, name: text };
     const pair = dashed(text);
-    if (pair) return houseComesLast(text) ? houseLast(...pair) : { house: pair[0], name: pair[1] };
+    if (pair && doubtful && houseComesLast(text, pair)) return houseLast(...pair);
+    if (pair) return { house: pair[0], name: pair[1] };
     const [, name, rest] = BY.exec(text) ?? [];
     const [, bare, bracketed] = BRACKETED.exec(text) ?? [];
     if (rest && isHouse(readName(rest).name)) return houseLast(name!, rest);

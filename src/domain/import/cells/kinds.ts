@@ -1,10 +1,15 @@
 import { searchTerms } from '@/domain/text/text';
-import { optionsOf } from '@/lib/options';
 
 import { CONCENTRATION_LABELS, STATUS_LABELS } from '../../labels';
-import type { Amount, Concentration, ContainerFormat, Status } from '../../model';
+import {
+  STATUSES,
+  type Amount,
+  type Concentration,
+  type ContainerFormat,
+  type Status,
+} from '../../model';
 import { quoted } from '../problems';
-import type { Ask } from '../questions';
+import { mapOf, type Ask } from '../questions';
 import {
   concentrationsOfWord,
   formatsOfWord,
@@ -58,6 +63,12 @@ export function readFormat(text: string): Cell<ContainerFormat> {
   return unreadable('is not a bottle, decant or sample.');
 }
 
+/** "Fall/Winter" is two tags, and "A/W" one. */
+export function tagsIn(text: string): string[] {
+  const tags = text.split(/[;,|\n]|(?:^|\s)#|(?<=\p{L}{2} ?)\/(?= ?\p{L}{2})/u);
+  return tags.map((tag) => tag.trim()).filter(Boolean);
+}
+
 const LARGEST_SAMPLE: Amount = 300;
 const LARGEST_DECANT: Amount = 1000;
 export const FORMAT_RULE = 'up to 3 ml is a sample, up to 10 ml a decant, and the rest are bottles';
@@ -81,7 +92,10 @@ export function statusReader(ask: Ask): CellReader<StatusCell> {
     const status = ask({
       id: `status:${wordKey(text)}`,
       text: `What is the status ${quoted(text)} here?`,
-      options: optionsOf({ ...STATUS_LABELS, skip: 'Skip rows' }),
+      options: {
+        ...mapOf(STATUSES, (status) => [STATUS_LABELS[status]] as const),
+        skip: ['Skip rows'],
+      },
       assumed: isWishList(text) ? 'skip' : 'owned',
     });
     return { value: { status } };

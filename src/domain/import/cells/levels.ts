@@ -1,5 +1,4 @@
 import { remembered } from '@/lib/memoize';
-import { optionsOf } from '@/lib/options';
 
 import { numberFields } from '../../fields';
 import type { Amount } from '../../model';
@@ -10,36 +9,46 @@ import type { Heading } from '../vocabulary/headings';
 import { isLevelWord, isUsedWord, levelsOfWord } from '../vocabulary/value-words';
 import { unreadable, type CellReader } from './cell';
 import { readMeasures } from './measures';
-import { inMl, isFraction, statedVolume, valueOf } from './volumes';
+import { inMl, isFraction, statedVolume, valueOf, type Size } from './volumes';
 
-export type Level = { amount: Amount } | { share: number };
+/** "30/100 ml" gives the size too. */
+export type Level = { amount: Amount; size?: Amount } | { share: number };
 
 export interface LevelColumn {
   heading: Heading;
   /** Each cell with the size beside it. */
-  cells: { text: string; size: Amount | null }[];
+  cells: { row: number; text: string; size: Size | null }[];
 }
 
 /** Bare numbers are ml, unless the column gives a reason to ask. */
 function bareLevelUnit({ heading, cells }: LevelColumn, ask: Ask): Unit | 'fraction' {
   if (heading.unit) return heading.unit;
   const measuresOf = remembered(readMeasures);
-  const bare = cells.flatMap(({ text, size }) => {
-    const [measure] = measuresOf(text).measures;
-    const isBare = measure && !measure.unit && measure.outOf === null && size !== null;
-    return isBare && measure.value > 0 ? [{ text, value: measure.value, ml: size / 100 }] : [];
+  const bare = cells.flatMap(({ row, text, size }) => {
+    const [{ value = 0, unit = null, outOf = null } = {}] = measuresOf(text).measures;
+    const isBare = value > 0 && !unit && outOf === null && size?.size;
+    return isBare ? [{ row, text, value, ml: size.size! / 100, inOunces: size.inOunces }] : [];
   });
   const largest = bare.reduce((most, { value }) => Math.max(most, value), 0);
   const asFraction = largest <= 1 && bare.find(({ ml }) => ml > 3);
+  const asOunces = largest < 10 && bare.find(({ inOunces }) => inOunces);
   const asPercent =
     largest <= 100 && bare.find(({ value, ml }) => value > ml || (heading.level && ml !== 100));
-  const example = asFraction || asPercent;
+  const example = asFraction || asOunces || asPercent;
   if (!example) return 'ml';
+  const { row, text, value, ml } = example;
+  const left = (amount: number): string => `${+amount.toFixed(2)} of ${ml} ml`;
   return ask({
     id: 'levelUnit',
-    text: `The amount left is given as ${quoted(example.text)}, with no unit. What is it?`,
-    options: optionsOf({ ml: 'ml', percent: 'Percent', fraction: 'A share, where 1 is full' }),
-    assumed: asFraction ? 'fraction' : 'percent',
+    row,
+    text: `The amount left is given as ${quoted(text)}, with no unit. What is it?`,
+    options: {
+      ml: ['ml', left(value)],
+      oz: !!asOunces && ['fl oz', left(inMl(value, 'oz') / 100)],
+      percent: ['Percent', left((value * ml) / 100)],
+      fraction: !!asFraction && ['A share of 1', left(value * ml)],
+    },
+    assumed: asFraction ? 'fraction' : asOunces ? 'oz' : 'percent',
   });
 }
 
@@ -51,7 +60,7 @@ export function levelReader(column: LevelColumn, ask: Ask): CellReader<Level> {
     const { measures, words, rough } = readMeasures(text);
     const measure = statedVolume(measures);
     const otherWords = !words.every(isLevelWord);
-    if (!measure || (otherWords && !measure.unit && !isFraction(measure))) {
+    if (!measure || (otherWords && !measure.unit && !measure.outOf)) {
       return unreadable('is not an amount.');
     }
 
@@ -75,6 +84,8 @@ export function levelReader(column: LevelColumn, ask: Ask): CellReader<Level> {
     if (!(Math.abs(amount) <= numberFields.amount.max)) {
       return unreadable('is not an amount up to 1,000 ml.');
     }
-    return { value: { amount }, doubt: saysMore ? `was read as ${amount / 100} ml.` : undefined };
+    const size = measure.outOf && !isFraction(measure) ? inMl(measure.outOf, unit) : NaN;
+    const level = size <= numberFields.size.max ? { amount, size } : { amount };
+    return { value: level, doubt: saysMore ? `was read as ${amount / 100} ml.` : undefined };
   };
 }

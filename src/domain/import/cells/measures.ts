@@ -35,6 +35,7 @@ function numberOf(digits: string): number {
 function plain(text: string): string {
   return text
     .replace(/(\d)([¼-¾⅐-⅞])/, '$1 $2')
+    .replace(/^[¼-¾](?= ?ml)/i, '0 $&')
     .normalize('NFKC')
     .toLowerCase()
     .replace(/⁄/g, '/')

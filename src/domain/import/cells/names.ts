@@ -1,4 +1,5 @@
 import type { Concentration, ContainerFormat } from '../../model';
+import { LONGEST_VALUE } from '../limits';
 import { concentrationsOfWord, formatsOfWord } from '../vocabulary/value-words';
 
 /** A fragrance as one cell names it. */
@@ -14,7 +15,6 @@ export interface Named {
 
 export const UNKNOWN_HOUSE = 'Unknown house';
 
-const LONGEST_NAME = 200;
 const SIZE = String.raw`\d*[.,]?\d+\s*(?:ml|(?:fl\.? ?)?oz)\.?`;
 const IS_SIZE = new RegExp(`^${SIZE}$`, 'i');
 const IS_LEFT = /^(?:~?\d[\d.,/]* ?(?:%|ml)?|half|[¼½¾]) (?:left|full|remaining|voll|übrig)$/i;
@@ -58,7 +58,7 @@ function lastDetail(name: string): { rest: string; details: Partial<Named> } | n
 /** Takes a concentration, a format, a size and a level off the end of a name. "Gold (Bold)" stays whole. */
 export function readName(text: string): Named {
   let named: Named = { name: text };
-  if (text.length > LONGEST_NAME) return named;
+  if (text.length > LONGEST_VALUE) return named;
   for (let found = lastDetail(text); found; found = lastDetail(named.name)) {
     // In "Le Male Parfum EDP" the last is the concentration and the other is the name.
     if (Object.keys(found.details).some((key) => key in named)) break;
@@ -67,7 +67,18 @@ export function readName(text: string): Named {
   return named;
 }
 
-const BULLET = /^(?:(?:[-*–—]|\d{1,4}[.)]|\[[ x]?\])\s+|[•◦▪·☐☑✓]\s*)+/i;
+/** Parts "Sauvage, EDT, Dune (2 ml, vial)" before "Dune". */
+export function namesIn(text: string): string[] {
+  const names: string[] = [];
+  for (const piece of text.length > 10 * LONGEST_VALUE ? [text] : text.split(/[,;] (?![^(]*\))/)) {
+    if (names.length && readName(`… (${piece})`).name === '…')
+      names.push(`${names.pop()}, ${piece}`);
+    else names.push(piece);
+  }
+  return names;
+}
+
+const BULLET = /^(?:(?:[-+*–—]|\d{1,4}[.)]|\[[ x]?\])\s+|[•◦▪·☐☑✓]\s*){1,3}/i;
 
 export function withoutBullet(text: string): string {
   return text.replace(BULLET, '');

@@ -1,5 +1,3 @@
-import { optionsOf } from '@/lib/options';
-
 import { ML_PER_FL_OZ, NOMINAL_SIZES } from '../../amounts';
 import { numberFields } from '../../fields';
 import type { Amount, ContainerFormat, SprayRate } from '../../model';
@@ -12,9 +10,9 @@ import { firstMeasures, readMeasures, type Measure } from './measures';
 
 const ML_PER_UNIT: Partial<Record<Unit, number>> = { ml: 1, cl: 10, oz: ML_PER_FL_OZ };
 
-/** "1/2 oz" is a fraction, where "30/100 ml" is what is left of a size. */
+/** "1/2 oz" is a fraction, where "2/5" or "30/100 ml" is what is left of a size. */
 export function isFraction({ value, outOf, unit }: Measure): boolean {
-  return outOf !== null && outOf <= 8 && unit !== 'ml' && [value, outOf].every(Number.isInteger);
+  return unit === 'oz' && outOf !== null && [value, outOf].every(Number.isInteger);
 }
 
 export function inMl(value: number, unit: Unit): Amount {
@@ -29,7 +27,7 @@ export function valueOf(measure: Measure, text: string, ask: Ask): number {
   const meaning = ask({
     id: 'thousands',
     text: `What does ${quoted(text)} mean?`,
-    options: optionsOf({ decimal: `${value} ml`, thousands: `${value * 1000} ml` }),
+    options: { decimal: [`${value} ml`], thousands: [`${value * 1000} ml`] },
     assumed: 'decimal',
   });
   return meaning === 'decimal' ? value : value * 1000;
@@ -49,21 +47,21 @@ export interface Size {
   quantity?: number;
   /** From "30/100 ml". */
   left?: Amount;
+  inOunces?: boolean;
 }
 
-/** Labels in ounces are told by their odd figures. Alone, they make the whole column suspect. */
+/** Labels in ounces are told by their odd figures. Among sizes in ml, only labels can be ounces. */
 function bareSizeUnit(texts: readonly string[], ask: Ask): (value: number) => Unit {
   const bare = firstMeasures(texts).filter(({ unit }) => !unit);
-  const looksLikeOunces = (value: number): boolean =>
-    value * 2 !== Math.round(value * 2) && NOMINAL_SIZES.some(({ ounces }) => ounces === value);
-  const example = bare.find(({ value }) => looksLikeOunces(value));
+  const isLabel = (value: number): boolean => NOMINAL_SIZES.some(({ ounces }) => ounces === value);
+  const doubtful = bare.some(({ value }) => isLabel(value) && !Number.isInteger(value * 2));
   const allSmall = bare.every(({ value }) => value < 10);
   return (value) => {
-    if (!example || !(allSmall || looksLikeOunces(value))) return 'ml';
+    if (!doubtful || !(allSmall || isLabel(value))) return 'ml';
     return ask({
       id: 'sizeUnit',
-      text: `Sizes such as ${example.value} have no unit. Which is it?`,
-      options: optionsOf({ oz: 'fl oz', ml: 'ml' }),
+      text: `Sizes such as ${value} have no unit. Which is it?`,
+      options: { oz: ['fl oz', `${inMl(value, 'oz') / 100} ml`], ml: ['ml', `${value} ml`] },
       assumed: 'oz',
     });
   };
@@ -81,10 +79,11 @@ export function sizeReader(
     const format = words.length ? formatsOfWord(words.join(' '))[0] : undefined;
     if (format && !measures.length) return { value: { size: null, format } };
 
-    const measure = statedVolume(measures);
+    const typed = statedVolume(measures);
     // "5 sprays" and "15 g" have a number, but not of ml.
-    if (!measure || (words.length && !format && !measure.unit)) return unreadable('is not a size.');
-    const cellUnit = measure.unit ?? unitOf(measure.value);
+    if (!typed || (words.length && !format && !typed.unit)) return unreadable('is not a size.');
+    const cellUnit = typed.unit ?? unitOf(typed.outOf ?? typed.value);
+    const measure = { ...typed, unit: cellUnit };
     const stated = inMl(valueOf(measure, text, ask), cellUnit);
     const partial = measure.outOf !== null && !isFraction(measure);
     const size = partial ? inMl(measure.outOf!, cellUnit) : stated;
@@ -96,6 +95,7 @@ export function sizeReader(
       format,
       quantity: times ? Number(times) : undefined,
       left: partial ? stated : undefined,
+      inOunces: cellUnit === 'oz',
     };
     const saysMore = rough || (words.length > 0 && !format);
     return saysMore ? { value, doubt: `was read as ${size / 100} ml.` } : { value };

@@ -2,14 +2,15 @@ import { shareOf } from '../cells/cell';
 import { MAX_QUANTITY, readQuantity, readScore, readSprays } from '../cells/counts';
 import { readTime } from '../cells/date-spellings';
 import { looksLikeDate } from '../cells/dates';
-import { looksLikeConcentration } from '../cells/kinds';
+import { looksLikeConcentration, tagsIn } from '../cells/kinds';
 import { readMeasures } from '../cells/measures';
-import { groupOf } from '../table/groups';
+import { isTagWord } from '../vocabulary/heading-words';
 import type { Heading } from '../vocabulary/headings';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import type { Role } from '../vocabulary/roles';
 import {
   formatsOfWord,
+  groupOf,
   isNo,
   isYes,
   levelsOfWord,
@@ -17,6 +18,8 @@ import {
 } from '../vocabulary/value-words';
 
 export interface Column {
+  /** The heading as it was typed. */
+  title: string;
   heading: Heading;
   /** Some of its filled cells, without placeholders such as "n/a". */
   texts: string[];
@@ -91,7 +94,7 @@ const TELLING: [Role, Test, number][] = [
 
 /** With no heading to go by, a date or a label's size is taken for what it most often is. */
 const LIKELY: [Role, Test, number][] = [
-  ['day', (text) => text.length > 5 && looksLikeDate(text), 0.7],
+  ['day', (text) => text.length > 4 && looksLikeDate(text), 0.7],
   ['size', (text) => /^(1|1[.,]5|2|5|10|15|30|50|60|75|90|100|125|200)$/.test(text), 0.7],
   ['left', (text) => /^\d+ ?%$/.test(text), 0.7],
 ];
@@ -104,12 +107,41 @@ export function roleOfValues({ heading, texts }: Column, unheaded: boolean): Rol
   return tests.find(([, test, share]) => shareOf(texts, test) >= share)?.[0];
 }
 
+function areTicks(texts: string[]): boolean {
+  return texts.some(isYes) && texts.every((text) => isYes(text) || isNo(text));
+}
+
 /** For a column of ticks under a heading such as "Sample", "Sold?" or "Wishlist". */
-export function roleOfTicks(heading: string, { texts }: Column): Role | undefined {
-  const word = groupOf(heading);
-  const ticked = texts.some(isYes) && texts.every((text) => isYes(text) || isNo(text));
-  if (!word || !ticked || statusesOfWord(word).includes('owned')) return undefined;
+export function roleOfTicks({ title, texts }: Column): Role | undefined {
+  const word = groupOf(title);
+  if (!word || !areTicks(texts) || statusesOfWord(word).includes('owned')) return undefined;
   return isFormat(word) ? 'format' : 'status';
+}
+
+const ID = /^(#|n[or°º]\.?|row|index)$|(^|[ _])(uu)?id$/i;
+const LINK = /^(https?:\/\/|www\.|data:image)\S+$|\.(jpe?g|png|webp|gif|heic)$/i;
+
+/** Where a column goes that no field is for. Null for ids, links and pictures. */
+export function extraRole({ title, heading, texts }: Column): 'tags' | 'notes' | null {
+  const counts = !title && texts.every((text, index) => +text === +texts[0]! + index);
+  if (
+    ID.test(title) ||
+    (counts && texts.length > 2) ||
+    shareOf(texts, (text) => LINK.test(text)) > 0.8
+  )
+    return null;
+  if (title && areTicks(texts)) return 'tags';
+  const words = texts.flatMap(tagsIn);
+  const areShort =
+    shareOf(
+      words,
+      (word) => /^\D{2,24}$/.test(word) && isWords(word) && !isYes(word) && !isNo(word),
+    ) > 0.9;
+  const repeat =
+    new Set(words).size * 2 <= words.length && !heading.foreign && !heading.roles.length;
+  return areShort && (repeat || [title, ...title.split(/[ _/]/)].some(isTagWord))
+    ? 'tags'
+    : 'notes';
 }
 
 /** Short words, as houses and names are. */

@@ -1,3 +1,5 @@
+import { LONGEST_VALUE } from '../limits';
+import { mapOf } from '../questions';
 import { columnTexts, type Table } from '../table/table';
 import { isLayerWord } from '../vocabulary/heading-words';
 import { namesPartOfDay, readHeading } from '../vocabulary/headings';
@@ -9,9 +11,18 @@ import {
   type SheetKind,
 } from '../vocabulary/roles';
 import { isFormulaError, isPlaceholder, isYes } from '../vocabulary/value-words';
-import { fitOfHeading, holdsNames, roleOfTicks, roleOfValues, type Column } from './column-fit';
-import { ownExportLayout } from './own-export';
+import {
+  extraRole,
+  fitOfHeading,
+  holdsNames,
+  roleOfTicks,
+  roleOfValues,
+  type Column,
+} from './column-fit';
+import { columnDoubts } from './doubts';
+import { ownExportRoles } from './own-export';
 
+const KINDS = ['fragrances', 'wears'] as const;
 const SAMPLE_CELLS = 100;
 const LEAST_FIT = 0.3;
 const LEAST_NAMES = 8;
@@ -22,10 +33,11 @@ const SIGNS: Record<SheetKind, readonly Role[]> = {
 
 function columnsOf({ headings, rows }: Table): Column[] {
   return headings.map((heading, column) => ({
+    title: heading.slice(0, LONGEST_VALUE),
     heading: readHeading(heading),
-    texts: columnTexts(rows, column, SAMPLE_CELLS).filter(
-      (text) => !isPlaceholder(text) && !isFormulaError(text) && /[^\s\-–—]/.test(text),
-    ),
+    texts: columnTexts(rows, column, SAMPLE_CELLS)
+      .map((text) => text.slice(0, LONGEST_VALUE))
+      .filter((text) => !isPlaceholder(text) && !isFormulaError(text) && /[^\s\-–—]/.test(text)),
   }));
 }
 
@@ -33,11 +45,11 @@ function variety({ texts }: Column): number {
   return new Set(texts).size;
 }
 
-function guessRoles(table: Table, columns: Column[], kind: SheetKind): (Role | null)[] {
+function guessRoles(columns: Column[], kind: SheetKind): (Role | null)[] {
   const roles: (Role | null)[] = columns.map(() => null);
   const give = (column: number, role: Role): void => {
     // "Name" beside "Fragrance" is no second layer, but "Fragrance 2" is.
-    const heading = table.headings[column]!;
+    const heading = columns[column]!.title;
     const isLayer =
       /\d/.test(heading) || heading.split(' ').some(isLayerWord) || namesPartOfDay(heading);
     const free =
@@ -47,24 +59,19 @@ function guessRoles(table: Table, columns: Column[], kind: SheetKind): (Role | n
     if (free && !roles[column] && ROLES_OF_KIND[kind].includes(role)) roles[column] = role;
   };
 
-  const claims = columns.flatMap((column, index) =>
-    column.heading.roles
-      .map((role) => ({ index, role, fit: fitOfHeading(column, role) }))
-      .filter(({ fit }) => fit >= LEAST_FIT)
-      .map((claim) => ({
-        ...claim,
-        rank: claim.fit + +column.heading.whole + 2 * +(column.texts.length > 0),
-      })),
-  );
-  for (const { index, role } of claims.sort((a, b) => b.rank - a.rank)) give(index, role);
-
-  columns.forEach((column, index) => {
-    if (kind === 'fragrances') roles[index] ??= roleOfTicks(table.headings[index]!, column) ?? null;
+  const claims = columns.flatMap((column, index) => {
+    const { whole, unit, roles } = column.heading;
+    const standing = +whole + 2 * +(column.texts.length > 0) + 0.05 * +(unit === 'ml');
+    return roles.map((role) => ({ index, role, standing, fit: fitOfHeading(column, role) }));
   });
+  claims.sort((a, b) => b.fit + b.standing - a.fit - a.standing);
+  for (const { index, role, fit } of claims) if (fit >= LEAST_FIT) give(index, role);
+
   // Beside a column of names, a bare "Evening" is as likely to say where the person went.
   const hasNames = roles.includes('name');
   columns.forEach((column, index) => {
-    const heading = table.headings[index]!;
+    if (kind === 'fragrances') roles[index] ??= roleOfTicks(column) ?? null;
+    const heading = column.title;
     const namesScent = namesPartOfDay(heading) && (!hasNames || heading.includes(' '));
     const holdsScents = namesScent && holdsNames(column) && !column.texts.some(isYes);
     if (kind === 'wears' && holdsScents) give(index, 'name');
@@ -72,9 +79,7 @@ function guessRoles(table: Table, columns: Column[], kind: SheetKind): (Role | n
 
   const unheaded = !roles.includes('name');
   columns.forEach((column, index) => {
-    const role = roles[index]
-      ? undefined
-      : roleOfValues(column, unheaded || !table.headings[index]);
+    const role = roles[index] ? undefined : roleOfValues(column, unheaded || !column.title);
     if (role) give(index, role === 'day' && kind === 'fragrances' ? 'acquired' : role);
   });
   if (!unheaded) return roles;
@@ -112,13 +117,16 @@ function guessKind(guesses: Record<SheetKind, (Role | null)[]>, columns: Column[
 
 /** Goes by the headings and the values. `chosenKind` is the person's word on what the rows are. */
 export function guessLayout(table: Table, chosenKind?: SheetKind): Layout {
-  const own = ownExportLayout(table.headings);
-  if (own && own.kind === (chosenKind ?? own.kind)) return own;
   const columns = columnsOf(table);
-  const guesses = {
-    fragrances: guessRoles(table, columns, 'fragrances'),
-    wears: guessRoles(table, columns, 'wears'),
-  };
-  const kind = chosenKind ?? guessKind(guesses, columns);
-  return { kind, roles: guesses[kind], ownExport: false };
+  const own = mapOf(KINDS, (kind) => ownExportRoles(table.headings, kind));
+  const guesses = mapOf(KINDS, (kind) => own[kind] ?? guessRoles(columns, kind));
+  const kind = chosenKind ?? KINDS.find((kind) => own[kind]) ?? guessKind(guesses, columns);
+  const extras = columns.map((column, index) => {
+    const isExtra = !guesses[kind][index] && columnTexts(table.rows, index, 1).length > 0;
+    const role = isExtra ? extraRole(column) : null;
+    return role && kind === 'wears' ? 'notes' : role;
+  });
+  const roles = guesses[kind].map((role, index) => role ?? extras[index] ?? null);
+  const doubts = own[kind] ? [] : columnDoubts(table, columns, roles);
+  return { kind, roles, extras, doubts, ownExport: !!own[kind] };
 }

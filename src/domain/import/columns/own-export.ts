@@ -1,66 +1,35 @@
 import { FRAGRANCE_COLUMNS, WEAR_COLUMNS } from '@/domain/export/columns';
 import type { Instant } from '@/domain/model';
 
-import type { Layout, Role, SheetKind } from '../vocabulary/roles';
+import type { Role, SheetKind } from '../vocabulary/roles';
 
-const FRAGRANCE_ROLES: Record<keyof typeof FRAGRANCE_COLUMNS, Role | null> = {
-  house: 'house',
-  name: 'name',
-  concentration: 'concentration',
-  format: 'format',
-  size: 'size',
-  status: 'status',
+const COLUMNS = { fragrances: FRAGRANCE_COLUMNS, wears: WEAR_COLUMNS };
+const LEAST_HEADINGS = 13;
+type Key = keyof typeof FRAGRANCE_COLUMNS | keyof typeof WEAR_COLUMNS;
+
+/** The other columns are named as their roles are. */
+const ROLES: Record<string, Role> = {
   acquiredOn: 'acquired',
   openedOn: 'opened',
-  tags: 'tags',
-  notes: 'notes',
-  sprayRate: 'sprayRate',
-  createdAt: 'createdAt',
-  updatedAt: 'updatedAt',
   balance: 'left',
-  id: 'id',
   initialAmount: 'initial',
-  rating: null,
-  color: null,
-  goneOn: null,
-};
-
-const WEAR_ROLES: Record<keyof typeof WEAR_COLUMNS, Role> = {
-  day: 'day',
-  time: 'time',
   layer1: 'name',
   layer2: 'name',
   layer3: 'name',
-  occasion: 'occasion',
-  rating: 'rating',
   longevityHours: 'longevity',
-  notes: 'notes',
   wornAt: 'exactTime',
-  id: 'id',
   layer1Id: 'fragranceId',
   layer2Id: 'fragranceId',
   layer3Id: 'fragranceId',
-};
+} satisfies Record<Exclude<Key, Role>, Role>;
 
-function layoutOf<Key extends string>(
-  headings: readonly string[],
-  kind: SheetKind,
-  columns: Record<Key, string>,
-  roles: Record<Key, Role | null>,
-): Layout | null {
-  const keys = Object.keys(columns) as Key[];
-  const found = headings.map((heading) => keys.find((key) => columns[key] === heading));
-  // A column or two may have been deleted in a spreadsheet since.
-  if (keys.filter((key) => roles[key] && !found.includes(key)).length > 3) return null;
-  return { kind, roles: found.map((key) => (key ? roles[key] : null)), ownExport: true };
-}
-
-/** Null unless these are the headings of one of the app's two CSV files. */
-export function ownExportLayout(headings: readonly string[]): Layout | null {
-  return (
-    layoutOf(headings, 'fragrances', FRAGRANCE_COLUMNS, FRAGRANCE_ROLES) ??
-    layoutOf(headings, 'wears', WEAR_COLUMNS, WEAR_ROLES)
-  );
+/** Null unless these are the headings of the app's own CSV file of that kind. */
+export function ownExportRoles(headings: string[], kind: SheetKind): (Role | null)[] | null {
+  const keys = new Map(Object.entries(COLUMNS[kind]).map(([key, name]) => [name as string, key]));
+  const found = headings.map((heading) => keys.get(heading));
+  // Some may have been deleted in a spreadsheet, or added to the export since.
+  if (found.filter(Boolean).length < Math.min(LEAST_HEADINGS, keys.size - 3)) return null;
+  return found.map((key) => (key ? (ROLES[key] ?? (key as Role)) : null));
 }
 
 export function readId(text: string): string | null {

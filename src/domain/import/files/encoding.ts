@@ -1,5 +1,4 @@
-import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
-import { analyse } from 'chardet';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
 
 /** The encodings that a person can choose from, by their WHATWG names. */
 export const ENCODING_LABELS: Record<string, string> = {
@@ -19,30 +18,26 @@ export const ENCODING_LABELS: Record<string, string> = {
   'euc-kr': 'Korean',
 };
 
-/** A short list of names gives the detector little to go on, so the usual encodings weigh more. */
-const WEIGHTS: Record<string, number> = { 'utf-8': 3, 'windows-1252': 2 };
-const SAMPLE_BYTES = 6000;
-
-export function guessEncoding(bytes: Uint8Array): string {
-  // Plain ASCII tells nothing. An even offset keeps UTF-16 in step.
-  const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - 512) & ~1;
-  const [best] = analyse(bytes.subarray(start, start + SAMPLE_BYTES))
-    .map(({ name, confidence }) => ({ name: normalizeEncoding(name) ?? '', confidence }))
-    .filter(({ name }) => name && name !== 'replacement')
-    .map(({ name, confidence }) => ({ name, score: confidence * (WEIGHTS[name] ?? 1) }))
-    .sort((a, b) => b.score - a.score);
-  return best?.name ?? 'windows-1252';
+export interface Encoding {
+  name: string;
+  /** The bytes around the first letter that depends on the encoding. */
+  sample: Uint8Array;
 }
 
-/** A word that shows whether the encoding is right. Null where any would give the same text. */
-export function tellingWord(text: string): string | null {
-  return (
-    /[^\s,;"|]{0,20}[^\0-\x7F][^\s,;"|]{0,20}/.exec(
-      text.slice(Math.max(0, text.search(/[^\0-\x7F]/) - 20)),
-    )?.[0] ?? null
-  );
+export function decodeText(bytes: Uint8Array, name: string): string {
+  return new TextDecoder(name).decode(bytes);
 }
 
-export function decodeText(bytes: Uint8Array, encoding: string): string {
-  return new TextDecoder(encoding).decode(bytes);
+/** Null where the bytes are not Unicode. Nothing is detected: the person chooses the encoding. */
+export function unicodeText(bytes: Uint8Array): string | null {
+  try {
+    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
+/** A word as this encoding reads it, by which the person can tell whether it is right. */
+export function tellingWord({ name, sample }: Encoding): string {
+  return /[^\s,;"|]{0,20}[^\0-\x7F][^\s,;"|]{0,20}/.exec(decodeText(sample, name))?.[0] ?? '';
 }

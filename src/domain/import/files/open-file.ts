@@ -1,21 +1,17 @@
 import { unwatched, type OnProgress } from '@/lib/progress';
+import { paced } from '@/lib/work';
 
 import { RuleError } from '../../rule-error';
 import { EMPTY_FILE, FILE_TOO_LARGE, MAX_FILE_BYTES, SAVE_AGAIN } from '../limits';
-import { decodeText, guessEncoding, tellingWord } from './encoding';
+import type { Sheet } from '../row';
+import { decodeText, unicodeText, type Encoding } from './encoding';
 import { splitRows } from './separated-text';
 import { readWorkbook } from './workbook';
 
-export interface Sheet {
-  name: string;
-  /** Empty rows included, so that an index gives the row's number. */
-  rows: string[][];
-}
-
 export interface Source {
   sheets: Sheet[];
-  /** Null where the encoding can't be wrong: a workbook, pasted text and plain ASCII. */
-  encoding: { name: string; example: string } | null;
+  /** The person's to choose, for text that isn't Unicode. Otherwise null. */
+  encoding: Encoding | null;
 }
 
 const NOT_A_SPREADSHEET = 'This file is not a spreadsheet. Choose a CSV, text or .xlsx file.';
@@ -54,16 +50,19 @@ export function openText(text: string): Source {
 /** Goes by the content, since a file's name often lies. Refuses with a RuleError. */
 export async function openFile(
   bytes: Uint8Array,
-  chosenEncoding?: string,
+  encoding = 'windows-1252',
   onProgress: OnProgress = unwatched,
 ): Promise<Source> {
   if (bytes.length > MAX_FILE_BYTES) throw new RuleError(FILE_TOO_LARGE);
   const start = String.fromCharCode(...bytes.subarray(0, 16));
   refuseOthers(start, OTHER_FILES);
-  if (start.startsWith('PK\x03\x04')) return { sheets: await readWorkbook(bytes), encoding: null };
-  const name = chosenEncoding ?? guessEncoding(bytes);
-  const text = decodeText(bytes, name);
-  const example = tellingWord(text);
+  if (start.startsWith('PK\x03\x04')) {
+    return { sheets: await paced(readWorkbook(bytes), onProgress), encoding: null };
+  }
+  const unicode = unicodeText(bytes);
   await onProgress(0.3);
-  return { ...openText(text), encoding: example === null ? null : { name, example } };
+  if (unicode !== null) return openText(unicode);
+  const at = bytes.findIndex((byte) => byte > 127);
+  const sample = bytes.subarray(Math.max(0, at - 20) & ~1, at + 40);
+  return { ...openText(decodeText(bytes, encoding)), encoding: { name: encoding, sample } };
 }

@@ -1,72 +1,86 @@
 import Papa from 'papaparse';
 
 import { RuleError } from '../../rule-error';
-import { checkRowCount, HEADING_SEARCH_ROWS, MAX_ROWS } from '../limits';
+import { shareOf } from '../cells/cell';
+import { readName, withoutBullet } from '../cells/names';
+import { checkRowCount, checkRowWidth, HEADING_SEARCH_ROWS, LONGEST_VALUE } from '../limits';
+import type { Row } from '../row';
 import { headingScore } from '../vocabulary/headings';
 
-const SEPARATORS = ['\t', ';', ',', '|'];
+const SEPARATORS = ['\t', ';', '|', ','];
 /** Excel's `sep=;`, and a code fence around the text. Their lines stay, for the row numbers. */
 const WRAPPING = /^(?:"?sep=."?|```\w*) *(?=\n)|```(?=\s*$)/gi;
 const MARKDOWN_RULE = /^(\s*\|.*\n)\|[-:| ]+\|/;
 
-function firstRows(text: string, delimiter: string): Papa.ParseResult<string[]> {
-  return Papa.parse<string[]>(text.slice(0, 32_000), {
-    delimiter,
-    delimitersToGuess: SEPARATORS,
-    preview: HEADING_SEARCH_ROWS,
-    skipEmptyLines: 'greedy',
+/** Typed cells are quoted loosely: after a space, or in part, as in `"Beast mode" they say`. */
+function requoted(text: string, separator: string): string {
+  const cell = `(^|[${separator}]) *("[^"]*(?:""[^"]*){0,9999}")([^${separator}\\n]*)`;
+  return text.replace(new RegExp(cell, 'gm'), (_, before, start: string, rest: string) => {
+    const isQuotation = rest.trim() && !start.includes('\n') && rest.split('"').length % 2;
+    return before + (isQuotation ? `"${(start + rest).replace(/"/g, '""')}"` : start + rest);
   });
 }
 
-/** Titles above a table mislead a count of separators, but its headings never do. */
-function separatorOfHeadings(text: string): string | undefined {
-  const tries = SEPARATORS.map((separator) => {
-    const rows = firstRows(text, separator).data;
-    const scores = rows.map(headingScore);
-    const score = Math.max(0, ...scores);
-    const width = rows[scores.indexOf(score)]?.length;
-    return { separator, score, fitting: rows.filter((row) => row.length === width).length };
+/** In "Kilian - Love, Don't Be Shy", "Dior: Dune, Jules" and "Dune, EDT" commas part no columns. */
+function isListLine(cells: string[]): boolean {
+  const line = cells.join(',').slice(0, LONGEST_VALUE).trim();
+  const isMarked = / [-–—] |: /.test(cells[0]!) || withoutBullet(line) !== line;
+  return (isMarked && !/,\S/.test(line)) || !readName(line).name.includes(',');
+}
+
+/** That of the headings, which titles can't mislead, or else of most lines. None for a list. */
+function separatorOf(text: string): string | undefined {
+  const tries = SEPARATORS.map((delimiter) => {
+    const options = { delimiter, preview: 2 * HEADING_SEARCH_ROWS, skipEmptyLines: true };
+    const rows = Papa.parse<string[]>(requoted(text.slice(0, 32_000), delimiter), options).data;
+    const scores = rows.slice(0, HEADING_SEARCH_ROWS).map(headingScore);
+    const parted = shareOf(rows, (cells) =>
+      delimiter === ',' ? !isListLine(cells) : cells.filter((cell) => cell.trim()).length > 1,
+    );
+    return { delimiter, parted, score: Math.max(1, ...scores) };
   });
-  const [best] = tries.sort((a, b) => b.score - a.score || b.fitting - a.fitting);
-  return best!.score > 1 ? best!.separator : undefined;
-}
-
-/** Null for a list with one entry to a line. */
-function separatorOf(text: string): string | null {
-  const separator = separatorOfHeadings(text);
-  if (separator) return separator;
-  const { data, meta, errors } = firstRows(text, '');
-  // In "Kilian - Love, Don't Be Shy" the comma is part of the name.
-  const isList = meta.delimiter === ',' && data.every(([first]) => / [-–—] /.test(first!));
-  return isList || errors.some(({ type }) => type === 'Delimiter') ? null : meta.delimiter;
-}
-
-/** People type a space after each comma, and the parser sees no quotes behind one. */
-function tightened(text: string, separator: string): string {
-  return text.replace(new RegExp(`([${separator}]) +"(?!")`, 'g'), '$1"');
+  const [best] = tries.sort((a, b) => b.score - a.score || b.parted - a.parted);
+  return best!.score > 1 || best!.parted > 0.5 ? best!.delimiter : undefined;
 }
 
 function lineText(line: string): string {
-  if (/^[,;|\s]*$/.test(line)) return '';
-  return /^"([^"]|"")*"$/.test(line) ? line.slice(1, -1).replace(/""/g, '"') : line;
+  if (!/[^,;|\s]/.test(line)) return '';
+  const inner = /^"(.*)"$/.exec(line)?.[1];
+  return inner && !inner.replace(/""/g, '').includes('"') ? inner.replace(/""/g, '"') : line;
 }
 
-export function splitRows(original: string): string[][] {
+export function splitRows(original: string): Row[] {
   const text = original.replace(/\r\n?/g, '\n').replace(WRAPPING, '').replace(MARKDOWN_RULE, '$1');
-  const delimiter = separatorOf(text);
-  // Enough to tell that there are too many, without reading them all.
-  const preview = 2 * MAX_ROWS + HEADING_SEARCH_ROWS;
-  const { data, errors } = delimiter
-    ? Papa.parse<string[]>(tightened(text, delimiter), { delimiter, newline: '\n', preview })
-    : { data: text.split('\n', preview).map((line) => [lineText(line)]), errors: [] };
-  if (data.length === preview) checkRowCount(preview);
-
-  // The parser would take the rows that follow for part of that cell.
-  const broken = errors.find(({ type }) => type === 'Quotes');
-  if (broken) {
-    throw new RuleError(
-      `Row ${(broken.row ?? 0) + 1} has a quotation mark that is not closed at the end of its cell. Mend it, or save the file again from a spreadsheet app.`,
-    );
+  let lines = 0;
+  for (let start = 0; start < text.length;) {
+    const end = text.indexOf('\n', start) + 1 || text.length;
+    checkRowWidth(++lines, 0, end - start);
+    // A sheet can be saved with all its empty rows, of which a spreadsheet has a million.
+    checkRowCount(lines / 11);
+    start = end;
   }
-  return data;
+  const rows: Row[] = [];
+  let number = 0;
+  function add(cells: string[]): void {
+    const width = cells.findLastIndex((cell) => cell.trim()) + 1;
+    checkRowWidth(++number, width);
+    if (width) rows.push({ number, cells: cells.slice(0, width), width: cells.length });
+    checkRowCount(rows.length - HEADING_SEARCH_ROWS);
+  }
+  const delimiter = separatorOf(text);
+  if (!delimiter) for (const line of text.split('\n')) add([lineText(line)]);
+  else {
+    Papa.parse<string[]>(requoted(text, delimiter), {
+      delimiter,
+      newline: '\n',
+      step({ data, errors }) {
+        // The parser would take the rows that follow for part of that cell.
+        if (!errors.length) return add(data);
+        throw new RuleError(
+          `Row ${number + 1} has a quotation mark that is not closed at the end of its cell. Mend it, or save the file again from a spreadsheet app.`,
+        );
+      },
+    });
+  }
+  return rows;
 }

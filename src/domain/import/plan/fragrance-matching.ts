@@ -46,7 +46,7 @@ export function* matchFragrances(
         draft.concentration,
         record.concentration ?? named(record.name).concentration ?? null,
       ) &&
-      agree(draft.size, record.size) &&
+      (row.sizeGuessed || agree(draft.size, record.size)) &&
       (formatOpen || draft.format === record.format)
     );
   }

@@ -6,7 +6,7 @@ import { localTimeIn } from '@/domain/time/days';
 import type { Work } from '@/lib/work';
 
 import { FORMAT_RULE } from '../cells/kinds';
-import { counted, fileNote, quoted, type Problem } from '../problems';
+import { counted, fileNote, quoted, saidOnce, type Problem } from '../problems';
 import { inquiry } from '../questions';
 import type { ImportDraft } from '../rows/draft';
 import { readFragranceRows } from '../rows/fragrance-rows';
@@ -17,12 +17,8 @@ import { matchFragrances } from './fragrance-matching';
 import type { ImportPlan } from './plan';
 import { planWears } from './plan-wears';
 
-function* planFragrances(
-  sheet: SheetReader,
-  sheetName: string,
-  data: Dataset,
-): Work<Partial<ImportPlan>> {
-  const rows = yield* readFragranceRows(sheet, sheetName, data);
+function* planFragrances(sheet: SheetReader, data: Dataset): Work<Partial<ImportPlan>> {
+  const rows = yield* readFragranceRows(sheet, data);
   yield 0.7;
   const { added, completed, present } = yield* matchFragrances(rows, data.fragrances);
   const guessed = added.filter(({ formatGuessed }) => formatGuessed).length;
@@ -59,7 +55,7 @@ export function* planImport(
   const records =
     draft.layout.kind === 'wears'
       ? yield* planWears(sheet, draft.targets, data, context)
-      : yield* planFragrances(sheet, draft.sheetName, data);
+      : yield* planFragrances(sheet, data);
   yield 1;
   const { fragrances = [], completed = [], wears = [] } = records;
   const imported = new Set(
@@ -77,6 +73,6 @@ export function* planImport(
     openNames: [],
     ...records,
     questions: asked(),
-    problems: problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
+    problems: (yield* saidOnce(problems)).sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };
 }

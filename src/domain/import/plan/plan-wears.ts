@@ -10,12 +10,13 @@ import { filtered, flatMapped, groupedBy, mapped, type Work } from '@/lib/work';
 
 import { UNKNOWN_HOUSE } from '../cells/names';
 import { counted, fileNote, quoted } from '../problems';
+import type { Targets } from '../row';
 import { textChecks } from '../rows/checked-text';
 import { indexCollection } from '../rows/collection-index';
 import type { FragranceRow } from '../rows/fragrance-rows';
 import type { Scent } from '../rows/scent-reader';
 import type { SheetReader } from '../rows/sheet-reader';
-import { nameMatcher, type Targets, type WornName } from '../rows/wear-matching';
+import { nameMatcher, type WornName } from '../rows/wear-matching';
 import { readWearRows } from '../rows/wear-rows';
 import type { ImportPlan, PlannedLayer, PlannedWear } from './plan';
 import { fixedIdOf, presentWears, withSignatures, type MatchedWear } from './present-wears';

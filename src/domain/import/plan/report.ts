@@ -33,6 +33,7 @@ export function reportOf(
       sizeMl: ml(draft.size),
       leftMl: ml(left),
       status: draft.status,
+      rating: draft.rating ?? null,
       acquiredOn: draft.acquiredOn,
       openedOn: draft.openedOn,
       tags: draft.tags,
@@ -54,6 +55,7 @@ export function reportOf(
       ...plan.questions.map((question) => ({
         ...question,
         options: question.options.map(({ value }) => value),
+        readings: question.options.map(({ reading }) => reading ?? null),
       })),
       ...namesQuestion(plan),
     ],

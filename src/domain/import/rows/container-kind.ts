@@ -1,28 +1,29 @@
 import type { ContainerFormat, Status } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
+import { searchTerms } from '@/domain/text/text';
 import { remembered } from '@/lib/memoize';
 
 import { readFormat, statusReader, type StatusCell } from '../cells/kinds';
 import { quoted } from '../problems';
-import { groupOf } from '../table/groups';
-import { isNo, isYes, statusesOfWord } from '../vocabulary/value-words';
+import { formatsOfWord, groupOf, isNo, isYes, statusesOfWord } from '../vocabulary/value-words';
 import type { RowReader, SheetReader } from './sheet-reader';
 
 export interface ContainerKind {
   status: Status;
   /** What the row's own status and format cells say. */
   format?: ContainerFormat;
-  /** What the heading above the row, or the sheet's name, says. */
+  /** What the heading above the row, or the sheet's name or title, says. */
   groupFormat?: ContainerFormat;
 }
 
 /** Reads status and format, which stand in a cell, as a tick under a heading, or above the row. */
-export function kindReader(
-  sheet: SheetReader,
-  sheetName: string,
-): (row: RowReader) => ContainerKind {
+export function kindReader(sheet: SheetReader): (row: RowReader) => ContainerKind {
   const read = { status: remembered(statusReader(sheet.ask)), format: remembered(readFormat) };
-  const sheetGroup = groupOf(sheetName);
+  // "Sample order, May" gives samples, and "Bottles and samples" says nothing.
+  const formats = new Set(searchTerms(sheet.titles.join(' ')).flatMap(formatsOfWord));
+  const sheetGroup =
+    sheet.titles.map(groupOf).find(Boolean) ??
+    ([...formats].join() === 'sample' ? 'sample' : undefined);
   const headingsOf = (role: 'status' | 'format'): (string | undefined)[] =>
     sheet.columnsOf(role).map((column) => groupOf(sheet.columnName(column)));
   const headings = { status: headingsOf('status'), format: headingsOf('format') };

@@ -2,13 +2,12 @@ import { RuleError } from '@/domain/rule-error';
 import type { Work } from '@/lib/work';
 
 import { guessLayout } from '../columns/guess-layout';
-import type { Sheet, Source } from '../files/open-file';
+import type { Source } from '../files/open-file';
 import { EMPTY_FILE, HEADING_SEARCH_ROWS } from '../limits';
 import type { Answers } from '../questions';
-import type { Mends } from '../row';
+import type { Mends, Sheet, Targets } from '../row';
 import { findTable, type Table } from '../table/table';
 import { layoutGap, type Layout } from '../vocabulary/roles';
-import type { Targets } from './wear-matching';
 
 /** A sheet with all that the person has said about it. The preview and the import both follow from it. */
 export interface ImportDraft {
@@ -27,10 +26,6 @@ export function* draftOf({ name, rows }: Sheet, hasHeadings?: boolean): Work<Imp
   return { sheetName: name, table, layout, answers: {}, mends: {}, targets: {} };
 }
 
-export function filledSheets({ sheets }: Source): Sheet[] {
-  return sheets.filter(({ rows }) => rows.some((cells) => cells.some((cell) => cell.trim())));
-}
-
 /** A collection comes before its wears, and both before a cover sheet or a wish list. */
 function* sheetRank({ name, rows }: Sheet): Work<number> {
   const { table, layout } = yield* draftOf({ name, rows: rows.slice(0, 2 * HEADING_SEARCH_ROWS) });
@@ -40,12 +35,11 @@ function* sheetRank({ name, rows }: Sheet): Work<number> {
 }
 
 /** The draft to start from. Refuses a file that has nothing to import. */
-export function* firstDraft(source: Source): Work<ImportDraft> {
-  const sheets = filledSheets(source);
+export function* firstDraft({ sheets }: Source): Work<ImportDraft> {
   const ranks: number[] = [];
   for (const sheet of sheets) ranks.push(sheets.length > 1 ? yield* sheetRank(sheet) : 0);
   const sheet = sheets[ranks.indexOf(Math.max(...ranks))];
-  if (!sheet) throw new RuleError(EMPTY_FILE);
+  if (!sheet?.rows.length) throw new RuleError(EMPTY_FILE);
   const draft = yield* draftOf(sheet);
   if (draft.table.rows.every(({ aside }) => aside)) {
     throw new RuleError('This file has headings but no rows. Export it again, or choose another.');

@@ -1,26 +1,27 @@
-import { TAG_SEPARATOR } from '@/domain/export/columns';
+import { FRAGRANCE_COLUMNS } from '@/domain/export/columns';
 import { checked, fields } from '@/domain/fields';
 import { fragranceDraft, type FragranceDraft } from '@/domain/fragrances';
-import type { Amount, Dataset, Day, Instant } from '@/domain/model';
+import { LIQUID_COLORS, type Amount, type Dataset, type Day, type Instant } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { readSettings } from '@/domain/settings';
 import { remembered } from '@/lib/memoize';
 import { mapped, type Work } from '@/lib/work';
 
+import { unreadable, type Cell } from '../cells/cell';
 import { readQuantity } from '../cells/counts';
 import { dateReader } from '../cells/dates';
-import { formatAmongConcentrations, formatOfSize, readConcentration } from '../cells/kinds';
+import { formatAmongConcentrations, formatOfSize, readConcentration, tagsIn } from '../cells/kinds';
 import { levelReader, type Level } from '../cells/levels';
-import { UNKNOWN_HOUSE } from '../cells/names';
+import { namesIn, UNKNOWN_HOUSE } from '../cells/names';
 import { readSprayRate, sizeReader } from '../cells/volumes';
 import { readId, readInstant } from '../columns/own-export';
 import { checkRowCount } from '../limits';
 import { quoted } from '../problems';
-import { isNo, isYes } from '../vocabulary/value-words';
-import { textChecks } from './checked-text';
+import { isNo, isPlaceholder, isYes } from '../vocabulary/value-words';
+import { speller, textChecks } from './checked-text';
 import { kindReader } from './container-kind';
 import { scentReader, type Scent } from './scent-reader';
-import type { RowReader, SheetReader } from './sheet-reader';
+import { starsReader, type RowReader, type SheetReader } from './sheet-reader';
 
 /** One container. A row with a quantity of two gives two. */
 export interface FragranceRow {
@@ -29,20 +30,25 @@ export interface FragranceRow {
   /** What was seen in the container, if the sheet says. */
   left: Amount | null;
   formatGuessed: boolean;
+  /** The row gave no size, so the amount left stands for it. */
+  sizeGuessed?: boolean;
   /** What the app's own export says besides. */
-  exported?: { id: string | null; createdAt: Instant | null; updatedAt: Instant | null };
+  exported?: { id: string | null } & Record<'createdAt' | 'updatedAt' | 'at', Instant | null>;
 }
 
-function tagReader(sheet: SheetReader): (row: RowReader) => string[] {
-  const columns = sheet.columnsOf('tags');
-  function tagsIn(text: string, nth: number): string[] {
-    if (sheet.ownExport) return text.split(TAG_SEPARATOR);
-    // A column of ticks under "Winter" is that tag.
-    if (!text || isNo(text)) return [];
-    return isYes(text) ? [sheet.columnName(columns[nth]!)] : text.split(/[;,|\n]|(?:^|\s)#/);
-  }
-  const read = remembered((cells) => checked(fields.tags, cells.split('\0').flatMap(tagsIn)));
-  return (row) => read(columns.map((_, nth) => row.text('tags', nth)).join('\0'));
+function tagReader(sheet: SheetReader, { fragrances }: Dataset): (row: RowReader) => string[] {
+  const spelled = speller(fragrances.flatMap(({ tags }) => tags));
+  const readers = sheet.columnsOf('tags').map((column) => {
+    const heading = sheet.columnName(column).replace(/\?$/, '');
+    const isExact = sheet.ownExport && heading === FRAGRANCE_COLUMNS.tags;
+    return remembered((text): Cell<string[]> => {
+      // A column of ticks under "Winter" is that tag.
+      const typed = isYes(text) ? [heading] : isNo(text) || isPlaceholder(text) ? [] : tagsIn(text);
+      const { data } = fields.tags.safeParse(isExact ? [text] : typed.map(spelled));
+      return data ? { value: data } : unreadable('is too long for a tag.');
+    });
+  });
+  return (row) => [...new Set(readers.flatMap((read, nth) => row.read('tags', read, nth) ?? []))];
 }
 
 function amountAt(level: Level, size: Amount | null): Amount | null {
@@ -61,65 +67,77 @@ function amountOf(
   return amount;
 }
 
-export function* readFragranceRows(
-  sheet: SheetReader,
-  sheetName: string,
-  data: Dataset,
-): Work<FragranceRow[]> {
+export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<FragranceRow[]> {
   const { ask, ownExport } = sheet;
   const { defaultMlPerSpray } = readSettings(data.settings);
   const readScent = scentReader(sheet, data.fragrances);
   yield;
-  const readSize = remembered(sizeReader(sheet.texts('size'), sheet.heading('size').unit, ask));
+  const titleUnit = /^(?!.*\bml\b).*\b(oz|ounces)\b/i.test(sheet.titles.join(' ')) ? 'oz' : null;
+  const sizeOf = sizeReader(sheet.texts('size'), sheet.heading('size').unit ?? titleUnit, ask);
+  // Each remembers for itself, so that a question is asked again with its row.
+  const [readSize, sizeBeside] = [remembered(sizeOf), remembered(sizeOf)];
   const [sizeColumn = -1] = sheet.columnsOf('size');
   function* levelsOf(role: 'left' | 'initial'): Work<ReturnType<typeof levelReader>> {
     const [column = -1] = sheet.columnsOf(role);
     const filled = sheet.rows.filter((row) => !row.aside && row.cells[column]);
-    const cells = yield* mapped(filled, ({ cells }) => ({
+    const cells = yield* mapped(filled, ({ number, cells }) => ({
+      row: number,
       text: cells[column]!,
-      size: readSize(cells[sizeColumn] ?? '').value?.size ?? null,
+      size: sizeBeside(cells[sizeColumn] ?? '').value,
     }));
     const readLevel = levelReader({ heading: sheet.heading(role), cells }, ask);
     yield;
     return remembered(readLevel);
   }
+  const dates = [...sheet.texts('acquired'), ...sheet.texts('opened')];
   const check = textChecks();
   const read = {
     concentration: remembered(readConcentration),
     typeFormat: remembered(formatAmongConcentrations),
-    kind: kindReader(sheet, sheetName),
-    tags: tagReader(sheet),
+    kind: kindReader(sheet),
+    tags: tagReader(sheet, data),
+    rating: starsReader(sheet, 0.5),
     quantity: remembered(readQuantity),
     left: yield* levelsOf('left'),
     initial: yield* levelsOf('initial'),
-    date: remembered(
-      yield* dateReader([...sheet.texts('acquired'), ...sheet.texts('opened')], sheet.today, ask),
-    ),
+    date: yield* dateReader(dates, sheet.today, ask),
   };
 
-  function scentOf(row: RowReader): Scent {
+  /** A line of a list can name several: "Dior: Sauvage, Dune". */
+  function scentsOf(row: RowReader): Scent[] {
     const [house, name] = [row.text('house'), row.text('name')];
     if (!name) throw new RuleError('It has no name.');
-    const scent = ownExport ? { house, name, typedName: name } : readScent(house, name);
-    if (!scent.house) row.report(`It has no house, so it goes under ${quoted(UNKNOWN_HOUSE)}.`);
-    return scent;
+    const whole = ownExport ? { house, name, typedName: name } : readScent(house, name);
+    const [first, ...rest] = sheet.isList ? namesIn(whole.typedName) : [];
+    const others = rest.map((text) => readScent(house, text));
+    if (!rest.length || !(house || rest.length > 1 || others[0]!.house)) return [whole];
+    const meaning = ask({
+      id: 'commas',
+      text: `Do commas part fragrances, as in ${quoted(name)}?`,
+      options: { several: ['Yes', `${rest.length + 1} fragrances`], one: ['No', 'One fragrance'] },
+      assumed: 'several',
+    });
+    if (meaning === 'one') return [whole];
+    const houseOf = (scent: Scent): Scent => ({ ...scent, house: scent.house ?? whole.house });
+    return [readScent(whole.house ?? '', first!), ...others.map(houseOf)];
   }
 
-  function pastDay(row: RowReader, role: 'acquired' | 'opened'): Day | null {
+  function pastDay(row: RowReader, role: 'acquired' | 'opened' | 'goneOn'): Day | null {
     const day = row.read(role, read.date)?.day ?? null;
     if (ownExport || !day || day <= sheet.today) return day;
     row.doubt(role, 'is in the future, so it is not set.');
     return null;
   }
 
-  function readRow(row: RowReader): FragranceRow[] {
+  function containersOf(row: RowReader, scent: Scent): FragranceRow[] {
     const { status, ...kind } = read.kind(row);
-    const scent = scentOf(row);
+    if (!scent.house) row.report(`It has no house, so it goes under ${quoted(UNKNOWN_HOUSE)}.`);
     const concentration =
       row.read('concentration', read.concentration) ?? scent.concentration ?? null;
     const sizeInName = scent.sizeText ? readSize(scent.sizeText).value : null;
     const sized = row.read('size', readSize) ?? sizeInName;
-    const size = sized?.size ?? null;
+    const level = row.read('left', read.left);
+    const size = sized?.size ?? (level && 'size' in level ? level.size! : null);
     const format =
       kind.format ??
       sized?.format ??
@@ -136,8 +154,15 @@ export function* readFragranceRows(
       (!scent.sizeText || (size !== null && sizeInName?.size === size)) &&
       (!scent.leftText || leftInName !== null);
 
-    const left =
-      amountOf(row, 'left', row.read('left', read.left), size) ?? sized?.left ?? leftInName;
+    let left = amountOf(row, 'left', level, size) ?? sized?.left ?? leftInName;
+    // A balance is shown only against a size.
+    const sizeGuessed = !ownExport && size === null && left !== null && left > 0;
+    if (sizeGuessed) row.report('It gives no size, so the amount left is taken for it.');
+    else if (!ownExport && size === null && left !== null) {
+      row.doubt('left', 'is not tracked without a size.');
+      left = null;
+    }
+    if (!ownExport && status === 'finished' && size !== null) left ??= 0;
     if (!ownExport && left !== null && left > (size ?? Infinity))
       row.report('More is left than its size.');
     if (!ownExport && left !== null && left < 0) row.report('The amount left is below zero.');
@@ -154,14 +179,17 @@ export function* readFragranceRows(
       name: check.name(nameAgrees ? scent.name : scent.typedName),
       concentration,
       format: format ?? formatOfSize(size),
-      size,
+      size: sizeGuessed ? left : size,
       status,
+      rating: row.read('rating', read.rating),
+      color: LIQUID_COLORS.find((color) => color === row.text('color').toLowerCase()) ?? null,
+      goneOn: pastDay(row, 'goneOn'),
       acquiredOn,
       openedOn,
       tags: read.tags(row),
       sprayRate: row.read('sprayRate', readSprayRate) ?? defaultMlPerSpray,
       initialAmount,
-      notes: check.notes(row.notes()),
+      notes: row.notes(),
     };
     // In an export the size may have been edited since the initial amount was held against it.
     if (initialAmount !== null)
@@ -171,6 +199,7 @@ export function* readFragranceRows(
           id: readId(row.text('id')),
           createdAt: readInstant(row.text('createdAt')),
           updatedAt: readInstant(row.text('updatedAt')),
+          at: readInstant(row.text('exportedAt')),
         }
       : undefined;
     return Array.from({ length: quantity }, () => ({
@@ -178,11 +207,14 @@ export function* readFragranceRows(
       draft,
       left,
       formatGuessed: !format,
+      sizeGuessed,
       exported,
     }));
   }
 
-  const containers = yield* sheet.readRows(readRow);
+  const containers = yield* sheet.readRows((row) =>
+    scentsOf(row).flatMap((scent) => containersOf(row, scent)),
+  );
   checkRowCount(containers.length);
   return containers;
 }

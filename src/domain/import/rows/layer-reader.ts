@@ -28,7 +28,7 @@ const PERHAPS_LAYERED = /\s*(?:[+,/&]|\b(?:and|with|over)\b)\s*/i;
 const DOSE = /^(.+?)\s*(?:\((\d+) ?(?:sprays?|x)\)|\s[x×] ?(\d+)|\s(\d+) sprays?)$/is;
 
 function withDose(text: string): { name: string; sprays: number | null } {
-  const [, name, ...doses] = DOSE.exec(text) ?? [];
+  const [, name, ...doses] = (text.length < 600 && DOSE.exec(text)) || [];
   const sprays = Number(doses.join(''));
   const fits = sprays >= 1 && sprays <= numberFields.sprays.max;
   return name && fits ? { name, sprays } : { name: text, sprays: null };

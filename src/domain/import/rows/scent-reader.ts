@@ -1,10 +1,12 @@
 import type { Fragrance } from '@/domain/model';
 import { remembered } from '@/lib/memoize';
 
-import { houseSplitter } from '../cells/houses';
+import { dashed, houseSplitter } from '../cells/houses';
 import { readName, withoutBullet, type Named } from '../cells/names';
+import { columnTexts } from '../table/table';
 import { isPlaceholder } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';
+import { speller } from './checked-text';
 import type { SheetReader } from './sheet-reader';
 
 export interface Scent extends Named {
@@ -22,13 +24,18 @@ export function scentReader(
   sheet: SheetReader,
   collection: readonly Fragrance[],
 ): (houseText: string, nameText: string) => Scent {
-  const hasHouses = sheet.columnsOf('house').length > 0;
-  const houses = [...collection.map(({ house }) => house), ...sheet.texts('house')];
+  const [houseColumn = -1] = sheet.columnsOf('house');
   const tidy = (text: string): string => oneLine(withoutBullet(text));
-  const split = houseSplitter(
-    hasHouses ? [] : sheet.texts('name').slice(0, 1000).map(tidy),
-    houses,
-    sheet.ask,
+  const houseless = sheet.rows.filter(({ cells }) => !cells[houseColumn]);
+  const names = sheet
+    .columnsOf('name')
+    .flatMap((at) => columnTexts(houseless, at, 300))
+    .map(tidy);
+  const [own, typed] = [collection.map(({ house }) => house), sheet.texts('house')];
+  const split = houseSplitter(names, [...own, ...typed], sheet.ask);
+  const spelled = speller(
+    own,
+    [...typed, ...names.map((name) => split(name).house ?? '')].map(oneLine),
   );
 
   const isNoHouse = remembered((text) => !text || isPlaceholder(text));
@@ -36,12 +43,12 @@ export function scentReader(
     const [houseText = '', nameText = ''] = cells.split('\0').map(oneLine);
     if (isNoHouse(houseText)) {
       const { house, name } = split(tidy(nameText));
-      return { ...readName(name), house, typedName: name };
+      return { ...readName(name), house: house && spelled(house), typedName: name };
     }
     // Some sheets say the house again: "Dior" beside "Dior - Sauvage". "Dior Homme" is a name.
-    const [, before = '', after = ''] = /^(.+?) [-–—] (.+)$/.exec(nameText) ?? [];
+    const [before, after = ''] = dashed(nameText) ?? [];
     const name = before && wordKey(before) === wordKey(houseText) ? after : nameText;
-    return { ...readName(name), house: houseText, typedName: name };
+    return { ...readName(name), house: spelled(houseText), typedName: name };
   });
   return (houseText, nameText) => read(`${houseText}\0${nameText}`);
 }

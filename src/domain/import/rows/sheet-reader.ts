@@ -1,18 +1,20 @@
 import { unguardFormula } from '@/domain/export/formula-guard';
+import { MAX_NOTES_LENGTH } from '@/domain/fields';
 import type { Day } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
-import { cleanText } from '@/domain/text/text';
+import { cleanText, codePointLength } from '@/domain/text/text';
 import { remembered } from '@/lib/memoize';
-import { optionsOf } from '@/lib/options';
 import { flatMapped, mapped, type Work } from '@/lib/work';
 
-import type { CellReader } from '../cells/cell';
-import { quoted, type Problem } from '../problems';
+import { unreadable, type CellReader } from '../cells/cell';
+import { ratingReader, ratingScale } from '../cells/counts';
+import { HEADING_SEARCH_ROWS, LONGEST_VALUE } from '../limits';
+import { excerpt, fileNote, quoted, type Problem } from '../problems';
 import type { Ask } from '../questions';
-import type { Row } from '../row';
+import { filled, type Row } from '../row';
 import { columnName, columnTexts } from '../table/table';
 import { readHeading, type Heading } from '../vocabulary/headings';
-import type { Role } from '../vocabulary/roles';
+import type { Layout, Role } from '../vocabulary/roles';
 import { isDitto, isFormulaError, isPlaceholder } from '../vocabulary/value-words';
 import type { ImportDraft } from './draft';
 
@@ -20,8 +22,12 @@ const ASIDE_REASONS: Record<NonNullable<Row['aside']>, string> = {
   title: 'This is a title, not a record.',
   headings: 'This belongs to the headings.',
   totals: 'This is a row of totals.',
-  group: 'This is a heading for the rows beneath it.',
+  group: 'It is a heading for the rows beneath it.',
+  house: 'It is the house of the lines beneath it.',
+  remark: 'It goes to the notes of the line above it.',
 };
+/** These rows are put to use, so they don't count as left out. */
+const USED_ASIDES: readonly Row['aside'][] = ['group', 'house', 'remark'];
 const DASHES = /^[-–—]*$/;
 
 /** One row being read. What its cells say beyond their values is gathered on the way. */
@@ -35,7 +41,7 @@ export interface RowReader {
   /** Reports a cell whose value is not taken as it is, and keeps its text in the notes. */
   doubt(role: Role, doubt: string, nth?: number): void;
   report(message: string): void;
-  /** The notes columns, then what was kept. So read it last. */
+  /** The comment, the other columns and what was kept, as far as they fit. So read it last. */
   notes(): string;
 }
 
@@ -43,6 +49,9 @@ export interface SheetReader {
   ask: Ask;
   today: Day;
   ownExport: boolean;
+  isList: boolean;
+  /** The sheet's name, and what stands above its rows. */
+  titles: string[];
   rows: Row[];
   problems: Problem[];
   columnsOf(role: Role): number[];
@@ -87,14 +96,16 @@ function* fillDown(rows: Row[], column: number, name: string, ask: Ask): Work<Ro
   const neverRepeats = texts.every((text, index) => text !== texts[index - 1]);
   const many = blanks * 5 >= records.length;
   if (!records[0]?.cells[column] || !neverRepeats || !(many || blanks > 1)) return rows;
+  const first = records.findIndex(({ cells }) => !cells[column]);
+  let above = records[first - 1]!.cells[column]!;
   const meaning = ask({
     id: `blank:${column}`,
+    row: records[first]!.number,
     text: `Some rows have nothing under ${quoted(name)}. What does that mean?`,
-    options: optionsOf({ above: 'The same as above', unknown: 'It is not known' }),
+    options: { above: ['The same as above', excerpt(above)], unknown: ['It is not known'] },
     assumed: many && blanks > 1 ? 'above' : 'unknown',
   });
   if (meaning === 'unknown') return rows;
-  let above = '';
   return yield* mapped(rows, (row) => {
     if (row.aside) return row;
     above = row.cells[column] || above;
@@ -102,32 +113,54 @@ function* fillDown(rows: Row[], column: number, name: string, ask: Ask): Work<Ro
   });
 }
 
-export function* sheetReader(draft: ImportDraft, today: Day, ask: Ask): Work<SheetReader> {
+/** Names what doesn't fit, so that no row is lost to a long note. */
+function fittedNotes(parts: [name: string, text: string][], reports: string[]): string {
+  const notes = parts.map(([, text]) => text).join('\n');
+  if (notes.length <= MAX_NOTES_LENGTH) return notes;
+  let length = -1;
+  const cut = parts.filter(([, text]) => (length += codePointLength(text) + 1) > MAX_NOTES_LENGTH);
+  const names = cut.map(([name]) => name).join(', ');
+  if (names) reports.push(`Notes are cut at 2,000 characters. This doesn’t all fit: ${names}.`);
+  return [...notes.slice(0, 2 * MAX_NOTES_LENGTH)].slice(0, MAX_NOTES_LENGTH).join('').trim();
+}
+
+export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work<SheetReader> {
   const { table, layout, mends } = draft;
+  let reading: number | undefined;
+  const ask: Ask = (question) => askOnce({ row: reading, ...question });
+  const answered = layout.doubts.map(({ roles, ...question }) => roles[ask(question)]);
+  const roles: Layout['roles'] = Object.assign([...layout.roles], ...answered);
   const problems: Problem[] = [];
   const columnsOf = remembered((role) =>
-    layout.roles.flatMap((given, column) => (given === role ? [column] : [])),
+    roles.flatMap((given, at) => (given === role ? [at] : [])),
   );
-  const nameOf = (column: number): string => columnName(table, column);
+  const nameOf = (column: number): string => excerpt(columnName(table, column), 80);
   const [grouped] = columnsOf(layout.kind === 'wears' ? 'day' : 'house');
-  const mended = yield* mapped(table.rows, (row) => mendedRow(draft, row));
+  const mended = yield* mapped(table.rows, (row) => {
+    const isRecord = row.aside === 'house' && !roles[1];
+    return mendedRow(draft, isRecord ? { ...row, aside: undefined } : row);
+  });
+  const titles = mended.slice(0, HEADING_SEARCH_ROWS).filter(({ aside }) => aside === 'title');
   const rows =
-    grouped === undefined || layout.ownExport
+    grouped === undefined || layout.ownExport || (table.isList && layout.kind !== 'wears')
       ? mended
       : yield* fillDown(yield* withoutDittos(mended, grouped), grouped, nameOf(grouped), ask);
-  // A column that the person added to the notes needs its heading there to make sense.
-  const noteLabels = columnsOf('notes').map((column) => {
-    const heading = table.headings[column]!;
-    return !heading || readHeading(heading).roles.includes('notes') ? '' : `${heading}: `;
-  });
+  // The person's comment comes first. Any other column needs its heading to make sense.
+  const noted = columnsOf('notes')
+    .map((column, nth) => {
+      const heading = table.headings[column]!;
+      const isComment = !heading || readHeading(heading).roles.includes('notes');
+      return { nth, name: nameOf(column), label: isComment ? '' : `${nameOf(column)}: ` };
+    })
+    .sort((a, b) => +!!a.label - +!!b.label);
 
   function rowReader({ number, group, cells: typed }: Row, reports: string[]): RowReader {
     const cells = typed.map((cell, column) => {
-      if (layout.ownExport || !layout.roles[column] || !isFormulaError(cell)) return cell;
+      if (layout.ownExport || !roles[column] || !isFormulaError(cell)) return cell;
       reports.push(`${nameOf(column)}: ${quoted(cell)} is a formula’s error, so it is left blank.`);
       return '';
     });
-    const kept: string[] = [];
+    const kept: [string, string][] = [];
     const text: RowReader['text'] = (role, nth = 0) => {
       const cell = cells[columnsOf(role)[nth] ?? -1] ?? '';
       return !layout.ownExport && DASHES.test(cell) ? '' : cell;
@@ -135,7 +168,7 @@ export function* sheetReader(draft: ImportDraft, today: Day, ask: Ask): Work<She
     const doubt: RowReader['doubt'] = (role, message, nth = 0) => {
       const [name, cell] = [nameOf(columnsOf(role)[nth]!), text(role, nth)];
       const keep = !isPlaceholder(cell);
-      if (keep) kept.push(`${name}: ${cell}`);
+      if (keep) kept.push([name, `${name}: ${cell}`]);
       reports.push(`${name}: ${quoted(cell)} ${message}${keep ? ' It is kept in the notes.' : ''}`);
     };
     return {
@@ -145,15 +178,21 @@ export function* sheetReader(draft: ImportDraft, today: Day, ask: Ask): Work<She
       doubt,
       report: (message) => void reports.push(message),
       read(role, reader, nth) {
-        const cell = text(role, nth) ? reader(text(role, nth)) : null;
-        if (cell?.doubt) doubt(role, cell.doubt, nth);
-        return cell?.value ?? null;
+        const typed = text(role, nth);
+        if (!typed) return null;
+        const tight = typed.length > LONGEST_VALUE ? typed.replace(/\s+/g, ' ') : typed;
+        const cell =
+          tight.length > LONGEST_VALUE && role !== 'tags'
+            ? unreadable('is too long.')
+            : reader(tight);
+        if (cell.doubt) doubt(role, cell.doubt, nth);
+        return cell.value;
       },
       notes() {
-        const written = noteLabels.map(
-          (label, nth) => text('notes', nth) && label + text('notes', nth),
+        const written = noted.flatMap(({ nth, name, label }): typeof kept =>
+          text('notes', nth) ? [[name, label + text('notes', nth)]] : [],
         );
-        return [...written, ...kept].filter(Boolean).join('\n');
+        return fittedNotes([...written, ...kept], reports);
       },
     };
   }
@@ -161,7 +200,8 @@ export function* sheetReader(draft: ImportDraft, today: Day, ask: Ask): Work<She
   function refusalOf(row: Row): string | null {
     if (mends[row.number] === null) return 'You left this row out.';
     if (row.aside) return ASIDE_REASONS[row.aside];
-    const spillsIntoNotes = layout.roles.at(-1) === 'notes';
+    // A comment takes what spills over. Elsewhere a stray separator has moved the cells.
+    const spillsIntoNotes = roles.at(-1) === 'notes' && !layout.extras.at(-1);
     return row.overflows && !spillsIntoNotes ? 'It has more cells than there are columns.' : null;
   }
 
@@ -172,12 +212,15 @@ export function* sheetReader(draft: ImportDraft, today: Day, ask: Ask): Work<She
     problems,
     columnsOf,
     ownExport: layout.ownExport,
+    isList: table.isList,
+    titles: [draft.sheetName, ...titles.map(({ cells }) => excerpt(filled(cells).join(' '), 99))],
     columnName: nameOf,
     heading: (role) => readHeading(table.headings[columnsOf(role)[0] ?? -1] ?? ''),
     texts: (role) => columnsOf(role).flatMap((column) => columnTexts(rows, column)),
     readRows: (read) =>
       flatMapped(rows, (row) => {
         const reports = row.overflows ? ['Its extra cells were added to the notes.'] : [];
+        reading = row.number;
         try {
           const refusal = refusalOf(row);
           if (refusal) throw new RuleError(refusal);
@@ -187,9 +230,17 @@ export function* sheetReader(draft: ImportDraft, today: Day, ask: Ask): Work<She
           return result;
         } catch (error) {
           if (!(error instanceof RuleError)) throw error;
-          problems.push({ row: row.number, outcome: 'skipped', message: error.message });
+          const outcome = USED_ASIDES.includes(row.aside) ? 'note' : 'skipped';
+          problems.push({ row: row.number, outcome, message: error.message });
           return [];
         }
       }),
   };
+}
+
+/** Reads the sheet's ratings to the nearest `step` of a star. */
+export function starsReader(sheet: SheetReader, step: number): CellReader<number> {
+  const scale = ratingScale(sheet.texts('rating'), sheet.heading('rating'), sheet.ask);
+  if (scale !== 5) sheet.problems.push(fileNote(`Ratings out of ${scale} become stars out of 5.`));
+  return remembered(ratingReader(scale, step));
 }

@@ -2,12 +2,10 @@ import type { Fragrance } from '@/domain/model';
 import { matchKey } from '@/domain/text/text';
 import { remembered } from '@/lib/memoize';
 
+import type { Targets } from '../row';
 import type { CollectionIndex } from './collection-index';
 import type { LayerCell } from './layer-reader';
 import type { Scent } from './scent-reader';
-
-/** By a name's key: 'create', 'skip', or the id of the fragrance that the person mapped it to. */
-export type Targets = Readonly<Record<string, string>>;
 
 /** A scent of the wear log, however many rows name it and however they spell it. */
 export interface WornName {

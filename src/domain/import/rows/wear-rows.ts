@@ -1,21 +1,22 @@
+import { fields } from '@/domain/fields';
 import type { Dataset, Day } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
-import { matchKey } from '@/domain/text/text';
 import type { CommandContext } from '@/domain/time/command-context';
 import { instantAtOffset, localTime, type ZonedInstant } from '@/domain/time/days';
 import type { WearContent } from '@/domain/wears/wears';
 import { remembered } from '@/lib/memoize';
 import type { Work } from '@/lib/work';
 
-import { longevityReader, ratingReader, ratingScale } from '../cells/counts';
+import { unreadable, type Cell } from '../cells/cell';
+import { longevityReader } from '../cells/counts';
 import { readOffset, readTime, type Clock } from '../cells/date-spellings';
 import { dateReader } from '../cells/dates';
 import { readId, readInstant } from '../columns/own-export';
-import { fileNote, quoted } from '../problems';
-import { textChecks } from './checked-text';
+import { quoted } from '../problems';
+import { speller } from './checked-text';
 import type { CollectionIndex } from './collection-index';
 import { layerReader, type LayerCell } from './layer-reader';
-import type { RowReader, SheetReader } from './sheet-reader';
+import { starsReader, type RowReader, type SheetReader } from './sheet-reader';
 
 export interface WearRow extends ZonedInstant, Omit<WearContent, 'layers'> {
   row: number;
@@ -58,28 +59,28 @@ export function* readWearRows(
   index: CollectionIndex,
   context: CommandContext,
 ): Work<WearRow[]> {
-  const scale = ratingScale(sheet.texts('rating'), sheet.heading('rating'), sheet.ask);
-  if (scale !== 5) sheet.problems.push(fileNote(`Ratings out of ${scale} become stars out of 5.`));
+  const [dayColumn = -1] = sheet.columnsOf('day');
+  const dated = sheet.rows.filter(({ aside, cells }) => !aside && cells[dayColumn]);
+  const places = new Map(dated.map(({ number }, place) => [number, place]));
   const read = {
-    date: remembered(yield* dateReader(sheet.texts('day'), sheet.today, sheet.ask)),
+    date: yield* dateReader(sheet.texts('day'), sheet.today, sheet.ask),
     time: remembered(readTime),
-    rating: remembered(ratingReader(scale)),
+    rating: starsReader(sheet, 1),
     longevity: remembered(longevityReader(sheet.heading('longevity'))),
     layers: layerReader(sheet, data.fragrances, index),
   };
-  const check = textChecks();
-  // One spelling for each occasion: that of the person's list, or else the first in the file.
-  const occasions = new Map(data.occasions.map(({ label }) => [matchKey(label), label]));
-  const occasionOf = remembered((text) => {
-    if (!text || sheet.ownExport) return text || null;
-    if (!occasions.has(matchKey(text))) occasions.set(matchKey(text), text.replace(/\s+/g, ' '));
-    return occasions.get(matchKey(text))!;
+  const spelled = speller(data.occasions.map(({ label }) => label));
+  const readOccasion = remembered((text): Cell<string> => {
+    const { data } = fields.occasion.safeParse(
+      sheet.ownExport ? text : spelled(text.replace(/\s+/g, ' ')),
+    );
+    return data ? { value: data } : unreadable('is too long for an occasion.');
   });
 
   function timeOf(row: RowReader): Pick<WearRow, 'wornAt' | 'utcOffset' | 'day' | 'timed'> {
     const text = row.text('day');
     if (!text) throw new RuleError('It has no date.');
-    const date = read.date(text).value;
+    const date = read.date(text, places.get(row.number)).value;
     if (!date || date.partial) throw new RuleError(`${quoted(text)} is not a day.`);
     const clock = row.read('time', read.time) ?? date.clock;
     const instant =
@@ -94,7 +95,7 @@ export function* readWearRows(
   function readRow(row: RowReader): WearRow[] {
     const worn = read.layers(row);
     const { wornAt, utcOffset, day, timed } = timeOf(row);
-    const occasion = occasionOf(row.text('occasion'));
+    const occasion = row.read('occasion', readOccasion);
     const wear = {
       row: row.number,
       id: readId(row.text('id')),
@@ -102,10 +103,10 @@ export function* readWearRows(
       utcOffset,
       day,
       timed,
-      occasion: occasion && check.occasion(occasion),
+      occasion,
       rating: row.read('rating', read.rating),
       longevityHours: row.read('longevity', read.longevity),
-      notes: check.notes(row.notes()),
+      notes: row.notes(),
     };
     const hasDetails = occasion || wear.rating || wear.longevityHours || wear.notes;
     if (worn.length > 1 && hasDetails) row.report('Its details go with the first of its wears.');

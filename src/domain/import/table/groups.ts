@@ -1,30 +1,18 @@
 import { mapped, type Work } from '@/lib/work';
 
-import type { Row } from '../row';
-import { formatsOfWord, isWantWord, isWishList, statusesOfWord } from '../vocabulary/value-words';
+import { filled, type Row } from '../row';
+import { groupOf } from '../vocabulary/value-words';
 
-const LONGEST_GROUP = 40;
-
-/** The status or format that a sheet's name or a heading stands for: "My samples (12):", "SOLD". */
-export function groupOf(title: string): string | undefined {
-  if (title.length > LONGEST_GROUP) return undefined;
-  const word = title.replace(/^[\s#*=-]*((my|meine|mes|mis) )?|(\s*\(\d+\))?[\s:?*=-]*$/gi, '');
-  const known =
-    formatsOfWord(word).length ||
-    statusesOfWord(word).length ||
-    isWishList(word) ||
-    isWantWord(word);
-  return known && word.length > 3 ? word : undefined;
-}
-
-/** Hands a heading such as "Decants" or "Sold" down to the rows beneath it. */
+/** Hands a heading such as "Decants" or "Sold" down to the rows beneath it, as far as the next. */
 export function withGroups(rows: Row[]): Work<Row[]> {
   let group: string | undefined;
-  return mapped(rows, (row): Row => {
-    const [only, another] = row.cells.filter(Boolean);
-    const named = only && !another && groupOf(only);
-    if (!named) return group ? { ...row, group } : row;
+  return mapped(rows, (row, index): Row => {
+    const [only, another] = filled(row.cells);
+    const named = another ? undefined : groupOf(only ?? '');
+    const followsGap = row.number - 1 !== rows[index - 1]?.number;
+    const endsGroup = group && !another && (followsGap || only?.endsWith(':'));
+    if (!named && !endsGroup) return group ? { ...row, group } : row;
     group = named;
-    return { ...row, aside: 'group' };
+    return { ...row, aside: named ? 'group' : 'title' };
   });
 }

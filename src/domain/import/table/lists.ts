@@ -1,55 +1,129 @@
+import { cleanText } from '@/domain/text/text';
 import { mapped, type Work } from '@/lib/work';
 
 import { shareOf } from '../cells/cell';
 import { looksLikeDate } from '../cells/dates';
-import { withoutBullet } from '../cells/names';
+import { dashed, houseSplitter } from '../cells/houses';
+import { readName, withoutBullet } from '../cells/names';
+import { LONGEST_VALUE } from '../limits';
 import type { Row } from '../row';
+import { isTagWord, rolesOfHeading } from '../vocabulary/heading-words';
 import { isWellKnownHouse } from '../vocabulary/house-names';
+import { groupOf } from '../vocabulary/value-words';
 
-const SAMPLE_LINES = 100;
+interface Line {
+  number: number;
+  text: string;
+  /** Grows with indentation and a bullet. Markdown's headings are below zero. */
+  depth: number;
+  bulleted: boolean;
+  /** Set as a heading: with #, in bold, or with a colon at its end. */
+  marked: boolean;
+}
+
+type Kind = 'title' | 'group' | 'day' | 'tag' | 'house';
+type Section = Line & { kind: Kind };
+
 const TITLE =
-  /^(#+ .*|.*:|(my|meine|ma|mi|la mia) .*(collection|list|perfumes|fragrances|sammlung|colección|collezione))$/i;
+  /^(my|meine|ma|mes|mi|la mia) |(collection|list|log|diary|sammlung|colección|collezione)( \d{4})?$/i;
 const DATE_THEN_NAME = [/^(.{3,30}?)(?::|\s[-–—])\s+(.+)$/, /^(\S{5,10})\s+(.+)$/];
+const split = houseSplitter([], [], ({ assumed }) => assumed);
+const hasHouse = ({ text }: Pick<Line, 'text'>): boolean =>
+  !isWellKnownHouse(text) && split(text).house !== null;
+const isDate = (text: string): boolean => /\D/.test(text) && looksLikeDate(text);
 
-function textOf({ cells }: Row): string {
-  return cells[0] ?? '';
+function lineOf({ number, cells }: Row): Line {
+  const typed = cells.join('  ').replace(/\t/g, '  ');
+  const [, hashes = '', rest = ''] = /^(?:(#{1,6}) )?(.*)/s.exec(cleanText(typed))!;
+  const plain = withoutBullet(rest);
+  const bulleted = plain !== rest;
+  const text = plain.replace(/\*\*|__|\[\[|\]\]|^[=*_]{1,9} ?| ?[=*_]{1,9}$/g, '').trim();
+  return {
+    number,
+    bulleted,
+    text: text.replace(/:$/, ''),
+    depth: hashes ? hashes.length - 7 : typed.search(/\S/) + +bulleted,
+    marked: !!hashes || text.endsWith(':') || (!bulleted && /^(\*\*|__|==).*\1$/.test(plain)),
+  };
 }
 
-function dated(row: Row): string[] | undefined {
-  const splits = DATE_THEN_NAME.map((pattern) =>
-    pattern.exec(withoutBullet(textOf(row)))?.slice(1),
-  );
-  return splits.find((cells) => cells && /\D/.test(cells[0]!) && looksLikeDate(cells[0]!));
+/** Structure says that a line is a heading. What stands beneath it says whether it is a house. */
+function kindOf(text: string, beneath: Pick<Line, 'text'>[]): Kind {
+  if (groupOf(text)) return 'group';
+  if (isWellKnownHouse(text)) return 'house';
+  if (isDate(text)) return 'day';
+  if (TITLE.test(text.slice(0, LONGEST_VALUE)) || rolesOfHeading(text).includes('name'))
+    return 'title';
+  return isTagWord(text) || shareOf(beneath, hasHouse) > 0.6 ? 'tag' : 'house';
 }
 
-/** A house on a line of its own, with its fragrances beneath. Null if the list is not of that kind. */
-function* grouped(rows: Row[]): Work<Row[] | null> {
-  const isHouse = (row: Row): boolean => isWellKnownHouse(textOf(row));
-  if (rows.slice(0, SAMPLE_LINES).filter(isHouse).length < 2) return null;
-  let house = '';
-  return yield* mapped(rows, (row, index): Row => {
-    if (row.aside) {
-      house = '';
-      return { ...row, cells: [textOf(row), ''] };
-    }
-    const followsGap =
-      row.number - (rows[index - 1]?.number ?? 0) > 1 && !isHouse(rows[index - 1] ?? row);
-    const leadsGroup = followsGap && rows[index + 1]?.number === row.number + 1;
-    if (!isHouse(row) && !leadsGroup && !TITLE.test(textOf(row))) {
-      return { ...row, cells: [house, withoutBullet(textOf(row))] };
-    }
-    house = textOf(row).replace(/^#+ |:$/g, '');
-    return { ...row, cells: [house, ''], aside: 'title' };
-  });
-}
-
-/** Gives a list from a notes app the columns that it has in all but form. */
-export function* shapeList(rows: Row[]): Work<Row[]> {
-  const titled = yield* mapped(rows, (row): Row =>
-    !row.aside && TITLE.test(textOf(row)) ? { ...row, aside: 'title' } : row,
-  );
-  if (shareOf(rows.slice(0, SAMPLE_LINES), dated) > 0.5) {
-    return yield* mapped(titled, (row) => ({ ...row, cells: dated(row) ?? ['', textOf(row)] }));
+/** A line that says for itself what a heading would: "Dec 28 - Dune", "Dior: Dune, Jules". */
+function lead({ text }: Line, underHouse: boolean): [Kind, string, string] | undefined {
+  for (const pattern of DATE_THEN_NAME) {
+    const [, day, rest] = pattern.exec(text) ?? [];
+    if (day && isDate(day)) return ['day', day, rest!];
   }
-  return (yield* grouped(rows)) ?? titled;
+  const [, head, rest] = /^([^:]{1,60}): +(.+)$/.exec(text) ?? [];
+  if (!head || hasHouse({ text: head }) || readName(text).name === head) return undefined;
+  if (underHouse && !isWellKnownHouse(head) && !groupOf(head)) return undefined;
+  return [
+    kindOf(
+      head,
+      rest!.split(', ', 5).map((text) => ({ text })),
+    ),
+    head,
+    rest!,
+  ];
+}
+
+/** Gives a list the columns that it has in all but form: date, house, name, tag and notes. */
+export function* shapeList(rows: Row[]): Work<Row[]> {
+  const lines = yield* mapped(rows, lineOf);
+  const follows = (index: number): boolean =>
+    lines[index]?.number === lines[index - 1]?.number! + 1;
+  const opensBlock = (index: number): boolean =>
+    !follows(index) && follows(index + 1) && !lines[index]!.bulleted && !hasHouse(lines[index]!);
+  const hasBlocks = lines.slice(0, 200).filter((_, index) => opensBlock(index)).length > 1;
+  const isRule = ({ text }: Line): boolean => !/[\p{L}\d]/u.test(text);
+  const frontMatter = lines[0]?.text === '---' ? lines.findIndex((l, at) => at && isRule(l)) : 0;
+
+  function isHeading(line: Line, index: number): boolean {
+    const next = lines[index + 1];
+    if (line.marked || groupOf(line.text)) return true;
+    if (!next || line.text.length > LONGEST_VALUE) return false;
+    // Beneath "- Dior Dune" an indented line is a remark.
+    if (next.depth > line.depth) return !dashed(line.text) && !(line.bulleted && hasHouse(line));
+    if (line.bulleted) return false;
+    if (isWellKnownHouse(line.text)) return !dashed(next.text);
+    const isTitle = !index && kindOf(line.text, []) === 'title' && !hasHouse(line);
+    return isTitle || isDate(line.text) || (hasBlocks && opensBlock(index));
+  }
+
+  let above: Section[] = [];
+  let entry: { depth: number; cells: string[] } | null = null;
+  return yield* mapped(lines, (line, index): Row => {
+    const { number, text, depth } = line;
+    const cells = ['', '', text, '', ''];
+    if (index < frontMatter || isRule(line)) return { number, cells, aside: 'title' };
+    if (isHeading(line, index)) {
+      const kind = kindOf(text, lines.slice(index + 1, index + 4));
+      // A heading ends at the next of its kind, or at any that isn't set deeper.
+      const same = above.findIndex((section) => section.kind === kind);
+      if (same >= 0) above = above.slice(0, same);
+      else if (entry) above = above.filter((section) => section.depth < depth);
+      above.push({ ...line, kind });
+      entry = null;
+      return { number, cells, aside: kind === 'title' || kind === 'house' ? kind : 'group' };
+    }
+    const said = Object.fromEntries(above.map((section) => [section.kind, section.text]));
+    const [kind, head, name = text] = lead(line, 'house' in said) ?? [];
+    if (entry && depth > entry.depth && !kind && !hasHouse(line)) {
+      entry.cells[4] = `${entry.cells[4]}\n${text}`.trim();
+      return { number, cells, aside: 'remark' };
+    }
+    if (isWellKnownHouse(dashed(name)?.[0] ?? '')) delete said.house;
+    if (kind) said[kind] = head!;
+    entry = { depth, cells: [said.day ?? '', said.house ?? '', name, said.tag ?? '', ''] };
+    return { number, cells: entry.cells, group: groupOf(said.group ?? '') };
+  });
 }

@@ -2,8 +2,8 @@ import { cleanText } from '@/domain/text/text';
 import { mapped, type Work } from '@/lib/work';
 
 import { shareOf } from '../cells/cell';
-import { checkColumnCount, checkRowCount, HEADING_SEARCH_ROWS } from '../limits';
-import type { Row } from '../row';
+import { checkRowCount, HEADING_SEARCH_ROWS } from '../limits';
+import { filled, type Row } from '../row';
 import { isTotalsWord, unitsOfWord } from '../vocabulary/heading-words';
 import { headingScore, readHeading } from '../vocabulary/headings';
 import { isWellKnownHouse } from '../vocabulary/house-names';
@@ -14,13 +14,14 @@ export interface Table {
   /** One for each column, and blank where there is none. */
   headings: string[];
   hasHeadings: boolean;
+  /** Its columns were made from the lines of a list. */
+  isList: boolean;
   /** Every row that isn't empty, but for the headings. */
   rows: Row[];
 }
 
 const SAMPLE_ROWS = 200;
 const isFigure = (text: string): boolean => /^\W*\d/.test(text);
-const filled = (cells: readonly string[]): string[] => cells.filter(Boolean);
 
 /** Headings in a language that we don't know still stand as words above columns of figures. */
 function standsOut([first, ...others]: Row[]): boolean {
@@ -93,35 +94,33 @@ function withAsides(rows: Row[], headings: string[]): Work<Row[]> {
 }
 
 /** Finds the table in a sheet. `hasHeadings` is the person's word, where the guess was wrong. */
-export function* findTable(sheet: readonly string[][], hasHeadings?: boolean): Work<Table> {
-  const numbered = yield* mapped(sheet, (cells, index): Row => ({
-    number: index + 1,
+export function* findTable(sheet: Row[], hasHeadings?: boolean): Work<Table> {
+  if (!hasHeadings && sheet.every(({ cells }) => filled(cells).length < 2)) {
+    checkRowCount(sheet.length);
+    const rows = yield* shapeList(sheet);
+    const isDiary = columnTexts(rows, 0).length * 2 > columnTexts(rows, 2).length;
+    const headings = [isDiary ? 'Date' : 'Acquired', 'House', 'Name', 'Tags', 'Notes'];
+    return { headings, hasHeadings: false, isList: true, rows };
+  }
+  const rows = yield* mapped(sheet, ({ number, cells }): Row => ({
+    number,
     cells: cells.map((cell) => cell && cleanText(cell)),
   }));
-  const rows = numbered.filter(({ cells }) => cells.some(Boolean));
-  const found = rows.length && hasHeadings !== false ? headingIndex(rows) : -1;
-  const isList = !hasHeadings && rows.every(({ cells }) => !cells.slice(1).some(Boolean));
-  // What would be the one heading of a list is its title.
-  if (isList && found >= 0) rows[found] = { ...rows[found]!, aside: 'title' };
-  const at = isList ? -1 : hasHeadings && rows.length ? Math.max(0, found) : found;
+  const found = hasHeadings === false ? -1 : headingIndex(rows);
+  const at = hasHeadings ? Math.max(0, found) : found;
   const units = at >= 0 && rows[at + 1] && isUnitsRow(rows[at + 1]!) ? rows[at + 1]!.cells : null;
   const lines = rows.slice(at + 1);
   if (units) lines[0] = { ...lines[0]!, aside: 'headings' };
   checkRowCount(lines.length);
   yield 0.4;
-  const grouped = yield* withGroups(lines);
-  const body = isList ? yield* shapeList(grouped) : grouped;
+  const body = yield* withGroups(lines);
 
   const typed = rows[at]?.cells ?? [];
-  const used = ({ cells }: Row): number => cells.findLastIndex(Boolean) + 1;
-  const widest = body.reduce((most, row) => Math.max(most, used(row)), 0);
+  const room = sheet[at]?.width ?? Infinity;
+  const widest = body.reduce((most, { cells }) => Math.max(most, cells.length), typed.length);
   // A few long rows have a stray separator. Many mean a column that has no heading.
-  const isRagged = at >= 0 && shareOf(body, (row) => used(row) > typed.length) <= 0.5;
-  const width = Math.max(
-    typed.findLastIndex(Boolean) + 1,
-    isRagged ? Math.min(typed.length, widest) : widest,
-  );
-  checkColumnCount(width);
+  const isRagged = shareOf(body, ({ cells }) => cells.length > room) <= 0.5;
+  const width = isRagged ? Math.min(room, widest) : widest;
 
   const headings = Array.from({ length: width }, (_, column) => {
     // A heading that is merged over two rows stands in the upper one.
@@ -135,7 +134,7 @@ export function* findTable(sheet: readonly string[][], hasHeadings?: boolean): W
     .slice(0, Math.max(0, at))
     .map((row): Row => ({ ...fitted(row, width), aside: 'title' }));
   const records = yield* withAsides(yield* mapped(body, (row) => fitted(row, width)), headings);
-  return { headings, hasHeadings: at >= 0, rows: [...titles, ...records] };
+  return { headings, hasHeadings: at >= 0, isList: false, rows: [...titles, ...records] };
 }
 
 /** The filled cells of a column, from rows that are records. */

@@ -36,7 +36,7 @@ export const rolesOfHeading = wordTable<Role>({
   day: `date, day, when, date worn, worn, worn at, wear date, timestamp, date time, datum, tag,
     getragen, getragen am, jour, porté, fecha, día, data, giorno`,
   acquired: `acquired, bought, purchased, purchase, received, added, obtained, date, date acquired,
-    date bought, date purchased, date purchase, date added, date received, date entry,
+    date bought, date purchased, date purchase, order date, date added, date received, date entry,
     acquired date, acquisition date, purchase date, year bought, year purchased, owned since, since,
     gekauft, gekauft am, kaufdatum, erworben, datum, achat, acheté, date d’achat, acquis, comprado,
     compra, fecha compra, adquirido, fecha, acquistato, acquisto, data acquisto, data d’acquisto,
@@ -72,8 +72,16 @@ export const isForeignWord = wordList(`price, cost, paid, value, retail, msrp, s
   middle, mid, base, key, main, breakdown, pyramid, accords, family, perfumer, nose, inspired,
   clone, dupe, similar, release, released, launch, launched, expiry, expires, last, times, total,
   average, avg, batch, code, url, link, image, photo, shop, store, seller, where, from, location,
-  country, gender, used, uses, wears, days, sold, sillage, projection, id, preis, prix, precio, prezzo, kopfnote,
+  production, manufacture, manufactured, expiration, fragrantica, parfumo, community,
+  per, $, €, £, country, gender, used, uses, wears, days, sold, sillage, projection, id, preis, prix, precio, prezzo, kopfnote,
   herznote, basisnote, tête, cœur, fond, salida, corazón, fondo, testa, cuore`);
+
+/** As a heading, of a column or in a list, these sort fragrances as tags do. */
+export const isTagWord = wordList(`season, seasons, family, families, accord, accords, genre, style,
+  mood, vibe, weather, gender, occasion, occasions, category, time of day, spring, summer, fall,
+  autumn, winter, day, night, date night, evening, work, office, daily, favorites, favourites, niche,
+  designer, fresh, saison, saisons, jahreszeit, duftrichtung, famille, temporada, familia, stagione,
+  famiglia`);
 
 /** Under such a heading a bare 80 is as likely to be percent as ml. */
 export const isFullnessWord = wordList(

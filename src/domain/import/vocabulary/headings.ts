@@ -53,7 +53,10 @@ export function readHeading(original: string): Heading {
   const allWords = wordsOf(text);
   const unit = allWords.flatMap(unitsOfWord)[0] ?? null;
   const words = wordsOf(text.replace(/\(.*?\)|\[.*?\]/gs, ' ').replace(SCALE, ' '));
-  const telling = words.filter((word) => !isFillerWord(word) && !unitsOfWord(word).length);
+  // A lone letter is a prefix, as in "v_ml".
+  const telling = words.filter(
+    (word) => !isFillerWord(word) && !unitsOfWord(word).length && !/^[a-z]$/.test(word),
+  );
   const facts = {
     unit,
     level: words.some(isFullnessWord),
@@ -66,7 +69,12 @@ export function readHeading(original: string): Heading {
   ].find((roles) => roles.length);
   if (whole) return { ...facts, roles: whole, whole: true, foreign: false };
 
-  const partial = telling.flatMap(rolesOfHeading).filter((role) => !WHOLE_ONLY.includes(role));
+  // A "date" of something else is not when it was bought.
+  const named = telling
+    .map(rolesOfHeading)
+    .flatMap((roles) => (roles.includes('day') ? (['day'] as const) : roles))
+    .filter((role) => !WHOLE_ONLY.includes(role));
+  const partial = named.length || !unit ? named : (ROLES_OF_UNIT[unit] ?? []);
   const foreign =
     allWords.some(isForeignWord) ||
     OTHER_MEASURES.some((pair) => pair.every((role) => partial.includes(role)));
@@ -86,7 +94,7 @@ export function namesPartOfDay(heading: string): boolean {
 
 /** How many different things a row names, if it is read as headings. */
 export function headingScore(cells: readonly string[]): number {
-  const headings = cells.slice(0, 60).map(readHeading);
+  const headings = cells.slice(0, 60).map((cell) => readHeading(cell.trim()));
   // "100 ml" would pass for a heading with a unit.
   const named = headings.filter(({ whole }, column) => whole && !/^\W*\d/.test(cells[column]!));
   const roles = named.map((heading) => heading.roles[0]);

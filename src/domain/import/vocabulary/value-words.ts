@@ -25,7 +25,7 @@ export const formatsOfWord = wordTable<ContainerFormat>({
   decant: `decant, decants, split, travel, travel spray, travel size, atomizer, atomiser,
     rollerball, roll on, purse spray, abfüllung, abfüllungen, taschenzerstäuber, décantation,
     decantado, decantato`,
-  sample: `sample, samples, vial, official sample, carded sample, discovery set, probe, proben,
+  sample: `sample, samples, sampled, vial, official sample, carded sample, discovery set, probe, proben,
     pröbchen, échantillon, échantillons, muestra, muestras, campione, campioni, campioncino`,
 });
 
@@ -45,7 +45,17 @@ export const statusesOfWord = wordTable<Status>({
 export const isWishList = wordList(`wishlist, want list, to buy, to try, not owned, wunschliste,
   merkliste, à acheter, liste d’envies, liste de souhaits, lista de deseos, por comprar,
   lista dei desideri, da comprare`);
-export const isWantWord = wordList('want, wants, wanted');
+const isWantWord = wordList('want, wants, wanted');
+
+/** The status or format that a sheet's name or a heading stands for: "My samples (12):", "SOLD". */
+export function groupOf(title: string): string | undefined {
+  if (title.length > 40) return undefined;
+  const word = title.replace(/^[\s#*=-]*((my|meine|mes|mis) )?|(\s*\(\d+\))?[\s:?*=-]*$/gi, '');
+  const meanings = [...formatsOfWord(word), ...statusesOfWord(word)];
+  return word.length > 3 && (meanings.length || isWishList(word) || isWantWord(word))
+    ? word
+    : undefined;
+}
 
 /** The share of the container that is left, in percent. */
 export const levelsOfWord = wordTable({

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { JobProgress } from '@/components/jobs/job-progress';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
-import { ENCODING_LABELS } from '@/domain/import/files/encoding';
-import type { Sheet } from '@/domain/import/files/open-file';
+import { ENCODING_LABELS, tellingWord } from '@/domain/import/files/encoding';
 import { quoted } from '@/domain/import/problems';
-import { draftOf, filledSheets } from '@/domain/import/rows/draft';
+import type { Sheet } from '@/domain/import/row';
+import { draftOf } from '@/domain/import/rows/draft';
 import type { OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import { useFormat } from '@/store/react/settings-provider';
@@ -29,11 +29,10 @@ interface Props {
 /** The file, and how it was read. */
 export function FileCard({ opened, onChange }: Props): ReactElement {
   const { file, source, draft } = opened;
-  const { encoding } = source;
+  const { encoding, sheets } = source;
   const format = useFormat();
   const job = useGuardedJob();
   const [menu, setMenu] = useState<'sheet' | 'encoding' | null>(null);
-  const sheets = filledSheets(source);
 
   async function reopen(open: (onProgress: OnProgress) => Promise<OpenedFile>): Promise<void> {
     const reopened = await job.run('Reading the file…', (_, onProgress) => open(onProgress));
@@ -67,7 +66,7 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
         {encoding && (
           <ListRow
             label={`Read as ${ENCODING_LABELS[encoding.name] ?? encoding.name}`}
-            detail={`Change the encoding if ${quoted(encoding.example)} looks wrong.`}
+            detail={`Change the encoding if ${quoted(tellingWord(encoding))} looks wrong.`}
             onPress={() => setMenu('encoding')}
           />
         )}

@@ -33,7 +33,7 @@ it.each([
   ['0.00', '7.5', '7.5'],
 ])('reads a cell with the format %s as it is shown', async (code, stored, shown) => {
   const { sheets } = await openFile(workbook(code, [[`s="1" t="n"><f>B1</f><v>${stored}</v>`]]));
-  expect(sheets[0]!.rows).toEqual([[shown]]);
+  expect(sheets[0]!.rows).toEqual([{ number: 1, cells: [shown] }]);
 });
 
 it('reports a formula’s error with its row', async () => {
