@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import nativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 import { configure } from '@testing-library/react-native';
+import { watchConsole } from './console';
 import './load-fakes';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -11,3 +12,22 @@ nativeMethods.measure.mockImplementation(function (report) {
 });
 
 configure({ asyncUtilTimeout: 5000 });
+
+watchConsole();
+
+// Each test starts at noon on Wednesday 10 March 2027. Only Date is faked until the app is rendered.
+const NOW = new Date(2027, 2, 10, 12);
+jest.useFakeTimers({
+  now: NOW,
+  doNotFake: [
+    ...['Timeout', 'Interval', 'Immediate'].flatMap((kind) => [`set${kind}`, `clear${kind}`]),
+    ...['AnimationFrame', 'IdleCallback'].flatMap((kind) => [`request${kind}`, `cancel${kind}`]),
+    ...['hrtime', 'nextTick', 'performance', 'queueMicrotask'],
+  ],
+});
+
+beforeEach(() => {
+  jest.setSystemTime(NOW);
+  // The database answers between a test's steps, as on a phone, so no `act` can hold every update.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

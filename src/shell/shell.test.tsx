@@ -4,6 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
 
 import { DATABASE_NAME } from '@/store/db/store';
+import { expectLogged } from '@test/console';
 import { prepareApp } from '@test/device';
 import { failStatement, recordStatements } from '@test/fakes/sqlite';
 import { databaseFile } from '@test/node-sqlite';
@@ -54,9 +55,11 @@ test('hidden tabs read nothing after a change', async () => {
 test('a damaged database is reported and left as it is', async () => {
   const damaged = 'not a database '.repeat(500);
   writeFileSync(databaseFile(DATABASE_NAME), damaged);
+  expectLogged(/file is not a database/);
   await renderApp();
   await press('Try again');
   expect(await screen.findByText('Your data can’t be opened')).toBeOnTheScreen();
+  expect(screen.getByText(/Detail: Error: file is not a database$/)).not.toHaveTextContent(/space/);
   expect(readFileSync(databaseFile(DATABASE_NAME), 'utf8')).toBe(damaged);
 });
 
@@ -73,7 +76,7 @@ test('a newer app’s database is reported and left as it is', async () => {
 });
 
 test('a screen whose query fails says so, and can be tried again', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  expectLogged(/disk is full/);
   await renderApp('/settings');
   await screen.findByText('Occasions');
   failStatement(1, { matching: /from "undo_copies"/ });

@@ -1,9 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { localTime } from '@/domain/time/days';
+import * as restore from '@/store/backup/restore';
 import { addCorrection } from '@/store/ledger/commands';
 import { deleteWear } from '@/store/wears/commands';
 import { read, write } from '@test/backups';
+import { expectLogged } from '@test/console';
 import { HOUR, openDevice, prepareApp } from '@test/device';
 import { deviceFiles, filesIn, PICKED_FOLDER, willPick } from '@test/fakes/files';
 import { failStatement } from '@test/fakes/sqlite';
@@ -57,6 +60,7 @@ test('a shared backup counts only after a Yes', async () => {
 test('a save to a folder counts once it reads back whole', async () => {
   await wornBottle();
   await renderApp(SCREEN);
+  expectLogged(/read back differs/);
   deviceFiles.writeFault = 'short';
   await press('Save to a folder');
   await shown(/couldn’t be saved there/);
@@ -158,10 +162,36 @@ test('a merge waits for an answer about deletions, and keeps a measured level un
   await shown(/On: 80.00 ml .* Off: 78.60 ml/);
   await press(/Keep measured level/, 'switch');
   expect(screen.getByLabelText(/from 80.00 ml to 78.60 ml/)).toBeOnTheScreen();
+  await act(() => router.back());
+  await press('Keep editing');
   await press('Merge');
   await shown('Restore complete');
   expect(await backedUpBalances()).toEqual([7860]);
 
   await press('Undo');
   expect(await screen.findByLabelText(/from 78.60 ml to 80.00 ml/)).toBeOnTheScreen();
+});
+
+test('Back leaves the preview for Backup & Restore, but not during a merge', async () => {
+  const file = await strangersFile();
+  await renderApp(SCREEN);
+  willPick('backup.json', file);
+  await press('Restore');
+  await shown('Checksum matches');
+  await act(() => router.back());
+  await shown('No backup yet');
+
+  const { promise: held, resolve: release } = Promise.withResolvers();
+  const { mergeBackup } = restore;
+  jest
+    .spyOn(restore, 'mergeBackup')
+    .mockImplementationOnce((...args) => held.then(() => mergeBackup(...args)));
+  willPick('backup.json', file);
+  await press('Restore');
+  await userEvent.press(await screen.findByRole('button', { name: 'Merge' }));
+  await shown('Merging…');
+  await act(() => router.back());
+  await shown('Merging…');
+  release();
+  await shown('Restore complete');
 });

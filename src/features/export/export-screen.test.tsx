@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { expectLogged } from '@test/console';
 import { prepareApp } from '@test/device';
 import { deviceFiles } from '@test/fakes/files';
 import { renderApp } from '@test/render-app';
@@ -30,6 +31,7 @@ it('opens one share sheet at a time', async () => {
 });
 
 it('says when the file can’t be written, and can try again', async () => {
+  expectLogged(/No space left/);
   deviceFiles.writeFault = 'full';
   await press('Wears CSV');
   expect(await screen.findByText('The file couldn’t be exported')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { expectLogged } from '@test/console';
 import { prepareApp } from '@test/device';
 import { renderApp } from '@test/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -5,6 +6,7 @@ import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { Platform, Share } from 'react-native';
 
 import * as appInfo from '@/platform/app-info';
+import { reportError } from '@/platform/errors';
 
 const TEXT = 'Terre d’Hermès & <b>100%</b>\nshows twice';
 const SUBJECT = 'Fragrance Wear Log feedback';
@@ -51,9 +53,15 @@ test('what is ticked is added, and the mail equals the preview', async () => {
 });
 
 test.each([
-  ['a cancel', async () => ({ status: 'cancelled' }), /Nothing was sent/],
-  ['a failure', () => Promise.reject(new Error('No composer')), /couldn’t be opened or sent/],
-])('%s keeps the text', async (_, answer, message) => {
+  ['a cancel', async () => ({ status: 'cancelled' }), /Nothing was sent/, undefined],
+  [
+    'a failure',
+    () => Promise.reject(new Error('No composer')),
+    /couldn’t be opened or sent/,
+    /No composer/,
+  ],
+])('%s keeps the text', async (_, answer, message, logged) => {
+  if (logged) expectLogged(logged);
   jest.mocked(composeAsync).mockImplementationOnce(answer);
   await write('Lovely');
   await send();
@@ -78,4 +86,13 @@ test.each([
   await send();
   expect(screen.getByRole('alert')).toHaveTextContent(message);
   expect(composeAsync).not.toHaveBeenCalled();
+});
+
+test('the last error is added only when ticked, and without the person’s text', async () => {
+  expectLogged(/Aventus/);
+  reportError(new Error('params: Aventus', { cause: new Error('Error code 10: disk I/O error') }));
+  await write('It failed');
+  expect(preview()).toBe('It failed');
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Include the last error' }));
+  expect(preview()).toBe('It failed\n\nLast error: Error: disk I/O error');
 });

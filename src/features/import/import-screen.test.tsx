@@ -1,10 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { prepareApp } from '@test/device';
 import { deviceFiles, willPick } from '@test/fakes/files';
 import { failStatement } from '@test/fakes/sqlite';
 import { sampleFile } from '@test/imports';
 import { renderApp } from '@test/render-app';
+import { type } from '@test/steps';
 
 const tap = async (name: string | RegExp, role: 'button' | 'radio' = 'button') =>
   userEvent.press(
@@ -65,4 +67,45 @@ it('refuses a file over 20 MB without reading it', async () => {
   await tap('Choose a file');
   await see(/larger than 20 MB/);
   expect(deviceFiles.reads).toEqual([]);
+});
+
+it('takes one step for each Back, keeps the answers, and asks before they are lost', async () => {
+  const back = () => act(() => router.back());
+  await renderApp('/settings');
+  await tap(/^Import/);
+  willPick('workbook.xlsx', sampleFile('workbook.xlsx'));
+  await tap('Choose a file');
+  await tap('Preview');
+  await tap('The same as above', 'radio');
+  await back();
+  await see('Check the columns');
+  await back();
+  await see(/Not imported yet/);
+  await back();
+  await tap('Keep editing');
+
+  await tap('Continue');
+  await tap('Preview');
+  await tap('Import 4 fragrances');
+  await see('Import complete');
+  await back();
+  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeSelected();
+});
+
+it('keeps what was set for a pasted list until its text changes', async () => {
+  await renderApp('/import');
+  await tap('Paste a list');
+  await type('Your list', 'House\tName\tSeason\nDior\tDune\tSummer');
+  await tap('Continue');
+  await tap('Season: left out');
+  await tap('Tags', 'radio');
+  await tap('Back to Import');
+  await tap('Continue');
+  await screen.findByRole('button', { name: 'Season: Tags' });
+
+  await tap('Back to Import');
+  await type('Your list', 'House\tName\tSeason\nCaron\tYatagan\tWinter');
+  await tap('Continue');
+  await tap('Start over');
+  expect(await screen.findByRole('button', { name: 'Season: left out' })).toBeOnTheScreen();
 });
