@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
+import { RevealError } from '@/ui/layout/reveal-error';
 import { Sheet, type SheetProps } from '@/ui/sheet/sheet';
 import { space } from '@/ui/theme/tokens';
 
@@ -12,13 +13,21 @@ const LOW_WINDOW = 480;
 interface Props extends Omit<SheetProps, 'footer'> {
   /** What saving would do. It stays in view with Save. */
   preview?: ReactNode;
-  onSave: () => void;
+  /** Resolves once the form has saved, or has its errors. */
+  onSave: () => unknown;
   failure: string | undefined;
 }
 
-export function FormSheet({ preview, onSave, failure, ...sheet }: Props): ReactElement {
+export function FormSheet({ preview, onSave, failure, children, ...sheet }: Props): ReactElement {
+  const [attempts, setAttempts] = useState(0);
   const { width, height } = useWindowDimensions();
   const beside = Boolean(preview) && height < LOW_WINDOW && width > height;
+
+  async function save(): Promise<void> {
+    await onSave();
+    setAttempts((count) => count + 1);
+  }
+
   return (
     <Sheet
       {...sheet}
@@ -29,11 +38,14 @@ export function FormSheet({ preview, onSave, failure, ...sheet }: Props): ReactE
             {preview ? (
               <View style={[styles.preview, beside && styles.fill]}>{preview}</View>
             ) : null}
-            <Button label="Save" onPress={onSave} style={beside && styles.save} />
+            <Button label="Save" onPress={() => void save()} style={beside && styles.save} />
           </View>
         </>
       }
-    />
+    >
+      {children}
+      <RevealError attempts={attempts} />
+    </Sheet>
   );
 }
 

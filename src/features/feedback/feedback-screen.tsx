@@ -15,6 +15,7 @@ import { SectionHeading } from '@/ui/controls/section-heading';
 import { CheckboxRow } from '@/ui/controls/toggle-row';
 import { Field } from '@/ui/fields/field';
 import { Card, Column, Divider } from '@/ui/layout/layout';
+import { RevealError } from '@/ui/layout/reveal-error';
 import { Screen } from '@/ui/screen/screen';
 import { Span, Text } from '@/ui/text/text';
 
@@ -68,6 +69,7 @@ export function FeedbackScreen(): ReactElement {
   const [lastError] = useState(lastErrorLine);
   const [withError, setWithError] = useState(false);
   const [step, setStep] = useState<'writing' | 'refused' | 'sending' | Outcome>('writing');
+  const [attempts, setAttempts] = useState(0);
   const guard = useLeaveGuard(text.trim() !== '' && step !== 'handedOver' && step !== 'saved');
   const problem = feedbackProblem(text);
   const mail: Mail = {
@@ -82,6 +84,7 @@ export function FeedbackScreen(): ReactElement {
   };
 
   async function send(): Promise<void> {
+    setAttempts(attempts + 1);
     if (problem) return setStep('refused');
     setStep('sending');
     const outcome = await composeMail(mail).catch((error: unknown): Outcome => {
@@ -126,6 +129,7 @@ export function FeedbackScreen(): ReactElement {
         ) : null}
       </View>
       <MailPreview mail={mail} />
+      <RevealError attempts={attempts} />
       {guard.sheet}
     </Screen>
   );

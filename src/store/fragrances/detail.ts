@@ -8,8 +8,11 @@ import { fragranceRecord } from '../db/records';
 import { fragrances } from '../db/schema';
 import { fragranceSummary, goneLast, type FragranceSummary } from '../ledger/summary';
 
-export interface FragranceDetail extends Fragrance, FragranceSummary {
+export interface Namesake extends FragranceSummary {
   wearCount: number;
+}
+
+export interface FragranceDetail extends Fragrance, Namesake {
   averageRating: number | null;
   averageLongevity: number | null;
 }
@@ -17,10 +20,11 @@ export interface FragranceDetail extends Fragrance, FragranceSummary {
 const ofLayers = <Value>(aggregate: string): SQL<Value> =>
   sql`(select ${sql.raw(aggregate)} from wear_layers l where l.fragranceId = fragrances.id)`;
 
+const namesake = { ...fragranceSummary, wearCount: ofLayers<number>('count(*)') };
+
 const fragranceDetail = {
   ...fragranceRecord,
-  ...fragranceSummary,
-  wearCount: ofLayers<number>('count(*)'),
+  ...namesake,
   averageRating: ofLayers<number | null>('avg(l.rating)'),
   averageLongevity: ofLayers<number | null>('avg(l.longevityHours)'),
 };
@@ -31,16 +35,16 @@ export async function getFragrance(db: Db, id: string): Promise<FragranceDetail 
   );
 }
 
-async function listNamed(db: Db, nameKeys: SQL, exceptId: string): Promise<FragranceSummary[]> {
+async function listNamed(db: Db, nameKeys: SQL, exceptId: string): Promise<Namesake[]> {
   const named = sql`(${fragrances.houseKey}, ${fragrances.nameKey}) = (${nameKeys})`;
   return db
-    .select(fragranceSummary)
+    .select(namesake)
     .from(fragrances)
     .where(and(named, ne(fragrances.id, exceptId)))
     .orderBy(goneLast, asc(fragrances.createdAt));
 }
 
-export function listOtherContainers(db: Db, id: string): Promise<FragranceSummary[]> {
+export function listOtherContainers(db: Db, id: string): Promise<Namesake[]> {
   return listNamed(db, sql`select houseKey, nameKey from ${fragrances} where id = ${id}`, id);
 }
 

@@ -35,7 +35,9 @@ export interface WearSummary extends Pick<
   'id' | 'wornAt' | 'utcOffset' | 'occasion' | 'rating' | 'longevityHours' | 'notes'
 > {
   day: Day;
-  layers: (Omit<WearLayer, 'id'> & Named & Pick<Fragrance, 'house' | 'format' | 'color'>)[];
+  layers: (Omit<WearLayer, 'id'> &
+    Named &
+    Pick<Fragrance, 'house' | 'format' | 'color'> & { scentKey: string })[];
 }
 
 const wearSummary = {
@@ -49,7 +51,8 @@ const wearSummary = {
   notes: wears.notes,
   layers: parsed<WearSummary['layers']>(sql`(
     select json_group_array(json_object('fragranceId', l.fragranceId, 'house', house, 'name', name,
-      'qualifier', ${qualifier}, 'format', format, 'color', color, 'sprays', l.sprays) order by l.position)
+      'qualifier', ${qualifier}, 'format', format, 'color', color,
+      'scentKey', scentKey, 'sprays', l.sprays) order by l.position)
     from wear_layers l join fragrances on fragrances.id = l.fragranceId where l.wearId = wears.id)`),
 };
 

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { ErrorLines } from '../layout/reveal-error';
 import { Text } from '../text/text';
 import { useAnnouncement } from '../text/use-announcement';
 import { space } from '../theme/tokens';
@@ -13,11 +14,14 @@ export function FieldError({
   id?: string;
 }): ReactElement | null {
   useAnnouncement(message);
+  const track = use(ErrorLines)?.track;
   if (!message) return null;
   return (
-    <Text id={id} role="alert" preset="label" tone="danger">
-      {message}
-    </Text>
+    <View ref={track} collapsable={false}>
+      <Text id={id} role="alert" preset="label" tone="danger">
+        {message}
+      </Text>
+    </View>
   );
 }
 

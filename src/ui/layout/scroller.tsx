@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import {
   Platform,
   ScrollView,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { space } from '../theme/tokens';
+import { ErrorLines, trackErrors } from './reveal-error';
 
 /** Leaves room for the field's label above it and its error below. */
 const CLEARANCE = space.xxl;
@@ -31,17 +32,20 @@ export function Scroller({
     });
   }
 
+  const [errors] = useState(() => trackErrors(() => scroller.current));
   const ios = Platform.OS === 'ios';
   return (
-    <ScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      // The number pad has no key that closes it.
-      keyboardDismissMode={ios ? 'on-drag' : 'none'}
-      onLayout={ios ? revealFocusedField : undefined}
-      onScroll={ios ? (event) => (offset.current = event.nativeEvent.contentOffset.y) : undefined}
-      scrollEventThrottle={100}
-      {...rest}
-    />
+    <ErrorLines value={errors}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        // The number pad has no key that closes it.
+        keyboardDismissMode={ios ? 'on-drag' : 'none'}
+        onLayout={ios ? revealFocusedField : undefined}
+        onScroll={ios ? (event) => (offset.current = event.nativeEvent.contentOffset.y) : undefined}
+        scrollEventThrottle={100}
+        {...rest}
+      />
+    </ErrorLines>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { space } from '../theme/tokens';
+import { Touchable } from '../controls/touchable';
+import { Icon } from '../graphics/icon';
+import { size, space } from '../theme/tokens';
 import { scalable } from '../theme/typography';
 import { Text } from './text';
 
@@ -11,8 +13,11 @@ const MIN_WIDTH = 110;
 export interface Fact {
   label: string;
   value: ReactNode;
-  /** Takes a whole line, as notes do. */
-  wide?: boolean;
+  /** How many columns it takes. */
+  span?: number;
+  /** Makes it a button, with `mark` before its value. */
+  onPress?: () => void;
+  mark?: ReactNode;
   testID?: string;
 }
 
@@ -28,22 +33,34 @@ export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
   const perLine = Math.max(1, Math.min(columns, fitting));
   return (
     <View style={styles.grid}>
-      {facts.map(({ label, value, wide, testID }) => (
-        <View
-          key={label}
-          accessible
-          style={[styles.fact, { width: wide ? '100%' : `${Math.floor(1000 / perLine) / 10}%` }]}
-        >
-          <Text preset="meta">{label}</Text>
-          {typeof value === 'object' ? (
-            value
-          ) : (
-            <Text preset={wide ? 'callout' : 'amount'} testID={testID}>
-              {value}
-            </Text>
-          )}
-        </View>
-      ))}
+      {facts.map(({ label, value, span = 1, onPress, mark, testID }) => {
+        const share = Math.floor((1000 * Math.min(span, perLine)) / perLine) / 10;
+        const style = [styles.fact, { width: `${share}%` } as const];
+        const name = <Text preset="meta">{label}</Text>;
+        return onPress ? (
+          <Touchable key={label} onPress={onPress} style={[style, styles.button]}>
+            {name}
+            <View style={styles.choice}>
+              {mark}
+              <Text preset="amount" tone="accent" testID={testID} style={styles.chosen}>
+                {value}
+              </Text>
+              <Icon name="right" size={14} tone="accent" />
+            </View>
+          </Touchable>
+        ) : (
+          <View key={label} accessible style={style}>
+            {name}
+            {typeof value === 'object' ? (
+              value
+            ) : (
+              <Text preset="amount" testID={testID}>
+                {value}
+              </Text>
+            )}
+          </View>
+        );
+      })}
     </View>
   );
 }
@@ -51,4 +68,13 @@ export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
   fact: { minWidth: scalable(MIN_WIDTH), paddingRight: space.sm, gap: 2 },
+  // Its target overhangs, so that its line is no taller than the others.
+  button: {
+    minHeight: size.touch,
+    marginVertical: -space.xs,
+    paddingVertical: space.xs,
+    paddingRight: 0,
+  },
+  choice: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  chosen: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import { showWears } from '@/components/navigation/show-wears';
 import { useSubmit } from '@/components/use-submit';
 import { numberFields } from '@/domain/fields';
 import { changeSprayRate } from '@/store/fragrances/commands';
-import type { Containers } from '@/store/fragrances/containers';
+import type { Containers } from '@/store/journal/overview';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { MenuSheet, type MenuItem } from '@/ui/dialogs/menu-sheet';
@@ -74,7 +74,9 @@ export function DetailSheets({ fragrance, others, shown, onShow, onDeleted }: Pr
     {
       label: 'Show its wears',
       icon: 'log',
-      disabled: fragrance.wearCount === 0,
+      disabled: [fragrance, ...others].every(
+        ({ scentKey, wearCount }) => scentKey !== fragrance.scentKey || wearCount === 0,
+      ),
       onPress: () => showWears({ scentOf: fragrance.id }),
     },
     {

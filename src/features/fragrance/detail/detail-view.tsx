@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { LedgerRow } from '@/domain/ledger/ledger-view';
 import type { Paging } from '@/lib/paging';
-import type { Containers } from '@/store/fragrances/containers';
+import type { Overview } from '@/store/journal/overview';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Screen } from '@/ui/screen/screen';
@@ -14,12 +14,13 @@ import { space } from '@/ui/theme/tokens';
 import { Ledger } from '../ledger/ledger';
 import { useRoomy } from '../use-roomy';
 import { DetailSheets, type SheetName } from './detail-sheets';
-import { Overview } from './overview';
+import { AboveLedger } from './above-ledger';
 
 // Its glyph, not its touch target, lines up with the margin.
 const AT_MARGIN = { marginRight: -space.md };
 
-interface Props extends Containers {
+interface Props {
+  overview: Overview;
   rows: LedgerRow[] | undefined;
   back: ScreenHeaderProps['back'];
   paging: Paging;
@@ -28,7 +29,8 @@ interface Props extends Containers {
 }
 
 export function DetailView(props: Props): ReactElement {
-  const { fragrance, others, rows, back, paging, onOpen, onDeleted } = props;
+  const { overview, rows, back, paging, onOpen, onDeleted } = props;
+  const { fragrance, others } = overview;
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const edit = (): void => router.push(`/fragrances/${fragrance.id}/edit`);
   const { besideList } = usePane();
@@ -61,9 +63,8 @@ export function DetailView(props: Props): ReactElement {
         fragrance={fragrance}
         paging={paging}
         header={
-          <Overview
-            fragrance={fragrance}
-            others={others}
+          <AboveLedger
+            overview={overview}
             menu={large ? menu : undefined}
             onEdit={edit}
             onOpen={onOpen}

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 
 import { deselect, select } from '@/components/navigation/split-selection';
 import { useGoBack } from '@/components/navigation/use-go-back';
-import { getContainers } from '@/store/fragrances/containers';
+import { useToday } from '@/platform/use-clock';
+import { getOverview } from '@/store/journal/overview';
 import { listLedger } from '@/store/ledger/lines';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { usePagedQuery } from '@/store/react/use-paged-query';
@@ -18,7 +19,7 @@ interface Props {
   id: string;
   /** In a split view, which supplies the way back. */
   pane?: boolean;
-  /** Shows another container of the same scent. */
+  /** Shows another container. */
   onOpen: (id: string) => void;
   onDeleted: () => void;
 }
@@ -35,20 +36,20 @@ function useBackLabel(): string {
 
 /** When `id` changes, the last fragrance stays on screen until the next has been read. */
 export function FragranceDetail({ id, pane, ...events }: Props): ReactElement {
-  const containers = useLiveQuery(getContainers, id);
+  const overview = useLiveQuery(getOverview, id, useToday());
   const { rows, paging } = usePagedQuery(listLedger, id);
   const goBack = useGoBack('/');
   const backLabel = useBackLabel();
   const back = pane ? undefined : { label: backLabel, onPress: goBack };
-  if (!containers) {
-    return <Screen back={back}>{containers === null ? <FragranceGone /> : <Loading />}</Screen>;
+  if (!overview) {
+    return <Screen back={back}>{overview === null ? <FragranceGone /> : <Loading />}</Screen>;
   }
 
-  const shownId = containers.fragrance.id;
+  const shownId = overview.fragrance.id;
   return (
     <DetailView
       key={shownId}
-      {...containers}
+      overview={overview}
       {...events}
       back={back}
       rows={rows?.[0]?.fragranceId === shownId ? rows : undefined}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { areSettled } from '@/components/date-question';
 import { fields, numberFields, typedNumber } from '@/domain/fields';
 import type { Formatter } from '@/domain/formatter';
 import {
@@ -28,13 +29,19 @@ export const fragranceForm = fragranceDetails
       .string()
       .transform((text) => [text])
       .pipe(fields.tags),
+    keptDays: z.array(z.string()),
   })
   .superRefine(checkRelatedFields)
-  .transform(({ quarters, initialAmount, tags, tagText, ...rest }): FragranceDraft => ({
-    ...rest,
-    tags: [...tags, ...tagText],
-    initialAmount: initialAmount ?? (rest.size === null ? null : levelAt(quarters, rest.size)),
-  }));
+  .refine(({ acquiredOn, openedOn, keptDays }) => areSettled([acquiredOn, openedOn], keptDays), {
+    path: ['keptDays'],
+  })
+  .transform(
+    ({ quarters, initialAmount, tags, tagText, keptDays: _, ...rest }): FragranceDraft => ({
+      ...rest,
+      tags: [...tags, ...tagText],
+      initialAmount: initialAmount ?? (rest.size === null ? null : levelAt(quarters, rest.size)),
+    }),
+  );
 
 export type FormValues = z.input<typeof fragranceForm>;
 export type FormControl = Control<FormValues, unknown, FragranceDraft>;
@@ -64,5 +71,6 @@ export function formValues(
     initialAmount: '',
     sprayRate: editable(saved.sprayRate, numberFields.sprayRate.decimals),
     tagText: '',
+    keptDays: [acquiredOn, openedOn].filter((day) => day !== null),
   };
 }

@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useFormState, useWatch, type FieldErrors } from 'react-hook-form';
-import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import type { FragranceDraft } from '@/domain/fragrances';
-import { nextPaint } from '@/platform/next-paint';
 import { listSameScent } from '@/store/fragrances/detail';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
 import { Row } from '@/ui/layout/layout';
+import { RevealError } from '@/ui/layout/reveal-error';
 import { Screen } from '@/ui/screen/screen';
 import { space } from '@/ui/theme/tokens';
 
@@ -47,6 +47,7 @@ interface Props {
   id: string;
   isNew?: boolean;
   initialValues: FormValues;
+  underNames?: (control: FormControl) => ReactNode;
   underSize?: (control: FormControl) => ReactNode;
   /** Resolves to whether it was written. */
   onSave: (draft: FragranceDraft) => Promise<boolean>;
@@ -60,34 +61,24 @@ interface Props {
 
 export function FragranceForm(props: Props): ReactElement {
   const { id, initialValues, onSave, onSaved, onAddAnother, onCancel, failure, children } = props;
-  const { isNew = false, underSize } = props;
+  const { isNew = false, underNames, underSize } = props;
   const form = useForm({ resolver: zodResolver(fragranceForm), defaultValues: initialValues });
   const { control } = form;
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty, isSubmitting, submitCount } = useFormState({ control });
   const guard = useLeaveGuard(isDirty);
   const [unfolded, setUnfolded] = useState(!isNew);
   const [savedOne, setSavedOne] = useState(false);
   const nothingToSave = savedOne && !isDirty;
-  const scroller = useRef<ScrollViewInstance>(null);
-  const detailsTop = useRef(0);
 
-  async function showErrors(errors: FieldErrors<FormValues>): Promise<void> {
-    if (!DETAIL_FIELDS.some((name) => name in errors)) return;
-    setUnfolded(true);
-    // A text field comes into view by taking the focus, which a date can't.
-    if (!errors.openedOn) return;
-    await nextPaint();
-    scroller.current?.scrollTo({ y: detailsTop.current });
+  function unfoldErrors(errors: FieldErrors<FormValues>): void {
+    if (DETAIL_FIELDS.some((name) => name in errors)) setUnfolded(true);
   }
 
   function submit(afterSaving: () => void | Promise<void>): void {
     if (isSubmitting) return;
-    void form.handleSubmit(
-      async (draft) => {
-        if (await onSave(draft)) await afterSaving();
-      },
-      (errors) => void showErrors(errors),
-    )();
+    void form.handleSubmit(async (draft) => {
+      if (await onSave(draft)) await afterSaving();
+    }, unfoldErrors)();
   }
 
   async function leave(): Promise<void> {
@@ -96,7 +87,9 @@ export function FragranceForm(props: Props): ReactElement {
   }
 
   function startAnother(): void {
-    form.reset({ ...form.getValues(), name: '', notes: '' }, { keepFieldsRef: true });
+    // An exact amount was measured in one container, and would be out of sight for the next.
+    const next = { ...form.getValues(), name: '', notes: '', initialAmount: '' };
+    form.reset(next, { keepFieldsRef: true });
     form.setFocus('name');
     setSavedOne(true);
     onAddAnother?.();
@@ -106,7 +99,6 @@ export function FragranceForm(props: Props): ReactElement {
     <Screen
       title={isNew ? 'New fragrance' : 'Edit fragrance'}
       onCancel={onCancel}
-      scrollRef={scroller}
       footer={
         <>
           {failure ? (
@@ -133,6 +125,7 @@ export function FragranceForm(props: Props): ReactElement {
       }
     >
       <NameFields form={form} autoFocus={isNew} />
+      {underNames?.(control)}
       <ChoiceField control={control} name="concentration" optional />
       <ChoiceField control={control} name="format" />
       <SizeField control={control} />
@@ -146,18 +139,17 @@ export function FragranceForm(props: Props): ReactElement {
           }}
         />
       )}
-      <View onLayout={({ nativeEvent }) => (detailsTop.current = nativeEvent.layout.y)}>
-        <Button
-          variant="text"
-          label="More details"
-          icon={unfolded ? 'up' : 'down'}
-          iconAfter
-          aria-expanded={unfolded}
-          onPress={() => setUnfolded(!unfolded)}
-          style={styles.fold}
-        />
-      </View>
+      <Button
+        variant="text"
+        label="More details"
+        icon={unfolded ? 'up' : 'down'}
+        iconAfter
+        aria-expanded={unfolded}
+        onPress={() => setUnfolded(!unfolded)}
+        style={styles.fold}
+      />
       {unfolded && <MoreDetails control={control} isNew={isNew} />}
+      <RevealError attempts={submitCount} />
       {guard.sheet}
       {children}
     </Screen>

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { DateQuestion } from '@/components/date-question';
 import { TagsInput } from '@/components/fragrance/tags-input';
 import { DateField } from '@/ui/fields/date-field';
 import { FormField } from '@/ui/fields/form-field';
-import { Row } from '@/ui/layout/layout';
+import { Column, Row } from '@/ui/layout/layout';
 import { scalable } from '@/ui/theme/typography';
 
 import { SprayRateField } from '../spray-rate-field';
@@ -17,6 +18,7 @@ import type { FormControl, FormValues } from './form-schema';
 export const DETAIL_FIELDS: readonly (keyof FormValues)[] = [
   'acquiredOn',
   'openedOn',
+  'keptDays',
   'initialAmount',
   'sprayRate',
   'tags',
@@ -54,15 +56,12 @@ function DayField({ control, name, label }: DayFieldProps): ReactElement {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name, rules: { deps: 'openedOn' } });
+  const { value: kept, onChange: keep } = useController({ control, name: 'keptDays' }).field;
   return (
-    <DateField
-      label={label}
-      clearable
-      value={value}
-      onChange={onChange}
-      error={error?.message}
-      style={styles.date}
-    />
+    <Column gap="xs" style={styles.date}>
+      <DateField label={label} clearable value={value} onChange={onChange} error={error?.message} />
+      <DateQuestion day={value} kept={kept} onChange={keep} />
+    </Column>
   );
 }
 
@@ -87,5 +86,5 @@ function TagsField({ control }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   dates: { alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: scalable(200) },
+  date: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(200) },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { Button } from '@/ui/controls/button';
 import { Field } from '@/ui/fields/field';
+import { RevealError } from '@/ui/layout/reveal-error';
 import { Screen } from '@/ui/screen/screen';
 
 import { openPasted, type OpenedFile } from '../opened-file';
@@ -16,15 +17,15 @@ interface Props {
 
 export function PasteStep({ text, onChangeText, onOpen, onBack }: Props): ReactElement {
   const job = useGuardedJob();
-  const [tried, setTried] = useState(false);
+  const [attempts, setAttempts] = useState(0);
   const blank = !text.trim();
 
   async function read(): Promise<void> {
-    setTried(true);
     const opened =
       !blank &&
       (await job.run('Reading the list…', (_, onProgress) => openPasted(text, onProgress)));
     if (opened) onOpen(opened);
+    else setAttempts(attempts + 1);
   }
 
   return (
@@ -42,8 +43,9 @@ export function PasteStep({ text, onChangeText, onOpen, onBack }: Props): ReactE
         autoCorrect={false}
         value={text}
         onChangeText={onChangeText}
-        error={tried && blank ? 'Paste or type at least one line.' : job.failure}
+        error={attempts > 0 && blank ? 'Paste or type at least one line.' : job.failure}
       />
+      <RevealError attempts={attempts} />
     </Screen>
   );
 }

@@ -1,13 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, type ReactElement } from 'react';
-import {
-  Controller,
-  useController,
-  useForm,
-  useFormState,
-  type FieldErrors,
-} from 'react-hook-form';
-import type { ScrollViewInstance } from 'react-native';
+import { Controller, useController, useForm, useFormState } from 'react-hook-form';
 
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
@@ -25,6 +18,7 @@ import { StarsInput } from '@/ui/controls/stars';
 import { toast } from '@/ui/controls/toast';
 import { FormField } from '@/ui/fields/form-field';
 import { Column } from '@/ui/layout/layout';
+import { RevealError } from '@/ui/layout/reveal-error';
 import { Screen } from '@/ui/screen/screen';
 
 import { LayerFields } from './layer-fields';
@@ -73,20 +67,17 @@ export function WearForm({ id, initial, saved }: Props): ReactElement {
     resolver,
     defaultValues: initial,
   });
-  const { isDirty } = useFormState({ control });
+  const { isDirty, submitCount, errors } = useFormState({ control });
   const occasions = useOccasions();
   const wears = useWearCommands();
   const guard = useLeaveGuard(isDirty);
   const goBack = useGoBack('/wears');
-  const scroll = useRef<ScrollViewInstance>(null);
   const saving = useRef(false);
   const { failure } = wears;
 
   // Whether a time is in the future is known only at the moment of saving.
   useEffect(() => {
-    if (failure?.field !== 'when') return;
-    setError('when', { message: failure.message });
-    scroll.current?.scrollTo({ y: 0 });
+    if (failure?.field === 'when') setError('when', { message: failure.message });
   }, [failure, setError]);
 
   async function write(values: WearDraft): Promise<void> {
@@ -103,19 +94,14 @@ export function WearForm({ id, initial, saved }: Props): ReactElement {
     toast('Saved');
   }
 
-  function revealErrors(errors: FieldErrors<WearValues>): void {
-    if (errors.layers || errors.when) scroll.current?.scrollTo({ y: 0 });
-  }
-
   return (
     <Screen
       title={saved ? 'Edit wear' : 'Log wear'}
       onCancel={goBack}
-      scrollRef={scroll}
       footer={
         <>
           {failure && failure.field !== 'when' && <Notice tone="error" message={failure.message} />}
-          <Button label="Save" onPress={() => void handleSubmit(write, revealErrors)()} />
+          <Button label="Save" onPress={() => void handleSubmit(write)()} />
         </>
       }
     >
@@ -135,6 +121,8 @@ export function WearForm({ id, initial, saved }: Props): ReactElement {
         />
       </Column>
       <FormField control={control} name="notes" label="Notes" multiline />
+      {/* A refused time gets its error only after the attempt has been counted. */}
+      <RevealError attempts={submitCount + (errors.when ? 1 : 0)} />
       {wears.levelSheet}
       {guard.sheet}
     </Screen>

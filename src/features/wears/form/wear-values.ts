@@ -1,8 +1,9 @@
 import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 
+import { areSettled } from '@/components/date-question';
 import { DEFAULT_SPRAYS } from '@/domain/amounts';
-import { isDay } from '@/domain/time/days';
+import { isDay, localTime } from '@/domain/time/days';
 import { fields, numberFields, typedNumber } from '@/domain/fields';
 import type { Day } from '@/domain/model';
 import { wearDraft, type WearDraft } from '@/domain/wears/wears';
@@ -27,7 +28,12 @@ const slot = z
   })
   .transform(({ fragrance, sprays }) => ({ fragranceId: fragrance!.id, sprays }));
 
-export const wearFormSchema = wearDraft.extend({ layers: z.array(slot).pipe(fields.layers) });
+export const wearFormSchema = wearDraft
+  .extend({ layers: z.array(slot).pipe(fields.layers), keptDays: z.array(z.string()) })
+  .refine(({ when, keptDays }) => areSettled([when?.day ?? null], keptDays, 'past'), {
+    path: ['keptDays'],
+  })
+  .transform(({ keptDays: _, ...draft }): WearDraft => draft);
 
 export type Slot = z.input<typeof slot>;
 export type WearValues = z.input<typeof wearFormSchema>;
@@ -60,7 +66,8 @@ function slotsOf({ layers }: WearDetail): Slot[] {
 
 export function savedWearValues(wear: WearDetail): WearValues {
   const { occasion, rating, longevityHours, notes } = wear;
-  return { when: null, layers: slotsOf(wear), occasion, rating, longevityHours, notes };
+  const keptDays = [localTime(wear.wornAt, wear.utcOffset).day];
+  return { when: null, layers: slotsOf(wear), occasion, rating, longevityHours, notes, keptDays };
 }
 
 export interface Start {
@@ -82,5 +89,6 @@ export function newWearValues({ fragrance, model, day, today }: Start): WearValu
     rating: null,
     longevityHours: null,
     notes: '',
+    keptDays: [],
   };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { DateQuestion } from '@/components/date-question';
 import { foreignZone } from '@/components/wear/wear-words';
 import { localTime, type LocalTime, type ZonedInstant } from '@/domain/time/days';
 import { useClock, useToday } from '@/platform/use-clock';
@@ -20,6 +21,7 @@ interface Props {
 /** Until they are touched, the fields follow the clock, or show the saved wear's own time. */
 export function WhenFields({ control, saved }: Props): ReactElement {
   const { field, fieldState } = useController({ control, name: 'when' });
+  const kept = useController({ control, name: 'keptDays' }).field;
   const today = useToday();
   const clock = useClock((local) => local.time);
   const untouched = saved ? localTime(saved.wornAt, saved.utcOffset) : { day: today, time: clock };
@@ -50,6 +52,7 @@ export function WhenFields({ control, saved }: Props): ReactElement {
         />
       </Row>
       {zone && <Text preset="meta">Local time where it was logged ({zone})</Text>}
+      <DateQuestion about="past" day={shown.day} kept={kept.value} onChange={kept.onChange} />
       <FieldError message={fieldState.error?.message} />
     </Column>
   );

@@ -5,6 +5,8 @@ import { FragranceMeta } from '@/components/fragrance/fragrance-meta';
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { balanceText, isGone, stockWarning } from '@/components/fragrance/fragrance-words';
 import { deduction, fillFraction } from '@/domain/amounts';
+import { daysLeft, forecastText, type Pace } from '@/domain/forecast';
+import { useToday } from '@/platform/use-clock';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { LevelBar } from '@/ui/graphics/level-bar';
@@ -18,11 +20,12 @@ const SMALL_PHONE_WIDTH = 360;
 
 interface Props {
   fragrance: FragranceSummary;
+  pace: Pace;
   large: boolean;
   corner: ReactNode;
 }
 
-export function Hero({ fragrance, large, corner }: Props): ReactElement {
+export function Hero({ fragrance, pace, large, corner }: Props): ReactElement {
   const { house, name } = fragrance;
   const small = useWindowDimensions().width < SMALL_PHONE_WIDTH;
   return (
@@ -41,13 +44,14 @@ export function Hero({ fragrance, large, corner }: Props): ReactElement {
           </View>
           {corner}
         </Row>
-        <Balance fragrance={fragrance} />
+        <Balance fragrance={fragrance} pace={pace} />
       </Column>
     </Row>
   );
 }
 
-function Balance({ fragrance }: Pick<Props, 'fragrance'>): ReactElement {
+function Balance({ fragrance, pace }: Pick<Props, 'fragrance' | 'pace'>): ReactElement {
+  const today = useToday();
   const format = useFormat();
   const { balance, capacity, usualSprays, sprayRate } = fragrance;
   if (!fragrance.tracked) {
@@ -63,6 +67,7 @@ function Balance({ fragrance }: Pick<Props, 'fragrance'>): ReactElement {
   const wearsLeft = isGone(fragrance)
     ? 0
     : Math.floor(-balance / deduction(usualSprays, sprayRate));
+  const days = isGone(fragrance) ? null : daysLeft(fragrance, pace, today);
   return (
     <Column gap="xs">
       <Text preset="figure" tone={balance < 0 ? 'danger' : 'ink'} testID="balance">
@@ -87,6 +92,11 @@ function Balance({ fragrance }: Pick<Props, 'fragrance'>): ReactElement {
         </Text>
         {wearsLeft > 0 && <Text preset="meta">{`about ${format.count(wearsLeft, 'wear')}`}</Text>}
       </Row>
+      {days !== null && (
+        <Text preset="label" tone="ink" testID="forecast">
+          {forecastText(days, today, format)}
+        </Text>
+      )}
     </Column>
   );
 }
