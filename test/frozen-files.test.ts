@@ -7,9 +7,10 @@ import { localTime } from '@/domain/time/days';
 import type { Dataset } from '@/domain/model';
 import { recordBackup } from '@/store/backup/backup-log';
 import { decant } from '@/store/fragrances/decant';
-import { deleteFragrance } from '@/store/fragrances/commands';
+import { changeStatus, deleteFragrance } from '@/store/fragrances/commands';
+import { colorScent, rateScent } from '@/store/fragrances/scent-commands';
 import { addCorrection, reverseEntry } from '@/store/ledger/commands';
-import { removeOccasion } from '@/store/settings/occasions';
+import { moveOccasion, removeOccasion } from '@/store/settings/occasions';
 import { changeSetting } from '@/store/settings/commands';
 import { replaceWithBackup } from '@/store/backup/restore';
 import { readUndoCopy } from '@/store/backup/undo-copies';
@@ -31,6 +32,9 @@ const migrations = readdirSync(path.join(__dirname, '../src/store/db/migrations'
 const schemaVersion = migrations.filter((name) => name.endsWith('.sql')).length;
 const CURRENT_BACKUP = `backup-v${BACKUP_VERSION}.json`;
 const CURRENT_DATABASE = `database-v${schemaVersion}.db`;
+/** The backup that each database was made from. */
+const BACKUP_IN = { 'database-v1.db': 'backup-v2.json', 'database-v2.db': 'backup-v3.json' };
+const BALANCES = [6490, 962, 0, 500, 0];
 
 /** Version 1's records, and then one of everything that the app can write. */
 async function recordsOfEveryKind(): Promise<Dataset> {
@@ -55,6 +59,10 @@ async function recordsOfEveryKind(): Promise<Dataset> {
   await device.add({ name: 'Tam Dao', size: null, concentration: null });
   await deleteFragrance(store, await device.add());
   await removeOccasion(store, occasions[1].id);
+  await moveOccasion(store, occasions[0].id, 1);
+  await rateScent(store, bottle, 4.5);
+  await colorScent(store, bottle, 'vetiver');
+  await changeStatus(store, [into.id], 'gifted');
   await changeSetting(store, 'volumeUnit', 'floz');
   return device.data();
 }
@@ -66,7 +74,7 @@ async function freezeMissingFiles() {
   if (existsSync(fixture(CURRENT_DATABASE))) return;
   const device = await openDevice({ name: 'new.db' });
   await device.load(await dataIn('backup-v1.json'));
-  await replaceWithBackup(device.store, backupOf(await dataIn('backup-v2.json')));
+  await replaceWithBackup(device.store, backupOf(await dataIn(CURRENT_BACKUP)));
   await recordBackup(device.store, { takenAt: BACKUP_TIME, changes: 1 });
   await device.store.close();
   copyFileSync(databaseFile('new.db'), fixture(CURRENT_DATABASE));
@@ -105,7 +113,7 @@ test('the version 1 backup opens whole', async () => {
 test.each(fixtures(/^backup-v(?!1\.)/))('%s opens whole', async (name) => {
   const data = await dataIn(name);
   expectConsistent(data);
-  expect(Object.values(balances(data))).toEqual([6490, 962, 0, 500, 0]);
+  expect(Object.values(balances(data))).toEqual(BALANCES);
   expect(fileData(await write(data))).toMatchObject(fileData(readFileSync(fixture(name))));
 });
 
@@ -118,7 +126,8 @@ test.each(fixtures(/^database-/))('%s opens whole, and takes a new wear', async 
   seedDatabase('frozen.db', fixture(name));
   const device = await openDevice({ name: 'frozen.db', now: BACKUP_TIME });
   const data = await device.data();
-  expect(data).toEqual(await dataIn('backup-v2.json'));
+  expect(data).toEqual(await dataIn(BACKUP_IN[name]));
+  expect(Object.values(balances(data))).toEqual(BALANCES);
   expect(await device.store.read(getBackupLog)).toMatchObject({ lastBackupAt: BACKUP_TIME });
   const [copy] = await device.store.read(listUndoCopies);
   expect((await readUndoCopy(device.store, copy.id, tools.zone)).data).toEqual(

@@ -91,6 +91,6 @@ test('a wear whose own day would fall after 9999 is refused, and named', async (
   const device = await openDevice();
   await device.wear({ [await device.add()]: 2 });
   const { data } = JSON.parse(await write(await device.data()));
-  data.wears[0].wornAt = '9999-12-31T23:59:59Z';
+  data.wears[0].wornAt = '+010000-01-01T12:00:00.000Z';
   await expect(read(sealed(data, 3))).rejects.toThrow('wornAt: Its day is out of range.');
 });
