@@ -48,7 +48,7 @@ test('Check 10: a backup brings everything to a fresh install', async ({ page, n
   await fresh.goto('/');
   await chooseBackup(fresh, file);
   await expect(fresh.getByText('Checksum matches')).toBeVisible();
-  await expect(fresh.getByText('2 (current)')).toBeVisible();
+  await expect(fresh.getByText('3 (current)')).toBeVisible();
   await expect(fresh.getByLabel('Wear layers: 3 in backup, 3 new, 0 in conflict')).toBeVisible();
   await button(fresh, 'Replace').click();
   await expect(button(fresh, 'Replace everything')).toBeDisabled();

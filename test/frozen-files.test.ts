@@ -10,7 +10,7 @@ import { decant } from '@/store/fragrances/decant';
 import { changeStatus, deleteFragrance } from '@/store/fragrances/commands';
 import { colorScent, rateScent } from '@/store/fragrances/scent-commands';
 import { addCorrection, reverseEntry } from '@/store/ledger/commands';
-import { moveOccasion, removeOccasion } from '@/store/settings/occasions';
+import { addOccasion, moveOccasion, removeOccasion } from '@/store/settings/occasions';
 import { changeSetting } from '@/store/settings/commands';
 import { replaceWithBackup } from '@/store/backup/restore';
 import { readUndoCopy } from '@/store/backup/undo-copies';
@@ -59,6 +59,7 @@ async function recordsOfEveryKind(): Promise<Dataset> {
   await device.add({ name: 'Tam Dao', size: null, concentration: null });
   await deleteFragrance(store, await device.add());
   await removeOccasion(store, occasions[1].id);
+  await addOccasion(store, 'Opéra');
   await moveOccasion(store, occasions[0].id, 1);
   await rateScent(store, bottle, 4.5);
   await colorScent(store, bottle, 'vetiver');

@@ -64,7 +64,9 @@ test('two spellings of an occasion are listed, renamed and removed as one', asyn
   const evenings = async () =>
     (await store.read(listOccasions)).filter(({ label }) => /^soir/i.test(label));
   expect(await evenings()).toHaveLength(1);
-  expect((await store.read(listKnownOccasions)).filter((label) => /^soir/i.test(label))).toHaveLength(1);
+  expect(
+    (await store.read(listKnownOccasions)).filter((label) => /^soir/i.test(label)),
+  ).toHaveLength(1);
   await renameOccasion(store, (await evenings())[0].id, 'SOIRÈE');
   expect(await evenings()).toMatchObject([{ label: 'SOIRÈE' }]);
   await removeOccasion(store, (await evenings())[0].id);
