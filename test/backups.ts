@@ -47,14 +47,14 @@ export function sorted(data: Dataset) {
 
 export interface Answers {
   deleted?: Iterable<string>;
-  changedLevels?: Iterable<string>;
+  keepLevels?: boolean;
 }
 
 /** Merges by way of a real backup file. */
 export async function mergeInto(device: TestDevice, data: Dataset, answers: Answers = {}) {
   const choices: MergeChoices = {
     deleted: new Set(answers.deleted),
-    changedLevels: new Set(answers.changedLevels),
+    keepLevels: answers.keepLevels ?? true,
   };
   return mergeBackup(device.store, await read(await write(data)), choices);
 }

@@ -5,7 +5,7 @@ import type { Zone } from '@/domain/time/command-context';
 import type { WearDraft } from '@/domain/wears/wears';
 import { applyChanges, eraseDataset } from '@/store/db/apply-changes';
 import { addFragrance } from '@/store/fragrances/commands';
-import type { LevelChoices } from '@/store/wears/wear-change';
+import type { LevelChoices } from '@/store/ledger/commit';
 import { logWear } from '@/store/wears/commands';
 import { readDataset } from '@/store/backup/dataset';
 import { getFragrance } from '@/store/fragrances/detail';

@@ -30,7 +30,9 @@ export function expectConsistent(data: Dataset) {
     for (const id of worn) assert(fragranceIds.has(id), 'a layer’s fragrance exists');
   }
   for (const layer of layers.values()) {
-    const deductions = entries.filter((e) => e.kind === 'wear' && e.wearLayerId === layer.id);
+    const deductions = entries.filter(
+      (e) => e.kind === 'wear' && !e.cause && e.wearLayerId === layer.id,
+    );
     assert.equal(deductions.length, 1, 'a layer has one deduction');
     assert.equal(deductions[0]!.fragranceId, layer.fragranceId, 'it is of the layer’s fragrance');
   }

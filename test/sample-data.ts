@@ -105,7 +105,7 @@ export function sampleData({ seed = 1, now = Date.now(), ...size }: SampleOption
       at(createdAt),
     );
     data.fragrances.push(withScent(fragrance, index));
-    heads.set(fragrance.id, { fragranceId: fragrance.id, balance: 0, lastCorrectionAt: createdAt });
+    heads.set(fragrance.id, { fragranceId: fragrance.id, balance: 0, lastAt: createdAt });
     post([initial]);
   }
 

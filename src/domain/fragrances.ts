@@ -63,7 +63,9 @@ export function newFragrance(
   { now, newId }: CommandContext,
 ): { fragrance: Fragrance; initial: LedgerEntry } {
   const level = initialAmount ?? details.size;
-  const delta = level ?? 0;
+  // One that came part-used was seen to hold that much, which makes the amount a level.
+  const measuredAt = level !== null && level < (details.size ?? Infinity) ? now : null;
+  const amount = { delta: level ?? 0, level, measuredAt };
   return {
     fragrance: {
       ...details,
@@ -76,7 +78,7 @@ export function newFragrance(
       createdAt: now,
       updatedAt: now,
     },
-    initial: newEntry({ id: newId(), fragranceId: id, kind: 'initial', delta, at: now, level }),
+    initial: newEntry({ id: newId(), fragranceId: id, kind: 'initial', at: now, ...amount }),
   };
 }
 

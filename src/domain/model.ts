@@ -34,11 +34,17 @@ export const LIQUID_COLORS = [
 export const ENTRY_KINDS = ['initial', 'wear', 'correction', 'reversal'] as const;
 export const TOMBSTONE_KINDS = ['fragrance', 'wear', 'occasion'] as const;
 
-/** Why a reversal was written. `withLevel` follows the reversal of a Set balance. */
+/** Why a reversal was written. `withLevel` is only in ledgers from before backup version 3. */
 export const REVERSAL_CAUSES = ['hand', 'edit', 'delete', 'merge', 'withLevel'] as const;
 /** Corrections that the app writes. One that a person typed has no cause. */
-export const CORRECTION_CAUSES = ['levelFix', 'levelAccepted', 'decant'] as const;
-export const ENTRY_CAUSES = [...REVERSAL_CAUSES, ...CORRECTION_CAUSES] as const;
+export const CORRECTION_CAUSES = [
+  'levelFix',
+  'levelAccepted',
+  'upgrade',
+  'resize',
+  'decant',
+] as const;
+export const ENTRY_CAUSES = [...REVERSAL_CAUSES, ...CORRECTION_CAUSES, 'respray'] as const;
 
 export type Concentration = (typeof CONCENTRATIONS)[number];
 export type ContainerFormat = (typeof FORMATS)[number];
@@ -84,7 +90,7 @@ export interface LedgerEntry {
   fragranceId: string;
   kind: EntryKind;
   delta: Amount;
-  /** The entry's place in the ledger. A deduction is written at its wear's time. */
+  /** The entry's place in the ledger: its time, or later if it must follow what is there. */
   at: Instant;
   reason: string | null;
   cause: EntryCause | null;
@@ -94,14 +100,11 @@ export interface LedgerEntry {
   /** The dose and rate that a deduction was worked out from. */
   sprays: number | null;
   sprayRate: SprayRate | null;
-  /** What the container held: on a measurement, and on an initial entry whose amount is known. */
+  /** An amount stated outright: a level, a starting amount that is known, or a restatement. */
   level: Amount | null;
-  /** The clock time of a measurement. `at` can be later, to keep measurements in order. */
+  /** The clock time, where `at` is later. Every level has it, and that marks an initial one. */
   measuredAt: Instant | null;
-  /**
-   * A level fix or accepted level names its Set balance, one side of a decant names the other, and
-   * a correction for a changed size names the initial entry.
-   */
+  /** A level fix or a restatement names its level, and one side of a decant names the other. */
   linkedEntryId: string | null;
 }
 

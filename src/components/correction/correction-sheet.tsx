@@ -34,10 +34,12 @@ const MODE_OPTIONS = [
 
 interface Props extends SheetState {
   fragrance: FragranceSummary;
+  /** Opened to ask for the level, even if the container has one. */
+  askLevel?: boolean;
 }
 
 /** What is typed stays for the next opening, until it is saved. */
-export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
+export function CorrectionSheet({ fragrance, askLevel, ...sheet }: Props): ReactElement {
   const { size, balance, tracked } = fragrance;
   const format = useFormat();
   const { submit, failure } = useSubmit({ close: sheet.onClose, done: 'Saved' });
@@ -67,7 +69,7 @@ export function CorrectionSheet({ fragrance, ...sheet }: Props): ReactElement {
   return (
     <FormSheet
       {...sheet}
-      title={needsLevel ? 'How much is left?' : 'Add correction'}
+      title={needsLevel || askLevel ? 'How much is left?' : 'Add correction'}
       failure={failure?.message}
       preview={tracked && <BalanceChange label="Balance" from={balance} to={newBalance ?? null} />}
       onSave={save}

@@ -1,7 +1,9 @@
 import { joinBytes, type Bytes } from '@/lib/bytes';
 import { progressBetween, unwatched, type OnProgress } from '@/lib/progress';
-import { paced, type Work } from '@/lib/work';
+import { keyedBy, paced, type Work } from '@/lib/work';
 
+import { idOf } from '../ids';
+import { upgradeLedgers } from '../ledger/upgrade';
 import type { Dataset, Instant } from '../model';
 import { RuleError } from '../rule-error';
 import { shareTraits } from '../scents';
@@ -44,6 +46,10 @@ function* makeSound(data: Dataset, schemaVersion: number): Work<number> {
   yield 0.9;
   const cancelled = yield* cancelOrphans(data.entries, data.wears);
   data.entries = data.entries.concat(cancelled);
+  if (schemaVersion < 3) {
+    const upgraded = yield* upgradeLedgers(data.fragrances, data.entries);
+    data.entries = [...(yield* keyedBy([...data.entries, ...upgraded], idOf)).values()];
+  }
   return cancelled.length;
 }
 

@@ -75,7 +75,7 @@ export function* checkLedger({ fragrances, entries }: Dataset): Work {
   yield* checkReversals(entries);
 }
 
-/** Every wear has one to three distinct fragrances, and every layer its one deduction. */
+/** Every wear has one to three distinct fragrances, and every layer one deduction, re-sprays aside. */
 function* checkWears({ fragrances, entries, wears }: Dataset): Work {
   const fragranceIds = yield* keyedBy(fragrances, idOf);
   yield* byId('Wear', wears);
@@ -84,11 +84,13 @@ function* checkWears({ fragrances, entries, wears }: Dataset): Work {
   yield* each(entries, (entry) => {
     const layer = entry.kind === 'wear' && layersById.get(entry.wearLayerId ?? '');
     if (!layer) return;
-    if (deducted.has(layer)) throw entryFault(entry, 'Its layer already has a deduction.');
-    if (layer.fragranceId === entry.fragranceId) deducted.add(layer);
-    else if (fragranceIds.has(layer.fragranceId)) {
+    if (layer.fragranceId !== entry.fragranceId) {
+      if (!fragranceIds.has(layer.fragranceId)) return;
       throw entryFault(entry, 'Its layer is of another fragrance.');
     }
+    if (entry.cause === 'respray') return;
+    if (deducted.has(layer)) throw entryFault(entry, 'Its layer already has a deduction.');
+    deducted.add(layer);
   });
 
   yield* each(wears, (wear) => {

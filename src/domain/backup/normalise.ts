@@ -6,6 +6,7 @@ import {
   REVERSAL_CAUSES,
   type Dataset,
   type EntryCause,
+  type EntryKind,
   type LedgerEntry,
   type WearLayer,
 } from '../model';
@@ -13,6 +14,13 @@ import { byLayer } from '../wears/by-layer';
 import { ownLayerId } from './version-1';
 
 type Layers = ReadonlyMap<string | null, WearLayer>;
+
+const CAUSES: Record<EntryKind, readonly EntryCause[]> = {
+  initial: [],
+  wear: ['respray'],
+  correction: CORRECTION_CAUSES,
+  reversal: REVERSAL_CAUSES,
+};
 
 function causeAmong<Cause extends EntryCause>(
   causes: readonly Cause[],
@@ -32,12 +40,9 @@ function normaliseRoot(entry: LedgerEntry, layers: Layers): void {
     entry.wearLayerId = entry.sprays = entry.sprayRate = null;
   }
   if (kind === 'initial') entry.level = level !== null || delta > 0 ? delta : null;
-  if (kind === 'correction') {
-    entry.cause = causeAmong(CORRECTION_CAUSES, entry);
-    entry.measuredAt = level === null ? null : (entry.measuredAt ?? entry.at);
-  } else {
-    entry.cause = entry.measuredAt = entry.linkedEntryId = null;
-  }
+  entry.cause = causeAmong(CAUSES[kind], entry);
+  if (kind !== 'correction') entry.linkedEntryId = null;
+  else if (level !== null) entry.measuredAt ??= entry.at;
 }
 
 /**

@@ -20,6 +20,7 @@ export const FRAGRANCE_COLUMNS = {
   rating: 'My rating',
   color: 'Color',
   goneOn: 'Gone on',
+  exportedAt: 'Exported at',
 } as const;
 
 export const WEAR_COLUMNS = {

@@ -10,8 +10,10 @@ import { guardFormula, unguardFormula } from './formula-guard';
 
 const parse = (csv: string) =>
   Papa.parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true }).data;
+const EXPORTED = Date.parse('2026-03-11T09:00:00Z');
+
 const fragrancesFile = async ({ store }: TestDevice) =>
-  Buffer.from(atOnce(fragrancesCsv(await store.read(readExportedFragrances)))).toString();
+  Buffer.from(atOnce(fragrancesCsv(await store.read(readExportedFragrances), EXPORTED))).toString();
 const wearsFile = async ({ store }: TestDevice) =>
   Buffer.from(atOnce(wearsCsv(await store.read(readExportedWears)))).toString();
 
@@ -47,16 +49,16 @@ describe('Fragrances CSV', () => {
     });
     expect(await fragrancesFile(device)).toBe(
       '\uFEFFHouse,Name,Concentration,Format,Size (ml),Status,Acquired on,Opened on,Tags,Notes,' +
-        'ml per spray,Created at,Updated at,Balance (ml),ID,Initial amount (ml),My rating,Color,Gone on\r\n' +
+        'ml per spray,Created at,Updated at,Balance (ml),ID,Initial amount (ml),My rating,Color,Gone on,Exported at\r\n' +
         'Hermès,"Terre, ""Intense""",EDP,Bottle,100.00,Owned,2025-05-02,,"winter;work","Two\nlines",' +
-        `0.075,2026-03-10T12:00:01.000Z,2026-03-10T12:00:01.000Z,75.50,${id},75.50,,,\r\n`,
+        `0.075,2026-03-10T12:00:01.000Z,2026-03-10T12:00:01.000Z,75.50,${id},75.50,,,,2026-03-11T09:00:00.000Z\r\n`,
     );
   });
 
-  it('ends with the scent’s rating and color, and the day the container went', async () => {
+  it('has the scent’s rating and color, and the day the container went', async () => {
     const device = await openDevice();
     await device.add({ rating: 4.5, color: 'iris', status: 'sold', goneOn: '2026-02-01' });
-    expect(await fragrancesFile(device)).toMatch(/,4\.5,Iris,2026-02-01\r\n$/);
+    expect(await fragrancesFile(device)).toMatch(/,4\.5,Iris,2026-02-01,/);
   });
 
   it('guards text and leaves a negative balance a number', async () => {

@@ -10,7 +10,8 @@ import {
   fullName,
   STATUS_LABELS,
 } from '../labels';
-import type { Amount } from '../model';
+import type { Amount, Instant } from '../model';
+import { nextStamp } from '../time/command-context';
 import { instantText, zonedInstantText } from '../time/days';
 import { FRAGRANCE_COLUMNS, TAG_SEPARATOR, WEAR_COLUMNS } from './columns';
 import { guardFormula } from './formula-guard';
@@ -57,7 +58,7 @@ function idText(id: string | undefined): Cell {
   return id === undefined ? null : guardFormula(id);
 }
 
-export function fragrancesCsv(fragrances: readonly ExportedFragrance[]): Work<Bytes> {
+export function fragrancesCsv(fragrances: readonly ExportedFragrance[], now: Instant): Work<Bytes> {
   return toCsv(FRAGRANCE_COLUMNS, fragrances, (fragrance) => ({
     house: guardFormula(fragrance.house),
     name: guardFormula(fragrance.name),
@@ -78,6 +79,8 @@ export function fragrancesCsv(fragrances: readonly ExportedFragrance[]): Work<By
     rating: fragrance.rating,
     color: fragrance.color && COLOR_LABELS[fragrance.color],
     goneOn: fragrance.goneOn,
+    // When the balance was true: after all that it sums, even if the clock has gone back.
+    exportedAt: instantText(nextStamp(now, fragrance.lastEntryAt)),
   }));
 }
 

@@ -1,6 +1,6 @@
 import { negate } from '../amounts';
 import { reversalId } from '../ids';
-import type { Amount, Instant, LedgerEntry, ReversalCause } from '../model';
+import type { Amount, EntryCause, Instant, LedgerEntry, ReversalCause } from '../model';
 
 type EntryCore = Pick<LedgerEntry, 'id' | 'fragranceId' | 'kind' | 'delta' | 'at'>;
 
@@ -48,6 +48,13 @@ export function chainsOf(entries: readonly LedgerEntry[]): Chain[] {
     });
 }
 
+/** The entries that count, reversals aside. */
+export function countingOf(entries: readonly LedgerEntry[]): LedgerEntry[] {
+  return chainsOf(entries)
+    .filter(({ counts }) => counts)
+    .map(({ root }) => root);
+}
+
 const REVERSAL_REASONS: Record<ReversalCause, string> = {
   hand: 'Reversed by hand',
   edit: 'Wear edited',
@@ -70,28 +77,20 @@ export function reversalOf(target: LedgerEntry, cause: ReversalCause, at: Instan
   });
 }
 
-/** One fragrance's entries, with the time worn of each layer that still exists. */
-export interface History {
-  entries: readonly LedgerEntry[];
-  layerTimes: ReadonlyMap<string, Instant>;
-}
-
-export function withEntries(history: History, added: readonly LedgerEntry[]): History {
-  return { ...history, entries: [...history.entries, ...added] };
-}
-
 export interface ReversalFacts extends Pick<LedgerEntry, 'kind' | 'cause'> {
   reversed: boolean;
   /** The entry belongs to a wear layer that has been edited away or deleted. */
   layerGone: boolean;
 }
 
+const FOLLOWS_LEVEL: (EntryCause | null)[] = ['levelFix', 'levelAccepted', 'upgrade', 'withLevel'];
+
 /** Why an entry can't be reversed by hand, or null if it can. */
 export function reversalRefusal(entry: ReversalFacts): string | null {
   if (entry.kind === 'initial') return 'The initial amount can’t be reversed. Add a correction.';
   if (entry.reversed) return 'This entry has already been reversed.';
   if (entry.layerGone) return 'This entry belongs to a wear that was edited or deleted.';
-  if (entry.cause === 'levelAccepted' || entry.cause === 'withLevel') {
+  if (FOLLOWS_LEVEL.includes(entry.cause)) {
     return 'This entry follows a measured level. Reverse that Set balance instead.';
   }
   return null;

@@ -1,13 +1,5 @@
-import { deduction } from '../amounts';
 import type { Amount, SprayRate } from '../model';
-
-/** A layer as it was last saved. */
-export interface SavedLayer {
-  sprays: number;
-  delta: Amount;
-  sprayRate: SprayRate;
-  reversed: boolean;
-}
+import { partsOfDose, takenBy, type SavedDose } from './dose';
 
 export interface LayerPreview {
   /** 0 for a layer that stays reversed. */
@@ -19,10 +11,9 @@ export interface LayerPreview {
 export function previewLayer(
   { balance, sprayRate }: { balance: Amount; sprayRate: SprayRate },
   sprays: number,
-  saved?: SavedLayer,
+  saved?: SavedDose,
 ): LayerPreview {
-  const counted = saved && !saved.reversed ? saved.delta : 0;
-  const delta =
-    saved?.sprays === sprays ? counted : deduction(sprays, saved?.sprayRate ?? sprayRate);
-  return { delta, left: balance - counted + delta };
+  const parts = partsOfDose(sprays, sprayRate, saved).filter(({ reversal }) => !reversal);
+  const delta = parts.reduce((sum, part) => sum + part.delta, 0);
+  return { delta, left: balance - takenBy(saved?.chains ?? []) + delta };
 }

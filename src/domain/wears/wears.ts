@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { deduction } from '../amounts';
 import { fields } from '../fields';
 import { chainsOf, newEntry, reversalOf, type Chain } from '../ledger/ledger';
+import { placeOfNow, placeOfUse } from '../ledger/levels';
 import type { Instant, LedgerEntry, SprayRate, Wear, WearLayer } from '../model';
 import { RuleError } from '../rule-error';
 import { nextStamp, type CommandContext } from '../time/command-context';
 import { resolveWornAt, type LocalTime, type ZonedInstant } from '../time/days';
+import { chainsOfLayer, partsOfDose, type DosePart } from './dose';
 
 export const wearContent = z.object({
   layers: fields.layers,
@@ -53,75 +54,90 @@ function layerChains({ wear, entries }: SavedWear): Chain[] {
   return chainsOf(entries.filter((entry) => layerIds.has(entry.wearLayerId)));
 }
 
+export type WearValues = WearContent & ZonedInstant & { id: string };
+
+interface WearOptions {
+  /** A container's entries that have a level. */
+  levelsOf?: (fragranceId: string) => readonly LedgerEntry[];
+  /** The wear is logged for the present moment, or the sprays added to it are re-sprays. */
+  usedNow?: boolean;
+}
+
 function deductionsFor(
-  layer: WearLayer,
-  at: Instant,
-  old: { chain: Chain; sprays: number } | undefined,
-  currentRate: SprayRate,
-  context: CommandContext,
+  { id: wearLayerId, fragranceId }: WearLayer,
+  parts: DosePart[],
+  placeOf: (part: DosePart, nth: number) => Pick<LedgerEntry, 'at' | 'measuredAt'>,
+  { newId }: CommandContext,
 ): LedgerEntry[] {
-  const unchanged = old?.sprays === layer.sprays ? old.chain : undefined;
-  // A change of rate is for later wears, so an edited dose stays at the rate it was sprayed at.
-  const knownRate = old?.chain.root.sprayRate ?? null;
-  const sprayRate = knownRate ?? currentRate;
-  const entry = newEntry({
-    id: context.newId(),
-    fragranceId: layer.fragranceId,
-    kind: 'wear',
-    delta: unchanged?.root.delta ?? deduction(layer.sprays, sprayRate),
-    at,
-    wearLayerId: layer.id,
-    sprays: layer.sprays,
-    sprayRate: unchanged ? knownRate : sprayRate,
+  return parts.flatMap((part, nth) => {
+    const { sprays, delta, sprayRate, reversal } = part;
+    const cause = nth > 0 ? ('respray' as const) : null;
+    const fields = { fragranceId, wearLayerId, delta, sprays, sprayRate, cause };
+    const entry = newEntry({ id: newId(), kind: 'wear', ...fields, ...placeOf(part, nth) });
+    return reversal ? [entry, reversalOf(entry, 'hand', nextStamp(reversal.at, entry.at))] : entry;
   });
-  if (!unchanged || unchanged.counts) return [entry];
-  return [entry, reversalOf(entry, 'hand', nextStamp(unchanged.tip.at, at))];
+}
+
+function wearOf(
+  values: WearValues,
+  layers: WearLayer[],
+  saved: Wear | undefined,
+  now: Instant,
+): Wear {
+  const { id, wornAt, utcOffset, occasion, rating, longevityHours, notes } = values;
+  const stamps = {
+    createdAt: saved?.createdAt ?? now,
+    updatedAt: nextStamp(now, saved?.updatedAt),
+  };
+  return { id, wornAt, utcOffset, layers, occasion, rating, longevityHours, notes, ...stamps };
+}
+
+/** The wear with new details, or null if the edit changes what was used, or when. */
+export function withDetails(values: WearValues, saved: Wear, now: Instant): Wear | null {
+  const use = ({ wornAt, layers }: Pick<WearValues, 'wornAt' | 'layers'>): string =>
+    [wornAt, ...layers.flatMap(({ fragranceId, sprays }) => [fragranceId, sprays])].join();
+  return use(values) === use(saved) ? wearOf(values, saved.layers, saved, now) : null;
 }
 
 /**
- * Every save makes new layers and deductions and cancels the old ones. Merge relies on that: a
- * deduction counts only while its own layer is in the winning version of the wear.
+ * Makes new layers and deductions and cancels the old ones. Merge relies on that: a deduction
+ * counts only while its own layer is in the winning version of the wear.
  */
 export function writeWear(
-  values: WearContent & ZonedInstant & { id: string },
+  values: WearValues,
   saved: SavedWear | null,
   rateOf: (fragranceId: string) => SprayRate,
   context: CommandContext,
+  { levelsOf = () => [], usedNow = false }: WearOptions = {},
 ): { wear: Wear; entries: LedgerEntry[] } {
-  const oldChains = saved ? layerChains(saved) : [];
+  const { now } = context;
   const layers = values.layers.map(({ fragranceId, sprays }) => ({
     id: context.newId(),
     fragranceId,
     sprays,
   }));
   // Dated with what they cancel, so that the pair folds into one line of the ledger.
-  const cancelled = oldChains
+  const cancelled = (saved ? layerChains(saved) : [])
     .filter((chain) => chain.counts)
     .map(({ tip }) => reversalOf(tip, 'edit', tip.at));
+  const moved = values.wornAt !== saved?.wear.wornAt;
+
   const written = layers.flatMap((layer) => {
-    const oldLayer = saved?.wear.layers.find((old) => old.fragranceId === layer.fragranceId);
-    const chain = oldChains.find(({ root }) => root.wearLayerId === oldLayer?.id);
-    const old = oldLayer && chain && { chain, sprays: oldLayer.sprays };
-    return deductionsFor(layer, values.wornAt, old, rateOf(layer.fragranceId), context);
+    const { fragranceId, sprays } = layer;
+    const old = saved?.wear.layers.find((other) => other.fragranceId === fragranceId);
+    const dose = old && { sprays: old.sprays, chains: chainsOfLayer(old.id, saved!.entries) };
+    const parts = partsOfDose(sprays, rateOf(fragranceId), dose, usedNow);
+    const placeOf = ({ old }: DosePart, nth: number): Pick<LedgerEntry, 'at' | 'measuredAt'> => {
+      if (old && (nth > 0 || !moved)) return { at: old.at, measuredAt: old.measuredAt };
+      const time = nth > 0 ? now : values.wornAt;
+      const at = usedNow
+        ? placeOfNow(levelsOf(fragranceId), nextStamp(time, parts[nth - 1]?.old?.at))
+        : placeOfUse(levelsOf(fragranceId), time);
+      return { at, measuredAt: at === time ? null : time };
+    };
+    return deductionsFor(layer, parts, placeOf, context);
   });
-  const { id, wornAt, utcOffset, occasion, rating, longevityHours, notes } = values;
-  const createdAt = saved?.wear.createdAt ?? context.now;
-  const updatedAt = nextStamp(context.now, saved?.wear.updatedAt);
-  return {
-    wear: {
-      id,
-      wornAt,
-      utcOffset,
-      layers,
-      occasion,
-      rating,
-      longevityHours,
-      notes,
-      createdAt,
-      updatedAt,
-    },
-    entries: [...cancelled, ...written],
-  };
+  return { wear: wearOf(values, layers, saved?.wear, now), entries: [...cancelled, ...written] };
 }
 
 /** The reversals that give a deleted wear's liquid back. */
@@ -142,12 +158,4 @@ export function restoreWear(
   const { wear, entries } = writeWear(saved.wear, buried, rateOf, context);
   // Deleting has cancelled the old deductions already.
   return { wear, entries: entries.filter((entry) => entry.cause !== 'edit') };
-}
-
-export function layerTimesOf(wears: readonly Wear[]): Map<string, Instant> {
-  const times = new Map<string, Instant>();
-  for (const { layers, wornAt } of wears) {
-    for (const layer of layers) times.set(layer.id, wornAt);
-  }
-  return times;
 }

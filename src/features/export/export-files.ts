@@ -4,6 +4,7 @@ import type { Day } from '@/domain/model';
 import { utf8 } from '@/lib/bytes';
 import type { OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
+import { now } from '@/platform/clock';
 import type { OutgoingFile } from '@/platform/file-types';
 import { readExportedFragrances, readExportedWears, readSummaryFacts } from '@/store/backup/export';
 import type { Store } from '@/store/db/store';
@@ -31,7 +32,7 @@ export async function buildExport(
   const { fragrancesCsv, wearsCsv } = await import('@/domain/export/csv');
   const writing =
     kind === 'fragrances'
-      ? fragrancesCsv(await store.read(readExportedFragrances))
+      ? fragrancesCsv(await store.read(readExportedFragrances), now())
       : wearsCsv(await store.read(readExportedWears));
   return {
     name: `${kind}-${today}.csv`,

@@ -12,12 +12,14 @@ import { fragranceRecord, wearRecord } from '../db/records';
 import { fragrances, wears } from '../db/schema';
 import { readOverview } from '../insights/overview';
 import { readRotation } from '../insights/rotation';
+import { lastEntryAt } from '../ledger/history';
 import { balance, initialLevel, tracked } from '../ledger/summary';
 
 const exportedFragrance = jsonObject({
   ...fragranceRecord,
   balance: sql`case when ${tracked} then ${balance} end`,
   initialAmount: initialLevel,
+  lastEntryAt,
   houseKey: fragrances.houseKey,
   nameKey: fragrances.nameKey,
 });

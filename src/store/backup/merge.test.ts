@@ -7,7 +7,8 @@ import { mergeInto, sorted } from '@test/backups';
 import { DAY, fragranceDraft, HOUR, openDevice, type TestDevice } from '@test/device';
 import { expectConsistent } from '@test/invariants';
 
-import { changeStatus, deleteFragrance, editFragrance } from '../fragrances/commands';
+import { changeStatus, editFragrance } from '../fragrances/commands';
+import { deleteFragrance } from '../fragrances/delete';
 import { addCorrection, reverseEntry } from '../ledger/commands';
 import { deleteWear, editWear } from '../wears/commands';
 
@@ -146,16 +147,16 @@ describe('a wear from before a measurement', () => {
 
   test('is listed with both balances, and leaves the level as measured', async () => {
     const preview = await plan(a, await b.data());
-    expect(preview.drifts).toMatchObject([{ keptBalance: 8000, changedBalance: 7950 }]);
-    expect(balancesAfter(preview, new Set())).toEqual([]);
-    expect(balancesAfter(preview, new Set([bottle]))).toMatchObject([
+    expect(preview.ledgers).toMatchObject([{ balance: 8000, reach: { shift: -50 } }]);
+    expect(balancesAfter(preview, true)).toEqual([]);
+    expect(balancesAfter(preview, false)).toMatchObject([
       { before: 8000, after: { balance: 7950 } },
     ]);
     await expectBothReach(8000, [[4], [5]]);
   });
 
   test('moves it with the switch off, and no later merge moves it back', async () => {
-    await mergeInto(a, await b.data(), { changedLevels: [bottle] });
+    await mergeInto(a, await b.data(), { keepLevels: false });
     await mergeInto(b, await a.data());
     await expectBothReach(7950, [[4], [5]]);
   });
@@ -178,6 +179,6 @@ test('a backup that contradicts this device is refused for merging', async () =>
 
 test('the preview takes the percentage of a corrected size', async () => {
   await editFragrance(b.store, bottle, fragranceDraft({ size: 1000 }), true);
-  const { balances } = await plan(a, await b.data());
+  const balances = balancesAfter(await plan(a, await b.data()), true);
   expect(balances).toMatchObject([{ before: 9960, after: { balance: 960, capacity: 1000 } }]);
 });

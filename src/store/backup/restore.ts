@@ -50,7 +50,7 @@ function countingFrom(file: BackupFile, unsaved: number, now: Instant, log: Back
 export function mergeBackup(
   store: Store,
   backup: BackupFile,
-  { deleted, changedLevels }: MergeChoices,
+  { deleted, keepLevels }: MergeChoices,
   { previewed, onProgress = unwatched }: RestoreOptions<{ plan: MergePlan }> = {},
 ): Promise<RestoreOutcome> {
   return writeInBulk(store, async (tx, context) => {
@@ -65,7 +65,7 @@ export function mergeBackup(
       snapshot === previewed?.snapshot
         ? previewed.plan
         : await paced(planning, progressBetween(onProgress, 0.05, 0.1));
-    const comparing = outcomeOfPlan(plan, { device, backup: backup.data }, changedLevels);
+    const comparing = outcomeOfPlan(plan, { device, backup: backup.data }, keepLevels, context);
     const { changes, differences, beyondBackup } = await paced(
       comparing,
       progressBetween(onProgress, 0.1, 0.2),

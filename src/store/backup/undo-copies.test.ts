@@ -8,7 +8,8 @@ import { recordStatements } from '@test/fakes/sqlite';
 import { draftFrom } from '@test/imports';
 import { sampleData } from '@test/sample-data';
 
-import { changeStatus, deleteFragrance } from '../fragrances/commands';
+import { changeStatus } from '../fragrances/commands';
+import { deleteFragrance } from '../fragrances/delete';
 import { importSheet } from '../import/commands';
 import { deleteWear, editWear } from '../wears/commands';
 import { dismissReminder, recordBackup } from './backup-log';

@@ -1,11 +1,13 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 
-import type { Changes, Fragrance, Tombstone, Wear } from '@/domain/model';
+import { upgradeLedgers } from '@/domain/ledger/upgrade';
+import type { Changes, Fragrance, LedgerEntry, Tombstone, Wear } from '@/domain/model';
 import { fold, matchKey } from '@/domain/text/text';
 import { localTime } from '@/domain/time/days';
 import { flatMapped, paced } from '@/lib/work';
 
 import { isAmong, jsonObject, readRows, upsertRows, type OnRows } from './bulk';
+import { refillCapacities } from './capacities';
 import type { Db } from './driver';
 import { noteEffects } from './effects';
 import { fragranceRow, withNamesakes } from './fragrance-rows';
@@ -118,15 +120,26 @@ export async function writeRecords(tx: Db, changes: Changes, onRows?: OnRows): P
   await saveFragrances(tx, changes, onRows);
   await saveWears(tx, changes.wears ?? [], onRows);
   await upsertRows(tx, ledgerEntries, changes.entries ?? [], { onRows });
+  await refillCapacities(tx, changes);
   await upsertRows(tx, occasions, changes.occasions ?? [], { onRows });
   await upsertRows(tx, settings, changes.settings ?? [], { onRows });
   await bury(tx, changes.tombstones ?? [], onRows);
+}
+
+/** Brings the ledgers of a version 1 database under the rule for levels, with the same balances. */
+export async function upgradeEntries(tx: Db): Promise<void> {
+  const { id, size } = fragrances;
+  const sizes = await tx.select({ id, size }).from(fragrances);
+  const row = jsonObject(getTableColumns(ledgerEntries));
+  const entries = await readRows<LedgerEntry>(tx, ledgerEntries, row);
+  await upsertRows(tx, ledgerEntries, await paced(upgradeLedgers(sizes, entries)));
 }
 
 /** For after a migration, since the rules that derive a column can change with any version. */
 export async function refillDerivedColumns(tx: Db): Promise<void> {
   const containers = await readRows<Fragrance>(tx, fragrances, jsonObject(fragranceRecord));
   await saveFragrances(tx, { fragrances: containers });
+  await refillCapacities(tx, { fragrances: containers });
   await saveWears(tx, await readRows<Wear>(tx, wears, jsonObject(wearRecord)));
 }
 

@@ -93,6 +93,15 @@ export const ledgerEntries = sqliteTable(
   ],
 );
 
+/** Derived, by `capacityOf`, so that no list has to work out which entries count. */
+export const capacities = sqliteTable('capacities', {
+  fragranceId: text()
+    .primaryKey()
+    .references(() => fragrances.id, { onDelete: 'cascade' }),
+  capacity: integer().notNull(),
+  tracked: integer({ mode: 'boolean' }).notNull(),
+});
+
 export const wears = sqliteTable(
   'wears',
   {

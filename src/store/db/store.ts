@@ -4,7 +4,7 @@ import type { Instant } from '@/domain/model';
 import { defaultOccasions } from '@/domain/occasions';
 import type { CommandContext, Zone } from '@/domain/time/command-context';
 
-import { refillDerivedColumns } from './apply-changes';
+import { refillDerivedColumns, upgradeEntries } from './apply-changes';
 import { upsertRows } from './bulk';
 import { createDriver, type Db } from './driver';
 import { takeEffects, type Effects } from './effects';
@@ -72,6 +72,7 @@ async function setUp(connection: SQLiteDatabase, db: Db): Promise<void> {
   if (needsMigration(version)) {
     await transaction(connection, async () => {
       await migrate(connection, version);
+      if (version === 1) await upgradeEntries(db);
       if (version === 0) await upsertRows(db, occasions, defaultOccasions());
       else await refillDerivedColumns(db);
     });

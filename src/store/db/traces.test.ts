@@ -4,7 +4,8 @@ import { fragranceDraft, openDevice } from '@test/device';
 import { failStatement, recordStatements } from '@test/fakes/sqlite';
 import { databaseFile } from '@test/node-sqlite';
 
-import { deleteFragrance, editFragrance } from '../fragrances/commands';
+import { editFragrance } from '../fragrances/commands';
+import { deleteFragrance } from '../fragrances/delete';
 import { deleteWear, editWear } from '../wears/commands';
 
 async function setUp() {

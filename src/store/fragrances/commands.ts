@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-
 import { checked, fields } from '@/domain/fields';
 import {
   fragranceDraft,
@@ -9,20 +7,20 @@ import {
   type FragranceDetails,
   type FragranceDraft,
 } from '@/domain/fragrances';
-import { sizeCorrection } from '@/domain/ledger/corrections';
-import type { Amount, Fragrance, LedgerEntry, SprayRate, Status } from '@/domain/model';
+import { LEVEL_REASONS, measuredLevel } from '@/domain/ledger/corrections';
+import { sizeCorrection } from '@/domain/ledger/size';
+import type { Fragrance, SprayRate, Status } from '@/domain/model';
 import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
 import { matchKey } from '@/domain/text/text';
-import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 
 import { applyChanges } from '../db/apply-changes';
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
 import { fragranceRecord } from '../db/records';
-import { fragrances, wearLayers } from '../db/schema';
+import { fragrances } from '../db/schema';
 import type { Store } from '../db/store';
-import { getFullStart } from '../ledger/full-start';
-import { getLedgerHead } from '../ledger/history';
+import { commit } from '../ledger/commit';
+import { getContainer } from '../ledger/history';
 
 export async function readFragrances(db: Db, ids: string[]): Promise<Fragrance[]> {
   return db.select(fragranceRecord).from(fragrances).where(isAmong(fragrances.id, ids));
@@ -50,20 +48,7 @@ function update(
   });
 }
 
-async function resizeEntries(
-  tx: Db,
-  { id, size: from }: Fragrance,
-  to: Amount | null,
-  correctBalance: boolean,
-  context: CommandContext,
-): Promise<LedgerEntry[]> {
-  if (from === null || to === null || from === to) return [];
-  const start = await getFullStart(tx, id, from);
-  const head = await getLedgerHead(tx, id);
-  return start && head ? sizeCorrection(head, start, { from, to, correctBalance }, context) : [];
-}
-
-/** `correctBalance` moves the balance of a container that started full along with its size. */
+/** With `correctBalance`, a container that started full started with its new size. */
 export function editFragrance(
   store: Store,
   id: string,
@@ -71,11 +56,13 @@ export function editFragrance(
   correctBalance = false,
 ): Promise<void> {
   return store.write(async (tx, context) => {
-    const [saved] = await readFragrances(tx, [id]);
-    if (!saved) throw new RuleError(FRAGRANCE_GONE);
+    const container = await getContainer(tx, id);
+    const { fragrance: saved, head, statements } = container;
     const edited = revised(saved, checked(fragranceEdit, details), context);
-    const entries = await resizeEntries(tx, saved, edited.size, correctBalance, context);
-    await applyChanges(tx, { fragrances: [edited], entries });
+    const resize = { from: saved.size, to: edited.size, correctBalance };
+    const entries = sizeCorrection(head, statements, resize, context);
+    const changes = { fragrances: [edited], entries };
+    await commit(tx, { containers: [container], changes }, {}, context);
   });
 }
 
@@ -88,6 +75,20 @@ export function changeStatus(store: Store, ids: string[], status: Status): Promi
   return update(store, ids, () => ({ status }));
 }
 
+/** `settle` also sets its balance to zero, as a level. */
+export function markFinished(store: Store, id: string, settle: boolean): Promise<void> {
+  return store.write(async (tx, context) => {
+    const container = await getContainer(tx, id);
+    const { fragrance, head } = container;
+    const zero = measuredLevel(head, 0, LEVEL_REASONS.finished, context);
+    const changes = {
+      fragrances: [revised(fragrance, { status: 'finished' }, context)],
+      entries: settle && head.balance !== 0 ? [zero] : [],
+    };
+    await commit(tx, { containers: [container], changes }, {}, context);
+  });
+}
+
 export function changeTags(
   store: Store,
   ids: string[],
@@ -97,15 +98,4 @@ export function changeTags(
   return update(store, ids, ({ tags }) => ({
     tags: checked(fields.tags, [...tags.filter((tag) => !removed.has(matchKey(tag))), ...add]),
   }));
-}
-
-export function deleteFragrance(store: Store, id: string): Promise<void> {
-  return store.write(async (tx, { now }) => {
-    const [saved] = await readFragrances(tx, [id]);
-    if (!saved) return;
-    const worn = await tx.$count(wearLayers, eq(wearLayers.fragranceId, id));
-    if (worn > 0) throw new RuleError('This fragrance is in a wear, so it can’t be deleted.');
-    const deletedAt = nextStamp(now, saved.updatedAt);
-    await applyChanges(tx, { tombstones: [{ id, kind: 'fragrance', deletedAt }] });
-  });
 }

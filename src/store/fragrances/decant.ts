@@ -1,16 +1,16 @@
 import { checked, fields } from '@/domain/fields';
 import { newFragrance } from '@/domain/fragrances';
-import { decantEntries, type DecantSide } from '@/domain/ledger/corrections';
+import { decantEntries } from '@/domain/ledger/corrections';
 import type { Amount, ContainerFormat, Fragrance } from '@/domain/model';
-import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
+import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
 import { localTimeIn } from '@/domain/time/days';
 
 import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
 import type { Store } from '../db/store';
-import { findEntry, getLedgerHead } from '../ledger/history';
-import { readFragrances } from './commands';
+import { commit } from '../ledger/commit';
+import { findEntry, getContainer } from '../ledger/history';
 
 export interface DecantDraft {
   sourceId: string;
@@ -21,14 +21,7 @@ export interface DecantDraft {
     | { type: 'givenAway' };
 }
 
-async function readSide(tx: Db, id: string): Promise<DecantSide & { fragrance: Fragrance }> {
-  const [fragrance] = await readFragrances(tx, [id]);
-  const head = await getLedgerHead(tx, id);
-  if (!fragrance || !head) throw new RuleError(FRAGRANCE_GONE);
-  return { fragrance, head };
-}
-
-/** It starts empty and is filled by a correction, which can be reversed with the other side. */
+/** It starts empty, which is no level, and is filled by a correction that can be reversed. */
 async function addContainer(
   tx: Db,
   source: Fragrance,
@@ -39,7 +32,7 @@ async function addContainer(
   const details = { ...source, ...container, notes: '', acquiredOn: day, openedOn: null };
   const draft = { ...details, status: 'owned', initialAmount: 0 } as const;
   const { fragrance, initial } = newFragrance(draft, container.id, context);
-  await applyChanges(tx, { fragrances: [fragrance], entries: [initial] });
+  await applyChanges(tx, { fragrances: [fragrance], entries: [{ ...initial, measuredAt: null }] });
 }
 
 /** `id` is that of the source's entry, and a repeat with it writes nothing. */
@@ -51,12 +44,13 @@ export function decant(store: Store, id: string, draft: DecantDraft): Promise<vo
     if (into.type !== 'givenAway' && into.id === sourceId) {
       throw new RuleError('Choose another container to decant into.');
     }
-    const source = await readSide(tx, sourceId);
+    const source = await getContainer(tx, sourceId);
     if (into.type === 'new') {
       const container = { id: into.id, format: into.format, size: amount };
       await addContainer(tx, source.fragrance, container, context);
     }
-    const target = into.type === 'givenAway' ? null : await readSide(tx, into.id);
-    await applyChanges(tx, { entries: decantEntries(id, source, target, amount, context) });
+    const target = into.type === 'givenAway' ? null : await getContainer(tx, into.id);
+    const changes = { entries: decantEntries(id, source, target, amount, context) };
+    await commit(tx, { containers: target ? [source, target] : [source], changes }, {}, context);
   });
 }

@@ -10,7 +10,8 @@ import { bringBackCopy } from '../backup/restore';
 import { readUndoCopy } from '../backup/undo-copies';
 import { fragrances } from '../db/schema';
 import { importSheet } from '../import/commands';
-import { changeStatus, deleteFragrance, editFragrance, readFragrances } from './commands';
+import { changeStatus, editFragrance, readFragrances } from './commands';
+import { deleteFragrance } from './delete';
 import { decant } from './decant';
 import { colorScent, rateScent } from './scent-commands';
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { fragrancesCsv, wearsCsv } from '@/domain/export/csv';
 import { planImport } from '@/domain/import/plan/plan-import';
-import { driftsOf } from '@/domain/import/plan/records';
+import { levelsReachedBy } from '@/domain/import/plan/records';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import { atOnce } from '@test/at-once';
 import { namedZone, openDevice, type TestDevice } from '@test/device';
@@ -36,7 +36,7 @@ async function bring(file: string | Uint8Array, said?: Partial<ImportDraft>, int
 async function planFor(file: string) {
   const [data, context] = [await device.data(), { ...device.clock, newId: device.newId }];
   const plan = atOnce(planImport(await draftFrom(file), data, context));
-  return { ...plan, drifts: atOnce(driftsOf(plan, data, context)) };
+  return { ...plan, levelsReached: atOnce(levelsReachedBy(plan, data, context)) };
 }
 
 const onlyBalance = async () => device.balance((await device.data()).fragrances[0]!.id);
@@ -120,9 +120,7 @@ describe('wear history', () => {
     ['a container added part-used', () => device.add({ initialAmount: 6000 })],
   ])('is not taken twice out of %s', async (_, add) => {
     await add();
-    expect((await planFor(LOG)).drifts).toMatchObject([
-      { keptBalance: 6000, changedBalance: 5900 },
-    ]);
+    expect((await planFor(LOG)).levelsReached).toBe(1);
     await bring(LOG);
     await bring('Date,Name\n2026-02-01,Philosykos');
     expect(await onlyBalance()).toBe(6000);
@@ -130,7 +128,7 @@ describe('wear history', () => {
 
   it('changes the measured level if the person says so', async () => {
     const id = await device.add({ initialAmount: 6000 });
-    await importSheet(device.store, await draftFrom(LOG), { changedLevels: new Set([id]) });
+    await importSheet(device.store, await draftFrom(LOG), { keepLevels: false });
     expect(await device.balance(id)).toBe(5900);
   });
 
@@ -180,7 +178,7 @@ it('changes nothing, whichever statement fails', async () => {
 describe('the app’s own exports', () => {
   const exportsOf = async ({ store }: TestDevice) => ({
     fragrances: Buffer.from(
-      atOnce(fragrancesCsv(await store.read(readExportedFragrances))),
+      atOnce(fragrancesCsv(await store.read(readExportedFragrances), Date.UTC(2026, 3))),
     ).toString(),
     wears: Buffer.from(atOnce(wearsCsv(await store.read(readExportedWears)))).toString(),
   });
@@ -258,7 +256,9 @@ describe('the app’s own exports', () => {
 
 it('takes an exported id in capitals as the id that a backup would make of it', async () => {
   const id = await device.add();
-  const file = Buffer.from(atOnce(fragrancesCsv(await device.store.read(readExportedFragrances))));
+  const file = Buffer.from(
+    atOnce(fragrancesCsv(await device.store.read(readExportedFragrances), 0)),
+  );
   const other = await openDevice({ now: NOW });
   await bring(file.toString().replace(id, id.toUpperCase()), undefined, other);
   expect((await other.data()).fragrances).toMatchObject([{ id }]);

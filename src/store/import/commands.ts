@@ -22,8 +22,8 @@ export interface ImportOutcome {
 }
 
 interface ImportOptions {
-  /** The fragrances whose measured level is not to be kept. */
-  changedLevels?: ReadonlySet<string>;
+  /** False lets each level follow the wears that lie behind it. */
+  keepLevels?: boolean;
   previewed?: { draft: ImportDraft; snapshot: Snapshot; plan: ImportPlan };
   onProgress?: OnProgress;
 }
@@ -32,7 +32,7 @@ interface ImportOptions {
 export function importSheet(
   store: Store,
   draft: ImportDraft,
-  { changedLevels = new Set(), previewed, onProgress = unwatched }: ImportOptions = {},
+  { keepLevels = true, previewed, onProgress = unwatched }: ImportOptions = {},
 ): Promise<ImportOutcome> {
   return writeInBulk(store, async (tx, context) => {
     const snapshot = await readSnapshot(
@@ -50,7 +50,7 @@ export function importSheet(
     if (!tally.changes) throw new RuleError('There is nothing new to import.');
 
     const changes = await paced(
-      changesOf(plan, changedLevels, data, context),
+      changesOf(plan, keepLevels, data, context),
       progressBetween(onProgress, 0.1, 0.2),
     );
     const stamp = { action: 'import', createdAt: context.now } as const;

@@ -1,15 +1,17 @@
-import { and, eq, inArray, isNotNull, max, sql, sum } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { LedgerHead } from '@/domain/ledger/corrections';
-import type { History } from '@/domain/ledger/ledger';
-import type { Instant, LedgerEntry } from '@/domain/model';
+import { startOf, type Start } from '@/domain/ledger/size';
+import type { Fragrance, Instant, LedgerEntry } from '@/domain/model';
+import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
 import type { SavedWear } from '@/domain/wears/wears';
 
-import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
 import { prepared } from '../db/prepared';
-import { wearRecord } from '../db/records';
-import { ledgerEntries, wearLayers, wears } from '../db/schema';
+import { fragranceRecord, wearRecord } from '../db/records';
+import { fragrances, ledgerEntries, wearLayers, wears } from '../db/schema';
+import { readStatements } from '../db/statements';
+import { balance } from './summary';
 
 // What commands read before they apply the ledger's rules.
 
@@ -17,31 +19,50 @@ export async function findEntry(db: Db, id: string): Promise<LedgerEntry | undef
   return db.select().from(ledgerEntries).where(eq(ledgerEntries.id, id)).get();
 }
 
-export async function getHistory(db: Db, fragranceId: string): Promise<History> {
-  const entries = await db
-    .select()
-    .from(ledgerEntries)
-    .where(eq(ledgerEntries.fragranceId, fragranceId));
-  const layers = await db
-    .select({ id: wearLayers.id, wornAt: wearLayers.wornAt })
-    .from(wearLayers)
-    .where(eq(wearLayers.fragranceId, fragranceId));
-  return { entries, layerTimes: new Map(layers.map(({ id, wornAt }) => [id, wornAt])) };
+export async function readLedger(db: Db, fragranceId: string): Promise<LedgerEntry[]> {
+  return db.select().from(ledgerEntries).where(eq(ledgerEntries.fragranceId, fragranceId));
 }
 
-/** Null if the fragrance is gone. */
-export async function getLedgerHead(db: Db, fragranceId: string): Promise<LedgerHead | null> {
-  const { at, kind, delta } = ledgerEntries;
-  const head = await db
-    .select({
-      balance: sum(delta).mapWith(Number),
-      lastCorrectionAt: sql<Instant | null>`${max(at)} filter (where ${inArray(kind, ['initial', 'correction'])})`,
-    })
-    .from(ledgerEntries)
-    .where(eq(ledgerEntries.fragranceId, fragranceId))
-    .get();
-  if (!head || head.lastCorrectionAt === null) return null;
-  return { fragranceId, balance: head.balance, lastCorrectionAt: head.lastCorrectionAt };
+/** As much of a container as most commands need, which is little however long its ledger. */
+export interface Container {
+  fragrance: Fragrance;
+  head: LedgerHead;
+  statements: LedgerEntry[];
+}
+
+/** Of the row of `fragrances` in the query that holds it. */
+export const lastEntryAt = sql<Instant>`(
+  select max(e.at) from ledger_entries e where e.fragranceId = fragrances.id)`;
+
+const containersById = prepared((db) =>
+  db
+    .select({ fragrance: fragranceRecord, balance, lastAt: lastEntryAt })
+    .from(fragrances)
+    .where(sql`${fragrances.id} in (select value from json_each(${sql.placeholder('ids')}))`),
+);
+
+/** Those that still exist. */
+export async function readContainers(db: Db, ids: string[]): Promise<Container[]> {
+  const [rows, statements] = await Promise.all([
+    containersById(db).all({ ids: JSON.stringify(ids) }),
+    readStatements(db, ids),
+  ]);
+  return rows.map(({ fragrance, ...head }) => ({
+    fragrance,
+    head: { ...head, fragranceId: fragrance.id },
+    statements: statements.filter(({ fragranceId }) => fragranceId === fragrance.id),
+  }));
+}
+
+export async function getContainer(db: Db, id: string): Promise<Container> {
+  const [container] = await readContainers(db, [id]);
+  if (!container) throw new RuleError(FRAGRANCE_GONE);
+  return container;
+}
+
+export async function getStart(db: Db, id: string): Promise<Start | null> {
+  const [container] = await readContainers(db, [id]);
+  return container ? startOf(container.statements, container.fragrance.size) : null;
 }
 
 const wearId = sql.placeholder('id');
@@ -57,20 +78,4 @@ export async function getSavedWear(db: Db, id: string): Promise<SavedWear | null
     entriesOfWear(db).all({ id }),
   ]);
   return wear ? { wear, entries } : null;
-}
-
-/** Those of the fragrances with a measurement that a wear at this time would come before. */
-export async function listMeasuredAfter(
-  db: Db,
-  fragranceIds: string[],
-  wornAt: Instant,
-): Promise<string[]> {
-  const { fragranceId, level, measuredAt } = ledgerEntries;
-  const rows = await db
-    .selectDistinct({ fragranceId })
-    .from(ledgerEntries)
-    .where(
-      and(isAmong(fragranceId, fragranceIds), isNotNull(level), sql`${measuredAt} > ${wornAt}`),
-    );
-  return rows.map((row) => row.fragranceId);
 }

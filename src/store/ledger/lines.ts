@@ -1,15 +1,13 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { chainsOf, type Chain } from '@/domain/ledger/ledger';
 import type { LedgerRow } from '@/domain/ledger/ledger-view';
-import type { Amount, LedgerEntry } from '@/domain/model';
+import type { Amount } from '@/domain/model';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
 import { fragrances, ledgerEntries, wearLayers, wears } from '../db/schema';
-import { readChain } from './chain';
-import { balance, fragranceSummary, type FragranceSummary } from './summary';
+import { balance } from './summary';
 
 const reversals = alias(ledgerEntries, 'reversals');
 
@@ -62,28 +60,4 @@ export async function listLedger(db: Db, fragranceId: string, page: Page): Promi
 /** A superseded pair sums to nothing, so it is left out of the running balance. */
 function balanceBefore({ balanceAfter, superseded, delta }: LedgerRow): Amount {
   return superseded ? balanceAfter : balanceAfter - delta;
-}
-
-export interface OtherSide {
-  fragrance: FragranceSummary;
-  /** The entry to reverse there. */
-  entry: LedgerEntry;
-}
-
-async function chainAt(db: Db, id: string, end: 'root' | 'tip'): Promise<Chain | undefined> {
-  return chainsOf(await readChain(db, id)).find((chain) => chain[end].id === id);
-}
-
-/** The other container of a decant, if reversing this entry alone would leave the two at odds. */
-export async function getOtherSide(db: Db, entryId: string): Promise<OtherSide | null> {
-  const chain = await chainAt(db, entryId, 'tip');
-  if (chain?.root.cause !== 'decant' || !chain.root.linkedEntryId) return null;
-  const other = await chainAt(db, chain.root.linkedEntryId, 'root');
-  if (!other || other.counts !== chain.counts) return null;
-  const fragrance = await db
-    .select(fragranceSummary)
-    .from(fragrances)
-    .where(eq(fragrances.id, other.root.fragranceId))
-    .get();
-  return { fragrance: fragrance!, entry: other.tip };
 }

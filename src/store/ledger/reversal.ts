@@ -1,30 +1,102 @@
-import { negate } from '@/domain/amounts';
-import { handReversal } from '@/domain/ledger/corrections';
-import { balanceOf } from '@/domain/ledger/ledger';
-import type { Amount, LedgerEntry } from '@/domain/model';
-import { RuleError } from '@/domain/rule-error';
+import { eq } from 'drizzle-orm';
+
+import { containerName, handReversal } from '@/domain/ledger/corrections';
+import type { Amount, Instant, Tombstone } from '@/domain/model';
+import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
+import { nextStamp } from '@/domain/time/command-context';
+import { capacityOf } from '@/domain/ledger/size';
 
 import type { Db } from '../db/driver';
-import { getReversalHistory } from './chain';
-import { getOtherSide, type OtherSide } from './lines';
+import { ledgerEntries, wearLayers } from '../db/schema';
+import { readChain, type ReadChain } from './chain';
+import { foresee, type Act } from './commit';
+import { getContainer, type Container } from './history';
 
-export interface ReversalPreview {
-  /** What the balance would move by. A Set balance takes its level fixes with it. */
-  change: Amount;
-  otherSide: OtherSide | null;
+/** The other side of a decant, if reversing this chain alone would leave the two at odds. */
+async function otherSideOf(db: Db, { root, counts }: ReadChain): Promise<ReadChain[]> {
+  if (root.cause !== 'decant' || !root.linkedEntryId) return [];
+  const other = await readChain(db, root.linkedEntryId);
+  return other?.counts === counts ? [other] : [];
 }
 
-/** Null for a correction that can no longer be reversed. */
-export async function previewReversal(db: Db, entry: LedgerEntry): Promise<ReversalPreview | null> {
-  const { id, at, delta, wearLayerId } = entry;
-  // Spares the commonest case the reading of a long history.
-  if (wearLayerId) return { change: negate(delta), otherSide: null };
-  const history = await getReversalHistory(db, entry);
+/** Whether this decant made the container, and nothing has happened to it since. */
+async function madeOnlyBy(db: Db, { root }: ReadChain, container: Container): Promise<boolean> {
+  const { fragrance, head } = container;
+  const madeByIt = root.cause === 'decant' && root.at - fragrance.createdAt <= 1;
+  if (!madeByIt || head.balance !== root.delta) return false;
+  return (await db.$count(ledgerEntries, eq(ledgerEntries.fragranceId, fragrance.id))) === 2;
+}
+
+/** Its first container is that of the entry. An atomizer that only the decant made goes with it. */
+export async function planReversal(
+  db: Db,
+  id: string,
+  withOtherSide: boolean,
+  now: Instant,
+): Promise<Act> {
+  const chain = await readChain(db, id);
+  if (!chain) throw new RuleError(FRAGRANCE_GONE);
+  const { kind, wearLayerId } = chain.root;
+  const layerGone =
+    kind === 'wear' && !(await db.$count(wearLayers, eq(wearLayers.id, wearLayerId ?? '')));
+  const others = withOtherSide ? await otherSideOf(db, chain) : [];
+  const entries = [
+    handReversal(chain, id, layerGone, now),
+    ...others.map((other) => handReversal(other, other.tip.id, false, now)),
+  ];
+
+  const containers: Container[] = [];
+  const tombstones: Tombstone[] = [];
+  for (const side of [chain, ...others]) {
+    const container = await getContainer(db, side.root.fragranceId);
+    containers.push(container);
+    if (await madeOnlyBy(db, side, container)) {
+      const { fragrance } = container;
+      const deletedAt = nextStamp(now, fragrance.updatedAt);
+      tombstones.push({ id: fragrance.id, kind: 'fragrance', deletedAt });
+    }
+  }
+  const chains = [chain, ...others].flatMap((side) => side.entries);
+  return { containers, chains, changes: { entries, tombstones } };
+}
+
+export interface ReversedSide {
+  fragranceId: string;
+  name: string;
+  tracked: boolean;
+  /** Of the reversal. */
+  delta: Amount;
+  before: Amount;
+  /** With its level kept. */
+  after: Amount;
+  /** The entry lies behind a level, so the person will be asked. */
+  asks: boolean;
+  removed: boolean;
+}
+
+/** The entry's container, then the other side of a decant. Null if it can't be reversed any more. */
+export async function previewReversal(db: Db, id: string): Promise<ReversedSide[] | null> {
+  let act: Act;
   try {
-    const change = balanceOf(handReversal(history, id, at));
-    return { change, otherSide: await getOtherSide(db, id) };
+    act = await planReversal(db, id, true, 0);
   } catch (error) {
     if (error instanceof RuleError) return null;
     throw error;
   }
+  const { entries, tombstones = [] } = act.changes;
+  const sideOf = async (container: Container, nth: number): Promise<ReversedSide> => {
+    const { fragrance, head, statements } = container;
+    const { balance, reach } = await foresee(db, container, act);
+    return {
+      fragranceId: fragrance.id,
+      name: containerName(fragrance),
+      tracked: capacityOf(fragrance.size, statements).tracked,
+      delta: entries[nth]!.delta,
+      before: head.balance,
+      after: balance,
+      asks: reach !== null,
+      removed: tombstones.some((stone) => stone.id === fragrance.id),
+    };
+  };
+  return Promise.all(act.containers.map(sideOf));
 }

@@ -7,39 +7,50 @@ import type { CommandContext } from '@/domain/time/command-context';
 import {
   timeOfWear,
   wearDraft,
+  withDetails,
   writeWear,
   type SavedWear,
   type WearDraft,
 } from '@/domain/wears/wears';
 
+import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
 import { wears } from '../db/schema';
 import type { Store } from '../db/store';
+import { commit, DONE, type LevelChoices, type Outcome } from '../ledger/commit';
 import { getSavedWear } from '../ledger/history';
-import {
-  applyWearChange,
-  markFinished,
-  planDelete,
-  ratesOf,
-  readWorn,
-  type LevelChoices,
-  type WearChange,
-  type WearOutcome,
-} from './wear-change';
+import { finishedBy, planDelete, ratesOf, readWorn, statementsOf } from './wear-change';
 
-async function planSave(
+interface Save {
+  id: string;
+  draft: WearDraft;
+  saved: SavedWear | null;
+  usedNow: boolean;
+  choices: LevelChoices;
+}
+
+async function save(
   tx: Db,
-  id: string,
-  draft: WearDraft,
-  saved: SavedWear | null,
+  { id, draft, saved, usedNow, choices }: Save,
   context: CommandContext,
-): Promise<WearChange> {
+): Promise<Outcome> {
   const { when, finished = [], ...content } = checked(wearDraft, draft);
-  const time = timeOfWear(when, context, saved?.wear);
-  const worn = await readWorn(tx, content.layers);
-  const { wear, entries } = writeWear({ ...content, ...time, id }, saved, ratesOf(worn), context);
-  const fragrances = markFinished(worn, finished, context);
-  return { old: saved?.wear ?? null, changes: { wears: [wear], entries, fragrances } };
+  const values = { ...content, ...timeOfWear(when, context, saved?.wear), id };
+  const detailed = saved && withDetails(values, saved.wear, context.now);
+  if (detailed && finished.length === 0) {
+    await applyChanges(tx, { wears: [detailed] });
+    return DONE;
+  }
+
+  const worn = await readWorn(tx, [...content.layers, ...(saved?.wear.layers ?? [])]);
+  const options = { levelsOf: statementsOf(worn), usedNow };
+  const { wear, entries } = detailed
+    ? { wear: detailed, entries: [] }
+    : writeWear(values, saved, ratesOf(worn), context, options);
+  const changes = { wears: [wear], entries, fragrances: finishedBy(wear, worn, finished, context) };
+  const act = { containers: worn, changes, chains: saved?.entries, since: wear.createdAt };
+  const { question } = await commit(tx, act, choices, context);
+  return { question };
 }
 
 /** A repeat with the same id writes nothing. */
@@ -48,36 +59,50 @@ export function logWear(
   id: string,
   draft: WearDraft,
   choices: LevelChoices = {},
-): Promise<WearOutcome> {
+): Promise<Outcome> {
   return store.write(async (tx, context) => {
-    if (await tx.$count(wears, eq(wears.id, id))) return { question: null };
-    return applyWearChange(tx, await planSave(tx, id, draft, null, context), choices, context);
+    if (await tx.$count(wears, eq(wears.id, id))) return DONE;
+    return save(tx, { id, draft, saved: null, usedNow: draft.when === null, choices }, context);
   });
 }
 
 /** `change` gets the wear as it is stored then, so that quick taps build on one another. */
+function revise(
+  store: Store,
+  id: string,
+  change: (saved: Wear) => Partial<WearDraft>,
+  how: Pick<Save, 'usedNow' | 'choices'>,
+): Promise<Outcome> {
+  return store.write(async (tx, context) => {
+    const saved = await getSavedWear(tx, id);
+    if (!saved) throw new RuleError('This wear has been deleted.');
+    const draft = { ...saved.wear, when: null, ...change(saved.wear) };
+    return save(tx, { id, draft, saved, ...how }, context);
+  });
+}
+
 export function editWear(
   store: Store,
   id: string,
   change: (saved: Wear) => Partial<WearDraft>,
   choices: LevelChoices = {},
-): Promise<WearOutcome> {
-  return store.write(async (tx, context) => {
-    const saved = await getSavedWear(tx, id);
-    if (!saved) throw new RuleError('This wear has been deleted.');
-    const draft = { ...saved.wear, when: null, ...change(saved.wear) };
-    return applyWearChange(tx, await planSave(tx, id, draft, saved, context), choices, context);
-  });
+): Promise<Outcome> {
+  return revise(store, id, change, { usedNow: false, choices });
 }
 
-export function deleteWear(
-  store: Store,
-  id: string,
-  choices: LevelChoices = {},
-): Promise<WearOutcome> {
+/** One more spray of each layer. It is used now, so it comes off whatever was measured since. */
+export function resprayWear(store: Store, id: string): Promise<Outcome> {
+  const oneMore = ({ layers }: Wear): Partial<WearDraft> => ({
+    layers: layers.map((layer) => ({ ...layer, sprays: layer.sprays + 1 })),
+  });
+  return revise(store, id, oneMore, { usedNow: true, choices: {} });
+}
+
+export function deleteWear(store: Store, id: string, choices: LevelChoices = {}): Promise<Outcome> {
   return store.write(async (tx, context) => {
     const saved = await getSavedWear(tx, id);
-    if (!saved) return { question: null };
-    return applyWearChange(tx, planDelete(saved, context), choices, context);
+    if (!saved) return DONE;
+    const { question } = await commit(tx, await planDelete(tx, saved, context), choices, context);
+    return { question };
   });
 }

@@ -18,6 +18,7 @@ import { rememberOnDevice } from '../settings/device-state';
 import { eraseAllData } from '../backup/erase';
 import * as fragrances from '../fragrances/commands';
 import { importSheet } from '../import/commands';
+import { deleteFragrance } from '../fragrances/delete';
 import { addCorrection, reverseEntry } from '../ledger/commands';
 import { addOccasion, moveOccasion, removeOccasion, renameOccasion } from '../settings/occasions';
 import { changeSetting } from '../settings/commands';
@@ -36,7 +37,7 @@ async function prepare(device: TestDevice) {
   const other = await openDevice({ now: device.clock.now + HOUR });
   await other.load(await device.data());
   await editWear(other.store, wear, () => ({ layers: [{ fragranceId: bottle, sprays: 2 }] }));
-  await fragrances.deleteFragrance(other.store, sample);
+  await deleteFragrance(other.store, sample);
   await other.wear({ [await other.add()]: 3 });
   await changeSetting(other.store, 'volumeUnit', 'floz');
   await removeOccasion(other.store, work);
@@ -67,7 +68,7 @@ const COMMANDS: Record<string, (scene: Scene) => Promise<unknown>> = {
   changeSprayRate: (s) => fragrances.changeSprayRate(s.store, s.bottle, 150),
   changeStatus: (s) => fragrances.changeStatus(s.store, [s.bottle, s.sample], 'sold'),
   changeTags: (s) => fragrances.changeTags(s.store, [s.bottle], { add: ['fig'], remove: [] }),
-  deleteFragrance: (s) => fragrances.deleteFragrance(s.store, s.sample),
+  deleteFragrance: (s) => deleteFragrance(s.store, s.sample),
   logWear: (s) =>
     logWear(
       s.store,

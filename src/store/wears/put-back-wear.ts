@@ -1,20 +1,10 @@
-import { revised } from '@/domain/fragrances';
-import type { Fragrance, Instant } from '@/domain/model';
+import type { Instant } from '@/domain/model';
 import { restoreWear, type SavedWear } from '@/domain/wears/wears';
 
-import { applyChanges } from '../db/apply-changes';
-import type { Db } from '../db/driver';
 import type { Store } from '../db/store';
-import { getLedgerHead, getSavedWear } from '../ledger/history';
-import {
-  applyWearChange,
-  markFinished,
-  planDelete,
-  ratesOf,
-  readWorn,
-  type LevelChoices,
-  type WearOutcome,
-} from './wear-change';
+import { commit, DONE, type LevelChoices, type Outcome } from '../ledger/commit';
+import { getSavedWear } from '../ledger/history';
+import { finishedBy, planDelete, ratesOf, readWorn } from './wear-change';
 
 /** All that it takes to put an undone wear back. */
 export interface UndoneWear extends SavedWear {
@@ -23,35 +13,19 @@ export interface UndoneWear extends SavedWear {
   reopenedIds: string[];
 }
 
-async function emptyAmong(tx: Db, fragrances: Fragrance[]): Promise<Fragrance[]> {
-  const heads = await Promise.all(fragrances.map(({ id }) => getLedgerHead(tx, id)));
-  return fragrances.filter((_, index) => heads[index]!.balance <= 0);
-}
-
-/** Deletes a wear. A container that it finished, and that holds liquid again, is owned again. */
+/** Deletes a wear, and returns what puts it back. */
 export function undoWear(
   store: Store,
   id: string,
   choices: LevelChoices = {},
-): Promise<WearOutcome & { undone?: UndoneWear }> {
+): Promise<Outcome & { undone?: UndoneWear }> {
   return store.write(async (tx, context) => {
     const saved = await getSavedWear(tx, id);
-    if (!saved) return { question: null };
-    const finishedSince = (await readWorn(tx, saved.wear.layers)).filter(
-      ({ status, updatedAt }) => status === 'finished' && updatedAt >= saved.wear.createdAt,
-    );
-    const emptied = await emptyAmong(tx, finishedSince);
-    const change = planDelete(saved, context);
-    const { question } = await applyWearChange(tx, change, choices, context);
+    if (!saved) return DONE;
+    const act = await planDelete(tx, saved, context);
+    const { question, reopenedIds } = await commit(tx, act, choices, context);
     if (question) return { question };
-
-    const stillEmpty = await emptyAmong(tx, emptied);
-    const fragrances = emptied
-      .filter((fragrance) => !stillEmpty.includes(fragrance))
-      .map((fragrance) => revised(fragrance, { status: 'owned' }, context));
-    if (fragrances.length > 0) await applyChanges(tx, { fragrances });
-    const reopenedIds = fragrances.map((fragrance) => fragrance.id);
-    return { question, undone: { ...saved, deletedAt: change.deletedAt, reopenedIds } };
+    return { question, undone: { ...saved, deletedAt: act.deletedAt, reopenedIds } };
   });
 }
 
@@ -60,13 +34,14 @@ export function putWearBack(
   store: Store,
   undone: UndoneWear,
   choices: LevelChoices = {},
-): Promise<WearOutcome> {
+): Promise<Outcome> {
   return store.write(async (tx, context) => {
-    if (await getSavedWear(tx, undone.wear.id)) return { question: null };
+    if (await getSavedWear(tx, undone.wear.id)) return DONE;
     const worn = await readWorn(tx, undone.wear.layers);
     const { wear, entries } = restoreWear(undone, undone.deletedAt, ratesOf(worn), context);
-    const fragrances = markFinished(worn, undone.reopenedIds, context);
+    const fragrances = finishedBy(wear, worn, undone.reopenedIds, context);
     const changes = { wears: [wear], entries, fragrances };
-    return applyWearChange(tx, { old: null, changes }, choices, context);
+    const { question } = await commit(tx, { containers: worn, changes }, choices, context);
+    return { question };
   });
 }

@@ -1,7 +1,8 @@
 import { and, desc, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Named } from '@/domain/labels';
-import type { Amount, Day, Fragrance, SprayRate, Wear, WearLayer } from '@/domain/model';
+import type { Amount, Day, Fragrance, Wear, WearLayer } from '@/domain/model';
+import { chainsOfLayer, takenBy, type SavedDose } from '@/domain/wears/dose';
 import { matchKey } from '@/domain/text/text';
 import type { Page } from '@/lib/paging';
 
@@ -103,12 +104,10 @@ export async function listWears(
     .limit(limit);
 }
 
-export interface WornLayer extends WearLayer {
+export interface WornLayer extends WearLayer, SavedDose {
   fragrance: FragranceSummary;
-  /** What the layer deducted, whether or not that was reversed by hand. */
+  /** What the layer takes, less what was reversed by hand. */
   delta: Amount;
-  /** The rate at which a changed dose would be deducted. */
-  sprayRate: SprayRate;
   reversed: boolean;
 }
 
@@ -132,10 +131,9 @@ export async function getWear(db: Db, id: string): Promise<WearDetail | null> {
   const { wear, entries } = saved;
   const layers = wear.layers.map((layer) => {
     const fragrance = summaries.find((summary) => summary.id === layer.fragranceId)!;
-    const chain = entries.filter((entry) => entry.wearLayerId === layer.id);
-    const { delta, sprayRate } = chain.find((entry) => entry.kind === 'wear')!;
-    const reversed = chain.length % 2 === 0;
-    return { ...layer, fragrance, delta, sprayRate: sprayRate ?? fragrance.sprayRate, reversed };
+    const chains = chainsOfLayer(layer.id, entries);
+    const reversed = chains.every(({ counts }) => !counts);
+    return { ...layer, fragrance, chains, delta: takenBy(chains), reversed };
   });
   return { ...wear, layers };
 }

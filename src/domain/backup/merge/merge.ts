@@ -1,5 +1,6 @@
 import { idOf } from '@/domain/ids';
-import { chainsOf, newEntry, reversalOf } from '@/domain/ledger/ledger';
+import { chainsOf, reversalOf } from '@/domain/ledger/ledger';
+import { isLevel } from '@/domain/ledger/levels';
 import type { Dataset, Instant, LedgerEntry, Occasion, Tombstone, Wear } from '@/domain/model';
 import { sortStamp } from '@/domain/occasions';
 import { shareTraits, withLatestTraits } from '@/domain/scents';
@@ -34,9 +35,10 @@ function* union<Item>(
 
 const laterStamp: Preference<{ updatedAt: Instant }> = (a, b) => a.updatedAt - b.updatedAt;
 
-/** Two devices give one reversal the same id, each with its own cause and time. */
+/** Two devices give one reversal or imported entry the same id, each with its own cause and time. */
 const truerEntry: Preference<LedgerEntry> = (a, b) =>
   Number(b.kind === 'initial') - Number(a.kind === 'initial') ||
+  Number(a.cause === 'hand') - Number(b.cause === 'hand') ||
   Number(b.cause === 'merge') - Number(a.cause === 'merge') ||
   b.at - a.at ||
   compareText(b.reason ?? '', a.reason ?? '');
@@ -49,7 +51,23 @@ export function* cancelOrphans(entries: LedgerEntry[], wears: Wear[]): Work<Ledg
     .map(({ root, tip }) => reversalOf(tip, 'merge', root.at));
 }
 
-/** A fragrance imported from another device's CSV has its id, but an initial entry of its own. */
+/** Takes again the liquid of each layer that has survived, though the other side cancelled it. */
+function* reviveSurvivors(entries: LedgerEntry[], wears: Wear[]): Work<LedgerEntry[]> {
+  const layers = yield* byLayer(wears, () => true);
+  const reversals = yield* filtered(
+    entries,
+    ({ kind, wearLayerId }) => kind === 'reversal' && layers.has(wearLayerId ?? ''),
+  );
+  const touched = new Set(reversals.map(({ wearLayerId }) => wearLayerId));
+  return chainsOf(yield* filtered(entries, ({ wearLayerId }) => touched.has(wearLayerId)))
+    .filter(({ tip, counts }) => !counts && tip.cause !== 'hand')
+    .map(({ root, tip }) => reversalOf(tip, 'merge', root.at));
+}
+
+/**
+ * A fragrance imported on two devices has one id, but may have two initial entries. The later one
+ * stays a level if it was one, and otherwise counts for nothing.
+ */
 function* withOneInitial(entries: LedgerEntry[]): Work<LedgerEntry[]> {
   const firsts = new Map<string, LedgerEntry>();
   yield* each(entries, (entry) => {
@@ -61,9 +79,9 @@ function* withOneInitial(entries: LedgerEntry[]): Work<LedgerEntry[]> {
   });
   const reason = 'Also added on another device';
   return yield* mapped(entries, (entry) => {
-    const { id, fragranceId, kind, at } = entry;
-    if (kind !== 'initial' || firsts.get(fragranceId) === entry) return entry;
-    return newEntry({ id, fragranceId, kind: 'correction', delta: 0, at, reason });
+    if (entry.kind !== 'initial' || firsts.get(entry.fragranceId) === entry) return entry;
+    const demoted = { ...entry, kind: 'correction', reason } as const;
+    return isLevel(entry) ? demoted : { ...demoted, cause: 'levelFix' as const, level: null };
   });
 }
 
@@ -122,7 +140,10 @@ export function* mergeDatasets(mine: Dataset, theirs: Dataset): Work<Dataset> {
 
   return {
     fragrances,
-    entries: entries.concat(yield* cancelOrphans(entries, wears)),
+    entries: entries.concat(
+      yield* cancelOrphans(entries, wears),
+      yield* reviveSurvivors(entries, wears),
+    ),
     wears,
     occasions,
     settings: yield* union(mine.settings, theirs.settings, ({ key }) => key, laterStamp),

@@ -1,13 +1,14 @@
 import { idOf } from '@/domain/ids';
+import { settleAll } from '@/domain/ledger/settle';
 import type { Dataset, Tombstone } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
 import { byLayer } from '@/domain/wears/by-layer';
-import { each, filtered, keyedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
+import { each, filtered, keyedBy, type Work } from '@/lib/work';
 
 import { InconsistentData } from '../format';
 import { checkIntegrity } from '../integrity';
-import { compareBalances, type BalanceChange, type LevelDrift } from './balances';
+import { heldBalances, ledgersOf, settleMerge, type MergedLedger } from './balances';
 import { countEdits, differencesBetween, type Differences } from './differences';
 import { droppedFrom, idsOfDropped, savedAgain, type Dropped } from './keep';
 import { mergeDatasets } from './merge';
@@ -35,23 +36,21 @@ function* withImpliedDeletions(side: Dataset, other: Dataset): Work<Dataset> {
 
 export type Side = 'device' | 'backup';
 
-/** Both name what the person let go, so that whatever they were not asked about is kept. */
 export interface MergeChoices {
-  /** Fragrances and wears that may be deleted, as they were on the other side. */
+  /** Fragrances and wears that may be deleted, as they were on the other side. The rest is kept. */
   deleted: ReadonlySet<string>;
-  /** Fragrances whose balance may move away from its measured level. */
-  changedLevels: ReadonlySet<string>;
+  /** False lets each level follow the records that reach behind it. */
+  keepLevels: boolean;
 }
 
-export const KEEP_EVERYTHING: MergeChoices = { deleted: new Set(), changedLevels: new Set() };
+export const KEEP_EVERYTHING: MergeChoices = { deleted: new Set(), keepLevels: true };
 
 export interface MergePlan {
   /** What each side has that the other has deleted since, whether kept or not. */
   dropped: Record<Side, Dropped>;
-  /** Before any measured level is kept or changed. */
+  /** Before its ledgers are settled. */
   merged: Dataset;
-  balances: BalanceChange[];
-  drifts: LevelDrift[];
+  ledgers: MergedLedger[];
   /** Why these two can't be merged. Only a file from another program can bring that about. */
   refusal: string | null;
 }
@@ -74,6 +73,8 @@ export function* planMerge(
   const device = yield* withImpliedDeletions(sides.device, sides.backup);
   const backup = yield* withImpliedDeletions(sides.backup, sides.device);
   let merged = yield* mergeDatasets(device, backup);
+  const sideLedgers = [yield* ledgersOf(device), yield* ledgersOf(backup)];
+  const held = yield* heldBalances(merged, sideLedgers);
   yield 0.3;
   const dropped = {
     device: yield* droppedFrom(device, merged),
@@ -89,10 +90,10 @@ export function* planMerge(
   }
   yield 0.5;
   const refusal = yield* refusalOf(merged);
-  if (refusal) return { dropped, merged, balances: [], drifts: [], refusal };
+  if (refusal) return { dropped, merged, ledgers: [], refusal };
   yield 0.75;
-  const compared = yield* compareBalances({ device, backup, merged }, context.now);
-  return { dropped, merged, refusal, ...compared };
+  merged = { ...merged, entries: merged.entries.concat(held) };
+  return { dropped, merged, refusal, ledgers: yield* settleMerge(merged, sideLedgers) };
 }
 
 /** Of the fragrances and wears that differ between the sides, those that stay as on the device. */
@@ -119,9 +120,10 @@ export interface MergeOutcome {
 
 /** `sides` are those that the plan was made from. */
 export function* outcomeOfPlan(
-  { merged, drifts, refusal }: MergePlan,
+  { merged, ledgers, refusal }: MergePlan,
   { device, backup }: Record<Side, Dataset>,
-  changedLevels: MergeChoices['changedLevels'],
+  keepLevels: boolean,
+  context: CommandContext,
 ): Work<MergeOutcome> {
   if (refusal) throw new RuleError(refusal);
   function* changed<Key extends keyof Dataset>(key: Key): Work<Dataset[Key]> {
@@ -131,11 +133,7 @@ export function* outcomeOfPlan(
       (record) => !unchanged.has(record),
     )) as Dataset[Key];
   }
-  const answers = yield* mapped(
-    drifts,
-    ({ fragranceId, answer }) => answer(!changedLevels.has(fragranceId)),
-    LEDGER_BATCH,
-  );
+  const answers = yield* settleAll(ledgers, keepLevels, context);
   const changes = {
     fragrances: yield* changed('fragrances'),
     entries: (yield* changed('entries')).concat(answers),

@@ -13,6 +13,7 @@ export interface PlannedLayer {
 }
 
 export interface PlannedWear extends Omit<WearRow, 'layers'> {
+  id: string;
   layers: PlannedLayer[];
 }
 

@@ -1,6 +1,4 @@
-import { v5 } from 'uuid';
-
-import { ID_NAMESPACE } from '@/domain/ids';
+import { derivedId } from '@/domain/ids';
 import type { Dataset, Fragrance, Wear } from '@/domain/model';
 import { scentKeys } from '@/domain/scents';
 import { matchKey } from '@/domain/text/text';
@@ -30,7 +28,7 @@ export function withSignatures(wears: Omit<MatchedWear, 'signature'>[]): Work<Ma
 }
 
 function importedWearId(signature: string): string {
-  return v5(`imported wear ${signature}`, ID_NAMESPACE);
+  return derivedId('imported wear', signature);
 }
 
 function isMapped({ target, containers }: WornName): boolean {
@@ -38,11 +36,13 @@ function isMapped({ target, containers }: WornName): boolean {
 }
 
 /**
- * A wear whose name was mapped by hand can't be found by that name again, so its id is derived
- * from the row. Null for a wear that takes a new id.
+ * Derived from the row, so that two devices that import it hold one wear. One whose name was mapped
+ * by hand can't be found by that name again, and is looked up by this id whatever its time.
  */
-export function fixedIdOf({ row, names, signature }: MatchedWear): string | null {
-  return row.id ?? (names.some(isMapped) ? importedWearId(signature) : null);
+export function fixedIdOf({ row, names, signature }: MatchedWear): string {
+  if (row.id) return row.id;
+  if (!row.timed || names.some(isMapped)) return importedWearId(signature);
+  return importedWearId(`${signature}\n${localTime(row.wornAt, row.utcOffset).time}`);
 }
 
 function sameTime({ row }: MatchedWear, wear: Wear): boolean {

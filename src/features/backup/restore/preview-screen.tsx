@@ -4,7 +4,7 @@ import { View, type ScrollViewInstance, type ViewProps } from 'react-native';
 import { BalanceChanges } from '@/components/jobs/balance-changes';
 import { JobProgress } from '@/components/jobs/job-progress';
 import type { RestorePreview } from '@/components/jobs/jobs';
-import { KeepLevelList } from '@/components/jobs/keep-level-list';
+import { KeepLevelsSwitch } from '@/components/jobs/keep-levels-switch';
 import { RecordList } from '@/components/jobs/record-list';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { momentText } from '@/components/jobs/words';
@@ -13,6 +13,7 @@ import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import { BACKUP_VERSION } from '@/domain/backup/format';
 import { balancesAfter } from '@/domain/backup/merge/balances';
 import { KEEP_EVERYTHING } from '@/domain/backup/merge/plan';
+import { countReached } from '@/domain/ledger/settle';
 import { mergeBackup, replaceWithBackup, type RestoreOutcome } from '@/store/backup/restore';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
@@ -75,14 +76,14 @@ export function PreviewScreen({ preview, onRestored }: Props): ReactElement {
   const format = useFormat();
   const job = useGuardedJob();
   const { plan, questions, answers, deleted, answer } = useDeletionChoices(preview, job);
-  const [changedLevels, setChangedLevels] = useState(KEEP_EVERYTHING.changedLevels);
+  const [keepLevels, setKeepLevels] = useState(true);
   const [replacing, setReplacing] = useState(false);
   const [triedMerge, setTriedMerge] = useState(false);
   const [crowded, setCrowded] = useState(false);
   const scroll = useRef<ScrollViewInstance>(null);
   const busy = job.progress !== null;
   const unanswered = questions.some((side) => !answers[side]);
-  const chosen = changedLevels.size > 0 || questions.some((side) => answers[side]);
+  const chosen = !keepLevels || questions.some((side) => answers[side]);
   const guard = useLeaveGuard(chosen && !busy);
   const goBack = useGoBack('/settings/backup');
 
@@ -103,7 +104,7 @@ export function PreviewScreen({ preview, onRestored }: Props): ReactElement {
       mergeBackup(
         store,
         backup,
-        { deleted, changedLevels },
+        { deleted, keepLevels },
         { previewed: { snapshot, plan }, onProgress },
       ),
     );
@@ -148,7 +149,8 @@ export function PreviewScreen({ preview, onRestored }: Props): ReactElement {
   );
 
   // The choices and the balances that follow from them stay together, ahead of the counts.
-  const hasChoices = questions.length > 0 || plan.drifts.length > 0;
+  const levelsReached = countReached(plan.ledgers);
+  const hasChoices = questions.length > 0 || levelsReached > 0;
   const counts = <CountsTable data={backup.data} differences={differences} />;
   const age = backup.schemaVersion === BACKUP_VERSION ? 'current' : 'older';
   return (
@@ -179,9 +181,9 @@ export function PreviewScreen({ preview, onRestored }: Props): ReactElement {
         />
       ))}
       {!hasChoices && counts}
-      <KeepLevelList drifts={plan.drifts} changed={changedLevels} onChange={setChangedLevels} />
+      <KeepLevelsSwitch count={levelsReached} value={keepLevels} onChange={setKeepLevels} />
       {!plan.refusal && (
-        <BalanceChanges changes={balancesAfter(plan, changedLevels)} aside="On merge" />
+        <BalanceChanges changes={balancesAfter(plan, keepLevels)} aside="On merge" />
       )}
       {hasChoices && counts}
       <Conflicts preview={preview} />

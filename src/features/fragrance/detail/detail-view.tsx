@@ -62,6 +62,7 @@ export function DetailView(props: Props): ReactElement {
         rows={rows}
         fragrance={fragrance}
         paging={paging}
+        onRemoved={onDeleted}
         header={
           <AboveLedger
             overview={overview}

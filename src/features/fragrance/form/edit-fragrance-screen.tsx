@@ -7,10 +7,10 @@ import { CorrectionSheet } from '@/components/correction/correction-sheet';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { numberFields } from '@/domain/fields';
 import type { FragranceDraft } from '@/domain/fragrances';
-import { initialOutweighs, type FullStart } from '@/domain/ledger/corrections';
+import { sizeLeavesLevelOpen, type Start } from '@/domain/ledger/size';
 import { editFragrance } from '@/store/fragrances/commands';
 import { getFragrance, type FragranceDetail } from '@/store/fragrances/detail';
-import { getFullStart } from '@/store/ledger/full-start';
+import { getStart } from '@/store/ledger/history';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
@@ -30,7 +30,7 @@ import { FragranceForm } from './fragrance-form';
 interface Props {
   control: FormControl;
   fragrance: FragranceSummary;
-  start: FullStart;
+  start: Start;
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -39,24 +39,21 @@ interface Props {
 function ResizeOffer({ control, fragrance, start, ...choice }: Props): ReactElement | null {
   const format = useFormat();
   const size = typedValue(useWatch({ control, name: 'size' }), numberFields.size);
-  if (size === null || fragrance.size === null || size === fragrance.size) return null;
+  if (size === null || size === fragrance.size || size === start.amount) return null;
 
   const { balance } = fragrance;
-  const change = size - fragrance.size;
-  const why = start.measured
-    ? 'Its level has been measured since it was added'
-    : 'It was added full';
+  const change = size - start.amount;
   return (
     <Column gap="sm">
       <SwitchRow
         {...choice}
         label="Correct the balance too"
-        detail={`${why}. This adds a correction of ${format.signedMl(change)} ml.`}
+        detail={`It was added full. This adds a correction of ${format.signedMl(change)} ml.`}
       />
       <BalanceChange label="Balance" from={balance} to={choice.value ? balance + change : null} />
-      {!choice.value && !start.measured && initialOutweighs(start, size) && (
+      {!choice.value && !start.restated && start.amount > size && (
         <Text preset="meta">
-          {`The percentage and “Low” still go by the initial amount, ${format.size(start.initial.delta)}.`}
+          {`The percentage and “Low” still go by the initial amount, ${format.size(start.amount)}.`}
         </Text>
       )}
     </Column>
@@ -81,9 +78,8 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
   const { run, failure } = useCommands();
   const format = useFormat();
   const [askingLevel, setAskingLevel] = useState(false);
-  const start = useLiveQuery(getFullStart, id, fragrance.size);
-  const [chosen, setChosen] = useState<boolean>();
-  const correctBalance = chosen ?? start?.measured === false;
+  const start = useLiveQuery(getStart, id);
+  const [correctBalance, setCorrectBalance] = useState(true);
 
   async function save(draft: FragranceDraft): Promise<boolean> {
     const { ok } = await run(editFragrance, id, draft, correctBalance);
@@ -91,11 +87,10 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
     return ok;
   }
 
-  // A first size doesn't say how much is left, so the level is asked for at once.
   async function askLevelOrLeave(): Promise<void> {
     const read = await run((store) => store.read((db) => getFragrance(db, id)));
     const saved = read.ok ? read.result : null;
-    if (fragrance.size === null && saved?.size != null && !saved.tracked) setAskingLevel(true);
+    if (saved && start && sizeLeavesLevelOpen(start, fragrance.size, saved)) setAskingLevel(true);
     else onDone();
   }
 
@@ -105,11 +100,12 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
       initialValues={formValues(fragrance, format)}
       failure={failure?.message}
       underSize={(control) =>
-        start && (
+        start?.filled === 'full' &&
+        !start.measured && (
           <ResizeOffer
             {...{ control, fragrance, start }}
             value={correctBalance}
-            onChange={setChosen}
+            onChange={setCorrectBalance}
           />
         )
       }
@@ -119,6 +115,7 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
     >
       <CorrectionSheet
         open={askingLevel}
+        askLevel
         fragrance={fragrance}
         onClose={() => setAskingLevel(false)}
         onClosed={onDone}

@@ -17,6 +17,8 @@ interface Props {
   /** Scrolls away above the ledger. */
   header: ReactElement;
   paging: Paging;
+  /** Reversing the decant that made the container has removed it. */
+  onRemoved: () => void;
 }
 
 /** An unfolded line is followed by its entries, each a row of the list. */
@@ -37,7 +39,7 @@ function looksTheSame(a: LedgerLine, b: LedgerLine): boolean {
   return b.type === 'entry' && a.row === b.row;
 }
 
-export function Ledger({ rows, fragrance, header, paging }: Props): ReactElement {
+export function Ledger({ rows, fragrance, header, paging, onRemoved }: Props): ReactElement {
   const today = useToday();
   const table = useRoomy();
   const [unfolded, setUnfolded] = useState<string[]>([]);
@@ -78,7 +80,7 @@ export function Ledger({ rows, fragrance, header, paging }: Props): ReactElement
         }
       />
       {reversing && (
-        <ReverseSheet row={reversing} fragrance={fragrance} onClose={() => reverse(undefined)} />
+        <ReverseSheet row={reversing} onClose={() => reverse(undefined)} onRemoved={onRemoved} />
       )}
     </>
   );

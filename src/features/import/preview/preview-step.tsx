@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { KeepLevelList } from '@/components/jobs/keep-level-list';
+import { KeepLevelsSwitch } from '@/components/jobs/keep-levels-switch';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { tallyOf } from '@/domain/import/plan/plan';
 import { excerpt } from '@/domain/import/problems';
@@ -65,7 +65,7 @@ export function PreviewStep({
   const job = useGuardedJob();
   const list = useRef<ListRef>(null);
   const [chosenTab, setTab] = useState<PreviewTab>('added');
-  const [changedLevels, setChangedLevels] = useState<ReadonlySet<string>>(new Set());
+  const [keepLevels, setKeepLevels] = useState(true);
   const [mending, setMending] = useState<number | null>(null);
   const [insisting, setInsisting] = useState(false);
 
@@ -87,7 +87,7 @@ export function PreviewStep({
       return list.current?.scrollToTop();
     }
     const outcome = await job.run('Importing…', (store, onProgress) =>
-      importSheet(store, draft, { changedLevels, previewed: preview ?? undefined, onProgress }),
+      importSheet(store, draft, { keepLevels, previewed: preview ?? undefined, onProgress }),
     );
     if (outcome) onImported(outcome);
   }
@@ -113,7 +113,7 @@ export function PreviewStep({
         onAnswer={(id, value) => change({ answers: { ...draft.answers, [id]: value } })}
         onOpenNames={() => !job.progress && onMatchNames()}
       />
-      <KeepLevelList drifts={preview.drifts} changed={changedLevels} onChange={setChangedLevels} />
+      <KeepLevelsSwitch count={preview.levelsReached} value={keepLevels} onChange={setKeepLevels} />
       {tab && tabs.join() !== 'added' && (
         <Segmented
           label="Rows to show"

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { newMeter, type Meter } from '@/components/jobs/job-progress';
 import type { ImportPlan } from '@/domain/import/plan/plan';
 import { planImport } from '@/domain/import/plan/plan-import';
-import { driftsOf, type NamedDrift } from '@/domain/import/plan/records';
+import { levelsReachedBy } from '@/domain/import/plan/records';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
@@ -22,7 +22,7 @@ export interface Preview {
   draft: ImportDraft;
   snapshot: Snapshot;
   plan: ImportPlan;
-  drifts: NamedDrift[];
+  levelsReached: number;
   items: PreviewItems;
 }
 
@@ -45,12 +45,12 @@ async function previewOf(
     planImport(draft, snapshot.data, context),
     progressBetween(onProgress, 0.1, 0.8),
   );
-  const drifts = await paced(
-    driftsOf(plan, snapshot.data, context),
+  const levelsReached = await paced(
+    levelsReachedBy(plan, snapshot.data, context),
     progressBetween(onProgress, 0.8, 0.95),
   );
   const items = await paced(previewItems(plan), progressBetween(onProgress, 0.95, 1));
-  return { draft, snapshot, plan, drifts, items };
+  return { draft, snapshot, plan, levelsReached, items };
 }
 
 /** Without a draft it rests, and forgets its last preview. */

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { EmptiedNotice, type Finishing } from '@/components/wear/emptied-notice';
 import { numberFields } from '@/domain/fields';
 import { FORMAT_LABELS } from '@/domain/labels';
-import { previewLayer, type SavedLayer } from '@/domain/wears/layer-preview';
+import type { SavedDose } from '@/domain/wears/dose';
+import { previewLayer } from '@/domain/wears/layer-preview';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { IconButton } from '@/ui/controls/icon-button';
 import { FieldError } from '@/ui/controls/labelled';
@@ -26,7 +27,7 @@ interface Props {
   position: number;
   fragrance: FragranceSummary | null;
   sprays: string;
-  saved: SavedLayer | undefined;
+  saved: SavedDose | undefined;
   errors: Partial<Record<'fragrance' | 'sprays', { message?: string }>> | undefined;
   finishing: Finishing;
   onChoose: () => void;

@@ -1,3 +1,10 @@
+CREATE TABLE `capacities` (
+	`fragranceId` text PRIMARY KEY NOT NULL,
+	`capacity` integer NOT NULL,
+	`tracked` integer NOT NULL,
+	FOREIGN KEY (`fragranceId`) REFERENCES `fragrances`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 ALTER TABLE `fragrances` ADD `goneOn` text;--> statement-breakpoint
 ALTER TABLE `fragrances` ADD `rating` real;--> statement-breakpoint
 ALTER TABLE `fragrances` ADD `ratedAt` integer;--> statement-breakpoint
