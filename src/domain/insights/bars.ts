@@ -42,6 +42,14 @@ function barStarts({ period, today }: Scope, firstWorn: Day): Day[] {
   }
 }
 
+/** Up to this many bars each have a letter under them, and room for the period before. */
+export const MOST_WIDE_BARS = MONTHS;
+
+/** The bar of the period before that stands beside the one that starts on `start`. */
+export function startBefore(period: Period, start: Day): Day {
+  return period.kind === 'days' ? addDays(start, -period.count) : startOfMonth(start, -MONTHS);
+}
+
 /** Every bar of the period, empty ones too, from counts that may leave some out. */
 export function fillBars(scope: Scope, wearsByStart: Record<Day, number>): WearBar[] {
   const firstWorn = Object.keys(wearsByStart).sort()[0] ?? scope.today;

@@ -1,5 +1,5 @@
 import type { Formatter } from '../formatter';
-import { barStart, barUnit, type WearBar } from './bars';
+import { barStart, barUnit, MOST_WIDE_BARS, startBefore, type WearBar } from './bars';
 import type { Overview } from './figures';
 import { periodName } from './words';
 
@@ -11,8 +11,10 @@ export interface ChartWords {
   footLabels: string[];
   /** Today's bar, or this month's. A past year has none. */
   presentBar: WearBar | undefined;
-  /** "Thu 9 Oct: 3 wears" */
+  /** "Thu 9 Oct: 3 wears, 1 the week before" */
   describe(bar: WearBar): string;
+  /** Where each bar has one of the period before beside it. */
+  pairs: { values: number[]; earlier: string; present: string } | null;
 }
 
 const DATE_STYLES = {
@@ -20,18 +22,28 @@ const DATE_STYLES = {
   month: { month: 'long', year: 'numeric' },
 } as const;
 const INITIAL_STYLES = { day: { weekday: 'narrow' }, month: { month: 'narrow' } } as const;
-/** Up to this many bars each have a letter under them. */
-const MOST_INITIALS = 12;
 
-export function chartWords({ scope, bars }: Overview, format: Formatter): ChartWords {
+export function chartWords({ scope, bars, before }: Overview, format: Formatter): ChartWords {
   const { period, today } = scope;
   const unit = barUnit(period);
   const title = `Wears per ${unit}`;
 
-  const describe = ({ start, wears }: WearBar): string => {
+  const tell = ({ start, wears }: WearBar): string => {
     const isToday = unit === 'day' && start === today;
     return `${isToday ? 'Today' : format.date(start, DATE_STYLES[unit])}: ${format.count(wears, 'wear')}`;
   };
+  const paired = before && bars.length <= MOST_WIDE_BARS;
+  const wearsBefore = ({ start }: WearBar): number =>
+    before?.byBar[startBefore(period, start)] ?? 0;
+  const describe = (bar: WearBar): string => {
+    // The comparison stops at today, so a month to come has none.
+    if (!paired || bar.start > today) return tell(bar);
+    return `${tell(bar)}, ${format.number(wearsBefore(bar))} the ${unit === 'day' ? 'week' : 'year'} before`;
+  };
+  const legend =
+    period.kind === 'year'
+      ? { earlier: String(period.year - 1), present: String(period.year) }
+      : { earlier: 'Week before', present: periodName(period) };
   const footLabel = ({ start }: WearBar): string => {
     if (unit === 'month') return format.date(start, { month: 'short', year: 'numeric' });
     return start === today ? 'Today' : format.date(start, { day: 'numeric', month: 'short' });
@@ -40,9 +52,9 @@ export function chartWords({ scope, bars }: Overview, format: Formatter): ChartW
   const worn = bars.filter((bar) => bar.wears > 0);
   const busiest = worn.reduce((most, bar) => (bar.wears >= most.wears ? bar : most), bars[0]!);
   const spread = `${format.number(worn.length)} of ${format.count(bars.length, unit)} had a wear.`;
-  const peak = worn.length > 0 ? ` The most was ${describe(busiest)}.` : '';
+  const peak = worn.length > 0 ? ` The most was ${tell(busiest)}.` : '';
   const footLabels =
-    bars.length <= MOST_INITIALS
+    bars.length <= MOST_WIDE_BARS
       ? bars.map(({ start }) => format.date(start, INITIAL_STYLES[unit]))
       : [bars[0]!, bars[bars.length >> 1]!, bars.at(-1)!].map(footLabel);
 
@@ -52,5 +64,6 @@ export function chartWords({ scope, bars }: Overview, format: Formatter): ChartW
     footLabels,
     presentBar: bars.find((bar) => bar.start === barStart(today, unit)),
     describe,
+    pairs: paired ? { values: bars.map(wearsBefore), ...legend } : null,
   };
 }

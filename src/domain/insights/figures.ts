@@ -1,8 +1,12 @@
+import type { Stock } from '../amounts';
+import type { Named } from '../labels';
 import type { Amount, Day, Fragrance } from '../model';
 import type { WearBar } from './bars';
 import type { Scope } from './period';
 
 export const TOP_COUNT = 5;
+/** Of First tries and Finished, which are the latest and not the greatest. */
+export const LATEST_COUNT = 3;
 export const FAVORITE_RATING = 4;
 export const FAVORITE_WEARS = 2;
 
@@ -15,20 +19,36 @@ export interface Scent extends Pick<
   containers: number;
 }
 
-export interface WornScent extends Scent {
+/** With what it takes to draw its vessel, and to tell it from a namesake. */
+export interface ShownScent extends Scent, Stock, Named, Pick<Fragrance, 'status' | 'color'> {}
+
+export interface WornScent extends ShownScent {
   wears: number;
   /** Of its rated wears. */
   averageRating: number | null;
 }
 
-export interface UnwornScent extends Scent {
+/** The container in which a scent was first worn. */
+export interface FirstTry extends ShownScent {
+  triedOn: Day;
+  /** The scent's own rating, or else the average of its wears. */
+  verdict: number | null;
+}
+
+export interface FinishedContainer extends ShownScent, Pick<Fragrance, 'goneOn'> {
+  /** In its whole life. */
+  wears: number;
+}
+
+export interface UnwornScent extends ShownScent {
   lastWornDay: Day | null;
 }
 
 export interface Combination {
   /** By house and name. */
-  scents: Scent[];
+  scents: ShownScent[];
   wears: number;
+  averageRating: number | null;
 }
 
 export interface Tally {
@@ -36,28 +56,41 @@ export interface Tally {
   wears: number;
 }
 
-// Insights is read in three parts, from the top of the screen down. Each part names its scope.
-// A list that has a "See all" holds one row beyond TOP_COUNT if there are more.
-
-export interface Overview {
-  scope: Scope;
-  /** Of the whole log. Null while it is empty. */
-  firstDay: Day | null;
+export interface Totals {
   wears: number;
   sprays: number;
   scents: number;
   used: Amount;
+}
+
+// Insights is read in parts, from the top of the screen down. Each part names its scope. It holds
+// the first rows of its lists, and `counts` says how long each is in full.
+
+export interface Overview extends Totals {
+  scope: Scope;
+  /** Of the whole log. Null while it is empty. */
+  firstDay: Day | null;
   bars: WearBar[];
   top: WornScent[];
-  favorites: WornScent[];
+  /** Null for all time, and where the log began after the period before. */
+  before: (Totals & { byBar: Record<Day, number> }) | null;
+}
+
+export interface Milestones {
+  scope: Scope;
+  firstTries: FirstTry[];
+  finished: FinishedContainer[];
+  counts: Record<'firstTries' | 'finished', number>;
 }
 
 export interface Rotation {
   scope: Scope;
   owned: number;
   ownedWorn: number;
-  unworn: UnwornScent[];
   combinations: Combination[];
+  favorites: WornScent[];
+  unworn: UnwornScent[];
+  counts: Record<'combinations' | 'favorites' | 'unworn', number>;
 }
 
 export interface Breakdown {
@@ -65,4 +98,5 @@ export interface Breakdown {
   houses: Tally[];
   occasions: Tally[];
   withoutOccasion: number;
+  counts: Record<'houses', number>;
 }

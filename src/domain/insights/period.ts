@@ -40,6 +40,21 @@ export function rangeOf({ period, today }: Scope): DayRange {
   }
 }
 
+/** The days that a period is compared with. An unfinished year meets the same days of the last. */
+export function rangeBefore({ period, today }: Scope): { from: Day; to: Day } | null {
+  switch (period.kind) {
+    case 'days':
+      return { from: addDays(today, 1 - 2 * period.count), to: addDays(today, -period.count) };
+    case 'year': {
+      const from = newYearsDay(period.year - 1);
+      const last = period.year < yearOf(today) ? '12-31' : today.slice(5).replace('02-29', '02-28');
+      return { from, to: from.slice(0, 5) + last };
+    }
+    case 'all':
+      return null;
+  }
+}
+
 /** "30", "2025" or "all", as a link holds it. */
 export function periodKey(period: Period): string {
   if (period.kind === 'all') return 'all';

@@ -1,10 +1,11 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { Fragment, memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Overview, Rotation, Tally } from '@/domain/insights/figures';
+import type { Overview, Rotation } from '@/domain/insights/figures';
 import type { Scope } from '@/domain/insights/period';
 import { percentOf } from '@/domain/insights/words';
 import { readBreakdown } from '@/store/insights/breakdown';
+import { readMilestones } from '@/store/insights/milestones';
 import { readRotation } from '@/store/insights/rotation';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
@@ -16,86 +17,103 @@ import { LevelBar } from '@/ui/graphics/level-bar';
 import { Column, Divider } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
+import { useAfterPaint } from '@/ui/use-after-paint';
 
 import { Headline } from './headline';
-import { COMBINATIONS, FAVORITES, RankingPreview, UNWORN } from './rankings';
-import { TallyRow, TopRow } from './rows';
+import {
+  COMBINATIONS,
+  FAVORITES,
+  FINISHED,
+  FIRST_TRIES,
+  HOUSES,
+  MOST_WORN,
+  RankingPreview,
+  UNWORN,
+} from './rankings';
+import { TallyRow } from './rows';
 import { Cell, Grid, Section } from './section';
 
-const NO_WEARS = 'No wears in this period.';
 const MOST_OCCASIONS = 8;
 
 /**
- * Each part is read once the one above it has been drawn. The top of the screen then never waits
- * for the rest, nor a new period for more than one read of the old.
+ * Each part is read and mounted once the one above it has been painted. The top of the screen then
+ * never waits for the rest, nor a new period for more than one read of the old.
  */
 export function Figures({ overview }: { overview: Overview }): ReactElement {
-  const { top } = overview;
-  const drawn = useDeferredValue<Overview | null>(overview, null);
+  const { top, scents, scope } = overview;
+  const painted = useAfterPaint(scope);
   return (
     <Grid>
       <Cell>
         <Headline overview={overview} />
       </Cell>
-      <Section
-        first
-        title="Top five"
-        aside="Wears"
-        empty={top.length === 0 && 'Log wears to see insights'}
-      >
-        {top.map((row, place) => (
-          <TopRow key={place} row={row} most={top[0]!.wears} />
-        ))}
-      </Section>
-      {drawn && (
-        <>
-          <RankingPreview ranking={FAVORITES} rows={drawn.favorites} scope={drawn.scope} />
-          <RotationFigures scope={drawn.scope} />
-        </>
-      )}
+      <RankingPreview ranking={MOST_WORN} rows={top} count={scents} scope={scope} />
+      {painted && <MilestoneFigures scope={painted} />}
     </Grid>
   );
 }
 
-function RotationFigures({ scope }: { scope: Scope }): ReactElement | null {
-  const rotation = useDeferredValue(useLiveQuery(readRotation, scope));
-  if (!rotation) return null;
+const MilestoneFigures = memo(function MilestoneFigures({ scope: asked }: { scope: Scope }) {
+  const milestones = useDeferredValue(useLiveQuery(readMilestones, asked));
+  if (!milestones) return null;
+  const { scope, firstTries, finished, counts } = milestones;
   return (
     <>
-      <RankingPreview ranking={UNWORN} rows={rotation.unworn} scope={rotation.scope} />
-      <RankingPreview ranking={COMBINATIONS} rows={rotation.combinations} scope={rotation.scope} />
-      <BreakdownFigures scope={rotation.scope} />
+      <RankingPreview
+        ranking={FIRST_TRIES}
+        rows={firstTries}
+        count={counts.firstTries}
+        scope={scope}
+      />
+      <RankingPreview ranking={FINISHED} rows={finished} count={counts.finished} scope={scope} />
+      <RotationFigures scope={scope} />
+    </>
+  );
+});
+
+function RotationFigures({ scope: asked }: { scope: Scope }): ReactElement | null {
+  const rotation = useDeferredValue(useLiveQuery(readRotation, asked));
+  if (!rotation) return null;
+  const { scope, combinations, favorites, unworn, counts } = rotation;
+  return (
+    <>
+      <RankingPreview
+        ranking={COMBINATIONS}
+        rows={combinations}
+        count={counts.combinations}
+        scope={scope}
+      />
+      <RankingPreview ranking={FAVORITES} rows={favorites} count={counts.favorites} scope={scope} />
+      <RankingPreview ranking={UNWORN} rows={unworn} count={counts.unworn} scope={scope} />
+      <BreakdownFigures scope={scope} />
       <OwnedShare rotation={rotation} />
     </>
   );
 }
 
-function BreakdownFigures({ scope }: { scope: Scope }): ReactElement | null {
-  const breakdown = useDeferredValue(useLiveQuery(readBreakdown, scope));
+function BreakdownFigures({ scope: asked }: { scope: Scope }): ReactElement | null {
+  const breakdown = useDeferredValue(useLiveQuery(readBreakdown, asked));
   if (!breakdown) return null;
-  const { houses, occasions, withoutOccasion } = breakdown;
+  const { scope, houses, occasions, withoutOccasion, counts } = breakdown;
   const others = occasions.slice(MOST_OCCASIONS).reduce((sum, { wears }) => sum + wears, 0);
   const byOccasion = [
     ...occasions.slice(0, MOST_OCCASIONS),
     { label: 'Other occasions', wears: others },
     { label: 'No occasion', wears: withoutOccasion },
-  ];
+  ].filter(({ wears }) => wears > 0);
+  const busiest = byOccasion.reduce((a, b) => (b.wears > a.wears ? b : a), byOccasion[0]!);
   return (
     <>
-      <Tallies title="Top houses" rows={houses} />
-      <Tallies title="Occasions" rows={byOccasion.filter(({ wears }) => wears > 0)} />
+      <RankingPreview ranking={HOUSES} rows={houses} count={counts.houses} scope={scope} />
+      <Section title="Occasions" empty={byOccasion.length === 0 && HOUSES.empty}>
+        {byOccasion.map((row, place) => (
+          <Fragment key={place}>
+            {place > 0 && <Divider />}
+            <TallyRow row={row} leader={busiest} scope={scope} />
+          </Fragment>
+        ))}
+      </Section>
     </>
-  );
-}
-
-function Tallies({ title, rows }: { title: string; rows: Tally[] }): ReactElement {
-  const most = Math.max(...rows.map(({ wears }) => wears));
-  return (
-    <Section title={title} aside="Wears" empty={rows.length === 0 && NO_WEARS}>
-      {rows.map((row, place) => (
-        <TallyRow key={place} row={row} most={most} />
-      ))}
-    </Section>
   );
 }
 
@@ -133,6 +151,6 @@ function TogetherSwitch(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  share: { paddingTop: space.xs, paddingBottom: space.xl },
+  share: { paddingTop: space.md, paddingBottom: space.xl },
   divider: { marginBottom: space.sm },
 });

@@ -1,11 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useGoBack } from '@/components/navigation/use-go-back';
-import { periodFromKey, type Scope } from '@/domain/insights/period';
 import { periodName } from '@/domain/insights/words';
-import { useToday } from '@/platform/use-clock';
 import { usePagedQuery } from '@/store/react/use-paged-query';
 import { Divider } from '@/ui/layout/layout';
 import { List } from '@/ui/list/list';
@@ -14,14 +11,22 @@ import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 
-import { COMBINATIONS, FAVORITES, UNWORN, type Ranking } from './rankings';
+import {
+  COMBINATIONS,
+  FAVORITES,
+  FINISHED,
+  FIRST_TRIES,
+  HOUSES,
+  MOST_WORN,
+  UNWORN,
+  type Ranking,
+} from './rankings';
 import { ROW_HEIGHT } from './rows';
-import { useScope } from './use-scope';
+import { useLinkedScope } from './use-scope';
 
 function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
   const goBack = useGoBack('/insights');
-  const params = useLocalSearchParams<{ period?: string }>();
-  const scope: Scope = useScope(periodFromKey(params.period, useToday()));
+  const scope = useLinkedScope();
   const { rows, paging } = usePagedQuery(ranking.list, scope);
   return (
     <Screen
@@ -36,7 +41,7 @@ function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
         rowHeight={ROW_HEIGHT + 1}
         renderItem={(row) => (
           <View style={styles.row}>
-            <ranking.Row row={row} today={scope.today} />
+            <ranking.Row row={row} leader={rows?.[0] ?? row} scope={scope} />
             <Divider />
           </View>
         )}
@@ -45,6 +50,22 @@ function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
       />
     </Screen>
   );
+}
+
+export function MostWornScreen(): ReactElement {
+  return <ListScreen ranking={MOST_WORN} />;
+}
+
+export function FirstTriesScreen(): ReactElement {
+  return <ListScreen ranking={FIRST_TRIES} />;
+}
+
+export function FinishedScreen(): ReactElement {
+  return <ListScreen ranking={FINISHED} />;
+}
+
+export function HousesScreen(): ReactElement {
+  return <ListScreen ranking={HOUSES} />;
 }
 
 export function FavoritesScreen(): ReactElement {

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
 import { DAY_COUNTS, periodFromKey, periodKey, type Period } from '@/domain/insights/period';
 import type { Day } from '@/domain/model';
 import { yearOf } from '@/domain/time/days';
 import { IconButton } from '@/ui/controls/icon-button';
-import { Segmented } from '@/ui/controls/segmented';
+import { Touchable } from '@/ui/controls/touchable';
 import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
-import { space } from '@/ui/theme/tokens';
+import { makeStyles } from '@/ui/theme/theme';
+import { size, space } from '@/ui/theme/tokens';
 
 import { Cell } from './section';
-
-/** Narrower than this, five segments fit on one line only with a shorter word. */
-const ROOMY_WIDTH = 350;
 
 interface Props {
   today: Day;
@@ -25,21 +23,35 @@ export function PeriodControl({
   today,
   onChange,
 }: Props & { period: Period }): ReactElement {
-  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const styles = useStyles();
   const year = period.kind === 'year' ? period.year : yearOf(today);
   const options = [
     ...DAY_COUNTS.map((count) => ({ value: String(count), label: `${count} days` })),
     { value: periodKey({ kind: 'year', year }), label: 'Year' },
-    { value: periodKey({ kind: 'all' }), label: roomy ? 'All time' : 'All' },
+    { value: periodKey({ kind: 'all' }), label: 'All time' },
   ];
   return (
     <Cell>
-      <Segmented
-        label="Period"
-        options={options}
-        value={periodKey(period)}
-        onChange={(key) => onChange(periodFromKey(key, today))}
-      />
+      <View role="radiogroup" aria-label="Period" style={styles.periods}>
+        {options.map(({ value, label }) => {
+          const chosen = value === periodKey(period);
+          return (
+            <Touchable
+              key={label}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(periodFromKey(value, today))}
+              style={styles.period}
+            >
+              <View style={[styles.label, chosen && styles.chosen]}>
+                <Text preset="callout" tone={chosen ? 'ink' : 'secondary'} strong={chosen}>
+                  {label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
     </Cell>
   );
 }
@@ -51,7 +63,7 @@ export function YearStepper({
   onChange,
 }: Props & { year: number; firstDay: Day }): ReactElement {
   return (
-    <Row gap="xs" wrap={false} style={styles.stepper}>
+    <Row gap="xs" wrap={false} style={useStyles().stepper}>
       <IconButton
         icon="left"
         label="Previous year"
@@ -71,7 +83,23 @@ export function YearStepper({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
+  periods: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  period: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  label: { paddingVertical: space.xs, borderBottomWidth: 2, borderColor: 'transparent' },
+  chosen: { borderColor: colors.accent },
   // Its targets overhang, so that the title beside it stays where it was.
   stepper: { marginRight: -space.md, marginVertical: -5 },
-});
+}));

@@ -1,24 +1,41 @@
 import { router } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import { Fragment, type ComponentType, type ReactElement } from 'react';
 
-import {
-  TOP_COUNT,
-  type Combination,
-  type UnwornScent,
-  type WornScent,
+import type {
+  Combination,
+  FinishedContainer,
+  FirstTry,
+  Tally,
+  UnwornScent,
+  WornScent,
 } from '@/domain/insights/figures';
 import { periodKey, type Scope } from '@/domain/insights/period';
 import type { Page } from '@/lib/paging';
 import type { Db } from '@/store/db/driver';
-import { listFavorites } from '@/store/insights/overview';
+import { listHouses } from '@/store/insights/breakdown';
+import { listFinished, listFirstTries } from '@/store/insights/milestones';
 import { listCombinations, listUnworn } from '@/store/insights/rotation';
+import { listFavorites, listMostWorn } from '@/store/insights/worn';
+import { useFormat } from '@/store/react/settings-provider';
+import { Divider } from '@/ui/layout/layout';
 
-import { CombinationRow, FavoriteRow, UnwornRow, type RowProps } from './rows';
+import {
+  CombinationRow,
+  FavoriteRow,
+  FinishedRow,
+  FirstTryRow,
+  TallyRow,
+  TopRow,
+  UnwornRow,
+  type RowProps,
+} from './rows';
 import { Section } from './section';
 
 /** A list that shows its first rows in Insights, and all of them on a screen of its own. */
 export interface Ranking<Row> {
   title: string;
+  /** The title of its first rows, where that differs. */
+  preview?: string;
   path: string;
   rule: string;
   empty: string;
@@ -26,6 +43,37 @@ export interface Ranking<Row> {
   keyOf: (row: Row) => string;
   Row: ComponentType<RowProps<Row>>;
 }
+
+export const MOST_WORN: Ranking<WornScent> = {
+  title: 'Most worn',
+  preview: 'Top five',
+  path: '/insights/most-worn',
+  rule: 'By number of wears',
+  empty: 'Log wears to see insights',
+  list: listMostWorn,
+  keyOf: (scent) => scent.id,
+  Row: TopRow,
+};
+
+export const FIRST_TRIES: Ranking<FirstTry> = {
+  title: 'First tries',
+  path: '/insights/first-tries',
+  rule: 'Worn for the first time, latest first',
+  empty: 'Nothing was worn for the first time in this period.',
+  list: listFirstTries,
+  keyOf: (scent) => scent.id,
+  Row: FirstTryRow,
+};
+
+export const FINISHED: Ranking<FinishedContainer> = {
+  title: 'Finished',
+  path: '/insights/finished',
+  rule: 'Used up, latest first',
+  empty: 'Nothing was finished in this period.',
+  list: listFinished,
+  keyOf: (container) => container.id,
+  Row: FinishedRow,
+};
 
 export const FAVORITES: Ranking<WornScent> = {
   title: 'Favorites',
@@ -57,28 +105,50 @@ export const COMBINATIONS: Ranking<Combination> = {
   Row: CombinationRow,
 };
 
+export const HOUSES: Ranking<Tally> = {
+  title: 'Houses',
+  preview: 'Top houses',
+  path: '/insights/houses',
+  rule: 'By wears with a layer from the house',
+  empty: 'No wears in this period.',
+  list: listHouses,
+  keyOf: (house) => house.label,
+  Row: TallyRow,
+};
+
 interface PreviewProps<Row> {
   ranking: Ranking<Row>;
   rows: readonly Row[];
+  /** The length of the whole list. */
+  count: number;
   scope: Scope;
 }
 
-export function RankingPreview<Row>({ ranking, rows, scope }: PreviewProps<Row>): ReactElement {
-  const { title, path, empty } = ranking;
+export function RankingPreview<Row>({
+  ranking,
+  rows,
+  count,
+  scope,
+}: PreviewProps<Row>): ReactElement {
+  const { title, preview = title, path, empty } = ranking;
+  const label = `See all ${useFormat().number(count)}`;
   const seeAll = {
-    label: 'See all',
-    'aria-label': `See all ${title.toLowerCase()}`,
+    label,
+    'aria-label': `${label} ${title.toLowerCase()}`,
     onPress: () => router.push(`${path}?period=${periodKey(scope.period)}`),
   };
   return (
     <Section
-      title={title}
-      action={rows.length > TOP_COUNT ? seeAll : undefined}
-      empty={rows.length === 0 && empty}
+      title={preview}
+      action={count > rows.length ? seeAll : undefined}
+      empty={count === 0 && empty}
     >
-      {rows.slice(0, TOP_COUNT).map((row, place) => (
+      {rows.map((row, place) => (
         // Keyed by place, so that another period changes the words and mounts nothing.
-        <ranking.Row key={place} row={row} today={scope.today} />
+        <Fragment key={place}>
+          {place > 0 && <Divider />}
+          <ranking.Row row={row} leader={rows[0]!} scope={scope} />
+        </Fragment>
       ))}
     </Section>
   );

@@ -2,32 +2,43 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Combination, Scent, Tally, UnwornScent, WornScent } from '@/domain/insights/figures';
-import { containerWords, ratingText } from '@/domain/insights/words';
-import type { Day } from '@/domain/model';
+import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
+import { SmallRating } from '@/components/fragrance/small-rating';
+import { showWears } from '@/components/navigation/show-wears';
+import { WearNames } from '@/components/wear/wear-names';
+import { isolated } from '@/domain/formatter';
+import type {
+  Combination,
+  FinishedContainer,
+  FirstTry,
+  ShownScent,
+  Tally,
+  UnwornScent,
+  WornScent,
+} from '@/domain/insights/figures';
+import { rangeOf, type Scope } from '@/domain/insights/period';
+import { containerWords, ratingText, sourceWords } from '@/domain/insights/words';
+import { distinctName, FORMAT_LABELS } from '@/domain/labels';
+import { tintOf } from '@/domain/scents';
 import { useFormat } from '@/store/react/settings-provider';
 import { Touchable } from '@/ui/controls/touchable';
 import { LevelBar } from '@/ui/graphics/level-bar';
-import { Span, Text } from '@/ui/text/text';
+import { Text } from '@/ui/text/text';
+import { useTints } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 
 export const ROW_HEIGHT = 56;
+const VESSEL_HEIGHT = 38;
+const NAME_ROOM = 110;
+const BAR_WIDTH = 84;
 
 export interface RowProps<Row> {
   row: Row;
-  today: Day;
+  /** The first of its list. */
+  leader: Row;
+  scope: Scope;
 }
-
-function open({ id }: Scent): void {
-  router.push(`/fragrances/${id}`);
-}
-
-function spokenName(scent: Scent): string {
-  return [scent.name, scent.house, ...containerWords(scent)].join(', ');
-}
-
-const NAME_ROOM = 110;
 
 /** Turns points into a width that grows with the text, so that at 200% a figure wraps under its name. */
 function useRoom(): (points: number) => { minWidth: number } {
@@ -35,48 +46,102 @@ function useRoom(): (points: number) => { minWidth: number } {
   return (points) => ({ minWidth: scalable(points * scale) });
 }
 
-interface ScentRowProps {
-  scent: Scent;
-  /** The figure beside the name, as a screen reader says it. */
-  spoken: string;
-  /** Goes under the figure. */
-  note?: string;
+interface LineProps {
+  scents: readonly ShownScent[];
+  name: ReactNode;
+  details: string[];
+  label: string;
+  testID: string;
+  onPress: () => void;
+  /** The row's figure. */
   children: ReactNode;
 }
 
-function ScentRow({ scent, spoken, note, children }: ScentRowProps): ReactElement {
-  const words = [styles.words, useRoom()(NAME_ROOM)];
+function Line({
+  scents,
+  name,
+  details,
+  label,
+  testID,
+  onPress,
+  children,
+}: LineProps): ReactElement {
+  const room = useRoom();
   return (
     <Touchable
       feedback="highlight"
-      aria-label={`${spokenName(scent)}, ${spoken}`}
-      testID="insight-row"
-      onPress={() => open(scent)}
-      style={styles.scent}
+      aria-label={label}
+      testID={testID}
+      onPress={onPress}
+      style={styles.row}
     >
-      <View style={styles.line}>
-        <Text preset="name" style={words}>
-          {scent.name}
-        </Text>
-        {children}
+      <View style={styles.vessels}>
+        {scents.map((scent, index) => (
+          <FragranceVessel
+            key={index}
+            fragrance={scent}
+            height={scents.length > 1 ? 32 : VESSEL_HEIGHT}
+          />
+        ))}
       </View>
-      <View style={styles.line}>
-        <Text preset="meta" ltr style={words}>
-          {[scent.house, ...containerWords(scent)].join(' · ')}
-        </Text>
-        {note ? <Text preset="meta">{note}</Text> : null}
+      <View style={[styles.line, styles.fill]}>
+        <View style={[styles.fill, room(NAME_ROOM)]}>
+          {name}
+          <Text preset="meta" ltr>
+            {details.map(isolated).join(' · ')}
+          </Text>
+        </View>
+        {children}
       </View>
     </Touchable>
   );
 }
 
+interface ScentRowProps {
+  scent: ShownScent;
+  details?: string[];
+  /** What the row tells beyond the scent, as a screen reader says it. */
+  spoken: (string | false)[];
+  children: ReactNode;
+}
+
+function ScentRow({
+  scent,
+  details = sourceWords(scent),
+  spoken,
+  children,
+}: ScentRowProps): ReactElement {
+  return (
+    <Line
+      scents={[scent]}
+      name={<Text preset="name">{scent.name}</Text>}
+      details={details}
+      label={[scent.name, scent.house, ...containerWords(scent), ...spoken]
+        .filter(Boolean)
+        .join(', ')}
+      testID="insight-row"
+      onPress={() => router.push(`/fragrances/${scent.id}`)}
+    >
+      {children}
+    </Line>
+  );
+}
+
 /** A count, with a bar that compares it with the greatest of its list. */
-function Share({ wears, most }: { wears: number; most: number }): ReactElement {
+function Count({
+  wears,
+  most,
+  color,
+}: {
+  wears: number;
+  most: number;
+  color?: string;
+}): ReactElement {
   const { number } = useFormat();
   const room = useRoom();
   return (
-    <View style={[styles.share, room(NAME_ROOM)]}>
-      <LevelBar bare fraction={wears / most} style={styles.bar} />
+    <View style={styles.count}>
+      <LevelBar bare fraction={wears / most} color={color} style={styles.bar} />
       <Text preset="amount" align="right" style={room(number(most).length * 10)}>
         {number(wears)}
       </Text>
@@ -84,82 +149,117 @@ function Share({ wears, most }: { wears: number; most: number }): ReactElement {
   );
 }
 
-export function TopRow({ row, most }: { row: WornScent; most: number }): ReactElement {
+export function TopRow({ row, leader }: RowProps<WornScent>): ReactElement {
+  const tints = useTints();
   return (
-    <ScentRow scent={row} spoken={useFormat().count(row.wears, 'wear')}>
-      <Share wears={row.wears} most={most} />
+    <ScentRow scent={row} spoken={[useFormat().count(row.wears, 'wear')]}>
+      <Count wears={row.wears} most={leader.wears} color={tints[tintOf(row)]} />
     </ScentRow>
   );
 }
 
-export function TallyRow({ row, most }: { row: Tally; most: number }): ReactElement {
+export function TallyRow({ row, leader }: RowProps<Tally>): ReactElement {
   const room = useRoom();
   return (
-    <View accessible style={[styles.line, styles.tally]}>
-      <Text style={[styles.words, room(NAME_ROOM)]}>{row.label}</Text>
-      <Share wears={row.wears} most={most} />
+    <View accessible testID="tally-row" style={[styles.line, styles.tally]}>
+      <Text style={[styles.fill, room(NAME_ROOM)]}>{row.label}</Text>
+      <Count wears={row.wears} most={leader.wears} />
     </View>
+  );
+}
+
+export function FirstTryRow({ row, scope }: RowProps<FirstTry>): ReactElement {
+  const format = useFormat();
+  const day = format.day(row.triedOn, scope.today);
+  const { verdict } = row;
+  return (
+    <ScentRow
+      scent={row}
+      details={[...sourceWords(row), day]}
+      spoken={[`first worn ${day}`, verdict !== null && `${ratingText(verdict, format)} stars`]}
+    >
+      {verdict !== null && <SmallRating prominent value={verdict} />}
+    </ScentRow>
+  );
+}
+
+export function FinishedRow({ row, scope }: RowProps<FinishedContainer>): ReactElement {
+  const format = useFormat();
+  const day = row.goneOn && format.day(row.goneOn, scope.today);
+  const wears = format.count(row.wears, 'wear');
+  return (
+    <ScentRow
+      scent={row}
+      details={[row.house, FORMAT_LABELS[row.format], ...(day ? [day] : [])]}
+      spoken={[!!day && `finished ${day}`, wears]}
+    >
+      <Text preset="meta">{wears}</Text>
+    </ScentRow>
   );
 }
 
 export function FavoriteRow({ row }: RowProps<WornScent>): ReactElement {
   const format = useFormat();
-  const rating = ratingText(row.averageRating!, format);
   const wears = format.count(row.wears, 'wear');
   return (
-    <ScentRow scent={row} spoken={`${rating} stars, ${wears}`} note={wears}>
-      <Text preset="amount">
-        <Span tone="accent">★</Span> {rating}
-      </Text>
+    <ScentRow
+      scent={row}
+      details={[...sourceWords(row), wears]}
+      spoken={[`${ratingText(row.averageRating!, format)} stars`, wears]}
+    >
+      <SmallRating prominent value={row.averageRating!} />
     </ScentRow>
   );
 }
 
-export function UnwornRow({ row, today }: RowProps<UnwornScent>): ReactElement {
+export function UnwornRow({ row, scope }: RowProps<UnwornScent>): ReactElement {
   const { daysAgo } = useFormat();
-  const ago = row.lastWornDay && daysAgo(row.lastWornDay, today);
+  const ago = row.lastWornDay && daysAgo(row.lastWornDay, scope.today);
   return (
-    <ScentRow scent={row} spoken={ago ? `last worn ${ago.toLowerCase()}` : 'never worn'}>
-      <Text preset="meta" align="right">
-        {ago ?? 'Never worn'}
-      </Text>
+    <ScentRow scent={row} spoken={[ago ? `last worn ${ago.toLowerCase()}` : 'never worn']}>
+      <Text preset="meta">{ago ?? 'Never worn'}</Text>
     </ScentRow>
   );
 }
 
-export function CombinationRow({ row }: RowProps<Combination>): ReactElement {
-  const { count } = useFormat();
-  const room = useRoom();
+export function CombinationRow({ row, scope }: RowProps<Combination>): ReactElement {
+  const format = useFormat();
+  const { scents, averageRating } = row;
+  const wears = format.count(row.wears, 'wear');
+  // Containers that count as one are not told apart by their format.
+  const names = scents.map((scent) =>
+    scent.containers > 1
+      ? { ...scent, qualifier: scent.qualifier?.startsWith(scent.house) ? scent.house : null }
+      : scent,
+  );
+  const stars = averageRating === null ? '' : `, ${ratingText(averageRating, format)} stars`;
+  const combination = scents.map(({ id }) => id);
   return (
-    <View testID="combination-row" style={[styles.line, styles.combination]}>
-      <View style={[styles.words, styles.layers, room(NAME_ROOM)]}>
-        {row.scents.map((scent, index) => (
-          <Touchable
-            key={index}
-            aria-label={(index > 0 ? 'with ' : '') + spokenName(scent)}
-            onPress={() => open(scent)}
-            style={styles.layer}
-          >
-            {index > 0 && (
-              <Text preset="name" tone="secondary">
-                +
-              </Text>
-            )}
-            <View style={styles.shrink}>
-              <Text preset="name">{scent.name}</Text>
-              <Text preset="meta">{containerWords(scent).join(' · ')}</Text>
-            </View>
-          </Touchable>
-        ))}
-      </View>
-      <Text preset="meta" align="right">
-        {count(row.wears, 'wear')}
-      </Text>
-    </View>
+    <Line
+      scents={scents}
+      name={<WearNames names={names} />}
+      details={[wears]}
+      label={`${names.map(distinctName).join(' with ')}, ${wears}${stars}`}
+      testID="combination-row"
+      onPress={() => showWears({ combination, byScent: scope.together, ...rangeOf(scope) })}
+    >
+      {averageRating !== null && <SmallRating prominent value={averageRating} />}
+    </Line>
   );
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: ROW_HEIGHT,
+    paddingVertical: 6,
+    paddingHorizontal: space.sm,
+    marginHorizontal: -space.sm,
+    borderRadius: space.sm,
+  },
+  vessels: { flexDirection: 'row', gap: 2 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -167,27 +267,8 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: space.md,
   },
-  scent: {
-    justifyContent: 'center',
-    minHeight: ROW_HEIGHT,
-    paddingVertical: 6,
-    paddingHorizontal: space.sm,
-    marginHorizontal: -space.sm,
-    borderRadius: space.sm,
-  },
-  tally: { minHeight: size.chip },
-  combination: { minHeight: ROW_HEIGHT, paddingVertical: space.xs },
-  shrink: { flexShrink: 1 },
-  words: { flex: 1 },
-  share: { flexDirection: 'row', alignItems: 'center', gap: space.md, width: '40%' },
-  bar: { flex: 1 },
-  layers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  layer: {
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingVertical: 3,
-    minHeight: size.touch,
-    minWidth: size.touch,
-    maxWidth: '100%',
-  },
+  fill: { flex: 1 },
+  tally: { minHeight: size.touch - space.xs, paddingVertical: space.xs },
+  count: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  bar: { width: BAR_WIDTH },
 });

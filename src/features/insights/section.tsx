@@ -16,24 +16,18 @@ export function Cell({ children }: { children: ReactNode }): ReactElement {
   return <View style={useWide() ? styles.half : styles.whole}>{children}</View>;
 }
 
-interface SectionProps extends Pick<
-  ComponentProps<typeof SectionHeading>,
-  'title' | 'aside' | 'action'
-> {
+interface SectionProps extends Pick<ComponentProps<typeof SectionHeading>, 'title' | 'action'> {
   /** Stands in for the rows when there are none. */
   empty?: string | false;
-  /** Beside the headline on a tablet, where there is nothing above to part it from. */
-  first?: boolean;
   children: ReactNode;
 }
 
-export function Section({ empty, first, children, ...heading }: SectionProps): ReactElement {
-  const topsColumn = useWide() && first;
+export function Section({ empty, children, ...heading }: SectionProps): ReactElement {
   return (
     <Cell>
       <View role="group" aria-label={heading.title}>
-        {!topsColumn && <Divider />}
-        <SectionHeading {...heading} style={styles.heading} />
+        <SectionHeading large {...heading} style={styles.heading} />
+        <Divider />
         {empty ? (
           <Text preset="callout" tone="secondary" style={styles.empty}>
             {empty}
@@ -55,6 +49,6 @@ const styles = StyleSheet.create({
   },
   whole: { width: '100%' },
   half: { width: '48%' },
-  heading: { marginTop: space.margin, marginBottom: space.xs },
-  empty: { paddingVertical: space.sm },
+  heading: { marginTop: space.xs, marginBottom: space.sm },
+  empty: { paddingTop: space.md, paddingBottom: space.xs },
 });

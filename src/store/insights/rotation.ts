@@ -4,88 +4,151 @@ import {
   TOP_COUNT,
   type Combination,
   type Rotation,
+  type ShownScent,
   type UnwornScent,
+  type WornScent,
 } from '@/domain/insights/figures';
-import type { Scope } from '@/domain/insights/period';
+import { rangeOf, type Scope } from '@/domain/insights/period';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
 import { readJson } from '../db/read-json';
-import { layerInPeriod, scentFields, siblings, wearInPeriod } from './scope';
+import {
+  bareFields,
+  firstRows,
+  layerIn,
+  readContainers,
+  siblings,
+  wearIn,
+  withContainers,
+  type Bare,
+} from './scope';
+import { favorites, liked, worn } from './worn';
 
-/** The table `owned`: a row for each scent that has an owned container. */
+/**
+ * Owned, and already there when the period ended. Without an acquired date the day on which it
+ * was added stands in, and a wear shows that it was there whatever the dates say.
+ */
+function onShelf(scope: Scope): SQL {
+  const { to } = rangeOf(scope);
+  if (!to) return sql`f.status = 'owned'`;
+  return sql`f.status = 'owned' and (
+    coalesce(f.acquiredOn, date(f.createdAt / 1000, 'unixepoch')) <= ${to} or exists (
+      select 1 from wear_layers l where l.fragranceId = f.id and ${layerIn({ from: null, to })}))`;
+}
+
+/** The table `owned`: a row for each scent that has a container on the shelf. */
 function owned(scope: Scope): SQL {
   const containers = sql`
-    select f.id, f.houseKey, f.nameKey, f.createdAt, f.status,
-      exists (select 1 from wear_layers l where l.fragranceId = f.id and ${layerInPeriod(scope)})
+    select f.id, f.houseKey, f.nameKey, f.createdAt, ${onShelf(scope)} as onShelf,
+      exists (select 1 from wear_layers l where l.fragranceId = f.id and ${layerIn(rangeOf(scope))})
         as worn,
       (select max(l.wornAt) from wear_layers l where l.fragranceId = f.id) as lastWornAt
     from fragrances f`;
   if (!scope.together) {
     return sql`owned as materialized (
-      select *, id as lastWornId from (${containers}) where status = 'owned')`;
+      select *, id as lastWornId from (${containers}) where onShelf)`;
   }
   // Beside a lone max(), a plain column comes from the row that has the greatest value.
   return sql`owned as materialized (
     select f.id, f.houseKey, f.nameKey, f.createdAt, worn, lastWornAt, lastWornId from (
       select coalesce(s.scentId, c.id) as scentId, sum(worn) > 0 as worn,
         max(lastWornAt) as lastWornAt, c.id as lastWornId
-      from (${containers}) c left join siblings s using (id) group by 1)
-    cross join fragrances f on f.id = scentId where f.status = 'owned')`;
+      from (${containers}) c left join siblings s using (id) group by 1 having sum(onShelf))
+    cross join fragrances f on f.id = scentId)`;
 }
 
 /** Those never worn come first, the one that has waited longest at the top. */
-function unworn(limit: number, offset = 0): SQL {
+function unworn(limit: number): SQL {
   const order = sql`lastWornAt nulls first, createdAt, houseKey, nameKey, id`;
-  return sql`(
-    select json_group_array(json_object(${scentFields}, 'lastWornDay', (
-      select l.day from wear_layers l where l.fragranceId = lastWornId and l.wornAt = lastWornAt))
-      order by ${order})
-    from (select * from owned where not worn order by ${order} limit ${limit} offset ${offset})
-    cross join fragrances f using (createdAt, houseKey, nameKey, id))`;
+  const fields = sql`${bareFields}, 'lastWornDay', (
+    select l.day from wear_layers l where l.fragranceId = lastWornId and l.wornAt = lastWornAt)`;
+  return firstRows(sql`owned where not worn`, order, fields, limit);
+}
+
+function scentIdsIn(wearId: SQL): SQL {
+  return sql`select distinct coalesce(s.scentId, l.fragranceId) as id
+    from wear_layers l left join siblings s on s.id = l.fragranceId where l.wearId = ${wearId}`;
+}
+
+/** The table `layered`: a row for each combination, with one of its wears. */
+function layered(scope: Scope): SQL {
+  const range = rangeOf(scope);
+  const ofContainers = sql`
+    select w.combination, count(*) as wears, total(w.rating) as stars, count(w.rating) as ratings,
+      max(w.wornAt) as latest, w.id as wearId
+    from wears w where ${wearIn(range)} and instr(w.combination, ' ') group by w.combination`;
+  if (!scope.together) return sql`layered as materialized (${ofContainers})`;
+
+  const withStandIn = sql`
+    select l.wearId from siblings s cross join wear_layers l on l.fragranceId = s.id
+    where s.id <> s.scentId and ${layerIn(range)}`;
+  return sql`layered as materialized (
+    select iif(wearId in (${withStandIn}),
+        (select group_concat(id, ' ' order by id) from (${scentIdsIn(sql`c.wearId`)})),
+        combination) as scentIds,
+      combination, sum(wears) as wears, sum(stars) as stars, sum(ratings) as ratings,
+      max(latest) as latest, wearId
+    from (${ofContainers}) c group by 1 having instr(scentIds, ' '))`;
 }
 
 /** Of those worn equally often, the one worn last comes first. */
-function combinations(scope: Scope, limit: number, offset = 0): SQL {
-  const order = sql`wears desc, latest desc, combination`;
-  const ofContainers = sql`
-    select w.combination, count(*) as wears, max(w.wornAt) as latest, w.id as wearId from wears w
-    where ${wearInPeriod(scope)} and instr(w.combination, ' ') group by w.combination`;
-  const scentIds = sql`
-    select distinct coalesce(s.scentId, l.fragranceId) as id
-    from wear_layers l left join siblings s on s.id = l.fragranceId where l.wearId = c.wearId`;
-  const withStandIn = sql`
-    select l.wearId from siblings s cross join wear_layers l on l.fragranceId = s.id
-    where s.id <> s.scentId and ${layerInPeriod(scope)}`;
-  const ofScents = sql`
-    select iif(wearId in (${withStandIn}),
-        (select group_concat(id, ' ' order by id) from (${scentIds})), combination) as combination,
-      sum(wears) as wears, max(latest) as latest, wearId
-    from (${ofContainers}) c group by 1`;
-  return sql`(
-    select json_group_array(json_object('wears', wears, 'scents', json((
-      select json_group_array(json_object(${scentFields}) order by f.houseKey, f.nameKey, f.id)
-      from fragrances f where f.id in (${scentIds})))) order by ${order})
-    from (select * from (${scope.together ? ofScents : ofContainers})
-      where instr(combination, ' ') order by ${order} limit ${limit} offset ${offset}) c)`;
+function combinations(limit: number): SQL {
+  const fields = sql`'wears', wears, 'averageRating', stars / ratings, 'scents', json((
+    select json_group_array(json_object(${bareFields}) order by r.houseKey, r.nameKey, r.id)
+    from (select id, houseKey, nameKey from fragrances where id in (${scentIdsIn(sql`r.wearId`)})) r))`;
+  return firstRows(sql`layered`, sql`wears desc, latest desc, combination`, fields, limit);
+}
+
+type BareCombination = Omit<Combination, 'scents'> & { scents: Bare<ShownScent>[] };
+
+interface RotationRow extends Pick<Rotation, 'owned' | 'ownedWorn' | 'counts'> {
+  combinations: BareCombination[];
+  favorites: Bare<WornScent>[];
+  unworn: Bare<UnwornScent>[];
 }
 
 export async function readRotation(db: Db, scope: Scope): Promise<Rotation> {
-  const figures = await readJson<Omit<Rotation, 'scope'>>(
+  const row = await readJson<RotationRow>(
     db,
-    sql`with ${siblings(scope)}, ${owned(scope)} select json_object(
+    sql`with ${siblings(scope)}, ${owned(scope)}, ${worn(scope)}, ${layered(scope)}
+    select json_object(
       'owned', count(*),
       'ownedWorn', total(worn),
-      'unworn', json(${unworn(TOP_COUNT + 1)}),
-      'combinations', json(${combinations(scope, TOP_COUNT + 1)})) from owned`,
+      'combinations', ${combinations(TOP_COUNT)},
+      'favorites', ${favorites(TOP_COUNT)},
+      'unworn', ${unworn(TOP_COUNT)},
+      'counts', json_object(
+        'combinations', (select count(*) from layered),
+        'favorites', (select count(*) from ${liked}),
+        'unworn', total(not worn))) from owned`,
   );
-  return { scope, ...figures };
+  const layers = row.combinations.flatMap(({ scents }) => scents);
+  const complete = await readContainers(db, [...layers, ...row.favorites, ...row.unworn]);
+  return {
+    ...row,
+    scope,
+    combinations: row.combinations.map((each) => ({ ...each, scents: each.scents.map(complete) })),
+    favorites: row.favorites.map(complete),
+    unworn: row.unworn.map(complete),
+  };
 }
 
-export function listUnworn(db: Db, scope: Scope, { limit }: Page): Promise<UnwornScent[]> {
-  return readJson(db, sql`with ${siblings(scope)}, ${owned(scope)} select ${unworn(limit)}`);
+export async function listUnworn(db: Db, scope: Scope, { limit }: Page): Promise<UnwornScent[]> {
+  const query = sql`with ${siblings(scope)}, ${owned(scope)} select ${unworn(limit)}`;
+  return withContainers(db, await readJson<Bare<UnwornScent>[]>(db, query));
 }
 
-export function listCombinations(db: Db, scope: Scope, { limit }: Page): Promise<Combination[]> {
-  return readJson(db, sql`with ${siblings(scope)} select ${combinations(scope, limit)}`);
+export async function listCombinations(
+  db: Db,
+  scope: Scope,
+  { limit }: Page,
+): Promise<Combination[]> {
+  const query = sql`with ${siblings(scope)}, ${layered(scope)} select ${combinations(limit)}`;
+  const rows = await readJson<BareCombination[]>(db, query);
+  const complete = await readContainers(
+    db,
+    rows.flatMap(({ scents }) => scents),
+  );
+  return rows.map((row) => ({ ...row, scents: row.scents.map(complete) }));
 }

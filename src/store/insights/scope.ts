@@ -1,20 +1,26 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 
-import { rangeOf, type Scope } from '@/domain/insights/period';
+import type { Scent, ShownScent } from '@/domain/insights/figures';
+import type { DayRange, Scope } from '@/domain/insights/period';
 import { DAY, dayAsUtc } from '@/domain/time/days';
 
-// The pieces of SQL that the figures share. `w` is a wear, `l` a layer and `f` a fragrance.
+import type { Db } from '../db/driver';
+import { listSummaries } from '../fragrances/collection';
 
-export function wearInPeriod(scope: Scope): SQL {
-  const { from, to } = rangeOf(scope);
+// What the figures share. In their SQL `w` is a wear, `l` a layer and `f` a fragrance.
+
+export function dayIn(day: SQL, { from, to }: DayRange): SQL {
   return (
-    and(from ? sql`w.day >= ${from}` : undefined, to ? sql`w.day <= ${to}` : undefined) ?? sql`1`
+    and(from ? sql`${day} >= ${from}` : undefined, to ? sql`${day} <= ${to}` : undefined) ?? sql`1`
   );
 }
 
+export function wearIn(range: DayRange): SQL {
+  return dayIn(sql`w.day`, range);
+}
+
 /** Layers are indexed by instant, and a local day is never more than a day off its instant. */
-export function layerInPeriod(scope: Scope): SQL {
-  const { from, to } = rangeOf(scope);
+export function layerIn({ from, to }: DayRange): SQL {
   return (
     and(
       from ? sql`l.wornAt >= ${dayAsUtc(from).getTime() - DAY} and l.day >= ${from}` : undefined,
@@ -25,26 +31,44 @@ export function layerInPeriod(scope: Scope): SQL {
 
 /**
  * The table `siblings(id, scentId)`: each container that is counted with others, and the one that
- * stands for them, an owned bottle if there is one. A scent is a house, name and concentration. A
- * container without a concentration joins its namesakes if they agree on one.
+ * stands for them, an owned bottle if there is one.
  */
 export function siblings({ together }: Scope): SQL {
   if (!together) return sql`siblings(id, scentId) as (select null, null where 0)`;
-  return sql`
-    namesakes as (
-      select f.*, coalesce(f.concentration,
-        case when min(f.concentration) over name = max(f.concentration) over name
-        then min(f.concentration) over name end) as strength
-      from (select houseKey, nameKey from fragrances group by 1, 2 having count(*) > 1)
-      cross join fragrances f using (houseKey, nameKey)
-      window name as (partition by houseKey, nameKey)),
-    siblings as materialized (
-      select id, first_value(id) over (partition by houseKey, nameKey, strength
-        order by status <> 'owned', format <> 'bottle', format <> 'decant', createdAt, id) as scentId
-      from namesakes)`;
+  return sql`siblings as materialized (
+    select id, first_value(id) over (partition by scentKey
+      order by status <> 'owned', format <> 'bottle', format <> 'decant', createdAt, id) as scentId
+    from (select scentKey from fragrances group by 1 having count(*) > 1)
+    cross join fragrances using (scentKey))`;
 }
 
-/** The fields of a Scent, for json_object. It needs `siblings`. */
-export const scentFields = sql`
-  'id', f.id, 'house', f.house, 'name', f.name, 'concentration', f.concentration,
-  'format', f.format, 'containers', max(1, (select count(*) from siblings where scentId = f.id))`;
+/** A row as the SQL gives it: its figures, and only the id of its container. */
+export type Bare<Row> = Omit<Row, keyof ShownScent> & Pick<Scent, 'id' | 'containers'>;
+
+/** The fields of a Bare row with the id `r.id`, for json_object. It needs `siblings`. */
+export const bareFields = sql`
+  'id', r.id, 'containers', max(1, (select count(*) from siblings where scentId = r.id))`;
+
+/** The first rows of a query `r`, as a JSON list of objects with these fields. */
+export function firstRows(rows: SQL, order: SQL, fields: SQL, limit: number): SQL {
+  return sql`json((
+    select json_group_array(json_object(${fields}) order by ${order})
+    from (select * from ${rows} order by ${order} limit ${limit}) r))`;
+}
+
+type Complete = <Row extends Bare<ShownScent>>(row: Row) => Row & ShownScent;
+
+/** Reads the containers of all these rows at once. */
+export async function readContainers(db: Db, rows: { id: string }[]): Promise<Complete> {
+  const ids = rows.map(({ id }) => id);
+  const summaries = ids.length > 0 ? await listSummaries(db, ids) : [];
+  const byId = new Map(summaries.map((summary) => [summary.id, summary]));
+  return (row) => ({ ...byId.get(row.id)!, ...row });
+}
+
+export async function withContainers<Row extends Bare<ShownScent>>(
+  db: Db,
+  rows: Row[],
+): Promise<(Row & ShownScent)[]> {
+  return rows.map(await readContainers(db, rows));
+}

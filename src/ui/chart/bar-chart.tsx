@@ -1,16 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, View, type GestureResponderEvent } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
 import { adjustable, onKeys } from '../controls/keys';
 import { Text } from '../text/text';
 import { makeStyles, useColors } from '../theme/theme';
 import { space } from '../theme/tokens';
+import { barPaths, barShape } from './bar-shape';
 import { LazyBars } from './lazy-bars';
 
 interface BarChartProps {
   /** The whole chart in words, for screen readers. */
   label: string;
   values: readonly number[];
+  /** What each value is compared with, drawn as an outline beside its bar. */
+  earlier?: readonly number[];
   /** Evenly spaced up the axis, without 0. The last is its top. */
   ticks: readonly { value: number; label: string }[];
   /** One for each bar, or a few to spread from end to end. */
@@ -26,6 +30,7 @@ interface BarChartProps {
 export function BarChart({
   label,
   values,
+  earlier,
   ticks,
   footLabels,
   marked,
@@ -34,9 +39,10 @@ export function BarChart({
   height,
 }: BarChartProps): ReactElement {
   const styles = useStyles();
-  const { liquid, accent } = useColors();
+  const { liquid, accent, outline } = useColors();
   const [width, setWidth] = useState(0);
   const last = values.length - 1;
+  const plot = { values, top: ticks.at(-1)!.value, width, height, paired: !!earlier };
 
   const mark = (index: number): void => onMark(Math.min(last, Math.max(0, index)));
   const step = (by: number): void => mark((marked ?? last) + by);
@@ -85,17 +91,18 @@ export function BarChart({
           </View>
           <View aria-hidden style={styles.layer}>
             {width > 0 && (
-              <LazyBars
-                values={values}
-                top={ticks.at(-1)!.value}
-                width={width}
-                height={height}
-                marked={marked}
-                color={liquid}
-                markedColor={accent}
-              />
+              <LazyBars {...plot} marked={marked} color={liquid} markedColor={accent} />
             )}
           </View>
+          {width > 0 && earlier && (
+            <Svg aria-hidden width={width} height={height} style={styles.layer}>
+              <Path
+                d={barPaths({ ...plot, values: earlier }, barShape(plot, 'outline')).join('')}
+                fill="none"
+                stroke={outline}
+              />
+            </Svg>
+          )}
           {marked !== null && (
             <View
               style={[styles.pointer, { left: `${((marked + 0.5) * 100) / values.length}%` }]}
@@ -131,6 +138,19 @@ export function BarChart({
   );
 }
 
+/** Names the outlines and the bars. The chart's own words tell a screen reader the same. */
+export function Legend({ earlier, present }: Record<'earlier' | 'present', string>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.legend}>
+      <View style={styles.outlineKey} />
+      <Text preset="meta">{earlier}</Text>
+      <View style={styles.barKey} />
+      <Text preset="meta">{present}</Text>
+    </View>
+  );
+}
+
 const DOT = 4;
 
 const useStyles = makeStyles((colors) => ({
@@ -161,4 +181,19 @@ const useStyles = makeStyles((colors) => ({
   spread: { flexShrink: 1 },
   axis: { flexDirection: 'column-reverse', minWidth: space.lg, marginTop: -space.sm },
   tick: { flex: 1 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  outlineKey: {
+    width: 7,
+    height: 10,
+    borderRadius: 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  barKey: { width: 10, height: 10, borderRadius: 2, marginLeft: 6, backgroundColor: colors.liquid },
 }));

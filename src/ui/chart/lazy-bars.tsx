@@ -1,26 +1,15 @@
-import {
-  Component,
-  lazy,
-  Suspense,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Component, lazy, Suspense, type ReactElement, type ReactNode } from 'react';
 
-import { nextPaint } from '@/platform/next-paint';
-
+import { useAfterPaint } from '../use-after-paint';
 import type { Bars, BarsProps } from './bar-shape';
 import { loadVictoryBars } from './load-victory-bars';
 import { PlainBars } from './plain-bars';
 
 const VictoryBars = lazy<Bars>(() =>
-  nextPaint()
-    .then(loadVictoryBars)
-    .then(
-      (bars) => ({ default: bars }),
-      () => ({ default: PlainBars }),
-    ),
+  loadVictoryBars().then(
+    (bars) => ({ default: bars }),
+    () => ({ default: PlainBars }),
+  ),
 );
 
 /** A browser can also refuse a drawing surface later, when it runs short of them. */
@@ -38,9 +27,9 @@ class UnlessItFails extends Component<{ fallback: ReactNode; children: ReactNode
 
 /** Skia is loaded, and draws, only after the rest of the screen has been painted. */
 export function LazyBars(props: BarsProps): ReactElement {
-  const [painted, setPainted] = useState(props);
-  useEffect(() => void nextPaint().then(() => setPainted(props)), [props]);
+  const painted = useAfterPaint(props);
   const plain = <PlainBars {...props} />;
+  if (!painted) return plain;
   return (
     <UnlessItFails fallback={plain}>
       <Suspense fallback={plain}>

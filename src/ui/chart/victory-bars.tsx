@@ -9,14 +9,15 @@ const NO_Y_AXIS = [NO_X_AXIS];
 
 export function VictoryBars(props: BarsProps): ReactElement {
   const { values, top, width, height, marked, color, markedColor } = props;
-  const { thickness, corner } = barShape(props);
+  const { thickness, corner, shift } = barShape(props);
+  const left = -0.5 - (shift * values.length) / width;
   const shape = { barWidth: thickness, roundedCorners: { topLeft: corner, topRight: corner } };
   return (
     <CartesianChart
       data={values.map((value, index) => ({ index, value }))}
       xKey="index"
       yKeys={['value']}
-      domain={{ x: [-0.5, values.length - 0.5], y: [0, top] }}
+      domain={{ x: [left, left + values.length], y: [0, top] }}
       explicitSize={{ width, height }}
       xAxis={NO_X_AXIS}
       yAxis={NO_Y_AXIS}

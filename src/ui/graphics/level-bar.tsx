@@ -12,10 +12,12 @@ interface LevelBarProps {
   label?: string;
   /** Thin and without a track, to compare ranked rows. */
   bare?: boolean;
+  /** In place of the theme's own liquid. */
+  color?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function LevelBar({ fraction, label, bare, style }: LevelBarProps): ReactElement {
+export function LevelBar({ fraction, label, bare, color, style }: LevelBarProps): ReactElement {
   const styles = useStyles();
   const percent = Math.min(1, Math.max(0, fraction)) * 100;
   return (
@@ -30,7 +32,9 @@ export function LevelBar({ fraction, label, bare, style }: LevelBarProps): React
       })}
       style={[bare ? styles.bare : styles.track, style]}
     >
-      <View style={[styles.liquid, { width: `${percent}%` }]} />
+      <View
+        style={[styles.liquid, { width: `${percent}%` }, !!color && { backgroundColor: color }]}
+      />
     </View>
   );
 }

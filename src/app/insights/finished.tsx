@@ -1,0 +1,1 @@
+export { FinishedScreen as default } from '@/features/insights/list-screens';

@@ -1,0 +1,1 @@
+export { FirstTriesScreen as default } from '@/features/insights/list-screens';

@@ -1,0 +1,1 @@
+export { HousesScreen as default } from '@/features/insights/list-screens';

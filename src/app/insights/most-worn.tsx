@@ -1,0 +1,1 @@
+export { MostWornScreen as default } from '@/features/insights/list-screens';
