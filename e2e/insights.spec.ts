@@ -59,7 +59,9 @@ test('Skia loads only with Insights, and the figures do not wait for it', async 
   await page.route('**/canvaskit.wasm', (route) => held.promise.then(() => route.continue()));
   await seed(page, sampleData({ fragrances: 12, wears: 60 }));
   await expect(page.getByTestId('fragrance-row').first()).toBeVisible();
-  expect(scripts.filter((url) => /canvaskit|skia|victory|csv/i.test(url))).toEqual([]);
+  expect(
+    scripts.filter((url) => /canvaskit|skia|victory|csv|easel|html2canvas/i.test(url)),
+  ).toEqual([]);
 
   await page.getByRole('tab', { name: 'Insights' }).click();
   await expect(page.getByRole('switch', { name: 'Count scents together' })).toBeVisible();
@@ -92,7 +94,9 @@ test.describe('on a touch screen', () => {
 
     await chart(page).tap({ position: { x: 20, y: 50 } });
     await expect(chart(page)).toHaveAttribute('aria-valuenow', '0');
-    await expect(page.getByText(new RegExp(`: ${wearsOn(6)} wears?$`))).toBeVisible();
+    await expect(
+      page.getByText(new RegExp(`: ${wearsOn(6)} wears?, \\d+ the week before$`)),
+    ).toBeVisible();
     await chart(page).press('ArrowRight');
     await expect(chart(page)).toHaveAttribute('aria-valuetext', new RegExp(`: ${wearsOn(5)} wear`));
     await chart(page).press('End');
@@ -106,7 +110,7 @@ test('See all holds a long list a few rows at a time, to its end', async ({ page
   // The sample's fragrances get older down the list, so the first to wait is shown last.
   const newest = data.fragrances.find(({ id }) => !worn.includes(id))!;
   await seed(page, data, '/insights');
-  await button(page, 'See all unworn').click();
+  await button(page, /^See all \d+ unworn/).click();
   await expect(page).toHaveURL('/insights/unworn?period=30');
 
   const rows = page.getByTestId('insight-row').filter({ visible: true });
@@ -118,17 +122,46 @@ test('See all holds a long list a few rows at a time, to its end', async ({ page
   expect(await rows.count()).toBeLessThan(80);
 });
 
+test('each top five opens in full, and a combination opens the wears that it counts', async ({
+  page,
+}) => {
+  await seed(page, sampleData({ fragrances: 30, wears: 400 }), '/insights');
+  await choice(page, '90 days').click();
+  await expect(chart(page)).toHaveAccessibleName(/of 90 days/);
+  for (const [title, heading] of [
+    ['Top five', 'Most worn'],
+    ['Top houses', 'Houses'],
+  ] as const) {
+    await section(page, title)
+      .getByRole('button', { name: /^See all/ })
+      .click();
+    await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
+    await expect(
+      page
+        .getByTestId(/insight-row|tally-row/)
+        .filter({ visible: true })
+        .nth(5),
+    ).toBeVisible();
+    await button(page, 'Back to Insights').click();
+  }
+  const first = page.getByTestId('combination-row').first();
+  const wears = Number(/(\d+) wears?/.exec((await first.getAttribute('aria-label'))!)![1]);
+  await first.click();
+  await expect(page.getByTestId('wear-row')).toHaveCount(wears);
+});
+
 test('a tablet has two columns, and keeps the period when it turns', async ({ page }) => {
   await page.setViewportSize(TABLET);
   await seed(page, sampleData({ fragrances: 12, wears: 60 }), '/insights');
   const topOf = async (name: string) => (await section(page, name).boundingBox())!.y;
   await choice(page, 'All time').click();
   await expect(page.getByTestId('wear-count')).toHaveText('60');
-  expect(await topOf('Unworn')).toBe(await topOf('Favorites'));
-  // No rule stands above the first section of the second column.
-  await expect(section(page, 'Top five').locator('> :first-child')).toContainText('Top five');
+  await expect(section(page, 'Finished')).toBeVisible();
+  expect(await topOf('Finished')).toBe(await topOf('First tries'));
 
   await page.setViewportSize({ width: TABLET.height, height: TABLET.width });
-  await expect.poll(async () => (await topOf('Unworn')) > (await topOf('Favorites'))).toBe(true);
+  await expect
+    .poll(async () => (await topOf('Finished')) > (await topOf('First tries')))
+    .toBe(true);
   await expect(choice(page, 'All time')).toBeChecked();
 });

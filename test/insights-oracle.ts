@@ -1,6 +1,7 @@
 import type { Scope } from '@/domain/insights/period';
 import { chainsOf } from '@/domain/ledger/ledger';
 import type { Dataset, Fragrance, Wear } from '@/domain/model';
+import { tintOf } from '@/domain/scents';
 import { compareText, matchKey } from '@/domain/text/text';
 
 const DAY = 86_400_000;
@@ -36,31 +37,67 @@ function scentsOf(fragrances: Fragrance[], together: boolean) {
   );
 }
 
+const wearing = (containers: Fragrance[], among: Wear[]) =>
+  among.filter((wear) => wear.layers.some((l) => containers.some((f) => f.id === l.fragranceId)));
+
+function averageOf(wears: Wear[]) {
+  const ratings = wears.flatMap((wear) => wear.rating ?? []);
+  return ratings.length ? sum(ratings) / ratings.length : null;
+}
+
+function totalsOf(data: Dataset, wears: Wear[], together: boolean) {
+  const layers = wears.flatMap((wear) => wear.layers);
+  const layerIds = new Set<string | null>(layers.map((layer) => layer.id));
+  const deductions = chainsOf(data.entries).filter(
+    ({ root, counts }) => root.kind === 'wear' && counts && layerIds.has(root.wearLayerId),
+  );
+  return {
+    wears: wears.length,
+    sprays: sum(layers.map((layer) => layer.sprays)),
+    scents: scentsOf(data.fragrances, together).filter((all) => wearing(all, wears).length).length,
+    used: sum(deductions.map(({ root }) => -root.delta)),
+  };
+}
+
 /** Every figure of Insights, worked out the slow and obvious way, with lists in full. */
 export function naiveInsights(data: Dataset, { period, today, together }: Scope) {
-  const countedDay = (wear: Wear) => (dayOf(wear) > today ? today : dayOf(wear));
-  const wears = data.wears.filter((wear) => {
-    const day = countedDay(wear);
-    if (period.kind === 'days') return (Date.parse(today) - Date.parse(day)) / DAY < period.count;
-    return period.kind === 'all' || day.startsWith(String(period.year));
+  const counted = (day: string) => (day > today ? today : day);
+  const countedDay = (wear: Wear) => counted(dayOf(wear));
+  const ago = (day: string) => (Date.parse(today) - Date.parse(day)) / DAY;
+  const inPeriod = (day: string) => {
+    if (period.kind === 'days') return ago(day) < period.count;
+    return period.kind === 'all' || counted(day).startsWith(String(period.year));
+  };
+  const over = period.kind === 'year' && !today.startsWith(String(period.year));
+  const inPeriodBefore = (day: string) => {
+    if (period.kind === 'all') return false;
+    if (period.kind === 'days') return ago(day) >= period.count && ago(day) < 2 * period.count;
+    return day.startsWith(String(period.year - 1)) && (over || day.slice(5) <= today.slice(5));
+  };
+  const wears = data.wears.filter((wear) => inPeriod(dayOf(wear)));
+  const wearsBefore = data.wears.filter((wear) => inPeriodBefore(dayOf(wear)));
+  const loggedBefore = data.wears.map(dayOf).some((day) => {
+    if (period.kind === 'days') return ago(day) >= period.count;
+    return period.kind === 'year' && (inPeriodBefore(day) || day < String(period.year - 1));
   });
-  const layers = wears.flatMap((wear) => wear.layers);
-  const wearing = (containers: Fragrance[], among: Wear[]) =>
-    among.filter((wear) => wear.layers.some((l) => containers.some((f) => f.id === l.fragranceId)));
+  const wasThere = (container: Fragrance) => {
+    const added = new Date(container.createdAt).toISOString();
+    const days = [container.acquiredOn ?? added, ...wearing([container], data.wears).map(dayOf)];
+    return !over || days.some((day) => Number(day.slice(0, 4)) <= period.year);
+  };
 
   const scents = scentsOf(data.fragrances, together)
     .sort((a, b) => byName(a[0]!, b[0]!))
     .map((containers) => {
       const { id, house, name, concentration, format, createdAt } = containers[0]!;
       const worn = wearing(containers, wears);
-      const ratings = worn.flatMap((wear) => wear.rating ?? []);
       return {
         scent: { id, house, name, concentration, format, containers: containers.length },
-        owned: containers.some((container) => container.status === 'owned'),
+        owned: containers.some((container) => container.status === 'owned' && wasThere(container)),
         createdAt,
         worn,
         last: lastOf(wearing(containers, data.wears)),
-        averageRating: ratings.length ? sum(ratings) / ratings.length : null,
+        averageRating: averageOf(worn),
       };
     });
   const worn = scents
@@ -75,20 +112,47 @@ export function naiveInsights(data: Dataset, { period, today, together }: Scope)
 
   const barOf = (wear: Wear) =>
     period.kind === 'days' ? countedDay(wear) : `${countedDay(wear).slice(0, 7)}-01`;
-  const layerIds = new Set<string | null>(layers.map((layer) => layer.id));
-  const deductions = chainsOf(data.entries).filter(
-    ({ root, counts }) => root.kind === 'wear' && counts && layerIds.has(root.wearLayerId),
+  const barsOf = (among: Wear[]) =>
+    Object.fromEntries([...Map.groupBy(among, barOf)].map(([start, all]) => [start, all.length]));
+
+  const firstTries = scentsOf(data.fragrances, true).flatMap((containers) => {
+    const all = wearing(containers, data.wears).sort((a, b) => a.wornAt - b.wornAt);
+    if (!all[0] || !inPeriod(dayOf(all[0]))) return [];
+    const [id] = containers
+      .filter((f) => wearing([f], [all[0]!]).length)
+      .map((f) => f.id)
+      .sort();
+    const verdict = containers[0]!.rating ?? averageOf(all);
+    return { id: id!, at: all[0].wornAt, triedOn: dayOf(all[0]), verdict };
+  });
+
+  const firstDrawn = `${Number(today.slice(0, 4)) - 1}${today.slice(4, 8)}99`;
+  const drawn = wears.filter(
+    (wear) => dayOf(wear) <= today && (period.kind !== 'all' || dayOf(wear) > firstDrawn),
   );
+  const colors = [...Map.groupBy(drawn, dayOf)].map(([day, all]) => {
+    const [first] = all.sort((a, b) => a.wornAt - b.wornAt)[0]!.layers;
+    return [day, tintOf(data.fragrances.find(({ id }) => id === first!.fragranceId)!)];
+  });
 
   return {
-    wears: wears.length,
-    sprays: sum(layers.map((layer) => layer.sprays)),
-    scents: worn.length,
-    used: sum(deductions.map(({ root }) => -root.delta)),
-    bars: [...Map.groupBy(wears, barOf)]
-      .map(([start, group]) => ({ start, wears: group.length }))
-      .sort((a, b) => compareText(a.start, b.start)),
-    top: worn.slice(0, 5),
+    ...totalsOf(data, wears, together),
+    byBar: barsOf(wears),
+    before: loggedBefore
+      ? { ...totalsOf(data, wearsBefore, together), byBar: barsOf(wearsBefore) }
+      : null,
+    colors: Object.fromEntries(colors),
+    top: worn,
+    firstTries: firstTries
+      .sort((a, b) => compareText(b.triedOn, a.triedOn) || b.at - a.at || compareText(a.id, b.id))
+      .map(({ at, ...tried }) => tried),
+    finished: data.fragrances
+      .filter(
+        ({ status, goneOn }) =>
+          status === 'finished' && (goneOn ? inPeriod(goneOn) : period.kind === 'all'),
+      )
+      .sort((a, b) => compareText(b.goneOn ?? '', a.goneOn ?? '') || byName(a, b))
+      .map((f) => ({ id: f.id, goneOn: f.goneOn, wears: wearing([f], data.wears).length })),
     favorites: worn
       .filter((row) => row.wears >= 2 && (row.averageRating ?? 0) >= 4)
       .sort((a, b) => b.averageRating! - a.averageRating!),
@@ -100,13 +164,16 @@ export function naiveInsights(data: Dataset, { period, today, together }: Scope)
       .map(({ scent, last }) => ({ ...scent, lastWornDay: last ? dayOf(last) : null })),
     combinations: [...combinations.values()]
       .sort((a, b) => b.length - a.length || lastOf(b)!.wornAt - lastOf(a)!.wornAt)
-      .map((group) => ({ wears: group.length, scents: scentsIn(group[0]!).map((r) => r.scent) })),
+      .map((group) => ({
+        wears: group.length,
+        averageRating: averageOf(group),
+        scents: scentsIn(group[0]!).map((r) => r.scent),
+      })),
     houses: [...Map.groupBy(data.fragrances, (fragrance) => matchKey(fragrance.house))]
       .sort(([a], [b]) => compareText(a, b))
       .map(([, all]) => ({ label: all.sort(byAge)[0]!.house, wears: wearing(all, wears).length }))
       .filter((house) => house.wears > 0)
-      .sort((a, b) => b.wears - a.wears)
-      .slice(0, 5),
+      .sort((a, b) => b.wears - a.wears),
     occasions: [...Map.groupBy(wears, (wear) => wear.occasion)]
       .flatMap(([label, group]) => (label ? [{ label, wears: group.length }] : []))
       .sort((a, b) => b.wears - a.wears || compareText(a.label, b.label)),

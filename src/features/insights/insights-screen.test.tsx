@@ -35,7 +35,16 @@ it('shows the figures of each period, and opens a fragrance', async () => {
     await device.wear({ [santal]: 2, [fig]: 1 }, daysAgo(40));
   });
   await expectWears(2);
-  expect(screen.getByText('1 scent, 0.70 ml used')).toBeOnTheScreen();
+  for (const text of [
+    '1 more than in the 30 days before',
+    '1 scent',
+    '1 fewer',
+    '7 sprays',
+    '4 more',
+    '0.70 ml',
+    '0.40 ml more',
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
   expect((await section('Favorites')).getByLabelText(/^Philosykos.*4.5 stars/)).toBeOnTheScreen();
   expect((await section('Unworn')).getByText('40 days ago')).toBeOnTheScreen();
   expect((await section('Occasions')).getByText('Work')).toBeOnTheScreen();
@@ -44,8 +53,28 @@ it('shows the figures of each period, and opens a fragrance', async () => {
   await choose('90 days');
   await expectWears(3);
   expect(await screen.findByText('100%')).toBeOnTheScreen();
-  await fireEvent.press((await section('Combinations')).getByLabelText(/^with Santal 33/));
+  await fireEvent.press((await section('Top five')).getByLabelText(/^Santal 33/));
   expect(await screen.findByText('A gift')).toBeOnTheScreen();
+});
+
+it('lists first tries and what was finished, and opens a combination’s wears', async () => {
+  await open(async (device) => {
+    const fig = await device.add({ status: 'finished', goneOn: today() });
+    const moth = await device.add({ house: 'Zoologist', name: 'Moth', rating: 3.5 });
+    await device.wear({ [fig]: 1 }, daysAgo(50));
+    await device.wear({ [fig]: 1, [moth]: 1 }, { ...daysAgo(1), rating: 4 });
+    await device.wear({ [moth]: 1, [fig]: 1 }, { ...daysAgo(0), rating: 5 });
+  });
+  expect((await section('First tries')).getByRole('button')).toHaveAccessibleName(
+    /^Moth, .*3.5 stars$/,
+  );
+  expect((await section('Finished')).getByRole('button')).toHaveAccessibleName(
+    /^Philosykos, .*3 wears$/,
+  );
+  await fireEvent.press(
+    (await section('Combinations')).getByLabelText('Philosykos with Moth, 2 wears, 4.5 stars'),
+  );
+  expect(await screen.findAllByTestId('wear-row')).toHaveLength(2);
 });
 
 it('goes back through the years as far as the first wear', async () => {
@@ -99,7 +128,7 @@ it('shows five unworn scents, then all of them', async () => {
     for (let n = 1; n <= 7; n++) await device.add({ name: `Sample ${n}` });
   });
   expect((await section('Unworn')).getAllByText('Never worn')).toHaveLength(5);
-  await fireEvent.press(screen.getByRole('button', { name: 'See all unworn' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'See all 7 unworn' }));
   expect(await screen.findByText('Sample 7')).toBeOnTheScreen();
   expect(screen.getByText(/^Last 30 days/)).toBeOnTheScreen();
 });
@@ -109,5 +138,5 @@ it('shows the amount used in the chosen unit', async () => {
     await device.wear({ [await device.add()]: 30 });
     await changeSetting(device.store, 'volumeUnit', 'floz');
   });
-  expect(await screen.findByText('1 scent, 0.101 fl oz used')).toBeOnTheScreen();
+  expect(await screen.findByText('0.101 fl oz')).toBeOnTheScreen();
 });

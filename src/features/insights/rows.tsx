@@ -226,20 +226,14 @@ export function CombinationRow({ row, scope }: RowProps<Combination>): ReactElem
   const format = useFormat();
   const { scents, averageRating } = row;
   const wears = format.count(row.wears, 'wear');
-  // Containers that count as one are not told apart by their format.
-  const names = scents.map((scent) =>
-    scent.containers > 1
-      ? { ...scent, qualifier: scent.qualifier?.startsWith(scent.house) ? scent.house : null }
-      : scent,
-  );
   const stars = averageRating === null ? '' : `, ${ratingText(averageRating, format)} stars`;
   const combination = scents.map(({ id }) => id);
   return (
     <Line
       scents={scents}
-      name={<WearNames names={names} />}
+      name={<WearNames names={scents} />}
       details={[wears]}
-      label={`${names.map(distinctName).join(' with ')}, ${wears}${stars}`}
+      label={`${scents.map(distinctName).join(' with ')}, ${wears}${stars}`}
       testID="combination-row"
       onPress={() => showWears({ combination, byScent: scope.together, ...rangeOf(scope) })}
     >

@@ -12,6 +12,7 @@ import { rangeOf, type Scope } from '@/domain/insights/period';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
+import { qualifier, scentQualifier } from '../db/qualifier';
 import { readJson } from '../db/read-json';
 import {
   bareFields,
@@ -93,10 +94,13 @@ function layered(scope: Scope): SQL {
 }
 
 /** Of those worn equally often, the one worn last comes first. */
-function combinations(limit: number): SQL {
+function combinations({ together }: Scope, limit: number): SQL {
+  const scents = sql`
+    select id, houseKey, nameKey, ${together ? scentQualifier : qualifier} as qualifier
+    from fragrances where id in (${scentIdsIn(sql`r.wearId`)})`;
   const fields = sql`'wears', wears, 'averageRating', stars / ratings, 'scents', json((
-    select json_group_array(json_object(${bareFields}) order by r.houseKey, r.nameKey, r.id)
-    from (select id, houseKey, nameKey from fragrances where id in (${scentIdsIn(sql`r.wearId`)})) r))`;
+    select json_group_array(json_object(${bareFields}, 'qualifier', qualifier)
+      order by r.houseKey, r.nameKey, r.id) from (${scents}) r))`;
   return firstRows(sql`layered`, sql`wears desc, latest desc, combination`, fields, limit);
 }
 
@@ -115,7 +119,7 @@ export async function readRotation(db: Db, scope: Scope): Promise<Rotation> {
     select json_object(
       'owned', count(*),
       'ownedWorn', total(worn),
-      'combinations', ${combinations(TOP_COUNT)},
+      'combinations', ${combinations(scope, TOP_COUNT)},
       'favorites', ${favorites(TOP_COUNT)},
       'unworn', ${unworn(TOP_COUNT)},
       'counts', json_object(
@@ -144,7 +148,7 @@ export async function listCombinations(
   scope: Scope,
   { limit }: Page,
 ): Promise<Combination[]> {
-  const query = sql`with ${siblings(scope)}, ${layered(scope)} select ${combinations(limit)}`;
+  const query = sql`with ${siblings(scope)}, ${layered(scope)} select ${combinations(scope, limit)}`;
   const rows = await readJson<BareCombination[]>(db, query);
   const complete = await readContainers(
     db,

@@ -98,9 +98,12 @@ function Preview({ recap, back }: PreviewProps): ReactElement {
   return (
     <Screen title="Share" back={back} footer={footer}>
       {drawn && !drawn.ok ? (
-        <Notice tone="error" title="The picture couldn’t be drawn" message={drawn.message}>
-          <Button variant="text" label="Try again" onPress={() => setDrawn(undefined)} />
-        </Notice>
+        <Notice
+          tone="error"
+          title="The picture couldn’t be drawn"
+          message={drawn.message}
+          actions={[{ label: 'Try again', onPress: () => setDrawn(undefined) }]}
+        />
       ) : (
         <View
           style={[
