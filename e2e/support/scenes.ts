@@ -101,6 +101,12 @@ export const TOURS: Record<string, Scene[]> = {
   insights: [
     { name: 'month', url: '/insights', steps: [press('30 days', 'radio')], shows: 'Top five' },
     { name: 'all-time', steps: [press('All time', 'radio')], shows: 'Top five' },
+    { name: 'year', steps: [press('Year', 'radio'), press('Previous year')], shows: 'Wears per month' },
+    { name: 'share', steps: [press('Share')], shows: 'Drawn on this device' },
+    { name: 'most-worn', url: '/insights/most-worn', shows: 'Most worn' },
+    { name: 'first-tries', url: '/insights/first-tries', shows: 'First tries' },
+    { name: 'finished', url: '/insights/finished', shows: 'Finished' },
+    { name: 'houses', url: '/insights/houses', shows: 'Houses' },
     { name: 'unworn', url: '/insights/unworn?period=7', shows: 'Unworn' },
     { name: 'favorites', url: '/insights/favorites', shows: 'Favorites' },
     { name: 'combinations', url: '/insights/combinations', shows: 'Combinations' },

@@ -1,5 +1,6 @@
 import type { Formatter } from '../formatter';
 import { CONCENTRATION_LABELS, FORMAT_LABELS } from '../labels';
+import type { Day } from '../model';
 import type { Scent, ShownScent, Totals } from './figures';
 import { rangeBefore, type Period, type Scope } from './period';
 
@@ -23,6 +24,12 @@ export function containerWords({
 export function sourceWords(scent: ShownScent): string[] {
   const ambiguous = scent.containers > 1 || (scent.qualifier ?? scent.house) !== scent.house;
   return [scent.house, ...(ambiguous ? containerWords(scent) : [])];
+}
+
+/** A year's own days go without their year. */
+export function dayInPeriod(day: Day, { period, today }: Scope, format: Formatter): string {
+  const style = { day: 'numeric', month: 'short' } as const;
+  return period.kind === 'year' ? format.date(day, style) : format.day(day, today);
 }
 
 function nameBefore(scope: Scope): string {

@@ -40,7 +40,7 @@ function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
         keyOf={ranking.keyOf}
         rowHeight={ROW_HEIGHT + 1}
         renderItem={(row) => (
-          <View style={styles.row}>
+          <View testID="ranked-row" style={styles.row}>
             <ranking.Row row={row} leader={rows?.[0] ?? row} scope={scope} />
             <Divider />
           </View>

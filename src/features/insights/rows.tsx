@@ -17,7 +17,7 @@ import type {
   WornScent,
 } from '@/domain/insights/figures';
 import { rangeOf, type Scope } from '@/domain/insights/period';
-import { containerWords, ratingText, sourceWords } from '@/domain/insights/words';
+import { containerWords, dayInPeriod, ratingText, sourceWords } from '@/domain/insights/words';
 import { distinctName, FORMAT_LABELS } from '@/domain/labels';
 import { tintOf } from '@/domain/scents';
 import { useFormat } from '@/store/react/settings-provider';
@@ -170,7 +170,7 @@ export function TallyRow({ row, leader }: RowProps<Tally>): ReactElement {
 
 export function FirstTryRow({ row, scope }: RowProps<FirstTry>): ReactElement {
   const format = useFormat();
-  const day = format.day(row.triedOn, scope.today);
+  const day = dayInPeriod(row.triedOn, scope, format);
   const { verdict } = row;
   return (
     <ScentRow
@@ -185,7 +185,7 @@ export function FirstTryRow({ row, scope }: RowProps<FirstTry>): ReactElement {
 
 export function FinishedRow({ row, scope }: RowProps<FinishedContainer>): ReactElement {
   const format = useFormat();
-  const day = row.goneOn && format.day(row.goneOn, scope.today);
+  const day = row.goneOn && dayInPeriod(row.goneOn, scope, format);
   const wears = format.count(row.wears, 'wear');
   return (
     <ScentRow

@@ -5,6 +5,7 @@ import { StyleSheet, View, type ViewInstance } from 'react-native';
 import type { Recap } from '@/domain/insights/recap';
 import type { Bytes } from '@/lib/bytes';
 import { describeFailure } from '@/platform/errors';
+import { nextPaint } from '@/platform/next-paint';
 import { capturePng } from '@/platform/snapshot';
 
 import { Picture, PICTURE } from './picture';
@@ -22,6 +23,8 @@ export function Easel({ recap, onDrawn }: EaselProps): ReactElement {
 
   async function draw(): Promise<Drawn> {
     try {
+      // A phone reports a layout before it has mounted the views.
+      await nextPaint();
       const png = await capturePng(canvas, PICTURE);
       return { ok: true, uri: `data:image/png;base64,${png}`, bytes: fromBase64(png) as Bytes };
     } catch (error) {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PixelRatio, Platform, Share } from 'react-native';
 
+import { expectLogged } from '@test/console';
 import { prepareApp } from '@test/device';
 import { deviceFiles } from '@test/fakes/files';
 import { camera } from '@test/fakes/snapshot';
@@ -43,6 +44,7 @@ it('says when the picture can’t be drawn, still shares the text, and tries aga
   await open();
   await layOut();
   expect(await screen.findByText('The picture couldn’t be drawn')).toBeOnTheScreen();
+  expectLogged(/Failed to capture/);
   await press('Share as text');
   expect(share).toHaveBeenCalledWith({
     message: expect.stringContaining('1. Philosykos (Diptyque): 1 wear'),
