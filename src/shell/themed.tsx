@@ -5,6 +5,7 @@ import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Appearance } from '@/domain/settings';
 import { paintWindow } from '@/platform/window-theme';
@@ -34,7 +35,8 @@ export function Themed({ appearance, children }: ThemedProps): ReactElement {
   return (
     <ThemeProvider appearance={appearance}>
       <SystemChrome appearance={appearance} />
-      {ready && children}
+      {/* In a browser, the router's own provider always reports no insets. */}
+      <SafeAreaProvider>{ready && children}</SafeAreaProvider>
     </ThemeProvider>
   );
 }
