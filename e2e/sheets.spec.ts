@@ -77,3 +77,68 @@ for (const opener of ['Find…', 'Filter']) {
     }
   });
 }
+
+test('Save rises above the keyboard where measuring answers at once, as on a phone', async ({
+  page,
+}) => {
+  // react-native-web measures in a timer.
+  await page.addInitScript(() => {
+    const later = window.setTimeout;
+    window.setTimeout = ((run: () => void, ms?: number) =>
+      ms === 0 && /isConnected/.test(String(run)) ? run() : later(run, ms)) as typeof later;
+  });
+  await addBottle(page);
+  await button(page, 'Add correction').click();
+  await settle(page);
+  for (const height of [490, PHONE.height, 490]) {
+    await page.setViewportSize({ width: PHONE.width, height });
+    await settle(page);
+    await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+    await expect(button(page, 'Close')).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a sheet is dragged away by its handle, and comes back if it has a question', async ({
+  page,
+}) => {
+  async function dragAway() {
+    await settle(page);
+    const { y } = (await button(page, 'Close').boundingBox())!;
+    await page.mouse.move(PHONE.width / 2, y - 10);
+    await page.mouse.down();
+    await page.mouse.move(PHONE.width / 2, PHONE.height - 2, { steps: 8 });
+    await page.mouse.up();
+  }
+  await page.goto('/settings/occasions');
+  await button(page, 'Add occasion').click();
+  await dragAway();
+  await expect(sheet(page)).toBeHidden();
+
+  await button(page, 'Add occasion').click();
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await page.keyboard.type('Opera');
+  await dragAway();
+  await button(page, 'Keep editing').click();
+  await expect(page.getByRole('textbox')).toHaveValue('Opera');
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
+
+test('a sheet over a sheet hands the focus back, and leads to a new fragrance', async ({
+  page,
+}) => {
+  await seed(page, sampleData({ fragrances: 3, wears: 5 }), '/wears');
+  await button(page, 'Filter').click();
+  await button(page, 'Choose a fragrance').press('Enter');
+  await expect(sheet(page)).toHaveAccessibleName('Choose a fragrance');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Choose a fragrance')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await sheet(page).getByRole('textbox', { name: 'Search' }).fill('Unheard of');
+  await button(page, 'Add fragrance').click();
+  await expect(sheet(page)).toBeHidden();
+  await page.getByLabel('House', { exact: true }).fill('Nobody');
+  await button(page, 'Save').click();
+  await expect(sheet(page).getByText('Unheard of')).toBeVisible();
+  await expect(sheet(page)).toHaveAccessibleName('Filter');
+});

@@ -44,7 +44,7 @@ export function TabBar({
     if (index !== state.index) navigateToTab(key);
   }, []);
   return (
-    <View role="tablist" style={[rail ? styles.rail : styles.bar, clearance]}>
+    <View collapsable={false} role="tablist" style={[rail ? styles.rail : styles.bar, clearance]}>
       {state.routes.map(({ name }, index) => {
         const tab = TABS.find((candidate) => candidate.name === name);
         if (!tab) return null;

@@ -93,6 +93,7 @@ function Choices<Value>({
     <Labelled {...labelled}>
       <StretchedChips value={Boolean(fill) && !columns}>
         <ChipRow
+          collapsable={false}
           role={role === 'radio' ? 'radiogroup' : 'group'}
           aria-label={labelled.label}
           style={columns ? styles.grid : fill && styles.filled}

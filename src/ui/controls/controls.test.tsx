@@ -5,7 +5,7 @@ import { press } from '@test/steps';
 import { toast as burntToast } from 'burnt';
 import * as expo from 'expo';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { DateField, TimeField } from '../fields/date-field';
 import { StarsInput } from './stars';
@@ -121,6 +121,8 @@ test('a toast is drawn by the app only where burnt’s native half is missing', 
   await act(() => toast('Saved'));
   expect(burntToast).toHaveBeenCalledWith(expect.objectContaining({ title: 'Saved' }));
   expect(screen.queryByText('Saved')).toBeNull();
+  const spoken = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls;
+  expect(spoken.map(([words]) => words)).toEqual(Platform.OS === 'ios' ? ['Saved'] : []);
 
   jest.mocked(expo.requireOptionalNativeModule).mockReturnValue(null);
   await act(() => toast('Saved'));

@@ -24,7 +24,7 @@ export function Segmented<Value>({
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View collapsable={false} role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (

@@ -1,10 +1,9 @@
 import { requireOptionalNativeModule } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../text/text';
-import { useAnnouncement } from '../text/use-announcement';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 
@@ -14,6 +13,9 @@ let showOwnToast: ((toast: { title: string }) => void) | undefined;
 
 /** A passing word. Whatever matters must also stand on the screen. */
 export function toast(title: string, preset: 'done' | 'error' = 'done'): void {
+  // Android speaks its toasts by itself. Queued, or the focus leaving a sheet would cut it short.
+  if (Platform.OS === 'ios')
+    AccessibilityInfo.announceForAccessibilityWithOptions(title, { queue: true });
   // Importing burnt throws where its native half is missing, as in Expo Go on iOS.
   if (Platform.OS === 'ios' && !requireOptionalNativeModule('Burnt')) {
     showOwnToast?.({ title });
@@ -29,7 +31,6 @@ export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + space.sm;
   const [shown, setShown] = useState<{ title: string }>();
-  useAnnouncement(shown?.title);
   useEffect(() => {
     showOwnToast = setShown;
     if (!shown) return;

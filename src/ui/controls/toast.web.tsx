@@ -8,13 +8,15 @@ import { radius, space } from '../theme/tokens';
 import { sansFamily } from '../theme/typography';
 
 // Above the tab bar and the floating button.
-const ACROSS_WINDOW: CSSProperties = { left: 0, bottom: 144, width: '100%', transform: 'none' };
-
-/** A toast forces a layout of the whole page, so it waits until what it reports has been drawn. */
-const AFTER_RESULT_MS = 150;
+const ACROSS_WINDOW: CSSProperties = {
+  left: 0,
+  bottom: 'calc(144px + env(safe-area-inset-bottom))',
+  width: '100%',
+  transform: 'none',
+};
 
 export function toast(title: string, preset: 'done' | 'error' = 'done'): void {
-  setTimeout(() => burntToast({ title, preset, duration: 2 }), AFTER_RESULT_MS);
+  burntToast({ title, preset, duration: 2 });
 }
 
 /** Outside the app's root, so that a toast is still seen and heard over a sheet. */

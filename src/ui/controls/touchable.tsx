@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { Pressable, type PressableStateCallbackType, type ViewProps } from 'react-native';
 
 import { makeStyles } from '../theme/theme';
+import { onKeys } from './keys';
+import { finishTyping } from './use-typing';
 
-/** What only a phone's screen reader or large content viewer takes. */
-type ForPhones =
-  | 'accessibilityHint'
-  | 'accessibilityLargeContentTitle'
-  | 'accessibilityShowsLargeContentViewer'
-  | 'accessibilityState';
+type PressState = PressableStateCallbackType & { hovered?: boolean };
 
-export interface TouchableProps extends ViewProps, Pick<PressableProps, ForPhones> {
+export interface TouchableProps extends ViewProps {
   'aria-current'?: boolean | string;
   disabled?: boolean;
   /** Controls dim when pressed; rows are highlighted. */
@@ -28,18 +25,35 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactElement {
   const styles = useStyles();
+  function press(): void {
+    finishTyping();
+    onPress?.();
+  }
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={onPress && (() => onPress())}
+      onPress={press}
+      // A browser presses only a button with the space bar.
+      {...(role !== 'button' && !disabled && onKeys({ ' ': press }))}
       {...rest}
-      style={({ pressed }) => [style, pressed && styles[feedback], disabled && styles.disabled]}
+      style={({ pressed, hovered }: PressState) => [
+        styles.base,
+        feedback === 'highlight' && styles.innerRing,
+        style,
+        hovered && (feedback === 'dim' ? styles.hover : styles.highlight),
+        pressed && styles[feedback],
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  // The outline is the ring that a browser draws for the keyboard's focus.
+  base: { outlineColor: colors.accent, outlineOffset: 2, userSelect: 'none' },
+  innerRing: { outlineOffset: -2 },
+  hover: { opacity: 0.9 },
   dim: { opacity: 0.6 },
   highlight: { backgroundColor: colors.selected },
   disabled: { opacity: 0.4 },

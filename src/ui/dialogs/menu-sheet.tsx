@@ -25,6 +25,7 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactElement {
   return (
     <Sheet {...sheet}>
       <View
+        collapsable={false}
         role={isChoice ? 'radiogroup' : undefined}
         aria-label={isChoice ? sheet.title : undefined}
       >

@@ -1,5 +1,4 @@
 import {
-  createContext,
   use,
   useEffect,
   useImperativeHandle,
@@ -11,16 +10,17 @@ import {
 } from 'react';
 import { Platform, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
+import { useTyping } from '../controls/use-typing';
+import { SheetPhase } from '../sheet/sheet-stack';
 import { makeStyles, useColors, useScheme } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { sansFamily, typography } from '../theme/typography';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInputInstance>;
+  /** For a field with no Save button. Never save in `onBlur`, which a phone may not send. */
+  onFinish?: () => void;
 }
-
-/** Where an input is: on a screen, or in a sheet, which takes no focus until it is shown. */
-export const InputWindow = createContext<'screen' | 'waiting' | 'shown'>('screen');
 
 /** Bare themed text entry. The box around it shows the focus. */
 export function Input({
@@ -29,15 +29,18 @@ export function Input({
   autoFocus,
   value,
   onChangeText,
+  onBlur,
+  onFinish,
   ...rest
 }: InputProps): ReactElement {
   const colors = useColors();
-  const window = use(InputWindow);
+  const sheet = use(SheetPhase);
+  const setTyping = useTyping(onFinish);
   const input = useRef<TextInputInstance>(null);
   useImperativeHandle(ref, () => input.current!, []);
   useEffect(() => {
-    if (autoFocus && window === 'shown') input.current?.focus();
-  }, [autoFocus, window]);
+    if (autoFocus && sheet === 'shown') input.current?.focus();
+  }, [autoFocus, sheet]);
 
   // A sheet's content gets its owner's text one render late. Without this echo a phone would put
   // the old text back in between, which moves the caret and breaks off a composed character.
@@ -56,11 +59,16 @@ export function Input({
       autoComplete="off"
       {...rest}
       ref={input}
-      autoFocus={autoFocus && window === 'screen'}
+      autoFocus={autoFocus && !sheet}
       value={echo ?? value}
       onChangeText={(text) => {
-        if (window !== 'screen' && value !== undefined) setEcho(text);
+        if (sheet && value !== undefined) setEcho(text);
+        setTyping(true);
         onChangeText?.(text);
+      }}
+      onBlur={(event) => {
+        setTyping(false);
+        onBlur?.(event);
       }}
       style={[useInputStyles().input, style]}
     />

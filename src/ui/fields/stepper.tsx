@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { parseNumber } from '@/domain/text/numbers';
@@ -45,11 +45,12 @@ export function Stepper({
   const styles = useStyles();
   const box = useInputStyles();
   const { fontScale } = useWindowDimensions();
-  const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
+  const [editing, setEditing] = useState(false);
+  // The text before the present typing, which needs no saving.
+  const before = useRef<string>(undefined);
   const typed = parseNumber(value, ANY_COUNT);
   const count = 'value' in typed ? typed.value : undefined;
   const valid = count !== undefined && count >= min && count <= max;
-  const editing = textAtFocus !== null;
   const problem = error ?? (valid || editing ? undefined : `Enter ${min} to ${max}.`);
   const unitText = count === 1 ? unit[0] : unit[1];
   // The field is wider than its digits. Allowing for that centres number and unit as one.
@@ -61,12 +62,16 @@ export function Stepper({
     if (next === count) return;
     onChange(String(next));
     onCommit?.(next);
-    if (editing) setTextAtFocus(String(next));
+  }
+
+  function type(text: string): void {
+    before.current ??= value;
+    onChange(text);
   }
 
   function finishTyping(): void {
-    if (valid && value !== textAtFocus) onCommit?.(count);
-    setTextAtFocus(null);
+    if (valid && value !== before.current) onCommit?.(count);
+    before.current = undefined;
   }
 
   return (
@@ -94,9 +99,10 @@ export function Stepper({
             inputMode="numeric"
             selectTextOnFocus
             value={value}
-            onChangeText={onChange}
-            onFocus={() => setTextAtFocus(value)}
-            onBlur={finishTyping}
+            onChangeText={type}
+            onFocus={() => setEditing(true)}
+            onBlur={() => setEditing(false)}
+            onFinish={finishTyping}
             style={[styles.number, { width: scalable(24 * fontScale) }]}
           />
           <Text preset="chip" aria-hidden style={[styles.unit, { marginLeft: space.xs - slack }]}>

@@ -9,10 +9,10 @@ import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-n
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCoveredPage } from './covering';
 import { SheetLayer } from './sheet-layer';
 import { createSheetStack, SheetStackContext, useSheetStack } from './sheet-stack';
 import { TapArea, TapShield } from './tap-shield';
-import { useCoveredPage } from './use-covered-page';
 
 /** Goes around the app, and draws all its sheets in one native modal. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {

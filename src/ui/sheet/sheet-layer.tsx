@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useReducer, useRef, useState, type ReactElement } from 'react';
-import { Dimensions, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -10,11 +10,10 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { InputWindow } from '../fields/input';
 import { makeStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { SheetPanel } from './sheet-panel';
-import { InLeavingSheet, type StackedSheet } from './sheet-stack';
+import { SheetPhase, type StackedSheet } from './sheet-stack';
 
 const HANDLE_HEIGHT = 20;
 // Reanimated skips the slide by itself under Reduce Motion.
@@ -82,14 +81,14 @@ export function SheetLayer({ sheet, inFront, presented, onLeft }: Props): ReactE
   return (
     <View
       aria-hidden={!inFront}
-      {...(Platform.OS === 'web' && { inert: !inFront, tabIndex: -1 })}
-      style={[styles.layer, !inFront && styles.behind]}
+      {...(Platform.OS === 'web' && { inert: !inFront })}
+      style={[StyleSheet.absoluteFill, !inFront && styles.behind]}
     >
       <Animated.View aria-hidden style={[styles.scrimArea, scrim]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={content.onClose}
+        {/* Not a Pressable, which a browser would give the focus. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => content.onClose()}
           style={styles.scrim}
         />
       </Animated.View>
@@ -97,7 +96,8 @@ export function SheetLayer({ sheet, inFront, presented, onLeft }: Props): ReactE
         style={[styles.column, { marginTop }]}
         onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
       >
-        <Animated.View style={[styles.frame, { height: frame }, slide]}>
+        {/* As a style, box-none would be lost on an animated view in a browser. */}
+        <Animated.View pointerEvents="box-none" style={[styles.frame, { height: frame }, slide]}>
           <BottomSheet
             ref={library}
             // Unclipped, or a browser would scroll the frame to a field that is focused mid-slide.
@@ -117,11 +117,9 @@ export function SheetLayer({ sheet, inFront, presented, onLeft }: Props): ReactE
             onClose={handleDraggedAway}
           >
             <BottomSheetView style={content.full ? { height } : { maxHeight: height }}>
-              <InputWindow value={canFocus ? 'shown' : 'waiting'}>
-                <InLeavingSheet value={leaving}>
-                  <SheetPanel {...content} />
-                </InLeavingSheet>
-              </InputWindow>
+              <SheetPhase value={leaving ? 'leaving' : canFocus ? 'shown' : 'waiting'}>
+                <SheetPanel {...content} />
+              </SheetPhase>
             </BottomSheetView>
           </BottomSheet>
         </Animated.View>
@@ -144,11 +142,10 @@ function Background(): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => ({
-  layer: { ...StyleSheet.absoluteFill, outlineWidth: 0, outlineStyle: 'solid' },
   behind: { pointerEvents: 'none' },
   // Reaches under the keyboard, whose corners are round.
   scrimArea: { ...StyleSheet.absoluteFill, bottom: -size.wide },
-  scrim: { flex: 1, backgroundColor: colors.scrim, cursor: 'auto' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   column: {
     flex: 1,
     width: '100%',
@@ -156,7 +153,7 @@ const useStyles = makeStyles((colors) => ({
     alignSelf: 'center',
     pointerEvents: 'box-none',
   },
-  frame: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  frame: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grabber: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.border },
   background: {

@@ -1,24 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/icon-button';
 import { Scroller } from '../layout/scroller';
 import { Text } from '../text/text';
 import { size, space } from '../theme/tokens';
-
-export interface SheetContent {
-  title: string;
-  /** Asks to close: the Close button, Escape, Android's Back, the backdrop or a drag. */
-  onClose: () => void;
-  /** Fills the height and neither scrolls nor sets margins, to hold a List. */
-  full?: boolean;
-  /** Stays under the title, within the margins. */
-  toolbar?: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
-  footer?: ReactNode;
-  children?: ReactNode;
-}
+import { enterSheet } from './covering';
+import { SheetPhase, type SheetContent } from './sheet-stack';
 
 export function SheetPanel({
   title,
@@ -29,10 +18,16 @@ export function SheetPanel({
   children,
 }: SheetContent): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const panel = useRef<ViewInstance>(null);
+  const heading = useRef<ViewInstance>(null);
+  const shown = use(SheetPhase) === 'shown';
+  useEffect(() => {
+    if (shown) enterSheet(panel.current!, heading.current!);
+  }, [shown]);
   return (
-    <View style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
+    <View ref={panel} style={[full ? styles.fill : styles.shrink, { paddingBottom: bottom }]}>
       <View style={styles.header}>
-        <Text preset="heading" heading={2} style={styles.fill}>
+        <Text ref={heading} preset="heading" heading={2} style={styles.fill}>
           {title}
         </Text>
         <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />

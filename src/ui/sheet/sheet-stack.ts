@@ -1,7 +1,18 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import type { SheetContent } from './sheet-panel';
+export interface SheetContent {
+  title: string;
+  /** Asks to close: the Close button, Escape, Android's Back, the backdrop or a drag. */
+  onClose: () => void;
+  /** Fills the height and neither scrolls nor sets margins, to hold a List. */
+  full?: boolean;
+  /** Stays under the title, within the margins. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
 
 export interface StackedSheet {
   id: number;
@@ -70,8 +81,8 @@ export function createSheetStack(): SheetStack {
   };
 }
 
-/** True in the content of a sheet that is leaving. */
-export const InLeavingSheet = createContext(false);
+/** Of the sheet around a part, if there is one. It waits until it is shown, and while covered. */
+export const SheetPhase = createContext<'waiting' | 'shown' | 'leaving' | undefined>(undefined);
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
 

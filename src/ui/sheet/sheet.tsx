@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { use, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 
-import type { SheetContent } from './sheet-panel';
-import { InLeavingSheet, useSheetStack } from './sheet-stack';
+import { SheetPhase, useSheetStack, type SheetContent } from './sheet-stack';
 import { coverLastPress } from './tap-shield';
 
 /** What the owner of any kind of sheet gives it. */
@@ -36,7 +35,7 @@ interface OpenSheetProps {
 
 /** It makes way for a screen that covers its own, and leaves with a sheet around it. */
 function OpenSheet(props: OpenSheetProps): ReactElement | null {
-  const orphaned = use(InLeavingSheet);
+  const orphaned = use(SheetPhase) === 'leaving';
   return useIsFocused() && !orphaned ? <HostedSheet {...props} /> : null;
 }
 

@@ -1,5 +1,10 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeProps,
+  type ViewInstance,
+} from 'react-native';
 
 import { makeStyles } from '../theme/theme';
 import { MAX_GROWTH, typography, type Preset } from '../theme/typography';
@@ -16,6 +21,7 @@ interface SpanProps extends NativeProps {
 }
 
 interface TextProps extends SpanProps {
+  ref?: Ref<ViewInstance>;
   align?: 'left' | 'center' | 'right';
   /** Makes it a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;

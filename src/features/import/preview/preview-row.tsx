@@ -91,7 +91,7 @@ function NewWear({ wear, onPress }: { wear: PlannedWear; onPress: () => void }):
   const format = useFormat();
   const { day, layers, occasion, rating, longevityHours } = wear;
   const stars = rating && (
-    <View role="img" aria-label={`${rating} of 5 stars`}>
+    <View accessible role="img" aria-label={`${rating} of 5 stars`}>
       <Stars value={rating} />
     </View>
   );

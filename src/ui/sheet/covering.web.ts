@@ -44,3 +44,17 @@ export function useCoveredPage(onBack: (() => void) | undefined): void {
     };
   }, [covered]);
 }
+
+const lastFocused = new WeakMap<Element, HTMLElement>();
+
+/** Moves the focus into the sheet that has come to the front: to where it was, if it was there. */
+export function enterSheet(sheet: HTMLElement): void {
+  if (!lastFocused.has(sheet)) {
+    lastFocused.set(sheet, sheet.querySelector('button')!);
+    sheet.addEventListener('focusin', ({ target }) =>
+      lastFocused.set(sheet, target as HTMLElement),
+    );
+  }
+  if (!sheet.contains(document.activeElement))
+    lastFocused.get(sheet)!.focus({ preventScroll: true });
+}
