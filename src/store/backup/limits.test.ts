@@ -2,7 +2,8 @@ import { mergeInto, read, sealed, write } from '@test/backups';
 import { openDevice } from '@test/device';
 import { draftFrom } from '@test/imports';
 
-import { changeStatus, deleteFragrance } from '../fragrances/commands';
+import { changeStatus } from '../fragrances/commands';
+import { deleteFragrance } from '../fragrances/delete';
 import { rateScent } from '../fragrances/scent-commands';
 import { importSheet } from '../import/commands';
 import { addCorrection } from '../ledger/commands';

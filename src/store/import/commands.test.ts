@@ -178,7 +178,7 @@ it('changes nothing, whichever statement fails', async () => {
 describe('the app’s own exports', () => {
   const exportsOf = async ({ store }: TestDevice) => ({
     fragrances: Buffer.from(
-      atOnce(fragrancesCsv(await store.read(readExportedFragrances), Date.UTC(2026, 3))),
+      atOnce(fragrancesCsv(await store.read(readExportedFragrances), Date.UTC(2030, 0))),
     ).toString(),
     wears: Buffer.from(atOnce(wearsCsv(await store.read(readExportedWears)))).toString(),
   });
