@@ -6,6 +6,7 @@ import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { ChipGroup } from '@/ui/controls/chip-group';
+import type { LabelledProps } from '@/ui/controls/labelled';
 import { Field } from '@/ui/fields/field';
 import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
@@ -22,7 +23,11 @@ interface Props {
   onChange: (hours: number | null) => void;
 }
 
-export function LongevityChips({ value, onChange }: Props): ReactElement {
+export function LongevityChips({
+  value,
+  onChange,
+  ...labelled
+}: Props & Pick<LabelledProps, 'hideLabel' | 'style'>): ReactElement {
   const format = useFormat();
   const [typing, setTyping] = useState(false);
   const other = value === null || USUAL_HOURS.includes(value) ? null : `${format.number(value)} h`;
@@ -35,6 +40,7 @@ export function LongevityChips({ value, onChange }: Props): ReactElement {
   return (
     <>
       <ChipGroup
+        {...labelled}
         fill
         label="Longevity"
         options={OPTIONS}

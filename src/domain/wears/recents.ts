@@ -1,53 +1,43 @@
-import type { Fragrance } from '../model';
+import { usualOf } from '../amounts';
 
-export const MAX_RECENTS = 8;
-const DOSES_COMPARED = 5;
-
-export interface RecentLayer extends Pick<Fragrance, 'house' | 'name' | 'format'> {
-  fragranceId: string;
+export interface PastLayer {
+  scentKey: string;
   sprays: number;
 }
 
-export interface PastLayer extends RecentLayer, Pick<Fragrance, 'status'> {
-  usualSprays: number;
-}
-
-/** A scent or a combination to wear again, at its usual dose. */
+/** A scent or a combination to wear again. A scent alone has no dose here: it takes its usual one. */
 export interface Recent {
-  key: string;
-  layers: RecentLayer[];
+  /** Which of the wears is its latest. */
+  latest: number;
+  layers: { scentKey: string; sprays?: number }[];
 }
 
 type PastWear = readonly PastLayer[];
 
 function keyOf(wear: PastWear, describe: (layer: PastLayer) => string): string {
-  return wear.map(describe).sort().join(' ');
+  return JSON.stringify(wear.map(describe).sort());
 }
 
-/** The wear with the commonest doses; the latest of those that tie. */
+/** A combination has doses of its own, as layers are lighter. */
 function typical(wears: PastWear[]): PastWear {
-  const doses = wears.map((wear) => keyOf(wear, (layer) => `${layer.fragranceId}:${layer.sprays}`));
-  const counts = doses.map((dose) => doses.filter((other) => other === dose).length);
-  return wears[counts.indexOf(Math.max(...counts))]!;
+  const doses = wears.map((wear) => keyOf(wear, (layer) => `${layer.scentKey} ${layer.sprays}`));
+  return wears[doses.indexOf(usualOf(doses)!)]!;
 }
 
-/** From wears that come newest first. A combination has a dose of its own, as layers are lighter. */
+/** From wears that come newest first, each scent and combination once. */
 export function recentsOf(wears: readonly PastWear[]): Recent[] {
-  const groups = new Map<string, PastWear[]>();
-  for (const wear of wears) {
-    if (wear.some((layer) => layer.status !== 'owned')) continue;
-    const key = keyOf(wear, (layer) => layer.fragranceId);
-    groups.set(key, [...(groups.get(key) ?? []), wear]);
-  }
-  return [...groups].slice(0, MAX_RECENTS).map(([key, group]) => {
-    const wear = typical(group.slice(0, DOSES_COMPARED));
-    const layers = wear.map(({ fragranceId, house, name, format, sprays, usualSprays }) => ({
-      fragranceId,
-      house,
-      name,
-      format,
-      sprays: wear.length > 1 ? sprays : usualSprays,
-    }));
-    return { key, layers };
+  const groups = new Map<string, { latest: number; alike: PastWear[] }>();
+  wears.forEach((layers, latest) => {
+    // A bottle worn with its own decant is one scent.
+    const wear = layers.filter(
+      (layer) => layer === layers.find(({ scentKey }) => scentKey === layer.scentKey),
+    );
+    const key = keyOf(wear, (layer) => layer.scentKey);
+    if (!groups.has(key)) groups.set(key, { latest, alike: [] });
+    groups.get(key)!.alike.push(wear);
+  });
+  return [...groups.values()].map(({ latest, alike }) => {
+    const wear = typical(alike);
+    return { latest, layers: wear.length > 1 ? [...wear] : [{ scentKey: wear[0]!.scentKey }] };
   });
 }

@@ -14,7 +14,7 @@ import { Notice } from '@/ui/controls/notice';
 import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 
-import { TagChoices } from './tag-choices';
+import { TagChoices } from '@/components/fragrance/tag-choices';
 
 interface Props {
   ids: string[];

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useToday } from '@/platform/use-clock';
@@ -10,7 +10,6 @@ import {
   type CollectionCounts,
   type CollectionFilter,
 } from '@/store/fragrances/collection';
-import type { CollectionOrder } from '@/store/fragrances/collection-view';
 import { useFormat } from '@/store/react/settings-provider';
 import { useStore } from '@/store/react/store-provider';
 import { useCommands } from '@/store/react/use-commands';
@@ -25,8 +24,7 @@ import { Span, Text } from '@/ui/text/text';
 import { size, space } from '@/ui/theme/tokens';
 
 import { NO_FILTERS, type AppliedFilter, type Filters } from './filters';
-import { SORT_LABELS } from './sorts';
-import { TodayCard } from './today/today-card';
+import { totalsText } from './totals';
 import type { Selection } from './use-selection';
 
 const REASONS = {
@@ -66,25 +64,24 @@ interface Props {
   /** While choosing rows: what Select all takes. */
   selectable: CollectionFilter | undefined;
   applied: AppliedFilter[];
-  sort: CollectionOrder;
   counts: CollectionCounts | undefined;
   selection: Selection;
   onChangeFilters: (filters: Filters) => void;
+  /** Goes above the rest. */
+  children: ReactNode;
 }
 
 export function CollectionHeader({
   narrowed,
   selectable,
   applied,
-  sort,
   counts,
   selection,
   onChangeFilters,
+  children,
 }: Props): ReactElement {
   const store = useStore();
   const format = useFormat();
-  const share =
-    counts && counts.matching !== counts.all ? `${format.number(counts.matching)} of ` : '';
 
   async function selectAll(filter: CollectionFilter): Promise<void> {
     const matching = await store.read((db) => listMatchingIds(db, filter));
@@ -92,8 +89,8 @@ export function CollectionHeader({
   }
 
   return (
-    <Column gap="lg" style={styles.header}>
-      <TodayCard hidden={narrowed} />
+    <Column gap="md" style={styles.header}>
+      {children}
       <BackupReminder style={narrowed ? styles.hidden : styles.reminder} />
 
       <ActiveFilters
@@ -104,10 +101,10 @@ export function CollectionHeader({
         onClear={() => onChangeFilters(NO_FILTERS)}
       />
       <Row spread>
-        <Text preset="meta" role="status">
-          {counts ? share + format.count(counts.all, 'fragrance') : ' '}
+        <Text preset="meta" role="status" style={styles.totals}>
+          {counts ? totalsText(counts, narrowed, format) : ' '}
         </Text>
-        {selectable ? (
+        {selectable && (
           <Button
             variant="text"
             small
@@ -115,8 +112,6 @@ export function CollectionHeader({
             onPress={() => selectAll(selectable)}
             style={styles.selectAll}
           />
-        ) : (
-          <Text preset="meta">{SORT_LABELS[sort]}</Text>
         )}
       </Row>
     </Column>
@@ -124,9 +119,9 @@ export function CollectionHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.margin, paddingTop: space.sm, paddingBottom: space.xs },
+  header: { paddingHorizontal: space.margin, paddingVertical: space.xs },
   hidden: { display: 'none' },
-  reminder: { marginVertical: -space.md },
+  reminder: { marginVertical: -space.sm },
   // Its target overhangs the line, so that the rows stay under the finger that long-pressed one.
   selectAll: { marginVertical: -15 },
   link: {
@@ -136,6 +131,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: size.touch,
   },
+  totals: { flex: 1 },
   words: { flex: 1 },
   dismiss: { marginRight: -space.md },
 });

@@ -79,7 +79,6 @@ export function CollectionList({
           header={header}
           empty={empty}
           paging={paging}
-          floatingRoom
         />
       </HouseCounts>
     </RowContext>

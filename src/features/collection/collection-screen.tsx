@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useReadDetail } from '@/components/fragrance/use-read-detail';
@@ -15,6 +15,9 @@ import { SplitView } from '@/ui/screen/split-view';
 import { useWide } from '@/ui/theme/use-wide';
 
 import { Collection } from './collection';
+import { ShelfPane } from './shelf/shelf-pane';
+import { UnsavedNotes } from './today/note-field';
+import { TodayCard } from './today/today-card';
 
 /** Goes to Backup & Restore, which opens the file picker at once. */
 function RestoreButton({ variant = 'tonal' }: Pick<ButtonProps, 'variant'>): ReactElement {
@@ -36,9 +39,9 @@ function EmptyCollection(): ReactElement {
         message="Add a bottle, decant or sample, or bring the spreadsheet you already keep. Everything stays on this device."
         picture={
           <Row gap="xs" style={styles.collection}>
-            <Vessel format="decant" level={0.45} height={96} />
+            <Vessel format="decant" tint="vetiver" level={0.45} height={96} />
             <Vessel format="bottle" level={0.7} height={128} />
-            <Vessel format="sample" level={0.6} height={96} />
+            <Vessel format="sample" tint="rose" level={0.6} height={96} />
           </Row>
         }
       >
@@ -74,6 +77,7 @@ export function CollectionScreen({ detail }: Props): ReactElement {
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   const wide = useWide();
   const collection = useLiveQuery(getCollectionView);
+  const [unsavedNotes] = useState(() => new Map<string, string>());
   const readDetail = useReadDetail();
   const open = (id: string): void =>
     void readDetail(id).then(() => (wide ? select : openFullScreen)(id));
@@ -86,20 +90,21 @@ export function CollectionScreen({ detail }: Props): ReactElement {
   }
   if (collection.empty) return <EmptyCollection />;
   return (
-    <SplitView
-      list={<Collection savedSort={collection.sort} currentId={selected} onOpen={open} />}
-      detail={
-        selected ? (
-          detail(selected)
-        ) : (
-          <EmptyState
-            icon="bottle"
-            title="Choose a fragrance"
-            message="Its level, wears and ledger appear here."
-          />
-        )
-      }
-      closeDetail={selected ? { label: 'Collection', onPress: deselect } : undefined}
-    />
+    <UnsavedNotes value={unsavedNotes}>
+      <SplitView
+        list={<Collection savedSort={collection.sort} currentId={selected} onOpen={open} />}
+        detail={
+          selected ? (
+            detail(selected)
+          ) : (
+            <ShelfPane savedGrouping={collection.shelfGrouping} onOpen={open}>
+              <TodayCard onOpenFragrance={open} />
+            </ShelfPane>
+          )
+        }
+        closeDetail={selected ? { label: 'Collection', onPress: deselect } : undefined}
+        closePane={selected ? { label: 'Today', onPress: deselect } : undefined}
+      />
+    </UnsavedNotes>
   );
 }

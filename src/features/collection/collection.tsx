@@ -4,13 +4,13 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { COLLECTION_SORTS, type CollectionOrder } from '@/store/fragrances/collection-view';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { FloatingButton } from '@/ui/controls/floating-button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { MenuSheet } from '@/ui/dialogs/menu-sheet';
 import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
 import type { ListRef } from '@/ui/list/list';
 import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
+import { useWide } from '@/ui/theme/use-wide';
 
 import { BulkActions } from './bulk-actions';
 import { CollectionHeader } from './collection-header';
@@ -18,8 +18,12 @@ import { CollectionList } from './collection-list';
 import { FilterSheet } from './filter-sheet';
 import { appliedFilters, NO_FILTERS, type Filters } from './filters';
 import { SORT_LABELS } from './sorts';
+import { TodayCard } from './today/today-card';
 import { useCollectionView } from './use-collection-view';
 import { useSelection } from './use-selection';
+
+// Its glyph, not its touch target, lines up with the margin.
+const AT_MARGIN = { marginRight: -14 };
 
 interface View {
   search: string;
@@ -36,6 +40,7 @@ interface Props {
 
 export function Collection({ savedSort, currentId, onOpen }: Props): ReactElement {
   const format = useFormat();
+  const wide = useWide();
   const list = useRef<ListRef>(null);
   useScrollToTop(list);
   const [view, setView] = useState<View>({ search: '', filters: NO_FILTERS, sort: savedSort });
@@ -45,6 +50,7 @@ export function Collection({ savedSort, currentId, onOpen }: Props): ReactElemen
   const filter = useMemo(() => ({ ...filters, search }), [filters, search]);
   const collection = useCollectionView(filter, sort);
   const applied = appliedFilters(filters);
+  const narrowed = search !== '' || applied.length > 0;
 
   function change(part: Partial<View>): void {
     setView((current) => ({ ...current, ...part }));
@@ -63,10 +69,10 @@ export function Collection({ savedSort, currentId, onOpen }: Props): ReactElemen
           <>
             <IconButton icon="select" label="Select" onPress={selection.begin} />
             <IconButton
-              tonal
               icon="add"
               label="Add fragrance"
               onPress={() => router.navigate('/fragrances/new')}
+              style={AT_MARGIN}
             />
           </>
         )
@@ -79,7 +85,12 @@ export function Collection({ savedSort, currentId, onOpen }: Props): ReactElemen
             count={applied.length}
             onPress={() => setSheet('filter')}
           />
-          <ToolbarButton icon="sort" label="Sort" onPress={() => setSheet('sort')} />
+          <ToolbarButton
+            icon="sort"
+            label="Sort"
+            value={SORT_LABELS[collection.shownSort].short}
+            onPress={() => setSheet('sort')}
+          />
         </SearchBar>
       }
       footer={selection.ids && <BulkActions ids={[...selection.ids]} onDone={selection.end} />}
@@ -92,14 +103,15 @@ export function Collection({ savedSort, currentId, onOpen }: Props): ReactElemen
         onOpen={onOpen}
         header={
           <CollectionHeader
-            narrowed={search !== '' || applied.length > 0}
+            narrowed={narrowed}
             selectable={selection.ids ? filter : undefined}
             applied={applied}
-            sort={collection.shownSort}
             counts={collection.counts}
             selection={selection}
             onChangeFilters={changeFilters}
-          />
+          >
+            {!wide && <TodayCard hidden={narrowed} onOpenFragrance={onOpen} />}
+          </CollectionHeader>
         }
         empty={
           <EmptyState
@@ -115,9 +127,6 @@ export function Collection({ savedSort, currentId, onOpen }: Props): ReactElemen
           </EmptyState>
         }
       />
-      {!selection.ids && (
-        <FloatingButton label="Log wear" onPress={() => router.navigate('/wears/new')} />
-      )}
       <FilterSheet
         open={sheet === 'filter'}
         filters={filters}
@@ -130,7 +139,7 @@ export function Collection({ savedSort, currentId, onOpen }: Props): ReactElemen
         title="Sort by"
         onClose={closeSheet}
         items={COLLECTION_SORTS.map((value) => ({
-          label: SORT_LABELS[value],
+          label: SORT_LABELS[value].full,
           selected: value === sort,
           onPress: () => change({ sort: value }),
         }))}

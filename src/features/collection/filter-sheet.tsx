@@ -10,12 +10,15 @@ import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
-import { ChipRow, MultiChipGroup } from '@/ui/controls/chip-group';
+import { ChipGroup, ChipRow, MultiChipGroup } from '@/ui/controls/chip-group';
+import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 
-import { appliedFilters, FLAGS, NO_FILTERS, type Filters } from './filters';
-import { TagChoices } from './tag-choices';
+import { appliedFilters, FLAGS, MATCH_ALL, NO_FILTERS, ratingLabel, type Filters } from './filters';
+import { TagChoices } from '@/components/fragrance/tag-choices';
+
+const RATING_OPTIONS = [3, 4, 4.5, 5].map((value) => ({ value, label: ratingLabel(value) }));
 
 interface ChoicesProps {
   filters: Filters;
@@ -86,12 +89,26 @@ function Choices({ filters, onChange }: ChoicesProps): ReactElement {
         values={filters.concentrations}
         onChange={(concentrations) => change({ concentrations })}
       />
+      <ChipGroup
+        label="Your rating"
+        options={RATING_OPTIONS}
+        value={filters.minRating}
+        onChange={(minRating) => change({ minRating })}
+        onClear={() => change({ minRating: null })}
+      />
       <TagChoices
         label="Tags"
         tags={allTags ?? []}
         chosen={filters.tags}
         onChange={(tags) => change({ tags })}
       />
+      {(allTags?.length ?? 0) > 1 && (
+        <SwitchRow
+          label={MATCH_ALL}
+          value={filters.allTags}
+          onChange={(chosen) => change({ allTags: chosen })}
+        />
+      )}
     </>
   );
 }

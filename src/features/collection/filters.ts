@@ -8,6 +8,8 @@ export const NO_FILTERS: Filters = {
   formats: [],
   concentrations: [],
   tags: [],
+  allTags: false,
+  minRating: null,
   neverWorn: false,
   runningLow: false,
 };
@@ -16,6 +18,12 @@ export const FLAGS = [
   { key: 'neverWorn', label: 'Never worn' },
   { key: 'runningLow', label: 'Running low' },
 ] as const;
+
+export const MATCH_ALL = 'Match all tags';
+
+export function ratingLabel(least: number): string {
+  return least === 5 ? '5 stars' : `${least}+ stars`;
+}
 
 export interface AppliedFilter {
   label: string;
@@ -34,6 +42,7 @@ export function appliedFilters(filters: Filters): AppliedFilter[] {
       without: { ...filters, [key]: values.filter((other) => other !== value) },
     }));
   }
+  const { minRating, tags, allTags } = filters;
   return [
     ...FLAGS.filter(({ key }) => filters[key]).map(({ key, label }) => ({
       label,
@@ -42,6 +51,12 @@ export function appliedFilters(filters: Filters): AppliedFilter[] {
     ...each('statuses', (status) => STATUS_LABELS[status]),
     ...each('formats', (format) => FORMAT_LABELS[format]),
     ...each('concentrations', (concentration) => CONCENTRATION_LABELS[concentration]),
+    ...(minRating
+      ? [{ label: ratingLabel(minRating), without: { ...filters, minRating: null } }]
+      : []),
     ...each('tags', (tag) => tag),
+    ...(allTags && tags.length > 1
+      ? [{ label: MATCH_ALL, without: { ...filters, allTags: false } }]
+      : []),
   ];
 }

@@ -1,12 +1,19 @@
-import { and, asc, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { LOW_PERCENT } from '@/domain/amounts';
-import type { Concentration, ContainerFormat, Status } from '@/domain/model';
+import {
+  FORMATS,
+  type Amount,
+  type Concentration,
+  type ContainerFormat,
+  type Status,
+} from '@/domain/model';
 import { matchKey } from '@/domain/text/text';
 import type { Page } from '@/lib/paging';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
+import { readJson } from '../db/read-json';
 import { parsed } from '../db/records';
 import { fragrances } from '../db/schema';
 import { matchesSearch } from '../db/search';
@@ -16,6 +23,7 @@ import {
   fragranceSummary,
   goneLast,
   lastWornAt,
+  liquidOwned,
   tracked,
   type FragranceSummary,
 } from '../ledger/summary';
@@ -27,6 +35,10 @@ export interface CollectionFilter {
   formats?: ContainerFormat[];
   concentrations?: Concentration[];
   tags?: string[];
+  /** Every one of `tags` must be there, and not just one. */
+  allTags?: boolean;
+  /** The least own rating. */
+  minRating?: number | null;
   neverWorn?: boolean;
   /** Owned, and low, empty or below zero. */
   runningLow?: boolean;
@@ -34,11 +46,16 @@ export interface CollectionFilter {
 
 const byName = [asc(fragrances.houseKey), asc(fragrances.nameKey), asc(fragrances.id)];
 
+const wearCount = sql`(select count(*) from wear_layers l where l.fragranceId = fragrances.id)`;
+
 const ORDERS = {
   house: byName,
+  name: [asc(fragrances.nameKey), ...byName],
+  rating: [sql`${fragrances.rating} desc nulls last`, goneLast, ...byName],
+  mostWorn: [desc(wearCount), goneLast, ...byName],
   // An import adds all its rows at one instant.
   recent: [desc(fragrances.createdAt), sql`rowid desc`],
-  lowest: [sql`case when ${tracked} then ${balance} end nulls last`, ...byName],
+  lowest: [goneLast, sql`case when ${tracked} then ${balance} end nulls last`, ...byName],
   unworn: [goneLast, sql`${lastWornAt} nulls first`, asc(fragrances.createdAt), ...byName],
   /** For choosing what to wear. */
   lastWorn: [goneLast, sql`${lastWornAt} desc nulls last`, ...byName],
@@ -50,17 +67,22 @@ export interface CollectionView extends CollectionFilter {
   sort: CollectionSort;
 }
 
+export function hasTags(tags: string[], all = false): SQL {
+  const keys = [...new Set(tags.map(matchKey))];
+  return sql`(select count(distinct tag.value) from json_each(fragrances.tagKeys) tag
+    where ${isAmong(sql`tag.value`, keys)}) >= ${all ? keys.length : 1}`;
+}
+
 function matching(filter: CollectionFilter): SQL | undefined {
   const { search = '', statuses = [], formats = [], concentrations = [], tags = [] } = filter;
-  const hasTag = sql`exists (select 1 from json_each(${fragrances.tagKeys}) tag
-    where ${isAmong(sql`tag.value`, tags.map(matchKey))})`;
   const isLow = sql`${balance} * 100 <= ${capacity} * ${LOW_PERCENT} and ${tracked}`;
   return and(
     matchesSearch(search, fragrances.search),
     statuses.length > 0 ? inArray(fragrances.status, statuses) : undefined,
     formats.length > 0 ? inArray(fragrances.format, formats) : undefined,
     concentrations.length > 0 ? inArray(fragrances.concentration, concentrations) : undefined,
-    tags.length > 0 ? hasTag : undefined,
+    tags.length > 0 ? hasTags(tags, filter.allTags) : undefined,
+    filter.minRating ? gte(fragrances.rating, filter.minRating) : undefined,
     filter.neverWorn ? isNull(lastWornAt) : undefined,
     filter.runningLow ? and(eq(fragrances.status, 'owned'), isLow) : undefined,
   );
@@ -92,24 +114,28 @@ export interface CollectionCounts {
   matching: number;
   /** Matches by `houseKey`. */
   byHouse: Record<string, number>;
+  /** The matches that are owned. */
+  owned: Record<ContainerFormat, number>;
+  /** What those hold. */
+  volume: Amount;
 }
 
 export async function countCollection(db: Db, filter: CollectionFilter): Promise<CollectionCounts> {
-  const houses = db
-    .select({ houseKey: fragrances.houseKey, size: sql<number>`count(*)`.as('matches') })
-    .from(fragrances)
-    .where(matching(filter))
-    .groupBy(fragrances.houseKey)
-    .as('houses');
-  const counts = await db
-    .select({
-      all: sql<number>`(select count(*) from ${fragrances})`,
-      matching: sql<number>`coalesce(sum(matches), 0)`,
-      byHouse: parsed<Record<string, number>>(sql`json_group_object(houseKey, matches)`),
-    })
-    .from(houses)
-    .get();
-  return counts!;
+  const eachFormat = (part: (format: string) => string): SQL => sql.raw(FORMATS.map(part).join());
+  return readJson(
+    db,
+    sql`
+    select json_object(
+      'all', (select count(*) from fragrances),
+      'matching', coalesce(sum(matches), 0),
+      'byHouse', json_group_object(houseKey, matches),
+      'owned', json_object(${eachFormat((format) => `'${format}', total(${format})`)}),
+      'volume', total(volume))
+    from (
+      select houseKey, count(*) as matches, total(${liquidOwned}) as volume,
+        ${eachFormat((format) => `total(status = 'owned' and format = '${format}') as ${format}`)}
+      from fragrances where ${matching(filter) ?? sql`true`} group by houseKey)`,
+  );
 }
 
 export async function listMatchingIds(db: Db, filter: CollectionFilter): Promise<string[]> {

@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { DEFAULT_SPRAYS, type Stock } from '@/domain/amounts';
+import { USUAL_OF_LAST, usualDose, type Stock } from '@/domain/amounts';
 import type { Amount, Day, Fragrance, Instant } from '@/domain/model';
 
 import { qualifier } from '../db/qualifier';
@@ -43,17 +43,28 @@ export const tracked = sql`case
 export const lastWornAt = sql<Instant | null>`(
   select max(l.wornAt) from wear_layers l where l.fragranceId = fragrances.id)`;
 
-const lastWornDay = sql<Day | null>`(
+export const lastWornDay = sql<Day | null>`(
   select l.day from wear_layers l where l.fragranceId = fragrances.id
   order by l.wornAt desc limit 1)`;
 
-/** The commonest dose of the last five wears; the latest of those that tie. */
-export const usualSprays = sql<number>`coalesce((
-  select recent.sprays from (
-    select l.sprays, l.wornAt from wear_layers l where l.fragranceId = fragrances.id
-    order by l.wornAt desc limit 5) recent
-  group by recent.sprays order by count(*) desc, max(recent.wornAt) desc limit 1),
-  ${sql.raw(String(DEFAULT_SPRAYS))})`;
+/** As JSON, newest first: the scent's last doses, from any container, among the layers `l` given. */
+export function lastDoses(among: SQL = sql`true`): SQL {
+  return sql`(
+    select json_group_array(recent.sprays) from (
+      select l.sprays from fragrances twin join wear_layers l on l.fragranceId = twin.id
+      where twin.scentKey = fragrances.scentKey and ${among}
+      order by l.wornAt desc limit ${sql.raw(String(USUAL_OF_LAST))}) recent)`;
+}
+
+const usualSprays = lastDoses().mapWith((json: string) => usualDose(JSON.parse(json) as number[]));
+
+/** Owned, and not known to be empty. */
+export const wearable = sql<number>`case
+  when fragrances.status <> 'owned' then 0 when ${balance} > 0 then 1 else not ${tracked} end`;
+
+/** What a container adds to a total: nothing if it is gone, untracked or below zero. */
+export const liquidOwned = sql<Amount>`case
+  when fragrances.status = 'owned' and ${tracked} then max(0, ${balance}) else 0 end`;
 
 /** As an order: what is owned comes first. */
 export const goneLast = sql`${fragrances.status} <> 'owned'`;

@@ -57,20 +57,22 @@ interface StarsInputProps {
   value: number | null;
   /** Pressing the chosen star again clears the rating. */
   onChange: (rating: number | null) => void;
+  /** Leaves the label to screen readers, and starts the stars at the margin. */
+  hideLabel?: boolean;
 }
 
-export function StarsInput({ value, onChange }: StarsInputProps): ReactElement {
+export function StarsInput({ value, onChange, hideLabel }: StarsInputProps): ReactElement {
   function step(by: 1 | -1): void {
     const next = Math.min(RATINGS.length, Math.max(0, (value ?? 0) + by)) || null;
     if (next !== value) onChange(next);
   }
   return (
     <Row spread style={styles.line}>
-      <Text preset="label">{LABEL}</Text>
+      {!hideLabel && <Text preset="label">{LABEL}</Text>}
       <View
         {...(Platform.OS === 'web' && { role: 'radiogroup', 'aria-label': LABEL })}
         {...adjustable(LABEL, value ? `${value} of 5 stars` : 'Not rated', step)}
-        style={styles.stars}
+        style={[styles.stars, hideLabel && styles.leading]}
       >
         {RATINGS.map((rating) => (
           <Touchable
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
   line: { rowGap: 0 },
   // The last star, not its target, lines up with the margin.
   stars: { flexDirection: 'row', marginRight: -10 },
+  leading: { marginLeft: -12 },
   star: {
     width: size.touch,
     height: size.touch,

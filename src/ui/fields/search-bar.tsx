@@ -9,7 +9,7 @@ import { Touchable } from '../controls/touchable';
 import { Icon, type IconName } from '../graphics/icon';
 import { Row } from '../layout/layout';
 import { Text } from '../text/text';
-import { space } from '../theme/tokens';
+import { size, space } from '../theme/tokens';
 import { scalable } from '../theme/typography';
 import { Input, useInputStyles, type InputProps } from './input';
 
@@ -57,16 +57,24 @@ interface ToolbarButtonProps {
   label: string;
   /** How many choices are active. */
   count?: number;
+  /** The present choice, shown in place of the label. */
+  value?: string;
   onPress: () => void;
 }
 
-export function ToolbarButton({ icon, label, count, onPress }: ToolbarButtonProps): ReactElement {
-  const box = useInputStyles();
+export function ToolbarButton({
+  icon,
+  label,
+  count,
+  value,
+  onPress,
+}: ToolbarButtonProps): ReactElement {
+  const state = count ? `${count} active` : value;
   return (
     <Touchable
-      aria-label={count ? `${label}, ${count} active` : label}
+      aria-label={state ? `${label}, ${state}` : label}
       onPress={onPress}
-      style={[box.box, styles.tool]}
+      style={styles.tool}
     >
       {count ? (
         <Text preset="chip" tone="accent" strong>
@@ -76,7 +84,7 @@ export function ToolbarButton({ icon, label, count, onPress }: ToolbarButtonProp
         <Icon name={icon} size={16} tone="ink" />
       )}
       <Text preset="chip" tone={count ? 'accent' : 'ink'}>
-        {label}
+        {value ?? label}
       </Text>
     </Touchable>
   );
@@ -107,5 +115,11 @@ export function ActiveFilters({ filters, onClear }: ActiveFiltersProps): ReactEl
 const styles = StyleSheet.create({
   search: { flexGrow: 1, flexBasis: scalable(104), paddingHorizontal: space.md },
   clear: { marginRight: -space.md, marginLeft: -space.sm, marginVertical: -1 },
-  tool: { gap: 6, paddingHorizontal: space.md },
+  tool: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: size.touch,
+    paddingLeft: space.sm,
+  },
 });

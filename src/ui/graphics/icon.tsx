@@ -28,6 +28,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Minus from 'lucide-react-native/icons/minus';
+import Moon from 'lucide-react-native/icons/moon';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Plus from 'lucide-react-native/icons/plus';
@@ -90,6 +91,7 @@ const glyphs = {
   lock: Lock,
   mail: Mail,
   minus: Minus,
+  moon: Moon,
   more: Ellipsis,
   paste: ClipboardPaste,
   repeat: Repeat,

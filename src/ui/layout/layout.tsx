@@ -34,19 +34,12 @@ export function Divider({ style }: Pick<ViewProps, 'style'>): ReactElement {
 }
 
 interface CardProps extends ViewProps {
-  /** The rounder, softly shadowed card of the day's wear. */
-  raised?: boolean;
   padded?: boolean;
 }
 
-export function Card({ raised, padded = true, style, ...rest }: CardProps): ReactElement {
+export function Card({ padded = true, style, ...rest }: CardProps): ReactElement {
   const styles = useStyles();
-  return (
-    <View
-      {...rest}
-      style={[styles.card, raised && styles.raised, padded && styles.padded, style]}
-    />
-  );
+  return <View {...rest} style={[styles.card, padded && styles.padded, style]} />;
 }
 
 const gaps = StyleSheet.create(
@@ -65,6 +58,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.group,
     overflow: 'hidden',
   },
-  raised: { borderRadius: radius.card, boxShadow: `0 6px 16px -8px ${colors.shadow}` },
   padded: { padding: space.lg },
 }));

@@ -13,7 +13,6 @@ interface Pane {
   back?: ScreenHeaderProps['back'];
 }
 
-const BESIDE_LIST: Pane = { besideList: true };
 const PaneContext = createContext<Pane>({ besideList: false });
 
 export function usePane(): Pane {
@@ -28,14 +27,16 @@ interface SplitViewProps {
    * this as its way back. Without it a narrow window shows only the list.
    */
   closeDetail?: ScreenHeaderProps['back'];
+  /** The way back beside the list, for a pane that has more to show than a placeholder. */
+  closePane?: ScreenHeaderProps['back'];
 }
 
 /** Both sides keep their place in the tree at every width, so rotating keeps their state. */
-export function SplitView({ list, detail, closeDetail }: SplitViewProps): ReactElement {
+export function SplitView({ list, detail, closeDetail, closePane }: SplitViewProps): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   const covered = use(CoveredEdges);
-  const back = wide ? undefined : closeDetail;
+  const back = wide ? closePane : closeDetail;
   useAndroidBack(back?.onPress);
   return (
     <View style={styles.split}>
@@ -44,9 +45,7 @@ export function SplitView({ list, detail, closeDetail }: SplitViewProps): ReactE
       </View>
       {(wide || back) && (
         <View style={wide ? styles.detailPane : styles.whole}>
-          <PaneContext value={wide ? BESIDE_LIST : { besideList: false, back }}>
-            {detail}
-          </PaneContext>
+          <PaneContext value={{ besideList: wide, back }}>{detail}</PaneContext>
         </View>
       )}
     </View>

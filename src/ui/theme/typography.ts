@@ -45,6 +45,7 @@ export const typography = {
   heading: serif(22, 28, MAX_GROWTH.heading),
   name: serif(19, 24),
   nameSmall: serif(16, 20),
+  nameTiny: serif(14, 15),
   note: serif(17, 22, MAX_GROWTH.note, ITALIC_FONT),
   body: sans(16, 22),
   callout: sans(15, 20),

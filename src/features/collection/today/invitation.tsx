@@ -1,38 +1,45 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
-import { WearNames } from '@/components/wear/wear-names';
-import { totalSprays } from '@/components/wear/wear-words';
-import { FORMAT_LABELS } from '@/domain/labels';
-import type { Recent } from '@/domain/wears/recents';
+import type { Day } from '@/domain/model';
+import type { Offer } from '@/domain/wears/offers';
 import type { WearDraft } from '@/domain/wears/wears';
 import { newId } from '@/platform/ids';
 import { useFormat } from '@/store/react/settings-provider';
+import type { Today } from '@/store/today/today';
 import { Button } from '@/ui/controls/button';
-import { Touchable } from '@/ui/controls/touchable';
 import { Row } from '@/ui/layout/layout';
+import { usePane } from '@/ui/screen/split-view';
 import { Text } from '@/ui/text/text';
-import { makeStyles } from '@/ui/theme/theme';
-import { radius, space } from '@/ui/theme/tokens';
-import { scalable } from '@/ui/theme/typography';
+import { space } from '@/ui/theme/tokens';
 
-interface Props {
-  recents: Recent[];
-  /** Today has a wear already. */
-  another: boolean;
+import { OfferChoice } from './offer-choice';
+import { whyEmpty, whyOffered } from './offer-words';
+import { SuggestionChip } from './suggestion-chip';
+
+interface Props extends Pick<Today, 'offer' | 'suggestions'> {
+  today: Day;
+  onChangeOffer: (offer: Offer) => void;
   onLog: (id: string, draft: WearDraft) => unknown;
 }
 
-export function Invitation({ recents, another, onLog }: Props): ReactElement {
-  const styles = useStyles();
+export function Invitation({
+  offer,
+  suggestions,
+  today,
+  onChangeOffer,
+  onLog,
+}: Props): ReactElement {
+  const format = useFormat();
+  const { besideList } = usePane();
   // One id for as long as the offer is shown, so that a second tap finds it taken.
   const [id] = useState(newId);
   const [finding, setFinding] = useState(false);
 
-  function log(layers: WearDraft['layers']): void {
+  function log(layers: { fragrance: { id: string }; sprays: number }[]): void {
     onLog(id, {
-      layers,
+      layers: layers.map(({ fragrance, sprays }) => ({ fragranceId: fragrance.id, sprays })),
       when: null,
       occasion: null,
       rating: null,
@@ -43,101 +50,60 @@ export function Invitation({ recents, another, onLog }: Props): ReactElement {
 
   return (
     <View style={styles.invitation}>
-      <View style={styles.words}>
-        <Row spread>
-          <Text preset="overline">Today</Text>
-          <Button variant="text" icon="search" label="Find…" onPress={() => setFinding(true)} />
-        </Row>
-        <Text preset="heading" heading={2} style={styles.question}>
-          {another ? 'What else are you wearing?' : 'What are you wearing?'}
+      <Row wrap={!besideList} style={styles.header}>
+        <Text preset="heading" heading={2} style={styles.title}>
+          Today
         </Text>
-      </View>
-      {recents.length > 0 && (
+        <OfferChoice offer={offer} spread={besideList} onChange={onChangeOffer} />
+        <Button
+          small
+          variant="text"
+          icon="search"
+          label="Find"
+          aria-label="Find…"
+          onPress={() => setFinding(true)}
+          style={styles.find}
+        />
+      </Row>
+      {suggestions.length > 0 ? (
         <ScrollView
+          // Another offer starts at its first chip.
+          key={`${offer.kind} ${offer.tag}`}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.recents}
+          contentContainerStyle={styles.chips}
         >
-          {recents.map((recent) => (
-            <RecentChip
-              key={recent.key}
-              recent={recent}
-              twins={recents.filter((other) => other !== recent && title(other) === title(recent))}
-              onPress={() => log(recent.layers)}
+          {suggestions.map((suggestion) => (
+            <SuggestionChip
+              key={suggestion.key}
+              layers={suggestion.layers}
+              why={whyOffered(suggestion, offer.kind, format, today)}
+              onPress={() => log(suggestion.layers)}
             />
           ))}
         </ScrollView>
+      ) : (
+        <Text preset="callout" tone="secondary" style={styles.empty}>
+          {whyEmpty(offer)}
+        </Text>
       )}
       <FragrancePicker
         open={finding}
         title="What are you wearing?"
         onClose={() => setFinding(false)}
-        onPick={({ id: fragranceId, usualSprays }) => log([{ fragranceId, sprays: usualSprays }])}
+        onPick={(fragrance) => log([{ fragrance, sprays: fragrance.usualSprays }])}
       />
     </View>
   );
 }
 
-function title({ layers }: Recent): string {
-  return layers.map((layer) => layer.name).join(' + ');
-}
-
-function formats({ layers }: Recent): string {
-  return layers.map((layer) => FORMAT_LABELS[layer.format]).join(' + ');
-}
-
-interface ChipProps {
-  recent: Recent;
-  /** Other recents with the same name, such as the decant of a bottle. */
-  twins: Recent[];
-  onPress: () => void;
-}
-
-function RecentChip({ recent, twins, onPress }: ChipProps): ReactElement {
-  const styles = useStyles();
-  const dose = totalSprays(recent.layers, useFormat());
-  const sameFormat = twins.some((twin) => formats(twin) === formats(recent));
-  const houses = recent.layers.map((layer) => layer.house).join(' + ');
-  const which = twins.length === 0 ? [] : [sameFormat ? houses : formats(recent)];
-  return (
-    <Touchable
-      testID="quick-log"
-      aria-label={[`Log ${title(recent)}`, ...which, dose].join(', ')}
-      onPress={onPress}
-      style={styles.chip}
-    >
-      <WearNames
-        preset="nameSmall"
-        align="center"
-        names={recent.layers.map((layer) => layer.name)}
-      />
-      <Text preset="label" tone="accent" align="center">
-        {[...which, `+ ${dose}`].join(' · ')}
-      </Text>
-    </Touchable>
-  );
-}
-
-const useStyles = makeStyles((colors) => ({
-  invitation: { paddingBottom: space.md },
-  words: { paddingHorizontal: space.lg },
-  question: { marginTop: -10, pointerEvents: 'none' },
-  recents: {
-    flexGrow: 1,
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: 10,
-    paddingBottom: space.xs,
-  },
-  chip: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: 2,
-    maxWidth: scalable(230),
-    paddingHorizontal: space.md,
-    paddingVertical: 10,
-    backgroundColor: colors.selected,
-    borderRadius: radius.input,
-  },
-}));
+const styles = StyleSheet.create({
+  invitation: { paddingTop: 6, paddingBottom: space.md, gap: space.xs },
+  header: { paddingHorizontal: space.lg, rowGap: 0 },
+  // The serif sits high in its line.
+  title: { flexShrink: 0, paddingTop: space.xs, paddingRight: space.xs },
+  find: { marginLeft: 'auto' },
+  chips: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
+  empty: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

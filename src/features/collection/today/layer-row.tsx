@@ -5,17 +5,21 @@ import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { balanceText, isGone, stockWarning } from '@/components/fragrance/fragrance-words';
 import { stockState } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
-import { STATUS_LABELS } from '@/domain/labels';
+import { isolated } from '@/domain/formatter';
+import { distinctName, STATUS_LABELS } from '@/domain/labels';
 import { useFormat } from '@/store/react/settings-provider';
-import type { TodayLayer } from '@/store/wears/today';
+import type { TodayLayer } from '@/store/today/today';
+import { Touchable } from '@/ui/controls/touchable';
 import { Stepper } from '@/ui/fields/stepper';
+import { Icon } from '@/ui/graphics/icon';
 import { Row } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
+import { size, space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 
 const { min, max } = numberFields.sprays;
 
-const VESSEL_WIDTH = 40;
+const VESSEL_WIDTH = 48;
 const LETTER_WIDTH = 10.5;
 
 /** Room for the longest word. With less, the stepper drops below the name and no word is broken. */
@@ -26,13 +30,22 @@ function widthFor(name: string): number {
 
 interface Props {
   layer: TodayLayer;
+  /** The wear's time, on its first layer. */
+  when: string | undefined;
   /** Names the fragrance in the stepper's labels, where there are several. */
   layered: boolean;
   /** Resolves to false if nothing was written. */
   onDose: (sprays: number) => Promise<boolean>;
+  onOpen: () => void;
 }
 
-export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Props): ReactElement {
+export function LayerRow({
+  layer: { fragrance, sprays },
+  when,
+  layered,
+  onDose,
+  onOpen,
+}: Props): ReactElement {
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
   const [text, setText] = useState(String(sprays));
@@ -54,26 +67,38 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
 
   // Empty and below zero are said by a notice: a longer line here would wrap and move the controls.
   const state = isGone(fragrance) ? undefined : stockState(fragrance);
-  const left = balanceText(fragrance, format) + (fragrance.tracked ? ' left' : '');
+  const left = isGone(fragrance)
+    ? STATUS_LABELS[fragrance.status]
+    : balanceText(fragrance, format) + (fragrance.tracked ? ' left' : '');
+  const { name, qualifier } = fragrance;
   return (
     <Row gap="xs" style={styles.layer}>
-      <Row
-        wrap={false}
-        style={[styles.scent, { flexBasis: scalable(widthFor(fragrance.name) * fontScale) }]}
+      <Touchable
+        role="link"
+        onPress={onOpen}
+        style={[styles.scent, { flexBasis: scalable(widthFor(name) * fontScale) }]}
       >
         <FragranceVessel fragrance={fragrance} />
         <View style={styles.words}>
-          <Text preset="meta">{fragrance.house}</Text>
-          <Text preset="name">{fragrance.name}</Text>
-          <Text preset="meta" tone={state === 'negative' ? 'danger' : 'secondary'} tabular>
-            {state === 'low' && <Span tone="danger" strong>{`${stockWarning(fragrance)} `}</Span>}
-            {isGone(fragrance) ? STATUS_LABELS[fragrance.status] : left}
-          </Text>
+          <Row wrap={false} gap="xs">
+            <Text preset="name" tone="accent" style={styles.name}>
+              {name}
+            </Text>
+            <Icon name="right" size={14} tone="accent" />
+          </Row>
+          <View style={styles.facts}>
+            {when && <Text preset="meta">{`${when} ·`}</Text>}
+            {qualifier && <Text ltr preset="meta">{`${isolated(qualifier)} ·`}</Text>}
+            <Text preset="meta" tone={state === 'negative' ? 'danger' : 'secondary'} tabular>
+              {state === 'low' && <Span tone="danger" strong>{`${stockWarning(fragrance)} `}</Span>}
+              {left}
+            </Text>
+          </View>
         </View>
-      </Row>
+      </Touchable>
       <Stepper
         label="Sprays"
-        subject={layered ? fragrance.name : undefined}
+        subject={layered ? distinctName(fragrance) : undefined}
         unit={['spray', 'sprays']}
         min={min}
         max={max}
@@ -87,7 +112,17 @@ export function LayerRow({ layer: { fragrance, sprays }, layered, onDose }: Prop
 
 const styles = StyleSheet.create({
   // Where the stepper drops below the name, it stays under the right thumb.
-  layer: { justifyContent: 'flex-end' },
-  scent: { flexGrow: 1, flexShrink: 1 },
+  layer: { justifyContent: 'flex-end', paddingBottom: space.xs },
+  scent: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: size.touch,
+    marginLeft: -space.xs,
+  },
   words: { flex: 1 },
+  name: { flexShrink: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
 });

@@ -1,132 +1,141 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { EmptiedNotice } from '@/components/wear/emptied-notice';
-import { MAX_LAYERS, numberFields } from '@/domain/fields';
-import type { Day, WearLayer } from '@/domain/model';
-import type { WearDraft } from '@/domain/wears/wears';
-import type { FragranceSummary } from '@/store/ledger/summary';
-import { useFormat } from '@/store/react/settings-provider';
-import type { TodayWear } from '@/store/wears/today';
-import { Button } from '@/ui/controls/button';
-import { IconButton } from '@/ui/controls/icon-button';
-import { Touchable, type TouchableProps } from '@/ui/controls/touchable';
-import { Icon, type IconName } from '@/ui/graphics/icon';
-import { Column, Divider, Row } from '@/ui/layout/layout';
+import type { WearCommands } from '@/components/wear/use-wear-commands';
+import type { Day, Wear } from '@/domain/model';
+import { addDays, localTime } from '@/domain/time/days';
+import { useClock } from '@/platform/use-clock';
+import { useFormat, useOccasions } from '@/store/react/settings-provider';
+import type { TodayWear } from '@/store/today/today';
+import { CHIP_BLEED } from '@/ui/controls/chip';
+import { ChipGroup } from '@/ui/controls/chip-group';
+import { Row } from '@/ui/layout/layout';
+import { useAndroidBack } from '@/ui/screen/use-android-back';
+import { useTapShield } from '@/ui/sheet/tap-shield';
 import { Text } from '@/ui/text/text';
-import { size, space } from '@/ui/theme/tokens';
+import { space } from '@/ui/theme/tokens';
 
 import { useCardStyles } from './card-styles';
 import { LayerRow } from './layer-row';
-import { Review, type ReviewProps } from './review';
-import { whenText } from './wear-words';
+import { NoteField } from './note-field';
+import { Pill } from './pill';
+import { Verdict } from './verdict';
+import { WearActions, type WearEvents } from './wear-actions';
+import { weekdayOf, whenText } from './wear-words';
 
-interface CardActionProps extends Omit<TouchableProps, 'children' | 'feedback' | 'style'> {
-  icon: IconName;
-  label: string;
-}
+const NIGHT_ENDS = '04:00';
 
-/** The icon is above the words, so that four fit across the narrowest phone. */
-function CardAction({ icon, label, ...rest }: CardActionProps): ReactElement {
-  return (
-    <Touchable feedback="highlight" {...rest} style={styles.action}>
-      <Icon name={icon} size={18} tone="accent" />
-      <Text preset="caption" tone="accent" strong>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-const MAX_SPRAYS = numberFields.sprays.max;
-
-interface Props extends ReviewProps {
+interface Props extends WearEvents {
   wear: TodayWear;
   today: Day;
-  onUndo: () => void;
-  onCollapse: () => void;
-  onAnother: () => void;
+  commands: WearCommands;
+  onReview: (change: Partial<Pick<Wear, 'rating' | 'longevityHours' | 'occasion'>>) => void;
+  onCountForYesterday: () => void;
+  onOpenFragrance: (id: string) => void;
 }
 
 export function OpenWear({
   wear,
   today,
-  edit,
+  commands,
   onReview,
-  onUndo,
-  onCollapse,
-  onAnother,
+  onCountForYesterday,
+  onOpenFragrance,
+  ...events
 }: Props): ReactElement {
   const card = useCardStyles();
   const format = useFormat();
-  const [adding, setAdding] = useState(false);
-  const { id, layers } = wear;
+  const occasions = useOccasions();
+  const night = useClock(({ time }) => time < NIGHT_ENDS);
+  // Each of these choices opens in the row of its pill.
+  const [choosing, setChoosing] = useState<'hours' | 'occasion' | null>(null);
+  const stopChoosing = (): void => setChoosing(null);
+  useTapShield(String(choosing));
+  useAndroidBack(choosing ? stopChoosing : undefined);
+  const { id, layers, occasion } = wear;
+  const afterMidnight =
+    night && wear.day === today && localTime(wear.wornAt, wear.utcOffset).time < NIGHT_ENDS;
 
-  function changeLayers(change: (saved: WearLayer[]) => WearDraft['layers']): Promise<boolean> {
-    return edit(id, (saved) => ({ layers: change(saved.layers) }));
-  }
+  const review: Props['onReview'] = (change) => {
+    stopChoosing();
+    onReview(change);
+  };
 
   function setDose(fragranceId: string, sprays: number): Promise<boolean> {
-    return changeLayers((saved) =>
-      saved.map((layer) => (layer.fragranceId === fragranceId ? { ...layer, sprays } : layer)),
-    );
+    return commands.edit(id, (saved) => ({
+      layers: saved.layers.map((layer) =>
+        layer.fragranceId === fragranceId ? { ...layer, sprays } : layer,
+      ),
+    }));
   }
 
-  function addLayer(fragrance: FragranceSummary): void {
-    void changeLayers((saved) => [
-      ...saved,
-      { fragranceId: fragrance.id, sprays: fragrance.usualSprays },
-    ]);
-  }
-
-  function respray(): void {
-    void changeLayers((saved) => saved.map((layer) => ({ ...layer, sprays: layer.sprays + 1 })));
-  }
-
+  // A wear keeps an occasion that has since left the list.
+  const labels = [...occasions.map(({ label }) => label), occasion].filter(
+    (label) => label !== null,
+  );
   return (
     <>
-      <Row spread gap="xs" style={styles.header}>
-        <Text preset="overline" heading={2}>
-          {whenText(wear, format, today)}
-        </Text>
-        <Row gap="xs" style={styles.headerActions}>
-          <Button variant="text" icon="undo" label="Undo" onPress={onUndo} />
-          <IconButton icon="up" label="Collapse" aria-expanded onPress={onCollapse} />
-        </Row>
-      </Row>
-      <Column style={styles.body}>
-        {layers.map((layer) => (
+      <View
+        // A tap beside the controls puts an open choice away.
+        onStartShouldSetResponder={() => choosing !== null}
+        onResponderRelease={stopChoosing}
+        style={styles.body}
+      >
+        {layers.map((layer, index) => (
           <LayerRow
             key={layer.fragranceId}
             layer={layer}
+            when={index === 0 ? whenText(wear, format, today) : undefined}
             layered={layers.length > 1}
             onDose={(sprays) => setDose(layer.fragranceId, sprays)}
+            onOpen={() => onOpenFragrance(layer.fragranceId)}
           />
         ))}
-        <Column gap="xs">
-          <Divider />
-          <Review wear={wear} edit={edit} onReview={onReview} />
-        </Column>
-      </Column>
-      <View style={[card.band, styles.actions]}>
-        <CardAction
-          icon="layers"
-          label="Add layer"
-          disabled={layers.length >= MAX_LAYERS}
-          onPress={() => setAdding(true)}
+        <Verdict
+          wear={wear}
+          choosingHours={choosing === 'hours'}
+          onChooseHours={() => setChoosing('hours')}
+          onChange={review}
         />
-        <CardAction
-          icon="repeat"
-          label="Re-spray"
-          accessibilityHint="Adds one spray to each layer"
-          disabled={layers.some((layer) => layer.sprays >= MAX_SPRAYS)}
-          onPress={respray}
-        />
-        <CardAction icon="edit" label="Edit" onPress={() => router.navigate(`/wears/${id}/edit`)} />
-        <CardAction icon="add" label="Another" aria-label="Log another wear" onPress={onAnother} />
+        {choosing === 'occasion' ? (
+          <ChipGroup
+            hideLabel
+            label="Occasion"
+            options={[...new Set(labels)].map((label) => ({ value: label, label }))}
+            value={occasion}
+            onChange={(label) => review({ occasion: label })}
+            onClear={() => review({ occasion: null })}
+            style={styles.occasions}
+          />
+        ) : (
+          <NoteField wear={wear}>
+            {labels.length > 0 && (
+              <Pill
+                label={occasion ?? 'Occasion'}
+                aria-label={occasion ? `Occasion, ${occasion}` : undefined}
+                filled={occasion !== null}
+                tone={occasion ? 'ink' : 'secondary'}
+                onPress={() => setChoosing('occasion')}
+              />
+            )}
+          </NoteField>
+        )}
+        {afterMidnight && (
+          <Row style={styles.night}>
+            <Text preset="meta" style={styles.question}>
+              Still {weekdayOf(addDays(today, -1), format)} night?
+            </Text>
+            <Pill
+              icon="moon"
+              tone="accent"
+              label="Count for yesterday"
+              onPress={onCountForYesterday}
+            />
+          </Row>
+        )}
       </View>
+      <WearActions wear={wear} commands={commands} {...events} />
       {layers.map(({ fragrance }) => (
         <EmptiedNotice
           key={fragrance.id}
@@ -135,29 +144,18 @@ export function OpenWear({
           style={card.notice}
         />
       ))}
-      <FragrancePicker
-        open={adding}
-        title="Add a layer"
-        exclude={layers.map((layer) => layer.fragranceId)}
-        onPick={addLayer}
-        onClose={() => setAdding(false)}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: space.lg, paddingRight: 2 },
-  headerActions: { marginLeft: 'auto' },
-  body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  actions: { flexDirection: 'row', flexWrap: 'wrap' },
-  action: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 2,
-    minWidth: '25%',
-    minHeight: size.touch,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.xs,
+  body: {
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
   },
+  occasions: { paddingVertical: CHIP_BLEED, marginLeft: -space.xs },
+  night: { justifyContent: 'flex-end', rowGap: 0 },
+  question: { flexGrow: 1 },
 });

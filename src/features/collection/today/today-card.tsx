@@ -3,25 +3,37 @@ import { StyleSheet } from 'react-native';
 
 import { useWearCommands } from '@/components/wear/use-wear-commands';
 import type { Day } from '@/domain/model';
+import { addDays, localTime, type LocalTime } from '@/domain/time/days';
+import type { Offer } from '@/domain/wears/offers';
+import type { WearDraft } from '@/domain/wears/wears';
 import { useClock, useToday } from '@/platform/use-clock';
+import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { rememberOnDevice } from '@/store/settings/device-state';
-import type { UndoneWear } from '@/store/wears/put-back-wear';
-import { COLLAPSED_KEY, getToday, type Today, type TodayWear } from '@/store/wears/today';
+import {
+  COLLAPSED_KEY,
+  getToday,
+  OFFER_KEY,
+  type Today,
+  type TodayWear,
+} from '@/store/today/today';
 import { Notice } from '@/ui/controls/notice';
 import { Card } from '@/ui/layout/layout';
+import { usePane } from '@/ui/screen/split-view';
 import { useTapShield } from '@/ui/sheet/tap-shield';
 import { useSheetHold } from '@/ui/sheet/use-sheet-hold';
 import { Text } from '@/ui/text/text';
 import { useAnnouncement } from '@/ui/text/use-announcement';
 
+import { useRemember } from '../use-remember';
 import { useCardStyles } from './card-styles';
 import { cardView, choose, type Choice } from './card-view';
 import { Invitation } from './invitation';
 import { OpenWear } from './open-wear';
-import { UndoneLine } from './undone-line';
+import { ReversibleLine, type Reversible } from './reversible-line';
 import { WearLine } from './wear-line';
+import { titleOf, weekdayOf } from './wear-words';
 import { YesterdaysWear } from './yesterdays-wear';
 
 /** Tells a screen reader what everyone else can see. Keep it mounted, and change the message. */
@@ -40,14 +52,38 @@ const styles = StyleSheet.create({
 
 const SLEEPY_DOUBLE_TAP_MS = 500;
 
-/** While `hidden` it keeps its data, so it is back at once when a search ends. */
-export function TodayCard({ hidden }: { hidden: boolean }): ReactElement | null {
-  const today = useSheetHold(useToday());
-  const data = useLiveQuery(getToday, today);
-  return data && !hidden ? <DayCard key={today} today={today} data={data} /> : null;
+interface Props {
+  /** It keeps its data meanwhile, so it is back at once when a search ends. */
+  hidden?: boolean;
+  onOpenFragrance: (id: string) => void;
 }
 
-function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
+export function TodayCard({ hidden, onOpenFragrance }: Props): ReactElement | null {
+  const today = useSheetHold(useToday());
+  const [offer, setOffer] = useState<Offer>();
+  const data = useLiveQuery(getToday, today, offer);
+  useRemember(OFFER_KEY, data?.offer);
+  if (!data || hidden) return null;
+  return (
+    <DayCard
+      key={today}
+      today={today}
+      data={data}
+      onChangeOffer={setOffer}
+      onOpenFragrance={onOpenFragrance}
+    />
+  );
+}
+
+interface DayCardProps extends Pick<Props, 'onOpenFragrance'> {
+  today: Day;
+  data: Today;
+  onChangeOffer: (offer: Offer) => void;
+}
+
+function DayCard({ today, data, onChangeOffer, onOpenFragrance }: DayCardProps): ReactElement {
+  const format = useFormat();
+  const { besideList } = usePane();
   const card = useCardStyles();
   const morning = useSheetHold(useClock(({ time }) => time < '12:00'));
   const commands = useWearCommands();
@@ -56,16 +92,16 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
   const [collapsedId, setCollapsedId] = useState(data.collapsedId);
   const [ratedIds, setRatedIds] = useState<string[]>([]);
   const [loggedId, setLoggedId] = useState<string>();
-  const [undone, setUndone] = useState<{ wear: TodayWear; record: UndoneWear }>();
+  const [lastStep, setLastStep] = useState<Reversible>();
 
-  const wears = data.wears.filter(({ id }) => id !== undone?.wear.id);
+  const { wears } = data;
   const { open, toRate, others } = cardView(wears, { today, morning, choice, ratedIds });
   const collapsed = open !== undefined && open.id === collapsedId;
   useTapShield(`${open?.id} ${collapsed}`, SLEEPY_DOUBLE_TAP_MS);
 
   function show(id: string | null): void {
     setChoice(choose(id, wears));
-    setUndone(undefined);
+    setLastStep(undefined);
     if (id && id === collapsedId) collapse('');
   }
 
@@ -74,39 +110,58 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
     void run(rememberOnDevice, COLLAPSED_KEY, id);
   }
 
-  function keepOnCard(id: string): void {
+  function review(id: string, change: Partial<WearDraft>): void {
     setRatedIds((ids) => [...ids, id]);
+    void commands.edit(id, () => change);
   }
 
   async function showOnceSaved(id: string, saving: Promise<boolean>): Promise<void> {
     if (!(await saving)) return;
-    setUndone(undefined);
+    setLastStep(undefined);
     setLoggedId(id);
+  }
+
+  /** Brings back the chips, never the wear before it, whose Undo would then lie under the finger. */
+  function takeOffCard(wear: TodayWear, step: Reversible): void {
+    const rest = wears.filter(({ id }) => id !== wear.id);
+    setChoice(choose(null, rest));
+    setLastStep(step);
   }
 
   async function undo(wear: TodayWear): Promise<void> {
     const record = await commands.undo(wear.id);
     if (!record) return;
-    // Never the wear before it, whose Undo would then lie under the finger.
-    setChoice(
-      choose(
-        null,
-        wears.filter(({ id }) => id !== wear.id),
-      ),
-    );
-    setUndone({ wear, record });
+    takeOffCard(wear, {
+      message: `Wear removed: ${titleOf(wear)}`,
+      action: 'Put it back',
+      onPress: () => showOnceSaved(wear.id, commands.putBack(record)),
+    });
   }
 
-  function putBack(record: UndoneWear): void {
-    void showOnceSaved(record.wear.id, commands.putBack(record));
+  async function countForYesterday(wear: TodayWear): Promise<void> {
+    const moveTo = (when: LocalTime): Promise<boolean> => commands.edit(wear.id, () => ({ when }));
+    const day = addDays(wear.day, -1);
+    if (!(await moveTo({ day, time: '23:59' }))) return;
+    takeOffCard(wear, {
+      message: `${titleOf(wear)} counts for ${weekdayOf(day, format)}`,
+      action: 'Undo',
+      onPress: () => showOnceSaved(wear.id, moveTo(localTime(wear.wornAt, wear.utcOffset))),
+    });
   }
 
   return (
-    <Card raised padded={false} role="region" aria-label="Today">
+    <Card
+      padded={false}
+      role="region"
+      aria-label="Today"
+      style={[card.card, besideList && card.onSurface]}
+    >
       {!open ? (
         <Invitation
-          recents={data.recents}
-          another={others.some(({ day }) => day >= today)}
+          offer={data.offer}
+          suggestions={data.suggestions}
+          today={today}
+          onChangeOffer={onChangeOffer}
           onLog={(id, draft) => showOnceSaved(id, commands.log(id, draft))}
         />
       ) : collapsed ? (
@@ -116,8 +171,10 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
           key={open.id}
           wear={open}
           today={today}
-          edit={commands.edit}
-          onReview={() => keepOnCard(open.id)}
+          commands={commands}
+          onReview={(change) => review(open.id, change)}
+          onCountForYesterday={() => countForYesterday(open)}
+          onOpenFragrance={onOpenFragrance}
           onUndo={() => undo(open)}
           onCollapse={() => (open.day < today ? setChoice(undefined) : collapse(open.id))}
           onAnother={() => show(null)}
@@ -126,16 +183,13 @@ function DayCard({ today, data }: { today: Day; data: Today }): ReactElement {
       {commands.failure && (
         <Notice style={card.notice} tone="error" message={commands.failure.message} />
       )}
-      {undone && !open && (
-        <UndoneLine wear={undone.wear} onPutBack={() => putBack(undone.record)} />
-      )}
+      {lastStep && !open && <ReversibleLine {...lastStep} />}
       {toRate && (
         <YesterdaysWear
           key={toRate.id}
           wear={toRate}
           today={today}
-          edit={commands.edit}
-          onReview={() => keepOnCard(toRate.id)}
+          onChange={(change) => review(toRate.id, change)}
           onOpen={() => show(toRate.id)}
         />
       )}

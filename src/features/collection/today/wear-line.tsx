@@ -5,14 +5,14 @@ import { WearNames } from '@/components/wear/wear-names';
 import { totalSprays } from '@/components/wear/wear-words';
 import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
-import type { TodayWear } from '@/store/wears/today';
+import type { TodayWear } from '@/store/today/today';
 import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 
 import { useCardStyles } from './card-styles';
-import { namesOf, whenText } from './wear-words';
+import { titleOf, whenText } from './wear-words';
 
 interface Props {
   wear: TodayWear;
@@ -31,13 +31,13 @@ export function WearLine({ wear, today, prominent, onPress }: Props): ReactEleme
     <Touchable
       feedback="highlight"
       aria-expanded={false}
-      aria-label={`${namesOf(wear).join(' + ')}, ${facts.replaceAll(' ·', ',')}`}
+      aria-label={`${titleOf(wear)}, ${facts.replaceAll(' ·', ',')}`}
       onPress={onPress}
       style={[styles.line, prominent ? styles.prominent : [card.band, styles.compact]]}
     >
       <View style={styles.words}>
-        <Text preset="overline">{facts}</Text>
-        <WearNames names={namesOf(wear)} />
+        <WearNames names={wear.layers.map((layer) => layer.fragrance)} />
+        <Text preset="meta">{facts}</Text>
       </View>
       <Icon name="down" tone="accent" />
     </Touchable>
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
   prominent: { paddingVertical: space.lg },
   compact: { paddingVertical: 10 },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, gap: 1 },
 });
