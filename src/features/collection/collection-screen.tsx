@@ -12,6 +12,7 @@ import { Row } from '@/ui/layout/layout';
 import { EmptyState, Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { SplitView } from '@/ui/screen/split-view';
+import { useSheetHold } from '@/ui/sheet/use-sheet-hold';
 import { useWide } from '@/ui/theme/use-wide';
 
 import { Collection } from './collection';
@@ -76,6 +77,8 @@ interface Props {
 export function CollectionScreen({ detail }: Props): ReactElement {
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   const wide = useWide();
+  // Today changes sides with the width, but not from under a sheet that it has opened.
+  const todayBeside = useSheetHold(wide);
   const collection = useLiveQuery(getCollectionView);
   const [unsavedNotes] = useState(() => new Map<string, string>());
   const readDetail = useReadDetail();
@@ -92,17 +95,25 @@ export function CollectionScreen({ detail }: Props): ReactElement {
   return (
     <UnsavedNotes value={unsavedNotes}>
       <SplitView
-        list={<Collection savedSort={collection.sort} currentId={selected} onOpen={open} />}
+        list={
+          <Collection
+            savedSort={collection.sort}
+            currentId={selected}
+            withToday={!todayBeside}
+            onOpen={open}
+          />
+        }
         detail={
           selected ? (
             detail(selected)
           ) : (
             <ShelfPane savedGrouping={collection.shelfGrouping} onOpen={open}>
-              <TodayCard onOpenFragrance={open} />
+              {todayBeside && <TodayCard onOpenFragrance={open} />}
             </ShelfPane>
           )
         }
         closeDetail={selected ? { label: 'Collection', onPress: deselect } : undefined}
+        keepDetail={todayBeside}
         closePane={selected ? { label: 'Today', onPress: deselect } : undefined}
       />
     </UnsavedNotes>

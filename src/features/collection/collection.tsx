@@ -10,7 +10,6 @@ import { SearchBar, ToolbarButton } from '@/ui/fields/search-bar';
 import type { ListRef } from '@/ui/list/list';
 import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
-import { useWide } from '@/ui/theme/use-wide';
 
 import { BulkActions } from './bulk-actions';
 import { CollectionHeader } from './collection-header';
@@ -35,12 +34,12 @@ interface Props {
   savedSort: CollectionOrder;
   /** The fragrance whose detail is beside the list. */
   currentId: string | undefined;
+  withToday: boolean;
   onOpen: (id: string) => void;
 }
 
-export function Collection({ savedSort, currentId, onOpen }: Props): ReactElement {
+export function Collection({ savedSort, currentId, withToday, onOpen }: Props): ReactElement {
   const format = useFormat();
-  const wide = useWide();
   const list = useRef<ListRef>(null);
   useScrollToTop(list);
   const [view, setView] = useState<View>({ search: '', filters: NO_FILTERS, sort: savedSort });
@@ -110,7 +109,7 @@ export function Collection({ savedSort, currentId, onOpen }: Props): ReactElemen
             selection={selection}
             onChangeFilters={changeFilters}
           >
-            {!wide && <TodayCard hidden={narrowed} onOpenFragrance={onOpen} />}
+            {withToday && <TodayCard hidden={narrowed} onOpenFragrance={onOpen} />}
           </CollectionHeader>
         }
         empty={

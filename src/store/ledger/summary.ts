@@ -15,30 +15,15 @@ const enteredLevel = sql`(
   select e.level from ledger_entries e
   where e.fragranceId = fragrances.id and e.kind = 'initial' and e.level is not null)`;
 
-/** Whether an entry `e` that meets the condition counts. */
-function hasCounting(condition: SQL): SQL {
-  return sql`(
-    with recursive chain(id, sign) as (
-      select e.id, 1 from ledger_entries e where e.fragranceId = fragrances.id and ${condition}
-      union all
-      select r.id, -chain.sign from chain join ledger_entries r on r.reversesEntryId = chain.id)
-    select total(sign) > 0 from chain)`;
-}
+const stock = (column: string): SQL =>
+  sql.raw(`(select ${column} from capacities where fragranceId = fragrances.id)`);
 
-const resized = hasCounting(sql`e.linkedEntryId is not null and e.cause is null`);
+export const capacity = sql<Amount>`${stock('capacity')}`;
 
-/** The ledger is read only for the rare container whose initial amount is above its size. */
-export const capacity = sql<Amount>`case
-  when ${enteredLevel} > coalesce(fragrances.size, 0) and not ${resized} then ${enteredLevel}
-  else coalesce(fragrances.size, 0) end`;
+export const tracked = sql`${stock('tracked')}`.mapWith(Boolean);
 
 /** For CSV, which leaves out the ledger: without the mend, importing would bring the mistake back. */
 export const initialLevel = sql`min(${enteredLevel}, ${capacity})`;
-
-export const tracked = sql`case
-  when fragrances.size is null then 0
-  when ${enteredLevel} is not null then 1
-  else ${hasCounting(sql`e.level is not null`)} end`.mapWith(Boolean);
 
 export const lastWornAt = sql<Instant | null>`(
   select max(l.wornAt) from wear_layers l where l.fragranceId = fragrances.id)`;

@@ -8,7 +8,7 @@ import { adjustable } from '../controls/keys';
 import { FieldError } from '../controls/labelled';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme';
-import { radius, space } from '../theme/tokens';
+import { radius, size, space } from '../theme/tokens';
 import { scalable, typography } from '../theme/typography';
 import { Input, useInputStyles } from './input';
 
@@ -53,8 +53,8 @@ export function Stepper({
   const valid = count !== undefined && count >= min && count <= max;
   const problem = error ?? (valid || editing ? undefined : `Enter ${min} to ${max}.`);
   const unitText = count === 1 ? unit[0] : unit[1];
-  // The field is wider than its digits. Allowing for that centres number and unit as one.
-  const slack = value.length > 1 ? 2 : 7;
+  // One width for any count, so that no button moves under the finger.
+  const room = { width: scalable(48 * fontScale), paddingBottom: scalable(14 * fontScale) };
   const name = subject ? `${subject}: ${unit[1]}` : `Number of ${unit[1]}`;
 
   function step(by: 1 | -1): void {
@@ -86,7 +86,7 @@ export function Stepper({
           disabled={count !== undefined && count <= min}
           onPress={() => step(-1)}
         />
-        <View style={[styles.reading, { minWidth: scalable(76 * fontScale), paddingRight: slack }]}>
+        <View style={styles.reading}>
           <Input
             aria-label={label}
             aria-invalid={Boolean(problem)}
@@ -103,9 +103,9 @@ export function Stepper({
             onFocus={() => setEditing(true)}
             onBlur={() => setEditing(false)}
             onFinish={finishTyping}
-            style={[styles.number, { width: scalable(24 * fontScale) }]}
+            style={[styles.number, room]}
           />
-          <Text preset="chip" aria-hidden style={[styles.unit, { marginLeft: space.xs - slack }]}>
+          <Text preset="caption" align="center" aria-hidden style={styles.unit}>
             {unitText}
           </Text>
         </View>
@@ -132,18 +132,19 @@ const useStyles = makeStyles((colors) => ({
   invalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
   number: {
     flex: undefined,
+    minHeight: size.touch,
+    paddingTop: space.xs,
     fontSize: typography.amount.fontSize,
     fontWeight: '600',
     textAlign: 'center',
   },
-  // One width for any count, so that no button moves under the finger.
-  reading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: -13,
-    zIndex: 1,
-    pointerEvents: 'box-none',
+  reading: { marginHorizontal: -space.sm, zIndex: 1 },
+  unit: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 5,
+    fontWeight: '400',
+    pointerEvents: 'none',
   },
-  unit: { pointerEvents: 'none' },
 }));

@@ -29,10 +29,18 @@ interface SplitViewProps {
   closeDetail?: ScreenHeaderProps['back'];
   /** The way back beside the list, for a pane that has more to show than a placeholder. */
   closePane?: ScreenHeaderProps['back'];
+  /** Keeps the detail mounted, out of sight, in a window that has no room for it. */
+  keepDetail?: boolean;
 }
 
 /** Both sides keep their place in the tree at every width, so rotating keeps their state. */
-export function SplitView({ list, detail, closeDetail, closePane }: SplitViewProps): ReactElement {
+export function SplitView({
+  list,
+  detail,
+  closeDetail,
+  closePane,
+  keepDetail,
+}: SplitViewProps): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   const covered = use(CoveredEdges);
@@ -43,8 +51,8 @@ export function SplitView({ list, detail, closeDetail, closePane }: SplitViewPro
       <View style={wide ? styles.listPane : back ? styles.hidden : styles.whole}>
         <CoveredEdges value={wide ? { ...covered, right: 0 } : covered}>{list}</CoveredEdges>
       </View>
-      {(wide || back) && (
-        <View style={wide ? styles.detailPane : styles.whole}>
+      {(wide || back || keepDetail) && (
+        <View style={wide ? styles.detailPane : back ? styles.whole : styles.hidden}>
           <PaneContext value={{ besideList: wide, back }}>{detail}</PaneContext>
         </View>
       )}

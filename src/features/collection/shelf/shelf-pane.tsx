@@ -79,7 +79,8 @@ export function ShelfPane({ savedGrouping, children, onOpen }: Props): ReactElem
         header={
           <View style={styles.header}>
             {children}
-            <Row spread onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+            {/* Out of sight it has no width. */}
+            <Row spread onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
               <Text preset="heading" heading={2}>
                 Shelf
               </Text>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import type { Day } from '@/domain/model';
@@ -10,13 +10,14 @@ import { useFormat } from '@/store/react/settings-provider';
 import type { Today } from '@/store/today/today';
 import { Button } from '@/ui/controls/button';
 import { Row } from '@/ui/layout/layout';
-import { usePane } from '@/ui/screen/split-view';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 
 import { OfferChoice } from './offer-choice';
 import { whyEmpty, whyOffered } from './offer-words';
 import { SuggestionChip } from './suggestion-chip';
+
+const ROOM_FOR_EVERY_KIND = 1120;
 
 interface Props extends Pick<Today, 'offer' | 'suggestions'> {
   today: Day;
@@ -32,7 +33,8 @@ export function Invitation({
   onLog,
 }: Props): ReactElement {
   const format = useFormat();
-  const { besideList } = usePane();
+  const { width, fontScale } = useWindowDimensions();
+  const spread = width >= ROOM_FOR_EVERY_KIND * fontScale;
   // One id for as long as the offer is shown, so that a second tap finds it taken.
   const [id] = useState(newId);
   const [finding, setFinding] = useState(false);
@@ -50,11 +52,11 @@ export function Invitation({
 
   return (
     <View style={styles.invitation}>
-      <Row wrap={!besideList} style={styles.header}>
+      <Row style={styles.header}>
         <Text preset="heading" heading={2} style={styles.title}>
           Today
         </Text>
-        <OfferChoice offer={offer} spread={besideList} onChange={onChangeOffer} />
+        <OfferChoice offer={offer} spread={spread} onChange={onChangeOffer} />
         <Button
           small
           variant="text"

@@ -11,6 +11,7 @@ import { Divider, Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
+import { scalable } from '@/ui/theme/typography';
 
 import { TagChoices } from '@/components/fragrance/tag-choices';
 import { TextTabs } from '@/ui/controls/text-tabs';
@@ -140,7 +141,7 @@ function Tags({ offer, onChange }: Pick<Props, 'offer' | 'onChange'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexShrink: 1 },
+  tabs: { flexGrow: 1, flexBasis: scalable(200) },
   kind: {
     flex: 1,
     flexDirection: 'row',
