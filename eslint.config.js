@@ -101,6 +101,14 @@ const restrictedSyntax = [
       'MemberExpression[object.name="Intl"][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',
     message: HERMES,
   },
+  {
+    // Arithmetic gives a number. Any other single argument could be text.
+    selector: [
+      'MemberExpression[object.name="Date"][property.name="parse"]',
+      'NewExpression[callee.name="Date"][arguments.length=1]:not([arguments.0.operator=/[-*]/], [arguments.0.right.raw=/^\\d/])',
+    ].join(),
+    message: 'Hermes reads month 19 as a date. Use domain/time/days: dateAt takes an instant.',
+  },
   { selector: 'ExportAllDeclaration', message: 'Import from the file itself, not a barrel.' },
 ];
 

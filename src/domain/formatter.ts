@@ -1,7 +1,7 @@
 import { ML_PER_FL_OZ, NOMINAL_SIZES } from './amounts';
 import type { Amount, Day, SprayRate } from './model';
 import type { VolumeUnit } from './settings';
-import { dayAsUtc, daysBetween } from './time/days';
+import { dateAt, dayAsUtc, daysBetween, instantAtOffset } from './time/days';
 
 export interface Region {
   locale: string;
@@ -146,7 +146,7 @@ function buildFormatter({ locale, uses24HourClock }: Region, unit: VolumeUnit): 
     time: (time) =>
       isolated(
         dates({ hour: 'numeric', minute: '2-digit', hourCycle }).format(
-          new Date(`2000-01-01T${time}:00Z`),
+          dateAt(instantAtOffset({ day: '2000-01-01', time }, 0)),
         ),
       ),
   };

@@ -1,5 +1,6 @@
 import type { Instant } from '@/domain/model';
 import type { Zone } from '@/domain/time/command-context';
+import { dateAt, dayParts, timeParts } from '@/domain/time/days';
 
 import { travellingZone } from './travelling-zone';
 
@@ -9,8 +10,11 @@ export function now(): Instant {
 
 const dateZone: Zone = {
   // Zones of the distant past are off by seconds, which an ISO offset can't hold.
-  offsetAt: (instant) => 0 - Math.round(new Date(instant).getTimezoneOffset()),
-  instantAt: (day, time) => new Date(`${day}T${time}:00`).getTime(),
+  offsetAt: (instant) => 0 - Math.round(dateAt(instant).getTimezoneOffset()),
+  instantAt(day, time) {
+    const [year, month, dayOfMonth] = dayParts(day);
+    return new Date(year, month - 1, dayOfMonth, ...timeParts(time)).getTime();
+  },
 };
 
 export const deviceZone: Zone =

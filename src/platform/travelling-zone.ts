@@ -1,6 +1,6 @@
 import type { Instant } from '@/domain/model';
 import type { Zone } from '@/domain/time/command-context';
-import { DAY, MINUTE } from '@/domain/time/days';
+import { DAY, instantAtOffset, MINUTE } from '@/domain/time/days';
 
 /** Building a formatter is slow, and an import asks for thousands of offsets. */
 const RECHECK_MS = 1000;
@@ -26,7 +26,7 @@ function zoneOf(clock: Intl.DateTimeFormat): Zone {
     offsetAt,
     // As Date does, it reads a skipped or repeated time with the offset from before the change.
     instantAt(day, time) {
-      const wall = Date.parse(`${day}T${time}:00Z`);
+      const wall = instantAtOffset({ day, time }, 0);
       if (Number.isNaN(wall)) return NaN;
       const offsets = [offsetAt(wall - DAY), offsetAt(wall + DAY)];
       const offset = offsets.find((one) => offsetAt(wall - one * MINUTE) === one) ?? offsets[0]!;

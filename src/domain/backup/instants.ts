@@ -1,17 +1,13 @@
 import type { Instant } from '../model';
 import type { Zone } from '../time/command-context';
-import { isDay, MINUTE } from '../time/days';
-
-const ISO_8601 =
-  /^(\d{4}-\d\d-(\d\d))[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:(Z)|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/i;
-/** Nearly every instant of a file, on a day that every month has. It needs no taking apart. */
-const USUAL_FORM = /^\d{4}-\d\d-(?:[01]\d|2[0-8])T\d\d:\d\d:\d\d\.\d{3}Z$/;
+import { DAY, isOnCalendar, localTime, MINUTE, utcMidnight } from '../time/days';
 
 /**
  * An edit is stamped after the stamp before it, so one that came from the end of the year 9999 runs
  * on into a form with six digits for the year.
  */
-const PAST_9999 = /^\+01\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const ISO_8601 =
+  /^(\d{4}|\+01\d{4}(?=.*Z))-(\d\d)-(\d\d)[T ](\d\d):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)?(?:(Z)|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)?$/i;
 /** Later ones are read as this, which leaves room to count on from any file. */
 const LATEST = Date.UTC(10_001, 0);
 
@@ -21,23 +17,28 @@ export interface WrittenInstant {
   offset: number | null;
 }
 
-/** Null unless the text is an ISO 8601 date and time. One without a zone is the device's time. */
-export function parseInstant(text: string, zone: Zone): WrittenInstant | null {
-  const usual = USUAL_FORM.test(text) ? Date.parse(text) : NaN;
-  if (!Number.isNaN(usual)) return { instant: usual, offset: null };
-
+/**
+ * Null unless the text is an ISO 8601 date and time. One that names no zone is read in `zone`, or
+ * refused without it.
+ */
+export function parseInstant(text: string, zone?: Zone): WrittenInstant | null {
   const match = ISO_8601.exec(text);
-  if (!match) {
-    const instant = PAST_9999.test(text) ? Math.min(Date.parse(text), LATEST) : NaN;
-    return Number.isNaN(instant) ? null : { instant, offset: null };
+  if (!match) return null;
+  // Read by position, since destructuring is slow without a JIT and a backup holds many instants.
+  const year = Number(match[1]);
+  const month = Number(match[2]);
+  const dayOfMonth = Number(match[3]);
+  const milliseconds = Number(match[6] ?? 0) * 1000 + Number(`${match[7] ?? ''}000`.slice(0, 3));
+  const sinceMidnight = (Number(match[4]) * 60 + Number(match[5])) * MINUTE + milliseconds;
+  if (!isOnCalendar(year, month, dayOfMonth) || sinceMidnight > DAY) return null;
+  const clock = utcMidnight(year, month, dayOfMonth) + sinceMidnight;
+
+  if (match[8]) return { instant: Math.min(clock, LATEST), offset: null };
+  if (!match[9]) {
+    const { day, time } = localTime(clock, 0);
+    return zone ? { instant: zone.instantAt(day, time) + milliseconds, offset: null } : null;
   }
-  const [, day, dayOfMonth, time, seconds = '00', fraction = '', z, sign, hours, minutes] = match;
-  const clock = Date.parse(`${day}T${time}:${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}Z`);
-  // Date.parse rolls 30 February over into March.
-  if (Number.isNaN(clock) || (dayOfMonth! > '28' && !isDay(day!))) return null;
-  if (z) return { instant: clock, offset: null };
-  if (!sign) return { instant: zone.instantAt(day!, time!) + (clock % MINUTE), offset: null };
-  const size = Number(hours) * 60 + Number(minutes ?? 0);
-  const offset = sign === '-' ? 0 - size : size;
+  const size = Number(match[10]) * 60 + Number(match[11] ?? 0);
+  const offset = match[9] === '-' ? 0 - size : size;
   return { instant: clock - offset * MINUTE, offset };
 }

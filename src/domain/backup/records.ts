@@ -14,7 +14,7 @@ import type {
   WearLayer,
 } from '../model';
 import type { Zone } from '../time/command-context';
-import { MINUTE, type ZonedInstant } from '../time/days';
+import { mendedDay, MINUTE, utcMidnight, type ZonedInstant } from '../time/days';
 import { cleanText } from '../text/text';
 import { byRule, id, mlTimes, optional, refuse, required, type Reader } from './field-readers';
 import { parseInstant, type WrittenInstant } from './instants';
@@ -38,8 +38,8 @@ export type Section = keyof RecordReaders;
 const VERSION_1_STAMP = 1;
 
 /** A wear's day has four digits for the year. */
-const YEAR_0 = Date.parse('0000-01-01T00:00:00Z');
-const YEAR_10000 = Date.UTC(10_000, 0);
+const YEAR_0 = utcMidnight(0, 1, 1);
+const YEAR_10000 = utcMidnight(10_000, 1, 1);
 
 const amount = mlTimes(100);
 const rate = mlTimes(1000);
@@ -74,6 +74,8 @@ export function recordReaders(version: number, zone: Zone): RecordReaders {
     if (!(onTheClock >= YEAR_0 && onTheClock < YEAR_10000)) refuse('Its day is out of range.');
     return { wornAt, utcOffset };
   };
+  const day: Reader<string> = (text) =>
+    as.day(version < 3 && typeof text === 'string' ? mendedDay(text) : text);
   const occasionOrBlank: Reader<string | null> = (text) =>
     as.text(text) ? as.occasion(text) : null;
   const stampOf = (record: object): number =>
@@ -95,8 +97,8 @@ export function recordReaders(version: number, zone: Zone): RecordReaders {
       format: required(record, 'format', as.format),
       size: optional(record, 'sizeMl', as.size),
       status: required(record, 'status', as.status),
-      acquiredOn: optional(record, 'acquiredOn', as.day),
-      openedOn: optional(record, 'openedOn', as.day),
+      acquiredOn: optional(record, 'acquiredOn', day),
+      openedOn: optional(record, 'openedOn', day),
       // An older file's fields by these names are another program's, and are ignored.
       ...sinceVersion3(version >= 3 ? record : {}),
       tags: optional(record, 'tags', as.tags) ?? [],

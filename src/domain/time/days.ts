@@ -15,8 +15,38 @@ export interface ZonedInstant {
   utcOffset: number;
 }
 
+/** The only way to a `Date` from one value. Hermes would parse text without checking its ranges. */
+export function dateAt(instant: Instant): Date {
+  // eslint-disable-next-line no-restricted-syntax
+  return new Date(instant);
+}
+
+/** The calendar repeats after 400 years. */
+const CYCLE = 146_097 * DAY;
+
+/** Midnight UTC. A month or a day past the last one runs on into the next. */
+export function utcMidnight(year: number, month: number, dayOfMonth: number): Instant {
+  // Date.UTC reads a year under 100 as 19xx.
+  return Date.UTC(year + 400, month - 1, dayOfMonth) - CYCLE;
+}
+
+export function isOnCalendar(year: number, month: number, dayOfMonth: number): boolean {
+  if (month < 1 || month > 12 || dayOfMonth < 1) return false;
+  return dayOfMonth <= 28 || utcMidnight(year, month, dayOfMonth) < utcMidnight(year, month + 1, 1);
+}
+
+const DAY_FORM = /^\d{4}-\d\d-\d\d$/;
+
+export function dayParts(day: Day): [year: number, month: number, dayOfMonth: number] {
+  return [yearOf(day), Number(day.slice(5, 7)), Number(day.slice(8, 10))];
+}
+
+export function timeParts(time: string): [hours: number, minutes: number] {
+  return [Number(time.slice(0, 2)), Number(time.slice(3, 5))];
+}
+
 export function localTime(instant: Instant, utcOffset: number): LocalTime {
-  const text = new Date(instant + utcOffset * MINUTE).toISOString();
+  const text = instantText(instant + utcOffset * MINUTE);
   return { day: text.slice(0, 10), time: text.slice(11, 16) };
 }
 
@@ -25,11 +55,12 @@ export function localTimeIn(zone: Zone, instant: Instant): LocalTime {
 }
 
 export function instantAtOffset({ day, time }: LocalTime, utcOffset: number): Instant {
-  return Date.parse(`${day}T${time}:00Z`) - utcOffset * MINUTE;
+  const [hours, minutes] = timeParts(time);
+  return utcMidnight(...dayParts(day)) + (hours * 60 + minutes - utcOffset) * MINUTE;
 }
 
 export function instantText(instant: Instant): string {
-  return new Date(instant).toISOString();
+  return dateAt(instant).toISOString();
 }
 
 /** "2026-03-10T08:00:00.000+09:00". UTC is "+00:00", since `Z` would mean the reader's zone. */
@@ -41,12 +72,24 @@ export function zonedInstantText(instant: Instant, offset: number): string {
 
 /** Midnight UTC, where every day has 24 hours. Read it with UTC getters only. */
 export function dayAsUtc(day: Day): Date {
-  return new Date(`${day}T00:00:00Z`);
+  return dateAt(utcMidnight(...dayParts(day)));
 }
 
 export function isDay(text: string): boolean {
-  if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
-  return dayAsUtc(text).getUTCDate() === Number(text.slice(8));
+  return DAY_FORM.test(text) && isOnCalendar(...dayParts(text));
+}
+
+/**
+ * On phones, database 1 and backup 2 could take any number for a month, as an import read
+ * "3/19/2024" with the day first. Such a day becomes the one that was meant, or failing that the one
+ * that the phone showed. Any other text is returned as it is.
+ */
+export function mendedDay(text: string): string {
+  if (!DAY_FORM.test(text) || isDay(text)) return text;
+  const swapped = `${text.slice(0, 4)}-${text.slice(8)}-${text.slice(5, 7)}`;
+  if (isDay(swapped)) return swapped;
+  const shown = addDays(text, 0);
+  return shown.slice(8) === text.slice(8) ? shown : text;
 }
 
 export function addDays(day: Day, count: number): Day {

@@ -2,7 +2,7 @@ import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { localTime, localTimeIn } from '@/domain/time/days';
+import { dateAt, instantAtOffset, localTime, localTimeIn } from '@/domain/time/days';
 import { deviceZone, now } from '@/platform/clock';
 import { useRegion } from '@/platform/region';
 
@@ -13,7 +13,7 @@ import { useColors, useScheme } from '../theme/theme';
 import { DateTimeBox, type DateTimePickerProps } from './date-time-box';
 
 function localDate(day: string, time: string): Date {
-  return new Date(deviceZone.instantAt(day, time));
+  return dateAt(deviceZone.instantAt(day, time));
 }
 
 /** Android's own dialogs; on iOS the system's calendar or wheels in a sheet. */
@@ -37,7 +37,8 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   }
 
   function startDate(): Date {
-    if (mode === 'time') return new Date(`2001-02-01T${value ?? '12:00'}:00Z`);
+    if (mode === 'time')
+      return dateAt(instantAtOffset({ day: '2001-02-01', time: value ?? '12:00' }, 0));
     const day = value ?? localTimeIn(deviceZone, now()).day;
     return localDate(min && day < min ? min : max && day > max ? max : day, '12:00');
   }

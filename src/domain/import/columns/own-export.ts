@@ -1,3 +1,4 @@
+import { parseInstant } from '@/domain/backup/instants';
 import { FRAGRANCE_COLUMNS, WEAR_COLUMNS } from '@/domain/export/columns';
 import type { Instant } from '@/domain/model';
 
@@ -38,6 +39,5 @@ export function readId(text: string): string | null {
 
 /** Null for a cell that a spreadsheet has since written in a format of its own. */
 export function readInstant(text: string): Instant | null {
-  const instant = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/.test(text) ? Date.parse(text) : NaN;
-  return Number.isNaN(instant) ? null : instant;
+  return parseInstant(text)?.instant ?? null;
 }
