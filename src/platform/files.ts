@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { RuleError } from '@/domain/rule-error';
 import type { Bytes } from '@/lib/bytes';
@@ -9,24 +10,28 @@ import type { FileLabel, OutgoingFile, PickedFile, SaveFile, SizeLimit } from '.
 import { sha256 } from './hash';
 
 const OUTGOING_FOLDER = 'outgoing';
-/** Where expo-document-picker puts its copies. */
+/** Where expo-document-picker left copies for earlier releases. */
 const PICKED_FOLDER = 'DocumentPicker';
 /** From Android and from iOS. */
 const CANCEL_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 /** Null if the person cancels. */
 export async function pickFile({ maxBytes, tooLarge }: SizeLimit): Promise<PickedFile | null> {
-  // A narrower type greys out good files on some versions of Android.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  // A narrower type greys out good files on some versions of Android, and in Expo Go there a copy
+  // in the cache lies where the app may not read.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
   const asset = assets?.[0];
   if (!asset) return null;
-  const copy = new File(asset.uri);
+  const file = new File(asset.uri);
   try {
-    // The copy's own size, because Android's file providers need not report one.
-    if (copy.size > maxBytes) throw new RuleError(tooLarge);
-    return { name: asset.name, bytes: await copy.bytes() };
+    if (file.size > maxBytes) throw new RuleError(tooLarge);
+    const bytes = await file.bytes();
+    // Android's file providers need not report a size.
+    if (bytes.length > maxBytes) throw new RuleError(tooLarge);
+    return { name: asset.name, bytes };
   } finally {
-    discard(copy);
+    // iOS hands over a temporary copy. Android hands over the person's own file.
+    if (Platform.OS === 'ios') discard(file);
   }
 }
 
@@ -68,9 +73,22 @@ export async function chooseDestination({ name, mimeType }: FileLabel): Promise<
   }
 }
 
-/** Deletes the exports, backups and picked copies that are still in the cache. */
+/** iOS's picker copies into the app's tmp/<bundle id>-Inbox. */
+function pickerInboxes(): (File | Directory)[] {
+  if (Platform.OS !== 'ios') return [];
+  const temporary = new Directory(Paths.cache.parentDirectory.parentDirectory, 'tmp');
+  try {
+    return temporary.list().filter(({ name }) => name.endsWith('-Inbox'));
+  } catch {
+    // Expo Go keeps the cache elsewhere.
+    return [];
+  }
+}
+
+/** Deletes the exports, backups and picked copies that the app still holds. */
 export function sweepCachedFiles(): void {
   for (const name of [OUTGOING_FOLDER, PICKED_FOLDER]) discard(new Directory(Paths.cache, name));
+  pickerInboxes().forEach(discard);
 }
 
 function discard(entry: File | Directory): void {

@@ -25,20 +25,30 @@ export const deviceFiles = freshDevice();
 afterEach(() => Object.assign(deviceFiles, freshDevice()));
 
 export const PICKED_FOLDER = 'file:///picked-folder';
-const CACHE = 'file:///cache';
+/** Where iOS puts its copy of a picked file. */
+export const INBOX = 'file:///app/tmp/app.id-Inbox';
+/** Where Android leaves a picked file: among the person's own. */
+export const OWN_DOCUMENTS = 'content://documents/document';
+const CACHE = 'file:///app/Library/Caches';
+/** In Expo Go on Android the picker copies to Expo Go's cache, which the app may not touch. */
+const HOST_CACHE = 'file:///expo-go/cache';
+const isIos = () => require('react-native').Platform.OS === 'ios';
 const claimedSizes = new WeakMap<Buffer, number>();
 
-/** The file that the person picks next. Without one they cancel. `size` fakes a huge file. */
+/** The file that the person picks next. Without one they cancel. `size` is what its provider claims. */
 export function willPick(name: string, content: string | Uint8Array, size?: number) {
   const bytes = Buffer.from(content);
   deviceFiles.nextPick = { name, content: bytes, size: size ?? bytes.length };
 }
 
-export function filesIn(folder = CACHE) {
+/** By default, all that the app has of its own. */
+export function filesIn(folder = 'file:///app') {
   return [...deviceFiles.disk.keys()].filter((uri) => uri.startsWith(`${folder}/`));
 }
 
 function contentOf(uri: string) {
+  if (uri.startsWith(HOST_CACHE))
+    throw new Error("Missing 'READ' permission for accessing the file.");
   const content = deviceFiles.disk.get(uri);
   if (!content) throw new Error(`No such file: ${uri}`);
   return content;
@@ -49,6 +59,14 @@ class Entry {
 
   constructor(...parts: (string | Entry)[]) {
     this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+
+  get name() {
+    return this.uri.slice(this.uri.lastIndexOf('/') + 1);
+  }
+
+  get parentDirectory(): FakeDirectory {
+    return new FakeDirectory(this.uri.slice(0, this.uri.lastIndexOf('/')));
   }
 }
 
@@ -85,8 +103,7 @@ class FakeFile extends Entry {
 class FakeDirectory extends Entry {
   static async pickDirectoryAsync() {
     if (!deviceFiles.cancelsFolderPicker) return new FakeDirectory(PICKED_FOLDER);
-    const isIos = require('react-native').Platform.OS === 'ios';
-    const code = isIos ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    const code = isIos() ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
     throw Object.assign(new Error('Cancelled by the user'), { code });
   }
 
@@ -95,6 +112,14 @@ class FakeDirectory extends Entry {
   }
 
   create() {}
+
+  list() {
+    if (!this.exists) throw new Error('The directory does not exist');
+    const names = new Set(filesIn(this.uri).map((uri) => uri.slice(this.uri.length).split('/')[1]));
+    return [...names].map((name) =>
+      new FakeFile(this, name).exists ? new FakeFile(this, name) : new FakeDirectory(this, name),
+    );
+  }
 
   createFile(name: string) {
     const file = new FakeFile(this, name);
@@ -115,12 +140,15 @@ const mockFileSystem = {
 };
 
 const mockPicker = {
-  async getDocumentAsync() {
+  async getDocumentAsync({ copyToCacheDirectory = true }) {
     const picked = deviceFiles.nextPick;
     deviceFiles.nextPick = null;
     if (!picked) return { canceled: true, assets: null };
-    const uri = `${CACHE}/DocumentPicker/copy`;
-    deviceFiles.disk.set(uri, picked.content);
+    const original = `${isIos() ? INBOX : OWN_DOCUMENTS}/${picked.name}`;
+    const uri = copyToCacheDirectory
+      ? `${isIos() ? CACHE : HOST_CACHE}/DocumentPicker/copy`
+      : original;
+    deviceFiles.disk.set(original, picked.content).set(uri, picked.content);
     claimedSizes.set(picked.content, picked.size);
     return { canceled: false, assets: [{ uri, name: picked.name }] };
   },
