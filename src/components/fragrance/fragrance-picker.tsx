@@ -15,6 +15,7 @@ import { EmptyState } from '@/ui/screen/empty-state';
 import { Sheet } from '@/ui/sheet/sheet';
 import { size, space } from '@/ui/theme/tokens';
 
+import { NearMatches } from '../near-matches';
 import { requestFragrance } from './fragrance-request';
 import { FragranceRow } from './fragrance-row';
 
@@ -105,7 +106,8 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
     const page = { limit: exclude.length + 1 };
     const read = await run((store) => store.read((db) => listCollection(db, filter, page)));
     const first = read.ok && read.result.find(canChoose);
-    if (first) onPick(first);
+    // A near match is a guess, so it takes a tap.
+    if (first && !first.near) onPick(first);
   }
 
   const reason = rows?.length ? 'allChosen' : search ? 'noMatch' : 'none';
@@ -120,6 +122,10 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
           onSubmitEditing={pickFirstMatch}
         />
       </View>
+      <NearMatches
+        rows={rows}
+        actions={[{ label: 'Add fragrance', onPress: () => onAdd(search.trim()) }]}
+      />
       <List
         items={rows?.filter(canChoose)}
         keyOf={idOf}

@@ -1,6 +1,7 @@
 import { router, useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 
+import { NearMatches } from '@/components/near-matches';
 import { COLLECTION_SORTS, type CollectionOrder } from '@/store/fragrances/collection-view';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
@@ -94,6 +95,7 @@ export function Collection({ savedSort, currentId, withToday, onOpen }: Props): 
       }
       footer={selection.ids && <BulkActions ids={[...selection.ids]} onDone={selection.end} />}
     >
+      <NearMatches rows={collection.rows} />
       <CollectionList
         ref={list}
         collection={collection}

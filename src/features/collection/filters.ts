@@ -1,7 +1,7 @@
 import { CONCENTRATION_LABELS, FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
 import type { CollectionFilter } from '@/store/fragrances/collection';
 
-export type Filters = Required<Omit<CollectionFilter, 'search'>>;
+export type Filters = Required<Omit<CollectionFilter, 'search' | 'meant'>>;
 
 export const NO_FILTERS: Filters = {
   statuses: [],

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Paging } from '@/lib/paging';
+import type { Found } from '@/store/db/search';
 import {
   countCollection,
   listCollection,
@@ -15,7 +16,7 @@ import { usePagedQuery } from '@/store/react/use-paged-query';
 import { useRemember } from './use-remember';
 
 export interface CollectionItems {
-  rows: FragranceSummary[] | undefined;
+  rows: (FragranceSummary & Found)[] | undefined;
   /** The order that `rows` are in, which follows the chosen one once they have been read. */
   shownSort: CollectionOrder;
   counts: CollectionCounts | undefined;

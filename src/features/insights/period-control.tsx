@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DAY_COUNTS, periodFromKey, periodKey, type Period } from '@/domain/insights/period';
 import type { Day } from '@/domain/model';
 import { yearOf } from '@/domain/time/days';
 import { IconButton } from '@/ui/controls/icon-button';
-import { Touchable } from '@/ui/controls/touchable';
-import { Row } from '@/ui/layout/layout';
+import { TextTabs } from '@/ui/controls/text-tabs';
+import { Divider, Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
-import { makeStyles } from '@/ui/theme/theme';
-import { size, space } from '@/ui/theme/tokens';
+import { space } from '@/ui/theme/tokens';
 
 import { Cell } from './section';
 
@@ -23,7 +22,6 @@ export function PeriodControl({
   today,
   onChange,
 }: Props & { period: Period }): ReactElement {
-  const styles = useStyles();
   const year = period.kind === 'year' ? period.year : yearOf(today);
   const options = [
     ...DAY_COUNTS.map((count) => ({ value: String(count), label: `${count} days` })),
@@ -32,26 +30,14 @@ export function PeriodControl({
   ];
   return (
     <Cell>
-      <View role="radiogroup" aria-label="Period" style={styles.periods}>
-        {options.map(({ value, label }) => {
-          const chosen = value === periodKey(period);
-          return (
-            <Touchable
-              key={label}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(periodFromKey(value, today))}
-              style={styles.period}
-            >
-              <View style={[styles.label, chosen && styles.chosen]}>
-                <Text preset="callout" tone={chosen ? 'ink' : 'secondary'} strong={chosen}>
-                  {label}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
+      <TextTabs
+        label="Period"
+        options={options}
+        value={periodKey(period)}
+        onChange={(key) => onChange(periodFromKey(key, today))}
+        style={styles.periods}
+      />
+      <Divider />
     </Cell>
   );
 }
@@ -63,7 +49,7 @@ export function YearStepper({
   onChange,
 }: Props & { year: number; firstDay: Day }): ReactElement {
   return (
-    <Row gap="xs" wrap={false} style={useStyles().stepper}>
+    <Row gap="xs" wrap={false} style={styles.stepper}>
       <IconButton
         icon="left"
         label="Previous year"
@@ -83,23 +69,9 @@ export function YearStepper({
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  periods: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.hairline,
-  },
-  period: {
-    minHeight: size.touch,
-    minWidth: size.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  label: { paddingVertical: space.xs, borderBottomWidth: 2, borderColor: 'transparent' },
-  chosen: { borderColor: colors.accent },
+const styles = StyleSheet.create({
+  // The first and last words line up with the margins.
+  periods: { justifyContent: 'space-between', marginHorizontal: -10 },
   // Its targets overhang, so that the title beside it stays where it was.
   stepper: { marginRight: -space.md, marginVertical: -5 },
-}));
+});

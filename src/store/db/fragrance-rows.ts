@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Fragrance } from '@/domain/model';
 import { namesakeKey, scentKeys, shareTraits } from '@/domain/scents';
+import { searchableName } from '@/domain/text/name-search';
 import { fold, matchKey } from '@/domain/text/text';
 
 import { isAmong, jsonObject } from './bulk';
@@ -13,7 +14,7 @@ import { fragrances } from './schema';
 export type KeyedFragrance = Fragrance & { scentKey: string };
 
 export function fragranceRow(fragrance: KeyedFragrance): typeof fragrances.$inferSelect {
-  const nameSearch = fold(`${fragrance.house} ${fragrance.name}`);
+  const nameSearch = searchableName(`${fragrance.house} ${fragrance.name}`);
   return {
     ...fragrance,
     houseKey: matchKey(fragrance.house),

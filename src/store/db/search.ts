@@ -1,13 +1,101 @@
-import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import { meantBy, spellingsOf, unslippedParts } from '@/domain/text/name-search';
 import { searchTerms } from '@/domain/text/text';
 
-/** Each word occurs in one of the folded columns. `instr` has no wildcards, unlike LIKE. */
-export function matchesSearch(search: string, ...columns: SQLWrapper[]): SQL | undefined {
+import type { Db } from './driver';
+import { readJson } from './read-json';
+import { fragrances, wears } from './schema';
+
+export interface Searched {
+  search?: string;
+  /** Set by `forgiven`: for each term, what else counts for it in a name. */
+  meant?: string[][];
+}
+
+/** A row of a search's results. */
+export interface Found {
+  /** Nothing matched, and this is one slip away. */
+  near?: true;
+}
+
+interface Corpus {
+  table: SQLWrapper;
+  names: SQLWrapper;
+  /** All the folded text that is searched, the names included. */
+  texts: SQLWrapper[];
+}
+
+export const IN_FRAGRANCES: Corpus = {
+  table: fragrances,
+  names: fragrances.nameSearch,
+  texts: [fragrances.search],
+};
+
+export const IN_WEARS: Corpus = {
+  table: wears,
+  names: wears.nameSearch,
+  texts: [wears.nameSearch, wears.notesSearch],
+};
+
+/** A pasted page must not outgrow SQLite's limit on the depth of an expression. */
+const MOST_TERMS = 24;
+
+function termsOf({ search = '' }: Searched): string[] {
+  return searchTerms(search).slice(0, MOST_TERMS);
+}
+
+function runTogether(names: SQLWrapper, text: string): SQL {
+  return sql`instr(replace(${names}, ' ', ''), ${text})`;
+}
+
+/**
+ * "lelabo" is in "le labo". A word must begin as the term does, or "rose" would be in "eros energy".
+ * A folded term has none of GLOB's wildcards.
+ */
+function acrossWords(names: SQLWrapper, term: string): SQL | undefined {
+  const [first, second] = Array.from(term);
+  if (!second) return undefined;
+  return sql`(' ' || ${names} glob ${`* ${first}[${second} ]*`} and ${runTogether(names, term)})`;
+}
+
+/** Each term occurs in one of the folded texts. `instr` has no wildcards, unlike LIKE. */
+export function matchesSearch(searched: Searched, { names, texts }: Corpus): SQL | undefined {
   return and(
-    ...searchTerms(search).map((term) => {
-      const found = columns.map((column) => sql`instr(${column}, ${term})`);
-      return sql`(${sql.join(found, sql` or `)})`;
-    }),
+    ...termsOf(searched).map((term, index) =>
+      or(
+        ...texts.map((text) => sql`instr(${text}, ${term})`),
+        ...[...spellingsOf(term), ...(searched.meant?.[index] ?? [])].map((spelling) =>
+          acrossWords(names, spelling),
+        ),
+      ),
+    ),
   );
+}
+
+/**
+ * The filter itself if its search matches anything, whatever its other parts leave out. Otherwise
+ * one that also takes the names one slip away.
+ */
+export async function forgiven<Filter extends Searched>(
+  db: Db,
+  filter: Filter,
+  corpus: Corpus,
+): Promise<Filter> {
+  const terms = termsOf(filter);
+  const parts = terms.flatMap(unslippedParts);
+  if (parts.length === 0) return filter;
+  const names = await readJson<string[]>(
+    db,
+    sql`select iif(exists (select 1 from ${corpus.table} where ${matchesSearch(filter, corpus)}), '[]', (
+      select json_group_array(distinct nameSearch) from fragrances
+      where ${or(...parts.map((part) => runTogether(fragrances.nameSearch, part)))}))`,
+  );
+  const meant = terms.map((term) => meantBy(term, names));
+  return meant.flat().length > 0 ? { ...filter, meant } : filter;
+}
+
+/** Marks the rows of a search that was forgiven. */
+export function asFound<Row>(rows: Row[], { meant }: Searched): (Row & Found)[] {
+  return meant ? rows.map((row) => ({ ...row, near: true })) : (rows as (Row & Found)[]);
 }

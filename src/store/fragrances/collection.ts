@@ -16,7 +16,14 @@ import type { Db } from '../db/driver';
 import { readJson } from '../db/read-json';
 import { parsed } from '../db/records';
 import { fragrances } from '../db/schema';
-import { matchesSearch } from '../db/search';
+import {
+  asFound,
+  forgiven,
+  IN_FRAGRANCES,
+  matchesSearch,
+  type Found,
+  type Searched,
+} from '../db/search';
 import {
   balance,
   capacity,
@@ -29,8 +36,7 @@ import {
 } from '../ledger/summary';
 
 /** Values of one filter are alternatives, and an empty list allows any. */
-export interface CollectionFilter {
-  search?: string;
+export interface CollectionFilter extends Searched {
   statuses?: Status[];
   formats?: ContainerFormat[];
   concentrations?: Concentration[];
@@ -74,10 +80,10 @@ export function hasTags(tags: string[], all = false): SQL {
 }
 
 function matching(filter: CollectionFilter): SQL | undefined {
-  const { search = '', statuses = [], formats = [], concentrations = [], tags = [] } = filter;
+  const { statuses = [], formats = [], concentrations = [], tags = [] } = filter;
   const isLow = sql`${balance} * 100 <= ${capacity} * ${LOW_PERCENT} and ${tracked}`;
   return and(
-    matchesSearch(search, fragrances.search),
+    matchesSearch(filter, IN_FRAGRANCES),
     statuses.length > 0 ? inArray(fragrances.status, statuses) : undefined,
     formats.length > 0 ? inArray(fragrances.format, formats) : undefined,
     concentrations.length > 0 ? inArray(fragrances.concentration, concentrations) : undefined,
@@ -92,20 +98,22 @@ export async function listCollection(
   db: Db,
   view: CollectionView,
   { limit }: Page,
-): Promise<FragranceSummary[]> {
+): Promise<(FragranceSummary & Found)[]> {
+  const filter = await forgiven(db, view, IN_FRAGRANCES);
   const order = ORDERS[view.sort];
   // Choosing the page first keeps SQLite from summing a balance for every row that it sorts.
   const page = db
     .select({ rowid: sql`rowid` })
     .from(fragrances)
-    .where(matching(view))
+    .where(matching(filter))
     .orderBy(...order)
     .limit(limit);
-  return db
+  const rows = await db
     .select(fragranceSummary)
     .from(fragrances)
     .where(inArray(sql`rowid`, page))
     .orderBy(...order);
+  return asFound(rows, filter);
 }
 
 export interface CollectionCounts {
@@ -121,6 +129,7 @@ export interface CollectionCounts {
 }
 
 export async function countCollection(db: Db, filter: CollectionFilter): Promise<CollectionCounts> {
+  const matches = matching(await forgiven(db, filter, IN_FRAGRANCES));
   const eachFormat = (part: (format: string) => string): SQL => sql.raw(FORMATS.map(part).join());
   return readJson(
     db,
@@ -134,7 +143,7 @@ export async function countCollection(db: Db, filter: CollectionFilter): Promise
     from (
       select houseKey, count(*) as matches, total(${liquidOwned}) as volume,
         ${eachFormat((format) => `total(status = 'owned' and format = '${format}') as ${format}`)}
-      from fragrances where ${matching(filter) ?? sql`true`} group by houseKey)`,
+      from fragrances where ${matches ?? sql`true`} group by houseKey)`,
   );
 }
 
@@ -142,7 +151,7 @@ export async function listMatchingIds(db: Db, filter: CollectionFilter): Promise
   const row = await db
     .select({ ids: parsed<string[]>(sql`json_group_array(id)`) })
     .from(fragrances)
-    .where(matching(filter))
+    .where(matching(await forgiven(db, filter, IN_FRAGRANCES)))
     .get();
   return row!.ids;
 }

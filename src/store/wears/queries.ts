@@ -12,12 +12,11 @@ import { prepared, type Prepared } from '../db/prepared';
 import { qualifier } from '../db/qualifier';
 import { parsed } from '../db/records';
 import { fragrances, wears } from '../db/schema';
-import { matchesSearch } from '../db/search';
+import { IN_WEARS, matchesSearch, type Searched } from '../db/search';
 import { getSavedWear } from '../ledger/history';
 import { fragranceSummary, type FragranceSummary } from '../ledger/summary';
 
-export interface WearFilter {
-  search?: string;
+export interface WearFilter extends Searched {
   from?: Day | null;
   to?: Day | null;
   occasions?: string[];
@@ -77,10 +76,10 @@ function layersScents(ids: string[]): SQL {
 }
 
 export function matching(filter: WearFilter): SQL | undefined {
-  const { search = '', from, to, occasions = [], minRating } = filter;
+  const { from, to, occasions = [], minRating } = filter;
   const { fragranceId, scentOf, combination, byScent } = filter;
   return and(
-    matchesSearch(search, wears.nameSearch, wears.notesSearch),
+    matchesSearch(filter, IN_WEARS),
     from ? gte(wears.day, from) : undefined,
     to ? lte(wears.day, to) : undefined,
     occasions.length > 0 ? isAmong(wears.occasionKey, occasions.map(matchKey)) : undefined,

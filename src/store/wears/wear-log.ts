@@ -11,10 +11,11 @@ import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
 import { qualifier, scentQualifier } from '../db/qualifier';
 import { fragrances, wearLayers, wears } from '../db/schema';
+import { asFound, forgiven, IN_WEARS, type Found } from '../db/search';
 import { listOccasions } from '../settings/queries';
 import { listWears, matching, type WearFilter, type WearSummary } from './queries';
 
-export interface LogEntry extends WearSummary, LogPlace {
+export interface LogEntry extends WearSummary, LogPlace, Found {
   /** The search that found it, so that a row never marks the words of another. */
   search: string;
 }
@@ -38,10 +39,11 @@ function within(filter: WearFilter, first: Day | null, last: Day | null): WearFi
 }
 
 export async function listLog(db: Db, view: LogView, page: Page): Promise<LogEntry[]> {
-  const { filter, today, jumpedTo, withGaps } = view;
+  const { today, jumpedTo, withGaps } = view;
+  const filter = await forgiven(db, view.filter, IN_WEARS);
   const frame = { start: jumpedTo ?? today, withGaps };
   const found = await listWears(db, within(filter, null, jumpedTo), page);
-  return found.map((wear, index) => ({
+  return asFound(found, filter).map((wear, index) => ({
     ...wear,
     ...placeInLog(wear.day, found[index - 1]?.day, frame),
     search: filter.search ?? '',

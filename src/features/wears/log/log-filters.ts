@@ -1,6 +1,6 @@
 import type { WearFilter } from '@/store/wears/queries';
 
-export type LogFilters = Required<Omit<WearFilter, 'search'>>;
+export type LogFilters = Required<Omit<WearFilter, 'search' | 'meant'>>;
 
 /** Whose wears are shown. These filters live in the address, so that other screens can link to them. */
 export type Subject = Pick<LogFilters, 'fragranceId' | 'scentOf' | 'combination' | 'byScent'>;

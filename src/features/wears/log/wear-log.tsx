@@ -1,6 +1,7 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { NearMatches } from '@/components/near-matches';
 import { idOf } from '@/domain/ids';
 import { usePagedQuery } from '@/store/react/use-paged-query';
 import { listLog } from '@/store/wears/wear-log';
@@ -104,6 +105,7 @@ export function WearLog({ log, selectedId, onOpen }: Props): ReactElement {
         </>
       }
     >
+      <NearMatches rows={rows} />
       <List
         floatingRoom
         ref={list}
