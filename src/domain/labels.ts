@@ -1,4 +1,5 @@
 import type { Concentration, ContainerFormat, LiquidColor, Status } from './model';
+import type { Appearance, VolumeUnit } from './settings';
 
 export const CONCENTRATION_LABELS: Record<Concentration, string> = {
   parfum: 'Parfum',
@@ -36,6 +37,14 @@ export const COLOR_LABELS: Record<LiquidColor, string> = {
   garnet: 'Garnet',
   cognac: 'Cognac',
   smoke: 'Smoke',
+};
+
+export const VOLUME_UNIT_LABELS: Record<VolumeUnit, string> = { ml: 'ml', floz: 'fl oz' };
+
+export const APPEARANCE_LABELS: Record<Appearance, string> = {
+  system: 'System',
+  light: 'Light',
+  dark: 'Dark',
 };
 
 export function fullName({ house, name }: { house: string; name: string }): string {

@@ -1,6 +1,7 @@
 import { readBackup, writeBackup, type Backup } from '@/domain/backup/backup-file';
 import type { BackupMark } from '@/domain/backup/backup-log';
 import { balancesBetween, type BalanceChange } from '@/domain/backup/merge/balances';
+import { conflictsOf, type Conflicts } from '@/domain/backup/merge/conflicts';
 import {
   differencesBetween,
   namerOf,
@@ -9,7 +10,6 @@ import {
 } from '@/domain/backup/merge/differences';
 import {
   KEEP_EVERYTHING,
-  ownVersionsKept,
   planMerge,
   type MergeChoices,
   type MergePlan,
@@ -71,8 +71,7 @@ export interface RestorePreview {
   /** The backup against this device. */
   differences: Differences;
   plan: MergePlan;
-  /** Of the fragrances and wears that differ, those whose version on this device wins a merge. */
-  keptOwn: ReadonlySet<string>;
+  conflicts: Conflicts;
   nameOf(id: string): RecordName;
 }
 
@@ -91,9 +90,10 @@ function* restorePreview(
   plan: MergePlan,
 ): Work<RestorePreview> {
   const differences = yield* differencesBetween(snapshot.data, backup.data);
-  const keptOwn = yield* ownVersionsKept(plan, snapshot.data, differences);
+  const sides = { device: snapshot.data, backup: backup.data };
+  const conflicts = yield* conflictsOf(sides, plan, differences);
   const nameOf = yield* namerOf(snapshot.data, backup.data);
-  return { backup, snapshot, plan, differences, keptOwn, nameOf };
+  return { backup, snapshot, plan, differences, conflicts, nameOf };
 }
 
 export async function previewRestore(

@@ -13,6 +13,7 @@ import { BalanceChanges } from './balance-changes';
 import { JobProgress } from './job-progress';
 import { previewUndo, type UndoPreview } from './jobs';
 import { RecordList } from './record-list';
+import { SettingChanges } from './setting-changes';
 import { useLongJob } from './use-long-job';
 import { CHANGE_KINDS, changeText } from './words';
 
@@ -22,7 +23,7 @@ const WORDS = {
   deleted: { title: 'Deleted since', fate: 'will come back' },
 };
 
-function ChangesSince({ since, balances, nameOf }: UndoPreview): ReactElement {
+function ChangesSince({ since, balances, nameOf, snapshot, copy }: UndoPreview): ReactElement {
   const format = useFormat();
   const kinds = CHANGE_KINDS.filter((kind) => changeText(since, kind, format));
   return (
@@ -36,6 +37,7 @@ function ChangesSince({ since, balances, nameOf }: UndoPreview): ReactElement {
         </Column>
       ))}
       {balances.length > 0 && <BalanceChanges changes={balances} />}
+      <SettingChanges before={snapshot.data} after={copy.data} />
       <Text preset="meta">The present data is copied first, so you can return to it.</Text>
     </Column>
   );

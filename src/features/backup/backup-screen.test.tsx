@@ -1,10 +1,14 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { occasionId } from '@/domain/ids';
 import { localTime } from '@/domain/time/days';
 import * as restore from '@/store/backup/restore';
+import { deleteFragrance } from '@/store/fragrances/delete';
 import { addCorrection } from '@/store/ledger/commands';
-import { deleteWear } from '@/store/wears/commands';
+import { changeSetting } from '@/store/settings/commands';
+import { moveOccasion, renameOccasion } from '@/store/settings/occasions';
+import { deleteWear, editWear } from '@/store/wears/commands';
 import { read, write } from '@test/backups';
 import { expectLogged } from '@test/console';
 import { HOUR, openDevice, prepareApp } from '@test/device';
@@ -194,4 +198,55 @@ test('Back leaves the preview for Backup & Restore, but not during a merge', asy
   await shown('Merging…');
   release();
   await shown('Restore complete');
+});
+
+test('a merge asks about what would come back, and names the settings that change', async () => {
+  const backup = await prepareApp(async (device) => {
+    const [bottle, spare] = [await device.add(), await device.add({ name: 'Tam Dao' })];
+    const wear = await device.wear({ [bottle]: 4 });
+    const other = await openDevice({ now: device.clock.now + HOUR });
+    await other.load(await device.data());
+    await deleteWear(device.store, wear);
+    await deleteFragrance(device.store, spare);
+    await editWear(other.store, wear, () => ({ notes: 'Green' }));
+    await other.wear({ [spare]: 2 });
+    await renameOccasion(other.store, occasionId('Work'), 'Office');
+    await moveOccasion(other.store, occasionId('Testing'), -1);
+    await changeSetting(other.store, 'appearance', 'dark');
+    return other.data();
+  });
+  willPick('backup.json', await write(backup));
+  await renderApp(SCREEN);
+  await press('Restore');
+  await shown('The backup has later changes to 1 fragrance and 2 wears:');
+  expect(screen.getByLabelText('Fragrances: 2 in backup, 0 new, 1 in conflict')).toBeOnTheScreen();
+  await shown('Appearance changes from System to Dark.');
+  await shown('The occasion “Work” is removed.');
+  await shown('The occasion “Office” is added.');
+  await shown('The occasions’ order becomes Office, Casual, Evening, Testing, Date.');
+  await press('Merge');
+  await shown(/choose what happens to the deleted records/);
+
+  await press('Delete them');
+  await press('Merge');
+  await shown('Restore complete');
+  expect(await backedUpBalances()).toEqual([10000]);
+});
+
+test('Replace counts the edits that it loses, and nothing says that they stay', async () => {
+  const backup = await prepareApp(async (device) => {
+    const wear = await device.wear({ [await device.add()]: 4 });
+    const before = await device.data();
+    await editWear(device.store, wear, () => ({ notes: 'Green' }));
+    await changeSetting(device.store, 'volumeUnit', 'floz');
+    return before;
+  });
+  willPick('backup.json', await write(backup));
+  await renderApp(SCREEN);
+  await press('Restore');
+  await shown(/edited later on this device/);
+  await press('Replace');
+  await shown(/Your later edits to 1 wear will be lost/);
+  await shown('Volume unit changes from fl oz to ml.');
+  expect(screen.queryByText(/stays/, { includeHiddenElements: true })).toBeNull();
 });

@@ -3,7 +3,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { checked, numberFields, typedNumber } from '@/domain/fields';
+import { APPEARANCE_LABELS, VOLUME_UNIT_LABELS } from '@/domain/labels';
 import { RuleError } from '@/domain/rule-error';
+import { APPEARANCES, VOLUME_UNITS } from '@/domain/settings';
 import type { Store } from '@/store/db/store';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
@@ -54,16 +56,8 @@ function DefaultRateRow(): ReactElement {
   );
 }
 
-const UNITS = [
-  { value: 'ml', label: 'ml' },
-  { value: 'floz', label: 'fl oz' },
-] as const;
-
-const APPEARANCES = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-] as const;
+const UNITS = VOLUME_UNITS.map((value) => ({ value, label: VOLUME_UNIT_LABELS[value] }));
+const LOOKS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }));
 
 export function SettingsScreen(): ReactElement {
   const { volumeUnit, appearance } = useSettings();
@@ -112,7 +106,7 @@ export function SettingsScreen(): ReactElement {
       <Section title="Appearance">
         <Segmented
           label="Appearance"
-          options={APPEARANCES}
+          options={LOOKS}
           value={appearance}
           onChange={(look) => run((store) => changeSetting(store, 'appearance', look))}
         />

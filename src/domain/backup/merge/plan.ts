@@ -12,6 +12,7 @@ import { heldBalances, ledgersOf, settleMerge, type MergedLedger } from './balan
 import { countEdits, differencesBetween, type Differences } from './differences';
 import { droppedFrom, idsOfDropped, savedAgain, type Dropped } from './keep';
 import { mergeDatasets } from './merge';
+import { deletedAgain, revivedFor } from './revived';
 
 /**
  * Version 1 has no tombstones: all that shows of a deleted wear is its cancelled deduction. Merged
@@ -48,6 +49,8 @@ export const KEEP_EVERYTHING: MergeChoices = { deleted: new Set(), keepLevels: t
 export interface MergePlan {
   /** What each side has that the other has deleted since, whether kept or not. */
   dropped: Record<Side, Dropped>;
+  /** What each side has edited or worn after the other deleted it, whether kept or not. */
+  revived: Record<Side, Dropped>;
   /** Before its ledgers are settled. */
   merged: Dataset;
   ledgers: MergedLedger[];
@@ -80,33 +83,24 @@ export function* planMerge(
     device: yield* droppedFrom(device, merged),
     backup: yield* droppedFrom(backup, merged),
   };
-  const kept = (side: Side): Set<string> =>
-    new Set(idsOfDropped(dropped[side]).filter((id) => !deleted.has(id)));
-  if (kept('device').size + kept('backup').size > 0) {
-    merged = yield* mergeDatasets(
-      yield* savedAgain(device, kept('device'), merged, context),
-      yield* savedAgain(backup, kept('backup'), merged, context),
-    );
+  const revived = {
+    device: yield* revivedFor(backup, merged),
+    backup: yield* revivedFor(device, merged),
+  };
+  function* answered(data: Dataset, own: Side, other: Side): Work<Dataset> {
+    const kept = new Set(idsOfDropped(dropped[own]).filter((id) => !deleted.has(id)));
+    const keeping = kept.size > 0 ? yield* savedAgain(data, kept, merged, context) : data;
+    return yield* deletedAgain(keeping, revived[other], deleted, merged, context);
   }
+  const mine = yield* answered(device, 'device', 'backup');
+  const theirs = yield* answered(backup, 'backup', 'device');
+  if (mine !== device || theirs !== backup) merged = yield* mergeDatasets(mine, theirs);
   yield 0.5;
   const refusal = yield* refusalOf(merged);
-  if (refusal) return { dropped, merged, ledgers: [], refusal };
+  if (refusal) return { dropped, revived, merged, ledgers: [], refusal };
   yield 0.75;
   merged = { ...merged, entries: merged.entries.concat(held) };
-  return { dropped, merged, refusal, ledgers: yield* settleMerge(merged, sideLedgers) };
-}
-
-/** Of the fragrances and wears that differ between the sides, those that stay as on the device. */
-export function* ownVersionsKept(
-  { merged }: MergePlan,
-  device: Dataset,
-  { fragrances, wears }: Differences,
-): Work<Set<string>> {
-  const differing = new Set([...fragrances.edited, ...wears.edited]);
-  const versionsIn = (data: Dataset): Work<{ id: string }[]> =>
-    filtered([...data.fragrances, ...data.wears], ({ id }) => differing.has(id));
-  const own = new Set(yield* versionsIn(device));
-  return new Set((yield* versionsIn(merged)).filter((record) => own.has(record)).map(idOf));
+  return { dropped, revived, merged, refusal, ledgers: yield* settleMerge(merged, sideLedgers) };
 }
 
 export interface MergeOutcome {

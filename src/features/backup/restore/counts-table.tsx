@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ENTITIES, type Differences, type Entity } from '@/domain/backup/merge/differences';
+import type { Conflicts } from '@/domain/backup/merge/conflicts';
+import { ENTITIES, type Entity } from '@/domain/backup/merge/differences';
 import type { Dataset } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
 import { Text } from '@/ui/text/text';
@@ -27,16 +28,16 @@ function countOf(data: Dataset, entity: Entity): number {
 
 interface Props {
   data: Dataset;
-  differences: Differences;
+  conflicts: Conflicts;
 }
 
-export function CountsTable({ data, differences }: Props): ReactElement {
+export function CountsTable({ data, conflicts }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
 
   function renderRow(entity: Entity): ReactElement {
-    const { added, edited } = differences[entity];
-    const counts = [countOf(data, entity), added.length, edited.length];
+    const found = conflicts.counts[entity];
+    const counts = [countOf(data, entity), found.fresh, found.conflicting];
     const [total, fresh, conflicting] = counts.map((count) => format.number(count));
     return (
       <View

@@ -6,12 +6,14 @@ import { JobProgress } from '@/components/jobs/job-progress';
 import type { RestorePreview } from '@/components/jobs/jobs';
 import { KeepLevelsSwitch } from '@/components/jobs/keep-levels-switch';
 import { RecordList } from '@/components/jobs/record-list';
+import { SettingChanges } from '@/components/jobs/setting-changes';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { momentText } from '@/components/jobs/words';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import { BACKUP_VERSION } from '@/domain/backup/format';
 import { balancesAfter } from '@/domain/backup/merge/balances';
+import type { LaterSide } from '@/domain/backup/merge/conflicts';
 import { KEEP_EVERYTHING } from '@/domain/backup/merge/plan';
 import { countReached } from '@/domain/ledger/settle';
 import { mergeBackup, replaceWithBackup, type RestoreOutcome } from '@/store/backup/restore';
@@ -30,17 +32,23 @@ import { DeletionQuestion } from './deletion-question';
 import { ReplaceSheet } from './replace-sheet';
 import { useDeletionChoices } from './use-deletion-choices';
 
-/** The fragrances and wears that differ between the two sides, and which version a merge keeps. */
+// True whichever button is pressed, since it shows behind Replace's confirmation too.
+const EDITED: Record<LaterSide, string> = {
+  device: 'edited later on this device',
+  backup: 'edited later in the backup',
+  both: 'has a later edit on each side',
+};
+
+/** The fragrances and wears that differ between the two sides. */
 function Conflicts({ preview }: { preview: RestorePreview }): ReactElement | null {
-  const { differences, keptOwn, nameOf } = preview;
-  const ids = [...differences.fragrances.edited, ...differences.wears.edited];
+  const { conflicts, nameOf } = preview;
+  const ids = [...conflicts.later.keys()];
   if (ids.length === 0) return null;
 
-  const noteOf = (id: string): string =>
-    keptOwn.has(id) ? 'this device’s edit stays' : 'the backup’s edit wins';
+  const noteOf = (id: string): string => EDITED[conflicts.later.get(id)!];
   return (
     <Column gap="xs">
-      <SectionHeading title="Different in the backup" aside="On merge" />
+      <SectionHeading title="Different in the backup" />
       <RecordList ids={ids} nameOf={nameOf} noteOf={noteOf} />
     </Column>
   );
@@ -72,7 +80,7 @@ interface Props {
 }
 
 export function PreviewScreen({ preview, onRestored }: Props): ReactElement {
-  const { backup, snapshot, differences, nameOf } = preview;
+  const { backup, snapshot, conflicts, nameOf } = preview;
   const format = useFormat();
   const job = useGuardedJob();
   const { plan, questions, answers, deleted, answer } = useDeletionChoices(preview, job);
@@ -82,8 +90,8 @@ export function PreviewScreen({ preview, onRestored }: Props): ReactElement {
   const [crowded, setCrowded] = useState(false);
   const scroll = useRef<ScrollViewInstance>(null);
   const busy = job.progress !== null;
-  const unanswered = questions.some((side) => !answers[side]);
-  const chosen = !keepLevels || questions.some((side) => answers[side]);
+  const unanswered = questions.some(({ key }) => !answers[key]);
+  const chosen = !keepLevels || questions.some(({ key }) => answers[key]);
   const guard = useLeaveGuard(chosen && !busy);
   const goBack = useGoBack('/settings/backup');
 
@@ -151,7 +159,7 @@ export function PreviewScreen({ preview, onRestored }: Props): ReactElement {
   // The choices and the balances that follow from them stay together, ahead of the counts.
   const levelsReached = countReached(plan.ledgers);
   const hasChoices = questions.length > 0 || levelsReached > 0;
-  const counts = <CountsTable data={backup.data} differences={differences} />;
+  const counts = <CountsTable data={backup.data} conflicts={conflicts} />;
   const age = backup.schemaVersion === BACKUP_VERSION ? 'current' : 'older';
   return (
     <Screen title="Restore preview" onCancel={goBack} footer={footer} scrollRef={scroll}>
@@ -170,20 +178,23 @@ export function PreviewScreen({ preview, onRestored }: Props): ReactElement {
           message={`Restoring gives back ${format.count(backup.mended, 'deduction')} whose wear is no longer in the file.`}
         />
       )}
-      {questions.map((side) => (
+      {questions.map((question) => (
         <DeletionQuestion
-          key={side}
-          side={side}
-          dropped={preview.plan.dropped[side]}
+          key={question.key}
+          question={question}
+          merged={plan.merged}
           nameOf={nameOf}
-          answer={answers[side]}
-          onAnswer={(given) => answer(side, given)}
+          answer={answers[question.key]}
+          onAnswer={(given) => answer(question.key, given)}
         />
       ))}
       {!hasChoices && counts}
       <KeepLevelsSwitch count={levelsReached} value={keepLevels} onChange={setKeepLevels} />
       {!plan.refusal && (
         <BalanceChanges changes={balancesAfter(plan, keepLevels)} aside="On merge" />
+      )}
+      {!plan.refusal && (
+        <SettingChanges before={snapshot.data} after={plan.merged} aside="On merge" />
       )}
       {hasChoices && counts}
       <Conflicts preview={preview} />

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { RestorePreview } from '@/components/jobs/jobs';
+import { SettingChanges } from '@/components/jobs/setting-changes';
 import { countsText } from '@/components/jobs/words';
+import type { Difference } from '@/domain/backup/merge/differences';
 import { useFormat } from '@/store/react/settings-provider';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 
@@ -13,18 +15,27 @@ interface Props {
 }
 
 export function ReplaceSheet({ preview, ...sheet }: Props): ReactElement {
-  const { fragrances, wears, entries } = preview.differences;
-  const lost = countsText(
+  const { differences, conflicts, snapshot, backup } = preview;
+  const { fragrances, wears, entries } = differences;
+  const format = useFormat();
+  const lacking = countsText(
     {
       fragrances: fragrances.deleted.length,
       wears: wears.deleted.length,
       entries: entries.deleted.length,
     },
-    useFormat(),
+    format,
+  );
+  const editedHere = ({ edited }: Difference): number =>
+    edited.filter((id) => conflicts.later.get(id) !== 'backup').length;
+  const edits = countsText(
+    { fragrances: editedHere(fragrances), wears: editedHere(wears) },
+    format,
   );
   const sentences = [
     'Everything on this device is erased, and the backup takes its place.',
-    lost && `The backup lacks ${lost} that you have now.`,
+    lacking && `The backup lacks ${lacking} that you have now.`,
+    edits && `Your later edits to ${edits} will be lost.`,
     'A copy of the present data is kept, so you can undo this.',
   ];
   return (
@@ -35,6 +46,8 @@ export function ReplaceSheet({ preview, ...sheet }: Props): ReactElement {
       typedWord="REPLACE"
       confirmLabel="Replace everything"
       danger
-    />
+    >
+      <SettingChanges before={snapshot.data} after={backup.data} />
+    </ConfirmSheet>
   );
 }
