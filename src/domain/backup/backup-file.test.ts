@@ -67,7 +67,7 @@ describe('a large file, which is parsed in portions,', () => {
     const { data } = JSON.parse(await write(large));
     for (const wear of data.wears) wear.photos = Array(20).fill({ at: 1 });
     data.shelves = Array(20_000).fill({ id: 1 });
-    const { data: _, ...header } = JSON.parse(sealed(data, 2));
+    const { data: _, ...header } = JSON.parse(sealed(data, 3));
     const file = `${JSON.stringify(header).slice(0, -1)},"data":${canonicalize(data)}}\n`;
     expect((await read(file)).data).toEqual(large);
   });
