@@ -10,7 +10,7 @@ export function Marked({ runs }: { runs: readonly Run[] }): ReactNode {
   const styles = useStyles();
   return runs.map(({ text, hit }, index) =>
     hit ? (
-      <Span key={index} testID="search-hit" tone="accent" style={styles.hit}>
+      <Span key={index} testID="search-hit" tone="ink" style={styles.hit}>
         {text}
       </Span>
     ) : (
@@ -20,5 +20,5 @@ export function Marked({ runs }: { runs: readonly Run[] }): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  hit: { backgroundColor: colors.selected, textDecorationLine: 'underline' },
+  hit: { backgroundColor: `${colors.liquid}4D` },
 }));

@@ -123,7 +123,7 @@ function Impressions({ wear }: { wear: Wear }): ReactElement {
   const format = useFormat();
   const { occasion, rating, longevityHours } = wear;
   const stars = rating && (
-    <View role="img" aria-label={format.count(rating, 'star')} style={styles.stars}>
+    <View accessible role="img" aria-label={format.count(rating, 'star')} style={styles.stars}>
       <Stars value={rating} size={18} />
     </View>
   );

@@ -143,7 +143,7 @@ function GapRow({
           {words}
         </Text>
         <Icon name="add" size={14} tone="accent" />
-        <Text preset="label" tone="accent" strong>
+        <Text preset="label" tone="accent" strong style={styles.add}>
           Add
         </Text>
       </View>
@@ -195,5 +195,6 @@ const useStyles = makeStyles((colors) => ({
   layer: { flexDirection: 'row', alignItems: 'baseline', gap: 6, maxWidth: '100%' },
   name: { flexShrink: 1 },
   note: { marginTop: 2 },
+  add: { flexShrink: 0 },
   facts: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -15,6 +15,7 @@ import { Sheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
+import { scalable } from '@/ui/theme/typography';
 
 const TITLE = 'Liquid color';
 
@@ -63,9 +64,9 @@ const useStyles = makeStyles((colors) => ({
   color: {
     alignItems: 'center',
     gap: space.xs,
+    width: scalable(68),
     minWidth: '20%',
     paddingVertical: space.sm,
-    paddingHorizontal: 2,
     borderRadius: radius.input,
   },
   chosen: { backgroundColor: colors.selected },

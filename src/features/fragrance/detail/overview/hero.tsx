@@ -93,7 +93,7 @@ function Balance({ fragrance, pace }: Pick<Props, 'fragrance' | 'pace'>): ReactE
         {wearsLeft > 0 && <Text preset="meta">{`about ${format.count(wearsLeft, 'wear')}`}</Text>}
       </Row>
       {days !== null && (
-        <Text preset="label" tone="ink" testID="forecast">
+        <Text preset="label" tone="ink" strong testID="forecast">
           {forecastText(days, today, format)}
         </Text>
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { dayNumber, monthName } from '@/components/wear/wear-words';
 import { isolated, type Formatter } from '@/domain/formatter';
@@ -16,11 +16,14 @@ import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
 
 import type { CalendarControls } from './calendar';
+import { CalendarDay } from './calendar-day';
 import { Grid, Turns } from './page-parts';
 import { useCalendarPage, type CalendarPage, type PageDay } from './use-calendar-page';
 
 /** Lines of a day: so many names, or one fewer and a count of the rest. */
 const MAX_LINES = 3;
+/** In a narrower window a day has room only for dots. */
+const NAMES_FROM_WIDTH = 1100;
 
 /** "27 wears of 14 scents on 24 days" */
 function monthTotals({ weeks }: CalendarPage, format: Formatter): string {
@@ -35,6 +38,8 @@ function monthTotals({ weeks }: CalendarPage, format: Formatter): string {
 export function MonthPane({ log }: { log: CalendarControls }): ReactElement {
   const styles = useStyles();
   const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width >= NAMES_FROM_WIDTH * fontScale;
   const page = useCalendarPage(log, 'month');
   return (
     <Screen>
@@ -52,7 +57,16 @@ export function MonthPane({ log }: { log: CalendarControls }): ReactElement {
       <Grid
         page={page}
         weekday="short"
-        renderDay={(day) => <MonthDay {...day} onPress={day.missed ? log.startWear : log.jump} />}
+        renderDay={(day) => {
+          const onPress = day.missed ? log.startWear : log.jump;
+          return roomy ? (
+            <MonthDay {...day} onPress={onPress} />
+          ) : (
+            <View style={styles.compact}>
+              <CalendarDay {...day} withWeekday={false} onPress={onPress} />
+            </View>
+          );
+        }}
       />
     </Screen>
   );
@@ -75,13 +89,13 @@ function MonthDay(props: PageDay & { onPress: (day: Day) => void }): ReactElemen
         onPress={() => onPress(day)}
         style={[styles.day, chosen && styles.chosen]}
       >
-        <Text preset="name" tone={chosen || isToday ? 'accent' : 'ink'}>
+        <Text preset="name" align="center" tone={chosen || isToday ? 'accent' : 'ink'}>
           {dayNumber(day, format)}
         </Text>
         {named.map((scent) => (
           <View key={scent.scentKey} style={styles.scent}>
             <ColorDot tint={scent.tint} />
-            <Text ltr preset="caption" tone="ink" numberOfLines={2} style={styles.name}>
+            <Text ltr preset="caption" tone="ink" numberOfLines={1} style={styles.name}>
               {isolated(distinctName(scent))}
             </Text>
           </View>
@@ -89,17 +103,23 @@ function MonthDay(props: PageDay & { onPress: (day: Day) => void }): ReactElemen
         {named.length < scents.length && (
           <Text preset="caption">{`${format.number(scents.length - named.length)} more`}</Text>
         )}
-        {missed && <Icon name="add" size={14} />}
+        {missed && (
+          <View style={styles.add}>
+            <Icon name="add" size={14} />
+          </View>
+        )}
       </Touchable>
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  compact: { paddingVertical: space.md },
   heading: { paddingTop: space.sm },
   cell: { flexGrow: 1, paddingVertical: 2, borderTopWidth: 1, borderColor: colors.hairline },
   day: { flexGrow: 1, minHeight: 104, gap: 2, padding: 6, borderRadius: radius.input },
   chosen: { backgroundColor: colors.selected, boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
   scent: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
   name: { flex: 1 },
+  add: { alignSelf: 'center' },
 }));
