@@ -5,6 +5,7 @@ const MB = 1024 * 1024;
 export const MAX_FILE_BYTES = 20 * MB;
 export const MAX_UNPACKED_BYTES = 200 * MB;
 const MAX_ROWS = 100_000;
+const MAX_CELLS = 5_000_000;
 const MAX_COLUMNS = 200;
 /** In characters. A spreadsheet's cell holds 32,767. */
 const LONGEST_LINE = 1_000_000;
@@ -18,8 +19,9 @@ export const SAVE_AGAIN = 'Open it in your spreadsheet app and save it as .xlsx 
 export const SPLIT_IT = 'Split it into smaller files and import them one after the other.';
 export const FILE_TOO_LARGE = `This file is larger than 20 MB. ${SPLIT_IT}`;
 
-export function checkRowCount(count: number): void {
-  if (count > MAX_ROWS) throw new RuleError(`This file has more than 100,000 rows. ${SPLIT_IT}`);
+export function checkRowCount(count: number, columns = 1): void {
+  if (count <= MAX_ROWS && count * columns <= MAX_CELLS) return;
+  throw new RuleError(`This file has more than 100,000 rows or 5 million cells. ${SPLIT_IT}`);
 }
 
 export function checkRowWidth(row: number, columns: number, length = 0): void {

@@ -1,7 +1,14 @@
 import { remembered } from '../memoize';
 import type { Work } from '../work';
 import { builtInFormat, shownAs, type Show } from './shown-values';
-import { openZip, type Attributes, type Listener, type ReadPart, XlsxError } from './zipped-xml';
+import {
+  LONGEST_TEXT,
+  openZip,
+  type Attributes,
+  type Listener,
+  type ReadPart,
+  XlsxError,
+} from './zipped-xml';
 
 /** Rows and columns count from 1, and come in order. */
 export type OnCell = (sheet: string, row: number, column: number, text: string) => void;
@@ -37,6 +44,7 @@ function textsOf(element: string, hear: (text: string) => void): Listener['close
     if (name === 't' || name === 'v') {
       whole += run;
       run = text;
+      if (whole.length > LONGEST_TEXT) throw new XlsxError('longText');
     } else if (name === 'rPh') run = '';
     else if (name === element) {
       const escaped = whole + run;

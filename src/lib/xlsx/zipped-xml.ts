@@ -23,7 +23,8 @@ export interface Listener {
 export type ReadPart = (path: string | undefined, listener: Listener) => Work;
 
 /** A spreadsheet's cell holds 32,767 characters. */
-const LONGEST_TEXT = 1_000_000;
+export const LONGEST_TEXT = 1_000_000;
+const DEEPEST = 100;
 /** saxen cuts such a character reference down to 16 bits, which would spoil an emoji. */
 const ASTRAL = /&#(x[\da-f]{5}|\d{5,6});/gi;
 /** Bytes to a step. Deflated ones can grow a thousandfold. */
@@ -41,11 +42,12 @@ function* steps(chunks: Uint8Array[], size: number): Generator<Uint8Array> {
 }
 
 function parserFor({ open, close }: Listener): (xml: string | null) => void {
-  let [text, sinceTag] = ['', 0];
+  let [text, sinceTag, depth] = ['', 0, 0];
   const parser = new Parser()
     .on('openTag', (name, attributes, decode) => {
       text = '';
       sinceTag = 0;
+      if (++depth > DEEPEST) throw new XlsxError('damaged');
       open?.(name.slice(name.indexOf(':') + 1), attributes, decode);
     })
     .on('text', (raw, decode) => {
@@ -54,7 +56,10 @@ function parserFor({ open, close }: Listener): (xml: string | null) => void {
         : raw;
     })
     .on('cdata', (raw) => (text += raw))
-    .on('closeTag', (name) => close?.(name.slice(name.indexOf(':') + 1), text));
+    .on('closeTag', (name) => {
+      depth--;
+      close?.(name.slice(name.indexOf(':') + 1), text);
+    });
   return (xml) => {
     if (xml === null) return parser.end();
     // The parser would search all that it holds again at every step.

@@ -103,3 +103,9 @@ export function houseSplitter(
       : { house: null, name: text };
   };
 }
+
+/** It names a house and a fragrance, by its form or by a well-known house. */
+export function hasHouse(text: string): boolean {
+  const split = houseSplitter([], [], ({ assumed }) => assumed);
+  return !isWellKnownHouse(text) && split(text).house !== null;
+}

@@ -19,7 +19,7 @@ const SIZE = String.raw`\d*[.,]?\d+\s*(?:ml|(?:fl\.? ?)?oz)\.?`;
 const IS_SIZE = new RegExp(`^${SIZE}$`, 'i');
 const IS_LEFT = /^(?:~?\d[\d.,/]* ?(?:%|ml)?|half|[¼½¾]) (?:left|full|remaining|voll|übrig)$/i;
 /** Set apart from the name by brackets, a dash or a comma. */
-const ASIDE = /^(.*\S)\s*(?:\(([^()]*)\)|\[([^[\]]*)\]|\s[-–—]\s+(.+)|,\s+(.+))$/;
+const ASIDE = /^(.*\S)\s*(?:\(([^()]*)\)|\[([^[\]]*)\]|(?:\s[-–—]|,)\s+([^()[\]]+))$/;
 /** "Cologne", "Oil" and "Mini" end real names, so they count only when they are set apart. */
 const TRAILING = new RegExp(
   String.raw`^(.*?\S)\s+(${SIZE}|ed[ptc]|eau de (?:parfum|toilette|cologne)|extrait(?: de parfum)?|parfum|perfume oil|sample|decant)$`,

@@ -1,6 +1,7 @@
 import { shareOf } from '../cells/cell';
 import { excerpt, quoted } from '../problems';
 import { mapOf } from '../questions';
+import type { Row } from '../row';
 import { columnName, type Table } from '../table/table';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import { ROLE_LABELS, type ColumnDoubt, type Role } from '../vocabulary/roles';
@@ -8,13 +9,16 @@ import { fitOfHeading, type Column } from './column-fit';
 
 const CONTESTED: readonly Role[] = ['size', 'left', 'rating', 'acquired', 'day'];
 
-/** Asks which of `rivals` has the role of the first. The two then change places. */
-function whichColumn(table: Table, roles: (Role | null)[], rivals: number[]): ColumnDoubt[] {
-  const first = rivals[0]!;
-  const role = roles[first]!;
-  const row = table.rows.find(
-    ({ aside, cells }) => !aside && new Set(rivals.map((at) => cells[at])).size > 1,
-  );
+/** Asks which of `rivals` has the role, assuming the first. It changes places with the holder. */
+function whichColumn(
+  table: Table,
+  roles: (Role | null)[],
+  role: Role,
+  rivals: number[],
+): ColumnDoubt[] {
+  const first = roles.indexOf(role);
+  const differs = ({ cells }: Row): boolean => rivals.some((at) => cells[at] !== cells[first]);
+  const row = table.rows.find((row) => !row.aside && differs(row));
   if (!row) return [];
   const reading = (at: number): string => `${ROLE_LABELS[role]}: ${excerpt(row.cells[at] || '–')}`;
   const doubt = {
@@ -23,7 +27,7 @@ function whichColumn(table: Table, roles: (Role | null)[], rivals: number[]): Co
     text: `Which column holds the ${ROLE_LABELS[role].toLowerCase()}?`,
     options: mapOf(rivals, (at) => [excerpt(columnName(table, at)), reading(at)] as const),
     roles: mapOf(rivals, (at) => ({ [first]: roles[at] ?? null, [at]: role })),
-    assumed: String(first),
+    assumed: String(rivals[0]),
   };
   return [doubt];
 }
@@ -56,7 +60,7 @@ export function columnDoubts(
   roles: (Role | null)[],
 ): ColumnDoubt[] {
   if (table.isList) return listDoubts(table);
-  const contests = CONTESTED.filter((role) => roles.includes(role)).map((role) => {
+  const doubts = CONTESTED.filter((role) => roles.includes(role)).flatMap((role) => {
     const { unit, whole } = columns[roles.indexOf(role)]!.heading;
     const rivals = columns.flatMap((column, index) => {
       const { heading, texts } = column;
@@ -66,7 +70,7 @@ export function columnDoubts(
       const isFree = roles[index] === 'notes' && texts.length > 0;
       return sameUnit && isNamed && isFree && fitOfHeading(column, role) > 0.7 ? [index] : [];
     });
-    return [roles.indexOf(role), ...rivals];
+    return whichColumn(table, roles, role, [roles.indexOf(role), ...rivals]);
   });
   const pair = [roles.indexOf('house'), roles.indexOf('name')];
   const [house, name] = pair.map((at) => columns[at]);
@@ -74,9 +78,10 @@ export function columnDoubts(
     const [asHouse, asName] = [house, name].map(({ texts }) => shareOf(texts, isWellKnownHouse));
     const unsaid =
       !asHouse && !house.heading.whole && new Set(house.texts).size === house.texts.length;
-    if (asName! > asHouse! + 0.3 || unsaid) contests.push(pair);
+    if (asName! > asHouse! + 0.3)
+      doubts.push(...whichColumn(table, roles, 'house', pair.reverse()));
+    else if (unsaid) doubts.push(...whichColumn(table, roles, 'house', pair));
   }
-  const doubts = contests.flatMap((rivals) => whichColumn(table, roles, rivals));
 
   // With no size beside it, "Amount" above 2 and 5 could be either.
   const at = roles.indexOf('quantity');

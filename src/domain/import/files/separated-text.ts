@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { RuleError } from '../../rule-error';
 import { shareOf } from '../cells/cell';
+import { hasHouse } from '../cells/houses';
 import { readName, withoutBullet } from '../cells/names';
 import { checkRowCount, checkRowWidth, HEADING_SEARCH_ROWS, LONGEST_VALUE } from '../limits';
 import type { Row } from '../row';
@@ -25,7 +26,13 @@ function requoted(text: string, separator: string): string {
 function isListLine(cells: string[]): boolean {
   const line = cells.join(',').slice(0, LONGEST_VALUE).trim();
   const isMarked = / [-–—] |: /.test(cells[0]!) || withoutBullet(line) !== line;
-  return (isMarked && !/,\S/.test(line)) || !readName(line).name.includes(',');
+  const namesTwo = cells.length > 1 && cells.slice(0, 2).every((cell) => hasHouse(cell.trim()));
+  return (
+    namesTwo ||
+    (isMarked && !/,\S/.test(line)) ||
+    cells.length < 2 ||
+    !readName(line).name.includes(',')
+  );
 }
 
 /** That of the headings, which titles can't mislead, or else of most lines. None for a list. */
@@ -35,7 +42,7 @@ function separatorOf(text: string): string | undefined {
     const rows = Papa.parse<string[]>(requoted(text.slice(0, 32_000), delimiter), options).data;
     const scores = rows.slice(0, HEADING_SEARCH_ROWS).map(headingScore);
     const parted = shareOf(rows, (cells) =>
-      delimiter === ',' ? !isListLine(cells) : cells.filter((cell) => cell.trim()).length > 1,
+      /[,;]/.test(delimiter) ? !isListLine(cells) : cells.filter((cell) => cell.trim()).length > 1,
     );
     return { delimiter, parted, score: Math.max(1, ...scores) };
   });

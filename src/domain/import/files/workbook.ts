@@ -28,7 +28,7 @@ export function* readWorkbook(bytes: Uint8Array): Work<Sheet[]> {
       if (sheets.at(-1)?.name !== name) sheets.push({ name, rows: [] });
       const { rows } = sheets.at(-1)!;
       if (rows.at(-1)?.number !== number) rows.push({ number, cells: [] });
-      checkRowCount(rows.length - HEADING_SEARCH_ROWS);
+      checkRowCount(rows.length - HEADING_SEARCH_ROWS, column);
       const { cells } = rows.at(-1)!;
       while (cells.length < column) cells.push(cells.length + 1 < column ? '' : text);
     });

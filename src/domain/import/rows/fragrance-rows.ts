@@ -118,8 +118,8 @@ export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<Frag
       assumed: 'several',
     });
     if (meaning === 'one') return [whole];
-    const houseOf = (scent: Scent): Scent => ({ ...scent, house: scent.house ?? whole.house });
-    return [readScent(whole.house ?? '', first!), ...others.map(houseOf)];
+    const shared = others.some((scent) => scent.house) ? house : (whole.house ?? '');
+    return [readScent(whole.house ?? '', first!), ...rest.map((text) => readScent(shared, text))];
   }
 
   function pastDay(row: RowReader, role: 'acquired' | 'opened' | 'goneOn'): Day | null {

@@ -3,7 +3,7 @@ import { mapped, type Work } from '@/lib/work';
 
 import { shareOf } from '../cells/cell';
 import { looksLikeDate } from '../cells/dates';
-import { dashed, houseSplitter } from '../cells/houses';
+import { dashed, hasHouse } from '../cells/houses';
 import { readName, withoutBullet } from '../cells/names';
 import { LONGEST_VALUE } from '../limits';
 import type { Row } from '../row';
@@ -27,9 +27,6 @@ type Section = Line & { kind: Kind };
 const TITLE =
   /^(my|meine|ma|mes|mi|la mia) |(collection|list|log|diary|sammlung|colección|collezione)( \d{4})?$/i;
 const DATE_THEN_NAME = [/^(.{3,30}?)(?::|\s[-–—])\s+(.+)$/, /^(\S{5,10})\s+(.+)$/];
-const split = houseSplitter([], [], ({ assumed }) => assumed);
-const hasHouse = ({ text }: Pick<Line, 'text'>): boolean =>
-  !isWellKnownHouse(text) && split(text).house !== null;
 const isDate = (text: string): boolean => /\D/.test(text) && looksLikeDate(text);
 
 function lineOf({ number, cells }: Row): Line {
@@ -48,7 +45,7 @@ function lineOf({ number, cells }: Row): Line {
 }
 
 /** Structure says that a line is a heading. What stands beneath it says whether it is a house. */
-function kindOf(text: string, beneath: Pick<Line, 'text'>[]): Kind {
+function kindOf(text: string, beneath: string[]): Kind {
   if (groupOf(text)) return 'group';
   if (isWellKnownHouse(text)) return 'house';
   if (isDate(text)) return 'day';
@@ -64,49 +61,59 @@ function lead({ text }: Line, underHouse: boolean): [Kind, string, string] | und
     if (day && isDate(day)) return ['day', day, rest!];
   }
   const [, head, rest] = /^([^:]{1,60}): +(.+)$/.exec(text) ?? [];
-  if (!head || hasHouse({ text: head }) || readName(text).name === head) return undefined;
+  if (!head || hasHouse(head) || readName(text).name === head) return undefined;
   if (underHouse && !isWellKnownHouse(head) && !groupOf(head)) return undefined;
-  return [
-    kindOf(
-      head,
-      rest!.split(', ', 5).map((text) => ({ text })),
-    ),
-    head,
-    rest!,
-  ];
+  return [kindOf(head, rest!.split(', ', 5)), head, rest!];
+}
+
+/** For lists whose lines go on after the name: "Dior Dune - for summer", "Dior - Dune: 8/10". */
+function withRemark(row: Row): Row {
+  const [day = '', house = '', text = '', tag = '', notes] = row.cells;
+  const parts = readName(text).name.split(/( [-–—] |: )/, 5);
+  const name = parts.slice(0, house || hasHouse(parts[0]!) ? 1 : 3).join('');
+  if (row.aside || parts.join('') === name) return row;
+  const remark = text.slice(name.length + 2).trim();
+  return { ...row, cells: [day, house, name, tag, `${remark}\n${notes}`.trim()] };
 }
 
 /** Gives a list the columns that it has in all but form: date, house, name, tag and notes. */
 export function* shapeList(rows: Row[]): Work<Row[]> {
   const lines = yield* mapped(rows, lineOf);
+  const texts = lines.map(({ text }) => text);
   const follows = (index: number): boolean =>
     lines[index]?.number === lines[index - 1]?.number! + 1;
   const opensBlock = (index: number): boolean =>
-    !follows(index) && follows(index + 1) && !lines[index]!.bulleted && !hasHouse(lines[index]!);
+    !follows(index) &&
+    follows(index + 1) &&
+    !lines[index]!.bulleted &&
+    !hasHouse(lines[index]!.text);
   const hasBlocks = lines.slice(0, 200).filter((_, index) => opensBlock(index)).length > 1;
   const isRule = ({ text }: Line): boolean => !/[\p{L}\d]/u.test(text);
   const frontMatter = lines[0]?.text === '---' ? lines.findIndex((l, at) => at && isRule(l)) : 0;
+
+  let above: Section[] = [];
 
   function isHeading(line: Line, index: number): boolean {
     const next = lines[index + 1];
     if (line.marked || groupOf(line.text)) return true;
     if (!next || line.text.length > LONGEST_VALUE) return false;
-    // Beneath "- Dior Dune" an indented line is a remark.
-    if (next.depth > line.depth) return !dashed(line.text) && !(line.bulleted && hasHouse(line));
+    // Beneath a fragrance, an indented line is a remark.
+    const underHouse = above.some(({ kind, depth }) => kind === 'house' && depth < line.depth);
+    const isEntry = underHouse || dashed(line.text) || (line.bulleted && hasHouse(line.text));
+    if (next.depth > line.depth) return !isEntry;
     if (line.bulleted) return false;
     if (isWellKnownHouse(line.text)) return !dashed(next.text);
-    const isTitle = !index && kindOf(line.text, []) === 'title' && !hasHouse(line);
+    const isTitle = !index && kindOf(line.text, []) === 'title' && !hasHouse(line.text);
     return isTitle || isDate(line.text) || (hasBlocks && opensBlock(index));
   }
 
-  let above: Section[] = [];
   let entry: { depth: number; cells: string[] } | null = null;
-  return yield* mapped(lines, (line, index): Row => {
+  const shaped = yield* mapped(lines, (line, index): Row => {
     const { number, text, depth } = line;
     const cells = ['', '', text, '', ''];
     if (index < frontMatter || isRule(line)) return { number, cells, aside: 'title' };
     if (isHeading(line, index)) {
-      const kind = kindOf(text, lines.slice(index + 1, index + 4));
+      const kind = kindOf(text, texts.slice(index + 1, index + 4));
       // A heading ends at the next of its kind, or at any that isn't set deeper.
       const same = above.findIndex((section) => section.kind === kind);
       if (same >= 0) above = above.slice(0, same);
@@ -117,7 +124,7 @@ export function* shapeList(rows: Row[]): Work<Row[]> {
     }
     const said = Object.fromEntries(above.map((section) => [section.kind, section.text]));
     const [kind, head, name = text] = lead(line, 'house' in said) ?? [];
-    if (entry && depth > entry.depth && !kind && !hasHouse(line)) {
+    if (entry && depth > entry.depth && !kind && !hasHouse(line.text)) {
       entry.cells[4] = `${entry.cells[4]}\n${text}`.trim();
       return { number, cells, aside: 'remark' };
     }
@@ -126,4 +133,8 @@ export function* shapeList(rows: Row[]): Work<Row[]> {
     entry = { depth, cells: [said.day ?? '', said.house ?? '', name, said.tag ?? '', ''] };
     return { number, cells: entry.cells, group: groupOf(said.group ?? '') };
   });
+  const sample = shaped.filter(({ aside }) => !aside).slice(0, 100);
+  return shareOf(sample, (row) => withRemark(row) !== row) > 0.5
+    ? yield* mapped(shaped, withRemark)
+    : shaped;
 }

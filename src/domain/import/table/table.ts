@@ -111,7 +111,6 @@ export function* findTable(sheet: Row[], hasHeadings?: boolean): Work<Table> {
   const units = at >= 0 && rows[at + 1] && isUnitsRow(rows[at + 1]!) ? rows[at + 1]!.cells : null;
   const lines = rows.slice(at + 1);
   if (units) lines[0] = { ...lines[0]!, aside: 'headings' };
-  checkRowCount(lines.length);
   yield 0.4;
   const body = yield* withGroups(lines);
 
@@ -121,6 +120,7 @@ export function* findTable(sheet: Row[], hasHeadings?: boolean): Work<Table> {
   // A few long rows have a stray separator. Many mean a column that has no heading.
   const isRagged = shareOf(body, ({ cells }) => cells.length > room) <= 0.5;
   const width = isRagged ? Math.min(room, widest) : widest;
+  checkRowCount(body.length, width);
 
   const headings = Array.from({ length: width }, (_, column) => {
     // A heading that is merged over two rows stands in the upper one.

@@ -69,9 +69,9 @@ export function readHeading(original: string): Heading {
   ].find((roles) => roles.length);
   if (whole) return { ...facts, roles: whole, whole: true, foreign: false };
 
-  // A "date" of something else is not when it was bought.
+  // A "Production date" is not when it was bought, nor a "Bottle score" a size.
   const named = telling
-    .map(rolesOfHeading)
+    .map((word) => (word === 'bottle' ? [] : rolesOfHeading(word)))
     .flatMap((roles) => (roles.includes('day') ? (['day'] as const) : roles))
     .filter((role) => !WHOLE_ONLY.includes(role));
   const partial = named.length || !unit ? named : (ROLES_OF_UNIT[unit] ?? []);
