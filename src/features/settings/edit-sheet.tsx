@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { useSubmit } from '@/components/use-submit';
 import type { Store } from '@/store/db/store';
-import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';
 import { DiscardSheet } from '@/ui/dialogs/discard-sheet';
 import { Field, type FieldProps } from '@/ui/fields/field';
@@ -18,52 +18,43 @@ interface EditSheetProps {
 }
 
 /** Changes one value, and asks before a changed text is dropped. */
-export function EditSheet({ title, initial, field, save, onClose }: EditSheetProps): ReactElement {
-  const { run } = useCommands();
-  // Held out here, since the sheet makes way for the question.
-  const [typed, setTyped] = useState<string>();
-  const [error, setError] = useState<string>();
-  const [step, setStep] = useState<'editing' | 'saving' | 'asking'>('editing');
-  const text = typed ?? initial ?? '';
+export function EditSheet({ initial, ...props }: EditSheetProps): ReactElement | null {
+  return initial === undefined ? null : <Editing {...props} initial={initial} />;
+}
+
+function Editing({
+  title,
+  initial,
+  field,
+  save,
+  onClose,
+}: EditSheetProps & { initial: string }): ReactElement {
+  const { submit, busy, failure } = useSubmit({ close: onClose });
+  const [text, setText] = useState(initial);
+  const [asking, setAsking] = useState(false);
   const changed = text.trim() !== '' && text.trim() !== initial;
 
-  function finish(): void {
-    onClose();
-    setTyped(undefined);
-    setError(undefined);
-    setStep('editing');
-  }
-
   function close(): void {
-    if (step === 'saving') return;
-    if (changed) setStep('asking');
-    else finish();
-  }
-
-  async function submit(): Promise<void> {
-    if (step === 'saving') return;
-    setStep('saving');
-    const attempt = await run(save, text);
-    if (attempt.ok) return finish();
-    setError(attempt.message);
-    setStep('editing');
+    if (busy) return;
+    if (changed) setAsking(true);
+    else onClose();
   }
 
   return (
     <>
-      <Sheet open={initial !== undefined && step !== 'asking'} title={title} onClose={close}>
+      <Sheet open={!asking} title={title} onClose={close}>
         <Field
           {...field}
           autoFocus
           selectTextOnFocus={!changed}
           value={text}
-          onChangeText={setTyped}
-          onSubmitEditing={submit}
-          error={error}
+          onChangeText={setText}
+          onSubmitEditing={() => submit(save, text)}
+          error={failure?.message}
         />
-        <Button label="Save" busy={step === 'saving'} onPress={submit} />
+        <Button label="Save" busy={busy} onPress={() => submit(save, text)} />
       </Sheet>
-      <DiscardSheet open={step === 'asking'} onDiscard={finish} onKeep={() => setStep('editing')} />
+      <DiscardSheet open={asking} onDiscard={onClose} onKeep={() => setAsking(false)} />
     </>
   );
 }

@@ -1,25 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
+import { useSubmit } from '@/components/use-submit';
 import { eraseAllData } from '@/store/backup/erase';
 import { getTotals } from '@/store/fragrances/totals';
 import { useFormat } from '@/store/react/settings-provider';
-import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { ListRow } from '@/ui/controls/list-row';
-import { toast } from '@/ui/controls/toast';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { Text } from '@/ui/text/text';
 
 export function EraseRow(): ReactElement {
-  const { run } = useCommands();
-  const [asking, setAsking] = useState<{ error?: string }>();
-
-  async function erase(): Promise<void> {
-    const attempt = await run(eraseAllData);
-    setAsking(attempt.ok ? undefined : { error: attempt.message });
-    if (attempt.ok) toast('All data erased');
-  }
-
+  const [asking, setAsking] = useState(false);
   return (
     <>
       <ListRow
@@ -27,21 +18,28 @@ export function EraseRow(): ReactElement {
         danger
         label="Erase all data"
         trailing={null}
-        onPress={() => setAsking({})}
+        onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
-        open={asking !== undefined}
-        title="Erase all data?"
-        typedWord="ERASE"
-        confirmLabel="Erase everything"
-        danger
-        error={asking?.error}
-        onConfirm={erase}
-        onClose={() => setAsking(undefined)}
-      >
-        <WhatGoes />
-      </ConfirmSheet>
+      {asking && <EraseSheet onClose={() => setAsking(false)} />}
     </>
+  );
+}
+
+function EraseSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { submit, failure } = useSubmit({ close: onClose, done: 'All data erased' });
+  return (
+    <ConfirmSheet
+      open
+      title="Erase all data?"
+      typedWord="ERASE"
+      confirmLabel="Erase everything"
+      danger
+      error={failure?.message}
+      onConfirm={() => submit(eraseAllData)}
+      onClose={onClose}
+    >
+      <WhatGoes />
+    </ConfirmSheet>
   );
 }
 

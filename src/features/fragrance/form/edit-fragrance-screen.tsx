@@ -20,6 +20,7 @@ import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Column } from '@/ui/layout/layout';
 import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
+import { useSheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 
 import { FragranceGone } from '../fragrance-gone';
@@ -77,7 +78,7 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
   const { id } = fragrance;
   const { run, failure } = useCommands();
   const format = useFormat();
-  const [askingLevel, setAskingLevel] = useState(false);
+  const levelSheet = useSheet();
   const start = useLiveQuery(getStart, id);
   const [correctBalance, setCorrectBalance] = useState(true);
 
@@ -90,7 +91,7 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
   async function askLevelOrLeave(): Promise<void> {
     const read = await run((store) => store.read((db) => getFragrance(db, id)));
     const saved = read.ok ? read.result : null;
-    if (saved && start && sizeLeavesLevelOpen(start, fragrance.size, saved)) setAskingLevel(true);
+    if (saved && start && sizeLeavesLevelOpen(start, fragrance.size, saved)) levelSheet.open();
     else onDone();
   }
 
@@ -114,11 +115,10 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
       onCancel={onDone}
     >
       <CorrectionSheet
-        open={askingLevel}
+        {...levelSheet.props}
         askLevel
         fragrance={fragrance}
-        onClose={() => setAskingLevel(false)}
-        onClosed={onDone}
+        onClose={() => levelSheet.close(onDone)}
       />
     </FragranceForm>
   );
