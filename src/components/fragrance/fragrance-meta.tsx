@@ -27,16 +27,18 @@ export function FragranceMeta({ fragrance, house, onSelected, style }: Props): R
           {lead.filter(Boolean).join(' · ')}
         </Text>
       )}
-      <Badge label={FORMAT_LABELS[format]} onSelected={onSelected} />
-      {isGone(fragrance) ? (
-        <Text preset="label" tone="ink">
-          {STATUS_LABELS[status]}
-        </Text>
-      ) : (
-        <Text preset="caption" style={styles.owned}>
-          {STATUS_LABELS[status]}
-        </Text>
-      )}
+      <View style={[styles.line, styles.lead]}>
+        <Badge label={FORMAT_LABELS[format]} onSelected={onSelected} />
+        {isGone(fragrance) ? (
+          <Text preset="label" tone="ink">
+            {STATUS_LABELS[status]}
+          </Text>
+        ) : (
+          <Text preset="caption" style={styles.owned}>
+            {STATUS_LABELS[status]}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -61,7 +61,7 @@ export function ShelfLine({ containers, perLine, onOpen }: Props): ReactElement 
             <View style={stand}>
               <FragranceVessel fragrance={container} height={heightOf(container)} />
             </View>
-            <Text preset="nameTiny" align="center" style={styles.name}>
+            <Text numberOfLines={3} preset="nameTiny" align="center" style={styles.name}>
               {isolated(name)}
               {warning && <Span preset="caption" tone="danger">{` ${warning}`}</Span>}
             </Text>

@@ -71,6 +71,8 @@ export function LayerRow({
     ? STATUS_LABELS[fragrance.status]
     : balanceText(fragrance, format) + (fragrance.tracked ? ' left' : '');
   const { name, qualifier } = fragrance;
+  // The line has room for two things, and an ample amount is the least needed of three.
+  const showLeft = !(when && qualifier && (state === 'fine' || state === 'untracked'));
   return (
     <Row gap="xs" style={styles.layer}>
       <Touchable
@@ -88,11 +90,19 @@ export function LayerRow({
           </Row>
           <View style={styles.facts}>
             {when && <Text preset="meta">{`${when} ·`}</Text>}
-            {qualifier && <Text ltr preset="meta">{`${isolated(qualifier)} ·`}</Text>}
-            <Text preset="meta" tone={state === 'negative' ? 'danger' : 'secondary'} tabular>
-              {state === 'low' && <Span tone="danger" strong>{`${stockWarning(fragrance)} `}</Span>}
-              {left}
-            </Text>
+            {qualifier && (
+              <Text ltr preset="meta">
+                {isolated(qualifier) + (showLeft ? ' ·' : '')}
+              </Text>
+            )}
+            {showLeft && (
+              <Text preset="meta" tone={state === 'negative' ? 'danger' : 'secondary'} tabular>
+                {state === 'low' && (
+                  <Span tone="danger" strong>{`${stockWarning(fragrance)} `}</Span>
+                )}
+                {left}
+              </Text>
+            )}
           </View>
         </View>
       </Touchable>

@@ -104,7 +104,8 @@ const useStyles = makeStyles((colors) => ({
   line: { justifyContent: 'flex-end', rowGap: 0 },
   note: {
     flexGrow: 1,
-    flexBasis: scalable(150),
+    flexShrink: 1,
+    flexBasis: scalable(136),
     minHeight: size.touch,
     borderBottomWidth: 1,
     borderColor: 'transparent',

@@ -15,6 +15,7 @@ import { useAndroidBack } from '@/ui/screen/use-android-back';
 import { useTapShield } from '@/ui/sheet/tap-shield';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
+import { scalable } from '@/ui/theme/typography';
 
 import { useCardStyles } from './card-styles';
 import { LayerRow } from './layer-row';
@@ -100,6 +101,7 @@ export function OpenWear({
         />
         {choosing === 'occasion' ? (
           <ChipGroup
+            fill
             hideLabel
             label="Occasion"
             options={[...new Set(labels)].map((label) => ({ value: label, label }))}
@@ -157,5 +159,5 @@ const styles = StyleSheet.create({
   },
   occasions: { paddingVertical: CHIP_BLEED, marginLeft: -space.xs },
   night: { justifyContent: 'flex-end', rowGap: 0 },
-  question: { flexGrow: 1 },
+  question: { flexGrow: 1, flexBasis: scalable(72) },
 });

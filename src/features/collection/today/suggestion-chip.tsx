@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { WearNames } from '@/components/wear/wear-names';
@@ -12,7 +12,10 @@ import { Touchable } from '@/ui/controls/touchable';
 import { Span, Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
-import { scalable } from '@/ui/theme/typography';
+
+const WIDEST = 320;
+/** The margins, and a glimpse of the next chip. */
+const BESIDE_CHIP = 76;
 
 /** Empty where the name is enough. */
 function whichContainer({ fragrance, hasDouble }: SuggestedLayer, format: Formatter): string {
@@ -30,6 +33,7 @@ interface Props {
 export function SuggestionChip({ layers, why, onPress }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
   const whyId = useId();
   const dose = totalSprays(layers, format);
   const names = layers.map((layer) => ({
@@ -46,7 +50,7 @@ export function SuggestionChip({ layers, why, onPress }: Props): ReactElement {
       aria-describedby={whyId}
       accessibilityHint={why}
       onPress={onPress}
-      style={styles.chip}
+      style={[styles.chip, { maxWidth: Math.min(WIDEST * fontScale, width - BESIDE_CHIP) }]}
     >
       <View style={styles.vessels}>
         {layers.map(({ fragrance }) => (
@@ -78,7 +82,6 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    maxWidth: scalable(280),
     paddingLeft: 10,
     paddingRight: space.md,
     paddingVertical: 10,

@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: space.sm,
+    columnGap: space.xs,
     marginRight: 'auto',
     maxWidth: scalable(262),
   },
