@@ -10,8 +10,8 @@ import { PHONE, TABLET } from './support/viewports';
 function fourBottles() {
   const { records, add, wear } = newRecords();
   wear(3, { [add('Diptyque', 'Philosykos', { tags: ['fig'] })]: 4 });
-  wear(30, { [add('Hermès', 'Terre d’Hermès', { initialAmount: 500 })]: 4 });
-  add('Chanel', 'Sycomore', { size: 5000 });
+  wear(30, { [add('Hermès', 'Terre d’Hermès', { initialAmount: 500, rating: 5 })]: 4 });
+  add('Chanel', 'Sycomore', { size: 5000, rating: 4.5 });
   add('Chanel', 'Coromandel', { size: 7500, status: 'sold' });
   return records;
 }
@@ -25,7 +25,7 @@ test('Check 8: filtering ten fragrances by a tag leaves the two that have it', a
   for (const name of ['Sycomore', 'Coromandel', 'N°5', 'N°19', 'Égoïste', 'Antaeus'])
     add('Chanel', name);
   await seed(page, records);
-  await expect(page.getByText('10 fragrances')).toBeVisible();
+  await expect(page.getByText('10 bottles · 1,000 ml')).toBeVisible();
 
   await button(page, 'Filter').click();
   await page.getByRole('checkbox', { name: /^winter$/i }).click();
@@ -33,7 +33,7 @@ test('Check 8: filtering ten fragrances by a tag leaves the two that have it', a
 
   await expectRows(page, 'Chergui', 'Shalimar');
   await button(page, /^Remove winter$/i).click();
-  await expect(page.getByText('10 fragrances', { exact: true })).toBeVisible();
+  await expect(page.getByText('10 bottles · 1,000 ml')).toBeVisible();
 });
 
 test('search ignores case, accents, punctuation and word order, in any script', async ({
@@ -69,11 +69,17 @@ test('search ignores case, accents, punctuation and word order, in any script', 
   await expect(page.getByText('No matches')).toBeVisible();
 });
 
-test('there are four orders, and the last one chosen is remembered', async ({ page }) => {
+test('there are seven orders, and the last one chosen is remembered', async ({ page }) => {
   await seed(page, fourBottles());
   await expectRows(page, 'Coromandel', 'Sycomore', 'Terre d’Hermès', 'Philosykos');
   await sortBy(page, 'Lowest balance');
-  await expectRows(page, 'Terre d’Hermès', 'Sycomore', 'Coromandel', 'Philosykos');
+  await expectRows(page, 'Terre d’Hermès', 'Sycomore', 'Philosykos', 'Coromandel');
+  await sortBy(page, 'Name A–Z');
+  await expectRows(page, 'Coromandel', 'Philosykos', 'Sycomore', 'Terre d’Hermès');
+  await sortBy(page, 'Highest rated');
+  await expectRows(page, 'Terre d’Hermès', 'Sycomore', 'Philosykos', 'Coromandel');
+  await sortBy(page, 'Most worn');
+  await expectRows(page, 'Philosykos', 'Terre d’Hermès', 'Sycomore', 'Coromandel');
   await sortBy(page, 'Longest unworn');
   await expectRows(page, 'Sycomore', 'Terre d’Hermès', 'Philosykos', 'Coromandel');
   await sortBy(page, 'House A–Z');

@@ -19,6 +19,6 @@ export async function expectRows(page: Page, ...names: string[]) {
 }
 
 export async function sortBy(page: Page, order: string) {
-  await button(page, 'Sort').click();
+  await button(page, /^Sort, /).click();
   await page.getByRole('radio', { name: order }).click();
 }

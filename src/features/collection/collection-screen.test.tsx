@@ -66,7 +66,7 @@ test('a search puts the Today card away, and one that finds nothing offers a way
 
   await fireEvent.changeText(screen.getByLabelText('Search'), 'oud');
   await press('Show everything');
-  await screen.findByText('4 fragrances');
+  await screen.findByText('2 bottles · 1 decant · 105 ml');
   expect(screen.getByLabelText('Today')).toBeOnTheScreen();
 });
 
@@ -80,6 +80,27 @@ test('filters combine, stay in view and come off one by one', async () => {
 
   await press('Remove Running low');
   await expectRows('Terre d’Hermès', 'Sycomore', 'Coromandel');
+});
+
+test('a rating, and all of several tags, can be asked for', async () => {
+  await prepareApp(async (device) => {
+    await device.add({ tags: ['fig', 'green'], rating: 4.5 });
+    await device.add({ name: 'Tam Dao', tags: ['green'], rating: 4 });
+    await device.add({ name: 'Do Son', tags: ['fig', 'green'], rating: 3.5 });
+  });
+  await renderApp('/');
+  await press('Filter');
+  await press('fig', 'checkbox');
+  await press('green', 'checkbox');
+  await press('Match all tags', 'switch');
+  await screen.findByRole('button', { name: 'Show 2 fragrances' });
+  await press('4+ stars', 'radio');
+  await press('Show 1 fragrance');
+  await screen.findByText('1 of 3 fragrances · 100 ml');
+  expect(labels()).toEqual([expect.stringMatching(/^Diptyque, Philosykos, rated 4.5 of 5, /)]);
+
+  await press('Remove Match all tags');
+  await expectRows('Philosykos', 'Tam Dao');
 });
 
 test('any of many tags can be found in the filter', async () => {

@@ -34,7 +34,10 @@ const lastWorn = (id) => wearsOf(id).at(-1)?.wornAt ?? 0;
 test.each([
   ['house', (row) => `${matchKey(row.house)} ${matchKey(row.name)}`],
   ['recent', (row) => -data.fragrances.find(({ id }) => id === row.id).createdAt],
-  ['lowest', (row) => (row.tracked ? row.balance : Infinity)],
+  ['name', (row) => `${matchKey(row.name)} ${matchKey(row.house)}`],
+  ['rating', (row) => -(data.fragrances.find(({ id }) => id === row.id).rating ?? 0)],
+  ['mostWorn', (row) => -wearsOf(row.id).length],
+  ['lowest', (row) => (row.status === 'owned' ? 0 : 1e13) + (row.tracked ? row.balance : 1e9)],
   ['unworn', (row) => (row.status === 'owned' ? 0 : 1e13) + lastWorn(row.id)],
   ['lastWorn', (row) => (row.status === 'owned' ? 0 : 1e13) - lastWorn(row.id)],
 ])('pages sorted by %s hold each fragrance once, in order, with its balance', async (sort, key) => {
@@ -46,6 +49,12 @@ test.each([
 
 test.each([
   [{ tags: ['WINTER', 'fig'] }, (f) => f.tags.includes('winter') || f.tags.includes('fig')],
+  [
+    { tags: ['WINTER', 'winter', 'fig'], allTags: true },
+    (f) => f.tags.includes('winter') && f.tags.includes('fig'),
+  ],
+  [{ minRating: 4.5 }, (f) => f.rating >= 4.5],
+  [{}, () => true],
   [{ statuses: ['sold'] }, (f) => f.status === 'sold'],
   [
     { formats: ['decant', 'sample'], concentrations: ['edt'] },
@@ -61,7 +70,14 @@ test.each([
   expect(expected.length).toBeGreaterThan(0);
   expect(await allPages(listCollection, { sort: 'house', ...filter })).toEqual(expected);
   const counts = await device.store.read((db) => countCollection(db, filter));
-  expect(counts).toMatchObject({ all: 90, matching: expected.length });
+  const owned = expected.filter(({ status }) => status === 'owned');
+  const ownedAs = (format) => owned.filter((row) => row.format === format).length;
+  expect(counts).toMatchObject({
+    all: 90,
+    matching: expected.length,
+    owned: { bottle: ownedAs('bottle'), decant: ownedAs('decant'), sample: ownedAs('sample') },
+    volume: owned.reduce((sum, row) => sum + (row.tracked ? Math.max(0, row.balance) : 0), 0),
+  });
 });
 
 test.each([

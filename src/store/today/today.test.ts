@@ -72,6 +72,5 @@ test('it takes six statements, and none reads or sorts a whole table', async () 
   expect(statements).toHaveLength(6);
   const steps = [...statements].flatMap((statement) => queryPlan(statement));
   const scans = steps.filter((step) => /^SCAN (?!recent|chain|json_each|\()/.test(step));
-  // This one walks the index backwards and stops at its limit.
-  expect(scans).toEqual([expect.stringMatching(/^SCAN wears USING .*INDEX wears_by_day/)]);
+  expect(scans).toEqual([]);
 });

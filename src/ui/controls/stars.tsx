@@ -67,7 +67,7 @@ export function StarsInput({ value, onChange, hideLabel }: StarsInputProps): Rea
     if (next !== value) onChange(next);
   }
   return (
-    <Row spread style={styles.line}>
+    <Row spread style={[styles.line, hideLabel && styles.bare]}>
       {!hideLabel && <Text preset="label">{LABEL}</Text>}
       <View
         {...(Platform.OS === 'web' && { role: 'radiogroup', 'aria-label': LABEL })}
@@ -81,7 +81,7 @@ export function StarsInput({ value, onChange, hideLabel }: StarsInputProps): Rea
             aria-checked={rating === value}
             aria-label={rating === 1 ? '1 star' : `${rating} stars`}
             onPress={() => onChange(rating === value ? null : rating)}
-            style={styles.star}
+            style={[styles.star, hideLabel && styles.squeezable]}
           >
             <Stars value={rating <= (value ?? 0) ? 1 : 0} of={1} size={26} />
           </Touchable>
@@ -95,7 +95,10 @@ const styles = StyleSheet.create({
   line: { rowGap: 0 },
   // The last star, not its target, lines up with the margin.
   stars: { flexDirection: 'row', marginRight: -10 },
-  leading: { marginLeft: -12 },
+  // Beside another control, the stars move a little closer before the line wraps.
+  bare: { flexGrow: 1, flexBasis: 5 * 44 - 22 },
+  leading: { flex: 1, marginLeft: -12 },
+  squeezable: { flexShrink: 1 },
   star: {
     width: size.touch,
     height: size.touch,
