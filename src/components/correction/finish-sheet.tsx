@@ -13,18 +13,21 @@ interface Props extends SheetState {
   fragrance: FragranceSummary;
   title?: string;
   message?: string;
+  settleAtFirst?: boolean;
 }
 
-/** Whether marking it finished has anything to offer. */
-export function canSettle({ tracked, balance }: FragranceSummary): boolean {
-  return tracked && balance !== 0;
-}
-
-export function FinishSheet({ fragrance, title, ...sheet }: Props): ReactElement {
-  const { id, name, balance } = fragrance;
+/** Marks a container finished, and offers to settle a balance that isn't zero. */
+export function FinishSheet({
+  fragrance,
+  title,
+  settleAtFirst = true,
+  ...sheet
+}: Props): ReactElement {
+  const { id, name, balance, tracked } = fragrance;
   const { submit, failure } = useSubmit({ close: sheet.onClose, done: 'Marked as finished' });
-  const [chosen, setChosen] = useState(true);
-  const settle = chosen && canSettle(fragrance);
+  const [chosen, setChosen] = useState(settleAtFirst);
+  const canSettle = tracked && balance !== 0;
+  const settle = chosen && canSettle;
   return (
     <ConfirmSheet
       {...sheet}
@@ -33,7 +36,7 @@ export function FinishSheet({ fragrance, title, ...sheet }: Props): ReactElement
       error={failure?.message}
       onConfirm={() => submit(markFinished, id, settle)}
     >
-      {canSettle(fragrance) && (
+      {canSettle && (
         <>
           <SwitchRow label="Set the balance to zero" value={chosen} onChange={setChosen} />
           <BalanceChange label="Balance" from={balance} to={settle ? 0 : null} />

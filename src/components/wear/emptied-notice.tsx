@@ -2,14 +2,16 @@ import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Amount } from '@/domain/model';
-import { changeStatus } from '@/store/fragrances/commands';
+import { markFinished } from '@/store/fragrances/commands';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';
 import { FieldError } from '@/ui/controls/labelled';
 import { Notice } from '@/ui/controls/notice';
 import { toast } from '@/ui/controls/toast';
+import { useSheet } from '@/ui/sheet/sheet';
 
 import { CorrectionSheet } from '../correction/correction-sheet';
+import { FinishSheet } from '../correction/finish-sheet';
 import { isGone } from '../fragrance/fragrance-words';
 
 export interface Finishing {
@@ -26,16 +28,18 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Shown only where a wear uses up a container, or takes it below zero. */
+/** Shown only where a wear uses up a container that is owned, or takes it below zero. */
 export function EmptiedNotice({ fragrance, left, finishing, style }: Props): ReactElement {
   const { run, failure } = useCommands();
   const [correcting, setCorrecting] = useState(false);
+  const finishSheet = useSheet();
   const { id, name, tracked } = fragrance;
   const belowZero = left < 0;
 
   async function finish(): Promise<void> {
     if (finishing) finishing.onChange(true);
-    else if ((await run(changeStatus, [id], 'finished')).ok) toast('Marked as finished');
+    else if (belowZero) finishSheet.open();
+    else if ((await run(markFinished, id, false)).ok) toast('Marked as finished');
   }
 
   const chosen = finishing?.chosen;
@@ -46,11 +50,11 @@ export function EmptiedNotice({ fragrance, left, finishing, style }: Props): Rea
   const sentences = [left <= 0 && effect, chosen && `Saving marks ${name} as finished.`];
   const actions = [
     ...(belowZero ? [{ label: 'Add correction', onPress: () => setCorrecting(true) }] : []),
-    ...(isGone(fragrance) ? [] : [finishAction]),
+    finishAction,
   ];
   return (
     <>
-      {tracked && (left <= 0 || chosen) && actions.length > 0 && (
+      {tracked && (left <= 0 || chosen) && !isGone(fragrance) && (
         <Notice
           tone={belowZero ? 'warning' : 'info'}
           message={sentences.filter(Boolean).join(' ')}
@@ -59,6 +63,10 @@ export function EmptiedNotice({ fragrance, left, finishing, style }: Props): Rea
         >
           <FieldError message={failure?.message} />
         </Notice>
+      )}
+      {/* The dose may be the mistake, and without a level, mending it asks nothing. */}
+      {finishSheet.props.open && (
+        <FinishSheet {...finishSheet.props} fragrance={fragrance} settleAtFirst={false} />
       )}
       {correcting && (
         <CorrectionSheet open fragrance={fragrance} onClose={() => setCorrecting(false)} />

@@ -83,14 +83,15 @@ export interface ReversalFacts extends Pick<LedgerEntry, 'kind' | 'cause'> {
   layerGone: boolean;
 }
 
-const FOLLOWS_LEVEL: (EntryCause | null)[] = ['levelFix', 'levelAccepted', 'upgrade', 'withLevel'];
+/** The causes of entries that the app writes to go with a level. */
+export const FOLLOWS_LEVEL: EntryCause[] = ['levelFix', 'levelAccepted', 'upgrade'];
 
 /** Why an entry can't be reversed by hand, or null if it can. */
 export function reversalRefusal(entry: ReversalFacts): string | null {
   if (entry.kind === 'initial') return 'The initial amount can’t be reversed. Add a correction.';
   if (entry.reversed) return 'This entry has already been reversed.';
   if (entry.layerGone) return 'This entry belongs to a wear that was edited or deleted.';
-  if (FOLLOWS_LEVEL.includes(entry.cause)) {
+  if (entry.cause && FOLLOWS_LEVEL.includes(entry.cause)) {
     return 'This entry follows a measured level. Reverse that Set balance instead.';
   }
   return null;

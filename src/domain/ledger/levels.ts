@@ -2,6 +2,7 @@ import { levelFixId } from '../ids';
 import type { Amount, Instant, LedgerEntry } from '../model';
 import { compareText } from '../text/text';
 import { nextStamp, type CommandContext } from '../time/command-context';
+import { LEVEL_REASONS } from './corrections';
 import { balanceOf, countingOf, newEntry } from './ledger';
 
 // The one rule for what a container holds. docs/ledger.md explains it.
@@ -107,10 +108,16 @@ export interface LevelReach {
 
 export type LevelChoice = 'keep' | 'change';
 
+/** What Mark finished added to bring a balance up to zero. It was never in the container. */
+function shortfallIn({ statement }: Basis): Amount {
+  return statement.reason === LEVEL_REASONS.finished ? Math.max(0, statement.delta) : 0;
+}
+
 export function reachOf(before: Reckoning, { basis, absorbed }: Reckoning): LevelReach | null {
-  const shift = absorbed - before.absorbed;
-  const sameLevel = basis && basis.entry.id === before.basis?.entry.id;
-  return sameLevel && shift !== 0 ? { basis, shift } : null;
+  if (!basis || basis.entry.id !== before.basis?.entry.id) return null;
+  const moved = absorbed - before.absorbed;
+  const shift = moved > 0 ? moved - shortfallIn(basis) : moved;
+  return shift === 0 ? null : { basis, shift };
 }
 
 export function restatement(

@@ -79,8 +79,9 @@ export function sizeCorrection(
   context: CommandContext,
 ): LedgerEntry[] {
   if (to === null || to === from) return [];
-  const { filled, amount } = startOf(entries, from);
-  const restates = filled === 'full' && correctBalance && (from !== null || amount !== to);
+  const { filled, amount, measured } = startOf(entries, from);
+  const restates =
+    filled === 'full' && (correctBalance || measured) && (from !== null || amount !== to);
   if (!restates && !(filled === 'partUsed' && amount > to)) return [];
   const reason = `Size changed ${from === null ? '' : `from ${plainMl(from)} `}to ${plainMl(to)}`;
   return [startRestated(head, entries, { amount: to, reason }, context)];

@@ -47,6 +47,26 @@ export function settleMerge(merged: Dataset, sides: Ledgers[]): Work<MergedLedge
   ]);
 }
 
+/** The merged fragrances, each owned again if it was finished empty and now holds liquid. */
+export function* withRefilledOwned(
+  ledgers: MergedLedger[],
+  sides: Dataset[],
+  sideLedgers: Ledgers[],
+): Work<Fragrance[]> {
+  const stamps = sides.map(({ fragrances }) => new Map(fragrances.map((f) => [f.id, f.updatedAt])));
+  return yield* mapped(ledgers, ({ fragrance, balance }) => {
+    const { id, status, updatedAt } = fragrance;
+    if (status !== 'finished' || balance <= 0) return fragrance;
+    const finishers = sideLedgers.filter((_, nth) => stamps[nth]!.get(id) === updatedAt);
+    const wasEmpty =
+      finishers.length > 0 && finishers.every((side) => balanceOf(side.get(id)!) <= 0);
+    // Stamped without the clock, so that both devices write the same record.
+    return wasEmpty
+      ? { ...fragrance, status: 'owned', goneOn: null, updatedAt: updatedAt + 1 }
+      : fragrance;
+  });
+}
+
 function changeOf(
   { fragrance, before, entries }: Pick<MergedLedger, 'fragrance' | 'before' | 'entries'>,
   balance: Amount,

@@ -8,7 +8,13 @@ import { each, filtered, keyedBy, type Work } from '@/lib/work';
 
 import { InconsistentData } from '../format';
 import { checkIntegrity } from '../integrity';
-import { heldBalances, ledgersOf, settleMerge, type MergedLedger } from './balances';
+import {
+  heldBalances,
+  ledgersOf,
+  settleMerge,
+  withRefilledOwned,
+  type MergedLedger,
+} from './balances';
 import { countEdits, differencesBetween, type Differences } from './differences';
 import { droppedFrom, idsOfDropped, savedAgain, type Dropped } from './keep';
 import { mergeDatasets } from './merge';
@@ -100,7 +106,9 @@ export function* planMerge(
   if (refusal) return { dropped, revived, merged, ledgers: [], refusal };
   yield 0.75;
   merged = { ...merged, entries: merged.entries.concat(held) };
-  return { dropped, revived, merged, refusal, ledgers: yield* settleMerge(merged, sideLedgers) };
+  const ledgers = yield* settleMerge(merged, sideLedgers);
+  merged.fragrances = yield* withRefilledOwned(ledgers, [device, backup], sideLedgers);
+  return { dropped, revived, merged, refusal, ledgers };
 }
 
 export interface MergeOutcome {

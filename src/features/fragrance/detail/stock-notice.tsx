@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { FinishSheet } from '@/components/correction/finish-sheet';
 import { isGone } from '@/components/fragrance/fragrance-words';
 import { stockState } from '@/domain/amounts';
-import { changeStatus } from '@/store/fragrances/commands';
+import { markFinished } from '@/store/fragrances/commands';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';
 import { FieldError } from '@/ui/controls/labelled';
 import { Notice } from '@/ui/controls/notice';
+import { useSheet } from '@/ui/sheet/sheet';
 
 interface Props {
   fragrance: FragranceSummary;
@@ -14,34 +16,36 @@ interface Props {
   onEdit: () => void;
 }
 
-/** What to do about a balance that is unknown, used up or below zero. */
+/** What to do about a balance that is unknown, used up or below zero. What is gone needs nothing. */
 export function StockNotice({ fragrance, onCorrect, onEdit }: Props): ReactElement | null {
   const { run, failure } = useCommands();
   const state = stockState(fragrance);
-  const gone = isGone(fragrance);
-  const finish = {
-    label: 'Mark finished',
-    onPress: () => void run(changeStatus, [fragrance.id], 'finished'),
-  };
-  const correct = { label: 'Add correction', onPress: onCorrect };
+  const sheet = useSheet();
+  if (isGone(fragrance) || state === 'fine' || state === 'low') return null;
 
-  if (state === 'negative' || (state === 'empty' && !gone)) {
+  if (state !== 'untracked') {
     const belowZero = state === 'negative';
+    const finish = {
+      label: 'Mark finished',
+      onPress: belowZero ? sheet.open : () => void run(markFinished, fragrance.id, false),
+    };
     return (
-      <Notice
-        tone={belowZero ? 'warning' : 'info'}
-        message={
-          belowZero
-            ? 'The balance is below zero: more has been taken out than the container held.'
-            : 'Nothing is left in this one.'
-        }
-        actions={[...(belowZero ? [correct] : []), ...(gone ? [] : [finish])]}
-      >
-        <FieldError message={failure?.message} />
-      </Notice>
+      <>
+        <Notice
+          tone={belowZero ? 'warning' : 'info'}
+          message={
+            belowZero
+              ? 'The balance is below zero: more has been taken out than the container held.'
+              : 'Nothing is left in this one.'
+          }
+          actions={belowZero ? [{ label: 'Add correction', onPress: onCorrect }, finish] : [finish]}
+        >
+          <FieldError message={failure?.message} />
+        </Notice>
+        <FinishSheet {...sheet.props} fragrance={fragrance} />
+      </>
     );
   }
-  if (gone || state !== 'untracked') return null;
   return fragrance.size === null ? (
     <Notice
       message="To see how much is left, enter its size and level."

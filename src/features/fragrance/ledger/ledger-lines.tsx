@@ -6,7 +6,7 @@ import { reversalRefusal } from '@/domain/ledger/ledger';
 import type { LedgerRow } from '@/domain/ledger/ledger-view';
 import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
-import { Button } from '@/ui/controls/button';
+import { IconButton } from '@/ui/controls/icon-button';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/graphics/icon';
@@ -19,58 +19,41 @@ import { entryWords, type EntryWords } from './entry-words';
 
 interface Look {
   today: Day;
-  table: boolean;
   /** A running balance means nothing until the amount is tracked. */
   tracked: boolean;
 }
 
-export function LedgerHeading({ table, tracked }: Look): ReactElement {
+export function LedgerHeading({ tracked }: Look): ReactElement {
   const styles = useStyles();
   const columns = (
-    <View aria-hidden style={styles.cells}>
-      <Text preset="meta" align="right" style={styles.figureCell}>
-        Change, ml
-      </Text>
-      {tracked && (
-        <Text preset="meta" align="right" style={styles.figureCell}>
-          Balance, ml
+    <View aria-hidden style={styles.figures}>
+      {(tracked ? ['Change', 'Balance'] : ['Change']).map((name) => (
+        <Text key={name} preset="meta" align="right" style={styles.figure}>
+          {name}
         </Text>
-      )}
-      <View style={styles.action} />
+      ))}
+      <Text preset="meta" align="right" style={styles.action}>
+        Reverse
+      </Text>
     </View>
   );
-  const caption = tracked ? 'Change and balance, ml' : 'Change, ml';
-  return (
-    <SectionHeading large title="Ledger" aside={table ? columns : caption} style={styles.heading} />
-  );
+  return <SectionHeading large title="Ledger" aside={columns} style={styles.heading} />;
 }
 
-interface DescriptionProps extends Omit<EntryWords, 'change'> {
-  table: boolean;
-  quiet: boolean;
-}
-
-function Description({ title, day, note, table, quiet }: DescriptionProps): ReactElement {
+function Description(words: Omit<EntryWords, 'change'> & { quiet: boolean }): ReactElement {
+  const { title, day, note, quiet } = words;
   const styles = useStyles();
-  const name = (
-    <Text preset="amount" tone={quiet ? 'secondary' : 'ink'} style={table && styles.titleCell}>
-      {title}
-    </Text>
-  );
-  return table ? (
-    <View style={styles.cells}>
-      <Text preset="callout" tone="secondary" style={styles.dayCell}>
+  return (
+    <>
+      <Text preset="meta" style={styles.day}>
         {day}
       </Text>
-      {name}
-      <Text preset="callout" tone="secondary" style={styles.noteCell}>
-        {note}
-      </Text>
-    </View>
-  ) : (
-    <>
-      {name}
-      <Text preset="meta">{note ? `${day} · ${note}` : day}</Text>
+      <View style={styles.words}>
+        <Text preset="callout" tone={quiet ? 'secondary' : 'ink'}>
+          {title}
+        </Text>
+        {note ? <Text preset="meta">{note}</Text> : null}
+      </View>
     </>
   );
 }
@@ -80,7 +63,7 @@ interface EntryLineProps extends Look {
   onReverse: (row: LedgerRow) => void;
 }
 
-export function EntryLine({ row, today, table, tracked, onReverse }: EntryLineProps): ReactElement {
+export function EntryLine({ row, today, tracked, onReverse }: EntryLineProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const { change, ...words } = entryWords(row, format, today);
@@ -93,35 +76,12 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
     words.note,
     `${change} ml`,
     balance && `balance ${balance} ml`,
-    reversed && 'reversed',
+    superseded && reversed && 'reversed',
   ]
     .filter(Boolean)
     .join(', ');
 
-  const description = <Description {...words} table={table} quiet={quiet} />;
-  const figures = (
-    <View aria-hidden style={table ? styles.cells : styles.figures}>
-      <Text
-        preset="amount"
-        tone={quiet ? 'secondary' : 'ink'}
-        align="right"
-        style={table && styles.figureCell}
-      >
-        {change}
-      </Text>
-      {tracked && (
-        <Text
-          preset={table ? 'callout' : 'meta'}
-          tone="secondary"
-          tabular
-          align="right"
-          style={table && styles.figureCell}
-        >
-          {balance}
-        </Text>
-      )}
-    </View>
-  );
+  const description = <Description {...words} quiet={quiet} />;
   return (
     <View testID="ledger-row" style={[styles.line, superseded && styles.superseded]}>
       {wearId ? (
@@ -138,25 +98,40 @@ export function EntryLine({ row, today, table, tracked, onReverse }: EntryLinePr
           {description}
         </View>
       )}
-      {table && figures}
-      <View style={table && styles.action}>
-        {reversalRefusal(row) === null ? (
-          <Button
-            variant="text"
-            small
-            label="Reverse"
-            accessibilityHint={`${words.title} of ${change} ml`}
-            onPress={() => onReverse(row)}
-          />
-        ) : (
-          reversed && (
-            <Text aria-hidden preset="meta">
-              Reversed
-            </Text>
-          )
+      <View style={styles.figures}>
+        <Text
+          aria-hidden
+          preset="callout"
+          tone="secondary"
+          tabular
+          align="right"
+          style={styles.figure}
+        >
+          {change}
+        </Text>
+        {tracked && (
+          <Text
+            aria-hidden
+            preset="amount"
+            tone={quiet ? 'secondary' : 'ink'}
+            align="right"
+            style={styles.figure}
+          >
+            {balance}
+          </Text>
         )}
+        <View style={styles.action}>
+          {reversalRefusal(row) === null && (
+            <IconButton
+              icon="undo"
+              tone="secondary"
+              label="Reverse"
+              accessibilityHint={`${words.title}, ${change} ml`}
+              onPress={() => onReverse(row)}
+            />
+          )}
+        </View>
       </View>
-      {!table && figures}
     </View>
   );
 }
@@ -167,16 +142,10 @@ interface EditsLineProps extends Look {
   onToggle: () => void;
 }
 
-export function EditsLine({
-  rows,
-  today,
-  table,
-  unfolded,
-  onToggle,
-}: EditsLineProps): ReactElement {
+export function EditsLine({ rows, today, unfolded, onToggle }: EditsLineProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-  const { day } = entryWords(rows[0]!, format, today);
+  const { day } = entryWords(rows.at(-1)!, format, today);
   const note = `${format.count(rows.length, 'entry', 'entries')} that cancel out`;
   return (
     <Touchable
@@ -186,40 +155,41 @@ export function EditsLine({
       style={styles.line}
     >
       <View style={styles.description}>
-        <Description title="Wear edited" day={day} note={note} table={table} quiet />
+        <Description title="Wear edited" day={day} note={note} quiet />
       </View>
-      <Icon name={unfolded ? 'up' : 'down'} size={18} />
+      <View style={styles.fold}>
+        <Icon name={unfolded ? 'up' : 'down'} size={18} />
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  heading: { marginHorizontal: space.margin, paddingBottom: space.sm },
+  heading: { marginHorizontal: space.margin, paddingBottom: space.sm, alignItems: 'baseline' },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: space.md,
     marginHorizontal: space.margin,
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  superseded: { paddingLeft: space.md, boxShadow: `inset 2px 0 0 ${colors.border}` },
+  superseded: { paddingLeft: space.sm, boxShadow: `inset 2px 0 0 ${colors.border}` },
   // With large text the figures drop below the words.
   description: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.sm,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: scalable(112),
-    justifyContent: 'center',
+    flexBasis: scalable(144),
     minHeight: size.ledgerRow,
     paddingVertical: space.xs,
   },
-  figures: { minWidth: scalable(56) },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  dayCell: { width: scalable(104) },
-  titleCell: { width: scalable(104) },
-  noteCell: { flexGrow: 1, flexBasis: scalable(96) },
-  figureCell: { minWidth: scalable(72) },
-  action: { minWidth: scalable(64), alignItems: 'flex-end' },
+  day: { width: scalable(46) },
+  words: { flex: 1 },
+  figures: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  figure: { minWidth: scalable(56), paddingLeft: space.xs },
+  action: { minWidth: scalable(56), alignItems: 'flex-end' },
+  fold: { width: size.touch, alignItems: 'center', marginLeft: 'auto' },
 }));

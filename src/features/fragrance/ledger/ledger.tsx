@@ -7,7 +7,6 @@ import type { FragranceSummary } from '@/store/ledger/summary';
 import { List } from '@/ui/list/list';
 import { size } from '@/ui/theme/tokens';
 
-import { useRoomy } from '../use-roomy';
 import { EditsLine, EntryLine, LedgerHeading } from './ledger-lines';
 import { ReverseSheet } from './reverse-sheet';
 
@@ -41,10 +40,9 @@ function looksTheSame(a: LedgerLine, b: LedgerLine): boolean {
 
 export function Ledger({ rows, fragrance, header, paging, onRemoved }: Props): ReactElement {
   const today = useToday();
-  const table = useRoomy();
   const [unfolded, setUnfolded] = useState<string[]>([]);
   const [reversing, reverse] = useState<LedgerRow>();
-  const look = { today, table, tracked: fragrance.tracked };
+  const look = { today, tracked: fragrance.tracked };
   const toggle = (key: string): void =>
     setUnfolded((keys) =>
       keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
