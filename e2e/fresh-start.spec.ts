@@ -10,7 +10,7 @@ import { wearRows } from './support/wear-steps';
 
 test.use({ viewport: TABLET });
 
-const search = (page: Page) => page.getByLabel('Search', { exact: true }).filter({ visible: true });
+const search = (page: Page) => page.getByPlaceholder('Search');
 
 async function leaveStateOnEachTab(page: Page) {
   const { records, add, wear } = newRecords();

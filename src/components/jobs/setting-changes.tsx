@@ -37,7 +37,7 @@ function occasionLines(before: Dataset, after: Dataset): string[] {
 function settingsShown(data: Dataset, format: Formatter): Record<SettingKey, [string, string]> {
   const settings = readSettings(data.settings);
   return {
-    defaultMlPerSpray: ['Default ml per spray', format.sprayRate(settings.defaultMlPerSpray)],
+    defaultMlPerSpray: ['Default spray', format.sprayRate(settings.defaultMlPerSpray)],
     volumeUnit: ['Volume unit', VOLUME_UNIT_LABELS[settings.volumeUnit]],
     appearance: ['Appearance', APPEARANCE_LABELS[settings.appearance]],
     countScentsTogether: ['Count scents together', settings.countScentsTogether ? 'on' : 'off'],

@@ -124,3 +124,9 @@ test('a renamed occasion does not return because the other device reordered it',
     expect(labels).toEqual(['Casual', 'Workday', 'Evening', 'Testing', 'DATE']);
   }
 });
+
+test('a container is listed when only the rating of its scent changes it', async () => {
+  await rateScent(b.store, await b.add({ format: 'sample' }), 4);
+  const decant = await a.add({ format: 'decant' });
+  expect((await preview(a, b)).later.get(decant)).toBe('backup');
+});

@@ -11,25 +11,19 @@ export type LaterSide = Side | 'both';
 export interface Conflicts {
   /** A record conflicts if the sides differ on it, or one of them has deleted it. */
   counts: Record<Entity, { fresh: number; conflicting: number }>;
-  /** For each fragrance and wear that both sides have, in different versions. */
+  /** For each fragrance and wear that differs between the sides, or that a merge changes. */
   later: ReadonlyMap<string, LaterSide>;
 }
 
 function* laterSides(
   sides: Record<Side, Dataset>,
   merged: Dataset,
-  ids: string[],
+  differing: string[],
 ): Work<Map<string, LaterSide>> {
-  const wanted = new Set(ids);
+  const wanted = new Set(differing);
   function* narrowed({ fragrances, wears }: Dataset): Work<Dataset> {
-    return {
-      fragrances: yield* filtered(fragrances, ({ id }) => wanted.has(id)),
-      wears: yield* filtered(wears, ({ id }) => wanted.has(id)),
-      entries: [],
-      occasions: [],
-      settings: [],
-      tombstones: [],
-    };
+    const some = yield* filtered(wears, ({ id }) => wanted.has(id));
+    return { fragrances, wears: some, entries: [], occasions: [], settings: [], tombstones: [] };
   }
   function* changedFor(side: Side): Work<Set<string>> {
     const changes = yield* differencesBetween(
@@ -40,8 +34,9 @@ function* laterSides(
   }
   const [onDevice, inBackup] = [yield* changedFor('device'), yield* changedFor('backup')];
   const laterOf = (id: string): LaterSide =>
-    !onDevice.has(id) ? 'device' : inBackup.has(id) ? 'both' : 'backup';
-  return new Map(ids.map((id) => [id, laterOf(id)]));
+    !onDevice.has(id) ? 'device' : wanted.has(id) && inBackup.has(id) ? 'both' : 'backup';
+  // A container also changes when the backup rates or colors another of its scent.
+  return new Map([...differing, ...onDevice].map((id) => [id, laterOf(id)]));
 }
 
 /** `differences` is the backup against the device. */

@@ -19,7 +19,7 @@ const LABELS: Record<Entity, string> = {
   settings: 'Settings',
 };
 const COLUMNS = ['In backup', 'New', 'Conflicts'];
-const COLUMN_WIDTHS = [9, 7, 9];
+const COLUMN_WIDTHS = [9, 6, 11];
 
 function countOf(data: Dataset, entity: Entity): number {
   if (entity !== 'layers') return data[entity].length;
