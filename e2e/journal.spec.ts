@@ -108,11 +108,13 @@ test('a link to a scent’s wears drops the search, filter and jump that the log
   await seed(page, records, '/wears');
   async function leaveLogAndOpenPrada() {
     await button(page, 'Previous week').click();
-    await button(page, /^Filter/).click();
+    await button(page, /^Filter/)
+      .last()
+      .click();
     await choice(page, '5').click();
     await button(sheet(page), 'Done').click();
     await button(page, 'Previous week').click();
-    await page.getByLabel('Search').filter({ visible: true }).fill('tobacco');
+    await page.getByPlaceholder('Names and notes').fill('tobacco');
     await tab(page, 'Collection').click();
     await row(page, /^Prada/).click();
   }
@@ -186,4 +188,56 @@ test('the day on which a container left is shown, and can be corrected', async (
   await button(page, 'Save').click();
   await expect(button(page, 'Sold on May 2, 2025')).toBeVisible();
   await expect(balance(page)).toBeVisible();
+});
+
+test('renaming a bottle offers to rename its decant, which keeps the journal whole', async ({
+  page,
+}) => {
+  await seed(page, records, `/fragrances/${chergui}/edit`);
+  const offer = page.getByRole('switch', { name: /^Rename its other container too/ });
+  await expect(page.getByLabel('Name')).toHaveValue('Chergui');
+  await expect(offer).toHaveCount(0);
+  await page.getByLabel('Name', { exact: true }).fill('Chergui 2001');
+  await expect(offer).toBeChecked();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Chergui 2001' })).toBeVisible();
+  await expect(button(page, 'See all 23 wears')).toBeVisible();
+
+  await button(page, 'Edit').click();
+  await page.getByLabel('Name', { exact: true }).fill('Fumerie Turque');
+  await offer.click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'See all 21 wears')).toBeVisible();
+  await page.goto(`/fragrances/${decant}`);
+  await expect(page.getByRole('heading', { name: 'Chergui 2001' })).toBeVisible();
+});
+
+test('a Set balance after many sprays offers the true rate, to decline or to use', async ({
+  page,
+}) => {
+  const { records, add, wear } = newRecords();
+  const ids = ['Philosykos', 'Tam Dao'].map((name) => add('Diptyque', name));
+  for (let day = 20; day > 0; day--) wear(day, { [ids[0]!]: 5, [ids[1]!]: 5 });
+  await seed(page, records);
+  const offer = page.getByText('That is 0.07 ml a spray. Use it?');
+
+  for (const [id, answer] of [
+    [ids[0], 'Keep 0.10 ml'],
+    [ids[1], 'Use 0.07 ml'],
+  ] as const) {
+    await page.goto(`/fragrances/${id}`);
+    await button(page, 'Add correction').click();
+    await page.getByLabel('New balance (ml)').fill('93');
+    await button(page, 'Save').click();
+    await expect(offer).toBeInViewport();
+    await expect(sheet(page)).toHaveCount(0);
+    await expectAccessible(page);
+    await button(page, answer).click();
+    await expect(offer).toHaveCount(0);
+    await page.reload();
+    await expect(page.getByText(answer.slice(-7), { exact: true })).toBeVisible();
+    await expect(balance(page)).toHaveText('93.00 ml');
+    await expect(offer).toHaveCount(0);
+  }
 });

@@ -1,3 +1,5 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+
 import { checked, fields } from '@/domain/fields';
 import {
   fragranceDraft,
@@ -9,9 +11,10 @@ import {
 } from '@/domain/fragrances';
 import { LEVEL_REASONS, measuredLevel } from '@/domain/ledger/corrections';
 import { sizeCorrection } from '@/domain/ledger/size';
-import type { Fragrance, SprayRate, Status } from '@/domain/model';
+import type { Day, Fragrance, SprayRate, Status } from '@/domain/model';
 import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
 import { matchKey } from '@/domain/text/text';
+import type { CommandContext } from '@/domain/time/command-context';
 
 import { applyChanges } from '../db/apply-changes';
 import { isAmong } from '../db/bulk';
@@ -48,12 +51,32 @@ function update(
   });
 }
 
-/** With `correctBalance`, a container that started full started with its new size. */
+/** The scent's other containers under the edited house and name, if either has changed. */
+async function renamedAlong(
+  tx: Db,
+  saved: Fragrance,
+  { house, name }: Fragrance,
+  context: CommandContext,
+): Promise<Fragrance[]> {
+  if (house === saved.house && name === saved.name) return [];
+  const scentKey = sql`(select scentKey from ${fragrances} where id = ${saved.id})`;
+  const others = await tx
+    .select(fragranceRecord)
+    .from(fragrances)
+    .where(and(eq(fragrances.scentKey, scentKey), ne(fragrances.id, saved.id)));
+  return others.map((other) => revised(other, { house, name }, context));
+}
+
+/**
+ * With `correctBalance`, a container that started full started with its new size. With
+ * `renameOthers`, a new house or name is that of the whole scent.
+ */
 export function editFragrance(
   store: Store,
   id: string,
   details: FragranceDetails,
   correctBalance = false,
+  renameOthers = false,
 ): Promise<void> {
   return store.write(async (tx, context) => {
     const container = await getContainer(tx, id);
@@ -61,7 +84,8 @@ export function editFragrance(
     const edited = revised(saved, checked(fragranceEdit, details), context);
     const resize = { from: saved.size, to: edited.size, correctBalance };
     const entries = sizeCorrection(head, statements, resize, context);
-    const changes = { fragrances: [edited], entries };
+    const others = renameOthers ? await renamedAlong(tx, saved, edited, context) : [];
+    const changes = { fragrances: [edited, ...others], entries };
     await commit(tx, { containers: [container], changes }, {}, context);
   });
 }
@@ -69,6 +93,17 @@ export function editFragrance(
 /** For later wears only. */
 export function changeSprayRate(store: Store, id: string, rate: SprayRate): Promise<void> {
   return update(store, [id], () => ({ sprayRate: checked(fields.sprayRate, rate) }));
+}
+
+/** Corrects the day on which a container was finished or left the shelf. Null if it isn't known. */
+export function changeGoneDay(store: Store, id: string, day: Day | null): Promise<void> {
+  return update(store, [id], ({ acquiredOn }) => {
+    const goneOn = checked(fields.day.nullable(), day);
+    if (goneOn && acquiredOn && goneOn < acquiredOn) {
+      throw new RuleError('That day can’t be before the acquired date.');
+    }
+    return { goneOn };
+  });
 }
 
 export function changeStatus(store: Store, ids: string[], status: Status): Promise<void> {

@@ -14,6 +14,7 @@ import {
 } from '../fragrances/detail';
 import { listWears, wearsOfScent, type WearSummary } from '../wears/queries';
 import { listPartners, type Partner } from './partners';
+import { getRateOffer, type RateOffer } from './rate-offer';
 
 /** Rows that a section of the detail shows before See all. */
 export const SECTION_ROWS = 3;
@@ -48,16 +49,19 @@ export interface Overview extends Containers {
   usage: Usage;
   latestWears: WearSummary[];
   partners: Partner[];
+  rateOffer: RateOffer | null;
 }
 
 /** Read together, so that a detail paints once and nothing on it moves afterwards. */
 export async function getOverview(db: Db, id: string, today: Day): Promise<Overview | null> {
-  const [fragrance, others, usage, latestWears, partners] = await Promise.all([
-    getFragrance(db, id),
+  const reading = getFragrance(db, id);
+  const [fragrance, rateOffer, others, usage, latestWears, partners] = await Promise.all([
+    reading,
+    reading.then((found) => found && getRateOffer(db, found, today)),
     listOtherContainers(db, id),
     getUsage(db, id, today),
     listWears(db, { scentOf: id }, { limit: SECTION_ROWS }),
     listPartners(db, id, SECTION_ROWS),
   ]);
-  return fragrance && { fragrance, others, usage, latestWears, partners };
+  return fragrance && { fragrance, others, usage, latestWears, partners, rateOffer };
 }

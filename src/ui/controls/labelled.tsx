@@ -1,7 +1,7 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ErrorLines } from '../layout/reveal-error';
+import { useErrorLine } from '../layout/reveal-error';
 import { Text } from '../text/text';
 import { useAnnouncement } from '../text/use-announcement';
 import { space } from '../theme/tokens';
@@ -14,10 +14,10 @@ export function FieldError({
   id?: string;
 }): ReactElement | null {
   useAnnouncement(message);
-  const track = use(ErrorLines)?.track;
+  const line = useErrorLine();
   if (!message) return null;
   return (
-    <View ref={track} collapsable={false}>
+    <View ref={line} collapsable={false}>
       <Text id={id} role="alert" preset="label" tone="danger">
         {message}
       </Text>

@@ -1,36 +1,44 @@
-import { createContext, use, useEffect, type RefCallback } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { HostInstance, ScrollViewInstance } from 'react-native';
 
 /** How far down the window an error comes to rest, which leaves room for its field above it. */
 const RESTING_HEIGHT = 0.6;
 
 interface Tracker {
-  /** A ref for each error line in the scroller. */
-  track: RefCallback<HostInstance>;
+  lines: Set<RefObject<HostInstance | null>>;
   revealFirst(): Promise<void>;
 }
 
 export const ErrorLines = createContext<Tracker | null>(null);
 
 export function trackErrors(getScroller: () => ScrollViewInstance | null): Tracker {
-  const lines = new Set<HostInstance>();
+  const lines = new Set<RefObject<HostInstance | null>>();
   return {
-    track(line) {
-      if (line) lines.add(line);
-      return () => void (line && lines.delete(line));
-    },
+    lines,
     async revealFirst() {
       const scroller = getScroller();
       const content = scroller?.getInnerViewRef();
-      if (!scroller || !content || lines.size === 0) return;
+      const shown = [...lines].flatMap((line) => line.current ?? []);
+      if (!scroller || !content || shown.length === 0) return;
       const topOf = (line: HostInstance): Promise<number> =>
         new Promise((resolve) => line.measureLayout(content, (_x, top) => resolve(top)));
-      const first = Math.min(...(await Promise.all([...lines].map(topOf))));
+      const first = Math.min(...(await Promise.all(shown.map(topOf))));
       scroller.getNativeScrollRef()?.measure((_x, _y, _width, height) => {
         scroller.scrollTo({ y: Math.max(0, first - height * RESTING_HEIGHT) });
       });
     },
   };
+}
+
+/** A ref for an error's line, by which its scroller finds it. */
+export function useErrorLine(): RefObject<HostInstance | null> {
+  const line = useRef<HostInstance>(null);
+  const lines = use(ErrorLines)?.lines;
+  useLayoutEffect(() => {
+    lines?.add(line);
+    return () => void lines?.delete(line);
+  }, [lines]);
+  return line;
 }
 
 /**

@@ -26,6 +26,8 @@ export const MAX_GROWTH: Partial<Record<string, number>> = {
   figure: 1.25,
   title: 1.35,
   heading: 1.75,
+  // Seven to a line leave no room for more.
+  day: 1.4,
 };
 
 function serif(size: number, line: number, maxGrowth = 10, font = SERIF_FONT): TextStyle {
@@ -44,6 +46,7 @@ export const typography = {
   title: serif(32, 38, MAX_GROWTH.title),
   heading: serif(22, 28, MAX_GROWTH.heading),
   name: serif(19, 24),
+  day: serif(19, 24, MAX_GROWTH.day),
   nameSmall: serif(16, 20),
   nameTiny: serif(14, 15),
   note: serif(17, 22, MAX_GROWTH.note, ITALIC_FONT),

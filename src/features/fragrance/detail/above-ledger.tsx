@@ -13,6 +13,7 @@ import { LayeredWith, OtherContainers } from './journal/related';
 import { FragranceFacts } from './overview/fragrance-facts';
 import { Hero } from './overview/hero';
 import { OwnRating } from './overview/own-rating';
+import { RateOffer } from './overview/rate-offer';
 import { StockNotice } from './stock-notice';
 
 interface Props {
@@ -57,6 +58,7 @@ export function AboveLedger(props: Props): ReactElement {
           ))}
         </Row>
       </Column>
+      <RateOffer {...overview} />
       <StockNotice fragrance={fragrance} onCorrect={onCorrect} onEdit={onEdit} />
       <FragranceFacts fragrance={fragrance} columns={large ? 4 : 3} />
       <Journal {...overview} />

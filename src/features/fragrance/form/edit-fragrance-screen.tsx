@@ -27,6 +27,7 @@ import { FragranceGone } from '../fragrance-gone';
 import { typedValue } from '../typed-value';
 import { formValues, type FormControl } from './form-schema';
 import { FragranceForm } from './fragrance-form';
+import { RenameOffer } from './rename-offer';
 
 interface Props {
   control: FormControl;
@@ -81,9 +82,10 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
   const levelSheet = useSheet();
   const start = useLiveQuery(getStart, id);
   const [correctBalance, setCorrectBalance] = useState(true);
+  const [renameOthers, setRenameOthers] = useState(true);
 
   async function save(draft: FragranceDraft): Promise<boolean> {
-    const { ok } = await run(editFragrance, id, draft, correctBalance);
+    const { ok } = await run(editFragrance, id, draft, correctBalance, renameOthers);
     if (ok) toast('Saved');
     return ok;
   }
@@ -100,6 +102,9 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
       id={id}
       initialValues={formValues(fragrance, format)}
       failure={failure?.message}
+      underNames={(control) => (
+        <RenameOffer {...{ control, fragrance }} value={renameOthers} onChange={setRenameOthers} />
+      )}
       underSize={(control) =>
         start?.filled === 'full' &&
         !start.measured && (

@@ -6,8 +6,8 @@ import { useSubmit } from '@/components/use-submit';
 import { STATUS_LABELS } from '@/domain/labels';
 import type { Day } from '@/domain/model';
 import { useToday } from '@/platform/use-clock';
+import { changeGoneDay } from '@/store/fragrances/commands';
 import type { FragranceDetail } from '@/store/fragrances/detail';
-import { changeGoneDay } from '@/store/fragrances/gone-day';
 import { DateField } from '@/ui/fields/date-field';
 import { Column } from '@/ui/layout/layout';
 

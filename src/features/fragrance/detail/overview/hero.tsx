@@ -6,12 +6,14 @@ import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { balanceText, isGone, stockWarning } from '@/components/fragrance/fragrance-words';
 import { deduction, fillFraction } from '@/domain/amounts';
 import { daysLeft, forecastText, type Pace } from '@/domain/forecast';
+import { tintOf } from '@/domain/scents';
 import { useToday } from '@/platform/use-clock';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { LevelBar } from '@/ui/graphics/level-bar';
 import { Column, Row } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
+import { useTints } from '@/ui/theme/theme';
 import { scalable } from '@/ui/theme/typography';
 
 /** Set smaller, so that the balance stays on the first screen and no word is broken. */
@@ -52,6 +54,7 @@ export function Hero({ fragrance, pace, large, corner }: Props): ReactElement {
 
 function Balance({ fragrance, pace }: Pick<Props, 'fragrance' | 'pace'>): ReactElement {
   const today = useToday();
+  const tints = useTints();
   const format = useFormat();
   const { balance, capacity, usualSprays, sprayRate } = fragrance;
   if (!fragrance.tracked) {
@@ -74,7 +77,9 @@ function Balance({ fragrance, pace }: Pick<Props, 'fragrance' | 'pace'>): ReactE
         {format.figure(balance)}
         <Span preset="heading" tone="secondary">{` ${format.unit}`}</Span>
       </Text>
-      {fraction !== null && <LevelBar label="Amount left" fraction={fraction} />}
+      {fraction !== null && (
+        <LevelBar label="Amount left" fraction={fraction} color={tints[tintOf(fragrance)]} />
+      )}
       <Row spread gap="xs">
         <Text preset="meta">
           {warning && (

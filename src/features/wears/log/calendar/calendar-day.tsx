@@ -41,7 +41,7 @@ export function CalendarDay(props: Props): ReactElement {
           {format.date(day, { weekday: 'narrow' })}
         </Text>
       )}
-      <Text preset="name" tone={marked ? 'accent' : 'ink'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <Text preset="day" tone={marked ? 'accent' : 'ink'}>
         {dayNumber(day, format)}
       </Text>
       <View style={styles.marks}>
