@@ -9,7 +9,7 @@ import { namedZone, openDevice, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { draftFrom, sampleFile } from '@test/imports';
 import { expectConsistent } from '@test/invariants';
-import { anyStep, runStep } from '@test/random-commands';
+import { anyStep, runStep } from '@test/histories/steps';
 
 import { readSnapshot } from '../backup/dataset';
 import { readExportedFragrances, readExportedWears } from '../backup/export';
