@@ -28,6 +28,8 @@ function records(notes: string, name = 'عود أبيض') {
   };
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a year is shared in 2 taps, offline, as a picture of 1080 by 1350', async ({ page }) => {
   await seed(page, records(''), '/insights');
   await goOffline(page);

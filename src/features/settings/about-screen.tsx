@@ -22,7 +22,7 @@ const EXPO_GO_STORAGE =
 const TOPICS = [
   [
     'Only you send anything',
-    'Data leaves the app only when you export, create a backup or send feedback, and goes only where you send it. Those files aren’t encrypted: whoever has one can read it.',
+    'Data leaves the app only when you export, share, create a backup or send feedback, and goes only where you send it. Those files aren’t encrypted: whoever has one can read it.',
   ],
   [
     'What you delete',

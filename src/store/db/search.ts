@@ -21,20 +21,23 @@ export interface Found {
 
 interface Corpus {
   table: SQLWrapper;
-  names: SQLWrapper;
+  /** The rows that have a fragrance which meets the condition. */
+  named: (condition: SQL) => SQL;
   /** All the folded text that is searched, the names included. */
   texts: SQLWrapper[];
 }
 
 export const IN_FRAGRANCES: Corpus = {
   table: fragrances,
-  names: fragrances.nameSearch,
+  named: (condition) => condition,
   texts: [fragrances.search],
 };
 
 export const IN_WEARS: Corpus = {
   table: wears,
-  names: wears.nameSearch,
+  named: (condition) => sql`${wears.id} in (
+    select l.wearId from fragrances cross join wear_layers l on l.fragranceId = fragrances.id
+    where ${condition})`,
   texts: [wears.nameSearch, wears.notesSearch],
 };
 
@@ -45,31 +48,30 @@ function termsOf({ search = '' }: Searched): string[] {
   return searchTerms(search).slice(0, MOST_TERMS);
 }
 
-function runTogether(names: SQLWrapper, text: string): SQL {
-  return sql`instr(replace(${names}, ' ', ''), ${text})`;
+function runTogether(text: string): SQL {
+  return sql`instr(replace(fragrances.nameSearch, ' ', ''), ${text})`;
 }
 
 /**
  * "lelabo" is in "le labo". A word must begin as the term does, or "rose" would be in "eros energy".
  * A folded term has none of GLOB's wildcards.
  */
-function acrossWords(names: SQLWrapper, term: string): SQL | undefined {
-  const [first, second] = Array.from(term);
-  if (!second) return undefined;
-  return sql`(' ' || ${names} glob ${`* ${first}[${second} ]*`} and ${runTogether(names, term)})`;
+function acrossWords(term: string): SQL {
+  const [first, second = ''] = Array.from(term);
+  const start = `* ${first}[${second} ]*`;
+  return sql`(' ' || fragrances.nameSearch glob ${start} and ${runTogether(term)})`;
 }
 
 /** Each term occurs in one of the folded texts. `instr` has no wildcards, unlike LIKE. */
-export function matchesSearch(searched: Searched, { names, texts }: Corpus): SQL | undefined {
+export function matchesSearch(searched: Searched, { named, texts }: Corpus): SQL | undefined {
   return and(
-    ...termsOf(searched).map((term, index) =>
-      or(
-        ...texts.map((text) => sql`instr(${text}, ${term})`),
-        ...[...spellingsOf(term), ...(searched.meant?.[index] ?? [])].map((spelling) =>
-          acrossWords(names, spelling),
-        ),
-      ),
-    ),
+    ...termsOf(searched).map((term, index) => {
+      const spellings = [...spellingsOf(term), ...(searched.meant?.[index] ?? [])];
+      // Leaving out the plain matches keeps the list of a common term's wears short.
+      const otherwiseSpelt = sql`(not instr(fragrances.nameSearch, ${term})
+        and ${or(...spellings.map(acrossWords))})`;
+      return or(...texts.map((text) => sql`instr(${text}, ${term})`), named(otherwiseSpelt));
+    }),
   );
 }
 
@@ -89,7 +91,7 @@ export async function forgiven<Filter extends Searched>(
     db,
     sql`select iif(exists (select 1 from ${corpus.table} where ${matchesSearch(filter, corpus)}), '[]', (
       select json_group_array(distinct nameSearch) from fragrances
-      where ${or(...parts.map((part) => runTogether(fragrances.nameSearch, part)))}))`,
+      where ${or(...parts.map(runTogether))}))`,
   );
   const meant = terms.map((term) => meantBy(term, names));
   return meant.flat().length > 0 ? { ...filter, meant } : filter;
