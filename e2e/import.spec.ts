@@ -87,10 +87,11 @@ test('a workbook brings its collection, then its wears, and measured levels stay
 
 test('a column is given another use, and a row is mended in the preview', async ({ page }) => {
   await page.goto('/import');
-  await chooseFile(page, csv('House,Name,Size,Season\nDior,Dune,50,Summer\nCaron,,30,Winter\n'));
-  await tap(page, 'Season: left out');
+  await chooseFile(page, csv('House,Name,Size,Shop\nDior,Dune,50,Airport\nCaron,,30,Market\n'));
+  await tap(page, 'Shop: Notes');
   await expectAccessible(page);
   await choose(page, 'Tags');
+  await expect(button(page, 'Shop: Tags')).toBeVisible();
   await tap(page, 'Preview');
   await choose(page, /To check/);
   await tap(page, /Row 3 · Left out.*It has no name/);
@@ -99,7 +100,7 @@ test('a column is given another use, and a row is mended in the preview', async 
   await tap(page, 'Save');
   await tap(page, 'Import 2 fragrances');
   await tap(page, 'Open Collection');
-  await page.getByLabel('Search').fill('winter');
+  await page.getByLabel('Search').fill('market');
   await expect(page.getByTestId('fragrance-row')).toHaveText([/Yatagan/]);
 });
 
@@ -138,7 +139,7 @@ test('a file of another kind is refused with what to do instead', async ({ page 
   await expectAccessible(page);
 });
 
-test('the workbook reader and the encoding tables are fetched only when Import opens', async ({
+test('the workbook reader and the encodings are fetched only when Import opens', async ({
   page,
 }) => {
   const scripts: Promise<string>[] = [];
@@ -148,7 +149,7 @@ test('the workbook reader and the encoding tables are fetched only when Import o
   );
   const loaded = async (mark: string) =>
     (await Promise.all(scripts)).some((code) => code.includes(mark));
-  const marks = ['xl/workbook.xml', 'KOI8-R'];
+  const marks = ['xl/workbook.xml', 'Central European'];
 
   await page.goto('/');
   await expect(page.getByText('No fragrances yet')).toBeVisible();

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { zipSync } from 'fflate';
+
 import { firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
 import { openFile } from '@/domain/import/files/open-file';
 import { planImport } from '@/domain/import/plan/plan-import';
@@ -31,8 +33,8 @@ export async function draftFrom(file: string | Uint8Array, said: Partial<ImportD
 }
 
 /** What an import into an empty collection would do on 15 June 2026. */
-export function planFor(draft: ImportDraft) {
-  return atOnce(planImport(draft, EMPTY, MOMENT));
+export function planFor(draft: ImportDraft, now = MOMENT.now) {
+  return atOnce(planImport(draft, EMPTY, { ...MOMENT, now }));
 }
 
 export function reportFor(draft: ImportDraft) {
@@ -46,4 +48,19 @@ export function reportFor(draft: ImportDraft) {
 
 export async function preview(file: string | Uint8Array, said?: Partial<ImportDraft>) {
   return reportFor(await draftFrom(file, said));
+}
+
+/** An xlsx file of one sheet, from the XML of its rows, its styles and its shared strings. */
+export function workbookOf(rows: string, { styles = '', strings = '', settings = '' } = {}) {
+  const link = (id: string) => `<Relationship Id="${id}" Target="${id}.xml" Type="r/${id}"/>`;
+  const parts = {
+    'xl/workbook.xml': `<workbook>${settings}<sheets><sheet name="A" r:id="a"/></sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${['a', 'styles', 'sharedStrings'].map(link).join('')}</Relationships>`,
+    'xl/styles.xml': `<styleSheet>${styles}</styleSheet>`,
+    'xl/sharedStrings.xml': `<sst>${strings}</sst>`,
+    'xl/a.xml': `<worksheet><sheetData>${rows}</sheetData></worksheet>`,
+  };
+  return zipSync(
+    Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, Buffer.from(xml)])),
+  );
 }

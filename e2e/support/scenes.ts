@@ -141,6 +141,7 @@ export const TOURS: Record<string, Scene[]> = {
     { name: 'done', steps: [close, press(/^Import \d/)], shows: 'Import complete' },
     { name: 'wears', steps: [press('Wears'), press('Preview')], shows: /to match/ },
     { name: 'names', steps: [press(/to match/)], shows: 'Match names' },
+    { name: 'other-columns', url: '/import', steps: [(page) => chooseSpreadsheet(page, spreadsheet.replace('workbook.xlsx', 'own-columns.csv'))], shows: 'Other columns' },
   ],
 };
 

@@ -1,4 +1,4 @@
-import { preview, sampleFile } from '@test/imports';
+import { draftFrom, planFor, preview, sampleFile } from '@test/imports';
 
 const sample = (name: string, said = {}) => preview(sampleFile(name), said);
 const about = (row: number | null, text: string | RegExp) =>
@@ -127,5 +127,126 @@ it('splits a plain list at the first spaced dash', async () => {
     { house: 'Frédéric Malle', name: 'Portrait of a Lady' },
     { house: 'Tauer', name: "№ 02 - L'Air du Désert Marocain" },
     { house: 'Jean-Paul Gaultier', name: 'Le Male', concentration: 'edt' },
+  ]);
+});
+
+it('keeps a collector’s own columns, but for ids and pictures', async () => {
+  const { fragrances, problems, questions } = await sample('own-columns.csv');
+  expect(fragrances).toMatchObject([
+    {
+      rating: 4.5,
+      tags: ['Fall', 'Winter', 'Amber'],
+      notes: 'Hay and honey\nPerfumer: Sheldrake\nBatch: 7K12\nTimes worn: 57',
+    },
+    {
+      rating: 3.5,
+      tags: ['Spring', 'Summer', 'Green'],
+      notes: 'Perfumer: Giacobetti\nBatch: A301\nTimes worn: 12',
+    },
+    { rating: 4, tags: ['Fall', 'Woody'], notes: 'Wet ink\nPerfumer: Lorson\nTimes worn: 3' },
+  ]);
+  expect(problems).toContainEqual(about(null, /^Columns left out: “ID”, “Picture”\.$/));
+  expect(questions).toEqual([]);
+});
+
+it('takes no count for the size', async () => {
+  const vial = { sizeMl: 2, format: 'sample' };
+  expect(await sample('sample-order.csv')).toMatchObject({
+    fragrances: [vial, vial],
+    questions: [],
+  });
+});
+
+it('asks which of two columns is the size, and keeps the other', async () => {
+  const { fragrances, questions } = await sample('two-sizes.csv', {
+    answers: { 'column:size': '4' },
+  });
+  expect(questions).toMatchObject([
+    { id: 'column:size', row: 2, readings: ['Size: 2', 'Size: 100'] },
+  ]);
+  expect(fragrances).toMatchObject([
+    { sizeMl: 100, notes: expect.stringContaining('s_ml: 2') },
+    { sizeMl: 50 },
+  ]);
+});
+
+it('keeps a factory’s dates in the notes, and says once that months became days', async () => {
+  const { fragrances, problems } = await sample('factory-dates.csv');
+  expect(fragrances.map(({ acquiredOn, openedOn }) => [acquiredOn, openedOn])).toEqual([
+    [null, '2025-06-01'],
+    [null, '2025-07-01'],
+    [null, '2025-07-01'],
+  ]);
+  expect(fragrances[0].notes).toMatch(/^Production date: 04\/2022\nExpiration date: 04\/2027/);
+  expect(problems.filter(({ message }) => message.includes('Opened'))).toMatchObject([
+    { row: null, rows: [2, 3, 4] },
+  ]);
+  expect(problems.filter(({ row }) => row)).toEqual([]);
+});
+
+it('cuts a long note, and says so', async () => {
+  const { fragrances, problems } = await sample('long-note.csv');
+  expect(fragrances).toHaveLength(2);
+  expect(sampleFile('long-note.csv').toString()).toContain(`,${fragrances[0].notes}`);
+  expect(fragrances[0].notes.length).toBeGreaterThanOrEqual(1999);
+  expect(fragrances[0].notes.length).toBeLessThanOrEqual(2000);
+  expect(problems).toContainEqual(about(2, 'cut at 2,000 characters'));
+});
+
+it.each([
+  [
+    'house-headings.txt',
+    'Dior/Sauvage, Dior/Fahrenheit, Chanel/No. 5, Papillon/Salome, Papillon/Anubis, Slumberhouse/Norne, Guerlain/Shalimar',
+  ],
+  [
+    'house-then-names.txt',
+    'Dior/Sauvage, Dior/Fahrenheit, Dior/Dune, Chanel/No 5, Chanel/Coco, Creed/Aventus',
+  ],
+  ['note-with-front-matter.md', 'Dior/Dune, Chanel/Coco'],
+])('finds the houses in %s', async (name, expected) => {
+  const { fragrances } = await sample(name);
+  expect(fragrances.map(({ house, name }) => `${house}/${name}`).join(', ')).toBe(expected);
+});
+
+it('takes what follows a comma for details', async () => {
+  expect((await sample('comma-lines.txt')).fragrances).toMatchObject([
+    { house: 'Dior', name: 'Sauvage', concentration: 'edt', sizeMl: 100 },
+    { house: 'Chanel', name: 'No 5', sizeMl: 50 },
+    { house: 'Creed', name: 'Aventus' },
+    { house: 'Le Labo', name: 'Santal 33', format: 'sample' },
+  ]);
+});
+
+it('ends a heading at the next', async () => {
+  expect((await sample('sections.txt')).fragrances).toMatchObject([
+    { name: 'Sauvage', status: 'sold', tags: [] },
+    { house: 'Tom Ford', status: 'owned', tags: ['Winter'] },
+    { house: 'Creed', status: 'owned', tags: ['Winter'] },
+  ]);
+});
+
+it('runs a diary over New Year', async () => {
+  const { wears } = planFor(
+    await draftFrom(sampleFile('new-year-diary.txt')),
+    Date.UTC(2027, 0, 6),
+  );
+  expect(wears.map(({ day }) => day)).toEqual([
+    '2026-12-28',
+    '2026-12-30',
+    '2027-01-02',
+    '2027-01-04',
+  ]);
+});
+
+it('reads a quotation, a span of time and ten stars', async () => {
+  const { wears } = planFor(await draftFrom(sampleFile('odd-cells.csv')));
+  expect(wears).toMatchObject([
+    {
+      wornAt: Date.UTC(2026, 2, 14, 8),
+      utcOffset: 0,
+      rating: 3,
+      notes: expect.stringMatching(/^"Beast mode" they say/),
+    },
+    { rating: 4 },
   ]);
 });

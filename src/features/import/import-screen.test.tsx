@@ -8,7 +8,7 @@ import { sampleFile } from '@test/imports';
 import { renderApp } from '@test/render-app';
 import { type } from '@test/steps';
 
-const tap = async (name: string | RegExp, role: 'button' | 'radio' = 'button') =>
+const tap = async (name: string | RegExp, role: 'button' | 'radio' | 'switch' = 'button') =>
   userEvent.press(
     await screen.findByRole(role, { name, busy: false, disabled: false }, { timeout: 10_000 }),
   );
@@ -33,9 +33,38 @@ it('imports a workbook once its question is answered', async () => {
   await previewFile('workbook.xlsx');
   await tap('Import 4 fragrances');
   await see('Answer 1 question above first.');
-  await tap('The same as above', 'radio');
+  await tap('The same as above / Diptyque', 'radio');
   await tap('Import 4 fragrances');
   expect(await see(/4 fragrances added/)).toBeOnTheScreen();
+});
+
+it('keeps a collector’s own columns, until one switch leaves them out', async () => {
+  await renderApp('/import');
+  willPick('own-columns.csv', sampleFile('own-columns.csv'));
+  await tap('Choose a file');
+  await tap('Batch: Notes');
+  await tap('Tags', 'radio');
+  await tap('Keep them in notes or tags', 'switch');
+  await screen.findByRole('button', { name: 'Batch: left out' });
+  expect(screen.getByRole('button', { name: 'My rating: Rating' })).toBeOnTheScreen();
+  await tap('Preview');
+  await see(/left out: “ID”, “Seasons”, “Family”, “Perfumer”, “Batch”, “Times worn”, “Picture”/);
+});
+
+it('asks which column is the size, showing a row read each way', async () => {
+  await previewFile('two-sizes.csv');
+  await see('Row 2: Amouage · Memoir Man · 2 · 6 · 100 · 310');
+  await tap('bottle_ml / Size: 100', 'radio');
+  expect(await see('100 ml')).toBeOnTheScreen();
+});
+
+it('shows a word in each encoding, and reads the file in the chosen one', async () => {
+  await renderApp('/import');
+  willPick('mac.csv', Buffer.from('Brand,Name\nHerm\x8Fs,Terre\n', 'latin1'));
+  await tap('Choose a file');
+  await tap(/^Read as Western \(Windows\)/);
+  await tap(/Western \(Mac\).*Hermès/, 'radio');
+  expect(await see('Change the encoding if “Hermès” looks wrong.')).toBeOnTheScreen();
 });
 
 it('maps a name of a wear log to a fragrance of the collection', async () => {
@@ -76,7 +105,7 @@ it('takes one step for each Back, keeps the answers, and asks before they are lo
   willPick('workbook.xlsx', sampleFile('workbook.xlsx'));
   await tap('Choose a file');
   await tap('Preview');
-  await tap('The same as above', 'radio');
+  await tap('The same as above / Diptyque', 'radio');
   await back();
   await see('Check the columns');
   await back();
@@ -97,15 +126,15 @@ it('keeps what was set for a pasted list until its text changes', async () => {
   await tap('Paste a list');
   await type('Your list', 'House\tName\tSeason\nDior\tDune\tSummer');
   await tap('Continue');
-  await tap('Season: left out');
-  await tap('Tags', 'radio');
+  await tap('Season: Tags');
+  await tap('Notes', 'radio');
   await tap('Back to Import');
   await tap('Continue');
-  await screen.findByRole('button', { name: 'Season: Tags' });
+  await screen.findByRole('button', { name: 'Season: Notes' });
 
   await tap('Back to Import');
   await type('Your list', 'House\tName\tSeason\nCaron\tYatagan\tWinter');
   await tap('Continue');
   await tap('Start over');
-  expect(await screen.findByRole('button', { name: 'Season: left out' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Season: Tags' })).toBeOnTheScreen();
 });

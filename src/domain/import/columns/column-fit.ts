@@ -32,7 +32,7 @@ const hasNumber: Test = (text) => readMeasures(text).measures.length > 0;
 const isVolume: Test = (text) => /^(ml|oz|cl)$/.test(readMeasures(text).measures[0]?.unit ?? '');
 const isFormat: Test = (text) => formatsOfWord(text).length > 0;
 const isStatus: Test = (text) => statusesOfWord(text).length > 0;
-const isScore: Test = (text) => text.length < 12 && readScore(text) !== null;
+const isScore: Test = (text) => text.length < 20 && readScore(text) !== null;
 const isWords: Test = (text) => /\p{L}/u.test(text);
 
 /** What the cells of each role look like. A role that is missing here takes any text. */
@@ -131,7 +131,7 @@ export function extraRole({ title, heading, texts }: Column): 'tags' | 'notes' |
   )
     return null;
   if (title && areTicks(texts)) return 'tags';
-  const words = texts.flatMap(tagsIn);
+  const words = texts.flatMap((text) => tagsIn(text.toLowerCase()));
   const areShort =
     shareOf(
       words,

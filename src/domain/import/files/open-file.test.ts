@@ -159,7 +159,7 @@ it('reads or refuses any file, and accounts for every row', async () => {
         .filter((cells) => cells.join('').trim());
       const file = [names, ...filled].map((cells) => cells.join(';')).join('\n');
       const plan = await draftFrom(file)
-        .then(planFor)
+        .then((draft) => planFor(draft))
         .catch((error) => void expect(error).toBeInstanceOf(RuleError));
       if (!plan) return;
       const skipped = plan.problems.filter(({ outcome, row }) => row && outcome !== 'changed');

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { guessLayout } from '@/domain/import/columns/guess-layout';
@@ -8,6 +8,7 @@ import {
   layoutGap,
   ROLE_LABELS,
   ROLES_OF_KIND,
+  withExtras,
   withRole,
   type Role,
   type SheetKind,
@@ -18,6 +19,7 @@ import { ChipGroup } from '@/ui/controls/chip-group';
 import { Notice } from '@/ui/controls/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Segmented } from '@/ui/controls/segmented';
+import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Column } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
 import { Sheet } from '@/ui/sheet/sheet';
@@ -94,17 +96,26 @@ export function ColumnsStep({
   const { table, layout } = draft;
   const [chosen, setChosen] = useState<ShownColumn | null>(null);
   const columns = shownColumns(draft);
+  const others = columns.filter(({ index }) => layout.extras[index]);
+  const main = columns.filter(({ index }) => !layout.extras[index]);
+  const kept = layout.kind === 'wears' ? 'the notes' : 'notes or tags';
   const gap = layoutGap(layout);
   // An answer about one column's cells need not hold for another's.
   const changeLayout = (changed: ImportDraft['layout']): void =>
     onChange({ ...draft, layout: changed, answers: {} });
 
-  function renderColumns(title: string, aside: string, shown: ShownColumn[]): ReactElement | null {
+  function renderColumns(
+    title: string,
+    aside: string,
+    shown: ShownColumn[],
+    control?: ReactNode,
+  ): ReactElement | null {
     if (!shown.length) return null;
     return (
       <Column gap="xs">
         <SectionHeading title={title} aside={aside} />
         <View>
+          {control}
           {shown.map((column) => (
             <ColumnRow key={column.index} column={column} onPress={() => setChosen(column)} />
           ))}
@@ -132,12 +143,22 @@ export function ColumnsStep({
       {renderColumns(
         'Your columns',
         'Imported as',
-        columns.filter(({ role }) => role),
+        main.filter(({ role }) => role),
+      )}
+      {renderColumns(
+        'Other columns',
+        'Imported as',
+        others,
+        <SwitchRow
+          label={`Keep them in ${kept}`}
+          value={others.some(({ role }) => role === 'notes' || role === 'tags')}
+          onChange={(keep) => changeLayout(withExtras(layout, keep))}
+        />,
       )}
       {renderColumns(
         'Left out',
-        layout.kind === 'wears' ? 'Any can go in the notes' : 'Any can go in notes or tags',
-        columns.filter(({ role }) => !role),
+        `Any can go in ${kept}`,
+        main.filter(({ role }) => !role),
       )}
       <RoleSheet
         column={chosen}

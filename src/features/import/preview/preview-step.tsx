@@ -110,6 +110,7 @@ export function PreviewStep({
         tally={tally}
         answers={draft.answers}
         insisting={insisting}
+        rowOf={rowOf}
         onAnswer={(id, value) => change({ answers: { ...draft.answers, [id]: value } })}
         onOpenNames={() => !job.progress && onMatchNames()}
       />

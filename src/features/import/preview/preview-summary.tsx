@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportPlan, Tally } from '@/domain/import/plan/plan';
-import type { Answers } from '@/domain/import/questions';
 import { useFormat } from '@/store/react/settings-provider';
-import { ChipGroup } from '@/ui/controls/chip-group';
 import { ListRow } from '@/ui/controls/list-row';
 import { Icon } from '@/ui/graphics/icon';
 import { Card, Column, Row } from '@/ui/layout/layout';
@@ -12,16 +10,11 @@ import { Span, Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 
 import { joined, otherRows } from '../words';
+import { Questions, type QuestionsProps } from './questions';
 
-const QUESTIONS_AT_ONCE = 12;
-
-interface Props {
+interface Props extends QuestionsProps {
   plan: ImportPlan;
   tally: Tally;
-  answers: Answers;
-  /** Marks the questions that still need an answer. */
-  insisting: boolean;
-  onAnswer: (id: string, value: string) => void;
   onOpenNames: () => void;
 }
 
@@ -67,23 +60,10 @@ function NamesRow({ plan, onPress }: { plan: ImportPlan; onPress: () => void }):
   );
 }
 
-export function PreviewSummary({
-  plan,
-  tally,
-  answers,
-  insisting,
-  onAnswer,
-  onOpenNames,
-}: Props): ReactElement {
+export function PreviewSummary({ plan, tally, onOpenNames, ...asking }: Props): ReactElement {
   const format = useFormat();
   const others = otherRows(tally, format).join(' · ');
   const notes = plan.problems.filter(({ row }) => row === null).map(({ message }) => message);
-  // A column of free text taken for a status would ask hundreds.
-  const firstOpen = plan.questions.findIndex(({ id }) => !(id in answers));
-  const questions = plan.questions.slice(
-    0,
-    (firstOpen < 0 ? plan.questions.length : firstOpen) + QUESTIONS_AT_ONCE,
-  );
   return (
     <>
       <View>
@@ -99,27 +79,7 @@ export function PreviewSummary({
         )}
         {others ? <Text preset="meta">{others}</Text> : null}
       </View>
-      {questions.length > 0 && (
-        <Card>
-          <Column gap="margin">
-            {questions.map(({ id, text, options }) => (
-              <Column key={id} gap="sm">
-                <Text>{text}</Text>
-                <ChipGroup
-                  label={text}
-                  hideLabel
-                  fill
-                  columns={options.length > 3 ? 3 : undefined}
-                  options={options}
-                  value={answers[id]}
-                  error={insisting && !(id in answers) ? 'Choose one.' : undefined}
-                  onChange={(value) => onAnswer(id, value)}
-                />
-              </Column>
-            ))}
-          </Column>
-        </Card>
-      )}
+      <Questions questions={plan.questions} {...asking} />
       {plan.openNames.length > 0 && <NamesRow plan={plan} onPress={onOpenNames} />}
       {notes.length > 0 && (
         <Column gap="sm">

@@ -97,8 +97,9 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
         open={menu === 'encoding'}
         title="Text encoding"
         onClose={() => setMenu(null)}
-        items={Object.entries(ENCODING_LABELS).map(([name, label]) => ({
+        items={Object.entries<string>(encoding ? ENCODING_LABELS : {}).map(([name, label]) => ({
           label,
+          detail: tellingWord({ ...encoding!, name }),
           selected: name === encoding?.name,
           onPress: () => void reopen((onProgress) => openPicked(file!, onProgress, name)),
         }))}

@@ -1,0 +1,95 @@
+import { draftFrom, planFor, preview } from '@test/imports';
+
+async function read(text: string, answers = {}) {
+  const { fragrances } = await preview(text, { answers });
+  return fragrances.map(({ house, name, format, status, tags, notes }) =>
+    [
+      `${house}/${name}`,
+      format !== 'bottle' && format,
+      status !== 'owned' && status,
+      ...tags,
+      notes,
+    ]
+      .filter(Boolean)
+      .join(' | '),
+  );
+}
+
+it.each([
+  ['tabs', 'Dior\n\tDune\nRogue\n\tDerviche', ['Dior/Dune', 'Rogue/Derviche']],
+  [
+    'nested bullets',
+    '* Guerlain\n  * Jicky\n    * old, dark\n  * Nahema\n* Rogue\n  * Derviche',
+    ['Guerlain/Jicky | old, dark', 'Guerlain/Nahema', 'Rogue/Derviche'],
+  ],
+  [
+    'Markdown headings',
+    '## Decants\n### Chanel\n- **Coco**\n### Rogue\n- [[Derviche]]\n## Sold\n- Dior - Dune',
+    ['Chanel/Coco | decant', 'Rogue/Derviche | decant', 'Dior/Dune | sold'],
+  ],
+  [
+    'formats within houses',
+    'Dior:\nSamples:\n- Dune\nSold:\n- Jules\nChanel:\n- Coco',
+    ['Dior/Dune | sample', 'Dior/Jules | sold', 'Chanel/Coco'],
+  ],
+  [
+    'headings above lines with houses',
+    'Holidays:\nDior Dune\nCreed Viking',
+    ['Dior/Dune | Holidays', 'Creed/Viking | Holidays'],
+  ],
+  [
+    'headings that lead a line',
+    'Winter: Mugler Angel, Dior Poison\nSamples: Creed Viking',
+    ['Mugler/Angel | Winter', 'Dior/Poison | Winter', 'Creed/Viking | sample'],
+  ],
+  [
+    'remarks after names',
+    'Dior Dune - 8/10 - for summer\nRogue - Derviche: smoky',
+    ['Dior/Dune | 8/10 - for summer', 'Rogue/Derviche | smoky'],
+  ],
+  [
+    'one line',
+    'Creed Viking, Dior Dune, Salome',
+    ['Creed/Viking', 'Dior/Dune', 'Unknown house/Salome'],
+  ],
+  [
+    'a house that one line gives away',
+    'Papillon - Salome\nPapillon Anubis',
+    ['Papillon/Salome', 'Papillon/Anubis'],
+  ],
+  [
+    'a house in any case',
+    'dior Dune\nDIOR - Jules\nDior - Poison',
+    ['Dior/Dune', 'Dior/Jules', 'Dior/Poison'],
+  ],
+])('reads a list with %s', async (_, text, expected) => {
+  expect(await read(text)).toEqual(expected);
+});
+
+it.each([
+  ['house', ['Papillon/Salome', 'Rogue/Derviche']],
+  ['tag', ['Unknown house/Salome | Papillon', 'Unknown house/Derviche | Rogue']],
+  ['name', ['Papillon', 'Salome', 'Rogue', 'Derviche'].map((name) => `Unknown house/${name}`)],
+])('asks what unknown headings are, and takes %s', async (listHeadings, expected) => {
+  const text = 'Papillon\nSalome\n\nRogue\nDerviche';
+  expect((await preview(text)).questions).toMatchObject([{ id: 'listHeadings', row: 2 }]);
+  expect(await read(text, { listHeadings })).toEqual(expected);
+});
+
+it('asks whether a comma parts two fragrances', async () => {
+  const text = 'Kilian: Love, Don’t Be Shy';
+  expect((await preview(text)).questions).toMatchObject([{ id: 'commas', row: 1 }]);
+  expect(await read(text, { commas: 'one' })).toEqual(['Kilian/Love, Don’t Be Shy']);
+});
+
+it.each([
+  ['Dec 30\n- Dune\n- Jules\n\nJan 2\n- Dune', ['2025-12-30', '2025-12-30', '2026-01-02']],
+  ['Jan 2: Dune\nDec 30: Dune', ['2026-01-02', '2025-12-30']],
+  [
+    'May 1: Dune\nSep 1: Dune\nJan 1: Dune\nMay 1: Dune',
+    ['2025-05-01', '2025-09-01', '2026-01-01', '2026-05-01'],
+  ],
+  ['Jan 5: Dune\nFeb 1: Dune\nOct 3: Dune', ['2025-01-05', '2025-02-01', '2025-10-03']],
+])('finds the years of the diary %j', async (text, days) => {
+  expect(planFor(await draftFrom(text)).wears.map(({ day }) => day)).toEqual(days);
+});
