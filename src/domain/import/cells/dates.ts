@@ -106,7 +106,7 @@ export function* dateReader(
     const years = Array.from({ length: YEARS_OFFERED }, (_, before) => String(thisYear - before));
     const latest = ask({
       id: 'year',
-      text: `Dates such as ${quoted(text)} have no year. In which is the latest?`,
+      text: `Dates such as ${quoted(text)} have no year. In which year do they end?`,
       options: mapOf(years, (latest) => [latest, dayOf(parts, +latest - earlier) ?? ''] as const),
       assumed: years[isPast ? 0 : 1]!,
     });

@@ -2,8 +2,6 @@ import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
 
 /** The encodings that a person can choose from, by their WHATWG names. */
 export const ENCODING_LABELS: Record<string, string> = {
-  'utf-8': 'Unicode (UTF-8)',
-  'utf-16le': 'Unicode (UTF-16)',
   'windows-1252': 'Western (Windows)',
   macintosh: 'Western (Mac)',
   'windows-1250': 'Central European (Windows)',
@@ -16,6 +14,8 @@ export const ENCODING_LABELS: Record<string, string> = {
   gb18030: 'Chinese, simplified',
   big5: 'Chinese, traditional',
   'euc-kr': 'Korean',
+  'utf-8': 'Unicode (UTF-8)',
+  'utf-16le': 'Unicode (UTF-16)',
 };
 
 export interface Encoding {
@@ -39,5 +39,5 @@ export function unicodeText(bytes: Uint8Array): string | null {
 
 /** A word as this encoding reads it, by which the person can tell whether it is right. */
 export function tellingWord({ name, sample }: Encoding): string {
-  return /[^\s,;"|]{0,20}[^\0-\x7F][^\s,;"|]{0,20}/.exec(decodeText(sample, name))?.[0] ?? '';
+  return /[^\s,;"|]{0,12}[^\0-\x7F][^\s,;"|]{0,12}/.exec(decodeText(sample, name))?.[0] ?? '';
 }

@@ -11,7 +11,7 @@ import { Card, Column } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 
 const QUESTIONS_AT_ONCE = 12;
-const ROW_LENGTH = 90;
+const ROW_LENGTH = 80;
 
 export interface QuestionsProps {
   answers: Answers;
