@@ -21,7 +21,7 @@ export interface LedgerRow extends StoredRow {
   balanceAfter: Amount;
   /** It reverses what lies behind a level, and so leaves the balance as it is. */
   behindLevel: boolean;
-  /** It only repeats that an imported container is full. */
+  /** An imported level that only says the container is full, or gave way to its real ledger. */
   needless: boolean;
 }
 
@@ -57,11 +57,14 @@ export function withBalances(
   turns: (Turn & { movedBefore: Amount })[],
 ): LedgerRow[] {
   const full = statements.find(({ kind }) => kind === 'initial')?.level;
+  const notLevels = statements.filter((entry) => entry.kind !== 'reversal' && !isLevel(entry));
   let running = balance;
   let place = basisOf(statements)?.place ?? -Infinity;
   return rows.map((row) => {
-    const balanceAfter = running;
     const turn = turns.find((candidate) => candidate.row === row);
+    const stated = isLevel(row) ? basisOf([row, ...notLevels]) : undefined;
+    const stands = stated?.entry === row;
+    const balanceAfter = stands ? stated.amount : running;
     const behindLevel = !turn && row.kind !== 'initial' && row.rootAt <= place;
     if (turn) {
       running = (turn.before?.amount ?? 0) + turn.movedBefore;
@@ -73,8 +76,8 @@ export function withBalances(
       running -= row.delta;
     }
     const change = turn ? balanceAfter - running : row.delta;
-    const needless =
-      row.reason === LEVEL_REASONS.imported && row.level === full && change === 0 && !row.reversed;
+    const isFull = row.level === full && change === 0 && !row.reversed;
+    const needless = row.reason === LEVEL_REASONS.imported && isLevel(row) && (isFull || !stands);
     return { ...row, change, balanceAfter, behindLevel, needless };
   });
 }

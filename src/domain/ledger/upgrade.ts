@@ -1,9 +1,9 @@
 import { each, groupedBy, LEDGER_BATCH, type Work } from '@/lib/work';
 
 import { derivedId } from '../ids';
-import type { Amount, Fragrance, LedgerEntry } from '../model';
+import type { Amount, EntryCause, Fragrance, Instant, LedgerEntry } from '../model';
 import { balanceOf } from './ledger';
-import { reckon, restatement } from './levels';
+import { isLevel, reckon, restatement } from './levels';
 
 // Database 1 and backups 1 and 2 were written before the rule in levels.ts.
 
@@ -62,19 +62,37 @@ export function* upgradeLedgers(
   return changed;
 }
 
-function countFacts(entries: Entries): number {
-  return entries.filter(({ cause }) => cause !== 'levelFix' && cause !== 'upgrade').length;
+/** One side's ledger of a container in a merge, with the stamp of its record. */
+export interface SideLedger {
+  entries: Entries;
+  updatedAt: Instant;
+}
+
+function count(entries: Entries, ...causes: EntryCause[]): number {
+  return entries.filter(({ cause }) => cause && causes.includes(cause)).length;
+}
+
+function startsAtLevel(entries: Entries): boolean {
+  return entries.some((entry) => entry.kind === 'initial' && isLevel(entry));
 }
 
 /**
  * An old backup is upgraded as it is read, to hold the balance that it had then. That must not move
- * the balance of a side which already knows all that the backup does, and more.
+ * the balance of a side which knows all that the backup does, and is the later of the two.
  */
-export function heldThroughMerge(merged: Entries, sides: readonly Entries[]): LedgerEntry[] {
-  const mayBeUpgraded = ({ kind, cause, measuredAt }: LedgerEntry): boolean =>
-    cause === 'upgrade' || (kind === 'initial' && measuredAt !== null);
-  if (sides.length < 2 || !merged.some(mayBeUpgraded)) return [];
-  const facts = countFacts(merged);
-  const complete = sides.filter((side) => countFacts(side) === facts);
-  return complete.length === 1 ? holdingAt(merged, reckon(complete[0]!).balance) : [];
+export function heldThroughMerge(merged: Entries, sides: readonly SideLedger[]): LedgerEntry[] {
+  const upgradedOtherwise = ({ entries }: SideLedger): boolean =>
+    count(entries, 'upgrade') < count(merged, 'upgrade') ||
+    startsAtLevel(entries) !== startsAtLevel(merged);
+  if (!sides.some(upgradedOtherwise)) return [];
+
+  const facts = (entries: Entries): number =>
+    entries.length - count(entries, 'levelFix', 'upgrade');
+  const lead = (a: SideLedger, b: SideLedger): number =>
+    count(a.entries, 'levelFix') - count(b.entries, 'levelFix') || a.updatedAt - b.updatedAt;
+  const [later, other] = sides
+    .filter(({ entries }) => facts(entries) === facts(merged))
+    .sort((a, b) => lead(b, a));
+  const stands = later && (!other || lead(later, other) > 0) && upgradedOtherwise(later);
+  return stands ? holdingAt(merged, reckon(later.entries).balance) : [];
 }

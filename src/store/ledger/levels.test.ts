@@ -341,6 +341,18 @@ describe('an edit of a wear’s details', () => {
     await editWear(b.store, wear, () => ({ notes: 'Fig leaf' }));
     expect(await mergeBoth(a, b)).toBe(9970);
   });
+
+  test('that wins leaves a third device’s hand reversal standing', async () => {
+    const a = await bottle();
+    const wear = await a.spray(3);
+    const b = await twinOf(a);
+    const c = await twinOf(b);
+    await a.reverse((await a.ledger())[0].id);
+    await setDose(b, wear, 8);
+    await editWear(c.store, wear, () => ({ notes: 'Fig leaf' }));
+    await mergeBoth(b, c);
+    expect(await mergeBoth(a, b)).toBe(10000);
+  });
 });
 
 test('everyday commands never read a container’s whole ledger', async () => {

@@ -2,7 +2,7 @@ import type { Stock } from '@/domain/amounts';
 import { balanceOf } from '@/domain/ledger/ledger';
 import { settledBalance, settlementOf, type Settlement } from '@/domain/ledger/settle';
 import { capacityOf } from '@/domain/ledger/size';
-import { heldThroughMerge } from '@/domain/ledger/upgrade';
+import { heldThroughMerge, type SideLedger } from '@/domain/ledger/upgrade';
 import type { Amount, Dataset, Fragrance, LedgerEntry } from '@/domain/model';
 import { groupedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
 
@@ -14,24 +14,30 @@ export interface BalanceChange {
   after: Stock;
 }
 
-export type MergedLedger = Settlement & Omit<BalanceChange, 'after'>;
+export interface MergedLedger extends Settlement, Omit<BalanceChange, 'after'> {
+  /** It was finished when it was empty, and the merge gives it liquid. */
+  refilled: boolean;
+}
 
-type Ledgers = ReadonlyMap<string, LedgerEntry[]>;
+type Ledgers = ReadonlyMap<string, SideLedger>;
 
-export function ledgersOf({ entries }: Dataset): Work<Ledgers> {
-  return groupedBy(entries, ({ fragranceId }) => fragranceId);
+export function* ledgersOf({ fragrances, entries }: Dataset): Work<Ledgers> {
+  const byId = yield* groupedBy(entries, ({ fragranceId }) => fragranceId);
+  return new Map(
+    fragrances.map(({ id, updatedAt }) => [id, { entries: byId.get(id) ?? [], updatedAt }]),
+  );
 }
 
 /** Visits each fragrance's merged ledger, with those of the sides that have it. */
 function* byLedger<Result>(
   merged: Dataset,
   sides: Ledgers[],
-  visit: (entries: LedgerEntry[], earlier: LedgerEntry[][], fragrance: Fragrance) => Result[],
+  visit: (entries: readonly LedgerEntry[], sides: SideLedger[], fragrance: Fragrance) => Result[],
 ): Work<Result[]> {
   const ledgers = yield* ledgersOf(merged);
   const visitOne = (fragrance: Fragrance): Result[] => {
-    const earlier = sides.map((side) => side.get(fragrance.id)).filter((side) => !!side);
-    return visit(ledgers.get(fragrance.id)!, earlier, fragrance);
+    const holders = sides.flatMap((side) => side.get(fragrance.id) ?? []);
+    return visit(ledgers.get(fragrance.id)!.entries, holders, fragrance);
   };
   return (yield* mapped(merged.fragrances, visitOne, LEDGER_BATCH)).flat();
 }
@@ -40,31 +46,25 @@ export function heldBalances(merged: Dataset, sides: Ledgers[]): Work<LedgerEntr
   return byLedger(merged, sides, heldThroughMerge);
 }
 
-/** `sides` are the device's ledgers, then the backup's. */
-export function settleMerge(merged: Dataset, sides: Ledgers[]): Work<MergedLedger[]> {
-  return byLedger(merged, sides, (entries, earlier, fragrance) => [
-    { ...settlementOf(entries, earlier), fragrance, before: balanceOf(earlier[0]!) },
-  ]);
+function wasFinishedEmpty({ status, updatedAt }: Fragrance, sides: SideLedger[]): boolean {
+  const finishers = sides.filter((side) => status === 'finished' && side.updatedAt === updatedAt);
+  return finishers.length > 0 && finishers.every(({ entries }) => balanceOf(entries) <= 0);
 }
 
-/** The merged fragrances, each owned again if it was finished empty and now holds liquid. */
-export function* withRefilledOwned(
-  ledgers: MergedLedger[],
-  sides: Dataset[],
-  sideLedgers: Ledgers[],
-): Work<Fragrance[]> {
-  const stamps = sides.map(({ fragrances }) => new Map(fragrances.map((f) => [f.id, f.updatedAt])));
-  return yield* mapped(ledgers, ({ fragrance, balance }) => {
-    const { id, status, updatedAt } = fragrance;
-    if (status !== 'finished' || balance <= 0) return fragrance;
-    const finishers = sideLedgers.filter((_, nth) => stamps[nth]!.get(id) === updatedAt);
-    const wasEmpty =
-      finishers.length > 0 && finishers.every((side) => balanceOf(side.get(id)!) <= 0);
-    // Stamped without the clock, so that both devices write the same record.
-    return wasEmpty
-      ? { ...fragrance, status: 'owned', goneOn: null, updatedAt: updatedAt + 1 }
-      : fragrance;
+/** `sides` are the device's ledgers, then the backup's. */
+export function settleMerge(merged: Dataset, sides: Ledgers[]): Work<MergedLedger[]> {
+  return byLedger(merged, sides, (entries, holders, fragrance) => {
+    const earlier = holders.map((side) => side.entries);
+    const settlement = settlementOf(entries, earlier);
+    const refilled = settlement.balance > 0 && wasFinishedEmpty(fragrance, holders);
+    return [{ ...settlement, fragrance, refilled, before: balanceOf(earlier[0]!) }];
   });
+}
+
+/** One that is owned again is stamped without the clock, so that both devices write the same. */
+export function withStatusFollowed({ fragrance, refilled }: MergedLedger): Fragrance {
+  if (!refilled) return fragrance;
+  return { ...fragrance, status: 'owned', goneOn: null, updatedAt: fragrance.updatedAt + 1 };
 }
 
 function changeOf(
@@ -79,7 +79,7 @@ function changeOf(
 /** The balances that move when `next` takes the place of `present`. */
 export function* balancesBetween(present: Dataset, next: Dataset): Work<BalanceChange[]> {
   return yield* byLedger(next, [yield* ledgersOf(present)], (entries, [old], fragrance) =>
-    old ? changeOf({ fragrance, before: balanceOf(old), entries }, balanceOf(entries)) : [],
+    old ? changeOf({ fragrance, before: balanceOf(old.entries), entries }, balanceOf(entries)) : [],
   );
 }
 

@@ -51,16 +51,23 @@ export function* cancelOrphans(entries: LedgerEntry[], wears: Wear[]): Work<Ledg
     .map(({ root, tip }) => reversalOf(tip, 'merge', root.at));
 }
 
-/** Takes again the liquid of each layer that has survived, though the other side cancelled it. */
-function* reviveSurvivors(entries: LedgerEntry[], wears: Wear[]): Work<LedgerEntry[]> {
+/**
+ * A layer can survive though the other side cancelled its deduction. This makes that count again,
+ * unless the last thing that a person did to it was to reverse it.
+ */
+function* mendSurvivors(entries: LedgerEntry[], wears: Wear[]): Work<LedgerEntry[]> {
   const layers = yield* byLayer(wears, () => true);
   const reversals = yield* filtered(
     entries,
     ({ kind, wearLayerId }) => kind === 'reversal' && layers.has(wearLayerId ?? ''),
   );
   const touched = new Set(reversals.map(({ wearLayerId }) => wearLayerId));
+  const reversalsById = yield* keyedBy(reversals, idOf);
+  /** Whether an odd number of reversals has come since the last one made by hand. */
+  const overturned = (tip: LedgerEntry | undefined): boolean =>
+    !!tip && tip.cause !== 'hand' && !overturned(reversalsById.get(tip.reversesEntryId!));
   return chainsOf(yield* filtered(entries, ({ wearLayerId }) => touched.has(wearLayerId)))
-    .filter(({ tip, counts }) => !counts && tip.cause !== 'hand')
+    .filter(({ tip }) => overturned(reversalsById.get(tip.id)))
     .map(({ root, tip }) => reversalOf(tip, 'merge', root.at));
 }
 
@@ -142,7 +149,7 @@ export function* mergeDatasets(mine: Dataset, theirs: Dataset): Work<Dataset> {
     fragrances,
     entries: entries.concat(
       yield* cancelOrphans(entries, wears),
-      yield* reviveSurvivors(entries, wears),
+      yield* mendSurvivors(entries, wears),
     ),
     wears,
     occasions,

@@ -12,7 +12,7 @@ import {
   heldBalances,
   ledgersOf,
   settleMerge,
-  withRefilledOwned,
+  withStatusFollowed,
   type MergedLedger,
 } from './balances';
 import { countEdits, differencesBetween, type Differences } from './differences';
@@ -107,7 +107,7 @@ export function* planMerge(
   yield 0.75;
   merged = { ...merged, entries: merged.entries.concat(held) };
   const ledgers = yield* settleMerge(merged, sideLedgers);
-  merged.fragrances = yield* withRefilledOwned(ledgers, [device, backup], sideLedgers);
+  merged.fragrances = ledgers.map(withStatusFollowed);
   return { dropped, revived, merged, refusal, ledgers };
 }
 
