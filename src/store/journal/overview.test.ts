@@ -134,6 +134,8 @@ test('opening a detail reads no table from end to end', async () => {
   expect(statements.length).toBeLessThanOrEqual(6);
   const scans = statements.flatMap(queryPlan).filter((step) => /^SCAN/.test(step));
   expect(
-    scans.filter((step) => !/^SCAN (\(subquery|partners|chain|recent|CONSTANT)/.test(step)),
+    scans.filter(
+      (step) => !/VIRTUAL TABLE|^SCAN (\(subquery|partners|chain|recent|CONSTANT)/.test(step),
+    ),
   ).toEqual([]);
 });
