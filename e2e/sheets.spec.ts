@@ -136,9 +136,32 @@ test('a sheet over a sheet hands the focus back, and leads to a new fragrance', 
   await page.keyboard.press('Enter');
   await sheet(page).getByRole('textbox', { name: 'Search' }).fill('Unheard of');
   await button(page, 'Add fragrance').click();
-  await expect(sheet(page)).toBeHidden();
-  await page.getByLabel('House', { exact: true }).fill('Nobody');
+  await expect(page.locator('[aria-modal]')).toHaveCount(0);
+  await expect(page.getByLabel('House', { exact: true })).toBeFocused();
+  await page.keyboard.type('Nobody');
   await button(page, 'Save').click();
   await expect(sheet(page).getByText('Unheard of')).toBeVisible();
   await expect(sheet(page)).toHaveAccessibleName('Filter');
+});
+
+test('the page takes typing, and another sheet, while a sheet is still leaving', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await seed(page, sampleData({ fragrances: 9, wears: 0 }));
+  const search = page.getByRole('textbox', { name: 'Search' });
+  await button(page, 'Filter').click();
+  await settle(page);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Filter')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Close')).toBeFocused();
+
+  await page.keyboard.press('Escape');
+  await search.fill('o');
+  await page.clock.resume();
+  await expect(page.locator('[aria-modal]')).toHaveCount(0);
+  await expect(search).toBeFocused();
+  await expect(search).toHaveValue('o');
 });
