@@ -10,14 +10,27 @@ const APPLICATIONS = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+function firstInstalled(
+  commands: string[],
+  files: string[],
+  env: NodeJS.ProcessEnv,
+): string | undefined {
+  const folders = env.PATH?.split(path.delimiter) ?? [];
+  const onPath = commands.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+  return [...onPath, ...files].find((file) => existsSync(file));
+}
+
 export function findBrowser(env = process.env): string | undefined {
   if (env.CHROME_PATH) {
     if (existsSync(env.CHROME_PATH)) return env.CHROME_PATH;
     throw new Error(`CHROME_PATH names ${env.CHROME_PATH}, which does not exist.`);
   }
-  const folders = env.PATH?.split(path.delimiter) ?? [];
-  const onPath = COMMANDS.flatMap((name) => folders.map((folder) => path.join(folder, name)));
-  return [...onPath, ...APPLICATIONS, chromium.executablePath()].find((file) => existsSync(file));
+  return firstInstalled(COMMANDS, [...APPLICATIONS, chromium.executablePath()], env);
+}
+
+export function findFirefox(): string | undefined {
+  const application = '/Applications/Firefox.app/Contents/MacOS/firefox';
+  return firstInstalled(['firefox', 'firefox-esr'], [application], process.env);
 }
 
 function isRootOnDebian(): boolean {

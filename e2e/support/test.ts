@@ -4,6 +4,8 @@ import { launchOptions } from '../../scripts/browser';
 export { expect };
 
 interface Fixtures {
+  /** The browser's answer when asked to keep the storage. Its own depends on the profile's history. */
+  keepsStorage: boolean;
   /** What no test may cause: an uncaught error, or any attempt to reach another origin. */
   faults: string[];
   /** A page of a new, empty profile: a reinstall or a second device. */
@@ -21,18 +23,21 @@ async function watch(context: BrowserContext, origin: string, faults: string[]) 
   // The content security policy stops a request before it is made.
   await context.addInitScript(() => {
     document.addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) => {
-      // zod tries eval, and does without it.
-      if (blockedURI !== 'eval')
-        reportError(new Error(`${violatedDirective} blocked ${blockedURI}`));
+      reportError(new Error(`${violatedDirective} blocked ${blockedURI}`));
     });
   });
 }
 
 export const test = base.extend<Fixtures>({
+  keepsStorage: [true, { option: true }],
+
   faults: [
-    async ({ context, baseURL }, provide) => {
+    async ({ context, baseURL, keepsStorage }, provide) => {
       const faults: string[] = [];
       await watch(context, baseURL!, faults);
+      await context.addInitScript((kept) => {
+        if (navigator.storage) navigator.storage.persist = async () => kept;
+      }, keepsStorage);
       await provide(faults);
       expect(faults).toEqual([]);
     },

@@ -4,6 +4,9 @@ import { DAY } from '../time/days';
 import type { Instant } from '../model';
 
 const REMINDER_DELAY = 30 * DAY;
+/** Well inside the week after which Safari erases a site that has not been visited. */
+const AT_RISK_DELAY = 3 * DAY;
+const FIRST_SITTING_CHANGES = 10;
 /** Fragrances and wears: about as many as a person would hate to mend a second time. */
 export const LARGE_IMPORT = 25;
 
@@ -62,8 +65,19 @@ export function afterDismissal(log: BackupLog, now: Instant): BackupLog {
   return { ...log, importedChanges: 0, dismissedAt: now };
 }
 
-export function reminderReason(log: BackupLog, now: Instant): 'import' | 'time' | null {
+export type ReminderReason = 'import' | 'storage' | 'time';
+
+/** `atRisk`: the browser has not agreed to keep the data. */
+export function reminderReason(
+  log: BackupLog,
+  now: Instant,
+  atRisk = false,
+): ReminderReason | null {
   if (unsavedChanges(log) === 0) return null;
   if (log.importedChanges > log.savedChanges) return 'import';
-  return now - Math.max(log.unsavedSince, log.dismissedAt) >= REMINDER_DELAY ? 'time' : null;
+  const waited = now - Math.max(log.unsavedSince, log.dismissedAt);
+  if (!atRisk) return waited >= REMINDER_DELAY ? 'time' : null;
+  const neverTold = log.lastBackupAt === null && log.dismissedAt === 0;
+  const due = waited >= AT_RISK_DELAY || (neverTold && log.changes >= FIRST_SITTING_CHANGES);
+  return due ? 'storage' : null;
 }

@@ -21,6 +21,7 @@ import { Column } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 
 import { StatusCard } from './status-card';
+import { StorageNotice } from './storage-notice';
 
 function BackupStatus(): ReactElement {
   const log = useLiveQuery(getBackupLog);
@@ -132,6 +133,7 @@ export function CreateBackup(): ReactElement {
           onPress={saveToFolder}
         />
       )}
+      <StorageNotice />
       <Text preset="meta">
         One file holds everything. It isn’t encrypted. Keep it somewhere other than this device.
       </Text>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useStorageRisk } from '@/platform/storage';
 import { useToday } from '@/platform/use-clock';
 import { dismissReminder } from '@/store/backup/backup-log';
 import { getReminder } from '@/store/backup/queries';
@@ -29,12 +30,13 @@ import type { Selection } from './use-selection';
 
 const REASONS = {
   import: 'Your import isn’t in a backup yet.',
+  storage: 'This browser may erase your data.',
   time: 'Over 30 days without a backup.',
 };
 
 /** One quiet line, and nothing while no backup is due. */
 function BackupReminder({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
-  const reason = useLiveQuery(getReminder, useToday());
+  const reason = useLiveQuery(getReminder, useToday(), useStorageRisk() !== null);
   const { run, failure } = useCommands();
   if (!reason) return null;
   return (

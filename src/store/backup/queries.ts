@@ -4,6 +4,7 @@ import {
   readBackupLog,
   reminderReason,
   type BackupLog,
+  type ReminderReason,
   type Standing,
 } from '@/domain/backup/backup-log';
 import type { Instant } from '@/domain/model';
@@ -21,8 +22,12 @@ export async function getBackupLog(db: Db): Promise<BackupLog> {
 }
 
 /** It takes the day only so that a screen left open asks again on the next one. */
-export async function getReminder(db: Db, _today: string): Promise<'import' | 'time' | null> {
-  return reminderReason(await getBackupLog(db), now());
+export async function getReminder(
+  db: Db,
+  _today: string,
+  atRisk: boolean,
+): Promise<ReminderReason | null> {
+  return reminderReason(await getBackupLog(db), now(), atRisk);
 }
 
 export type UndoableAction = 'merge' | 'replace' | 'import' | 'undo';

@@ -1,0 +1,2 @@
+import './platform/zod-config';
+import 'expo-router/entry';
