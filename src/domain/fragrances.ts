@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { fields } from './fields';
 import { newEntry } from './ledger/ledger';
 import type { Amount, Day, Fragrance, LedgerEntry } from './model';
-import { INHERITED } from './scents';
+import { withInherited } from './scents';
 import { nextStamp, type CommandContext } from './time/command-context';
 import { localTimeIn } from './time/days';
 
@@ -58,7 +58,7 @@ export type FragranceDetails = z.output<typeof fragranceDetails>;
 export type FragranceDraft = z.output<typeof fragranceDraft>;
 
 export function newFragrance(
-  { initialAmount, rating = null, color = null, goneOn = null, ...details }: FragranceDraft,
+  { initialAmount, rating, color, goneOn = null, ...details }: FragranceDraft,
   id: string,
   { now, newId }: CommandContext,
 ): { fragrance: Fragrance; initial: LedgerEntry } {
@@ -70,10 +70,7 @@ export function newFragrance(
     fragrance: {
       ...details,
       id,
-      rating,
-      ratedAt: rating === null ? null : INHERITED,
-      color,
-      coloredAt: color === null ? null : INHERITED,
+      ...withInherited({ rating, color }),
       goneOn: details.status === 'owned' ? null : goneOn,
       createdAt: now,
       updatedAt: now,

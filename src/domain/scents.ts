@@ -10,12 +10,12 @@ import { compareText, fold, matchKey } from './text/text';
 export type ScentName = Pick<Fragrance, 'house' | 'name' | 'concentration'>;
 
 /** The stamp of a trait that came with a new container. It loses to any that a person sets. */
-export const INHERITED: Instant = 1;
+const INHERITED: Instant = 1;
 
 /** Each trait has a stamp of its own, so that a merge takes it apart from the rest of the record. */
 const STAMPS = { rating: 'ratedAt', color: 'coloredAt' } as const;
 export type Trait = keyof typeof STAMPS;
-export const TRAITS = Object.keys(STAMPS) as Trait[];
+const TRAITS = Object.keys(STAMPS) as Trait[];
 
 /** Equal for containers with one house and name, whatever their concentration. */
 export function namesakeKey({ house, name }: Pick<Fragrance, 'house' | 'name'>): string {
@@ -75,6 +75,19 @@ export function withTrait<Holder extends ScentTraits, Name extends Trait>(
   now: Instant,
 ): Holder {
   return { ...holder, [trait]: value, [STAMPS[trait]]: Math.max(now, stampOf(holder, trait) + 1) };
+}
+
+/** Values that come with a container fill only what `traits` has never had set. */
+export function withInherited(
+  { rating = null, color = null }: Partial<Pick<ScentTraits, Trait>>,
+  traits: ScentTraits = { rating: null, ratedAt: null, color: null, coloredAt: null },
+): ScentTraits {
+  return {
+    rating: traits.ratedAt === null ? rating : traits.rating,
+    ratedAt: traits.ratedAt ?? (rating === null ? null : INHERITED),
+    color: traits.coloredAt === null ? color : traits.color,
+    coloredAt: traits.coloredAt ?? (color === null ? null : INHERITED),
+  };
 }
 
 /** A scent keeps what it has when a container joins it, and takes from that one what it lacks. */

@@ -52,7 +52,7 @@ export function listOtherContainers(db: Db, id: string): Promise<Namesake[]> {
  * The other containers with this house and name, however they are spelled. One that has the same
  * concentration and format too is a possible duplicate.
  */
-export async function listSameScent(
+export async function listNamesakes(
   db: Db,
   { house, name, id = '' }: { house: string; name: string; id?: string },
 ): Promise<FragranceSummary[]> {

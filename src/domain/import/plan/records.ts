@@ -1,11 +1,12 @@
 import { fields } from '@/domain/fields';
-import { newFragrance } from '@/domain/fragrances';
+import { newFragrance, revised } from '@/domain/fragrances';
 import { derivedId, idOf, idsAfter } from '@/domain/ids';
 import { headOf, LEVEL_REASONS, measuredLevel, type LedgerHead } from '@/domain/ledger/corrections';
 import { isLevel } from '@/domain/ledger/levels';
 import { countReached, settleAll, settlementOf, type Settlement } from '@/domain/ledger/settle';
 import { capacityOf, startRestated } from '@/domain/ledger/size';
 import type { Changes, Dataset, Fragrance, Instant, LedgerEntry, Wear } from '@/domain/model';
+import { withInherited } from '@/domain/scents';
 import { matchKey } from '@/domain/text/text';
 import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 import { writeWear } from '@/domain/wears/wears';
@@ -91,13 +92,13 @@ function completingEntries(
 }
 
 /** Fills what the record lacks and keeps what it has. */
-function completed(record: Fragrance, { draft }: FragranceRow, now: number): Fragrance {
+function completed(record: Fragrance, { draft }: FragranceRow, context: CommandContext): Fragrance {
   const hasDates = record.acquiredOn !== null || record.openedOn !== null;
   const notes = record.notes.includes(draft.notes)
     ? record.notes
     : `${record.notes}\n${draft.notes}`;
-  return {
-    ...record,
+  const details = {
+    ...withInherited(draft, record),
     house: (record.house === UNKNOWN_HOUSE ? draft : record).house,
     size: draft.size,
     format: record.format === 'bottle' ? draft.format : record.format,
@@ -107,8 +108,10 @@ function completed(record: Fragrance, { draft }: FragranceRow, now: number): Fra
     openedOn: (hasDates ? record : draft).openedOn,
     tags: fields.tags.parse([...record.tags, ...draft.tags]),
     notes: fields.notes.catch(record.notes).parse(notes),
-    updatedAt: nextStamp(now, record.updatedAt),
+    // A sheet tells of the past, so a container that it calls gone did not go today.
+    goneOn: record.goneOn ?? draft.goneOn ?? null,
   };
+  return revised(record, details, context);
 }
 
 function* recordsOf(
@@ -141,7 +144,7 @@ function* recordsOf(
   });
 
   yield* each(plan.completed, ({ record, row }) => {
-    records.fragrances.push(completed(record, row, context.now));
+    records.fragrances.push(completed(record, row, context));
     records.entries.push(...completingEntries(record, row, ledgers.get(record.id)!, context));
   });
 

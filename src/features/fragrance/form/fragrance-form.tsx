@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import type { FragranceDraft } from '@/domain/fragrances';
-import { listSameScent } from '@/store/fragrances/detail';
+import { listNamesakes } from '@/store/fragrances/detail';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
@@ -31,7 +31,7 @@ function DuplicateNotice({
     control,
     name: ['house', 'name', 'concentration', 'format'],
   });
-  const duplicate = useLiveQuery(listSameScent, { house, name, id })?.some(
+  const duplicate = useLiveQuery(listNamesakes, { house, name, id })?.some(
     (other) => other.concentration === concentration && other.format === format,
   );
   if (!duplicate) return null;
