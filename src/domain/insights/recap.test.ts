@@ -1,7 +1,7 @@
 import { createFormatter } from '../formatter';
 import { fitted } from './fitting';
 import type { Period } from './period';
-import { recapText, recapWords } from './recap';
+import { creditOf, recapText, recapWords } from './recap';
 import { changeWords } from './words';
 
 const format = createFormatter({ locale: 'en-GB', uses24HourClock: null }, 'ml');
@@ -23,6 +23,22 @@ it.each<[Period, number[]]>([
 ])('draws only the days of %j', (period, days) => {
   const { months } = recapWords(recapOf(period), format);
   expect(months.map((month) => month.days.length)).toEqual(days);
+});
+
+it('names a container only where two of the five would look the same', () => {
+  const scent = {
+    house: 'Dior',
+    name: 'Dune',
+    concentration: null,
+    format: 'bottle',
+    containers: 1,
+  };
+  const top = [scent, { ...scent, format: 'decant' }, { ...scent, name: 'Poison' }];
+  expect(top.map((each) => creditOf(each, top).join())).toEqual([
+    'Dior,Bottle',
+    'Dior,Decant',
+    'Dior',
+  ]);
 });
 
 it('has a text version', () => {

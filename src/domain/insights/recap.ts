@@ -1,9 +1,10 @@
 import { isolated, type Formatter } from '../formatter';
 import type { Day, LiquidColor } from '../model';
+import { namesakeKey } from '../scents';
 import { addDays, daysBetween, startOfMonth, yearOf } from '../time/days';
-import type { Milestones, Overview } from './figures';
+import type { Milestones, Overview, Scent } from './figures';
 import { rangeOf, type Scope } from './period';
-import { periodName, sourceWords } from './words';
+import { containerWords, periodName } from './words';
 
 /** All that Share can tell. No note is ever read into it. */
 export interface Recap extends Pick<Overview, 'scope' | 'wears' | 'scents' | 'top'> {
@@ -18,6 +19,12 @@ const MOST_MONTHS = 12;
 export function drawnDays(scope: Scope): { from: Day; to: Day } {
   const { from, to } = rangeOf(scope);
   return { from: from ?? startOfMonth(scope.today, 1 - MOST_MONTHS), to: to ?? scope.today };
+}
+
+/** The house. The container is of no interest to others, unless it tells two of the five apart. */
+export function creditOf(scent: Scent, top: readonly Scent[]): string[] {
+  const twice = top.some((other) => other !== scent && namesakeKey(other) === namesakeKey(scent));
+  return [scent.house, ...(twice ? containerWords(scent) : [])];
 }
 
 export interface RecapWords {
@@ -66,7 +73,7 @@ export function recapWords({ scope, colors, ...recap }: Recap, format: Formatter
 export function recapText(recap: Recap, format: Formatter): string {
   const { title, subtitle, daysWorn, totals } = recapWords(recap, format);
   const top = recap.top.map((scent, index) => {
-    const source = sourceWords(scent).map(isolated).join(', ');
+    const source = creditOf(scent, recap.top).map(isolated).join(', ');
     return `${index + 1}. ${isolated(scent.name)} (${source}): ${format.count(scent.wears, 'wear')}`;
   });
   return [

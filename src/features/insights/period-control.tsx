@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DAY_COUNTS, periodFromKey, periodKey, type Period } from '@/domain/insights/period';
 import type { Day } from '@/domain/model';
@@ -12,6 +12,9 @@ import { space } from '@/ui/theme/tokens';
 
 import { Cell } from './section';
 
+/** Narrower than this, five periods fit on one line only with a shorter word. */
+const ROOMY_WIDTH = 350;
+
 interface Props {
   today: Day;
   onChange: (period: Period) => void;
@@ -22,11 +25,12 @@ export function PeriodControl({
   today,
   onChange,
 }: Props & { period: Period }): ReactElement {
+  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const year = period.kind === 'year' ? period.year : yearOf(today);
   const options = [
     ...DAY_COUNTS.map((count) => ({ value: String(count), label: `${count} days` })),
     { value: periodKey({ kind: 'year', year }), label: 'Year' },
-    { value: periodKey({ kind: 'all' }), label: 'All time' },
+    { value: periodKey({ kind: 'all' }), label: roomy ? 'All time' : 'All' },
   ];
   return (
     <Cell>

@@ -32,6 +32,8 @@ export const ROW_HEIGHT = 56;
 const VESSEL_HEIGHT = 38;
 const NAME_ROOM = 110;
 const BAR_WIDTH = 84;
+/** What the margins, the vessel, a name and the count need of a narrow screen. */
+const BESIDE_BAR = 270;
 
 export interface RowProps<Row> {
   row: Row;
@@ -139,9 +141,10 @@ function Count({
 }): ReactElement {
   const { number } = useFormat();
   const room = useRoom();
+  const width = Math.min(BAR_WIDTH, useWindowDimensions().width - BESIDE_BAR);
   return (
     <View style={styles.count}>
-      <LevelBar bare fraction={wears / most} color={color} style={styles.bar} />
+      <LevelBar bare fraction={wears / most} color={color} style={{ width }} />
       <Text preset="amount" align="right" style={room(number(most).length * 10)}>
         {number(wears)}
       </Text>
@@ -264,5 +267,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   tally: { minHeight: size.touch - space.xs, paddingVertical: space.xs },
   count: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  bar: { width: BAR_WIDTH },
 });

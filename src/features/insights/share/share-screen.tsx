@@ -112,14 +112,19 @@ function Preview({ recap, back }: PreviewProps): ReactElement {
           ]}
         >
           {picture ? (
-            <Image
+            <View
               accessible
               role="img"
               aria-label="The picture to share. Its text version follows."
-              source={{ uri: picture.uri }}
-              fadeDuration={0}
               style={StyleSheet.absoluteFill}
-            />
+            >
+              <Image
+                aria-hidden
+                source={{ uri: picture.uri }}
+                fadeDuration={0}
+                style={StyleSheet.absoluteFill}
+              />
+            </View>
           ) : (
             <>
               <Suspense>

@@ -4,7 +4,7 @@ import { G, Path, Svg } from 'react-native-svg';
 
 import type { WornScent } from '@/domain/insights/figures';
 import { fitted } from '@/domain/insights/fitting';
-import { sourceWords } from '@/domain/insights/words';
+import { creditOf } from '@/domain/insights/recap';
 import { tintOf } from '@/domain/scents';
 import { pixels } from '@/platform/snapshot';
 import { useFormat } from '@/store/react/settings-provider';
@@ -34,7 +34,7 @@ export function Shelf({ top, width, height }: ShelfProps): ReactElement {
   const room = column - 2 * GUTTER;
   const labels = top.map((scent) => ({
     name: fitted(scent.name, { width: room, sizes: [29, 25, 22], lines: 3 }),
-    source: fitted(sourceWords(scent).join(' · '), { width: room, sizes: [17, 15], lines: 2 }),
+    source: fitted(creditOf(scent, top).join(' · '), { width: room, sizes: [17, 15], lines: 2 }),
   }));
   const wordsHeight =
     42 + Math.max(...labels.map(({ name, source }) => name.height + source.height));
