@@ -225,7 +225,7 @@ test('a collapsed card stays so until it is opened', async ({ page }) => {
   await expect(page.getByTestId('fragrance-row')).toHaveCount(1);
 
   await page.reload();
-  await button(page, /^Philosykos, Today, .+, 4 sprays/).click();
+  await button(page, /^Philosykos, Today .+, 4 sprays/).click();
   await expect(sprays(page)).toHaveValue('4');
 });
 

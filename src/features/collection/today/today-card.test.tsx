@@ -17,9 +17,9 @@ async function start<Result>(prepare: (device: TestDevice) => Promise<Result>, t
 }
 
 const wornLastWeek =
-  (initialAmount: number | null = null) =>
+  (size = 10000) =>
   async (device: TestDevice) => {
-    const id = await device.add({ initialAmount });
+    const id = await device.add({ size });
     await device.wear({ [id]: 4 }, on('2026-03-03'));
   };
 
