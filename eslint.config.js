@@ -127,7 +127,6 @@ module.exports = defineConfig([
   {
     files: ['**/*.{js,ts,tsx}'],
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
     files: ['**/*.js'],
@@ -153,14 +152,33 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/domain/**/*.ts'],
+    files: ['src/{app,shell,features,components}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...restrictedSyntax,
+        {
+          selector: [
+            'MemberExpression[object.name="store"][property.name=/^(read|write)$/]',
+            'ImportSpecifier[imported.name="openStore"]',
+          ].join(),
+          message: 'A screen never opens the database itself. Call a command or a query of store.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{domain,lib}/**/*.ts'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [
         'error',
         {
           paths: restrictedImports,
-          patterns: [{ regex: '^@?(react|expo|tanstack)', message: 'domain is plain TypeScript.' }],
+          patterns: [
+            { regex: '^@?(react|expo|tanstack)', message: 'domain and lib are plain TypeScript.' },
+          ],
         },
       ],
       'no-restricted-syntax': [

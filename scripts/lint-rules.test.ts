@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
+import { findCycles } from './cycles';
+
 const CASES = [
   ['features/wears', "fetch('/')", 'no network request'],
   ['features/wears', 'new globalThis.WebSocket(url)', 'no network request'],
@@ -13,6 +15,10 @@ const CASES = [
   ['platform', 'new Date(`${day}T12:00`)', 'month 19'],
   ['domain', 'Date.now()', 'as arguments'],
   ['domain', "import 'react'", 'plain TypeScript'],
+  ['lib', "import 'react-native'", 'plain TypeScript'],
+  ['lib', "import type { Day } from '@/domain/model'", 'lib may not import domain'],
+  ['features/wears', 'store.read(query)', 'never opens the database'],
+  ['components', "import { openStore } from '@/store/db/store'", 'never opens the database'],
   ['ui', "import '@/store/db/store'", 'ui may not import store'],
   ['features/wears', "import 'drizzle-orm'", 'Only store imports'],
   ['features/wears', "import('expo-sharing')", 'Only platform imports'],
@@ -40,3 +46,45 @@ test.each(CASES.map(([folder, code, reason], index) => [folder, code, reason, in
     expect(messages[index]).toContainEqual(expect.stringContaining(reason));
   },
 );
+
+test.each([
+  [
+    'files',
+    { 'src/ui/a.ts': "import './b'", 'src/ui/b.tsx': "import('./a')" },
+    'src/ui/a → src/ui/b → src/ui/a',
+  ],
+  [
+    'types',
+    { 'src/a.ts': "import type { B } from './b'", 'src/b.ts': "export type { A } from '@/a'" },
+    'src/a → src/b → src/a',
+  ],
+  [
+    'a web twin',
+    { 'src/a.web.ts': "import './b'", 'src/a.ts': '', 'src/b.ts': "import './a'" },
+    'src/a → src/b → src/a',
+  ],
+  [
+    'folders, though none of their files is in one',
+    {
+      'src/ui/x/one/a.ts': "import '../two/b'",
+      'src/ui/x/two/b.ts': '',
+      'src/ui/x/two/c.ts': "import '@/ui/x/three/deep/d'",
+      'src/ui/x/three/deep/d.ts': '',
+      'src/ui/x/three/e.ts': "import '../one/f'",
+      'src/ui/x/one/f.ts': '',
+    },
+    'src/ui/x/one/ → src/ui/x/two/ → src/ui/x/three/ → src/ui/x/one/',
+  ],
+])('a cycle through %s is refused', (_, sources, cycle) => {
+  expect(findCycles(sources)).toEqual([expect.stringContaining(cycle)]);
+});
+
+test('two ways to one file, or a twin that takes its types from the other, are no cycle', () => {
+  const sources = {
+    'src/a.ts': "import './b'; import './c'; import 'react'",
+    'src/b.ts': "import './c'",
+    'src/c.ts': '',
+    'src/c.web.ts': "import type { C } from './c'",
+  };
+  expect(findCycles(sources)).toEqual([]);
+});

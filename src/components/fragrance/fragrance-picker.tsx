@@ -73,13 +73,13 @@ interface AwaitReturnProps {
 
 /** Waits for this screen to go behind the fragrance form and come to the front again. */
 function AwaitReturn({ addedId, onReturn }: AwaitReturnProps): null {
-  const { run } = useCommands();
+  const { read } = useCommands();
   const inFront = useIsFocused();
   const hasLeft = useRef(false);
   const finish = useEffectEvent(async (): Promise<void> => {
     const ids = addedId ? [addedId] : [];
-    const read = await run((store) => store.read((db) => listSummaries(db, ids)));
-    onReturn(read.ok ? read.result[0] : undefined);
+    const added = await read(listSummaries, ids);
+    onReturn(added.ok ? added.result[0] : undefined);
   });
   useEffect(() => {
     if (!inFront) hasLeft.current = true;
@@ -93,7 +93,7 @@ interface ChoicesProps extends Pick<Props, 'exclude' | 'onPick'> {
 }
 
 function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
-  const { run } = useCommands();
+  const { read } = useCommands();
   const today = useToday();
   const [search, setSearch] = useState('');
   const filter = { search, sort: 'lastWorn' } as const;
@@ -104,8 +104,8 @@ function Choices({ exclude = [], onPick, onAdd }: ChoicesProps): ReactElement {
   async function pickFirstMatch(): Promise<void> {
     if (!search.trim()) return;
     const page = { limit: exclude.length + 1 };
-    const read = await run((store) => store.read((db) => listCollection(db, filter, page)));
-    const first = read.ok && read.result.find(canChoose);
+    const matches = await read(listCollection, filter, page);
+    const first = matches.ok && matches.result.find(canChoose);
     // A near match is a guess, so it takes a tap.
     if (first && !first.near) onPick(first);
   }

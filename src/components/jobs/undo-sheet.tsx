@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
+import { previewUndo, type UndoPreview } from '@/store/backup/jobs';
 import { bringBackCopy } from '@/store/backup/restore';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
@@ -11,7 +12,6 @@ import { Text } from '@/ui/text/text';
 
 import { BalanceChanges } from './balance-changes';
 import { JobProgress } from './job-progress';
-import { previewUndo, type UndoPreview } from './jobs';
 import { RecordList } from './record-list';
 import { SettingChanges } from './setting-changes';
 import { useLongJob } from './use-long-job';

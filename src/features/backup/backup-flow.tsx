@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
-import type { RestorePreview } from '@/components/jobs/jobs';
 import { Steps } from '@/components/navigation/steps';
+import type { RestorePreview } from '@/store/backup/jobs';
 
 import { BackupScreen, type Outcome } from './backup-screen';
 import { PreviewScreen } from './restore/preview-screen';

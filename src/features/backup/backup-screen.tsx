@@ -3,12 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import type { ScrollViewInstance } from 'react-native';
 
 import { JobProgress } from '@/components/jobs/job-progress';
-import {
-  chooseFile,
-  isCancelled,
-  previewRestore,
-  type RestorePreview,
-} from '@/components/jobs/jobs';
+import { chooseFile, isCancelled } from '@/components/jobs/picking';
 import { UndoSheet } from '@/components/jobs/undo-sheet';
 import { UndoableResult } from '@/components/jobs/undoable-result';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
@@ -16,6 +11,7 @@ import { countsText, differenceLines, momentText } from '@/components/jobs/words
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { MAX_BACKUP_BYTES, REFUSALS } from '@/domain/backup/format';
 import type { PickedFile } from '@/platform/file-types';
+import { previewRestore, type RestorePreview } from '@/store/backup/jobs';
 import { listUndoCopies } from '@/store/backup/queries';
 import type { RestoreOutcome } from '@/store/backup/restore';
 import { useFormat } from '@/store/react/settings-provider';

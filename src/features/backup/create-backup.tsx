@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { JobProgress } from '@/components/jobs/job-progress';
-import { backupFileLabel, isCancelled, takeBackup } from '@/components/jobs/jobs';
+import { isCancelled } from '@/components/jobs/picking';
 import { useLongJob } from '@/components/jobs/use-long-job';
 import { momentText } from '@/components/jobs/words';
 import { unsavedChanges, type BackupMark } from '@/domain/backup/backup-log';
@@ -11,6 +11,7 @@ import { explainFailure } from '@/platform/errors';
 import { canSaveToFolder, chooseDestination, shareFile } from '@/platform/files';
 import { useToday } from '@/platform/use-clock';
 import { recordBackup } from '@/store/backup/backup-log';
+import { backupFileLabel, takeBackup } from '@/store/backup/jobs';
 import { getBackupLog } from '@/store/backup/queries';
 import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';

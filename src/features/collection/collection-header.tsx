@@ -12,7 +12,6 @@ import {
   type CollectionFilter,
 } from '@/store/fragrances/collection';
 import { useFormat } from '@/store/react/settings-provider';
-import { useStore } from '@/store/react/store-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
@@ -82,12 +81,12 @@ export function CollectionHeader({
   onChangeFilters,
   children,
 }: Props): ReactElement {
-  const store = useStore();
+  const { read } = useCommands();
   const format = useFormat();
 
   async function selectAll(filter: CollectionFilter): Promise<void> {
-    const matching = await store.read((db) => listMatchingIds(db, filter));
-    selection.add(matching);
+    const matching = await read(listMatchingIds, filter);
+    if (matching.ok) selection.add(matching.result);
   }
 
   return (

@@ -8,6 +8,7 @@ import { shareFile } from '@/platform/files';
 import { nextPaint } from '@/platform/next-paint';
 import { takingTurns } from '@/platform/turns';
 import { useToday } from '@/platform/use-clock';
+import { buildExport, type ExportKind } from '@/store/backup/export-files';
 import { getTotals } from '@/store/fragrances/totals';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useStore } from '@/store/react/store-provider';
@@ -22,8 +23,6 @@ import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
 import { useColors } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
-
-import { buildExport, type ExportKind } from './export-files';
 
 type Outcome = { name: string } | { failure: string } | null;
 

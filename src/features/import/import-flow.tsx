@@ -6,6 +6,7 @@ import { useGoBack } from '@/components/navigation/use-go-back';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import type { ImportOutcome } from '@/store/import/commands';
+import { useDataset } from '@/store/import/use-dataset';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 
 import { ColumnsStep } from './columns/columns-step';
@@ -16,7 +17,6 @@ import { PreviewStep } from './preview/preview-step';
 import { usePreview } from './preview/use-preview';
 import { PasteStep } from './source/paste-step';
 import { PickStep } from './source/pick-step';
-import { useDataset } from './use-dataset';
 
 const toColumns = (): void => router.navigate('/import/columns');
 

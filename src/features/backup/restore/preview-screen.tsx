@@ -3,7 +3,6 @@ import { View, type ScrollViewInstance, type ViewProps } from 'react-native';
 
 import { BalanceChanges } from '@/components/jobs/balance-changes';
 import { JobProgress } from '@/components/jobs/job-progress';
-import type { RestorePreview } from '@/components/jobs/jobs';
 import { KeepLevelsSwitch } from '@/components/jobs/keep-levels-switch';
 import { RecordList } from '@/components/jobs/record-list';
 import { SettingChanges } from '@/components/jobs/setting-changes';
@@ -16,6 +15,7 @@ import { balancesAfter } from '@/domain/backup/merge/balances';
 import type { LaterSide } from '@/domain/backup/merge/conflicts';
 import { KEEP_EVERYTHING } from '@/domain/backup/merge/plan';
 import { countReached } from '@/domain/ledger/settle';
+import type { RestorePreview } from '@/store/backup/jobs';
 import { mergeBackup, replaceWithBackup, type RestoreOutcome } from '@/store/backup/restore';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';

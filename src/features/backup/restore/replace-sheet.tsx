@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { RestorePreview } from '@/components/jobs/jobs';
 import { SettingChanges } from '@/components/jobs/setting-changes';
 import { countsText } from '@/components/jobs/words';
 import type { Difference } from '@/domain/backup/merge/differences';
+import type { RestorePreview } from '@/store/backup/jobs';
 import { useFormat } from '@/store/react/settings-provider';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 

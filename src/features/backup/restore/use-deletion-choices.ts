@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { planAgain, type RestorePreview } from '@/components/jobs/jobs';
 import type { LongJob } from '@/components/jobs/use-long-job';
 import { idsOfDropped, type Dropped } from '@/domain/backup/merge/keep';
 import { KEEP_EVERYTHING, type MergePlan, type Side } from '@/domain/backup/merge/plan';
+import { planAgain, type RestorePreview } from '@/store/backup/jobs';
 
 export type DeletionAnswer = 'keep' | 'delete';
 

@@ -77,7 +77,7 @@ interface EditFormProps {
 
 function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
   const { id } = fragrance;
-  const { run, failure } = useCommands();
+  const { run, read, failure } = useCommands();
   const format = useFormat();
   const levelSheet = useSheet();
   const start = useLiveQuery(getStart, id);
@@ -91,8 +91,8 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
   }
 
   async function askLevelOrLeave(): Promise<void> {
-    const read = await run((store) => store.read((db) => getFragrance(db, id)));
-    const saved = read.ok ? read.result : null;
+    const found = await read(getFragrance, id);
+    const saved = found.ok ? found.result : null;
     if (saved && start && sizeLeavesLevelOpen(start, fragrance.size, saved)) levelSheet.open();
     else onDone();
   }

@@ -13,8 +13,8 @@ import { newId } from '@/platform/ids';
 import { nextPaint } from '@/platform/next-paint';
 import { takingTurns } from '@/platform/turns';
 import type { Snapshot } from '@/store/backup/dataset';
+import type { DatasetSource } from '@/store/import/use-dataset';
 
-import type { DatasetSource } from '../use-dataset';
 import { previewItems, type PreviewItems } from './preview-items';
 
 export interface Preview {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
 import { JobProgress } from '@/components/jobs/job-progress';
-import { chooseFile } from '@/components/jobs/jobs';
+import { chooseFile } from '@/components/jobs/picking';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { useCommands } from '@/store/react/use-commands';

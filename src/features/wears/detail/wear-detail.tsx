@@ -10,6 +10,7 @@ import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { getWear, type WearDetail as Wear } from '@/store/wears/queries';
 import { Button } from '@/ui/controls/button';
+import { Facts } from '@/ui/controls/facts';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Stars } from '@/ui/controls/stars';
 import { toast } from '@/ui/controls/toast';
@@ -19,7 +20,6 @@ import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import type { ScreenHeaderProps } from '@/ui/screen/screen-header';
 import { usePane } from '@/ui/screen/split-view';
-import { Facts } from '@/ui/text/facts';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 

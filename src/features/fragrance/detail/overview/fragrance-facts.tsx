@@ -8,10 +8,10 @@ import { tintOf } from '@/domain/scents';
 import { useToday } from '@/platform/use-clock';
 import type { FragranceDetail } from '@/store/fragrances/detail';
 import { useFormat } from '@/store/react/settings-provider';
+import { Facts, type Fact } from '@/ui/controls/facts';
 import { ColorDot } from '@/ui/graphics/color-dot';
 import { Column, Row } from '@/ui/layout/layout';
 import { Badge } from '@/ui/text/badge';
-import { Facts, type Fact } from '@/ui/text/facts';
 import { Text } from '@/ui/text/text';
 
 import { FoldedNote } from '../folded-note';

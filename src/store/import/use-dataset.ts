@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { readSnapshot, type Snapshot } from '@/store/backup/dataset';
-import type { Store } from '@/store/db/store';
-import { useStore } from '@/store/react/store-provider';
+import { readSnapshot, type Snapshot } from '../backup/dataset';
+import type { Store } from '../db/store';
+import { useStore } from '../react/store-provider';
 
 export type DatasetSource = () => Promise<Snapshot>;
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Touchable } from '../controls/touchable';
+import { Touchable } from './touchable';
 import { Icon } from '../graphics/icon';
 import { size, space } from '../theme/tokens';
 import { scalable } from '../theme/typography';
-import { Text } from './text';
+import { Text } from '../text/text';
 
 /** Holds a date with its year on one line. */
 const MIN_WIDTH = 110;

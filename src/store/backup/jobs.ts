@@ -19,31 +19,14 @@ import type { Bytes } from '@/lib/bytes';
 import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced, type Work } from '@/lib/work';
 import { deviceZone as zone, now } from '@/platform/clock';
-import { explainFailure } from '@/platform/errors';
-import type { FileLabel, PickedFile, SizeLimit } from '@/platform/file-types';
-import { pickFile } from '@/platform/files';
+import type { FileLabel } from '@/platform/file-types';
 import { sha256 } from '@/platform/hash';
 import { newId } from '@/platform/ids';
-import { readSnapshot, type Snapshot } from '@/store/backup/dataset';
-import { getBackupLog } from '@/store/backup/queries';
-import { readUndoCopy, type OpenedCopy } from '@/store/backup/undo-copies';
-import type { Store } from '@/store/db/store';
 
-/** For an import and a restore alike. Null if the person cancels. */
-export function chooseFile(limit: SizeLimit): Promise<PickedFile | null> {
-  return explainFailure(
-    pickFile(limit),
-    'The file couldn’t be opened. If it is in a cloud folder, download it first.',
-  );
-}
-
-/** Waits for a picker to close. A failure is left for the job that follows to report. */
-export function isCancelled(picking: Promise<unknown>): Promise<boolean> {
-  return picking.then(
-    (picked) => picked === null,
-    () => false,
-  );
-}
+import { readSnapshot, type Snapshot } from './dataset';
+import { getBackupLog } from './queries';
+import { readUndoCopy, type OpenedCopy } from './undo-copies';
+import type { Store } from '../db/store';
 
 /** Named to the second, because iOS won't write over a file in a chosen folder. */
 export function backupFileLabel(): FileLabel {

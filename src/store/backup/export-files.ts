@@ -6,8 +6,9 @@ import type { OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import { now } from '@/platform/clock';
 import type { OutgoingFile } from '@/platform/file-types';
-import { readExportedFragrances, readExportedWears, readSummaryFacts } from '@/store/backup/export';
-import type { Store } from '@/store/db/store';
+
+import { readExportedFragrances, readExportedWears, readSummaryFacts } from './export';
+import type { Store } from '../db/store';
 
 export type ExportKind = 'fragrances' | 'wears' | 'summary';
 
