@@ -41,7 +41,7 @@ test('Check 5: setting 99.60 to 80 records −19.60 with its reason', async ({ p
   await expectAccessible(page);
   await button(page, 'Save').click();
 
-  await expect(entry(page, 'Correction')).toHaveText(/Weighed it.*−19\.60/);
+  await expect(entry(page, 'Set to 80.00 ml')).toHaveText(/Weighed it.*−19\.60.*80\.00/);
   await page.reload();
   await expect(balance(page)).toHaveText('80.00 ml');
   await expectAccessible(page);
@@ -99,10 +99,10 @@ test('10 ml is decanted into a new container in 3 taps, and reversed in both', a
   await page.getByRole('button', { name: /Philosykos, Decant, Owned, 10\.00 ml/ }).click();
   await button(entry(page, 'Decanted from Philosykos (100 ml bottle)'), 'Reverse').click();
   await expect(page.getByRole('switch', { name: 'Correct the other container too' })).toBeChecked();
+  await expect(sheet(page)).toContainText(/10\.00 → 0\.00 ml.*90\.00 → 100\.00 ml/);
   await button(page, 'Reverse entry').click();
-  await expect(balance(page)).toHaveText('0.00 ml');
-  await button(page, 'Back').click();
   await expect(balance(page)).toHaveText('100.00 ml');
+  await expect(page.getByRole('button', { name: /Philosykos, Decant/ })).toHaveCount(0);
 });
 
 test('a decant goes into an existing container, or is given away', async ({ page }) => {

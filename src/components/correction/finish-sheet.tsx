@@ -13,6 +13,7 @@ interface Props extends SheetState {
   fragrance: FragranceSummary;
   title?: string;
   message?: string;
+  /** Off where the balance may be right, or a dose may be the mistake. */
   settleAtFirst?: boolean;
 }
 
@@ -20,7 +21,7 @@ interface Props extends SheetState {
 export function FinishSheet({
   fragrance,
   title,
-  settleAtFirst = true,
+  settleAtFirst = false,
   ...sheet
 }: Props): ReactElement {
   const { id, name, balance, tracked } = fragrance;

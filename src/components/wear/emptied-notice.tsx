@@ -64,10 +64,7 @@ export function EmptiedNotice({ fragrance, left, finishing, style }: Props): Rea
           <FieldError message={failure?.message} />
         </Notice>
       )}
-      {/* The dose may be the mistake, and without a level, mending it asks nothing. */}
-      {finishSheet.props.open && (
-        <FinishSheet {...finishSheet.props} fragrance={fragrance} settleAtFirst={false} />
-      )}
+      {finishSheet.props.open && <FinishSheet {...finishSheet.props} fragrance={fragrance} />}
       {correcting && (
         <CorrectionSheet open fragrance={fragrance} onClose={() => setCorrecting(false)} />
       )}

@@ -42,7 +42,7 @@ export function StockNotice({ fragrance, onCorrect, onEdit }: Props): ReactEleme
         >
           <FieldError message={failure?.message} />
         </Notice>
-        <FinishSheet {...sheet.props} fragrance={fragrance} />
+        <FinishSheet {...sheet.props} fragrance={fragrance} settleAtFirst />
       </>
     );
   }

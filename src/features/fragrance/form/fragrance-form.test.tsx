@@ -112,6 +112,18 @@ describe('a changed size', () => {
     expect(screen.queryByText('Low')).toBeNull();
   });
 
+  test('asks for the level of a container that came part-used', async () => {
+    await openDetail(({ add }) => add({ initialAmount: 7500 }));
+    await press('Edit');
+    await type('Size (ml)', '50');
+    await press('Save');
+    await screen.findByText('How much is left?');
+    await press('¾', 'radio');
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Save' }).at(-1)!);
+    await expectBalance('37.50 ml');
+    expect(await screen.findByText(/^75%.* of 50 ml/)).toBeOnTheScreen();
+  });
+
   test('leaves a measured balance alone, and takes its percentage of the new size', async () => {
     await openDetail(async ({ add, store, newId }) => {
       const fragranceId = await add();
@@ -120,7 +132,7 @@ describe('a changed size', () => {
     });
     await press('Edit');
     await type('Size (ml)', '50');
-    expect(await offer()).not.toBeChecked();
+    expect(screen.queryByRole('switch', { name: /^Correct the balance too/ })).toBeNull();
     await press('Save');
     await expectBalance('20.00 ml');
     expect(await screen.findByText(/^40%.* of 50 ml/)).toBeOnTheScreen();
