@@ -63,7 +63,8 @@ it('shows a word in each encoding, and reads the file in the chosen one', async 
   willPick('mac.csv', Buffer.from('Brand,Name\nHerm\x8Fs,Terre\n', 'latin1'));
   await tap('Choose a file');
   await tap(/^Read as Western \(Windows\)/);
-  await tap(/Western \(Mac\).*Hermès/, 'radio');
+  expect(await screen.findByHintText('Hermès')).toHaveAccessibleName('Western (Mac)');
+  await tap('Western (Mac)', 'radio');
   expect(await see('Change the encoding if “Hermès” looks wrong.')).toBeOnTheScreen();
 });
 

@@ -15,6 +15,7 @@ import {
   formatsOfWord,
   isOtherConcentration,
   isWishList,
+  saysMore,
   statusesOfWord,
 } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';
@@ -57,7 +58,7 @@ export function formatAmongConcentrations(text: string): ContainerFormat | undef
 
 export function readFormat(text: string): Cell<ContainerFormat> {
   const [exact] = formatsOfWord(text);
-  if (exact) return { value: exact };
+  if (exact && !saysMore(text)) return { value: exact };
   const value = meaningWithin(text, formatsOfWord);
   if (value) return { value, doubt: `was read as a ${value}.` };
   return unreadable('is not a bottle, decant or sample.');

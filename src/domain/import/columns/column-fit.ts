@@ -29,11 +29,9 @@ type Test = (text: string) => boolean;
 
 const MAX_STATUS_WORDS = 12;
 const hasNumber: Test = (text) => readMeasures(text).measures.length > 0;
-const isVolume: Test = (text) => /^(ml|oz|cl)$/.test(readMeasures(text).measures[0]?.unit ?? '');
 const isFormat: Test = (text) => formatsOfWord(text).length > 0;
 const isStatus: Test = (text) => statusesOfWord(text).length > 0;
 const isScore: Test = (text) => text.length < 20 && readScore(text) !== null;
-const isWords: Test = (text) => /\p{L}/u.test(text);
 
 /** What the cells of each role look like. A role that is missing here takes any text. */
 const TESTS: Partial<Record<Role, Test>> = {
@@ -79,16 +77,8 @@ export function fitOfHeading({ heading, texts }: Column, role: Role): number {
 const TELLING: [Role, Test, number][] = [
   ['concentration', looksLikeConcentration, 0.7],
   ['format', isFormat, 0.7],
-  [
-    'status',
-    (text) => text.length > 3 && text !== 'true' && text !== 'TRUE' && isStatus(text),
-    0.7,
-  ],
-  [
-    'size',
-    (text) => isVolume(text) && readMeasures(text).words.length < 2 && /^[\d.,]/.test(text),
-    0.7,
-  ],
+  ['status', (text) => isStatus(text) && !isYes(text) && text.length > 3, 0.7],
+  ['size', (text) => /^[\d.,]+ ?(ml|cl|(fl\.? ?)?oz)\b.{0,14}$/i.test(text), 0.7],
   ['house', isWellKnownHouse, 0.4],
 ];
 
@@ -118,37 +108,25 @@ export function roleOfTicks({ title, texts }: Column): Role | undefined {
   return isFormat(word) ? 'format' : 'status';
 }
 
-const ID = /^(#|n[or°º]\.?|row|index)$|(^|[ _])(uu)?id$/i;
-const LINK = /^(https?:\/\/|www\.|data:image)\S+$|\.(jpe?g|png|webp|gif|heic)$/i;
+const ID = /^(#|n[or°º]\.?|row|index)$|^(?!batch)(.*[ _])?(uu)?id$/i;
+const isLink: Test = (text) =>
+  /^(https?:|www\.|data:)\S+$|\.(jpe?g|png|webp|gif|heic)$/i.test(text);
+const isLabel: Test = (word) => /^\D{2,24}$/.test(word) && !isYes(word) && !isNo(word);
 
 /** Where a column goes that no field is for. Null for ids, links and pictures. */
 export function extraRole({ title, heading, texts }: Column): 'tags' | 'notes' | null {
-  const counts = !title && texts.every((text, index) => +text === +texts[0]! + index);
-  if (
-    ID.test(title) ||
-    (counts && texts.length > 2) ||
-    shareOf(texts, (text) => LINK.test(text)) > 0.8
-  )
-    return null;
+  const counts = !title && texts.length > 2 && texts.every((text, at) => +text === at + 1);
+  if (ID.test(title) || counts || shareOf(texts, isLink) > 0.8) return null;
   if (title && areTicks(texts)) return 'tags';
   const words = texts.flatMap((text) => tagsIn(text.toLowerCase()));
-  const areShort =
-    shareOf(
-      words,
-      (word) => /^\D{2,24}$/.test(word) && isWords(word) && !isYes(word) && !isNo(word),
-    ) > 0.9;
-  const repeat =
-    new Set(words).size * 2 <= words.length && !heading.foreign && !heading.roles.length;
-  return areShort && (repeat || [title, ...title.split(/[ _/]/)].some(isTagWord))
-    ? 'tags'
-    : 'notes';
+  const isFree = !heading.foreign && !heading.roles.length;
+  const repeats = isFree && new Set(words).size * 2 <= words.length;
+  const isNamed = [title, ...title.split(/[ _/]/)].some(isTagWord);
+  return (repeats || isNamed) && shareOf(words, isLabel) > 0.9 ? 'tags' : 'notes';
 }
 
 /** Short words, as houses and names are. */
 export function holdsNames({ heading, texts }: Column): boolean {
-  return (
-    !heading.foreign &&
-    !heading.whole &&
-    shareOf(texts, (text) => isWords(text) && text.length <= 120) >= 0.5
-  );
+  const isName: Test = (text) => /\p{L}/u.test(text) && text.length <= 120;
+  return !heading.foreign && !heading.whole && shareOf(texts, isName) >= 0.5;
 }

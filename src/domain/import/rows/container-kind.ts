@@ -5,7 +5,14 @@ import { remembered } from '@/lib/memoize';
 
 import { readFormat, statusReader, type StatusCell } from '../cells/kinds';
 import { quoted } from '../problems';
-import { formatsOfWord, groupOf, isNo, isYes, statusesOfWord } from '../vocabulary/value-words';
+import {
+  formatsOfWord,
+  groupOf,
+  isNo,
+  isYes,
+  saysMore,
+  statusesOfWord,
+} from '../vocabulary/value-words';
 import type { RowReader, SheetReader } from './sheet-reader';
 
 export interface ContainerKind {
@@ -56,6 +63,7 @@ export function kindReader(sheet: SheetReader): (row: RowReader) => ContainerKin
 
   return (row) => {
     const own = readAll(wordsOf(row, 'status'));
+    if (own.length && saysMore(row.text('status'))) row.doubt('status', 'was read as owned.');
     const above = readAll([row.group, sheetGroup]);
     const stated =
       own.find(({ status }) => status && status !== 'owned') ??

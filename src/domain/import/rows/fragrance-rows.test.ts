@@ -12,6 +12,7 @@ it.each<[string, object]>([
   ['3/10,,', { sizeMl: 10, leftMl: 3 }],
   ['½ ml,,', { sizeMl: 0.5, leftMl: null }],
   [',,Sampled', { format: 'sample', status: 'owned' }],
+  [',,For sale', { status: 'owned', notes: 'Status: For sale' }],
 ])('reads the size, amount left and status %s', async (cells, fragrance) => {
   const report = await preview(`House,Name,Size,Left,Status\nDior,Dune,${cells}`);
   expect(report).toMatchObject({ fragrances: [fragrance], questions: [] });

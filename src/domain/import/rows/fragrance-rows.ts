@@ -56,17 +56,6 @@ function amountAt(level: Level, size: Amount | null): Amount | null {
   return size === null ? null : Math.round(size * level.share);
 }
 
-function amountOf(
-  row: RowReader,
-  role: 'left' | 'initial',
-  level: Level | null,
-  size: Amount | null,
-): Amount | null {
-  const amount = level && amountAt(level, size);
-  if (level && amount === null) row.doubt(role, 'can’t be turned into ml without a size.');
-  return amount;
-}
-
 export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<FragranceRow[]> {
   const { ask, ownExport } = sheet;
   const { defaultMlPerSpray } = readSettings(data.settings);
@@ -154,19 +143,23 @@ export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<Frag
       (!scent.sizeText || (size !== null && sizeInName?.size === size)) &&
       (!scent.leftText || leftInName !== null);
 
-    let left = amountOf(row, 'left', level, size) ?? sized?.left ?? leftInName;
+    function inMl(role: 'left' | 'initial', typed: Level | null): Amount | null {
+      const amount = typed && amountAt(typed, size);
+      if (typed && amount === null) row.doubt(role, 'can’t be turned into ml without a size.');
+      return amount;
+    }
+    let left = inMl('left', level) ?? sized?.left ?? leftInName;
     // A balance is shown only against a size.
     const sizeGuessed = !ownExport && size === null && left !== null && left > 0;
-    if (sizeGuessed) row.report('It gives no size, so the amount left is taken for it.');
-    else if (!ownExport && size === null && left !== null) {
-      row.doubt('left', 'is not tracked without a size.');
-      left = null;
+    if (!ownExport) {
+      if (size !== null) left ??= status === 'finished' ? 0 : null;
+      if (sizeGuessed) row.report('It gives no size, so the amount left is taken for it.');
+      else if (size === null && left !== null) row.doubt('left', 'is not tracked without a size.');
+      else if ((left ?? 0) > (size ?? 0)) row.report('More is left than its size.');
+      else if ((left ?? 0) < 0) row.report('The amount left is below zero.');
+      if (size === null && !sizeGuessed) left = null;
     }
-    if (!ownExport && status === 'finished' && size !== null) left ??= 0;
-    if (!ownExport && left !== null && left > (size ?? Infinity))
-      row.report('More is left than its size.');
-    if (!ownExport && left !== null && left < 0) row.report('The amount left is below zero.');
-    const initialAmount = amountOf(row, 'initial', row.read('initial', read.initial), size);
+    const initialAmount = inMl('initial', row.read('initial', read.initial));
     const acquiredOn = pastDay(row, 'acquired');
     let openedOn = pastDay(row, 'opened');
     if (acquiredOn && openedOn && openedOn < acquiredOn) {

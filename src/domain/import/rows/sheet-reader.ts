@@ -72,44 +72,40 @@ export function mendedRow({ layout, mends }: ImportDraft, row: Row): Row {
     : row;
 }
 
-function withCell(row: Row, column: number, text: string): Row {
-  return { ...row, cells: row.cells.map((cell, index) => (index === column ? text : cell)) };
-}
-
-function withoutDittos(rows: Row[], column: number): Work<Row[]> {
-  const repeats = remembered((text) => /^("|''|[”„〃])$/.test(text) || isDitto(text));
-  let above = '';
-  return mapped(rows, (row) => {
-    const text = row.cells[column];
-    if (row.aside || !text) return row;
-    if (above && repeats(text)) return withCell(row, column, above);
-    above = text;
-    return row;
-  });
-}
-
 /** Merged cells, and the habit of naming a house or a day once, leave blanks that mean "the same". */
-function* fillDown(rows: Row[], column: number, name: string, ask: Ask): Work<Row[]> {
+function blanksRepeat(rows: Row[], column: number, name: string, ask: Ask): boolean {
   const records = rows.filter(({ aside }) => !aside);
   const texts = columnTexts(records, column);
   const blanks = records.length - texts.length;
+  const first = records.findIndex(({ cells }) => !cells[column]);
   const neverRepeats = texts.every((text, index) => text !== texts[index - 1]);
   const many = blanks * 5 >= records.length;
-  if (!records[0]?.cells[column] || !neverRepeats || !(many || blanks > 1)) return rows;
-  const first = records.findIndex(({ cells }) => !cells[column]);
-  let above = records[first - 1]!.cells[column]!;
+  if (first < 1 || !neverRepeats || !(many || blanks > 1)) return false;
   const meaning = ask({
     id: `blank:${column}`,
     row: records[first]!.number,
     text: `Some rows have nothing under ${quoted(name)}. What does that mean?`,
-    options: { above: ['The same as above', excerpt(above)], unknown: ['It is not known'] },
+    options: {
+      above: ['The same as above', excerpt(texts[first - 1]!)],
+      unknown: ['It is not known'],
+    },
     assumed: many && blanks > 1 ? 'above' : 'unknown',
   });
-  if (meaning === 'unknown') return rows;
-  return yield* mapped(rows, (row) => {
+  return meaning === 'above';
+}
+
+function filledDown(rows: Row[], column: number, blanksToo: boolean): Work<Row[]> {
+  const repeats = remembered((text) =>
+    text ? /^("|''|[”„〃])$/.test(text) || isDitto(text) : blanksToo,
+  );
+  let above = '';
+  return mapped(rows, (row) => {
+    const text = row.cells[column]!;
     if (row.aside) return row;
-    above = row.cells[column] || above;
-    return withCell(row, column, above);
+    if (above && repeats(text))
+      return { ...row, cells: Object.assign([...row.cells], { [column]: above }) };
+    above = text || above;
+    return row;
   });
 }
 
@@ -140,11 +136,12 @@ export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work
     const isRecord = row.aside === 'house' && !roles[1];
     return mendedRow(draft, isRecord ? { ...row, aside: undefined } : row);
   });
-  const titles = mended.slice(0, HEADING_SEARCH_ROWS).filter(({ aside }) => aside === 'title');
+  const start = mended.findIndex(({ aside }) => aside !== 'title');
+  const titles = mended.slice(0, Math.min(start, HEADING_SEARCH_ROWS));
   const rows =
     grouped === undefined || layout.ownExport || (table.isList && layout.kind !== 'wears')
       ? mended
-      : yield* fillDown(yield* withoutDittos(mended, grouped), grouped, nameOf(grouped), ask);
+      : yield* filledDown(mended, grouped, blanksRepeat(mended, grouped, nameOf(grouped), ask));
   // The person's comment comes first. Any other column needs its heading to make sense.
   const noted = columnsOf('notes')
     .map((column, nth) => {

@@ -62,6 +62,11 @@ it.each([
     'dior Dune\nDIOR - Jules\nDior - Poison',
     ['Dior/Dune', 'Dior/Jules', 'Dior/Poison'],
   ],
+  [
+    'a name that is also a status',
+    'Azzaro\n- Wanted\n- Chrome',
+    ['Azzaro/Wanted', 'Azzaro/Chrome'],
+  ],
 ])('reads a list with %s', async (_, text, expected) => {
   expect(await read(text)).toEqual(expected);
 });

@@ -49,8 +49,7 @@ function kindOf(text: string, beneath: string[]): Kind {
   if (groupOf(text)) return 'group';
   if (isWellKnownHouse(text)) return 'house';
   if (isDate(text)) return 'day';
-  if (TITLE.test(text.slice(0, LONGEST_VALUE)) || rolesOfHeading(text).includes('name'))
-    return 'title';
+  if (TITLE.test(text) || rolesOfHeading(text).includes('name')) return 'title';
   return isTagWord(text) || shareOf(beneath, hasHouse) > 0.6 ? 'tag' : 'house';
 }
 
@@ -80,13 +79,9 @@ function withRemark(row: Row): Row {
 export function* shapeList(rows: Row[]): Work<Row[]> {
   const lines = yield* mapped(rows, lineOf);
   const texts = lines.map(({ text }) => text);
-  const follows = (index: number): boolean =>
-    lines[index]?.number === lines[index - 1]?.number! + 1;
-  const opensBlock = (index: number): boolean =>
-    !follows(index) &&
-    follows(index + 1) &&
-    !lines[index]!.bulleted &&
-    !hasHouse(lines[index]!.text);
+  const follows = (at: number): boolean => lines[at - 1]?.number === (lines[at]?.number ?? 0) - 1;
+  const opensBlock = (at: number): boolean =>
+    !follows(at) && follows(at + 1) && !lines[at]!.bulleted && !hasHouse(texts[at]!);
   const hasBlocks = lines.slice(0, 200).filter((_, index) => opensBlock(index)).length > 1;
   const isRule = ({ text }: Line): boolean => !/[\p{L}\d]/u.test(text);
   const frontMatter = lines[0]?.text === '---' ? lines.findIndex((l, at) => at && isRule(l)) : 0;
@@ -95,7 +90,7 @@ export function* shapeList(rows: Row[]): Work<Row[]> {
 
   function isHeading(line: Line, index: number): boolean {
     const next = lines[index + 1];
-    if (line.marked || groupOf(line.text)) return true;
+    if (line.marked || (!line.bulleted && groupOf(line.text))) return true;
     if (!next || line.text.length > LONGEST_VALUE) return false;
     // Beneath a fragrance, an indented line is a remark.
     const underHouse = above.some(({ kind, depth }) => kind === 'house' && depth < line.depth);
@@ -134,7 +129,6 @@ export function* shapeList(rows: Row[]): Work<Row[]> {
     return { number, cells: entry.cells, group: groupOf(said.group ?? '') };
   });
   const sample = shaped.filter(({ aside }) => !aside).slice(0, 100);
-  return shareOf(sample, (row) => withRemark(row) !== row) > 0.5
-    ? yield* mapped(shaped, withRemark)
-    : shaped;
+  const hasRemarks = shareOf(sample, (row) => withRemark(row) !== row) > 0.5;
+  return hasRemarks ? yield* mapped(shaped, withRemark) : shaped;
 }

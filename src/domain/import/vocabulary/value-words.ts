@@ -41,6 +41,11 @@ export const statusesOfWord = wordTable<Status>({
   swapped: 'swapped, traded, exchanged, getauscht, échangé, intercambiado, cambiado, scambiato',
 });
 
+/** A format or status that says more than the app's word for it. */
+export const saysMore = wordList(
+  'tester, mini, miniature, splash, rollerball, sealed, backup, for sale',
+);
+
 /** These are plainly not in the collection. */
 export const isWishList = wordList(`wishlist, want list, to buy, to try, not owned, wunschliste,
   merkliste, à acheter, liste d’envies, liste de souhaits, lista de deseos, por comprar,
