@@ -103,6 +103,12 @@ describe('a wear log', () => {
     },
   );
 
+  it('has its names found by their houses, under any heading', async () => {
+    const file =
+      'Timestamp,What did you wear?,Again?\n2026-01-05,Dior Dune,Yes\n2026-01-06,Dior Dune,No';
+    expect(worn(await preview(file))).toEqual(['Dune', 'Dune']);
+  });
+
   it('takes no evening’s plans for a scent', async () => {
     expect(worn(await preview('Date,Fragrance,Evening\n2026-01-05,Dune,Dinner'))).toEqual(['Dune']);
   });

@@ -46,7 +46,7 @@ export function looksLikeConcentration(text: string): boolean {
 export function readConcentration(text: string): Cell<Concentration> {
   const [exact] = concentrationsOfWord(text);
   if (exact) return { value: exact };
-  if (formatsOfWord(text).length) return { value: null };
+  if (formatsOfWord(text).length) return { value: null, doubt: readFormat(text).doubt };
   const value = meaningWithin(text, concentrationsOfWord) ?? 'other';
   return { value, doubt: `became ${CONCENTRATION_LABELS[value]}.` };
 }

@@ -2,6 +2,7 @@ import { shareOf } from '../cells/cell';
 import { MAX_QUANTITY, readQuantity, readScore, readSprays } from '../cells/counts';
 import { readTime } from '../cells/date-spellings';
 import { looksLikeDate } from '../cells/dates';
+import { hasHouse } from '../cells/houses';
 import { looksLikeConcentration, tagsIn } from '../cells/kinds';
 import { readMeasures } from '../cells/measures';
 import { isTagWord } from '../vocabulary/heading-words';
@@ -86,6 +87,7 @@ const TELLING: [Role, Test, number][] = [
 const LIKELY: [Role, Test, number][] = [
   ['day', (text) => text.length > 4 && looksLikeDate(text), 0.7],
   ['size', (text) => /^(1|1[.,]5|2|5|10|15|30|50|60|75|90|100|125|200)$/.test(text), 0.7],
+  ['name', hasHouse, 0.7],
   ['left', (text) => /^\d+ ?%$/.test(text), 0.7],
 ];
 
@@ -94,7 +96,7 @@ export function roleOfValues({ heading, texts }: Column, unheaded: boolean): Rol
   // A run of small numbers is a rating or a row number.
   const small = texts.every((text) => +text <= 10);
   const tests = unheaded && !small ? [...TELLING, ...LIKELY] : TELLING;
-  return tests.find(([, test, share]) => shareOf(texts, test) >= share)?.[0];
+  return tests.find(([, test, share]) => shareOf(texts.slice(0, 30), test) >= share)?.[0];
 }
 
 function areTicks(texts: string[]): boolean {

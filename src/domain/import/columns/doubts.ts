@@ -2,7 +2,7 @@ import { shareOf } from '../cells/cell';
 import { excerpt, quoted } from '../problems';
 import { mapOf } from '../questions';
 import type { Row } from '../row';
-import { columnName, type Table } from '../table/table';
+import { columnName, columnTexts, type Table } from '../table/table';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import { ROLE_LABELS, type ColumnDoubt, type Role } from '../vocabulary/roles';
 import { fitOfHeading, type Column } from './column-fit';
@@ -34,10 +34,10 @@ function whichColumn(
 
 /** Headings of which none is a known house could be anything, or be no headings. */
 function listDoubts({ rows }: Table): ColumnDoubt[] {
-  const heads = rows.filter(({ aside }) => aside === 'house').map(({ cells }) => cells[2]!);
-  const row = rows.find(({ cells }) => cells[1] === heads[0]);
-  if (!row || heads.some(isWellKnownHouse)) return [];
-  const [head, name] = [excerpt(heads[0]!), excerpt(row.cells[2]!)];
+  const row = rows.find(({ cells }) => cells[1]);
+  const isSure = columnTexts(rows, 1, 300).some(isWellKnownHouse);
+  if (!row || isSure || !rows.some(({ aside }) => aside === 'house')) return [];
+  const [head, name] = [excerpt(row.cells[1]!), excerpt(row.cells[2]!)];
   const doubt: ColumnDoubt = {
     id: 'listHeadings',
     row: row.number,

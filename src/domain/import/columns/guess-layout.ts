@@ -82,7 +82,7 @@ function guessRoles(columns: Column[], kind: SheetKind): (Role | null)[] {
     const role = roles[index] ? undefined : roleOfValues(column, unheaded || !column.title);
     if (role) give(index, role === 'day' && kind === 'fragrances' ? 'acquired' : role);
   });
-  if (!unheaded) return roles;
+  if (roles.includes('name')) return roles;
 
   const wordy = columns.flatMap((column, index) =>
     !roles[index] && holdsNames(column) ? [index] : [],

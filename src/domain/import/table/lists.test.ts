@@ -89,6 +89,7 @@ it('asks whether a comma parts two fragrances', async () => {
 
 it.each([
   ['Dec 30\n- Dune\n- Jules\n\nJan 2\n- Dune', ['2025-12-30', '2025-12-30', '2026-01-02']],
+  ['12/31 Dior Dune\n1/1 Dior Jules', ['2025-12-31', '2026-01-01']],
   ['Jan 2: Dune\nDec 30: Dune', ['2026-01-02', '2025-12-30']],
   [
     'May 1: Dune\nSep 1: Dune\nJan 1: Dune\nMay 1: Dune',

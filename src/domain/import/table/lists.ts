@@ -26,7 +26,7 @@ type Section = Line & { kind: Kind };
 
 const TITLE =
   /^(my|meine|ma|mes|mi|la mia) |(collection|list|log|diary|sammlung|colección|collezione)( \d{4})?$/i;
-const DATE_THEN_NAME = [/^(.{3,30}?)(?::|\s[-–—])\s+(.+)$/, /^(\S{5,10})\s+(.+)$/];
+const DATE_THEN_NAME = [/^(.{3,30}?)(?::|\s[-–—])\s+(.+)$/, /^(\S{3,10})\s+(.+)$/];
 const isDate = (text: string): boolean => /\D/.test(text) && looksLikeDate(text);
 
 function lineOf({ number, cells }: Row): Line {

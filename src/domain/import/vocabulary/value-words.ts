@@ -47,7 +47,8 @@ export const saysMore = wordList(
 );
 
 /** These are plainly not in the collection. */
-export const isWishList = wordList(`wishlist, want list, to buy, to try, not owned, wunschliste,
+export const isWishList =
+  wordList(`wishlist, want list, to buy, to try, want to try, not owned, wunschliste,
   merkliste, à acheter, liste d’envies, liste de souhaits, lista de deseos, por comprar,
   lista dei desideri, da comprare`);
 const isWantWord = wordList('want, wants, wanted');
