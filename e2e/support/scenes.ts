@@ -92,6 +92,7 @@ export const TOURS: Record<string, Scene[]> = {
     { name: 'menu', steps: [close, press('More actions')], shows: 'Delete fragrance' },
     { name: 'spray-rate', steps: [press('Change spray rate')], shows: 'Dab' },
     { name: 'delete', steps: [close, press('More actions'), press('Delete fragrance')], shows: 'Mark finished' },
+    { name: 'settle', steps: [(page) => page.getByRole('switch').click()], shows: /→ 0\.00/ },
   ],
   wears: [
     { name: 'log', url: '/wears', shows: /sprays/ },

@@ -163,8 +163,8 @@ test('a merge waits for an answer about deletions, and keeps a measured level un
   await shown(/choose what happens to the deleted records/);
 
   await press('Keep them');
-  await shown(/On: 80.00 ml .* Off: 78.60 ml/);
-  await press(/Keep measured level/, 'switch');
+  await shown('Some records are older than 1 measured level, and won’t move it.');
+  await press(/Keep measured levels/, 'switch');
   expect(screen.getByLabelText(/from 80.00 ml to 78.60 ml/)).toBeOnTheScreen();
   await act(() => router.back());
   await press('Keep editing');

@@ -64,8 +64,6 @@ export interface ReversedSide {
   fragranceId: string;
   name: string;
   tracked: boolean;
-  /** Of the reversal. */
-  delta: Amount;
   before: Amount;
   /** With its level kept. */
   after: Amount;
@@ -83,15 +81,14 @@ export async function previewReversal(db: Db, id: string): Promise<ReversedSide[
     if (error instanceof RuleError) return null;
     throw error;
   }
-  const { entries, tombstones = [] } = act.changes;
-  const sideOf = async (container: Container, nth: number): Promise<ReversedSide> => {
+  const { tombstones = [] } = act.changes;
+  const sideOf = async (container: Container): Promise<ReversedSide> => {
     const { fragrance, head, statements } = container;
     const { balance, reach } = await foresee(db, container, act);
     return {
       fragranceId: fragrance.id,
       name: containerName(fragrance),
       tracked: capacityOf(fragrance.size, statements).tracked,
-      delta: entries[nth]!.delta,
       before: head.balance,
       after: balance,
       asks: reach !== null,

@@ -19,7 +19,7 @@ function titleOf(row: LedgerRow, format: Formatter): string {
   if (kind === 'reversal') return 'Reversal';
   if (cause === 'respray') return 'Re-spray';
   if (kind === 'wear') return sprays === null ? 'Wear' : `Wear, ${format.count(sprays, 'spray')}`;
-  if (cause === 'decant') return 'Decant';
+  if (cause === 'decant') return row.reason ?? 'Decanted';
   return level === null || cause === 'resize' ? 'Correction' : `Set to ${format.ml(level)} ml`;
 }
 
@@ -30,7 +30,7 @@ export function entryWords(row: LedgerRow, format: Formatter, today: Day): Entry
   const offset = (kind === 'wear' ? row.utcOffset : null) ?? deviceZone.offsetAt(at);
   const stated = kind === 'initial' || isLevel(row);
   const notes = [
-    reason,
+    row.cause !== 'decant' && row.cause !== 'hand' && reason,
     kind === 'initial' && level === null && row.delta === 0 && 'Unknown',
     stated &&
       level !== null &&

@@ -74,7 +74,7 @@ export function ReverseSheet({ row, onClose, onRemoved }: Props): ReactElement {
         {other && (
           <SwitchRow
             label="Correct the other container too"
-            detail={`${format.signedMl(other.delta)} ml in ${other.name}`}
+            detail={both ? undefined : other.name}
             value={both}
             onChange={setBoth}
           />
