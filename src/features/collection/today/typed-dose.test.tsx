@@ -5,6 +5,9 @@ import { prepareApp } from '@test/device';
 import { renderApp } from '@test/render-app';
 import { press, type } from '@test/steps';
 
+// Or the listeners of an earlier test's app would be called too.
+beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+
 function leaveApp() {
   for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
     if (event === 'change') listener('background');
