@@ -11,6 +11,8 @@ export interface Fact {
   flips: number;
   /** A start that was seen, and so is a level too. */
   seen?: boolean;
+  /** How far below zero a container was when it was marked finished. */
+  overdrawn?: number;
   /** The level that a change restates, or the other side of a decant. */
   link?: string;
 }
@@ -68,7 +70,9 @@ export function read(book: Notebook, container: string) {
 export function shiftBehind(before: Notebook, after: Notebook, container: string) {
   if (factsOf(before, container).length === 0) return 0;
   const [was, is] = [read(before, container), read(after, container)];
-  return was.level?.id === is.level?.id ? is.behind - was.behind : 0;
+  const moved = was.level?.id === is.level?.id ? is.behind - was.behind : 0;
+  // Sprays that were never in the container can't come back to it.
+  return moved > 0 ? Math.max(0, moved - (is.statement.overdrawn ?? 0)) : moved;
 }
 
 /** Both sides' facts. What both were told, as by one sheet, was true when the first was. */

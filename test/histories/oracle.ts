@@ -123,17 +123,21 @@ export function afterStep(before: State, step: Step, data: Dataset, now: number)
     case 'setBalance':
       note(id, 'level', step.level);
       break;
-    case 'finish':
-      if (step.settle && read(book, id).balance !== 0) note(id, 'level', 0);
+    case 'finish': {
+      const { balance } = read(book, id);
+      if (step.settle && balance !== 0) note(id, 'level', 0, { overdrawn: Math.max(0, -balance) });
       break;
+    }
     case 'resize': {
       const facts = factsOf(book, id);
       const start = facts.find(({ kind }) => kind === 'start')!;
       const from = fragrance!.size;
       const cameFull = start.amount > 0 && start.amount === (from ?? start.amount);
       const full = !start.seen && (cameFull || facts.some(({ kind }) => kind === 'size'));
-      const differs = step.size !== (from ?? read(book, id).statement.amount);
-      if (full && step.withBalance && differs) note(id, 'size', step.size);
+      const { amount } = facts.findLast(({ kind }) => kind === 'size') ?? start;
+      const differs = step.size !== (from ?? amount);
+      const measured = facts.some(({ kind }) => kind === 'level');
+      if (full && differs && (step.withBalance || measured)) note(id, 'size', step.size);
       else if (idOf(id, 'nothing')) note(id, 'nothing', 0);
       break;
     }

@@ -116,7 +116,7 @@ function shortfallIn({ statement }: Basis): Amount {
 export function reachOf(before: Reckoning, { basis, absorbed }: Reckoning): LevelReach | null {
   if (!basis || basis.entry.id !== before.basis?.entry.id) return null;
   const moved = absorbed - before.absorbed;
-  const shift = moved > 0 ? moved - shortfallIn(basis) : moved;
+  const shift = moved > 0 ? Math.max(0, moved - shortfallIn(basis)) : moved;
   return shift === 0 ? null : { basis, shift };
 }
 
