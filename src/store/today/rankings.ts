@@ -40,9 +40,13 @@ const someIsLeft = sql`exists (
 
 /** Both arguments may aggregate over the containers of a scent. */
 async function listScents(db: Db, having: SQL, order: SQL): Promise<Ranked[]> {
+  // Ordered first, so that balances are summed only until enough scents are found. The inner limit
+  // keeps SQLite from merging the two steps.
   const rows = await db.values<[string]>(sql`
-    select scentKey from fragrances group by scentKey having ${having} and max(${wearable})
-    order by ${order}, scentKey limit ${MOST_OFFERED}`);
+    select scentKey from (
+      select scentKey from fragrances group by scentKey having ${having}
+      order by ${order}, scentKey limit -1) twin
+    where ${someIsLeft} limit ${MOST_OFFERED}`);
   return rows.flat().map(alone);
 }
 
@@ -103,21 +107,32 @@ async function inSeason(db: Db, today: Day): Promise<Ranked[]> {
   return rows.map(([scentKey, wearsInSeason]) => ({ ...alone(scentKey), wearsInSeason }));
 }
 
-type Stocked = [id: string, scentKey: string, atDawn: Amount, rate: SprayRate, doses: number[]];
+type Stocked = [
+  id: string,
+  scentKey: string,
+  holds: Amount,
+  changeToday: Amount,
+  rate: SprayRate,
+  doses: number[],
+];
 
 async function nearlyEmpty(db: Db, today: Day): Promise<Ranked[]> {
-  const usedToday = sql`(
-    select total(e.delta) from wear_layers l join ledger_entries e on e.wearLayerId = l.id
-    where l.fragranceId = fragrances.id and l.day >= ${today})`;
   const stocked = await readJson<Stocked[]>(
     db,
     sql`
-    select json_group_array(json_array(
-      id, scentKey, ${balance} - ${usedToday}, sprayRate, json(${lastDoses(sql`l.day < ${today}`)})))
-    from fragrances where status = 'owned' and ${tracked} and ${balance} > 0`,
+    with worn(container, change) as materialized (
+      select l.fragranceId, sum(e.delta) from wears w
+        cross join wear_layers l on l.wearId = w.id
+        cross join ledger_entries e on e.wearLayerId = l.id
+      where w.day >= ${today} group by l.fragranceId)
+    select json_group_array(json_array(id, scentKey, ${balance}, coalesce(change, 0), sprayRate,
+      json(${lastDoses(sql`l.day < ${today}`)})))
+    from fragrances left join worn on container = id where status = 'owned' and ${tracked}`,
   );
   const emptiestFirst = stocked
-    .map(([id, scentKey, atDawn, rate, doses]) => {
+    .filter(([, , holds]) => holds > 0)
+    .map(([id, scentKey, holds, changeToday, rate, doses]) => {
+      const atDawn = holds - changeToday;
       return { id, scentKey, atDawn, left: wearsLeft(atDawn, usualDose(doses), rate) };
     })
     .sort((a, b) => a.left - b.left || a.atDawn - b.atDawn || compareText(a.id, b.id));

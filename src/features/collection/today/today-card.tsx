@@ -29,7 +29,7 @@ import { useAnnouncement } from '@/ui/text/use-announcement';
 import { useRemember } from '../use-remember';
 import { useCardStyles } from './card-styles';
 import { cardView, choose, type Choice } from './card-view';
-import { Invitation } from './invitation';
+import { Invitation } from './offers/invitation';
 import { OpenWear } from './open-wear';
 import { ReversibleLine, type Reversible } from './reversible-line';
 import { WearLine } from './wear-line';

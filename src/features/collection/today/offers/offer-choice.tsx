@@ -16,7 +16,7 @@ import { scalable } from '@/ui/theme/typography';
 import { TagChoices } from '@/components/fragrance/tag-choices';
 import { TextTabs } from '@/ui/controls/text-tabs';
 import { OFFER_WORDS, offerLabel } from './offer-words';
-import { Pill } from './pill';
+import { Pill } from '../pill';
 
 interface Props {
   offer: Offer;
