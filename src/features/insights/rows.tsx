@@ -164,7 +164,8 @@ export function TopRow({ row, leader }: RowProps<WornScent>): ReactElement {
 export function TallyRow({ row, leader }: RowProps<Tally>): ReactElement {
   const room = useRoom();
   return (
-    <View accessible testID="tally-row" style={[styles.line, styles.tally]}>
+    // Focusable, so that a keyboard can scroll a list of them.
+    <View accessible tabIndex={0} testID="tally-row" style={[styles.line, styles.tally]}>
       <Text style={[styles.fill, room(NAME_ROOM)]}>{row.label}</Text>
       <Count wears={row.wears} most={leader.wears} />
     </View>

@@ -1,4 +1,4 @@
-import type { Period, Scope } from '@/domain/insights/period';
+import type { Period } from '@/domain/insights/period';
 import { FORMATS, LIQUID_COLORS } from '@/domain/model';
 import { localTimeIn } from '@/domain/time/days';
 import { DAY, HOUR, namedZone, openDevice, type TestDevice } from '@test/device';

@@ -140,7 +140,7 @@ function Preview({ recap, back }: PreviewProps): ReactElement {
       <Text preset="meta" align="center">
         Drawn on this device. Your notes are never in it.
       </Text>
-      <Card>
+      <Card tabIndex={0}>
         <Text preset="callout" ltr selectable testID="share-text">
           {text}
         </Text>
