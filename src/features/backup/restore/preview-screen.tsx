@@ -13,7 +13,6 @@ import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import { BACKUP_VERSION } from '@/domain/backup/format';
 import { balancesAfter } from '@/domain/backup/merge/balances';
 import type { LaterSide } from '@/domain/backup/merge/conflicts';
-import { KEEP_EVERYTHING } from '@/domain/backup/merge/plan';
 import { countReached } from '@/domain/ledger/settle';
 import type { RestorePreview } from '@/store/backup/jobs';
 import { mergeBackup, replaceWithBackup, type RestoreOutcome } from '@/store/backup/restore';
