@@ -57,7 +57,7 @@ describe.each([1, 2, 3, 4])('collection %i agrees with plain counting', (seed) =
     for (const { id } of data.fragrances) {
       const others = new Set(wearsOf(id).flatMap(scentsIn));
       others.delete(scentOf(id));
-      const partners = await read(listPartners, id, 100);
+      const partners = await read(listPartners, id, { limit: 100 });
       expect(partners.map((partner) => scentOf(partner.id)).sort()).toEqual([...others].sort());
       for (const partner of partners) {
         const shared = wearsOf(id).filter((wear) => scentsIn(wear).includes(scentOf(partner.id)));

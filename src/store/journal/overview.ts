@@ -61,7 +61,7 @@ export async function getOverview(db: Db, id: string, today: Day): Promise<Overv
     listOtherContainers(db, id),
     getUsage(db, id, today),
     listWears(db, { scentOf: id }, { limit: SECTION_ROWS }),
-    listPartners(db, id, SECTION_ROWS),
+    listPartners(db, id, { limit: SECTION_ROWS }),
   ]);
   return fragrance && { fragrance, others, usage, latestWears, partners, rateOffer };
 }

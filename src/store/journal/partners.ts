@@ -1,5 +1,7 @@
 import { asc, desc, eq, sql } from 'drizzle-orm';
 
+import type { Page } from '@/lib/paging';
+
 import type { Db } from '../db/driver';
 import { scentQualifier } from '../db/qualifier';
 import { fragrances } from '../db/schema';
@@ -15,7 +17,7 @@ export interface Partner extends FragranceSummary {
 }
 
 /** The most often layered first. */
-export async function listPartners(db: Db, id: string, limit: number): Promise<Partner[]> {
+export async function listPartners(db: Db, id: string, { limit }: Page): Promise<Partner[]> {
   const partners = sql`(
     select scent, count(*) as shared, avg(stars) as average, count(*) over () as total from (
       select p.scentKey as scent, together.rating as stars

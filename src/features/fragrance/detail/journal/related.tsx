@@ -6,20 +6,25 @@ import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { balanceText, spokenLabel } from '@/components/fragrance/fragrance-words';
 import { SmallRating } from '@/components/fragrance/small-rating';
 import { WearNames } from '@/components/wear/wear-names';
+import { idOf } from '@/domain/ids';
 import { distinctName } from '@/domain/labels';
 import { useToday } from '@/platform/use-clock';
 import { SECTION_ROWS, type Overview } from '@/store/journal/overview';
 import { listPartners, type Partner } from '@/store/journal/partners';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
-import { useLiveQuery } from '@/store/react/use-live-query';
+import { usePagedQuery } from '@/store/react/use-paged-query';
 import { Touchable } from '@/ui/controls/touchable';
+import { List } from '@/ui/list/list';
+import { Sheet, useSheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 
 import { Section } from './section';
+
+const ROW_HEIGHT = 58;
 
 interface Opening {
   onOpen: (id: string) => void;
@@ -30,48 +35,65 @@ export function LayeredWith({
   partners,
   onOpen,
 }: Overview & Opening): ReactElement | null {
-  const [all, setAll] = useState(false);
+  const sheet = useSheet();
   const count = partners[0]?.of ?? 0;
   if (count === 0) return null;
   return (
     <Section
       title="Layered with"
-      all={!all && count > partners.length && { count, of: 'scent', onPress: () => setAll(true) }}
+      all={count > partners.length && { count, of: 'scent', onPress: sheet.open }}
     >
-      <PartnerRows partners={partners} onOpen={onOpen} />
-      {all && <LaterPartners id={fragrance.id} count={count} onOpen={onOpen} />}
+      {partners.map((partner) => (
+        <PartnerRow key={partner.id} partner={partner} onOpen={onOpen} />
+      ))}
+      <Sheet full title="Layered with" {...sheet.props}>
+        <AllPartners id={fragrance.id} onOpen={(id) => sheet.close(() => onOpen(id))} />
+      </Sheet>
     </Section>
   );
 }
 
-function LaterPartners({ id, count, onOpen }: { id: string; count: number } & Opening): ReactNode {
-  const partners = useLiveQuery(listPartners, id, count) ?? [];
-  return <PartnerRows partners={partners.slice(SECTION_ROWS)} onOpen={onOpen} />;
+function AllPartners({ id, onOpen }: { id: string } & Opening): ReactElement {
+  const styles = useStyles();
+  const { rows, paging } = usePagedQuery(listPartners, id);
+  return (
+    <List
+      items={rows}
+      keyOf={idOf}
+      rowHeight={ROW_HEIGHT}
+      paging={paging}
+      renderItem={(partner) => (
+        <View style={styles.inSheet}>
+          <PartnerRow partner={partner} onOpen={onOpen} />
+        </View>
+      )}
+    />
+  );
 }
 
-function PartnerRows({ partners, onOpen }: { partners: Partner[] } & Opening): ReactNode {
+function PartnerRow({ partner, onOpen }: { partner: Partner } & Opening): ReactElement {
   const format = useFormat();
-  return partners.map((partner) => {
-    const { house, wears, averageRating } = partner;
-    const spoken = [
-      house,
-      distinctName(partner),
-      `${format.count(wears, 'wear')} together`,
-      averageRating && `rated ${format.number(averageRating, 1, 1)} on average`,
-    ];
-    return (
-      <RelatedRow
-        key={partner.id}
-        testID="partner-row"
-        label={spoken.filter(Boolean).join(', ')}
-        {...{ fragrance: partner, wears, onOpen }}
-        figure={averageRating !== null && <SmallRating prominent value={averageRating} />}
-      >
-        <WearNames names={[partner]} />
-        <Text preset="meta">{house}</Text>
-      </RelatedRow>
-    );
-  });
+  const { house, wears, averageRating } = partner;
+  // The house has a line of its own.
+  const qualifier = partner.qualifier?.replace(house, '').replace(/^ · /, '');
+  const name = { name: partner.name, qualifier };
+  const spoken = [
+    house,
+    distinctName(name),
+    `${format.count(wears, 'wear')} together`,
+    averageRating && `rated ${format.number(averageRating, 1, 1)} on average`,
+  ];
+  return (
+    <RelatedRow
+      testID="partner-row"
+      label={spoken.filter(Boolean).join(', ')}
+      {...{ fragrance: partner, wears, onOpen }}
+      figure={averageRating !== null && <SmallRating prominent value={averageRating} />}
+    >
+      <WearNames names={[name]} />
+      <Text preset="meta">{house}</Text>
+    </RelatedRow>
+  );
 }
 
 export function OtherContainers({ others, onOpen }: Overview & Opening): ReactElement | null {
@@ -140,11 +162,12 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xl,
-    minHeight: 58,
+    minHeight: ROW_HEIGHT,
     paddingVertical: 6,
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
+  inSheet: { paddingHorizontal: space.margin },
   // With large text the figures drop below the words.
   columns: {
     flex: 1,

@@ -61,6 +61,7 @@ export function FragranceFacts({ fragrance, columns }: Props): ReactElement {
       label: `${STATUS_LABELS[fragrance.status]} on`,
       value: isGone(fragrance) && (goneOn ? format.fullDay(goneOn) : 'Add the day'),
       onPress: () => setSheet('goneOn'),
+      testID: 'gone-on',
     },
     {
       label: 'Tags',
@@ -72,6 +73,7 @@ export function FragranceFacts({ fragrance, columns }: Props): ReactElement {
       value: COLOR_LABELS[tint],
       mark: <ColorDot tint={tint} size={10} />,
       onPress: () => setSheet('color'),
+      testID: 'color',
     },
   ];
   const close = (): void => setSheet(undefined);
