@@ -31,6 +31,8 @@ export interface Dose {
   /** When its wear was. */
   time: number;
   parts: Spraying[];
+  /** Its layer was edited away or deleted. A merge can bring it back. */
+  gone?: boolean;
 }
 
 /** What one device has been told: facts by the id of their entry, and doses by that of their layer. */
@@ -59,7 +61,7 @@ export function read(book: Notebook, container: string) {
   const moves = [
     ...facts.filter(({ kind }) => kind === 'correction'),
     ...Object.values(book.doses).flatMap((dose) =>
-      dose.container === container ? dose.parts : [],
+      dose.container === container && !dose.gone ? dose.parts : [],
     ),
   ].filter(counts);
   const behind = total(moves.filter(({ time }) => level && time < level.time));

@@ -56,7 +56,10 @@ function noting(before: State, data: Dataset, now: number, book = structuredClon
   /** Forgets what is gone, and returns the levels reached behind. `restate` is the answer Change. */
   function close(restate: boolean, sides = [before.book]) {
     const layerIds = new Set(layersOf(data).map(({ id }) => id));
-    for (const id of Object.keys(book.doses)) if (!layerIds.has(id)) delete book.doses[id];
+    for (const [id, dose] of Object.entries(book.doses)) {
+      dose.gone = !layerIds.has(id);
+      if (!exists(dose.container)) delete book.doses[id];
+    }
     for (const [id, fact] of Object.entries(book.facts)) {
       if (!exists(fact.container)) delete book.facts[id];
     }

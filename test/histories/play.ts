@@ -71,7 +71,8 @@ export async function merge(
     atOnce(planMerge({ device: before, backup }, deleted, context));
   const asked = preview(new Set());
   const sides = (['device', 'backup'] as const).filter((side) => !keep[side]);
-  const deleted = new Set(sides.flatMap((side) => idsOfDropped(asked.dropped[side])));
+  const questions = sides.flatMap((side) => [asked.dropped[side], asked.revived[side]]);
+  const deleted = new Set(questions.flatMap(idsOfDropped));
   const plan = deleted.size > 0 ? preview(deleted) : asked;
 
   const choices = { deleted, keepLevels: keep.levels };
