@@ -1,6 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { router } from 'expo-router';
 
+import { expectLogged } from '@test/console';
 import { prepareApp } from '@test/device';
 import { deviceFiles, willPick } from '@test/fakes/files';
 import { failStatement } from '@test/fakes/sqlite';
@@ -138,4 +140,15 @@ it('keeps what was set for a pasted list until its text changes', async () => {
   await tap('Continue');
   await tap('Start over');
   expect(await screen.findByRole('button', { name: 'Season: Tags' })).toBeOnTheScreen();
+});
+
+it('says of a file that can’t be read what Restore says', async () => {
+  expectLogged(/Unable to open input stream/);
+  jest
+    .spyOn(File.prototype, 'bytes')
+    .mockRejectedValueOnce(new Error('Unable to open input stream'));
+  await renderApp('/import');
+  willPick('list.csv', 'a,b');
+  await tap('Choose a file');
+  expect(await see(/^The file couldn’t be opened. If it is in a cloud folder/)).toBeOnTheScreen();
 });
