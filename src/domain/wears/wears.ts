@@ -94,9 +94,9 @@ function wearOf(
 
 /** The wear with new details, or null if the edit changes what was used, or when. */
 export function withDetails(values: WearValues, saved: Wear, now: Instant): Wear | null {
-  const use = ({ wornAt, layers }: Pick<WearValues, 'wornAt' | 'layers'>): string =>
+  const sprayed = ({ wornAt, layers }: Pick<WearValues, 'wornAt' | 'layers'>): string =>
     [wornAt, ...layers.flatMap(({ fragranceId, sprays }) => [fragranceId, sprays])].join();
-  return use(values) === use(saved) ? wearOf(values, saved.layers, saved, now) : null;
+  return sprayed(values) === sprayed(saved) ? wearOf(values, saved.layers, saved, now) : null;
 }
 
 /**

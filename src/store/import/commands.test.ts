@@ -182,7 +182,12 @@ describe('the app’s own exports', () => {
     ).toString(),
     wears: Buffer.from(atOnce(wearsCsv(await store.read(readExportedWears)))).toString(),
   });
-  const lines = (csv: string) => csv.split('\r\n').sort();
+  /** Less the time of the export, which is later for a file exported again. */
+  const lines = (csv: string) =>
+    csv
+      .replace(/,2030-[^,]*Z\r\n/g, '\r\n')
+      .split('\r\n')
+      .sort();
   const tricky = fc
     .string({
       unit: fc.constantFrom(
