@@ -30,6 +30,10 @@ const tap =
   (testId: string, nth = 0): Step =>
   (page) =>
     page.getByTestId(testId).filter({ visible: true }).nth(nth).click();
+const scrollTo =
+  (name: string): Step =>
+  (page) =>
+    page.getByRole('heading', { name, exact: true }).evaluate((title) => title.scrollIntoView());
 const close = press('Close');
 
 let backupFile = '';
@@ -39,6 +43,7 @@ const createBackup: Step = async (page) => {
 
 const data = sampleData({ fragrances: 36, wears: 160 });
 const fragrance = (name: string) => data.fragrances.find((f) => f.name.startsWith(name))!.id;
+const sold = data.fragrances.find(({ status }) => status === 'sold')!;
 const philosykos = `/fragrances/${fragrance('Philosykos')}`;
 const { id: layeredWear, layers } = data.wears.findLast(
   (wear) => wear.layers.length === 3 && wear.notes,
@@ -93,6 +98,17 @@ export const TOURS: Record<string, Scene[]> = {
     { name: 'spray-rate', steps: [press('Change spray rate')], shows: 'Dab' },
     { name: 'delete', steps: [close, press('More actions'), press('Delete fragrance')], shows: 'Mark finished' },
     { name: 'settle', steps: [(page) => page.getByRole('switch').click()], shows: /→ 0\.00/ },
+  ],
+  journal: [
+    { name: 'rated', url: philosykos, steps: [press('2 stars', 'radio'), press('2 stars', 'radio')], shows: '1.5 of 5' },
+    { name: 'entries', steps: [scrollTo('Journal')], shows: /^See all/ },
+    { name: 'partners', steps: [press(/^See all \d+ scents/)], shows: 'Layered with' },
+    { name: 'color', steps: [close, press(/^Color/)], shows: 'Liquid color' },
+    { name: 'all-wears', steps: [close, press(/^See all \d+ wears/)], shows: 'Wear Log' },
+    { name: 'search-hit', url: '/wears', steps: [type('Search', 'diptyque')], shows: 'Diptyque' },
+    { name: 'gone-day', url: `/fragrances/${sold.id}`, steps: [press(/^Sold on/)], shows: 'Save' },
+    { name: 'rename', url: `/fragrances/${fragrance('Terre')}/edit`, steps: [type('Name', 'Terre')], shows: /^Rename its other/ },
+    { name: 'odd-date', steps: [(page) => page.getByLabel('Acquired', { exact: true }).fill('1925-03-01'), press('Save')], shows: 'Keep this date' },
   ],
   wears: [
     { name: 'log', url: '/wears', shows: /sprays/ },
