@@ -184,7 +184,7 @@ test('a detail leads to its wears, singly and in the log', async ({ page }) => {
   await wearFromDetail(page, 2);
   await addBottle(page);
   await wearFromDetail(page, 4);
-  await page.getByRole('button', { name: /^Wear, Today, 4 sprays/ }).click();
+  await page.getByRole('button', { name: /^Wear, 4 sprays, Today/ }).click();
   await expect(page).toHaveURL(/\/wears\/./);
   await button(page, 'Back').click();
   await chooseAction(page, 'Show its wears');

@@ -93,7 +93,7 @@ export const TOURS: Record<string, Scene[]> = {
     { name: 'detail', url: philosykos, shows: 'Add correction' },
     { name: 'correction', steps: [press('Add correction'), press('Set balance', 'radio')], shows: 'Reason' },
     { name: 'decant', steps: [close, press('Decant')], shows: 'Given away' },
-    { name: 'reverse', steps: [close, press(/^Reverse/)], shows: 'Reverse this entry?' },
+    { name: 'reverse', steps: [close, scrollTo('Ledger'), press(/^Reverse/)], shows: 'Reverse this entry?' },
     { name: 'menu', steps: [close, press('More actions')], shows: 'Delete fragrance' },
     { name: 'spray-rate', steps: [press('Change spray rate')], shows: 'Dab' },
     { name: 'delete', steps: [close, press('More actions'), press('Delete fragrance')], shows: 'Mark finished' },

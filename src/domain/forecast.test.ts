@@ -9,7 +9,7 @@ test.each([
   [8, 'Empty in about 1 week'],
   [20, 'Empty in about 3 weeks'],
   [100, 'Empty around May'],
-  [360, 'Empty around January 2028'],
+  [360, 'Empty around Jan 2028'],
   [4400, 'Lasts about 12 years'],
   [9_000_000, 'Lasts for decades'],
 ])('%i days read “%s”', (days, words) => {

@@ -31,7 +31,7 @@ export function daysLeft(
 /** The further off, the less exact. */
 export function forecastText(days: number, today: Day, format: Formatter): string {
   const around = (year?: 'numeric'): string =>
-    `Empty around ${format.date(addDays(today, days), { month: 'long', year })}`;
+    `Empty around ${format.date(addDays(today, days), { month: year ? 'short' : 'long', year })}`;
   function outlook(): string {
     if (days <= 7) return 'Empty within a week';
     if (days < 46) return `Empty in about ${format.count(Math.round(days / 7), 'week')}`;

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { space } from '../theme/tokens';
-import { ErrorLines, trackErrors } from './reveal-error';
+import { ErrorLines, type ErrorLine } from './reveal-error';
 
 /** Leaves room for the field's label above it and its error below. */
 const CLEARANCE = space.xxl;
@@ -32,10 +32,10 @@ export function Scroller({
     });
   }
 
-  const [errors] = useState(() => trackErrors(() => scroller.current));
+  const [lines] = useState(() => new Set<ErrorLine>());
   const ios = Platform.OS === 'ios';
   return (
-    <ErrorLines value={errors}>
+    <ErrorLines value={{ scroller, lines }}>
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"

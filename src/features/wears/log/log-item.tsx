@@ -184,7 +184,7 @@ const useStyles = makeStyles((colors) => ({
   current: { backgroundColor: colors.selected, boxShadow: `inset 3px 0 0 ${colors.accent}` },
   // The line runs under the date only where a day begins.
   cell: { gap: 2, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },
-  date: { width: scalable(56) },
+  date: { minWidth: 56, paddingRight: space.sm },
   quietDate: { paddingVertical: space.sm },
   dayNumber: { lineHeight: scalable(24) },
   wear: { flex: 1, minHeight: size.logRow },

@@ -125,7 +125,7 @@ const useStyles = makeStyles((colors) => ({
   },
   target: { position: 'absolute', top: 0, bottom: 0, left: -space.margin, right: -space.margin },
   inert: { pointerEvents: 'none' },
-  date: { minWidth: scalable(48), paddingRight: space.sm },
+  date: { minWidth: 48, paddingRight: space.sm },
   dayNumber: { lineHeight: scalable(24) },
   words: { flex: 1, gap: space.xs, pointerEvents: 'box-none' },
   lines: { gap: 2 },
