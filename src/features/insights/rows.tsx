@@ -43,9 +43,9 @@ export interface RowProps<Row> {
 }
 
 /** Turns points into a width that grows with the text, so that at 200% a figure wraps under its name. */
-function useRoom(): (points: number) => { minWidth: number } {
+function useRoom(): (points: number) => number {
   const scale = Math.min(2, useWindowDimensions().fontScale);
-  return (points) => ({ minWidth: scalable(points * scale) });
+  return (points) => scalable(points * scale);
 }
 
 interface LineProps {
@@ -87,7 +87,7 @@ function Line({
         ))}
       </View>
       <View style={[styles.line, styles.fill]}>
-        <View style={[styles.fill, room(NAME_ROOM)]}>
+        <View style={[styles.words, { flexBasis: room(NAME_ROOM) }]}>
           {name}
           <Text preset="meta" ltr>
             {details.map(isolated).join(' · ')}
@@ -145,7 +145,7 @@ function Count({
   return (
     <View style={styles.count}>
       <LevelBar bare fraction={wears / most} color={color} style={{ width }} />
-      <Text preset="amount" align="right" style={room(number(most).length * 10)}>
+      <Text preset="amount" align="right" style={{ minWidth: room(number(most).length * 10) }}>
         {number(wears)}
       </Text>
     </View>
@@ -166,7 +166,7 @@ export function TallyRow({ row, leader }: RowProps<Tally>): ReactElement {
   return (
     // Focusable, so that a keyboard can scroll a list of them.
     <View accessible tabIndex={0} testID="tally-row" style={[styles.line, styles.tally]}>
-      <Text style={[styles.fill, room(NAME_ROOM)]}>{row.label}</Text>
+      <Text style={[styles.words, { flexBasis: room(NAME_ROOM) }]}>{row.label}</Text>
       <Count wears={row.wears} most={leader.wears} />
     </View>
   );
@@ -266,6 +266,7 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   fill: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
   tally: { minHeight: size.touch - space.xs, paddingVertical: space.xs },
   count: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

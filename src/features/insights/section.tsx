@@ -25,7 +25,7 @@ interface SectionProps extends Pick<ComponentProps<typeof SectionHeading>, 'titl
 export function Section({ empty, children, ...heading }: SectionProps): ReactElement {
   return (
     <Cell>
-      <View role="group" aria-label={heading.title}>
+      <View collapsable={false} role="group" aria-label={heading.title}>
         <SectionHeading large {...heading} style={styles.heading} />
         <Divider />
         {empty ? (
