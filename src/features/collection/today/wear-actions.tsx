@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import type { WearCommands } from '@/components/wear/use-wear-commands';
@@ -10,10 +10,13 @@ import type { TodayWear } from '@/store/today/today';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { MenuSheet } from '@/ui/dialogs/menu-sheet';
+import type { IconName } from '@/ui/graphics/icon';
 import { space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 
 import { useCardStyles } from './card-styles';
+
+const ROOM_FOR_ICONS = 350;
 
 export interface WearEvents {
   onUndo: () => void;
@@ -37,6 +40,8 @@ export function WearActions({
   const card = useCardStyles();
   const [sheet, setSheet] = useState<'layer' | 'menu' | null>(null);
   const close = (): void => setSheet(null);
+  const narrow = useWindowDimensions().width < ROOM_FOR_ICONS;
+  const icon = (name: IconName): IconName | undefined => (narrow ? undefined : name);
 
   function addLayer(fragrance: FragranceSummary): void {
     void commands.edit(id, (saved) => ({
@@ -47,11 +52,11 @@ export function WearActions({
   return (
     <View style={[card.band, styles.foot]}>
       <View style={styles.actions}>
-        <Button small variant="text" icon="undo" label="Undo" onPress={onUndo} />
+        <Button small variant="text" icon={icon('undo')} label="Undo" onPress={onUndo} />
         <Button
           small
           variant="text"
-          icon="layers"
+          icon={icon('layers')}
           label="Add layer"
           disabled={layers.length >= MAX_LAYERS}
           onPress={() => setSheet('layer')}
@@ -59,7 +64,7 @@ export function WearActions({
         <Button
           small
           variant="text"
-          icon="add"
+          icon={icon('add')}
           label="Another"
           aria-label="Log another wear"
           onPress={onAnother}
@@ -105,7 +110,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: space.xs,
+    columnGap: space.sm,
     marginRight: 'auto',
     maxWidth: scalable(262),
   },

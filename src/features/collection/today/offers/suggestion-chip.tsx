@@ -60,7 +60,11 @@ export function SuggestionChip({ layers, why, onPress }: Props): ReactElement {
         ))}
       </View>
       <View style={styles.words}>
-        <WearNames preset="nameSmall" names={which ? [names[0]!.name] : names} />
+        <WearNames
+          numberOfLines={names.length + 1}
+          preset="nameSmall"
+          names={which ? [names[0]!.name] : names}
+        />
         <Text ltr preset="caption" style={styles.why}>
           {which ? (
             <Span tone="ink" strong>
