@@ -12,7 +12,7 @@ import { decodeData, recordDecoder } from './decode';
 import { encodeData } from './encode';
 import { seal, unseal } from './envelope';
 import { BACKUP_VERSION, InconsistentData, MAX_BACKUP_BYTES, type Sha256 } from './format';
-import { parseInstant } from './instants';
+import { parseInstant } from '../time/instants';
 import { checkIntegrity, checkLedger } from './integrity';
 import { cancelOrphans } from './merge/merge';
 import { normaliseEntries } from './normalise';

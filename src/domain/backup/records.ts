@@ -17,7 +17,7 @@ import type { Zone } from '../time/command-context';
 import { mendedDay, MINUTE, utcMidnight, type ZonedInstant } from '../time/days';
 import { cleanText } from '../text/text';
 import { byRule, id, mlTimes, optional, refuse, required, type Reader } from './field-readers';
-import { parseInstant, type WrittenInstant } from './instants';
+import { parseInstant, type WrittenInstant } from '../time/instants';
 
 export type FileLayer = WearLayer & { wearId: string; position: number };
 

@@ -1,4 +1,4 @@
-import { parseInstant } from '../backup/instants';
+import { parseInstant } from './instants';
 import { addDays, instantAtOffset, isDay, mendedDay } from './days';
 
 const UTC = { offsetAt: () => 0, instantAt: (day, time) => instantAtOffset({ day, time }, 0) };

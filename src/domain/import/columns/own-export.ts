@@ -1,6 +1,6 @@
-import { parseInstant } from '@/domain/backup/instants';
 import { FRAGRANCE_COLUMNS, WEAR_COLUMNS } from '@/domain/export/columns';
 import type { Instant } from '@/domain/model';
+import { parseInstant } from '@/domain/time/instants';
 
 import type { Role, SheetKind } from '../vocabulary/roles';
 

@@ -1,6 +1,6 @@
 import type { Instant } from '../model';
-import type { Zone } from '../time/command-context';
-import { DAY, isOnCalendar, localTime, MINUTE, utcMidnight } from '../time/days';
+import type { Zone } from './command-context';
+import { DAY, isOnCalendar, localTime, MINUTE, utcMidnight } from './days';
 
 /**
  * An edit is stamped after the stamp before it, so one that came from the end of the year 9999 runs
