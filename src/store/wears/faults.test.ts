@@ -3,13 +3,12 @@ import type { DatabaseSync } from 'node:sqlite';
 
 import { sql } from 'drizzle-orm';
 
-import { atOnce } from '@test/at-once';
 import { fragranceDraft, HOUR, openDevice, wearDraft, type TestDevice } from '@test/device';
 import { failStatement, recordStatements } from '@test/fakes/sqlite';
+import { draftFrom } from '@test/imports';
 
 import { localTime } from '@/domain/time/days';
 import { occasionId } from '@/domain/ids';
-import { draftOf } from '@/domain/import/rows/draft';
 import { KEEP_EVERYTHING } from '@/domain/backup/merge/plan';
 
 import { dismissReminder, recordBackup } from '../backup/backup-log';
@@ -25,7 +24,7 @@ import { changeSetting } from '../settings/commands';
 import { bringBackCopy, mergeBackup, replaceWithBackup } from '../backup/restore';
 import { keepCopy } from '../backup/undo-copies';
 import { putWearBack, undoWear } from './put-back-wear';
-import { deleteWear, editWear, logWear } from './commands';
+import { deleteWear, editWear, logWear, resprayWear } from './commands';
 
 /** A worn and measured bottle, an unworn sample, five undo copies, and another device's backup. */
 async function prepare(device: TestDevice) {
@@ -96,19 +95,10 @@ const COMMANDS: Record<string, (scene: Scene) => Promise<unknown>> = {
   moveOccasion: (s) => moveOccasion(s.store, work, 1),
   removeOccasion: (s) => removeOccasion(s.store, work),
   eraseAllData: (s) => eraseAllData(s.store),
-  importSheet: (s) =>
-    importSheet(
-      s.store,
-      atOnce(
-        draftOf({
-          name: '',
-          rows: [
-            ['House', 'Name', 'Size'],
-            ['Dior', 'Homme', '100 ml'],
-          ],
-        }),
-      ),
-    ),
+  importSheet: async (s) =>
+    importSheet(s.store, await draftFrom('House,Name,Size\nDior,Homme,100 ml')),
+  resprayWear: (s) => resprayWear(s.store, s.wear),
+  markFinished: (s) => fragrances.markFinished(s.store, s.bottle, true),
   recordBackup: (s) => recordBackup(s.store, { takenAt: 1, changes: 1 }),
   dismissReminder: (s) => dismissReminder(s.store),
   mergeBackup: (s) =>
