@@ -62,6 +62,8 @@ const TITLES: Record<string, string> = {
   'fragrances/new': 'New fragrance',
   'fragrances/[id]': 'Fragrance',
   'fragrances/[id]/edit': 'Edit fragrance',
+  'fragrances/[id]/merge': 'Merge a duplicate',
+  'fragrances/[id]/move': 'Move wears',
   'wears/new': 'Log wear',
   'wears/[id]': 'Wear',
   'wears/[id]/edit': 'Edit wear',
@@ -78,6 +80,7 @@ const TITLES: Record<string, string> = {
   'settings/export': 'Export',
   'settings/feedback': 'Send feedback',
   'settings/occasions': 'Occasions',
+  'settings/tidy': 'Tidy up',
   import: 'Import',
 };
 

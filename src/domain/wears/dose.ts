@@ -29,7 +29,7 @@ export interface DosePart {
   /** The deduction that it takes the place of. */
   old?: LedgerEntry;
   /** The hand reversal that it inherits. */
-  reversal?: LedgerEntry;
+  reversal?: Pick<LedgerEntry, 'at'>;
 }
 
 /**

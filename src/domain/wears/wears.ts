@@ -63,7 +63,7 @@ interface WearOptions {
   usedNow?: boolean;
 }
 
-function deductionsFor(
+export function deductionsFor(
   { id: wearLayerId, fragranceId }: WearLayer,
   parts: DosePart[],
   placeOf: (part: DosePart, nth: number) => Pick<LedgerEntry, 'at' | 'measuredAt'>,

@@ -2,8 +2,10 @@ import { router, useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { NearMatches } from '@/components/near-matches';
+import { distinctLabels, matchKey } from '@/domain/text/text';
 import { COLLECTION_SORTS, type CollectionOrder } from '@/store/fragrances/collection-view';
 import { useFormat } from '@/store/react/settings-provider';
+import { useRetagging } from '@/store/react/use-retagging';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { MenuSheet } from '@/ui/dialogs/menu-sheet';
@@ -56,6 +58,10 @@ export function Collection({ savedSort, currentId, withToday, onOpen }: Props): 
     setView((current) => ({ ...current, ...part }));
   }
   const changeFilters = (next: Filters): void => change({ filters: next });
+  useRetagging(({ from, to }) => {
+    const tags = filters.tags.map((tag) => (matchKey(tag) === matchKey(from) ? to : tag));
+    changeFilters({ ...filters, tags: distinctLabels(tags) });
+  });
   const closeSheet = (): void => setSheet(null);
 
   return (

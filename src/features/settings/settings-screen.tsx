@@ -85,6 +85,13 @@ export function SettingsScreen(): ReactElement {
           detail="From a spreadsheet or a pasted list"
           onPress={() => router.navigate('/import')}
         />
+        <Divider />
+        <ListRow
+          icon="merge"
+          label="Tidy up"
+          detail="Rename houses and tags, merge duplicates"
+          onPress={() => router.navigate('/settings/tidy')}
+        />
       </Section>
       <Section title="Logging">
         <DefaultRateRow />

@@ -20,6 +20,7 @@ import { countRecords, eraseDataset, writeRecords } from '../db/apply-changes';
 import { noteEffects } from '../db/effects';
 import type { Store } from '../db/store';
 import { addUnsavedChanges } from '../db/unsaved-changes';
+import { forgetStep } from '../tidy/last-step';
 import { updateBackupLog } from './backup-log';
 import { readSnapshot, type Snapshot } from './dataset';
 import type { UndoableAction } from './queries';
@@ -115,6 +116,7 @@ function replace(
     const comparing = progressBetween(onProgress, 0.1, 0.1);
     const differences = await paced(differencesBetween(current, data), comparing);
     noteEffects(tx, { replacedAll: true });
+    await forgetStep(tx);
     let copyId = null;
     if (!(await paced(areIdentical(current, data), comparing))) {
       copyId = await keepCopy(

@@ -6,6 +6,8 @@ export interface Effects {
   removedText?: boolean;
   /** All the data gave way to other data, or to none. */
   replacedAll?: boolean;
+  /** A tag has another name, which whatever holds it in memory should take. */
+  retagged?: { from: string; to: string };
 }
 
 const noted = new WeakMap<Db, Effects>();

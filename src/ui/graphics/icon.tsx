@@ -27,6 +27,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
+import Merge from 'lucide-react-native/icons/merge';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -90,6 +91,7 @@ const glyphs = {
   left: ChevronLeft,
   lock: Lock,
   mail: Mail,
+  merge: Merge,
   minus: Minus,
   moon: Moon,
   more: Ellipsis,

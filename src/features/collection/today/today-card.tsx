@@ -10,6 +10,7 @@ import { useClock, useToday } from '@/platform/use-clock';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
+import { useRetagging } from '@/store/react/use-retagging';
 import { rememberOnDevice } from '@/store/settings/device-state';
 import {
   COLLAPSED_KEY,
@@ -63,6 +64,8 @@ export function TodayCard({ hidden, onOpenFragrance }: Props): ReactElement | nu
   const [offer, setOffer] = useState<Offer>();
   const data = useLiveQuery(getToday, today, offer);
   useRemember(OFFER_KEY, data?.offer);
+  // The stored offer has followed the tag.
+  useRetagging(() => setOffer(undefined));
   if (!data || hidden) return null;
   return (
     <DayCard

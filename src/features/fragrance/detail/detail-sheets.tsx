@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
@@ -84,6 +85,19 @@ export function DetailSheets({ fragrance, others, shown, onShow, onDeleted }: Pr
       detail: `Now ${format.sprayRate(fragrance.sprayRate)} a spray`,
       icon: 'spray',
       onPress: () => onShow('sprayRate'),
+    },
+    {
+      label: 'Move wears',
+      detail: 'To another container of it',
+      icon: 'arrowRight',
+      disabled: fragrance.wearCount === 0 || others.length === 0,
+      onPress: () => router.push(`/fragrances/${fragrance.id}/move`),
+    },
+    {
+      label: 'Merge into another',
+      detail: 'If it is in your collection twice',
+      icon: 'merge',
+      onPress: () => router.push(`/fragrances/${fragrance.id}/merge`),
     },
     { label: 'Delete fragrance', icon: 'delete', danger: true, onPress: () => onShow('delete') },
   ];

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useFormState, useWatch, type FieldErrors } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -23,22 +24,26 @@ import { NameFields } from './name-fields';
 function DuplicateNotice({
   control,
   id,
+  isNew,
 }: {
   control: FormControl;
   id: string;
+  isNew: boolean;
 }): ReactElement | null {
   const [house, name, concentration, format] = useWatch({
     control,
     name: ['house', 'name', 'concentration', 'format'],
   });
-  const duplicate = useLiveQuery(listNamesakes, { house, name, id })?.some(
+  const duplicate = useLiveQuery(listNamesakes, { house, name, id })?.find(
     (other) => other.concentration === concentration && other.format === format,
   );
   if (!duplicate) return null;
+  const merge = (): void => router.replace(`/fragrances/${id}/merge?into=${duplicate.id}`);
   return (
     <Notice
       tone="warning"
       message="Possible duplicate: one like this is already in your collection. You can still save it."
+      actions={isNew ? undefined : [{ label: 'Merge the two…', onPress: merge }]}
     />
   );
 }
@@ -104,7 +109,7 @@ export function FragranceForm(props: Props): ReactElement {
           {failure ? (
             <Notice tone="error" message={failure} />
           ) : (
-            <DuplicateNotice control={control} id={id} />
+            <DuplicateNotice control={control} id={id} isNew={isNew} />
           )}
           <Row>
             {onAddAnother && (
