@@ -85,6 +85,8 @@ test('a wear that empties a container offers Mark finished, and one more spray w
   await press('One more');
   await screen.findByText('This wear takes Philosykos below zero.');
   await press('Mark finished');
+  await screen.findByText('Mark Philosykos finished?');
+  await press('Mark finished');
   expect(await screen.findByRole('button', { name: /Bottle, Finished/ })).toBeOnTheScreen();
   await press('Undo');
   expect(await screen.findByRole('button', { name: /^Log Philosykos/ })).toBeOnTheScreen();
