@@ -86,7 +86,7 @@ test('a wear that empties a container offers Mark finished, and one more spray w
   await screen.findByText('This wear takes Philosykos below zero.');
   await press('Mark finished');
   await screen.findByText('Mark Philosykos finished?');
-  await press('Mark finished');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Mark finished' }).at(-1)!);
   expect(await screen.findByRole('button', { name: /Bottle, Finished/ })).toBeOnTheScreen();
   await press('Undo');
   expect(await screen.findByRole('button', { name: /^Log Philosykos/ })).toBeOnTheScreen();
