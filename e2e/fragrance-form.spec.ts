@@ -52,7 +52,7 @@ test('every field is saved, shown and can be edited', async ({ page }) => {
   await button(page, 'Remove winter').click();
   await button(page, 'Save').dblclick();
   await expect(page.getByRole('heading', { name: 'Eau Givrée' })).toBeVisible();
-  await expect(page.getByText('Gifted')).toBeVisible();
+  await expect(page.getByText('Gifted', { exact: true })).toBeVisible();
   await expect(page.getByText('winter')).toHaveCount(0);
   await expect(balance(page)).toHaveText('6.20 ml');
 });
@@ -77,8 +77,8 @@ test('the next sample of a box takes its name and 1 tap', async ({ page }) => {
   await expect(page.getByText('Enter the name.')).toHaveCount(0);
   await button(page, 'Done').click();
   await expect(page.getByTestId('fragrance-row')).toHaveText([
-    /Frédéric Malle.*Sample.*1\.50 ml/,
-    /Frédéric Malle.*Sample.*1\.50 ml/,
+    /1\.50 ml.*Frédéric Malle.*Sample/,
+    /1\.50 ml.*Frédéric Malle.*Sample/,
   ]);
 });
 

@@ -97,7 +97,11 @@ function WearRow({ entry, today, current, wholeNote, onOpen }: WearRowProps): Re
             <View key={index} style={styles.layer}>
               <ColorDot tint={tintOf(layer)} />
               <WearNames names={[asFound(layer, search)]} search={search} style={styles.name} />
-              {index < layers.length - 1 && <Text preset="meta">+</Text>}
+              {index < layers.length - 1 && (
+                <Text preset="meta" style={styles.plus}>
+                  {' + '}
+                </Text>
+              )}
             </View>
           ))}
         </View>
@@ -193,6 +197,7 @@ const useStyles = makeStyles((colors) => ({
   layers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   // A dot's baseline is its foot, so it sits by the first line of a name that wraps.
   layer: { flexDirection: 'row', alignItems: 'baseline', gap: 6, maxWidth: '100%' },
+  plus: { flexShrink: 0, marginHorizontal: -3 },
   name: { flexShrink: 1 },
   note: { marginTop: 2 },
   add: { flexShrink: 0 },
