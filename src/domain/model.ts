@@ -32,7 +32,8 @@ export const LIQUID_COLORS = [
   'smoke',
 ] as const;
 export const ENTRY_KINDS = ['initial', 'wear', 'correction', 'reversal'] as const;
-export const TOMBSTONE_KINDS = ['fragrance', 'wear', 'occasion'] as const;
+/** A `row` is one of a sheet that the person mended or left out, and that must not come back as new. */
+export const TOMBSTONE_KINDS = ['fragrance', 'wear', 'occasion', 'row'] as const;
 
 /** Why a reversal was written. `withLevel` is only in ledgers from before backup version 3. */
 export const REVERSAL_CAUSES = ['hand', 'edit', 'delete', 'merge', 'withLevel'] as const;

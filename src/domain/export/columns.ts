@@ -21,6 +21,7 @@ export const FRAGRANCE_COLUMNS = {
   color: 'Color',
   goneOn: 'Gone on',
   exportedAt: 'Exported at',
+  check: 'Check',
 } as const;
 
 export const WEAR_COLUMNS = {

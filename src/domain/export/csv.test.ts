@@ -49,9 +49,10 @@ describe('Fragrances CSV', () => {
     });
     expect(await fragrancesFile(device)).toBe(
       '\uFEFFHouse,Name,Concentration,Format,Size (ml),Status,Acquired on,Opened on,Tags,Notes,' +
-        'ml per spray,Created at,Updated at,Balance (ml),ID,Initial amount (ml),My rating,Color,Gone on,Exported at\r\n' +
+        'ml per spray,Created at,Updated at,Balance (ml),ID,Initial amount (ml),My rating,Color,Gone on,Exported at,Check\r\n' +
         'Hermès,"Terre, ""Intense""",EDP,Bottle,100.00,Owned,2025-05-02,,"winter;work","Two\nlines",' +
-        `0.075,2026-03-10T12:00:01.000Z,2026-03-10T12:00:01.000Z,75.50,${id},75.50,,,,2026-03-11T09:00:00.000Z\r\n`,
+        `0.075,2026-03-10T12:00:01.000Z,2026-03-10T12:00:01.000Z,75.50,${id},75.50,,,,2026-03-11T09:00:00.000Z,` +
+        'cci1iihmd6rckh409d7a4gry6lbhrntfpntfpgy0gb4cwdxx5ntfpntfpcku4cku4\r\n',
     );
   });
 

@@ -13,6 +13,7 @@ import {
 import type { Amount, Instant } from '../model';
 import { nextStamp } from '../time/command-context';
 import { instantText, zonedInstantText } from '../time/days';
+import { checkOf } from './cell-check';
 import { FRAGRANCE_COLUMNS, TAG_SEPARATOR, WEAR_COLUMNS } from './columns';
 import { guardFormula } from './formula-guard';
 import type { ExportedFragrance, ExportedLayer, ExportedWear } from './records';
@@ -72,7 +73,8 @@ export function fragrancesCsv(fragrances: readonly ExportedFragrance[], now: Ins
     notes: guardFormula(fragrance.notes),
     sprayRate: fragrance.sprayRate / 1000,
     createdAt: instantText(fragrance.createdAt),
-    updatedAt: instantText(fragrance.updatedAt),
+    // An imported row is stamped far in the past until it is edited.
+    updatedAt: instantText(Math.max(fragrance.updatedAt, fragrance.createdAt)),
     balance: ml(fragrance.balance),
     id: idText(fragrance.id),
     initialAmount: ml(fragrance.initialAmount),
@@ -81,6 +83,7 @@ export function fragrancesCsv(fragrances: readonly ExportedFragrance[], now: Ins
     goneOn: fragrance.goneOn,
     // When the balance was true: after all that it sums, even if the clock has gone back.
     exportedAt: instantText(nextStamp(now, fragrance.lastEntryAt)),
+    check: checkOf(fragrance),
   }));
 }
 

@@ -10,8 +10,8 @@ export interface Problem {
   rows?: number[];
 }
 
-export function fileNote(message: string): Problem {
-  return { row: null, outcome: 'note', message };
+export function fileNote(message: string, rows?: number[]): Problem {
+  return { row: null, outcome: 'note', message, ...(rows && { rows }) };
 }
 
 /** What three rows or more have in common becomes one note. A row that is left out stays listed. */
@@ -24,7 +24,7 @@ export function* saidOnce(problems: Problem[]): Work<Problem[]> {
   return [...kinds.values()].flatMap((alike) => {
     const rows = [...new Set(alike.map(({ row }) => row!))];
     const message = `${rows.length} rows are like row ${rows[0]}. ${alike[0]!.message}`;
-    return rows.length < 3 ? alike : [{ ...fileNote(message), rows }];
+    return rows.length < 3 ? alike : [fileNote(message, rows)];
   });
 }
 

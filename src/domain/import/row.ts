@@ -19,7 +19,10 @@ export interface Sheet {
   rows: Row[];
 }
 
-/** By row number: the cells as the person mended them, or null for a row to leave out. */
+/**
+ * By row number: the cells as the person mended them, or null for a row to leave out. After the
+ * table's columns come the fields that it has none for, each at its place in `ROLES_OF_KIND`.
+ */
 export type Mends = Readonly<Record<number, string[] | null>>;
 
 /** By a worn name's key: 'create', 'skip', or the id of the fragrance that it is mapped to. */

@@ -34,9 +34,8 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
   const [choosing, setChoosing] = useState<OpenName | null>(null);
   const [searching, setSearching] = useState<OpenName | null>(null);
   const unmatched = names.filter(({ containers }) => !containers.length);
-  const similar = unmatched.filter(({ namesakes }) => namesakes.length);
-  const chooseFor = (chosen: OpenName[], target: (name: OpenName) => string): void =>
-    onChoose(Object.fromEntries(chosen.map((name) => [name.key, target(name)])));
+  const chooseFor = (chosen: OpenName[], target: string): void =>
+    onChoose(Object.fromEntries(chosen.map((name) => [name.key, target])));
 
   function outcome({ target }: OpenName): string {
     if (typeof target !== 'string')
@@ -53,7 +52,7 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
     ]);
     const choice = (value: string): Pick<MenuItem, 'selected' | 'onPress'> => ({
       selected: value === (typeof target === 'string' ? target : target.id),
-      onPress: () => chooseFor([name], () => value),
+      onPress: () => chooseFor([name], value),
     });
     return [
       ...[...offered].slice(0, SUGGESTIONS).map((fragrance): MenuItem => ({
@@ -77,29 +76,21 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
     <Column style={styles.header}>
       <Text preset="callout" tone="secondary">
         These match nothing in your collection, or more than one container. Tap a name to change
-        where its wears go.
+        where its wears go. A wear from before you had that container goes to one that you had then.
       </Text>
       {unmatched.length > 1 && (
         <Row>
-          {similar.length > 0 && (
-            <Button
-              grow
-              variant="tonal"
-              label="Map by name"
-              onPress={() => chooseFor(similar, ({ namesakes }) => namesakes[0]!.id)}
-            />
-          )}
           <Button
             grow
             variant="tonal"
             label="Add all"
-            onPress={() => chooseFor(unmatched, () => 'create')}
+            onPress={() => chooseFor(unmatched, 'create')}
           />
           <Button
             grow
             variant="tonal"
             label="Skip all"
-            onPress={() => chooseFor(unmatched, () => 'skip')}
+            onPress={() => chooseFor(unmatched, 'skip')}
           />
         </Row>
       )}
@@ -138,7 +129,7 @@ export function NamesStep({ names, onChoose, onBack }: Props): ReactElement {
       />
       <FragrancePicker
         open={searching !== null}
-        onPick={({ id }) => searching && chooseFor([searching], () => id)}
+        onPick={({ id }) => searching && chooseFor([searching], id)}
         onClose={() => setSearching(null)}
       />
     </Screen>

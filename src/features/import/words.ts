@@ -16,9 +16,9 @@ export function additions({ wears, fragrances }: Tally, format: Formatter): stri
 }
 
 /** What became of the rows that add nothing. */
-export function otherRows({ completed, present, skipped }: Tally, format: Formatter): string[] {
+export function otherRows({ changed, present, skipped }: Tally, format: Formatter): string[] {
   return [
-    completed && `${format.count(completed, 'fragrance')} completed`,
+    changed && `${format.count(changed, 'fragrance')} changed`,
     present && `${format.number(present)} already here`,
     skipped && `${format.count(skipped, 'row')} left out`,
   ].filter((line) => typeof line === 'string');
@@ -26,7 +26,12 @@ export function otherRows({ completed, present, skipped }: Tally, format: Format
 
 /** "EDP · Bottle · 100 ml" */
 export function containerText(
-  { concentration, format: kind, size, status }: Fragrance,
+  {
+    concentration,
+    format: kind,
+    size,
+    status,
+  }: Pick<Fragrance, 'concentration' | 'format' | 'size' | 'status'>,
   format: Formatter,
 ): string {
   return joined([

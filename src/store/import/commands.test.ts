@@ -140,7 +140,7 @@ describe('wear history', () => {
     async (left, balance) => {
       await bring(LOG);
       const { tally } = await bring(`House,Name,Size,Left\nDiptyque,Philosykos,100,${left}`);
-      expect(tally).toMatchObject({ fragrances: 0, completed: 1 });
+      expect(tally).toMatchObject({ fragrances: 0, changed: 1 });
       expect((await device.data()).fragrances).toMatchObject([{ house: 'Diptyque', size: 10000 }]);
       expect(await onlyBalance()).toBe(balance);
       await expect(bring(LOG)).rejects.toThrow(NOTHING_NEW);

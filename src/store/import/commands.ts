@@ -1,6 +1,6 @@
 import { LARGE_IMPORT } from '@/domain/backup/backup-log';
 import { tallyOf, type ImportPlan, type Tally } from '@/domain/import/plan/plan';
-import { planImport } from '@/domain/import/plan/plan-import';
+import { marksFor, planImport } from '@/domain/import/plan/plan-import';
 import { changesOf } from '@/domain/import/plan/records';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import { RuleError } from '@/domain/rule-error';
@@ -47,12 +47,18 @@ export function importSheet(
         : await paced(planImport(draft, data, context), progressBetween(onProgress, 0.05, 0.1));
     const tally = tallyOf(plan, draft.answers);
     if (tally.unanswered) throw new RuleError('Answer the questions in the preview first.');
-    if (!tally.changes) throw new RuleError('There is nothing new to import.');
 
-    const changes = await paced(
+    const records = await paced(
       changesOf(plan, keepLevels, data, context),
-      progressBetween(onProgress, 0.1, 0.2),
+      progressBetween(onProgress, 0.1, 0.15),
     );
+    const tombstones = await paced(
+      marksFor(draft, data, records, context),
+      progressBetween(onProgress, 0.15, 0.2),
+    );
+    if (!tally.changes && !tombstones.length)
+      throw new RuleError('There is nothing new to import.');
+    const changes = { ...records, tombstones };
     const stamp = { action: 'import', createdAt: context.now } as const;
     const copyId = await keepCopy(tx, data, stamp, progressBetween(onProgress, 0.2, 0.4));
     await applyChanges(

@@ -1,38 +1,21 @@
-import { fullName } from '@/domain/labels';
-import type { Dataset } from '@/domain/model';
+import { idOf } from '@/domain/ids';
+import type { Changes, Dataset, Tombstone } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
 import { localTimeIn } from '@/domain/time/days';
-import type { Work } from '@/lib/work';
+import { keyedBy, mapped, type Work } from '@/lib/work';
 
-import { FORMAT_RULE } from '../cells/kinds';
-import { counted, fileNote, quoted, saidOnce, type Problem } from '../problems';
+import { fileNote, quoted, saidOnce, type Problem } from '../problems';
 import { inquiry } from '../questions';
 import type { ImportDraft } from '../rows/draft';
-import { readFragranceRows } from '../rows/fragrance-rows';
-import { sheetReader, type SheetReader } from '../rows/sheet-reader';
+import { NAME_QUESTION } from '../rows/likely-names';
+import { sheetReader } from '../rows/sheet-reader';
 import { columnName, columnTexts } from '../table/table';
 import { layoutGap } from '../vocabulary/roles';
-import { matchFragrances } from './fragrance-matching';
 import type { ImportPlan } from './plan';
+import { changeParts, planFragrances } from './plan-fragrances';
 import { planWears } from './plan-wears';
-
-function* planFragrances(sheet: SheetReader, data: Dataset): Work<Partial<ImportPlan>> {
-  const rows = yield* readFragranceRows(sheet, data);
-  yield 0.7;
-  const { added, completed, present } = yield* matchFragrances(rows, data.fragrances);
-  const guessed = added.filter(({ formatGuessed }) => formatGuessed).length;
-  if (guessed) {
-    sheet.problems.push(
-      fileNote(`The format of ${counted(guessed, 'fragrance')} is guessed: ${FORMAT_RULE}.`),
-    );
-  }
-  return {
-    fragrances: added,
-    completed,
-    present: present.map(({ row, draft }) => ({ row, label: fullName(draft) })),
-  };
-}
+import { markOf } from './recognise';
 
 function leftOutNote({ table, layout }: ImportDraft): Problem[] {
   const names = layout.roles.flatMap((role, column) =>
@@ -41,7 +24,7 @@ function leftOutNote({ table, layout }: ImportDraft): Problem[] {
   return names.length ? [fileNote(`Columns left out: ${names.join(', ')}.`)] : [];
 }
 
-/** Reads every row and compares it with `data`. Nothing is written, and no id is drawn. */
+/** Reads every row and compares it with `data`. Nothing is written. */
 export function* planImport(
   draft: ImportDraft,
   data: Dataset,
@@ -52,14 +35,12 @@ export function* planImport(
   const { ask, asked } = inquiry(draft.answers);
   const sheet = yield* sheetReader(draft, localTimeIn(context.zone, context.now).day, ask);
   yield 0.2;
-  const records =
-    draft.layout.kind === 'wears'
-      ? yield* planWears(sheet, draft.targets, data, context)
-      : yield* planFragrances(sheet, data);
+  const plan = draft.layout.kind === 'wears' ? planWears : planFragrances;
+  const records = yield* plan(sheet, draft, data, context);
   yield 1;
-  const { fragrances = [], completed = [], wears = [] } = records;
+  const { fragrances = [], changed = [], wears = [] } = records;
   const imported = new Set(
-    [...fragrances, ...completed.map(({ row }) => row), ...wears].map(({ row }) => row),
+    [...fragrances, ...changed.map(({ row }) => row), ...wears].map(({ row }) => row),
   );
   // A row that is here already, or left out after all, changes nothing.
   const problems = [...leftOutNote(draft), ...sheet.problems].filter(
@@ -67,7 +48,7 @@ export function* planImport(
   );
   return {
     fragrances,
-    completed,
+    changed,
     wears,
     present: [],
     openNames: [],
@@ -75,4 +56,44 @@ export function* planImport(
     questions: asked(),
     problems: (yield* saidOnce(problems)).sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };
+}
+
+/**
+ * Marks for the rows that the file alone would bring again once `changes` are written. Those are
+ * the ones that the person mended, left out or respelled, and any that a mend of another bore on.
+ */
+export function* marksFor(
+  draft: ImportDraft,
+  data: Dataset,
+  { fragrances = [], wears = [], entries = [] }: Changes,
+  context: CommandContext,
+): Work<Tombstone[]> {
+  const answers = Object.entries(draft.answers).filter(([id]) => !id.startsWith(NAME_QUESTION));
+  const said = Object.keys({ ...draft.mends, ...draft.targets, ...draft.answers });
+  // The fragrances that a log adds can change how its names are read.
+  if (said.length === answers.length && !(wears.length && fragrances.length)) return [];
+  const after = {
+    ...data,
+    fragrances: [...(yield* keyedBy([...data.fragrances, ...fragrances], idOf)).values()],
+    wears: data.wears.concat(wears),
+    entries: data.entries.concat(entries),
+  };
+  const bare = {
+    ...draft,
+    answers: Object.fromEntries(answers),
+    mends: {},
+    targets: {},
+    anyway: [],
+  };
+  const again = yield* planImport(bare, after, context);
+  const added = again.wears.length ? again.wears : again.fragrances;
+  const rows = [
+    ...added.map(({ id, proviso = '' }) => [id, proviso]),
+    ...again.changed.map(changeParts),
+  ];
+  return yield* mapped(rows, (parts) => ({
+    id: markOf(...parts),
+    kind: 'row',
+    deletedAt: context.now,
+  }));
 }

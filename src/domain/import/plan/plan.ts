@@ -1,29 +1,33 @@
-import type { Fragrance } from '@/domain/model';
+import type { Day, Fragrance } from '@/domain/model';
 
 import type { Problem } from '../problems';
 import type { Answers, Question } from '../questions';
 import type { FragranceRow } from '../rows/fragrance-rows';
 import type { WornName } from '../rows/wear-matching';
 import type { WearRow } from '../rows/wear-rows';
+import type { Change } from './changes';
+import type { Claim } from './recognise';
+
+export type PlannedFragrance = FragranceRow & Claim & { id: string };
 
 export interface PlannedLayer {
   /** One of the collection, or one that the import adds. */
-  fragrance: Fragrance | FragranceRow;
+  fragrance: Fragrance | PlannedFragrance;
   sprays: number;
 }
 
-export interface PlannedWear extends Omit<WearRow, 'layers'> {
+export interface PlannedWear extends Omit<WearRow, 'layers'>, Pick<Claim, 'proviso'> {
   id: string;
   layers: PlannedLayer[];
 }
 
 /** What an import would do. Each row of the sheet is in a record, in `present`, or skipped in `problems`. */
 export interface ImportPlan {
-  fragrances: FragranceRow[];
-  /** Records that lacked a size, with the rows that give one. */
-  completed: { record: Fragrance; row: FragranceRow }[];
+  fragrances: PlannedFragrance[];
+  changed: Change[];
   wears: PlannedWear[];
-  present: { row: number; label: string }[];
+  /** With the containers of the record that it is, or none if an earlier import settled it. */
+  present: { row: number; label: string; day?: Day; containers: Fragrance[] }[];
   /** The names that match no fragrance or several, with how many wears have each. */
   openNames: (WornName & { wears: number })[];
   questions: Question[];
@@ -31,13 +35,13 @@ export interface ImportPlan {
   problems: Problem[];
 }
 
-export function detailsOf({ fragrance }: PlannedLayer): Pick<Fragrance, 'house' | 'name'> {
+export function detailsOf({ fragrance }: PlannedLayer): Fragrance | FragranceRow['draft'] {
   return 'draft' in fragrance ? fragrance.draft : fragrance;
 }
 
 export interface Tally {
   fragrances: number;
-  completed: number;
+  changed: number;
   wears: number;
   /** The three above together. */
   changes: number;
@@ -47,12 +51,12 @@ export interface Tally {
 }
 
 export function tallyOf(plan: ImportPlan, answers: Answers): Tally {
-  const { fragrances, completed, wears, present, problems, questions } = plan;
+  const { fragrances, changed, wears, present, problems, questions } = plan;
   return {
     fragrances: fragrances.length,
-    completed: completed.length,
+    changed: changed.length,
     wears: wears.length,
-    changes: fragrances.length + completed.length + wears.length,
+    changes: fragrances.length + changed.length + wears.length,
     present: present.length,
     skipped: problems.filter(({ outcome }) => outcome === 'skipped').length,
     unanswered: questions.filter(({ id }) => !(id in answers)).length,

@@ -12,7 +12,7 @@ export interface CollectionIndex {
   byId(id: string): Fragrance | undefined;
   /** The likeliest first. */
   containersOf(scent: Scent): Fragrance[];
-  /** Those of the same name from any house or in any concentration, to suggest. */
+  /** Some of the same name from any house or in any concentration, to suggest. */
   namesakesOf(scent: Scent): Fragrance[];
 }
 
@@ -44,7 +44,8 @@ export function* indexCollection(collection: readonly Fragrance[]): Work<Collect
 
   return {
     byId: (id) => ids.get(id),
-    namesakesOf: ({ name }) => (byName.get(keyOf(name)) ?? []).map(({ fragrance }) => fragrance),
+    namesakesOf: ({ name }) =>
+      (byName.get(keyOf(name)) ?? []).slice(0, 8).map(({ fragrance }) => fragrance),
     containersOf({ house, name, concentration, format }) {
       const fullName = keyOf(`${house ?? ''} ${name}`);
       // "Dior Homme" alone is a name, though it starts with its house.

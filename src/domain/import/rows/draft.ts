@@ -17,13 +17,15 @@ export interface ImportDraft {
   answers: Answers;
   mends: Mends;
   targets: Targets;
+  /** The rows to add though they are here already. */
+  anyway: readonly number[];
 }
 
 export function* draftOf({ name, rows }: Sheet, hasHeadings?: boolean): Work<ImportDraft> {
   const table = yield* findTable(rows, hasHeadings);
   yield 0.9;
   const layout = guessLayout(table);
-  return { sheetName: name, table, layout, answers: {}, mends: {}, targets: {} };
+  return { sheetName: name, table, layout, answers: {}, mends: {}, targets: {}, anyway: [] };
 }
 
 /** A collection comes before its wears, and both before a cover sheet or a wish list. */

@@ -33,7 +33,10 @@ export interface FragranceRow {
   /** The row gave no size, so the amount left stands for it. */
   sizeGuessed?: boolean;
   /** What the app's own export says besides. */
-  exported?: { id: string | null } & Record<'createdAt' | 'updatedAt' | 'at', Instant | null>;
+  exported?: { id: string | null; check: string } & Record<
+    'createdAt' | 'updatedAt' | 'at',
+    Instant | null
+  >;
 }
 
 function tagReader(sheet: SheetReader, { fragrances }: Dataset): (row: RowReader) => string[] {
@@ -190,6 +193,7 @@ export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<Frag
     const exported = ownExport
       ? {
           id: readId(row.text('id')),
+          check: row.text('check'),
           createdAt: readInstant(row.text('createdAt')),
           updatedAt: readInstant(row.text('updatedAt')),
           at: readInstant(row.text('exportedAt')),

@@ -14,7 +14,7 @@ import type { Ask } from '../questions';
 import { filled, type Row } from '../row';
 import { columnName, columnTexts } from '../table/table';
 import { readHeading, type Heading } from '../vocabulary/headings';
-import type { Layout, Role } from '../vocabulary/roles';
+import { ROLE_LABELS, ROLES_OF_KIND, type Layout, type Role } from '../vocabulary/roles';
 import { isDitto, isFormulaError, isPlaceholder } from '../vocabulary/value-words';
 import type { ImportDraft } from './draft';
 
@@ -66,7 +66,12 @@ export interface SheetReader {
 /** A row with the person's mends, and without the formula guards of an export. */
 export function mendedRow({ layout, mends }: ImportDraft, row: Row): Row {
   const mended = mends[row.number];
-  if (mended) return { number: row.number, group: row.group, cells: mended.map(cleanText) };
+  if (mended)
+    return {
+      number: row.number,
+      group: row.group,
+      cells: Array.from(mended, (cell = '') => cleanText(cell)),
+    };
   return layout.ownExport
     ? { ...row, cells: row.cells.map(unguardFormula), aside: undefined, group: undefined }
     : row;
@@ -121,17 +126,26 @@ function fittedNotes(parts: [name: string, text: string][], reports: string[]): 
 }
 
 export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work<SheetReader> {
-  const { table, layout, mends } = draft;
+  const { layout, mends } = draft;
+  const width = layout.roles.length;
+  const added = ROLES_OF_KIND[layout.kind].map((role, nth) =>
+    Object.values(mends).some((cells) => cells?.[width + nth]) ? role : null,
+  );
+  const headings = [
+    ...draft.table.headings,
+    ...added.map((role) => (role ? ROLE_LABELS[role] : '')),
+  ];
+  const table = { ...draft.table, headings };
   let reading: number | undefined;
   const ask: Ask = (question) => askOnce({ row: reading, ...question });
   const answered = layout.doubts.map(({ roles, ...question }) => roles[ask(question)]);
-  const roles: Layout['roles'] = Object.assign([...layout.roles], ...answered);
+  const roles: Layout['roles'] = Object.assign([...layout.roles, ...added], ...answered);
   const problems: Problem[] = [];
   const columnsOf = remembered((role) =>
     roles.flatMap((given, at) => (given === role ? [at] : [])),
   );
   const nameOf = (column: number): string => excerpt(columnName(table, column), 80);
-  const [grouped] = columnsOf(layout.kind === 'wears' ? 'day' : 'house');
+  const [grouped = width] = columnsOf(layout.kind === 'wears' ? 'day' : 'house');
   const mended = yield* mapped(table.rows, (row) => {
     const isRecord = row.aside === 'house' && !roles[1];
     return mendedRow(draft, isRecord ? { ...row, aside: undefined } : row);
@@ -139,7 +153,7 @@ export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work
   const start = mended.findIndex(({ aside }) => aside !== 'title');
   const titles = mended.slice(0, Math.min(start, HEADING_SEARCH_ROWS));
   const rows =
-    grouped === undefined || layout.ownExport || (table.isList && layout.kind !== 'wears')
+    grouped >= width || layout.ownExport || (table.isList && layout.kind !== 'wears')
       ? mended
       : yield* filledDown(mended, grouped, blanksRepeat(mended, grouped, nameOf(grouped), ask));
   // The person's comment comes first. Any other column needs its heading to make sense.
@@ -198,7 +212,7 @@ export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work
     if (mends[row.number] === null) return 'You left this row out.';
     if (row.aside) return ASIDE_REASONS[row.aside];
     // A comment takes what spills over. Elsewhere a stray separator has moved the cells.
-    const spillsIntoNotes = roles.at(-1) === 'notes' && !layout.extras.at(-1);
+    const spillsIntoNotes = roles[width - 1] === 'notes' && !layout.extras.at(-1);
     return row.overflows && !spillsIntoNotes ? 'It has more cells than there are columns.' : null;
   }
 

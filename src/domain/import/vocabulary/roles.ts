@@ -41,6 +41,7 @@ export const ROLE_LABELS = {
   createdAt: 'Date added',
   updatedAt: 'Date changed',
   exportedAt: 'Date exported',
+  check: 'Check',
 };
 
 /** What a column holds. */

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { JobProgress, type Meter } from '@/components/jobs/job-progress';
 import type { LongJob } from '@/components/jobs/use-long-job';
+import type { Formatter } from '@/domain/formatter';
 import type { Tally } from '@/domain/import/plan/plan';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
@@ -12,6 +13,13 @@ import { additions } from '../words';
 /** Import appears where Preview was, and the second half of a double tap must not press it. */
 const DOUBLE_TAP_MS = 400;
 
+function actionOf(tally: Tally | undefined, format: Formatter): string {
+  const added = tally && additions(tally, format);
+  if (!tally?.changed) return added ? `Import ${added}` : 'Import';
+  if (!added) return `Change ${format.count(tally.changed, 'fragrance')}`;
+  return `Import ${added}, change ${format.number(tally.changed)}`;
+}
+
 interface Props {
   /** Undefined until the rows have been read once. */
   tally: Tally | undefined;
@@ -21,11 +29,12 @@ interface Props {
   failure: string | undefined;
   /** Import was pressed with questions open. */
   insisting: boolean;
+  onlyChoices: boolean;
   onImport: () => void;
 }
 
 export function PreviewFooter(props: Props): ReactElement {
-  const { tally, reading, importing, failure, insisting, onImport } = props;
+  const { tally, reading, importing, failure, insisting, onlyChoices, onImport } = props;
   const format = useFormat();
   const [armed, setArmed] = useState(false);
   useEffect(() => {
@@ -42,9 +51,11 @@ export function PreviewFooter(props: Props): ReactElement {
       {importing && <JobProgress {...importing} />}
       {!tally && reading !== null && <JobProgress label="Reading the rows…" meter={reading} />}
       <Button
-        label={`Import ${tally ? additions(tally, format) : ''}`.trim()}
+        label={onlyChoices ? 'Remember my choices' : actionOf(tally, format)}
         busy={busy}
-        disabled={!armed || busy || !tally || tally.changes + tally.unanswered === 0}
+        disabled={
+          !armed || busy || !tally || (tally.changes + tally.unanswered === 0 && !onlyChoices)
+        }
         onPress={onImport}
       />
     </>

@@ -1,36 +1,48 @@
-import type { ImportPlan, PlannedWear } from '@/domain/import/plan/plan';
+import type { Change } from '@/domain/import/plan/changes';
+import { detailsOf, type ImportPlan, type PlannedWear } from '@/domain/import/plan/plan';
+import type { Problem } from '@/domain/import/problems';
 import type { FragranceRow } from '@/domain/import/rows/fragrance-rows';
+import type { Fragrance } from '@/domain/model';
+import { matchKey } from '@/domain/text/text';
+import { remembered } from '@/lib/memoize';
 import { groupedBy, mapped, type Work } from '@/lib/work';
 
-export type PreviewTab = 'added' | 'problems' | 'present';
+export type PreviewTab = 'added' | 'changed' | 'problems' | 'present';
 
 export type PreviewItem = { key: string; row: number } & (
-  | { type: 'fragrance'; fragrance: FragranceRow; completes: boolean }
-  | { type: 'wear'; wear: PlannedWear }
-  | { type: 'problem'; skipped: boolean; messages: string[] }
-  | { type: 'present'; label: string }
+  | { type: 'fragrance'; fragrance: FragranceRow }
+  /** `alike` are the layers whose name is also that of another container. */
+  | { type: 'wear'; wear: PlannedWear; alike: ReturnType<typeof detailsOf>[] }
+  | { type: 'change'; change: Change }
+  | { type: 'problem'; outcome: Problem['outcome']; messages: string[] }
+  | ({ type: 'present' } & ImportPlan['present'][number])
 );
 
 export type PreviewItems = Record<PreviewTab, PreviewItem[]>;
 
-function* addedItems({ fragrances, completed, wears }: ImportPlan): Work<PreviewItem[]> {
-  // The fragrances that a wear log adds are shown with its names.
-  if (wears.length)
-    return yield* mapped(wears, (wear, index): PreviewItem => ({
-      type: 'wear',
-      key: `w${index}`,
-      row: wear.row,
-      wear,
+function* addedItems(
+  { fragrances, wears }: ImportPlan,
+  collection: Fragrance[],
+): Work<PreviewItem[]> {
+  if (!wears.length) {
+    return yield* mapped(fragrances, (fragrance): PreviewItem => ({
+      type: 'fragrance',
+      key: fragrance.id,
+      row: fragrance.row,
+      fragrance,
     }));
-  const all = [...fragrances, ...completed.map(({ row }) => row)];
-  const items = yield* mapped(all, (fragrance, index): PreviewItem => ({
-    type: 'fragrance',
-    key: `f${index}`,
-    row: fragrance.row,
-    fragrance,
-    completes: index >= fragrances.length,
+  }
+  // The fragrances that a wear log adds are shown with its names.
+  const keyOf = remembered(matchKey);
+  const all = [...collection, ...fragrances.map(({ draft }) => draft)];
+  const namesakes = yield* groupedBy(all, ({ name }) => keyOf(name));
+  return yield* mapped(wears, (wear): PreviewItem => ({
+    type: 'wear',
+    key: wear.id,
+    row: wear.row,
+    wear,
+    alike: wear.layers.map(detailsOf).filter(({ name }) => namesakes.get(keyOf(name))!.length > 1),
   }));
-  return items.sort((a, b) => a.row - b.row);
 }
 
 /** One item for a row, with the rows that are not imported first. */
@@ -46,16 +58,22 @@ function* problemItems({ problems }: ImportPlan): Work<PreviewItem[]> {
       type: 'problem',
       key: `p${row}`,
       row: Number(row),
-      skipped: refusals.length > 0,
+      outcome: (refusals[0] ?? found[0]!).outcome,
       messages,
     } as const;
   });
-  return items.sort((a, b) => Number(b.skipped) - Number(a.skipped));
+  return items.sort((a, b) => Number(b.outcome === 'skipped') - Number(a.outcome === 'skipped'));
 }
 
-export function* previewItems(plan: ImportPlan): Work<PreviewItems> {
+export function* previewItems(plan: ImportPlan, collection: Fragrance[]): Work<PreviewItems> {
   return {
-    added: yield* addedItems(plan),
+    added: (yield* addedItems(plan, collection)).sort((a, b) => a.row - b.row),
+    changed: yield* mapped(plan.changed, (change): PreviewItem => ({
+      type: 'change',
+      key: change.before.id,
+      row: change.row.row,
+      change,
+    })),
     problems: yield* problemItems(plan),
     present: yield* mapped(plan.present, (item, index): PreviewItem => ({
       type: 'present',
@@ -63,4 +81,17 @@ export function* previewItems(plan: ImportPlan): Work<PreviewItems> {
       ...item,
     })),
   };
+}
+
+/** The rows that a note is about, as the lists show them. */
+export function itemsOfRows(
+  { added, changed, present, problems }: PreviewItems,
+  rows: number[],
+): PreviewItem[] {
+  const wanted = new Set(rows);
+  const records = [...added, ...changed, ...present].filter(({ row }) => wanted.has(row));
+  for (const { row } of records) wanted.delete(row);
+  return [...records, ...problems.filter(({ row }) => wanted.has(row))].sort(
+    (a, b) => a.row - b.row,
+  );
 }

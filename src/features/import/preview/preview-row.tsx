@@ -5,19 +5,23 @@ import { FragranceMeta } from '@/components/fragrance/fragrance-meta';
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { WearNames } from '@/components/wear/wear-names';
 import { totalSprays } from '@/components/wear/wear-words';
-import { detailsOf, type PlannedWear } from '@/domain/import/plan/plan';
-import type { FragranceRow } from '@/domain/import/rows/fragrance-rows';
+import { detailsOf } from '@/domain/import/plan/plan';
+import { fullName } from '@/domain/labels';
 import { useFormat } from '@/store/react/settings-provider';
 import { Stars } from '@/ui/controls/stars';
 import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/graphics/icon';
-import { Text } from '@/ui/text/text';
+import { Span, Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 
-import { joined } from '../words';
+import { containerText, joined } from '../words';
+import { changeLines } from './change-lines';
 import type { PreviewItem } from './preview-items';
+
+const SETTLED = 'You mended it or left it out in an earlier import';
+const OUTCOMES = { skipped: 'Left out', changed: 'Read with a change', note: 'Note' };
 
 interface FrameProps {
   leading?: ReactNode;
@@ -45,20 +49,19 @@ function Frame({ leading, trailing, onPress, children }: FrameProps): ReactEleme
   );
 }
 
-interface FragranceProps {
-  fragrance: FragranceRow;
-  completes: boolean;
+interface ItemProps<Type> {
+  item: Extract<PreviewItem, { type: Type }>;
   onPress: () => void;
 }
 
-function NewFragrance({ fragrance, completes, onPress }: FragranceProps): ReactElement {
+function NewFragrance({ item: { fragrance }, onPress }: ItemProps<'fragrance'>): ReactElement {
   const format = useFormat();
   const { draft, left, formatGuessed } = fragrance;
   const balance = left ?? draft.initialAmount ?? draft.size ?? 0;
   const stock = { balance, capacity: draft.size ?? 0, tracked: draft.size !== null };
   const remarks = [
     left !== null && `${format.volume(left)} left`,
-    completes ? 'Completes yours' : formatGuessed && 'Format guessed',
+    formatGuessed && 'Format guessed',
   ];
   return (
     <Frame
@@ -87,7 +90,59 @@ function NewFragrance({ fragrance, completes, onPress }: FragranceProps): ReactE
   );
 }
 
-function NewWear({ wear, onPress }: { wear: PlannedWear; onPress: () => void }): ReactElement {
+interface ContainersProps {
+  of: ReturnType<typeof detailsOf>[];
+  named: boolean;
+  lead?: string;
+}
+
+/** What tells containers of one name apart. */
+function Containers({ of, named, lead = '' }: ContainersProps): ReactElement[] {
+  const format = useFormat();
+  return of.map((one, nth) => (
+    <Text key={nth} preset="meta">
+      {lead + joined([named ? fullName(one) : one.house, containerText(one, format)])}
+    </Text>
+  ));
+}
+
+function Changed({ item: { change }, onPress }: ItemProps<'change'>): ReactElement {
+  const format = useFormat();
+  return (
+    <Frame onPress={onPress}>
+      <Text preset="name">{change.before.name}</Text>
+      <Containers of={[change.before]} named={false} />
+      {changeLines(change, format).map(({ label, before, after }) => (
+        <Text
+          key={label}
+          preset="callout"
+          tone="secondary"
+          aria-label={`${label}: from ${before} to ${after}`}
+        >
+          {`${label}: ${before} → `}
+          <Span preset="callout" tone="ink" strong>
+            {after}
+          </Span>
+        </Text>
+      ))}
+    </Frame>
+  );
+}
+
+function Present({ item, onPress }: ItemProps<'present'>): ReactElement {
+  const format = useFormat();
+  const { row, label, day, containers } = item;
+  return (
+    <Frame onPress={onPress}>
+      <Text preset="meta">{joined([`Row ${row}`, !!day && format.fullDay(day)])}</Text>
+      <Text preset="name">{label}</Text>
+      <Containers of={containers} named lead="Yours: " />
+      {!containers.length && <Text preset="meta">{SETTLED}</Text>}
+    </Frame>
+  );
+}
+
+function NewWear({ item: { wear, alike }, onPress }: ItemProps<'wear'>): ReactElement {
   const format = useFormat();
   const { day, layers, occasion, rating, longevityHours } = wear;
   const stars = rating && (
@@ -98,6 +153,7 @@ function NewWear({ wear, onPress }: { wear: PlannedWear; onPress: () => void }):
   return (
     <Frame onPress={onPress} trailing={stars}>
       <WearNames names={layers.map((layer) => detailsOf(layer).name)} />
+      <Containers of={alike} named={layers.length > 1} />
       <Text preset="meta">
         {joined([
           format.fullDay(day),
@@ -118,21 +174,15 @@ interface Props {
 }
 
 export function PreviewRow({ item, typedName, onPress }: Props): ReactElement {
-  if (item.type === 'fragrance') {
-    return <NewFragrance fragrance={item.fragrance} completes={item.completes} onPress={onPress} />;
-  }
-  if (item.type === 'wear') return <NewWear wear={item.wear} onPress={onPress} />;
-  if (item.type === 'present') {
-    return (
-      <Frame onPress={onPress} trailing={<Text preset="meta">Row {item.row}</Text>}>
-        <Text preset="name">{item.label}</Text>
-      </Frame>
-    );
-  }
+  if (item.type === 'fragrance') return <NewFragrance item={item} onPress={onPress} />;
+  if (item.type === 'wear') return <NewWear item={item} onPress={onPress} />;
+  if (item.type === 'change') return <Changed item={item} onPress={onPress} />;
+  if (item.type === 'present') return <Present item={item} onPress={onPress} />;
+  const skipped = item.outcome === 'skipped';
   return (
     <Frame onPress={onPress} trailing={<Icon name="edit" size={18} tone="accent" />}>
-      <Text preset="meta" tone={item.skipped ? 'danger' : 'secondary'} strong={item.skipped}>
-        {`Row ${item.row} · ${item.skipped ? 'Left out' : 'Read with a change'}`}
+      <Text preset="meta" tone={skipped ? 'danger' : 'secondary'} strong={skipped}>
+        {`Row ${item.row} · ${OUTCOMES[item.outcome]}`}
       </Text>
       {typedName ? <Text preset="name">{typedName}</Text> : null}
       <Text preset="callout" tone="secondary">

@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { KeepLevelsSwitch } from '@/components/jobs/keep-levels-switch';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
-import { tallyOf } from '@/domain/import/plan/plan';
-import { excerpt } from '@/domain/import/problems';
+import { detailsOf, tallyOf } from '@/domain/import/plan/plan';
+import { excerpt, type Problem } from '@/domain/import/problems';
 import type { Row } from '@/domain/import/row';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import { mendedRow } from '@/domain/import/rows/sheet-reader';
 import { importSheet, type ImportOutcome } from '@/store/import/commands';
 import { useFormat } from '@/store/react/settings-provider';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/controls/notice';
 import { Segmented } from '@/ui/controls/segmented';
 import { Column } from '@/ui/layout/layout';
 import { List, type ListRef } from '@/ui/list/list';
@@ -19,7 +21,7 @@ import { size, space } from '@/ui/theme/tokens';
 import { useFirstRows } from '../use-first-rows';
 import { MendSheet } from './mend-sheet';
 import { PreviewFooter } from './preview-footer';
-import type { PreviewItem, PreviewTab } from './preview-items';
+import { itemsOfRows, type PreviewItem, type PreviewTab } from './preview-items';
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
 import type { PreviewState } from './use-preview';
@@ -36,8 +38,14 @@ function typedName({ layout }: ImportDraft, { cells }: Row): string {
   return excerpt(name);
 }
 
+function houseOf(item: PreviewItem | null): string | undefined {
+  if (item?.type === 'fragrance') return item.fragrance.draft.house;
+  return item?.type === 'wear' ? detailsOf(item.wear.layers[0]!).house : undefined;
+}
+
 const TAB_LABELS: Record<PreviewTab, string> = {
   added: 'New',
+  changed: 'Changed',
   problems: 'To check',
   present: 'Already here',
 };
@@ -66,7 +74,9 @@ export function PreviewStep({
   const list = useRef<ListRef>(null);
   const [chosenTab, setTab] = useState<PreviewTab>('added');
   const [keepLevels, setKeepLevels] = useState(true);
-  const [mending, setMending] = useState<number | null>(null);
+  const [mending, setMending] = useState<PreviewItem | null>(null);
+  /** The note whose rows are shown in place of the lists. */
+  const [note, setNote] = useState<Problem | null>(null);
   const [insisting, setInsisting] = useState(false);
 
   const plan = preview?.plan;
@@ -75,14 +85,23 @@ export function PreviewStep({
   const rowOf = useMemo(() => rowFinder(draft), [draft]);
   const tabs = TABS.filter((name) => items?.[name].length);
   const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0];
-  const { rows, paging } = useFirstRows(tab && items?.[tab]);
+  const noted = useMemo(() => items && note?.rows && itemsOfRows(items, note.rows), [items, note]);
+  const { rows, paging } = useFirstRows(noted ?? (tab && items?.[tab]));
+  const about = plan?.problems.filter(
+    ({ row, rows }) => mending && (rows ?? [row]).includes(mending.row),
+  );
 
   function change(changes: Partial<ImportDraft>): void {
     if (!job.progress) onChange({ ...draft, ...changes });
   }
 
+  function mend(row: number, cells: string[] | null | undefined, anyway = draft.anyway): void {
+    change({ anyway, mends: cells === undefined ? draft.mends : { ...draft.mends, [row]: cells } });
+  }
+
   async function importRows(): Promise<void> {
     if (tally?.unanswered) {
+      setNote(null);
       setInsisting(true);
       return list.current?.scrollToTop();
     }
@@ -99,8 +118,16 @@ export function PreviewStep({
       importing={job.progress}
       failure={failure ?? job.failure}
       insisting={insisting}
+      onlyChoices={preview?.onlyChoices ?? false}
       onImport={importRows}
     />
+  );
+
+  const noteHeader = note && (
+    <Column gap="sm" style={styles.header}>
+      <Notice message={note.message} />
+      <Button variant="tonal" label="Show all rows" onPress={() => setNote(null)} />
+    </Column>
   );
 
   const header = preview && tally && items && (
@@ -113,6 +140,10 @@ export function PreviewStep({
         rowOf={rowOf}
         onAnswer={(id, value) => change({ answers: { ...draft.answers, [id]: value } })}
         onOpenNames={() => !job.progress && onMatchNames()}
+        onOpenNote={(opened) => {
+          setNote(opened);
+          list.current?.scrollToTop();
+        }}
       />
       <KeepLevelsSwitch count={preview.levelsReached} value={keepLevels} onChange={setKeepLevels} />
       {tab && tabs.join() !== 'added' && (
@@ -144,21 +175,27 @@ export function PreviewStep({
           keyOf={keyOf}
           getItemType={typeOf}
           rowHeight={size.collectionRow}
-          header={header}
+          header={noteHeader ?? header}
           renderItem={(item) => (
             <PreviewRow
               item={item}
               typedName={item.type === 'problem' ? typedName(draft, rowOf(item.row)) : ''}
-              onPress={() => setMending(item.row)}
+              onPress={() => setMending(item)}
             />
           )}
         />
       )}
       <MendSheet
         draft={draft}
-        row={mending === null ? null : rowOf(mending)}
-        problems={plan?.problems.filter(({ row }) => row !== null && row === mending) ?? []}
-        onMend={(row, cells) => change({ mends: { ...draft.mends, [row]: cells } })}
+        row={mending && rowOf(mending.row)}
+        messages={about?.map(({ message }) => message) ?? []}
+        house={houseOf(mending)}
+        onMend={mend}
+        onAddAnyway={
+          mending?.type === 'present'
+            ? (row, cells) => mend(row, cells, [...draft.anyway, row])
+            : undefined
+        }
         onClose={() => setMending(null)}
       />
     </Screen>

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportPlan, Tally } from '@/domain/import/plan/plan';
+import type { Problem } from '@/domain/import/problems';
 import { useFormat } from '@/store/react/settings-provider';
 import { ListRow } from '@/ui/controls/list-row';
+import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/graphics/icon';
-import { Card, Column, Row } from '@/ui/layout/layout';
+import { Card } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
-import { space } from '@/ui/theme/tokens';
+import { size, space } from '@/ui/theme/tokens';
 
 import { joined, otherRows } from '../words';
 import { Questions, type QuestionsProps } from './questions';
@@ -16,6 +18,7 @@ interface Props extends QuestionsProps {
   plan: ImportPlan;
   tally: Tally;
   onOpenNames: () => void;
+  onOpenNote: (note: Problem) => void;
 }
 
 function Figure({ count, noun }: { count: number; noun: string }): ReactElement {
@@ -25,7 +28,7 @@ function Figure({ count, noun }: { count: number; noun: string }): ReactElement 
       <Span preset="figure" tone="ink">
         {format.number(count)}
       </Span>
-      {` new ${noun}${count === 1 ? '' : 's'}`}
+      {` ${noun}${count === 1 ? '' : 's'}`}
     </Text>
   );
 }
@@ -60,21 +63,49 @@ function NamesRow({ plan, onPress }: { plan: ImportPlan; onPress: () => void }):
   );
 }
 
-export function PreviewSummary({ plan, tally, onOpenNames, ...asking }: Props): ReactElement {
+/** One that is said once of many rows leads to them. */
+function Note({ note, onPress }: { note: Problem; onPress: () => void }): ReactElement {
+  const words = (
+    <>
+      <Icon name="info" size={18} tone="accent" />
+      <Text preset="meta" style={styles.noteText}>
+        {note.message}
+      </Text>
+    </>
+  );
+  if (!note.rows) return <View style={styles.note}>{words}</View>;
+  return (
+    <Touchable
+      accessibilityHint="Shows these rows"
+      onPress={onPress}
+      style={[styles.note, styles.leading]}
+    >
+      {words}
+      <Icon name="right" size={18} tone="outline" />
+    </Touchable>
+  );
+}
+
+export function PreviewSummary({
+  plan,
+  tally,
+  onOpenNames,
+  onOpenNote,
+  ...asking
+}: Props): ReactElement {
   const format = useFormat();
-  const others = otherRows(tally, format).join(' · ');
-  const notes = plan.problems.filter(({ row }) => row === null).map(({ message }) => message);
+  const added = tally.wears || tally.fragrances;
+  const others = otherRows(added ? tally : { ...tally, changed: 0 }, format).join(' · ');
+  const notes = plan.problems.filter(({ row }) => row === null);
   return (
     <>
       <View>
-        {tally.wears + tally.fragrances === 0 ? (
-          <Text preset="heading">
-            {tally.completed ? 'No new fragrances' : 'Nothing new to import'}
-          </Text>
+        {tally.changes === 0 ? (
+          <Text preset="heading">Nothing new to import</Text>
         ) : (
           <Figure
-            count={tally.wears || tally.fragrances}
-            noun={tally.wears ? 'wear' : 'fragrance'}
+            count={added || tally.changed}
+            noun={tally.wears ? 'new wear' : added ? 'new fragrance' : 'changed fragrance'}
           />
         )}
         {others ? <Text preset="meta">{others}</Text> : null}
@@ -82,23 +113,19 @@ export function PreviewSummary({ plan, tally, onOpenNames, ...asking }: Props): 
       <Questions questions={plan.questions} {...asking} />
       {plan.openNames.length > 0 && <NamesRow plan={plan} onPress={onOpenNames} />}
       {notes.length > 0 && (
-        <Column gap="sm">
+        <View>
           {notes.map((note) => (
-            <Row key={note} wrap={false} style={styles.note}>
-              <Icon name="info" size={18} tone="accent" />
-              <Text preset="meta" style={styles.noteText}>
-                {note}
-              </Text>
-            </Row>
+            <Note key={note.message} note={note} onPress={() => onOpenNote(note)} />
           ))}
-        </Column>
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { alignItems: 'flex-start' },
+  note: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
+  leading: { minHeight: size.touch },
   noteText: { flex: 1 },
   names: { paddingVertical: space.xs },
 });

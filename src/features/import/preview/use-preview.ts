@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { newMeter, type Meter } from '@/components/jobs/job-progress';
-import type { ImportPlan } from '@/domain/import/plan/plan';
-import { planImport } from '@/domain/import/plan/plan-import';
+import { tallyOf, type ImportPlan } from '@/domain/import/plan/plan';
+import { marksFor, planImport } from '@/domain/import/plan/plan-import';
 import { levelsReachedBy } from '@/domain/import/plan/records';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import { progressBetween, type OnProgress } from '@/lib/progress';
@@ -24,6 +24,8 @@ export interface Preview {
   plan: ImportPlan;
   levelsReached: number;
   items: PreviewItems;
+  /** There is nothing to add, but rows were mended or left out that would come back as new. */
+  onlyChoices: boolean;
 }
 
 export interface PreviewState {
@@ -49,8 +51,14 @@ async function previewOf(
     levelsReachedBy(plan, snapshot.data, context),
     progressBetween(onProgress, 0.8, 0.95),
   );
-  const items = await paced(previewItems(plan), progressBetween(onProgress, 0.95, 1));
-  return { draft, snapshot, plan, levelsReached, items };
+  const items = await paced(
+    previewItems(plan, snapshot.data.fragrances),
+    progressBetween(onProgress, 0.95, 1),
+  );
+  const marks = tallyOf(plan, draft.answers).changes
+    ? []
+    : await paced(marksFor(draft, snapshot.data, {}, context), progressBetween(onProgress, 1, 1));
+  return { draft, snapshot, plan, levelsReached, items, onlyChoices: marks.length > 0 };
 }
 
 /** Without a draft it rests, and forgets its last preview. */

@@ -1,0 +1,96 @@
+import { derivedId, idOf } from '@/domain/ids';
+import type { Dataset } from '@/domain/model';
+import { each, keyedBy, type Work } from '@/lib/work';
+
+import { pairOff, type Comparison } from './pair-off';
+
+/** A container or a wear of the sheet. */
+export interface Claim {
+  row: number;
+  /** What the file said of it. Its id follows from this, alike on every device. */
+  said: string;
+  /** From the app's own export. */
+  id: string | null;
+  /** Having been left out counts only while this stays the same. */
+  proviso?: string;
+}
+
+export interface Memory {
+  /** Rows that the person wants added, whatever is here. */
+  anyway: ReadonlySet<number>;
+  /** Whether an earlier import's mends settled the row that these parts describe. */
+  settled(...parts: string[]): boolean;
+}
+
+/** The id of the `nth` record that is described in this way. */
+export function importedId(said: string, nth = 1): string {
+  return derivedId(`${said}\n${nth}`);
+}
+
+export function markOf(...parts: string[]): string {
+  return derivedId('settled row', ...parts);
+}
+
+export function memoryOf({ tombstones }: Dataset, anyway: readonly number[]): Memory {
+  const marks = new Set(tombstones.filter(({ kind }) => kind === 'row').map(idOf));
+  return {
+    anyway: new Set(anyway),
+    settled: (...parts) => marks.size > 0 && marks.has(markOf(...parts)),
+  };
+}
+
+export interface Recognition<Item, Existing> {
+  /** Each with an id that is free. */
+  added: (Item & { id: string })[];
+  /** Without a record if an earlier import settled it. */
+  present: [Item, Existing | undefined][];
+}
+
+/**
+ * An item that no comparison pairs is still known if a record has the id that it would get, which
+ * finds one that has been edited since, or if that id is marked as settled. `asMeant` may give the
+ * rest another spelling, under which they are compared once more.
+ */
+export function* recognise<Item extends Claim, Existing extends { id: string }>(
+  items: Item[],
+  records: Existing[],
+  comparisons: Comparison<Item, Existing>[],
+  { anyway, settled }: Memory,
+  asMeant?: (unknown: Item[]) => Work<Item[]>,
+): Work<Recognition<Item, Existing>> {
+  const pairs = yield* pairOff(items, records, comparisons);
+  const held = yield* keyedBy(records, idOf);
+  const claimed = new Set([...pairs.values()].map(idOf));
+  const counts = new Map<string, number>();
+  function nextId({ said, id: ownId }: Item, isTaken: (id: string) => boolean): string {
+    for (const identity = ownId ?? said; ;) {
+      const nth = counts.set(identity, (counts.get(identity) ?? 0) + 1).get(identity)!;
+      const id = (nth === 1 && ownId) || importedId(identity, nth);
+      if (!isTaken(id)) return id;
+    }
+  }
+  const present: Recognition<Item, Existing>['present'] = [];
+  const [unknown, ids]: [Item[], string[]] = [[], []];
+  const isWanted = ({ row }: Item): boolean => anyway.has(row);
+  yield* each([...items.filter((item) => !isWanted(item)), ...items.filter(isWanted)], (item) => {
+    const id = isWanted(item)
+      ? nextId(item, (id) => held.has(id))
+      : (pairs.get(item)?.id ?? nextId(item, (id) => claimed.has(id)));
+    if (!isWanted(item) && (held.has(id) || settled(id, item.proviso ?? ''))) {
+      claimed.add(id);
+      present.push([item, held.get(id)]);
+    } else ids[unknown.push(item) - 1] = id;
+  });
+
+  const meant = asMeant ? yield* asMeant(unknown) : unknown;
+  const respelled = meant.filter((item, nth) => item !== unknown[nth] && !isWanted(item));
+  const late = yield* pairOff(
+    respelled,
+    records.filter(({ id }) => !claimed.has(id)),
+    comparisons,
+  );
+  return {
+    added: meant.flatMap((item, nth) => (late.has(item) ? [] : [{ ...item, id: ids[nth]! }])),
+    present: [...present, ...late].sort(([a], [b]) => a.row - b.row),
+  };
+}

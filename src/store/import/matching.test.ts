@@ -1,0 +1,487 @@
+import { readdirSync } from 'node:fs';
+
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { fragrancesCsv } from '@/domain/export/csv';
+import { planImport } from '@/domain/import/plan/plan-import';
+import type { ImportDraft } from '@/domain/import/rows/draft';
+import { ROLES_OF_KIND } from '@/domain/import/vocabulary/roles';
+import { atOnce } from '@test/at-once';
+import { mergeInto } from '@test/backups';
+import { DAY, openDevice, type TestDevice } from '@test/device';
+import { draftFrom, sampleFile } from '@test/imports';
+import { expectConsistent } from '@test/invariants';
+
+import { eraseAllData } from '../backup/erase';
+import { readExportedFragrances } from '../backup/export';
+import { bringBackCopy } from '../backup/restore';
+import { readUndoCopy } from '../backup/undo-copies';
+import { changeStatus, changeTags, editFragrance, markFinished } from '../fragrances/commands';
+import { rateScent } from '../fragrances/scent-commands';
+import { importSheet } from './commands';
+
+type File = string | Uint8Array;
+type Said = Partial<ImportDraft>;
+
+const NOW = Date.parse('2026-06-15T09:00:00Z');
+const NOTHING_NEW = 'There is nothing new to import.';
+
+let device: TestDevice;
+beforeEach(async () => {
+  device = await openDevice({ now: NOW });
+});
+
+async function planFor(file: File, said?: Said, on = device) {
+  const context = { ...on.clock, newId: on.newId };
+  return atOnce(planImport(await draftFrom(file, said), await on.data(), context));
+}
+
+async function bring(file: File, said?: Said, into = device) {
+  const outcome = await importSheet(into.store, await draftFrom(file, said));
+  expectConsistent(await into.data());
+  return outcome;
+}
+
+const undo = async (copyId: number) =>
+  bringBackCopy(device.store, await readUndoCopy(device.store, copyId, device.clock.zone));
+const names = async () => (await device.data()).fragrances.map(({ name }) => name).sort();
+const wornIds = async (file: string, said?: Said) =>
+  (await planFor(file, said)).wears.map(({ layers }) => layers[0]!.fragrance.id);
+async function answering(file: string, answer: string) {
+  const { questions } = await planFor(file);
+  return { answers: Object.fromEntries(questions.map(({ id }) => [id, answer])) };
+}
+
+describe('the whole identity is compared', () => {
+  it('so a wear of a namesake that is not in the collection is new', async () => {
+    device.clock.now = Date.parse('2026-03-10T12:00:00Z');
+    await device.wear({ [await device.add({ house: 'Versace', name: 'Pour Homme' })]: 3 });
+    const log = 'Date,House,Name\n2026-03-10,Gucci,Pour Homme\n2026-03-10,Versace,Pour Homme';
+    expect((await bring(log)).tally).toMatchObject({ wears: 1, fragrances: 1, present: 1 });
+  });
+
+  it.each([
+    ['sold', 'Owned'],
+    ['owned', 'Sold'],
+  ])('so beside a bottle that is %s, a row that says %s is new', async (status, typed) => {
+    await bring(`House,Name,Size,Status\nDior,Dune,50,${status}`);
+    const { tally } = await bring(`House,Name,Size,Status\nDior,Dune,50,${typed}`);
+    expect(tally).toMatchObject({ fragrances: 1, present: 0 });
+  });
+
+  it('and of two purchases, the one that is missing is added', async () => {
+    await device.add({
+      house: 'Dior',
+      name: 'Dune',
+      concentration: null,
+      acquiredOn: '2024-05-01',
+    });
+    const sheet = 'House,Name,Size,Bought\nDior,Dune,100,2019-02-01\nDior,Dune,100,2024-05-01';
+    expect((await planFor(sheet)).fragrances).toMatchObject([{ row: 2 }]);
+  });
+
+  it.each([
+    'House,Name,Size\nDior,Dune,50\nDior,Dune,50',
+    'Date,Name\n2026-01-05,Dune\n2026-01-05,Dune',
+  ])('and a row that is here can be added anyway: %j', async (file) => {
+    await bring(file.slice(0, file.lastIndexOf('\n')));
+    const { tally } = await bring(file, { anyway: [2] });
+    expect(tally).toMatchObject({ changes: 2, present: 0 });
+    const { fragrances, wears } = await device.data();
+    expect(wears.length || fragrances.length).toBe(3);
+  });
+});
+
+describe('a row is known by what the file said', () => {
+  const SHEET = 'House,Name,Size\nCreed,Aventis,50\nDior,Dune,50\nCaron,Infini,30';
+  const MENDS = { mends: { 2: ['Creed', 'Aventus', '50'], 3: null } };
+
+  it('after it was mended or left out, and can still be added', async () => {
+    await bring(SHEET, MENDS);
+    const again = await planFor(`${SHEET}\nCaron,Yatagan,30`.replaceAll(',', ';'));
+    expect(again).toMatchObject({ fragrances: [{ row: 5 }], questions: [] });
+    expect(again.present.map(({ containers }) => containers.length)).toEqual([0, 0, 1]);
+    await bring(SHEET, { anyway: [3] });
+    expect(await names()).toEqual(['Aventus', 'Dune', 'Infini']);
+  });
+
+  it('when a mend was all that there was to import', async () => {
+    await bring('House,Name,Size\nCreed,Aventus,50\nCaron,Infini,30');
+    expect((await bring(SHEET, MENDS)).tally.changes).toBe(0);
+    await expect(bring(SHEET)).rejects.toThrow(NOTHING_NEW);
+  });
+
+  it('when it took its house from a mended row above', async () => {
+    const [sheet, answers] = ['House,Name\nDoir,Dune\n,Jules\n,Diorella', { 'blank:0': 'above' }];
+    await bring(sheet, { answers, mends: { 2: ['Dior', 'Dune'] } });
+    await expect(bring(sheet, { answers })).rejects.toThrow(NOTHING_NEW);
+  });
+
+  it('after its record was renamed or sold in the app', async () => {
+    await bring(SHEET);
+    const [first, second] = (await device.data()).fragrances;
+    await editFragrance(device.store, first!.id, { ...first!, name: 'Another name' });
+    await changeStatus(device.store, [second!.id], 'sold');
+    await expect(bring(SHEET)).rejects.toThrow(NOTHING_NEW);
+  });
+
+  it('on a second device, and not after Undo or Erase', async () => {
+    const { copyId } = await bring(SHEET, MENDS);
+    const other = await openDevice({ seed: 2, now: NOW });
+    await mergeInto(other, await device.data());
+    await expect(bring(SHEET, {}, other)).rejects.toThrow(NOTHING_NEW);
+    await eraseAllData(other.store);
+    await undo(copyId);
+    for (const on of [device, other]) {
+      expect((await planFor(SHEET, {}, on)).fragrances).toHaveLength(3);
+    }
+  });
+
+  it('while skipped wears are offered again once their fragrance is here', async () => {
+    const log = 'Date,Name\n2026-01-05,Philosykos\n2026-01-06,Dune';
+    const { key } = (await planFor(log)).openNames[0]!;
+    await bring(log, { targets: { [key]: 'skip' } });
+    await expect(bring(log)).rejects.toThrow(NOTHING_NEW);
+    await device.add();
+    expect((await bring(log)).tally).toMatchObject({ wears: 1, fragrances: 0 });
+  });
+});
+
+it('mends a field that the sheet has no column for', async () => {
+  const typed: Record<string, string> = {
+    house: 'Dior',
+    size: '50 ml',
+    status: 'Sold',
+    tags: 'Sea',
+  };
+  const more = ROLES_OF_KIND.fragrances.map((role) => typed[role] ?? '');
+  const mends = { 2: ['Dune', 'Warm', ...more] };
+  const { fragrances, questions } = await planFor('Name,Notes\nDune,Warm\nOdd,\nOther,', { mends });
+  expect(questions).toEqual([]);
+  expect(fragrances.map(({ draft }) => draft)).toMatchObject([
+    { house: 'Dior', size: 5000, status: 'sold', tags: ['Sea'], notes: 'Warm' },
+    { house: 'Unknown house', size: null, status: 'owned' },
+    { house: 'Unknown house' },
+  ]);
+});
+
+describe('a name that nearly matches', () => {
+  let santal: string;
+  beforeEach(async () => {
+    santal = await device.add({ house: 'Le Labo', name: 'Santal 33' });
+  });
+
+  it.each([
+    'Date,Name\n2026-01-05,Santall 33',
+    'Date,House,Name\n2026-01-05,Le Labo,Snatal 33',
+    'Date,House,Name\n2026-01-05,Le Labbo,Santal 33',
+    'Date,House,Name\n2026-01-05,Le Labo Fragrances,Santal 33',
+  ])('is offered its match, and never added unasked: %j', async (log) => {
+    await expect(bring(log)).rejects.toThrow('Answer the questions');
+    expect((await planFor(log, await answering(log, 'other'))).fragrances).toHaveLength(1);
+    await bring(log, await answering(log, 'same'));
+    expect(await device.data()).toMatchObject({
+      fragrances: [{ id: santal }],
+      wears: [{ layers: [{ fragranceId: santal }] }],
+    });
+    await expect(bring(log)).rejects.toThrow(NOTHING_NEW);
+  });
+
+  it('in a collection is the record, or another container of its scent', async () => {
+    const sheet = 'House,Name,Size\nLe Labo,Santall 33,100\nLe Labo,Santall 33,15';
+    expect((await planFor(sheet)).questions).toHaveLength(1);
+    await bring(sheet, await answering(sheet, 'same'));
+    expect(await names()).toEqual(['Santal 33', 'Santal 33']);
+    await expect(bring(sheet)).rejects.toThrow(NOTHING_NEW);
+  });
+
+  it('can be one that the log itself has more often', async () => {
+    const log = 'Date,Name\n2026-01-04,Chegrui\n2026-01-05,Chergui\n2026-01-06,Chergui';
+    await bring(log, await answering(log, 'same'));
+    expect(await names()).toEqual(['Chergui', 'Santal 33']);
+  });
+
+  it.each(['Le Labo,Santal 26', 'Zara,Santal 33', 'Zara,Santall 33'])('is not %s', async (row) => {
+    const plan = await planFor(`Date,House,Name\n2026-01-05,${row}`);
+    expect(plan).toMatchObject({ questions: [], fragrances: [{ row: 2 }] });
+  });
+});
+
+describe('a wear goes', () => {
+  it('to its concentration and its house, and asks where several houses fit', async () => {
+    const sauvage = (house: string, concentration: any) =>
+      device.add({ house, name: 'Sauvage', concentration });
+    const [clone, , edp] = [
+      await sauvage('Atelier', 'edt'),
+      await sauvage('Dior', 'edt'),
+      await sauvage('Dior', 'edp'),
+    ];
+    const sure = 'Date,Name\n2026-01-05,Sauvage EDP\n2026-01-06,Dior Sauvage Eau de Parfum';
+    expect(await wornIds(sure)).toEqual([edp, edp]);
+    expect((await planFor(sure)).questions).toEqual([]);
+    const other = await planFor('Date,House,Name\n2026-01-05,Atelier,Sauvage EDP');
+    expect(other.fragrances).toMatchObject([{ draft: { house: 'Atelier', concentration: 'edp' } }]);
+    const unsure = 'Date,Name\n2026-01-05,Sauvage EDT';
+    await expect(bring(unsure)).rejects.toThrow('Answer the questions');
+    expect(await wornIds(unsure, await answering(unsure, 'Atelier'))).toEqual([clone]);
+  });
+
+  it('to the container that was on the shelf that day', async () => {
+    const bottle = await device.add({ acquiredOn: '2026-03-01' });
+    const decant = await device.add({ format: 'decant', size: 500, acquiredOn: '2026-01-01' });
+    const sample = await device.add({
+      format: 'sample',
+      size: 200,
+      status: 'finished',
+      acquiredOn: '2025-01-01',
+      goneOn: '2025-06-01',
+    });
+    const days = ['2026-03-01', '2026-02-28', '2025-05-01', '2025-09-01', '2024-01-01'];
+    const log = `Date,Name\n${days.map((day) => `${day},Philosykos`).join('\n')}`;
+    expect(await wornIds(log)).toEqual([bottle, decant, sample, sample, bottle]);
+  });
+});
+
+describe('the app’s own Fragrances CSV', () => {
+  type Cells = Record<string, string>;
+  let id: string;
+  let exported: Cells[];
+  const record = async () => (await device.data()).fragrances.find((one) => one.id === id)!;
+  const file = (edit: Cells = {}, rows = exported) =>
+    Papa.unparse(rows.map((row) => (row.ID === id ? { ...row, ...edit } : row)));
+  /** As a German spreadsheet saves it. */
+  const rewritten = (edit: Cells = {}) =>
+    Papa.unparse(
+      exported.map((row) =>
+        Object.fromEntries(
+          Object.entries(row.ID === id ? { ...row, ...edit } : row).map(([heading, cell]) => [
+            heading,
+            /^[\d.]+$/.test(cell)
+              ? String(+cell).replace('.', ',')
+              : cell.replace(/^(\d{4})-(\d\d)-(\d\d)$/, '$3.$2.$1').replace(/\n/g, '\r\n'),
+          ]),
+        ),
+      ),
+      { delimiter: ';' },
+    );
+  async function exportNow() {
+    const csv = atOnce(
+      fragrancesCsv(await device.store.read(readExportedFragrances), device.clock.now),
+    );
+    const text = Buffer.from(csv).toString().slice(1);
+    exported = Papa.parse<Cells>(text, { header: true, skipEmptyLines: true }).data;
+    device.clock.now += DAY;
+  }
+
+  beforeEach(async () => {
+    id = await device.add({
+      acquiredOn: '2025-03-24',
+      tags: ['Fig'],
+      notes: 'Green\nand dry',
+      sprayRate: 75,
+    });
+    await device.add({ name: 'Tam Dao', size: 750, initialAmount: 525 });
+    await rateScent(device.store, id, 3.5);
+    device.clock.now += DAY;
+    await device.wear({ [id]: 4 });
+    await exportNow();
+  });
+
+  it('changes nothing unedited, however old it is and however it was saved', async () => {
+    await device.wear({ [id]: 4 });
+    await editFragrance(device.store, id, { ...(await record()), name: 'Figuier', size: 7500 });
+    await rateScent(device.store, id, 5);
+    for (const text of [file(), rewritten()]) {
+      expect(await planFor(text)).toMatchObject({ changed: [], problems: [], questions: [] });
+    }
+  });
+
+  it.each([file, rewritten])('applies the edited cells alone, once, with Undo', async (save) => {
+    await changeTags(device.store, [id], { add: ['Summer'], remove: [] });
+    const before = await device.data();
+    const text = save({
+      Name: 'Figuier',
+      'My rating': '5',
+      'Acquired on': '2025-03-25',
+      Notes: '',
+    });
+    const { tally, copyId } = await bring(text);
+    expect(tally).toMatchObject({ fragrances: 0, changed: 1, present: 1 });
+    expect(await record()).toMatchObject({
+      name: 'Figuier',
+      rating: 5,
+      acquiredOn: '2025-03-25',
+      notes: '',
+      tags: ['Fig', 'Summer'],
+    });
+    await expect(bring(text)).rejects.toThrow(NOTHING_NEW);
+    await undo(copyId);
+    expect(await device.data()).toEqual(before);
+  });
+
+  it('takes an edited balance as true at the export', async () => {
+    await device.wear({ [id]: 4 });
+    for (const [typed, balance] of [
+      ['50', 4970],
+      ['45', 4470],
+      ['50', 4970],
+    ] as const) {
+      await bring(file({ 'Balance (ml)': typed }));
+      expect(await device.balance(id)).toBe(balance);
+    }
+    await device.wear({ [id]: 4 });
+    await expect(bring(file({ 'Balance (ml)': '50' }))).rejects.toThrow(NOTHING_NEW);
+  });
+
+  it('lets a later level stand, and says so', async () => {
+    await markFinished(device.store, id, true);
+    expect(await planFor(file({ 'Balance (ml)': '50' }))).toMatchObject({
+      changed: [],
+      problems: [{ row: 2, message: expect.stringContaining('level') }],
+    });
+  });
+
+  it('makes a finished container owned when it holds liquid again', async () => {
+    await markFinished(device.store, id, true);
+    await exportNow();
+    await bring(file({ 'Balance (ml)': '3' }));
+    expect(await record()).toMatchObject({ status: 'owned', goneOn: null });
+  });
+
+  it('takes an edited size as the form does', async () => {
+    await bring(file({ 'Size (ml)': '50' }));
+    expect(await device.balance(id)).toBe(4970);
+  });
+
+  it('keeps the fields whose columns were deleted', async () => {
+    const rows = exported.map(({ Tags, Notes, ...row }) => row);
+    await bring(file({ Status: 'Sold' }, rows));
+    expect(await record()).toMatchObject({
+      status: 'sold',
+      tags: ['Fig'],
+      notes: 'Green\nand dry',
+    });
+  });
+
+  it('adds a row that was copied and renamed', async () => {
+    const text = Papa.unparse([{ ...exported[0], Name: 'Volutes' }, ...exported]);
+    expect((await bring(text)).tally).toMatchObject({ fragrances: 1, changed: 0 });
+    await expect(bring(text)).rejects.toThrow(NOTHING_NEW);
+  });
+
+  it('remembers a change that was left out', async () => {
+    await bring(file({ Name: 'Figuier' }), { mends: { 2: null } });
+    await expect(bring(file({ Name: 'Figuier' }))).rejects.toThrow(NOTHING_NEW);
+  });
+
+  it('without its Check, changes only a record that has not been edited since', async () => {
+    const rows = exported.map(({ Check, ...row }) => row);
+    await device.wear({ [id]: 4 });
+    await bring(file({ Name: 'Figuier' }, rows));
+    expect([(await record()).name, await device.balance(id)]).toEqual(['Figuier', 9940]);
+    expect(await planFor(file({}, rows))).toMatchObject({
+      changed: [],
+      problems: [{ message: expect.stringContaining('no Check') }],
+    });
+  });
+});
+
+describe('importing a file twice adds nothing', () => {
+  const mend = fc.record({
+    row: fc.nat(),
+    column: fc.nat(),
+    text: fc.constantFrom(null, '', 'Dior', 'Dune', 'Aventus', '30', 'Sold', '2026-02-02'),
+  });
+
+  /** Takes each question's assumed answer, except that a name is what it nearly is. */
+  async function answered(file: File, said: Said) {
+    const answers: Record<string, string> = { ...said.answers };
+    for (;;) {
+      const { questions } = await planFor(file, { ...said, answers });
+      const open = questions.filter(({ id }) => !(id in answers));
+      if (!open.length) return answers;
+      for (const { id, assumed } of open) answers[id] = assumed === 'other' ? 'same' : assumed;
+    }
+  }
+
+  async function expectOnce(
+    file: File,
+    edits: (typeof mend extends fc.Arbitrary<infer M> ? M : never)[],
+  ) {
+    await eraseAllData(device.store);
+    await device.add({ house: 'Dior', name: 'Dune', size: null });
+    await device.add({ house: 'Creed', name: 'Aventus', size: 5000 });
+    const { table, layout } = await draftFrom(file);
+    const mends: Record<number, string[] | null> = {};
+    for (const { row, column, text } of edits) {
+      const { number, cells } = table.rows[row % table.rows.length]!;
+      const at = column % (layout.roles.length + 2);
+      mends[number] = text === null ? null : Object.assign([...cells], { [at]: text });
+    }
+    const bare = await answered(file, {});
+    const answers = await answered(file, { answers: bare, mends });
+    await bring(file, { answers, mends }).catch((error) => expect(error.message).toBe(NOTHING_NEW));
+    for (const said of [{ answers }, { answers, mends }]) {
+      expect(await planFor(file, said)).toMatchObject({ fragrances: [], changed: [], wears: [] });
+    }
+  }
+
+  const runs = (numRuns: number) => ({
+    seed: 14,
+    numRuns: Number(process.env.IMPORT_RUNS ?? numRuns),
+  });
+
+  it.each(
+    // The workbooks with a far cell are refused or have no rows.
+    readdirSync('test/fixtures/import').filter((name) => !name.startsWith('far-')),
+  )('with or without mends: %s', async (name) => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(mend, { maxLength: 3 }), (edits) =>
+        expectOnce(sampleFile(name), edits),
+      ),
+      runs(3),
+    );
+  });
+
+  const house = fc.constantFrom('Dior', 'dior', 'Creed', 'Christian Dior', '');
+  const name = fc.constantFrom(
+    'Dune',
+    'Dune EDT',
+    'Aventus',
+    'Aventis',
+    'Jules',
+    'Dune + Jules',
+    '',
+  );
+  const pick = (...texts: string[]) => fc.constantFrom(...texts);
+  it.each([
+    [
+      'House,Name,Size,Status,Qty',
+      fc.tuple(house, name, pick('50', '5', ''), pick('', 'Sold'), pick('', '2')),
+    ],
+    [
+      'Date,Time,House,Name,Sprays',
+      fc.tuple(pick('2026-01-05', '2026-01-06'), pick('', '8:00'), house, name, pick('', '3')),
+    ],
+  ])('with or without mends: sheets of %s', async (headings, row) => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc
+          .array<string[]>(row, { minLength: 3, maxLength: 9 })
+          .filter((rows) => rows.every((cells) => cells[1] || cells[3])),
+        fc.array(mend, { maxLength: 3 }),
+        (rows, edits) => expectOnce([headings, ...rows].join('\n'), edits),
+      ),
+      runs(60),
+    );
+  });
+});
+
+it('matches 5,000 fragrances of one name by look-ups alone', async () => {
+  const sheet = (from: number) =>
+    `House,Name,Size\n${Array.from({ length: 5000 }, (_, n) => `House ${from + n},Vetiver,50`).join('\n')}`;
+  await importSheet(device.store, await draftFrom(sheet(0)));
+  const { fragrances, present } = await planFor(sheet(2500));
+  expect([fragrances.length, present.length]).toEqual([2500, 2500]);
+});
