@@ -148,6 +148,19 @@ describe('a row is known by what the file said', () => {
   });
 });
 
+it('an edit wins a merge against a later import of the sheet on another device', async () => {
+  const sheet = 'House,Name,Size\nDior,Dune,50';
+  await bring(sheet);
+  await changeStatus(device.store, [(await device.data()).fragrances[0]!.id], 'sold');
+  const other = await openDevice({ seed: 2, now: NOW + DAY });
+  await bring(sheet, {}, other);
+  const [mine, theirs] = [await device.data(), await other.data()];
+  await Promise.all([mergeInto(device, theirs), mergeInto(other, mine)]);
+  for (const { data } of [device, other]) {
+    expect((await data()).fragrances).toMatchObject([{ status: 'sold' }]);
+  }
+});
+
 it('mends a field that the sheet has no column for', async () => {
   const typed: Record<string, string> = {
     house: 'Dior',
@@ -429,6 +442,7 @@ describe('importing a file twice adds nothing', () => {
 
   const runs = (numRuns: number) => ({
     seed: 14,
+    endOnFailure: true,
     numRuns: Number(process.env.IMPORT_RUNS ?? numRuns),
   });
 
