@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { draftOf, firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
-import { tellingWord } from '@/domain/import/files/encoding';
+import { tellingWords } from '@/domain/import/files/encoding';
 import { openFile, type Source } from '@/domain/import/files/open-file';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan/plan-import';
@@ -29,7 +29,8 @@ function sourceNotes({ sheets, encoding }: Source, { sheetName }: ImportDraft): 
   const others = sheets.map(({ name }) => name).filter((name) => name !== sheetName);
   return [
     others.length && `This is the sheet "${sheetName}". Use --sheet for: ${others.join(', ')}.`,
-    encoding && `Read as ${encoding.name}. If "${tellingWord(encoding)}" is wrong, use --encoding.`,
+    encoding &&
+      `Read as ${encoding.name}. If "${tellingWords(encoding)}" is wrong, use --encoding.`,
   ].filter((note) => typeof note === 'string');
 }
 

@@ -85,6 +85,57 @@ it('takes no formula’s error for a name', async () => {
   expect(problems).toContainEqual(expect.objectContaining({ row: 3, outcome: 'skipped' }));
 });
 
+it.each<[string, string, object[]]>([
+  [
+    'typed rows of differing length',
+    'Dior,Dune,EDT,100ml,warm\nRogue,Derviche,50ml\nCreed,Viking',
+    [
+      { concentration: 'edt', sizeMl: 100, notes: 'warm' },
+      { concentration: null, sizeMl: 50, notes: '' },
+      { sizeMl: null },
+    ],
+  ],
+  [
+    'sections under wordy headings',
+    'House,Name\nDior,Dune\n\nSold / swapped,\nDior,Jules\n\nWish list 2026,\nDior,Poison',
+    [{ status: 'owned' }, { status: 'sold' }],
+  ],
+  [
+    'a date of sale',
+    'House,Name,Date sold\nDior,Dune,\nDior,Jules,2024-03-04',
+    [{ status: 'owned' }, { status: 'sold', notes: 'Date sold: 2024-03-04' }],
+  ],
+  [
+    'Parfumo’s marks and collections',
+    'Name;Brand;Collection;Scent;Bottle\nDune;Dior;I have;8;9\nJules;Dior;Wish list;7;7,5',
+    [{ rating: 4, sizeMl: null, notes: 'Bottle: 9' }],
+  ],
+  [
+    'a count of votes and a program’s list',
+    `Brand,Name,Rating Count,Accords\nDior,Dune,4,"['woody', 'amber']"`,
+    [{ rating: null, tags: ['woody', 'amber'] }],
+  ],
+  [
+    'marks out of 20',
+    'Marque;Nom;Note\nDior;Dune;16\nDior;Jules;12',
+    [{ rating: 4 }, { rating: 3 }],
+  ],
+  ['marks out of 3', 'House,Name,Rating (1-3)\nDior,Dune,3', [{ rating: 5 }]],
+  ['a weight', 'House,Name,Size,Weight left (g)\nDior,Dune,50,110', [{ leftMl: null }]],
+  [
+    'dated purchases',
+    'Date,House,Name,Price\n2024-03-04,Dior,Dune,80',
+    [{ acquiredOn: '2024-03-04' }],
+  ],
+])('reads a sheet with %s', async (_, file, fragrances) => {
+  expect((await preview(file)).fragrances).toMatchObject(fragrances);
+});
+
+it('asks about a bare 4 among ratings out of 10', async () => {
+  const { questions } = await preview('House,Name,Rating\nDior,Dune,8/10\nDior,Jules,4');
+  expect(questions).toMatchObject([{ id: 'ratingScale', assumed: '10' }]);
+});
+
 describe('a wear log', () => {
   const worn = ({ wears }: { wears: any[] }) =>
     wears.map(({ layers }) => layers.map(({ name }: any) => name).join(' | '));

@@ -46,6 +46,21 @@ describe('with a heap of 256 MB', () => {
       () => workbookOf(`<row>${text('a'.repeat(2e6))}</row>`),
       /a million characters/,
     ],
+    [
+      'a cell of 19 MB of doubled quotes on many lines',
+      () => `House,Name,Notes\nDior,Dune,"${`${'""'.repeat(5000)}\n`.repeat(1900)}"`,
+      /10,000 quotation marks/,
+    ],
+    [
+      '400,000 marks on a letter',
+      () => `House,Name\nDior,a${'\u0323\u0301'.repeat(2e5)}`,
+      /"name": "ạ/,
+    ],
+    [
+      '90,000 remarks on one line',
+      () => `Dior - Dune\n${'  so warm\n'.repeat(9e4)}`,
+      /Notes are cut/,
+    ],
     ['elements nested without end', () => workbookOf('<a>'.repeat(1e5)), /damaged/],
   ])('%s is read or refused', (_, file, said) => {
     writeFileSync(input, file());
@@ -53,6 +68,7 @@ describe('with a heap of 256 MB', () => {
     const { stdout, stderr } = spawnSync(process.execPath, args, {
       encoding: 'utf8',
       timeout: 30_000,
+      maxBuffer: 2 ** 25,
     });
     expect(stderr || stdout).toMatch(said);
   });
@@ -60,7 +76,18 @@ describe('with a heap of 256 MB', () => {
 
 describe('work grows with a text’s length, not with its square', () => {
   const LENGTH = 30_000;
-  const pieces = [...' \t,;:.-+/()[]"*#_=1ax★½', ', ', ' - ', ' by ', 'ml', 'Dior ', '8:00'];
+  const pieces = [
+    ...' \t,;:.-+/()[]"*#_=1ax★½',
+    ', ',
+    ' - ',
+    ' by ',
+    'ml',
+    'Dior ',
+    '8:00',
+    '\u0323\u0301',
+    ' (a',
+    'A',
+  ];
   const piece = (maxLength: number) => fc.string({ unit: fc.constantFrom(...pieces), maxLength });
   const pumped = fc
     .tuple(piece(2), piece(2).filter(Boolean), piece(2))

@@ -8,7 +8,7 @@ const MAX_ROWS = 100_000;
 const MAX_CELLS = 5_000_000;
 const MAX_COLUMNS = 200;
 /** In characters. A spreadsheet's cell holds 32,767. */
-const LONGEST_LINE = 1_000_000;
+export const LONGEST_LINE = 1_000_000;
 /** No number, date or name is longer, so no pattern is tried on more. */
 export const LONGEST_VALUE = 200;
 /** How far down a sheet the headings may stand, under titles and empty rows. */

@@ -1,4 +1,4 @@
-import { matchKey, startKey } from './text';
+import { cleanText, fold, matchKey, startKey } from './text';
 
 test.each([
   ['Soirée', 'SOIRÉE'],
@@ -48,4 +48,11 @@ test('each beginning of a label finds it', () => {
       expect(matchKey(label)).toContain(startKey(label.slice(0, end)));
     }
   }
+});
+
+it('keeps 30 of the marks piled on one letter, even with joiners between them', () => {
+  const piled = `x${'\u0323\u0301'.repeat(200_000)}`;
+  expect(cleanText(piled)).toHaveLength(31);
+  expect(fold(piled.replaceAll('\u0301', '\u200B\u0301'))).toBe('x');
+  expect(matchKey(piled)).toBe(`x${'\u0323'.repeat(15)}`);
 });

@@ -1,3 +1,5 @@
+import { normalized } from './text';
+
 export interface NumberRule {
   /** The result counts units of 10^-decimals, as do `min` and `max`. */
   decimals: number;
@@ -14,8 +16,7 @@ const GROUPED_WITH_FRACTION = /^([1-9]\d{0,2}([., ])\d{3})(?!\2)[.,](\d+)$/;
 
 /** Number pads in Arabic, Persian and East Asian locales type their own digits and separators. */
 function withLatinDigits(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalized(text, 'NFKC')
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/٫/g, '.')
     .replace(/[−–]/g, '-');

@@ -1,12 +1,16 @@
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+// Normalizing sorts a run of marks in quadratic time. Unicode allows for 30 in real text.
+const PILED_MARKS = /[\p{M}\uFF9E\uFF9F]{31,}/gu;
+
+export function normalized(text: string, form: 'NFC' | 'NFKC' | 'NFKD'): string {
+  const fewer = (marks: string): string => [...marks.slice(0, 60)].slice(0, 30).join('');
+  return (text.length > 30 ? text.replace(PILED_MARKS, fewer) : text).normalize(form);
+}
 
 /** Well-formed and composed, so that SQLite keeps it whole and a backup can hash it. */
 export function cleanText(text: string): string {
-  return text
-    .replace(SURROGATES, (units) => (units.length === 2 ? units : '\uFFFD'))
-    .replace(/\0/g, '')
-    .normalize('NFC')
-    .trim();
+  const whole = text.replace(SURROGATES, (units) => (units.length === 2 ? units : '\uFFFD'));
+  return normalized(whole.replace(/\0/g, ''), 'NFC').trim();
 }
 
 export function codePointLength(text: string): number {
@@ -35,9 +39,7 @@ const MARKS = /\p{M}/gu;
 const PUNCTUATION = /(?![%_])[\p{P}\p{Sm}\p{Sk}]/gu;
 
 function plainLetters(text: string): string {
-  return text
-    .replace(JOINERS, '')
-    .normalize('NFKD')
+  return normalized(text.replace(JOINERS, ''), 'NFKD')
     .toLowerCase()
     .replace(MARKS, '')
     .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]!);
@@ -74,9 +76,7 @@ function meaningOf(gap: string, before = '', after = ''): string {
  * punctuation between words don't count: "Jean-Paul" is "jean paul". But A+ is not A-, nor 1.5 15.
  */
 export function matchKey(text: string): string {
-  const letters = text
-    .replace(JOINERS, '')
-    .normalize('NFKD')
+  const letters = normalized(text.replace(JOINERS, ''), 'NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
     .replace(ACCENTED, (marked, letter) => letter + marked.slice(1).replace(ACCENTS, ''))

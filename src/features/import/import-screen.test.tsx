@@ -64,10 +64,14 @@ it('shows a word in each encoding, and reads the file in the chosen one', async 
   await renderApp('/import');
   willPick('mac.csv', Buffer.from('Brand,Name\nHerm\x8Fs,Terre\n', 'latin1'));
   await tap('Choose a file');
-  await tap(/^Read as Western \(Windows\)/);
+  await screen.findByRole('button', { name: /^Read as Western \(Windows\)/ }, { timeout: 10_000 });
+  expect(screen.queryByRole('button', { name: 'Preview' })).toBeNull();
+  await tap('Choose the encoding');
   expect(await screen.findByHintText('Hermès')).toHaveAccessibleName('Western (Mac)');
   await tap('Western (Mac)', 'radio');
   expect(await see('Change the encoding if “Hermès” looks wrong.')).toBeOnTheScreen();
+  await tap('Preview');
+  await see('Import 1 fragrance');
 });
 
 it('maps a name of a wear log to a fragrance of the collection', async () => {

@@ -2,7 +2,7 @@ import { remembered } from '@/lib/memoize';
 
 import { numberFields } from '../../fields';
 import { LONGEST_VALUE } from '../limits';
-import type { Ask } from '../questions';
+import { mapOf, type Ask } from '../questions';
 import type { Heading } from '../vocabulary/headings';
 import { isCountWord } from '../vocabulary/value-words';
 import { shareOf, unreadable, type Cell, type CellReader } from './cell';
@@ -82,23 +82,32 @@ export function readScore(text: string): Score | null {
   return { points: measure.value, outOf, exact: !rough && words.every(isCountWord) };
 }
 
-/** A stray 7 among ratings out of 5 must not halve them all, so a few high ones are asked about. */
+const SCALES = [5, 10, 20, 100];
+
+/** The least scale that holds the ratings. A stray 7 must not halve them all, so it is asked about. */
 export function ratingScale(texts: readonly string[], heading: Heading, ask: Ask): number {
   if (heading.scale) return heading.scale;
-  const scoreOf = remembered(readScore);
-  const points = texts.flatMap((text) => {
-    const score = scoreOf(text.slice(0, LONGEST_VALUE));
-    return score && (score.outOf === null || /^[★⭐*]+$/.test(text)) ? [score.points] : [];
-  });
-  if (shareOf(points, (value) => value > 20) > 0.5) return 100;
-  const high = points.filter((value) => value > 5 && value <= 10);
-  if (!high.length) return 5;
-  if (high.length * 2 >= points.length) return 10;
+  const scores = texts.flatMap(remembered((text) => readScore(text.slice(0, LONGEST_VALUE)) ?? []));
+  const scaleOf = ({ points, outOf }: Score): number =>
+    outOf ?? SCALES.find((top) => points <= top) ?? 5;
+  const bare = scores.filter(({ outOf }) => !outOf).sort((a, b) => a.points - b.points);
+  const middle = bare[bare.length >> 1];
+  if (!middle) return 5;
+  const usual = scaleOf(middle);
+  const odd = scores.find((score) => scaleOf(score) > usual && score.outOf !== 100);
+  if (!odd) return usual;
   const scale = ask<string>({
     id: 'ratingScale',
-    text: `Most ratings are 5 or less, but one is ${high[0]}. What are they out of?`,
-    options: { 5: ['Out of 5', 'Too high'], 10: ['Out of 10', `${high[0]! / 2} stars`] },
-    assumed: '10',
+    text: `Most ratings are ${usual} or less, but one is ${odd.points}. What are they out of?`,
+    options: mapOf(
+      [usual, scaleOf(odd)],
+      (top) =>
+        [
+          `Out of ${top}`,
+          `${middle.points} is ${+((5 * middle.points) / top).toFixed(1)} stars`,
+        ] as const,
+    ),
+    assumed: String(scaleOf(odd) === 10 ? 10 : usual),
   });
   return Number(scale);
 }

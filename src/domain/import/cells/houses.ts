@@ -2,7 +2,7 @@ import { remembered } from '@/lib/memoize';
 
 import { LONGEST_VALUE } from '../limits';
 import { quoted } from '../problems';
-import type { Ask } from '../questions';
+import { assume, type Ask } from '../questions';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import { wordKey } from '../vocabulary/word-table';
 import { shareOf } from './cell';
@@ -106,6 +106,6 @@ export function houseSplitter(
 
 /** It names a house and a fragrance, by its form or by a well-known house. */
 export function hasHouse(text: string): boolean {
-  const split = houseSplitter([], [], ({ assumed }) => assumed);
+  const split = houseSplitter([], [], assume);
   return !isWellKnownHouse(text) && split(text).house !== null;
 }

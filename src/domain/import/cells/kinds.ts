@@ -1,5 +1,3 @@
-import { searchTerms } from '@/domain/text/text';
-
 import { CONCENTRATION_LABELS, STATUS_LABELS } from '../../labels';
 import {
   STATUSES,
@@ -18,26 +16,8 @@ import {
   saysMore,
   statusesOfWord,
 } from '../vocabulary/value-words';
-import { wordKey } from '../vocabulary/word-table';
-import { unreadable, type Cell, type CellReader } from './cell';
-
-const LONGEST_PHRASE = 4;
-
-/** The meaning of the longest run of words that has one: "Eau de Parfum Intense" is an EDP. */
-function meaningWithin<Meaning>(
-  text: string,
-  meaningsOf: (text: string) => readonly Meaning[],
-): Meaning | undefined {
-  const words = searchTerms(text.slice(0, 80));
-  for (let length = LONGEST_PHRASE; length > 0; length--) {
-    for (let start = 0; start + length <= words.length; start++) {
-      const phrase = words.slice(start, start + length).join(' ');
-      const [meaning] = phrase.length > 1 ? meaningsOf(phrase) : [];
-      if (meaning) return meaning;
-    }
-  }
-  return undefined;
-}
+import { phrasesIn, wordKey } from '../vocabulary/word-table';
+import { unreadable, type Cell } from './cell';
 
 export function looksLikeConcentration(text: string): boolean {
   return concentrationsOfWord(text).length > 0 || isOtherConcentration(text);
@@ -47,26 +27,28 @@ export function readConcentration(text: string): Cell<Concentration> {
   const [exact] = concentrationsOfWord(text);
   if (exact) return { value: exact };
   if (formatsOfWord(text).length) return { value: null, doubt: readFormat(text).doubt };
-  const value = meaningWithin(text, concentrationsOfWord) ?? 'other';
+  const value = phrasesIn(text).flatMap(concentrationsOfWord)[0] ?? 'other';
   return { value, doubt: `became ${CONCENTRATION_LABELS[value]}.` };
 }
 
 /** A column such as "Type" may hold "EDP" in one row and "Decant" or "EDT sample" in the next. */
 export function formatAmongConcentrations(text: string): ContainerFormat | undefined {
-  return looksLikeConcentration(text) ? undefined : meaningWithin(text, formatsOfWord);
+  return looksLikeConcentration(text) ? undefined : phrasesIn(text).flatMap(formatsOfWord)[0];
 }
 
 export function readFormat(text: string): Cell<ContainerFormat> {
   const [exact] = formatsOfWord(text);
   if (exact && !saysMore(text)) return { value: exact };
-  const value = meaningWithin(text, formatsOfWord);
+  const value = phrasesIn(text).flatMap(formatsOfWord)[0];
   if (value) return { value, doubt: `was read as a ${value}.` };
   return unreadable('is not a bottle, decant or sample.');
 }
 
-/** "Fall/Winter" is two tags, and "A/W" one. */
+/** "Fall/Winter" is two tags, and "A/W" one. Programs write `['woody', 'amber']`. */
 export function tagsIn(text: string): string[] {
-  const tags = text.split(/[;,|\n]|(?:^|\s)#|(?<=\p{L}{2} ?)\/(?= ?\p{L}{2})/u);
+  const tags = text
+    .replace(/^\[['"]?|['"]?\]$|['"](?=,)|(?<=, )['"]/g, '')
+    .split(/[;,|\n]|(?:^|\s)#|(?<=\p{L}{2} ?)\/(?= ?\p{L}{2})/u);
   return tags.map((tag) => tag.trim()).filter(Boolean);
 }
 
@@ -79,26 +61,18 @@ export function formatOfSize(size: Amount | null): ContainerFormat {
   return size > LARGEST_SAMPLE ? 'decant' : 'sample';
 }
 
-export interface StatusCell {
-  status?: Status | 'skip';
-  /** Many sheets say "decant" or "full bottle" under Status. */
-  format?: ContainerFormat;
-}
-
-export function statusReader(ask: Ask): CellReader<StatusCell> {
-  return (text) => {
-    const [known] = statusesOfWord(text);
-    const [format] = formatsOfWord(text);
-    if (known || format) return { value: { status: known, format } };
-    const status = ask({
-      id: `status:${wordKey(text)}`,
-      text: `What is the status ${quoted(text)} here?`,
-      options: {
-        ...mapOf(STATUSES, (status) => [STATUS_LABELS[status]] as const),
-        skip: ['Skip rows'],
-      },
-      assumed: isWishList(text) ? 'skip' : 'owned',
-    });
-    return { value: { status } };
-  };
+/** Many sheets say "decant" or "full bottle" under Status. */
+export function readStatus(
+  word: string,
+  ask: Ask,
+): { word: string; status?: Status | 'skip'; format?: ContainerFormat } {
+  const [[known], [format]] = [statusesOfWord(word), formatsOfWord(word)];
+  if (known || format) return { word, status: known, format };
+  const status = ask({
+    id: `status:${wordKey(word)}`,
+    text: `What is the status ${quoted(word)} here?`,
+    options: { ...mapOf(STATUSES, (one) => [STATUS_LABELS[one]] as const), skip: ['Skip rows'] },
+    assumed: isWishList(word) ? 'skip' : 'owned',
+  });
+  return { word, status };
 }

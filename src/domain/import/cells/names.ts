@@ -38,7 +38,7 @@ function detailOf(text: string): Partial<Named> | null {
 }
 
 /** Null unless all of the text is details, such as "EDT, 100 ml" or "5ml decant". */
-function detailsOf(text: string): Partial<Named> | null {
+export function detailsOf(text: string): Partial<Named> | null {
   const details = text.split(/,\s+/).flatMap((part) => {
     const [, first, last] = TRAILING.exec(part) ?? [];
     const whole = detailOf(part);
@@ -71,7 +71,7 @@ export function readName(text: string): Named {
 export function namesIn(text: string): string[] {
   const names: string[] = [];
   for (const piece of text.length > 10 * LONGEST_VALUE ? [text] : text.split(/[,;] (?![^(]*\))/)) {
-    if (names.length && readName(`… (${piece})`).name === '…')
+    if (names.length && detailsOf(piece.slice(0, LONGEST_VALUE)))
       names.push(`${names.pop()}, ${piece}`);
     else names.push(piece);
   }

@@ -11,6 +11,7 @@ import { isWellKnownHouse } from '../vocabulary/house-names';
 import type { Role } from '../vocabulary/roles';
 import {
   formatsOfWord,
+  groupIn,
   groupOf,
   isNo,
   isYes,
@@ -32,7 +33,8 @@ const MAX_STATUS_WORDS = 12;
 const hasNumber: Test = (text) => readMeasures(text).measures.length > 0;
 const isFormat: Test = (text) => formatsOfWord(text).length > 0;
 const isStatus: Test = (text) => statusesOfWord(text).length > 0;
-const isScore: Test = (text) => text.length < 20 && readScore(text) !== null;
+const isWholeDate: Test = (text) => text.length > 4 && looksLikeDate(text);
+const isScore: Test = (text) => /^(?!\p{L}).{1,19}$/u.test(text) && readScore(text) !== null;
 
 /** What the cells of each role look like. A role that is missing here takes any text. */
 const TESTS: Partial<Record<Role, Test>> = {
@@ -54,10 +56,17 @@ const TESTS: Partial<Record<Role, Test>> = {
 };
 
 /** From 0 to 1: how well a column's cells suit the role that its heading may name. */
-export function fitOfHeading({ heading, texts }: Column, role: Role): number {
+export function fitOfHeading({ title, heading, texts }: Column, role: Role): number {
   // "Longevity (1-10)" is a mark, not hours.
   if (role === 'longevity' && heading.scale) return 0;
   if (role === 'quantity' && (heading.unit || texts.some((text) => +text > MAX_QUANTITY))) return 0;
+  // Parfumo's users give the bottle a mark out of 10.
+  if (
+    role === 'size' &&
+    /^bottle$/i.test(title) &&
+    texts.every((text) => +text.replace(',', '.') <= 10)
+  )
+    return 0;
   // In French, Spanish and German a "note" can be a mark.
   const isMark = heading.roles.includes('rating') && shareOf(texts, isScore) > 0.8;
   if (role === 'notes' && isMark) return 0;
@@ -78,14 +87,14 @@ export function fitOfHeading({ heading, texts }: Column, role: Role): number {
 const TELLING: [Role, Test, number][] = [
   ['concentration', looksLikeConcentration, 0.7],
   ['format', isFormat, 0.7],
-  ['status', (text) => isStatus(text) && !isYes(text) && text.length > 3, 0.7],
+  ['status', (text) => !!groupOf(text) && !isYes(text) && !isFormat(text), 0.7],
   ['size', (text) => /^[\d.,]+ ?(ml|cl|(fl\.? ?)?oz)\b.{0,14}$/i.test(text), 0.7],
   ['house', isWellKnownHouse, 0.4],
 ];
 
 /** With no heading to go by, a date or a label's size is taken for what it most often is. */
 const LIKELY: [Role, Test, number][] = [
-  ['day', (text) => text.length > 4 && looksLikeDate(text), 0.7],
+  ['day', isWholeDate, 0.7],
   ['size', (text) => /^(1|1[.,]5|2|5|10|15|30|50|60|75|90|100|125|200)$/.test(text), 0.7],
   ['name', hasHouse, 0.7],
   ['left', (text) => /^\d+ ?%$/.test(text), 0.7],
@@ -103,11 +112,12 @@ function areTicks(texts: string[]): boolean {
   return texts.some(isYes) && texts.every((text) => isYes(text) || isNo(text));
 }
 
-/** For a column of ticks under a heading such as "Sample", "Sold?" or "Wishlist". */
+/** For a column of ticks under a heading such as "Sample" or "Wishlist", or of dates under "Sold". */
 export function roleOfTicks({ title, texts }: Column): Role | undefined {
-  const word = groupOf(title);
-  if (!word || !areTicks(texts) || statusesOfWord(word).includes('owned')) return undefined;
-  return isFormat(word) ? 'format' : 'status';
+  const word = groupIn(title);
+  if (!word || statusesOfWord(word).includes('owned')) return undefined;
+  if (isStatus(word) && shareOf(texts, isWholeDate) === 1) return 'status';
+  return groupOf(title) && areTicks(texts) ? (isFormat(word) ? 'format' : 'status') : undefined;
 }
 
 const ID = /^(#|n[or°º]\.?|row|index)$|^(?!batch)(.*[ _])?(uu)?id$/i;

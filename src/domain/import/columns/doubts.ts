@@ -2,7 +2,7 @@ import { shareOf } from '../cells/cell';
 import { excerpt, quoted } from '../problems';
 import { mapOf } from '../questions';
 import type { Row } from '../row';
-import { columnName, columnTexts, type Table } from '../table/table';
+import { columnName, type Table } from '../table/table';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import { ROLE_LABELS, type ColumnDoubt, type Role } from '../vocabulary/roles';
 import { fitOfHeading, type Column } from './column-fit';
@@ -32,34 +32,13 @@ function whichColumn(
   return [doubt];
 }
 
-/** Headings of which none is a known house could be anything, or be no headings. */
-function listDoubts({ rows }: Table): ColumnDoubt[] {
-  const row = rows.find(({ cells }) => cells[1]);
-  const isSure = columnTexts(rows, 1, 300).some(isWellKnownHouse);
-  if (!row || isSure || !rows.some(({ aside }) => aside === 'house')) return [];
-  const [head, name] = [excerpt(row.cells[1]!), excerpt(row.cells[2]!)];
-  const doubt: ColumnDoubt = {
-    id: 'listHeadings',
-    row: row.number,
-    text: `What are lines such as ${quoted(head)}?`,
-    options: {
-      house: ['Houses', `${name} by ${head}`],
-      tag: ['Tags', `${name}, tagged ${head}`],
-      name: ['Fragrances', `${head} and ${name}`],
-    },
-    roles: { house: {}, tag: { 1: 'tags' }, name: { 1: null } },
-    assumed: 'house',
-  };
-  return [doubt];
-}
-
 /** Where the headings and the values leave two readings. */
 export function columnDoubts(
   table: Table,
   columns: Column[],
   roles: (Role | null)[],
 ): ColumnDoubt[] {
-  if (table.isList) return listDoubts(table);
+  if (table.isList) return [];
   const doubts = CONTESTED.filter((role) => roles.includes(role)).flatMap((role) => {
     const { unit, whole } = columns[roles.indexOf(role)]!.heading;
     const rivals = columns.flatMap((column, index) => {

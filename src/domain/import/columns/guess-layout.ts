@@ -111,7 +111,8 @@ function guessKind(guesses: Record<SheetKind, (Role | null)[]>, columns: Column[
   // A log comes back to its favourites, where a collection names each once.
   const names = columns[guesses.fragrances.indexOf('name')];
   const neverRepeats = names && variety(names) >= Math.max(LEAST_NAMES, 0.9 * names.texts.length);
-  const collectionSigns = signs('fragrances') * (neverRepeats ? 3 : 1);
+  const hasPrice = columns.some(({ title }) => /price|paid|preis|prix|precio|prezzo/i.test(title));
+  const collectionSigns = (signs('fragrances') + +hasPrice) * (neverRepeats ? 3 : 1);
   return signs('wears') >= collectionSigns ? 'wears' : 'fragrances';
 }
 

@@ -20,8 +20,10 @@ export const ENCODING_LABELS: Record<string, string> = {
 
 export interface Encoding {
   name: string;
-  /** The bytes around the first letter that depends on the encoding. */
+  /** The bytes from the first word that depends on the encoding. */
   sample: Uint8Array;
+  /** The person must choose before the rows are previewed. */
+  unsure: boolean;
 }
 
 export function decodeText(bytes: Uint8Array, name: string): string {
@@ -37,7 +39,11 @@ export function unicodeText(bytes: Uint8Array): string | null {
   }
 }
 
-/** A word as this encoding reads it, by which the person can tell whether it is right. */
-export function tellingWord({ name, sample }: Encoding): string {
-  return /[^\s,;"|]{0,12}[^\0-\x7F][^\s,;"|]{0,12}/.exec(decodeText(sample, name))?.[0] ?? '';
+/** Text that is not Western shows, when it is read as Western, odd signs or runs of accents. */
+export const NOT_WESTERN = /[^\0-\x7F]{3}|[^\0-\x7F\xA0À-ÿŒœ‘’“”„–—…•€£°®™¼-¾]/;
+
+/** A few words as this encoding reads them, by which the person can tell whether it is right. */
+export function tellingWords({ name, sample }: Encoding): string {
+  const words = decodeText(sample, name).match(/[^\s,;"|]{0,12}[^\0-\x7F][^\s,;"|]{0,12}/g);
+  return [...new Set(words)].slice(0, 3).join(', ');
 }

@@ -8,7 +8,7 @@ import { atOnce } from '@test/at-once';
 import { draftFrom, planFor, preview, reportFor, sampleFile } from '@test/imports';
 
 import { draftOf } from '../rows/draft';
-import { tellingWord } from './encoding';
+import { tellingWords } from './encoding';
 import { openFile } from './open-file';
 
 // As on Hermes, there is no Worker.
@@ -51,10 +51,23 @@ describe('a file as people save it', () => {
 
   it('shows a word to check the encoding by, and takes another encoding', async () => {
     const macRoman = Buffer.from('Brand,Name\nHerm\x8Fs,Terre\n', 'latin1');
-    expect(tellingWord((await openFile(macRoman)).encoding!)).toBe('Herm\x8Fs');
+    expect(tellingWords((await openFile(macRoman)).encoding!)).toBe('Herm\x8Fs');
     const { encoding, sheets } = await openFile(macRoman, 'macintosh');
-    expect([tellingWord(encoding!), sheets[0]!.rows[1]!.cells[0]]).toEqual(['Hermès', 'Hermès']);
+    expect([tellingWords(encoding!), sheets[0]!.rows[1]!.cells[0]]).toEqual(['Hermès', 'Hermès']);
     expect((await openFile(Buffer.from('Hermès - Terre'))).encoding).toBeNull();
+  });
+
+  it.each([
+    ['windows-1251', 'c4e8eef0', 'Диор'],
+    ['shift_jis', '8356 8383 836c 838b', 'シャネル'],
+    ['windows-1250', '52f3bf61', 'Róża'],
+    ['gb18030', 'b5cfb0c2', '迪奥'],
+  ])('waits for the person’s choice of %s', async (name, hex, word) => {
+    const house = Buffer.from(hex.replaceAll(' ', ''), 'hex');
+    const file = Buffer.concat([Buffer.from('Brand,Name\n'), house, Buffer.from(',Dune')]);
+    expect((await openFile(file)).encoding!.unsure).toBe(true);
+    const { encoding } = await openFile(file, name);
+    expect([encoding!.unsure, tellingWords(encoding!)]).toEqual([false, word]);
   });
 });
 

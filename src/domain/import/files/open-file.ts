@@ -4,7 +4,7 @@ import { paced } from '@/lib/work';
 import { RuleError } from '../../rule-error';
 import { EMPTY_FILE, FILE_TOO_LARGE, MAX_FILE_BYTES, SAVE_AGAIN } from '../limits';
 import type { Sheet } from '../row';
-import { decodeText, unicodeText, type Encoding } from './encoding';
+import { decodeText, NOT_WESTERN, unicodeText, type Encoding } from './encoding';
 import { splitRows } from './separated-text';
 import { readWorkbook } from './workbook';
 
@@ -50,7 +50,7 @@ export function openText(text: string): Source {
 /** Goes by the content, since a file's name often lies. Refuses with a RuleError. */
 export async function openFile(
   bytes: Uint8Array,
-  encoding = 'windows-1252',
+  chosenEncoding?: string,
   onProgress: OnProgress = unwatched,
 ): Promise<Source> {
   if (bytes.length > MAX_FILE_BYTES) throw new RuleError(FILE_TOO_LARGE);
@@ -62,7 +62,10 @@ export async function openFile(
   const unicode = unicodeText(bytes);
   await onProgress(0.3);
   if (unicode !== null) return openText(unicode);
+  const name = chosenEncoding ?? 'windows-1252';
+  const text = decodeText(bytes, name);
+  const unsure = !chosenEncoding && NOT_WESTERN.test(text);
   const at = bytes.findIndex((byte) => byte > 127);
-  const sample = bytes.subarray(Math.max(0, at - 20) & ~1, at + 40);
-  return { ...openText(decodeText(bytes, encoding)), encoding: { name: encoding, sample } };
+  const sample = bytes.subarray(Math.max(0, at - 20) & ~1, at + 2000);
+  return { ...openText(text), encoding: { name, sample, unsure } };
 }

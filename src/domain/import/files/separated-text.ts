@@ -4,9 +4,15 @@ import { RuleError } from '../../rule-error';
 import { shareOf } from '../cells/cell';
 import { hasHouse } from '../cells/houses';
 import { readName, withoutBullet } from '../cells/names';
-import { checkRowCount, checkRowWidth, HEADING_SEARCH_ROWS, LONGEST_VALUE } from '../limits';
+import {
+  checkRowCount,
+  checkRowWidth,
+  HEADING_SEARCH_ROWS,
+  LONGEST_LINE,
+  LONGEST_VALUE,
+} from '../limits';
 import type { Row } from '../row';
-import { headingScore } from '../vocabulary/headings';
+import { headingScore, headsLists } from '../vocabulary/headings';
 
 const SEPARATORS = ['\t', ';', '|', ','];
 /** Excel's `sep=;`, and a code fence around the text. Their lines stay, for the row numbers. */
@@ -17,6 +23,9 @@ const MARKDOWN_RULE = /^(\s*\|.*\n)\|[-:| ]+\|/;
 function requoted(text: string, separator: string): string {
   const cell = `(^|[${separator}]) *("[^"]*(?:""[^"]*){0,9999}")([^${separator}\\n]*)`;
   return text.replace(new RegExp(cell, 'gm'), (_, before, start: string, rest: string) => {
+    if (start.length > LONGEST_LINE || (start.length > 20_000 && rest.startsWith('"'))) {
+      throw new RuleError('A cell has a million characters or 10,000 quotation marks. Delete it.');
+    }
     const isQuotation = rest.trim() && !start.includes('\n') && rest.split('"').length % 2;
     return before + (isQuotation ? `"${(start + rest).replace(/"/g, '""')}"` : start + rest);
   });
@@ -44,7 +53,7 @@ function separatorOf(text: string): string | undefined {
     const parted = shareOf(rows, (cells) =>
       /[,;]/.test(delimiter) ? !isListLine(cells) : cells.filter((cell) => cell.trim()).length > 1,
     );
-    return { delimiter, parted, score: Math.max(1, ...scores) };
+    return { delimiter, parted, score: Math.max(headsLists(rows[0]) ? 2 : 1, ...scores) };
   });
   const [best] = tries.sort((a, b) => b.score - a.score || b.parted - a.parted);
   return best!.score > 1 || best!.parted > 0.5 ? best!.delimiter : undefined;

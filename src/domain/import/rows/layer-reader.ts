@@ -25,7 +25,7 @@ type Part = Omit<LayerCell, 'fragranceId'>;
 const LAYERED = /\s*(?:\s\+\s|;|\n|\blayered (?:with|over)\b)\s*/i;
 /** These stand in many names too, so they part layers only where each side is in the collection. */
 const PERHAPS_LAYERED = /\s*(?:[+,/&]|\b(?:and|with|over)\b)\s*/i;
-const DOSE = /^(.+?)\s*(?:\((\d+) ?(?:sprays?|x)\)|\s[x×] ?(\d+)|\s(\d+) sprays?)$/is;
+const DOSE = /^(.+?)[\s,]*(?:\((\d+) ?(?:sprays?|x)\)|\s[x×] ?(\d+)|\s(\d+) sprays?)$/is;
 
 function withDose(text: string): { name: string; sprays: number | null } {
   const [, name, ...doses] = (text.length < 600 && DOSE.exec(text)) || [];

@@ -12,6 +12,7 @@ import { HEADING_SEARCH_ROWS, LONGEST_VALUE } from '../limits';
 import { excerpt, fileNote, quoted, type Problem } from '../problems';
 import type { Ask } from '../questions';
 import { filled, type Row } from '../row';
+import { shapeList } from '../table/lists';
 import { columnName, columnTexts } from '../table/table';
 import { readHeading, type Heading } from '../vocabulary/headings';
 import { ROLE_LABELS, ROLES_OF_KIND, type Layout, type Role } from '../vocabulary/roles';
@@ -146,10 +147,8 @@ export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work
   );
   const nameOf = (column: number): string => excerpt(columnName(table, column), 80);
   const [grouped = width] = columnsOf(layout.kind === 'wears' ? 'day' : 'house');
-  const mended = yield* mapped(table.rows, (row) => {
-    const isRecord = row.aside === 'house' && !roles[1];
-    return mendedRow(draft, isRecord ? { ...row, aside: undefined } : row);
-  });
+  const shaped = table.lines ? yield* shapeList(table.lines, ask) : table.rows;
+  const mended = yield* mapped(shaped, (row) => mendedRow(draft, row));
   const start = mended.findIndex(({ aside }) => aside !== 'title');
   const titles = mended.slice(0, Math.min(start, HEADING_SEARCH_ROWS));
   const rows =

@@ -67,6 +67,29 @@ it.each([
     'Azzaro\n- Wanted\n- Chrome',
     ['Azzaro/Wanted', 'Azzaro/Chrome'],
   ],
+  [
+    'headings that say more than a status',
+    'Sold or swapped:\n- Dior Dune\nUsed up in 2025:\n- Dior Jules\nWant to buy:\n- Creed Viking\nBottles and samples:\n- Dior Poison',
+    ['Dior/Dune | sold', 'Dior/Jules | finished', 'Dior/Poison | Bottles and samples'],
+  ],
+  [
+    'a few remarks',
+    'Dior Dune (sold)\nDior Jules 8/10\nLe Labo Iris 39 (10ml decant, gift from Ann)\nDior Homme (Original)\nDior - Poison',
+    [
+      'Dior/Dune | sold | sold',
+      'Dior/Jules | 8/10',
+      'Le Labo/Iris 39 | decant | gift from Ann',
+      'Dior/Homme (Original)',
+      'Dior/Poison',
+    ],
+  ],
+  ['details among the remarks', 'Dior - Dune - 2ml - 8/10', ['Dior/Dune | sample | 8/10']],
+  [
+    'columns of houses',
+    'Dior,Chanel\nDune,Coco\nJules,',
+    ['Dior/Dune', 'Dior/Jules', 'Chanel/Coco'],
+  ],
+  ['columns of statuses', 'Owned,Sold\nDior Dune,Chanel Coco', ['Dior/Dune', 'Chanel/Coco | sold']],
 ])('reads a list with %s', async (_, text, expected) => {
   expect(await read(text)).toEqual(expected);
 });
@@ -79,6 +102,29 @@ it.each([
   const text = 'Papillon\nSalome\n\nRogue\nDerviche';
   expect((await preview(text)).questions).toMatchObject([{ id: 'listHeadings', row: 2 }]);
   expect(await read(text, { listHeadings })).toEqual(expected);
+});
+
+it.each(['Dior:\n- Dune\nGifts from mum:\n- Coco', 'Dior: Dune\nGifts from mum: Coco'])(
+  'asks about a heading that is worded like no house in %j',
+  async (text) => {
+    expect((await preview(text)).questions).toMatchObject([{ id: 'heading:giftsfrommum' }]);
+    expect(await read(text)).toEqual(['Dior/Dune', 'Unknown house/Coco | Gifts from mum']);
+    expect((await read(text, { 'heading:giftsfrommum': 'house' }))[1]).toBe('Gifts from mum/Coco');
+  },
+);
+
+it('asks which other lines of a flat list are houses', async () => {
+  const text = 'Dior\nDune\nJules\nPapillon\nSalome\nRogue\nDerviche\nChanel\nCoco';
+  expect((await preview(text)).questions).toMatchObject([{ id: 'otherHouses' }]);
+  const answers = { otherHouses: 'yes', 'houseAfter:1': '3', 'houseAfter:4': '5' };
+  expect(await read(text, answers)).toEqual([
+    'Dior/Dune',
+    'Dior/Jules',
+    'Papillon/Salome',
+    'Rogue/Derviche',
+    'Chanel/Coco',
+  ]);
+  expect((await preview('Dior\nDune\nJules\nChanel\nCoco')).questions).toEqual([]);
 });
 
 it('asks whether a comma parts two fragrances', async () => {

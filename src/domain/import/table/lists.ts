@@ -4,12 +4,15 @@ import { mapped, type Work } from '@/lib/work';
 import { shareOf } from '../cells/cell';
 import { looksLikeDate } from '../cells/dates';
 import { dashed, hasHouse } from '../cells/houses';
-import { readName, withoutBullet } from '../cells/names';
+import { detailsOf, readName, withoutBullet } from '../cells/names';
 import { LONGEST_VALUE } from '../limits';
-import type { Row } from '../row';
+import { excerpt, quoted } from '../problems';
+import { mapOf, type Ask } from '../questions';
+import { filled, type Row } from '../row';
 import { isTagWord, rolesOfHeading } from '../vocabulary/heading-words';
 import { isWellKnownHouse } from '../vocabulary/house-names';
-import { groupOf } from '../vocabulary/value-words';
+import { groupIn, groupOf, statusesOfWord } from '../vocabulary/value-words';
+import { wordKey } from '../vocabulary/word-table';
 
 interface Line {
   number: number;
@@ -27,6 +30,9 @@ type Section = Line & { kind: Kind };
 const TITLE =
   /^(my|meine|ma|mes|mi|la mia) |(collection|list|log|diary|sammlung|colección|collezione)( \d{4})?$/i;
 const DATE_THEN_NAME = [/^(.{3,30}?)(?::|\s[-–—])\s+(.+)$/, /^(\S{3,10})\s+(.+)$/];
+/** Houses are written in capitals, but for particles: "Gifts from mum" may be none. */
+const PHRASE =
+  /\p{Lu}.* (?!d[aeiu]s? |del |l[ae] |of |and |et |von |van )\p{Ll}{2,}\b(?!['’])|\b([Ff]rom|[Ff]or|[Gg]ifts?)\b|^\D+20\d\d$/u;
 const isDate = (text: string): boolean => /\D/.test(text) && looksLikeDate(text);
 
 function lineOf({ number, cells }: Row): Line {
@@ -34,7 +40,10 @@ function lineOf({ number, cells }: Row): Line {
   const [, hashes = '', rest = ''] = /^(?:(#{1,6}) )?(.*)/s.exec(cleanText(typed))!;
   const plain = withoutBullet(rest);
   const bulleted = plain !== rest;
-  const text = plain.replace(/\*\*|__|\[\[|\]\]|^[=*_]{1,9} ?| ?[=*_]{1,9}$/g, '').trim();
+  const text = plain
+    .replace(/^~~(.+)~~$/, '$1 (crossed out)')
+    .replace(/~~|\*\*|__|\[\[|\]\]|^[=*_]{1,9} ?| ?[=*_]{1,9}$/g, '')
+    .trim();
   return {
     number,
     bulleted,
@@ -46,37 +55,60 @@ function lineOf({ number, cells }: Row): Line {
 
 /** Structure says that a line is a heading. What stands beneath it says whether it is a house. */
 function kindOf(text: string, beneath: string[]): Kind {
-  if (groupOf(text)) return 'group';
   if (isWellKnownHouse(text)) return 'house';
   if (isDate(text)) return 'day';
+  if (groupIn(text)) return 'group';
   if (TITLE.test(text) || rolesOfHeading(text).includes('name')) return 'title';
   return isTagWord(text) || shareOf(beneath, hasHouse) > 0.6 ? 'tag' : 'house';
 }
 
 /** A line that says for itself what a heading would: "Dec 28 - Dune", "Dior: Dune, Jules". */
-function lead({ text }: Line, underHouse: boolean): [Kind, string, string] | undefined {
+function lead({ text }: Line, underHouse: boolean): [string, string] | undefined {
   for (const pattern of DATE_THEN_NAME) {
     const [, day, rest] = pattern.exec(text) ?? [];
-    if (day && isDate(day)) return ['day', day, rest!];
+    if (day && isDate(day)) return [day, rest!];
   }
   const [, head, rest] = /^([^:]{1,60}): +(.+)$/.exec(text) ?? [];
   if (!head || hasHouse(head) || readName(text).name === head) return undefined;
   if (underHouse && !isWellKnownHouse(head) && !groupOf(head)) return undefined;
-  return [kindOf(head, rest!.split(', ', 5)), head, rest!];
+  return [head, rest!];
 }
 
-/** For lists whose lines go on after the name: "Dior Dune - for summer", "Dior - Dune: 8/10". */
-function withRemark(row: Row): Row {
+/** What follows a name for certain: small letters after a dash or in brackets, a status, a mark. */
+const REMARK = /(?<=\p{Lu}.*)(?: [-–—] | \(|(?= \d[.,\d]*\/(?:5|10)$| [★⭐]))/gu;
+
+/** Where the name ends in "Dior Dune - for summer" or "Dior - Dune: 8/10". */
+function nameEnd({ cells: [, house, text = ''] }: Row, goesOn: boolean): number {
+  if (text.length > 5 * LONGEST_VALUE || !/[-–—:(/★⭐]/.test(text)) return text.length;
+  const { name } = readName(text);
+  const parts = name.split(/( [-–—] |: )/, 5);
+  const end = parts.slice(0, house || hasHouse(parts[0]!) ? 1 : 3).join('').length;
+  if (goesOn && end < name.length) return end;
+  const remark = [...name.matchAll(REMARK)].find(({ index, 0: gap }) => {
+    const rest = name.slice(index + gap.length);
+    const isWords = /^(\d.*, )?\p{Ll}{2}/u.test(rest) || statusesOfWord(rest).length > 0;
+    return !gap || (isWords && (gap === ' (' || index >= end));
+  });
+  return remark?.index ?? text.length;
+}
+
+/** Details such as a size stay with the name, a status is taken, and the rest goes to the notes. */
+function withRemark(row: Row, goesOn: boolean): Row {
   const [day = '', house = '', text = '', tag = '', notes] = row.cells;
-  const parts = readName(text).name.split(/( [-–—] |: )/, 5);
-  const name = parts.slice(0, house || hasHouse(parts[0]!) ? 1 : 3).join('');
-  if (row.aside || parts.join('') === name) return row;
-  const remark = text.slice(name.length + 2).trim();
-  return { ...row, cells: [day, house, name, tag, `${remark}\n${notes}`.trim()] };
+  const end = row.aside ? text.length : nameEnd(row, goesOn);
+  if (end === text.length) return row;
+  const rest = text.slice(end).replace(/^ \((.*)\)$|^( [-–—]|:)? /, '$1');
+  const pieces = rest.split(/(?<=, | [-–—] )/);
+  const bare = (piece: string): string => piece.replace(/(,| [-–—]) $/, '');
+  const details = pieces.map(bare).filter((piece) => piece.length < 40 && detailsOf(piece));
+  const remark = bare(pieces.filter((piece) => !details.includes(bare(piece))).join(''));
+  const name = [text.slice(0, end), ...details].join(', ');
+  const group = remark === 'crossed out' ? remark : (groupOf(remark) ?? row.group);
+  return { ...row, group, cells: [day, house, name, tag, filled([remark, notes!]).join('\n')] };
 }
 
 /** Gives a list the columns that it has in all but form: date, house, name, tag and notes. */
-export function* shapeList(rows: Row[]): Work<Row[]> {
+export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
   const lines = yield* mapped(rows, lineOf);
   const texts = lines.map(({ text }) => text);
   const follows = (at: number): boolean => lines[at - 1]?.number === (lines[at]?.number ?? 0) - 1;
@@ -86,7 +118,61 @@ export function* shapeList(rows: Row[]): Work<Row[]> {
   const isRule = ({ text }: Line): boolean => !/[\p{L}\d]/u.test(text);
   const frontMatter = lines[0]?.text === '---' ? lines.findIndex((l, at) => at && isRule(l)) : 0;
 
+  const knowsHouses = texts.slice(0, 300).some((text) => isWellKnownHouse(text.split(':', 1)[0]!));
   let above: Section[] = [];
+  let nextHouse = -1;
+
+  /** A heading that is no known house is asked about, unless it looks like one among others. */
+  function askedKind(text: string, beneath: string[], row?: number): Kind | 'name' {
+    const [head, name] = [excerpt(text), excerpt(beneath[0] ?? '')];
+    const kind = kindOf(text, beneath);
+    if (kind !== 'house' || isWellKnownHouse(head) || (knowsHouses && !PHRASE.test(head)))
+      return kind;
+    return ask({
+      id: knowsHouses ? `heading:${wordKey(head)}` : 'listHeadings',
+      row,
+      text: knowsHouses ? `What is ${quoted(head)}?` : `What are lines such as ${quoted(head)}?`,
+      options: {
+        house: ['A house', `${name} by ${head}`],
+        tag: ['A tag', `${name}, tagged ${head}`],
+        name: ['A fragrance', `${head} and ${name}`],
+      },
+      assumed: knowsHouses ? 'tag' : 'house',
+    });
+  }
+
+  /** Where only its name marks a house, a little-known one can stand among the lines beneath. */
+  function hiddenHouse(at: number): number {
+    const run: number[] = [];
+    const isPlain = (line: number): boolean =>
+      follows(line) && !lines[line]!.marked && !isWellKnownHouse(texts[line]!);
+    for (let line = at + 1; run.length < 40 && isPlain(line); line++) run.push(line);
+    const candidates = run.slice(1, -1);
+    if (!candidates.length) return -1;
+    const [row, house] = [lines[at]!.number, excerpt(texts[at]!)];
+    const hasOthers = ask({
+      id: 'otherHouses',
+      row,
+      text: 'Only well-known houses stand out in this list. Is any other line a house?',
+      options: {
+        no: ['No', `${excerpt(texts[run.at(-1)!]!)} by ${house}`],
+        yes: ['Yes', 'Choose which'],
+      },
+      assumed: 'no',
+    });
+    if (hasOthers === 'no') return -1;
+    const options = {
+      ...mapOf(candidates, (line) => [excerpt(texts[line]!)] as const),
+      none: ['None'] as const,
+    };
+    return +ask<string>({
+      id: `houseAfter:${row}`,
+      row,
+      text: `Which house follows ${house}?`,
+      options,
+      assumed: 'none',
+    });
+  }
 
   function isHeading(line: Line, index: number): boolean {
     const next = lines[index + 1];
@@ -107,28 +193,39 @@ export function* shapeList(rows: Row[]): Work<Row[]> {
     const { number, text, depth } = line;
     const cells = ['', '', text, '', ''];
     if (index < frontMatter || isRule(line)) return { number, cells, aside: 'title' };
-    if (isHeading(line, index)) {
-      const kind = kindOf(text, texts.slice(index + 1, index + 4));
+    const heads =
+      index === nextHouse
+        ? 'house'
+        : isHeading(line, index) &&
+          askedKind(text, texts.slice(index + 1, index + 4), lines[index + 1]?.number);
+    if (heads && heads !== 'name') {
+      const isBare = !line.marked && !hasBlocks && lines[index + 1]?.depth === depth;
+      if (heads === 'house' && isBare) nextHouse = hiddenHouse(index);
       // A heading ends at the next of its kind, or at any that isn't set deeper.
-      const same = above.findIndex((section) => section.kind === kind);
+      const same = above.findIndex((section) => section.kind === heads);
       if (same >= 0) above = above.slice(0, same);
       else if (entry) above = above.filter((section) => section.depth < depth);
-      above.push({ ...line, kind });
+      above.push({ ...line, kind: heads });
       entry = null;
-      return { number, cells, aside: kind === 'title' || kind === 'house' ? kind : 'group' };
+      return { number, cells, aside: heads === 'title' || heads === 'house' ? heads : 'group' };
     }
     const said = Object.fromEntries(above.map((section) => [section.kind, section.text]));
-    const [kind, head, name = text] = lead(line, 'house' in said) ?? [];
+    const [head = '', rest = ''] = lead(line, 'house' in said) ?? [];
+    const beneath = rest.split(', ', 5);
+    // "Rogue: Derviche" is a house and a name by its form alone.
+    const kind =
+      head && (PHRASE.test(head) ? askedKind(head, beneath, number) : kindOf(head, beneath));
+    const name = kind && kind !== 'name' ? rest : text;
     if (entry && depth > entry.depth && !kind && !hasHouse(line.text)) {
-      entry.cells[4] = `${entry.cells[4]}\n${text}`.trim();
+      entry.cells[4] += entry.cells[4] ? `\n${text}` : text;
       return { number, cells, aside: 'remark' };
     }
     if (isWellKnownHouse(dashed(name)?.[0] ?? '')) delete said.house;
-    if (kind) said[kind] = head!;
+    if (kind) said[kind] = head;
     entry = { depth, cells: [said.day ?? '', said.house ?? '', name, said.tag ?? '', ''] };
-    return { number, cells: entry.cells, group: groupOf(said.group ?? '') };
+    return { number, cells: entry.cells, group: groupIn(said.group ?? '') };
   });
   const sample = shaped.filter(({ aside }) => !aside).slice(0, 100);
-  const hasRemarks = shareOf(sample, (row) => withRemark(row) !== row) > 0.5;
-  return hasRemarks ? yield* mapped(shaped, withRemark) : shaped;
+  const goOn = shareOf(sample, (row) => nameEnd(row, true) < row.cells[2]!.length) > 0.5;
+  return yield* mapped(shaped, (row) => withRemark(row, goOn));
 }

@@ -1,11 +1,14 @@
 import { cleanText } from '@/domain/text/text';
+import { remembered } from '@/lib/memoize';
 import { mapped, type Work } from '@/lib/work';
 
 import { shareOf } from '../cells/cell';
+import { detailsOf } from '../cells/names';
 import { checkRowCount, HEADING_SEARCH_ROWS } from '../limits';
+import { assume } from '../questions';
 import { filled, type Row } from '../row';
 import { isTotalsWord, unitsOfWord } from '../vocabulary/heading-words';
-import { headingScore, readHeading } from '../vocabulary/headings';
+import { headingScore, headsLists, readHeading } from '../vocabulary/headings';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import { withGroups } from './groups';
 import { shapeList } from './lists';
@@ -16,6 +19,8 @@ export interface Table {
   hasHeadings: boolean;
   /** Its columns were made from the lines of a list. */
   isList: boolean;
+  /** Those lines, which are shaped again with the person's answers. */
+  lines?: Row[];
   /** Every row that isn't empty, but for the headings. */
   rows: Row[];
 }
@@ -93,14 +98,51 @@ function withAsides(rows: Row[], headings: string[]): Work<Row[]> {
   });
 }
 
+/** Lists that stand side by side become one, whose lines are numbered anew. */
+function stacked([heads, ...rows]: Row[]): Row[] {
+  return heads!.cells
+    .flatMap((head, column) => (head ? [`${head}:`, ...columnTexts(rows, column)] : []))
+    .map((text, index) => ({ number: index + 1, cells: [text] }));
+}
+
+/** Typed rows leave out what they don't know, so a size can stand in any column after the name. */
+function aligned(rows: Row[]): Row[] {
+  const kindOf = remembered(
+    (cell) => (cell.length < 40 && Object.keys(detailsOf(cell) ?? {})[0]) || '',
+  );
+  const places = rows
+    .slice(0, SAMPLE_ROWS)
+    .flatMap(({ cells }) => cells.slice(2).map((cell, at) => ({ kind: kindOf(cell), at })));
+  const last = new Map(places.map(({ kind, at }) => [kind, at]));
+  if (places.every(({ kind, at }) => !kind || last.get(kind) === at)) return rows;
+  // Two sizes in a row are a size and an amount left, each in its own column.
+  if (
+    rows.some(
+      ({ cells }) =>
+        new Set(filled(cells.map(kindOf))).size < filled(cells.slice(2).map(kindOf)).length,
+    )
+  )
+    return rows;
+  const kinds = filled([...last.keys()]);
+  return rows.map(({ number, cells: [first = '', second = '', ...rest] }) => {
+    const details = kinds.map((kind) => rest.find((cell) => kindOf(cell) === kind) ?? '');
+    return {
+      number,
+      cells: [first, second, ...details, ...rest.filter((cell) => !details.includes(cell))],
+    };
+  });
+}
+
 /** Finds the table in a sheet. `hasHeadings` is the person's word, where the guess was wrong. */
 export function* findTable(sheet: Row[], hasHeadings?: boolean): Work<Table> {
-  if (!hasHeadings && sheet.every(({ cells }) => filled(cells).length < 2)) {
-    checkRowCount(sheet.length);
-    const rows = yield* shapeList(sheet);
+  const isGrid = hasHeadings === undefined && headsLists(sheet[0]?.cells);
+  if (isGrid || (!hasHeadings && sheet.every(({ cells }) => filled(cells).length < 2))) {
+    const lines = isGrid ? stacked(sheet) : sheet;
+    checkRowCount(lines.length);
+    const rows = yield* shapeList(lines, assume);
     const isDiary = columnTexts(rows, 0).length * 2 > columnTexts(rows, 2).length;
     const headings = [isDiary ? 'Date' : 'Acquired', 'House', 'Name', 'Tags', 'Notes'];
-    return { headings, hasHeadings: false, isList: true, rows };
+    return { headings, hasHeadings: false, isList: true, lines, rows };
   }
   const rows = yield* mapped(sheet, ({ number, cells }): Row => ({
     number,
@@ -109,7 +151,7 @@ export function* findTable(sheet: Row[], hasHeadings?: boolean): Work<Table> {
   const found = hasHeadings === false ? -1 : headingIndex(rows);
   const at = hasHeadings ? Math.max(0, found) : found;
   const units = at >= 0 && rows[at + 1] && isUnitsRow(rows[at + 1]!) ? rows[at + 1]!.cells : null;
-  const lines = rows.slice(at + 1);
+  const lines = at < 0 ? aligned(rows) : rows.slice(at + 1);
   if (units) lines[0] = { ...lines[0]!, aside: 'headings' };
   yield 0.4;
   const body = yield* withGroups(lines);

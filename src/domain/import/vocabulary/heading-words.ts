@@ -52,7 +52,7 @@ export const rolesOfHeading = wordTable<Role>({
     gelegenheit, ocasión, occasione`,
   rating: `rating, score, stars, rate, grade, enjoyment, overall, bewertung, wertung, sterne,
     punkte, note, notation, évaluation, nota, puntuación, valoración, calificación, voto,
-    valutazione, punteggio`,
+    valutazione, punteggio, scent, duft`,
   longevity: `longevity, duration, lasted, hours, hours lasted, wear time, haltbarkeit, dauer,
     stunden, tenue, longévité, durée, duración, longevidad, durata, persistenza`,
   tags: `tags, tag, labels, keywords, schlagwörter, stichworte, mots clés, étiquettes, etiquetas,
@@ -71,7 +71,7 @@ export const isFillerWord = wordList(`my, the, of, in, on, out, today, todays, a
 export const isForeignWord = wordList(`price, cost, paid, value, retail, msrp, spent, top, heart,
   middle, mid, base, key, main, breakdown, pyramid, accords, family, perfumer, nose, inspired,
   clone, dupe, similar, release, released, launch, launched, expiry, expires, last, times, total,
-  average, avg, batch, code, url, link, image, photo, shop, store, seller, where, from, location,
+  average, avg, count, votes, weight, grams, g, gewicht, batch, code, url, link, image, photo, shop, store, seller, where, from, location,
   production, manufacture, manufactured, expiration, fragrantica, parfumo, community,
   per, $, €, £, country, gender, used, uses, wears, days, sold, sillage, projection, id, preis, prix, precio, prezzo, kopfnote,
   herznote, basisnote, tête, cœur, fond, salida, corazón, fondo, testa, cuore`);

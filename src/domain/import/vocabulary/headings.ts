@@ -5,11 +5,14 @@ import {
   isForeignWord,
   isFullnessWord,
   isPartOfDay,
+  isTagWord,
   rolesOfHeading,
   unitsOfWord,
   type Unit,
 } from './heading-words';
+import { isWellKnownHouse } from './house-names';
 import type { Role } from './roles';
+import { groupOf } from './value-words';
 
 export interface Heading {
   /** The roles that the heading may name. */
@@ -26,7 +29,7 @@ export interface Heading {
 }
 
 const LONGEST_HEADING = 60;
-const SCALE = /(?:\/|of|von|sur|de|su|[01]\s*(?:-|–|to))\s*(5|10|20|100)\b/i;
+const SCALE = /(?:\/|of|von|sur|de|su|[01]\s*(?:-|–|to))\s*([3-9]|[12]\d|100)\b/i;
 const ROLES_OF_UNIT: Partial<Record<Unit, Role[]>> = {
   ml: ['size'],
   oz: ['size'],
@@ -99,4 +102,12 @@ export function headingScore(cells: readonly string[]): number {
   const named = headings.filter(({ whole }, column) => whole && !/^\W*\d/.test(cells[column]!));
   const roles = named.map((heading) => heading.roles[0]);
   return new Set(cells.slice(0, 60).some(namesPartOfDay) ? [...roles, 'name'] : roles).size;
+}
+
+/** "Owned, Wishlist", "Summer, Winter" or "Dior, Chanel", each above a list of its own. */
+export function headsLists(cells: readonly string[] = []): boolean {
+  const heads = cells.filter(Boolean);
+  const isHead = (cell: string): unknown =>
+    groupOf(cell) ?? (isTagWord(cell) || isWellKnownHouse(cell));
+  return heads.length > 1 && heads.every(isHead);
 }

@@ -1,5 +1,5 @@
 import type { Concentration, ContainerFormat, Status } from '../../model';
-import { wordList, wordTable } from './word-table';
+import { phrasesIn, wordList, wordTable } from './word-table';
 
 export const concentrationsOfWord = wordTable<Concentration>({
   parfum: 'parfum, perfume, pure parfum, pure perfume, profumo, p',
@@ -48,19 +48,35 @@ export const saysMore = wordList(
 
 /** These are plainly not in the collection. */
 export const isWishList =
-  wordList(`wishlist, want list, to buy, to try, want to try, not owned, wunschliste,
+  wordList(`wishlist, want list, i want, to buy, to try, want to try, not owned, wunschliste,
   merkliste, à acheter, liste d’envies, liste de souhaits, lista de deseos, por comprar,
   lista dei desideri, da comprare`);
-const isWantWord = wordList('want, wants, wanted');
+/** These may not be in it, so the person is asked. */
+const isUnsure = wordList('want, wants, wanted, i had, hatte ich');
 
 /** The status or format that a sheet's name or a heading stands for: "My samples (12):", "SOLD". */
 export function groupOf(title: string): string | undefined {
   if (title.length > 40) return undefined;
   const word = title.replace(/^[\s#*=-]*((my|meine|mes|mis) )?|(\s*\(\d+\))?[\s:?*=-]*$/gi, '');
   const meanings = [...formatsOfWord(word), ...statusesOfWord(word)];
-  return word.length > 3 && (meanings.length || isWishList(word) || isWantWord(word))
+  return word.length > 3 && (meanings.length || isWishList(word) || isUnsure(word))
     ? word
     : undefined;
+}
+
+/** The same for what is known to be a heading, and so may say more: "Used up in 2025". */
+export function groupIn(heading: string): string | undefined {
+  const phrases = phrasesIn(heading).filter(groupOf);
+  const only = (meaningsOf: (text: string) => readonly string[], usual: string): string[] =>
+    phrases.flatMap(meaningsOf).includes(usual) ? [] : phrases.filter((p) => meaningsOf(p)[0]);
+  // "Owned and sold" and "Bottles and samples" say nothing.
+  const [found] = [
+    ...phrases.filter((phrase) => isWishList(phrase) || isUnsure(phrase)),
+    ...only(statusesOfWord, 'owned'),
+    ...only(formatsOfWord, 'bottle'),
+    ...phrases.filter((phrase) => / have$/.test(phrase)),
+  ];
+  return groupOf(heading) ?? found;
 }
 
 /** The share of the container that is left, in percent. */

@@ -1,4 +1,4 @@
-import { fold } from '@/domain/text/text';
+import { fold, searchTerms } from '@/domain/text/text';
 
 /** Lists of spellings, parted by commas, for each meaning. */
 export type Spellings<Meaning extends string> = Partial<Record<Meaning, string>>;
@@ -24,4 +24,12 @@ export function wordTable<Meaning extends string>(
 export function wordList(list: string): (text: string) => boolean {
   const table = wordTable({ listed: list });
   return (text) => table(text).length > 0;
+}
+
+/** Each run of up to four words, the longest first: "Eau de Parfum Intense" holds an EDP. */
+export function phrasesIn(text: string): string[] {
+  const words = searchTerms(text.slice(0, 80));
+  return [4, 3, 2, 1]
+    .flatMap((size) => words.slice(size - 1).map((_, at) => words.slice(at, at + size).join(' ')))
+    .filter((phrase) => phrase.length > 1);
 }

@@ -26,7 +26,7 @@ import { Sheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 
 import type { OpenedFile } from '../opened-file';
-import { FileCard } from '../source/file-card';
+import { FileCard, type FileMenu } from '../source/file-card';
 import { ColumnRow, sampleLine, type ShownColumn } from './column-row';
 
 interface RoleSheetProps {
@@ -95,6 +95,7 @@ export function ColumnsStep({
   const { draft } = opened;
   const { table, layout } = draft;
   const [chosen, setChosen] = useState<ShownColumn | null>(null);
+  const [menu, setMenu] = useState<FileMenu>(null);
   const columns = shownColumns(draft);
   const others = columns.filter(({ index }) => layout.extras[index]);
   const main = columns.filter(({ index }) => !layout.extras[index]);
@@ -124,7 +125,15 @@ export function ColumnsStep({
     );
   }
 
-  const footer = (
+  const footer = opened.source.encoding?.unsure ? (
+    <>
+      <Notice
+        tone="warning"
+        message="This file doesn’t say how its letters are encoded, and some look wrong."
+      />
+      <Button label="Choose the encoding" onPress={() => setMenu('encoding')} />
+    </>
+  ) : (
     <>
       {gap ? <Notice tone="warning" message={gap} /> : null}
       <Button label="Preview" disabled={gap !== null} onPress={onPreview} />
@@ -133,7 +142,7 @@ export function ColumnsStep({
 
   return (
     <Screen title="Check the columns" back={{ label: 'Import', onPress: onBack }} footer={footer}>
-      <FileCard opened={opened} onChange={onReopen} />
+      <FileCard opened={opened} onChange={onReopen} menu={menu} onMenu={setMenu} />
       <Segmented
         label="The rows are"
         options={KINDS}

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { JobProgress } from '@/components/jobs/job-progress';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
-import { ENCODING_LABELS, tellingWord } from '@/domain/import/files/encoding';
+import { ENCODING_LABELS, tellingWords } from '@/domain/import/files/encoding';
 import { quoted } from '@/domain/import/problems';
 import type { Sheet } from '@/domain/import/row';
 import { draftOf } from '@/domain/import/rows/draft';
@@ -21,18 +21,21 @@ import { space } from '@/ui/theme/tokens';
 
 import { openPicked, type OpenedFile } from '../opened-file';
 
+export type FileMenu = 'sheet' | 'encoding' | null;
+
 interface Props {
+  menu: FileMenu;
+  onMenu: (menu: FileMenu) => void;
   opened: OpenedFile;
   onChange: (opened: OpenedFile) => void;
 }
 
 /** The file, and how it was read. */
-export function FileCard({ opened, onChange }: Props): ReactElement {
+export function FileCard({ opened, onChange, menu, onMenu }: Props): ReactElement {
   const { file, source, draft } = opened;
   const { encoding, sheets } = source;
   const format = useFormat();
   const job = useGuardedJob();
-  const [menu, setMenu] = useState<'sheet' | 'encoding' | null>(null);
 
   async function reopen(open: (onProgress: OnProgress) => Promise<OpenedFile>): Promise<void> {
     const reopened = await job.run('Reading the file…', (_, onProgress) => open(onProgress));
@@ -61,13 +64,13 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
         </Row>
         <Divider />
         {sheets.length > 1 && (
-          <ListRow label="Sheet" value={draft.sheetName} onPress={() => setMenu('sheet')} />
+          <ListRow label="Sheet" value={draft.sheetName} onPress={() => onMenu('sheet')} />
         )}
         {encoding && (
           <ListRow
             label={`Read as ${ENCODING_LABELS[encoding.name] ?? encoding.name}`}
-            detail={`Change the encoding if ${quoted(tellingWord(encoding))} looks wrong.`}
-            onPress={() => setMenu('encoding')}
+            detail={`Change the encoding if ${quoted(tellingWords(encoding))} looks wrong.`}
+            onPress={() => onMenu('encoding')}
           />
         )}
         <SwitchRow
@@ -86,7 +89,7 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
       <MenuSheet
         open={menu === 'sheet'}
         title="Sheet"
-        onClose={() => setMenu(null)}
+        onClose={() => onMenu(null)}
         items={sheets.map((sheet) => ({
           label: sheet.name,
           selected: sheet.name === draft.sheetName,
@@ -95,12 +98,12 @@ export function FileCard({ opened, onChange }: Props): ReactElement {
       />
       <MenuSheet
         open={menu === 'encoding'}
-        title="Text encoding"
-        onClose={() => setMenu(null)}
+        title="Which reads right?"
+        onClose={() => onMenu(null)}
         items={Object.entries<string>(encoding ? ENCODING_LABELS : {}).map(([name, label]) => ({
           label,
-          detail: tellingWord({ ...encoding!, name }),
-          selected: name === encoding?.name,
+          detail: tellingWords({ ...encoding!, name }),
+          selected: name === encoding?.name && !encoding.unsure,
           onPress: () => void reopen((onProgress) => openPicked(file!, onProgress, name)),
         }))}
       />
