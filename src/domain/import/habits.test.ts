@@ -131,6 +131,25 @@ it.each<[string, string, object[]]>([
   expect((await preview(file)).fragrances).toMatchObject(fragrances);
 });
 
+it.each([
+  ['a title that mentions sales', 'Bought and sold\nHouse,Name\nDior,Dune', 'status:boughtandsold'],
+  ['a wordy heading', 'Sold to Ann:\n- Dior Dune', 'status:soldtoann'],
+  ['a line that is crossed out', '- ~~Dior Dune~~', 'status:crossedout'],
+])('asks what %s means for the status', async (_, file, id) => {
+  expect(await preview(file)).toMatchObject({
+    fragrances: [{ name: 'Dune', status: 'owned' }],
+    questions: [{ id }],
+  });
+});
+
+it.each([
+  ['Chanel,Chloé\nDior,Dune', ['Chloé', 'Dune']],
+  ['Brand,Scent\nRabanne,1 Million\nHerrera,212', ['1 Million', '212']],
+  ['Name,Size\nDior Dune,50\n\nTravel Diary,\nDior Jules,50', ['Dune', 'Travel Diary', 'Jules']],
+])('takes no name for a heading or a mark in %j', async (file, names) => {
+  expect(described(await preview(file))).toEqual(names.map((name) => `${name}: bottle, owned`));
+});
+
 it('asks about a bare 4 among ratings out of 10', async () => {
   const { questions } = await preview('House,Name,Rating\nDior,Dune,8/10\nDior,Jules,4');
   expect(questions).toMatchObject([{ id: 'ratingScale', assumed: '10' }]);

@@ -12,6 +12,8 @@ export const MAX_QUANTITY = 25;
 
 interface Figure {
   value: number;
+  /** The 10 of "8/10". */
+  outOf: number | null;
   /** False for "about 4", "8+" and "6-8", which gives its middle. */
   exact: boolean;
 }
@@ -19,16 +21,17 @@ interface Figure {
 function readFigure(text: string): Figure | null {
   const { measures, words, rough } = readMeasures(text);
   const [first, second] = measures;
-  if (!first || measures.length > 2 || first.outOf !== null) return null;
-  if (!second) return { value: first.value, exact: !rough && words.every(isCountWord) };
+  if (!first || measures.length > 2) return null;
+  const outOf = first.unit === 'percent' ? 100 : (second ?? first).outOf;
+  if (!second) return { value: first.value, outOf, exact: !rough && words.every(isCountWord) };
   const isRange = /\d\s*\p{L}*\s*(-|–|to|bis|à|a)\s*\d/u.test(text) && first.value < second.value;
-  return isRange ? { value: (first.value + second.value) / 2, exact: false } : null;
+  return isRange ? { value: (first.value + second.value) / 2, outOf, exact: false } : null;
 }
 
 function wholeNumber(text: string, max: number, refusal: string): Cell<number> {
-  const figure = /ml|oz|%/i.test(text) ? null : readFigure(text);
+  const figure = /ml|oz/i.test(text) ? null : readFigure(text);
   const value = Math.round(figure?.value ?? NaN);
-  if (!figure || !(value >= 1 && value <= max)) return unreadable(refusal);
+  if (!figure || figure.outOf || !(value >= 1 && value <= max)) return unreadable(refusal);
   return figure.exact && value === figure.value ? { value } : { value, doubt: `became ${value}.` };
 }
 
@@ -51,35 +54,23 @@ export function readSprays(text: string): Cell<number[]> {
 
 export function longevityReader({ unit }: Heading): CellReader<number> {
   return (text) => {
-    const clock = /^(\d+)\s*(?::|h(?:rs?|ours?)?)\s*([0-5]?\d)\s*(?::00|m(?:ins?)?)?$/i.exec(text);
-    const figure = clock ? { value: +clock[1]! + +clock[2]! / 60, exact: true } : readFigure(text);
-    const stated = clock ? 'hours' : (readMeasures(text).measures.at(-1)?.unit ?? unit);
+    const clock = /^(\d+)\s*(?::|h(?:rs?|ours?)?)\s*([0-5]?\d)\s*(?::00|m(?:ins?)?)?$/i;
+    const typed = text.replace(clock, (_, hours, minutes) => `${+hours + minutes / 60} h`);
+    const figure = /day|tag|jour/i.test(text) ? null : readFigure(typed);
+    const stated = readMeasures(typed).measures.at(-1)?.unit ?? unit;
     const hours = (figure?.value ?? NaN) / (stated === 'minutes' ? 60 : 1);
-    if (!(hours >= 0 && hours * 100 <= numberFields.longevity.max) || /day|tag|jour/i.test(text)) {
-      return unreadable('is not a number of hours.');
-    }
+    const fits = hours >= 0 && hours * 100 <= numberFields.longevity.max;
+    if (!fits || figure!.outOf) return unreadable('is not a number of hours.');
     const value = Math.round(hours * 100) / 100;
     return figure!.exact ? { value } : { value, doubt: `became ${value} hours.` };
   };
 }
 
-interface Score {
-  points: number;
-  outOf: number | null;
-  exact: boolean;
-}
-
-export function readScore(text: string): Score | null {
-  if (/^[★⭐*][★⭐*☆½\s\uFE0F]*$/.test(text)) {
-    const points = text.match(/[★⭐*]/g)!.length + (text.includes('½') ? 0.5 : 0);
-    const drawn = text.match(/[★⭐*☆½]/g)!.length;
-    return { points, outOf: drawn > 5 ? 10 : text.includes('☆') ? 5 : null, exact: true };
-  }
-  const { measures, words, rough } = readMeasures(text);
-  const [measure] = measures;
-  if (!measure || measures.length > 1) return null;
-  const outOf = measure.unit === 'percent' ? 100 : measure.outOf;
-  return { points: measure.value, outOf, exact: !rough && words.every(isCountWord) };
+export function readScore(text: string): Figure | null {
+  if (!/^[★⭐*][★⭐*☆½\s\uFE0F]*$/.test(text)) return readFigure(text);
+  const value = text.match(/[★⭐*]/g)!.length + (text.includes('½') ? 0.5 : 0);
+  const drawn = text.match(/[★⭐*☆½]/g)!.length;
+  return { value, outOf: drawn > 5 ? 10 : text.includes('☆') ? 5 : null, exact: true };
 }
 
 const SCALES = [5, 10, 20, 100];
@@ -88,23 +79,25 @@ const SCALES = [5, 10, 20, 100];
 export function ratingScale(texts: readonly string[], heading: Heading, ask: Ask): number {
   if (heading.scale) return heading.scale;
   const scores = texts.flatMap(remembered((text) => readScore(text.slice(0, LONGEST_VALUE)) ?? []));
-  const scaleOf = ({ points, outOf }: Score): number =>
-    outOf ?? SCALES.find((top) => points <= top) ?? 5;
-  const bare = scores.filter(({ outOf }) => !outOf).sort((a, b) => a.points - b.points);
+  const scaleOf = ({ value, outOf }: Figure): number =>
+    outOf ?? SCALES.find((top) => value <= top) ?? 5;
+  const bare = scores
+    .filter(({ value, outOf }) => !outOf && value <= 100)
+    .sort((a, b) => a.value - b.value);
   const middle = bare[bare.length >> 1];
   if (!middle) return 5;
-  const usual = scaleOf(middle);
+  const usual = scaleOf(middle.value > 10 ? bare[(bare.length - 1) >> 1]! : middle);
   const odd = scores.find((score) => scaleOf(score) > usual && score.outOf !== 100);
   if (!odd) return usual;
   const scale = ask<string>({
     id: 'ratingScale',
-    text: `Most ratings are ${usual} or less, but one is ${odd.points}. What are they out of?`,
+    text: `Most ratings are ${usual} or less, but one is ${odd.value}. What are they out of?`,
     options: mapOf(
       [usual, scaleOf(odd)],
       (top) =>
         [
           `Out of ${top}`,
-          `${middle.points} is ${+((5 * middle.points) / top).toFixed(1)} stars`,
+          `${middle.value} is ${+((5 * middle.value) / top).toFixed(1)} stars`,
         ] as const,
     ),
     assumed: String(scaleOf(odd) === 10 ? 10 : usual),
@@ -117,7 +110,7 @@ export function ratingReader(scale: number, step: number): CellReader<number> {
   return (text) => {
     const score = readScore(text);
     const outOf = score?.outOf ?? scale;
-    const stars = ((score?.points ?? NaN) * 5) / outOf;
+    const stars = ((score?.value ?? NaN) * 5) / outOf;
     if (!(stars > 0 && stars <= 5)) return unreadable(`is not a rating from 1 to ${outOf}.`);
     const value = Math.max(1, Math.round(stars / step)) * step;
     return score!.exact && value === stars ? { value } : { value, doubt: `became ${value} of 5.` };

@@ -19,11 +19,8 @@ export interface Clock {
   utcOffset: number | null;
 }
 
-export interface SpelledDate {
-  /** One reading, or one for each order that the numbers could be in. */
-  readings: { fixed: DateParts } | Partial<Record<Order, DateParts>>;
-  clock: Clock | null;
-}
+/** What a date is in each order that its numbers could be in. */
+type Readings = Partial<Record<Order, DateParts>>;
 
 const LONGEST_DATE = 70;
 const CLOCK =
@@ -70,30 +67,28 @@ export function readTime(text: string): Cell<Clock> {
   return SPAN.test(text) ? { value: clock, doubt: `became ${clock.time}.` } : { value: clock };
 }
 
-function fixed(
-  year: number | null,
-  month: number | null,
-  day: number | null,
-): { fixed: DateParts } {
-  return { fixed: { year, month, day } };
+/** A date that reads alike in any order. */
+function fixed(year: number | null, month: number | null, day: number | null): Readings {
+  const parts = { year, month, day };
+  return { dmy: parts, mdy: parts, ymd: parts };
 }
 
-function withMonthName(month: number, digits: string[], monthFirst: boolean): DateParts | null {
+function withMonthName(month: number, digits: string[], monthFirst: boolean): Readings | null {
   const [a, b] = digits.map(Number);
   if (a === undefined || digits.length > 2) return null;
-  if (b !== undefined) return a > 31 ? { year: a, month, day: b } : { year: b, month, day: a };
+  if (b !== undefined) return a > 31 ? fixed(a, month, b) : fixed(b, month, a);
   // Excel shows July 2025 as "Jul-25".
-  return a > 31 || monthFirst ? { year: a, month, day: null } : { year: null, month, day: a };
+  return a > 31 || monthFirst ? fixed(a, month, null) : fixed(null, month, a);
 }
 
-function singleNumber(digits: string): SpelledDate['readings'] | null {
+function singleNumber(digits: string): Readings | null {
   if (/^(19|20)\d\d$/.test(digits)) return fixed(+digits, null, null);
   const day = /^[2-5]\d{4}$/.test(digits) ? addDays(SERIAL_DAY_ZERO, +digits) : digits;
   const packed = /^((?:19|20)\d\d)-?(\d\d)-?(\d\d)$/.exec(day);
   return packed && fixed(+packed[1]!, +packed[2]!, +packed[3]!);
 }
 
-function numbersOnly(digits: string[], text: string): SpelledDate['readings'] | null {
+function numbersOnly(digits: string[], text: string): Readings | null {
   const [a, b, c = null] = digits.map(Number) as [number, number, number?];
   const shape = digits.map(({ length }) => (length <= 2 ? 'n' : length === 4 ? 'Y' : '?')).join('');
   if (shape === 'Yn' || shape === 'Ynn') return fixed(a, b, c);
@@ -105,7 +100,7 @@ function numbersOnly(digits: string[], text: string): SpelledDate['readings'] | 
   return mayBeShortIso ? { ...readings, ymd: { year: a, month: b, day: c } } : readings;
 }
 
-function readingsOf(text: string): SpelledDate['readings'] | null {
+function readingsOf(text: string): Readings | null {
   const serial = /^([2-5]\d{4})[.,]\d+$/.exec(text)?.[1];
   const tokens = (serial ?? text).match(/\d+|\p{L}+/gu) ?? [];
   const digits = tokens.filter((token) => /\d/.test(token));
@@ -118,12 +113,11 @@ function readingsOf(text: string): SpelledDate['readings'] | null {
     ? monthsOfWord(words.at(-1)!)
     : [];
   if (!month || (words.length > 1 && !/^mar$/i.test(words[0]!))) return null;
-  const parts = withMonthName(Number(month), digits, /^\p{L}+\.?(-| ?['’])\d\d$/u.test(text));
-  return parts && { fixed: parts };
+  return withMonthName(Number(month), digits, /^\p{L}+\.?(-| ?['’])\d\d$/u.test(text));
 }
 
 /** What a text says of a date, before anything is known of the file's habits. */
-export function spellDate(original: string): SpelledDate | null {
+export function spellDate(original: string): { readings: Readings; clock: Clock | null } | null {
   if (original.length > LONGEST_DATE) return null;
   const { rest, clock } = splitClock(original.normalize('NFKC'));
   const readings = readingsOf(rest.trim());

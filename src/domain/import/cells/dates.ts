@@ -8,8 +8,6 @@ import { mapOf, type Ask } from '../questions';
 import { shareOf, unreadable, type Cell } from './cell';
 import { spellDate, twoDigits, type Clock, type DateParts, type Order } from './date-spellings';
 
-type Readings = Partial<Record<Order, DateParts>>;
-
 export interface DateCell {
   day: Day;
   clock: Clock | null;
@@ -28,12 +26,12 @@ function dayOf({ year, month, day }: DateParts, fullYear = year ?? LEAP_YEAR): D
 }
 
 /** The orders in which a date's numbers make a real day. */
-function possibleOrders(readings: Readings): Order[] {
+function possibleOrders(readings: Partial<Record<Order, DateParts>> = {}): Order[] {
   return ORDERS.filter((order) => readings[order] && dayOf(readings[order]));
 }
 
 export function looksLikeDate(text: string): boolean {
-  return Object.values(spellDate(text)?.readings ?? {}).some((parts) => dayOf(parts));
+  return possibleOrders(spellDate(text)?.readings).length > 0;
 }
 
 /** For dates in order, how many New Years lie between each and the latest. */
@@ -65,12 +63,12 @@ export function* dateReader(
   const thisYear = yearOf(today);
   let fileOrders = ORDERS;
   yield* each([...new Set(texts)], (text) => {
-    const readings = spell(text)?.readings;
-    const possible = readings && !('fixed' in readings) ? possibleOrders(readings) : [];
+    const possible = possibleOrders(spell(text)?.readings);
     if (possible.length) fileOrders = fileOrders.filter((order) => possible.includes(order));
   });
 
-  function choose(text: string, readings: Readings): DateParts | undefined {
+  function partsOf(text: string): DateParts | undefined {
+    const readings = spell(text)?.readings ?? {};
     const possible = possibleOrders(readings);
     const orders = fileOrders.length ? fileOrders.filter((o) => possible.includes(o)) : possible;
     const days = new Set(orders.map((order) => dayOf(readings[order]!)));
@@ -85,11 +83,6 @@ export function* dateReader(
     return readings[order];
   }
 
-  function partsOf(text: string): DateParts | undefined {
-    const readings = spell(text)?.readings;
-    const parts = readings && ('fixed' in readings ? readings.fixed : choose(text, readings));
-    return parts && dayOf(parts) ? parts : undefined;
-  }
   const yearless = remembered((text) => {
     const readings = Object.values(spell(text)?.readings ?? {});
     return readings.some(({ year }) => year === null) ? partsOf(text) : undefined;

@@ -1,5 +1,3 @@
-import { remembered } from '@/lib/memoize';
-
 import { LONGEST_VALUE } from '../limits';
 import { quoted } from '../problems';
 import { assume, type Ask } from '../questions';
@@ -42,39 +40,23 @@ export function houseSplitter(
   ask: Ask,
 ): (text: string) => HouseAndName {
   const houses = new Set([...new Set(ownHouses)].map(wordKey));
-  const isHouse = (text: string): boolean => houses.has(wordKey(text)) || isWellKnownHouse(text);
-  const pairs = [...new Set(texts)].slice(0, 300).flatMap((text) => {
-    const pair = dashed(text);
-    return pair ? [pair] : [];
-  });
+  const isHouse = (text: string): boolean =>
+    isWellKnownHouse(text) || (houses.size > 0 && houses.has(wordKey(text)));
+  const pairs = [...new Set(texts)]
+    .slice(0, 300)
+    .map(dashed)
+    .filter((pair) => pair !== null);
   const doubtful = housesSeemLast(pairs, isHouse);
 
   // "Papillon - Salome" shows where "Papillon Anubis" parts.
   for (const pair of doubtful ? [] : pairs) houses.add(wordKey(pair[0]));
 
-  function houseComesLast(text: string, [first, last]: [string, string]): boolean {
-    const answer = ask({
-      id: 'houseOrder',
-      text: `In ${quoted(text)}, which comes first?`,
-      options: {
-        house: ['The house', `${last} by ${first}`],
-        name: ['The name', `${first} by ${last}`],
-      },
-      assumed: 'name',
-    });
-    return answer === 'name';
-  }
-
-  const isKnown = remembered(isHouse);
   function knownHouseFirst(text: string): HouseAndName | null {
     const words = text.split(' ');
     for (let count = Math.min(LONGEST_HOUSE_WORDS, words.length - 1); count > 0; count--) {
-      const house = words
-        .slice(0, count)
-        .join(' ')
-        .replace(/[,:/ -]+$/, '');
       const name = words.slice(count).join(' ');
-      if (isKnown(house)) return { house, name };
+      const house = text.slice(0, -name.length).replace(/[,:/ -]+$/, '');
+      if (isHouse(house)) return { house, name };
     }
     return null;
   }
@@ -88,8 +70,20 @@ export function houseSplitter(
   return (text) => {
     if (text.length > LONGEST_VALUE) return { house: null, name: text };
     const pair = dashed(text);
-    if (pair && doubtful && houseComesLast(text, pair)) return houseLast(...pair);
-    if (pair) return { house: pair[0], name: pair[1] };
+    if (pair) {
+      const [first, last] = pair;
+      const options = {
+        house: ['The house', `${last} by ${first}`],
+        name: ['The name', `${first} by ${last}`],
+      } as const;
+      const question = {
+        id: 'houseOrder',
+        text: `In ${quoted(text)}, which comes first?`,
+        options,
+      };
+      const isLast = doubtful && ask({ ...question, assumed: 'name' }) === 'name';
+      return isLast ? houseLast(first, last) : { house: first, name: last };
+    }
     const [, name, rest] = BY.exec(text) ?? [];
     const [, bare, bracketed] = BRACKETED.exec(text) ?? [];
     if (rest && isHouse(readName(rest).name)) return houseLast(name!, rest);
@@ -104,8 +98,9 @@ export function houseSplitter(
   };
 }
 
+const splitAlone = houseSplitter([], [], assume);
+
 /** It names a house and a fragrance, by its form or by a well-known house. */
 export function hasHouse(text: string): boolean {
-  const split = houseSplitter([], [], assume);
-  return !isWellKnownHouse(text) && split(text).house !== null;
+  return !isWellKnownHouse(text) && splitAlone(text).house !== null;
 }

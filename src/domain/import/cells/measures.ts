@@ -61,8 +61,3 @@ export function readMeasures(original: string): Measures {
   const words = /\p{L}/u.test(rest) ? searchTerms(rest) : [];
   return { measures, words, rough: /[~≈<>+?-]/.test(rest) };
 }
-
-/** The first number in each text that has one. */
-export function firstMeasures(texts: readonly string[]): Measure[] {
-  return [...new Set(texts)].flatMap((text) => readMeasures(text).measures.slice(0, 1));
-}

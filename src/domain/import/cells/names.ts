@@ -47,24 +47,16 @@ export function detailsOf(text: string): Partial<Named> | null {
   return details.includes(null) ? null : Object.assign({}, ...details);
 }
 
-function lastDetail(name: string): { rest: string; details: Partial<Named> } | null {
+/** Takes a concentration, a format, a size and a level off the end of a name. "Gold (Bold)" stays whole. */
+export function readName(name: string, taken: Partial<Named> = {}): Named {
+  if (name.length > LONGEST_VALUE) return { name };
   const [, beforeAside, ...asides] = ASIDE.exec(name) ?? [];
   const inAside = beforeAside && detailsOf(asides.join('').trim());
-  if (inAside) return { rest: beforeAside, details: inAside };
-  const [, rest, last] = TRAILING.exec(name) ?? [];
-  return rest && !NEEDS_MORE.test(rest) ? { rest, details: detailOf(last!) ?? {} } : null;
-}
-
-/** Takes a concentration, a format, a size and a level off the end of a name. "Gold (Bold)" stays whole. */
-export function readName(text: string): Named {
-  let named: Named = { name: text };
-  if (text.length > LONGEST_VALUE) return named;
-  for (let found = lastDetail(text); found; found = lastDetail(named.name)) {
-    // In "Le Male Parfum EDP" the last is the concentration and the other is the name.
-    if (Object.keys(found.details).some((key) => key in named)) break;
-    named = { ...named, ...found.details, name: found.rest };
-  }
-  return named;
+  const [rest, last] = inAside ? [beforeAside] : (TRAILING.exec(name)?.slice(1) ?? []);
+  const details = inAside || (rest && !NEEDS_MORE.test(rest) && (detailOf(last!) ?? {}));
+  // In "Le Male Parfum EDP" the last is the concentration and the other is the name.
+  const isNew = details && Object.keys(details).every((key) => !(key in taken));
+  return isNew ? readName(rest!, { ...taken, ...details }) : { ...taken, name };
 }
 
 /** Parts "Sauvage, EDT, Dune (2 ml, vial)" before "Dune". */

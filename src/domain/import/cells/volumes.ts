@@ -6,7 +6,7 @@ import type { Ask } from '../questions';
 import type { Unit } from '../vocabulary/heading-words';
 import { formatsOfWord } from '../vocabulary/value-words';
 import { unreadable, type Cell, type CellReader } from './cell';
-import { firstMeasures, readMeasures, type Measure } from './measures';
+import { readMeasures, type Measure } from './measures';
 
 const ML_PER_UNIT: Partial<Record<Unit, number>> = { ml: 1, cl: 10, oz: ML_PER_FL_OZ };
 
@@ -52,7 +52,9 @@ export interface Size {
 
 /** Labels in ounces are told by their odd figures. Among sizes in ml, only labels can be ounces. */
 function bareSizeUnit(texts: readonly string[], ask: Ask): (value: number) => Unit {
-  const bare = firstMeasures(texts).filter(({ unit }) => !unit);
+  const bare = [...new Set(texts)]
+    .flatMap((text) => readMeasures(text).measures.slice(0, 1))
+    .filter(({ unit }) => !unit);
   const isLabel = (value: number): boolean => NOMINAL_SIZES.some(({ ounces }) => ounces === value);
   const doubtful = bare.some(({ value }) => isLabel(value) && !Number.isInteger(value * 2));
   const allSmall = bare.every(({ value }) => value < 10);

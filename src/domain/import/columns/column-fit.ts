@@ -34,7 +34,7 @@ const hasNumber: Test = (text) => readMeasures(text).measures.length > 0;
 const isFormat: Test = (text) => formatsOfWord(text).length > 0;
 const isStatus: Test = (text) => statusesOfWord(text).length > 0;
 const isWholeDate: Test = (text) => text.length > 4 && looksLikeDate(text);
-const isScore: Test = (text) => /^(?!\p{L}).{1,19}$/u.test(text) && readScore(text) !== null;
+const isScore: Test = (text) => text.length < 20 && readScore(text) !== null;
 
 /** What the cells of each role look like. A role that is missing here takes any text. */
 const TESTS: Partial<Record<Role, Test>> = {
@@ -60,13 +60,11 @@ export function fitOfHeading({ title, heading, texts }: Column, role: Role): num
   // "Longevity (1-10)" is a mark, not hours.
   if (role === 'longevity' && heading.scale) return 0;
   if (role === 'quantity' && (heading.unit || texts.some((text) => +text > MAX_QUANTITY))) return 0;
-  // Parfumo's users give the bottle a mark out of 10.
-  if (
-    role === 'size' &&
-    /^bottle$/i.test(title) &&
-    texts.every((text) => +text.replace(',', '.') <= 10)
-  )
-    return 0;
+  // Parfumo's users give "Scent" and "Bottle" marks out of 10.
+  const marks = texts.map((text) => +text.replace(',', '.'));
+  const areMarks = marks.every((mark) => mark <= 10) && marks.some((mark) => mark > 5 && mark < 10);
+  if (role === 'rating' && heading.roles.includes('name') && !areMarks) return 0;
+  if (role === 'size' && /^bottle$/i.test(title) && areMarks) return 0;
   // In French, Spanish and German a "note" can be a mark.
   const isMark = heading.roles.includes('rating') && shareOf(texts, isScore) > 0.8;
   if (role === 'notes' && isMark) return 0;
@@ -116,7 +114,8 @@ function areTicks(texts: string[]): boolean {
 export function roleOfTicks({ title, texts }: Column): Role | undefined {
   const word = groupIn(title);
   if (!word || statusesOfWord(word).includes('owned')) return undefined;
-  if (isStatus(word) && shareOf(texts, isWholeDate) === 1) return 'status';
+  // What was gifted on a day may as well have come as gone.
+  if (!/gifted/i.test(word) && isStatus(word) && shareOf(texts, isWholeDate) === 1) return 'status';
   return groupOf(title) && areTicks(texts) ? (isFormat(word) ? 'format' : 'status') : undefined;
 }
 

@@ -45,18 +45,18 @@ function variety({ texts }: Column): number {
   return new Set(texts).size;
 }
 
+/** "Name" beside "Fragrance" is no second layer, but "Fragrance 2" is. */
+function isLayer({ title }: Column): boolean {
+  return /\d/.test(title) || title.split(' ').some(isLayerWord) || namesPartOfDay(title);
+}
+
 function guessRoles(columns: Column[], kind: SheetKind): (Role | null)[] {
   const roles: (Role | null)[] = columns.map(() => null);
   const give = (column: number, role: Role): void => {
-    // "Name" beside "Fragrance" is no second layer, but "Fragrance 2" is.
-    const heading = columns[column]!.title;
-    const isLayer =
-      /\d/.test(heading) || heading.split(' ').some(isLayerWord) || namesPartOfDay(heading);
-    const free =
-      !roles.includes(role) ||
-      (canRepeat(kind, role) &&
-        ((isLayer && kind === 'wears') || role === 'notes' || role === 'tags'));
-    if (free && !roles[column] && ROLES_OF_KIND[kind].includes(role)) roles[column] = role;
+    const repeats =
+      role === 'notes' || role === 'tags' || (kind === 'wears' && isLayer(columns[column]!));
+    const free = !roles.includes(role) || (repeats && canRepeat(kind, role));
+    if (free && ROLES_OF_KIND[kind].includes(role)) roles[column] ??= role;
   };
 
   const claims = columns.flatMap((column, index) => {
@@ -87,13 +87,10 @@ function guessRoles(columns: Column[], kind: SheetKind): (Role | null)[] {
   const wordy = columns.flatMap((column, index) =>
     !roles[index] && holdsNames(column) ? [index] : [],
   );
-  const [first, second] = wordy;
-  if (second !== undefined && !roles.includes('house')) {
-    const houseIsSecond = variety(columns[second]!) < variety(columns[first!]!);
-    give(houseIsSecond ? second : first!, 'house');
-  }
-  const name = wordy.find((index) => !roles[index]);
-  if (name !== undefined) give(name, 'name');
+  // Of two such columns, the house is the one that repeats more.
+  const pair = wordy.slice(0, 2).sort((a, b) => variety(columns[a]!) - variety(columns[b]!));
+  if (pair.length > 1) give(pair[0]!, 'house');
+  for (const index of wordy) if (!roles.includes('name')) give(index, 'name');
   return roles;
 }
 
@@ -111,7 +108,9 @@ function guessKind(guesses: Record<SheetKind, (Role | null)[]>, columns: Column[
   // A log comes back to its favourites, where a collection names each once.
   const names = columns[guesses.fragrances.indexOf('name')];
   const neverRepeats = names && variety(names) >= Math.max(LEAST_NAMES, 0.9 * names.texts.length);
-  const hasPrice = columns.some(({ title }) => /price|paid|preis|prix|precio|prezzo/i.test(title));
+  const hasPrice = columns.some(({ title }) =>
+    /(price|paid|preis|prix|precio|prezzo)\W*$/i.test(title),
+  );
   const collectionSigns = (signs('fragrances') + +hasPrice) * (neverRepeats ? 3 : 1);
   return signs('wears') >= collectionSigns ? 'wears' : 'fragrances';
 }

@@ -36,12 +36,8 @@ function isListLine(cells: string[]): boolean {
   const line = cells.join(',').slice(0, LONGEST_VALUE).trim();
   const isMarked = / [-–—] |: /.test(cells[0]!) || withoutBullet(line) !== line;
   const namesTwo = cells.length > 1 && cells.slice(0, 2).every((cell) => hasHouse(cell.trim()));
-  return (
-    namesTwo ||
-    (isMarked && !/,\S/.test(line)) ||
-    cells.length < 2 ||
-    !readName(line).name.includes(',')
-  );
+  const isOneName = cells.length < 2 || !readName(line).name.includes(',');
+  return namesTwo || isOneName || (isMarked && !/,\S/.test(line));
 }
 
 /** That of the headings, which titles can't mislead, or else of most lines. None for a list. */
@@ -53,7 +49,7 @@ function separatorOf(text: string): string | undefined {
     const parted = shareOf(rows, (cells) =>
       /[,;]/.test(delimiter) ? !isListLine(cells) : cells.filter((cell) => cell.trim()).length > 1,
     );
-    return { delimiter, parted, score: Math.max(headsLists(rows[0]) ? 2 : 1, ...scores) };
+    return { delimiter, parted, score: Math.max(headsLists(rows[0], rows[1]) ? 2 : 1, ...scores) };
   });
   const [best] = tries.sort((a, b) => b.score - a.score || b.parted - a.parted);
   return best!.score > 1 || best!.parted > 0.5 ? best!.delimiter : undefined;

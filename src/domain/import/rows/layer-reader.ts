@@ -20,8 +20,6 @@ export interface LayerCell {
   sprays: number | null;
 }
 
-type Part = Omit<LayerCell, 'fragranceId'>;
-
 const LAYERED = /\s*(?:\s\+\s|;|\n|\blayered (?:with|over)\b)\s*/i;
 /** These stand in many names too, so they part layers only where each side is in the collection. */
 const PERHAPS_LAYERED = /\s*(?:[+,/&]|\b(?:and|with|over)\b)\s*/i;
@@ -34,11 +32,12 @@ function withDose(text: string): { name: string; sprays: number | null } {
   return name && fits ? { name, sprays } : { name: text, sprays: null };
 }
 
-/** The first layers take what doesn't divide. */
-function shares(total: number, count: number): number[] {
-  return Array.from({ length: count }, (_, index) =>
-    Math.max(1, Math.ceil((total - index) / count)),
-  );
+/** A dose for each of `count` layers. The first take what doesn't divide. */
+function shares(doses: number[], count: number): number[] {
+  if (doses.length === count) return doses;
+  const each = (nth: number): number => Math.ceil((doses.reduce((a, b) => a + b) - nth) / count);
+  const { min, max } = numberFields.sprays;
+  return Array.from({ length: count }, (_, nth) => Math.min(max, Math.max(min, each(nth))));
 }
 
 /** Reads the layers of each wear in a row, whether they stand in one cell or in several columns. */
@@ -56,14 +55,14 @@ export function layerReader(
     concentration: remembered(readConcentration),
     format: remembered(readFormat),
   };
-  const isKnown = ({ scent }: Part): boolean => index.containersOf(scent).length > 0;
+  const isKnown = ({ scent }: LayerCell): boolean => index.containersOf(scent).length > 0;
 
-  function partOf(house: string, text: string): Part {
+  function partOf(house: string, text: string): LayerCell {
     const { name, sprays } = withDose(text);
-    return { scent: readScent(house, name), sprays };
+    return { scent: readScent(house, name), sprays, fragranceId: null };
   }
 
-  function partsAt(separator: RegExp, house: string, text: string): Part[] {
+  function partsAt(separator: RegExp, house: string, text: string): LayerCell[] {
     const names = text.split(separator).filter(Boolean);
     const houses = house.split(separator);
     return names.map((name, nth) => {
@@ -74,7 +73,7 @@ export function layerReader(
     });
   }
 
-  const partsOf = remembered((cells): Part[] => {
+  const partsOf = remembered((cells): LayerCell[] => {
     const [house = '', text = ''] = cells.split('\0');
     const whole = partOf(house, text);
     if (isKnown(whole) || text.length > 600) return [whole];
@@ -92,27 +91,15 @@ export function layerReader(
   function exportedLayer(row: RowReader, nth: number): LayerCell {
     const { name: fullName, sprays } = withDose(row.text('name', nth));
     const [, house = null, name = fullName] = /^(.+?) – (.+)$/s.exec(fullName) ?? [];
-    return {
-      scent: { house, name, typedName: name },
-      sprays,
-      fragranceId: readId(row.text('fragranceId', nth)),
-    };
+    const fragranceId = readId(row.text('fragranceId', nth));
+    return { scent: { house, name, typedName: name }, sprays, fragranceId };
   }
 
-  function dosed(row: RowReader, parts: Part[], nth: number): Part[] {
+  function dosed(row: RowReader, parts: LayerCell[], nth: number): LayerCell[] {
     const doses = row.read('sprays', read.sprays, nth);
     if (!doses || parts.every(({ sprays }) => sprays !== null)) return parts;
-    const oneEach = doses.length === parts.length;
-    const given = oneEach
-      ? doses
-      : shares(
-          Math.min(
-            doses.reduce((a, b) => a + b),
-            50 * parts.length,
-          ),
-          parts.length,
-        );
-    if (!oneEach) row.report(`Its sprays were shared out as ${given.join(' + ')}.`);
+    const given = shares(doses, parts.length);
+    if (given !== doses) row.report(`Its sprays were shared out as ${given.join(' + ')}.`);
     return parts.map((part, position) => ({ ...part, sprays: part.sprays ?? given[position]! }));
   }
 
@@ -126,24 +113,13 @@ export function layerReader(
         : isFirst
           ? dosed(row, cells.flat(), 0)
           : cells.flat();
-    const [concentration, format] = [
-      row.read('concentration', read.concentration),
-      row.read('format', read.format),
-    ];
-    return parts.map(({ scent, sprays }, position) => {
-      const described = position === 0 && (concentration || format);
-      return {
-        scent: described
-          ? {
-              ...scent,
-              concentration: concentration ?? scent.concentration,
-              format: format ?? scent.format,
-            }
-          : scent,
-        sprays,
-        fragranceId: null,
-      };
-    });
+    // The row's concentration and format are those of its first layer.
+    const [{ scent, sprays }, ...others] = parts as [LayerCell, ...LayerCell[]];
+    const concentration = row.read('concentration', read.concentration) ?? scent.concentration;
+    const format = row.read('format', read.format) ?? scent.format;
+    const isSame = concentration === scent.concentration && format === scent.format;
+    const first = isSame ? scent : { ...scent, concentration, format };
+    return [{ scent: first, sprays, fragranceId: null }, ...others];
   }
 
   const namesNothing = remembered(

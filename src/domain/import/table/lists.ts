@@ -4,15 +4,16 @@ import { mapped, type Work } from '@/lib/work';
 import { shareOf } from '../cells/cell';
 import { looksLikeDate } from '../cells/dates';
 import { dashed, hasHouse } from '../cells/houses';
-import { detailsOf, readName, withoutBullet } from '../cells/names';
+import { readName, withoutBullet } from '../cells/names';
 import { LONGEST_VALUE } from '../limits';
 import { excerpt, quoted } from '../problems';
 import { mapOf, type Ask } from '../questions';
-import { filled, type Row } from '../row';
+import type { Row } from '../row';
 import { isTagWord, rolesOfHeading } from '../vocabulary/heading-words';
 import { isWellKnownHouse } from '../vocabulary/house-names';
-import { groupIn, groupOf, statusesOfWord } from '../vocabulary/value-words';
+import { groupIn, groupOf } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';
+import { withRemarks } from './remarks';
 
 interface Line {
   number: number;
@@ -72,39 +73,6 @@ function lead({ text }: Line, underHouse: boolean): [string, string] | undefined
   if (!head || hasHouse(head) || readName(text).name === head) return undefined;
   if (underHouse && !isWellKnownHouse(head) && !groupOf(head)) return undefined;
   return [head, rest!];
-}
-
-/** What follows a name for certain: small letters after a dash or in brackets, a status, a mark. */
-const REMARK = /(?<=\p{Lu}.*)(?: [-–—] | \(|(?= \d[.,\d]*\/(?:5|10)$| [★⭐]))/gu;
-
-/** Where the name ends in "Dior Dune - for summer" or "Dior - Dune: 8/10". */
-function nameEnd({ cells: [, house, text = ''] }: Row, goesOn: boolean): number {
-  if (text.length > 5 * LONGEST_VALUE || !/[-–—:(/★⭐]/.test(text)) return text.length;
-  const { name } = readName(text);
-  const parts = name.split(/( [-–—] |: )/, 5);
-  const end = parts.slice(0, house || hasHouse(parts[0]!) ? 1 : 3).join('').length;
-  if (goesOn && end < name.length) return end;
-  const remark = [...name.matchAll(REMARK)].find(({ index, 0: gap }) => {
-    const rest = name.slice(index + gap.length);
-    const isWords = /^(\d.*, )?\p{Ll}{2}/u.test(rest) || statusesOfWord(rest).length > 0;
-    return !gap || (isWords && (gap === ' (' || index >= end));
-  });
-  return remark?.index ?? text.length;
-}
-
-/** Details such as a size stay with the name, a status is taken, and the rest goes to the notes. */
-function withRemark(row: Row, goesOn: boolean): Row {
-  const [day = '', house = '', text = '', tag = '', notes] = row.cells;
-  const end = row.aside ? text.length : nameEnd(row, goesOn);
-  if (end === text.length) return row;
-  const rest = text.slice(end).replace(/^ \((.*)\)$|^( [-–—]|:)? /, '$1');
-  const pieces = rest.split(/(?<=, | [-–—] )/);
-  const bare = (piece: string): string => piece.replace(/(,| [-–—]) $/, '');
-  const details = pieces.map(bare).filter((piece) => piece.length < 40 && detailsOf(piece));
-  const remark = bare(pieces.filter((piece) => !details.includes(bare(piece))).join(''));
-  const name = [text.slice(0, end), ...details].join(', ');
-  const group = remark === 'crossed out' ? remark : (groupOf(remark) ?? row.group);
-  return { ...row, group, cells: [day, house, name, tag, filled([remark, notes!]).join('\n')] };
 }
 
 /** Gives a list the columns that it has in all but form: date, house, name, tag and notes. */
@@ -225,7 +193,5 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
     entry = { depth, cells: [said.day ?? '', said.house ?? '', name, said.tag ?? '', ''] };
     return { number, cells: entry.cells, group: groupIn(said.group ?? '') };
   });
-  const sample = shaped.filter(({ aside }) => !aside).slice(0, 100);
-  const goOn = shareOf(sample, (row) => nameEnd(row, true) < row.cells[2]!.length) > 0.5;
-  return yield* mapped(shaped, (row) => withRemark(row, goOn));
+  return yield* withRemarks(shaped);
 }

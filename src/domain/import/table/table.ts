@@ -3,14 +3,15 @@ import { remembered } from '@/lib/memoize';
 import { mapped, type Work } from '@/lib/work';
 
 import { shareOf } from '../cells/cell';
+import { hasHouse } from '../cells/houses';
 import { detailsOf } from '../cells/names';
 import { checkRowCount, HEADING_SEARCH_ROWS } from '../limits';
 import { assume } from '../questions';
 import { filled, type Row } from '../row';
-import { isTotalsWord, unitsOfWord } from '../vocabulary/heading-words';
+import { isTagWord, isTotalsWord, unitsOfWord } from '../vocabulary/heading-words';
 import { headingScore, headsLists, readHeading } from '../vocabulary/headings';
 import { isWellKnownHouse } from '../vocabulary/house-names';
-import { withGroups } from './groups';
+import { groupIn, groupOf } from '../vocabulary/value-words';
 import { shapeList } from './lists';
 
 export interface Table {
@@ -105,37 +106,46 @@ function stacked([heads, ...rows]: Row[]): Row[] {
     .map((text, index) => ({ number: index + 1, cells: [text] }));
 }
 
+function detailKind(cell: string): string {
+  const details = cell.length < 40 && detailsOf(cell.replace(/^(30|50|75|100|125|200)$/, '$& ml'));
+  return Object.keys(details || {})[0] ?? '';
+}
+
 /** Typed rows leave out what they don't know, so a size can stand in any column after the name. */
 function aligned(rows: Row[]): Row[] {
-  const kindOf = remembered(
-    (cell) => (cell.length < 40 && Object.keys(detailsOf(cell) ?? {})[0]) || '',
-  );
-  const places = rows
-    .slice(0, SAMPLE_ROWS)
-    .flatMap(({ cells }) => cells.slice(2).map((cell, at) => ({ kind: kindOf(cell), at })));
-  const last = new Map(places.map(({ kind, at }) => [kind, at]));
-  if (places.every(({ kind, at }) => !kind || last.get(kind) === at)) return rows;
+  const kindOf = remembered(detailKind);
+  const top = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells.slice(2).map(kindOf));
+  const kinds = filled([...new Set(top.flat())]);
+  const places = (kind: string): number[] =>
+    top.map((row) => row.indexOf(kind)).filter((at) => at >= 0);
   // Two sizes in a row are a size and an amount left, each in its own column.
-  if (
-    rows.some(
-      ({ cells }) =>
-        new Set(filled(cells.map(kindOf))).size < filled(cells.slice(2).map(kindOf)).length,
-    )
-  )
-    return rows;
-  const kinds = filled([...last.keys()]);
+  const hasTwo = top.map(filled).some((row) => new Set(row).size < row.length);
+  if (hasTwo || kinds.every((kind) => new Set(places(kind)).size === 1)) return rows;
   return rows.map(({ number, cells: [first = '', second = '', ...rest] }) => {
     const details = kinds.map((kind) => rest.find((cell) => kindOf(cell) === kind) ?? '');
-    return {
-      number,
-      cells: [first, second, ...details, ...rest.filter((cell) => !details.includes(cell))],
-    };
+    const others = rest.filter((cell) => !details.includes(cell));
+    return { number, cells: [first, second, ...details, ...others] };
+  });
+}
+
+/** Hands a heading such as "Decants" or "Sold" down to the rows beneath it, as far as the next. */
+function withGroups(rows: Row[]): Work<Row[]> {
+  let group: string | undefined;
+  return mapped(rows, (row, index): Row => {
+    const [only = '', another] = filled(row.cells);
+    const followsGap = row.number - 1 !== rows[index - 1]?.number;
+    const isSetOff = !another && (followsGap || only.endsWith(':') || isTagWord(only));
+    // After a gap, "Dior - Wanted" is still a fragrance.
+    const named = another ? undefined : isSetOff && !hasHouse(only) ? groupIn(only) : groupOf(only);
+    if (!named && !(group && isSetOff)) return group ? { ...row, group } : row;
+    group = named;
+    return { ...row, aside: named ? 'group' : 'title' };
   });
 }
 
 /** Finds the table in a sheet. `hasHeadings` is the person's word, where the guess was wrong. */
 export function* findTable(sheet: Row[], hasHeadings?: boolean): Work<Table> {
-  const isGrid = hasHeadings === undefined && headsLists(sheet[0]?.cells);
+  const isGrid = hasHeadings === undefined && headsLists(sheet[0]?.cells, sheet[1]?.cells);
   if (isGrid || (!hasHeadings && sheet.every(({ cells }) => filled(cells).length < 2))) {
     const lines = isGrid ? stacked(sheet) : sheet;
     checkRowCount(lines.length);

@@ -105,9 +105,15 @@ export function headingScore(cells: readonly string[]): number {
 }
 
 /** "Owned, Wishlist", "Summer, Winter" or "Dior, Chanel", each above a list of its own. */
-export function headsLists(cells: readonly string[] = []): boolean {
+export function headsLists(
+  cells: readonly string[] = [],
+  beneath: readonly string[] = [],
+): boolean {
   const heads = cells.filter(Boolean);
-  const isHead = (cell: string): unknown =>
-    groupOf(cell) ?? (isTagWord(cell) || isWellKnownHouse(cell));
-  return heads.length > 1 && heads.every(isHead);
+  const areAlike = [groupOf, isTagWord, isWellKnownHouse].some((test) =>
+    heads.every((head) => test(head)),
+  );
+  return (
+    new Set(heads).size > 1 && areAlike && beneath.length > 0 && !beneath.some(isWellKnownHouse)
+  );
 }

@@ -1,3 +1,5 @@
+import { searchTerms } from '@/domain/text/text';
+
 import type { Concentration, ContainerFormat, Status } from '../../model';
 import { phrasesIn, wordList, wordTable } from './word-table';
 
@@ -48,11 +50,11 @@ export const saysMore = wordList(
 
 /** These are plainly not in the collection. */
 export const isWishList =
-  wordList(`wishlist, want list, i want, to buy, to try, want to try, not owned, wunschliste,
+  wordList(`wishlist, want list, to buy, to try, want to try, not owned, wunschliste,
   merkliste, à acheter, liste d’envies, liste de souhaits, lista de deseos, por comprar,
   lista dei desideri, da comprare`);
 /** These may not be in it, so the person is asked. */
-const isUnsure = wordList('want, wants, wanted, i had, hatte ich');
+const isUnsure = wordList('want, wants, wanted, i want, i had, hatte ich, crossed out');
 
 /** The status or format that a sheet's name or a heading stands for: "My samples (12):", "SOLD". */
 export function groupOf(title: string): string | undefined {
@@ -64,19 +66,29 @@ export function groupOf(title: string): string | undefined {
     : undefined;
 }
 
-/** The same for what is known to be a heading, and so may say more: "Used up in 2025". */
+const isHeadingFiller = wordList(
+  `my, i, in, or, and, to, up, away, date, list, perfumes, fragrances, scents`,
+);
+
+/**
+ * The same for what is known to be a heading: "Used up in 2025", "Sample order". One that says more
+ * beside a status, as "Sold to Ann" does, is given whole, so that the person is asked.
+ */
 export function groupIn(heading: string): string | undefined {
   const phrases = phrasesIn(heading).filter(groupOf);
-  const only = (meaningsOf: (text: string) => readonly string[], usual: string): string[] =>
-    phrases.flatMap(meaningsOf).includes(usual) ? [] : phrases.filter((p) => meaningsOf(p)[0]);
+  const isPlain = searchTerms(heading.slice(0, 80)).every(
+    (word) => +word || isHeadingFiller(word) || phrases.join(' ').includes(word),
+  );
+  const [statuses, formats] = [phrases.flatMap(statusesOfWord), phrases.flatMap(formatsOfWord)];
+  const isGone = statuses.length > 0 && !statuses.includes('owned');
   // "Owned and sold" and "Bottles and samples" say nothing.
-  const [found] = [
-    ...phrases.filter((phrase) => isWishList(phrase) || isUnsure(phrase)),
-    ...only(statusesOfWord, 'owned'),
-    ...only(formatsOfWord, 'bottle'),
-    ...phrases.filter((phrase) => / have$/.test(phrase)),
-  ];
-  return groupOf(heading) ?? found;
+  const format = new Set(formats).size === 1 && (isPlain || formats[0] === 'sample');
+  return (
+    groupOf(heading) ??
+    phrases.find((phrase) => isWishList(phrase) || (isPlain && isUnsure(phrase))) ??
+    (isGone ? (isPlain ? statuses[0] : heading) : format ? formats[0] : undefined) ??
+    (isPlain && new Set(statuses).size === 1 ? statuses[0] : undefined)
+  );
 }
 
 /** The share of the container that is left, in percent. */
