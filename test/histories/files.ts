@@ -1,5 +1,7 @@
 import { fragrancesCsv, wearsCsv } from '@/domain/export/csv';
 import type { ExportedWear } from '@/domain/export/records';
+import { capacityOf } from '@/domain/ledger/size';
+import type { Dataset } from '@/domain/model';
 import { readExportedFragrances, readExportedWears } from '@/store/backup/export';
 
 import { atOnce } from '../at-once';
@@ -52,14 +54,19 @@ export async function exportsOf(
   return [atOnce(fragrancesCsv(fragrances, clock.now)), atOnce(wearsCsv(wears.filter(include)))];
 }
 
+/** Only then is its balance shown or exported. */
+export function isTracked({ fragrances, entries }: Dataset, id: string) {
+  const own = entries.filter(({ fragranceId }) => fragranceId === id);
+  return capacityOf(fragrances.find((record) => record.id === id)!.size, own).tracked;
+}
+
 /** What a Fragrances CSV exported at this time should say. */
 export function saidByExport(state: State, time: number): Said {
   const balances = balancesIn(state);
   const said: Said = {};
   for (const { id, name, size, format } of state.data.fragrances) {
     const start = factsOf(state.book, id).find(({ kind }) => kind === 'start')!.amount;
-    const stated = state.data.entries.some((e) => e.fragranceId === id && e.level !== null);
-    said[id] = { start, left: size !== null && stated ? balances[id] : null, time };
+    said[id] = { start, left: isTracked(state.data, id) ? balances[id] : null, time };
     if (format === 'bottle' && size !== null) said[name] = said[id];
   }
   return said;

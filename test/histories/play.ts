@@ -14,7 +14,7 @@ import { read, sorted, write } from '../backups';
 import { openDevice, type TestDevice } from '../device';
 import { draftFrom } from '../imports';
 import { balances, expectConsistent, expectEntriesKept } from '../invariants';
-import { START, type SheetFile } from './files';
+import { isTracked, START, type SheetFile } from './files';
 import { anyStep, kind, unlessRefused } from './steps';
 
 // What the histories with true clocks and those with wild ones have in common.
@@ -89,9 +89,9 @@ export async function merge(
     promised[change.fragrance.id] = change.after.balance;
   }
   const actual = balances(after);
-  for (const { id, size } of after.fragrances) {
-    const known = after.entries.some((entry) => entry.fragranceId === id && entry.level !== null);
-    if (size && known) assert.equal(actual[id], promised[id], 'the preview told the balance');
+  for (const { id } of after.fragrances) {
+    if (isTracked(after, id))
+      assert.equal(actual[id], promised[id], 'the preview told the balance');
   }
   return after;
 }
