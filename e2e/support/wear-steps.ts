@@ -7,7 +7,8 @@ export const wearRows = (page: Page) => page.getByTestId('wear-row').filter({ vi
 /** Opens the picker with the `opener` button, and chooses the fragrance of this name. */
 export async function pick(page: Page, name: string, opener = 'Choose a fragrance') {
   await button(page, opener).click();
-  await sheet(page).getByTestId('picker-row').filter({ hasText: name }).click();
+  // The picker before it may still be sliding away.
+  await sheet(page).last().getByTestId('picker-row').filter({ hasText: name }).click();
 }
 
 export async function expectLeft(page: Page, name: string, amount: string) {
