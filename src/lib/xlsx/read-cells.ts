@@ -54,6 +54,8 @@ function textsOf(element: string, hear: (text: string) => void): Listener['close
   };
 }
 
+const isHidden = ({ state = 'visible' }: Attributes): boolean => state !== 'visible';
+
 function columnOf(address: string): number {
   let column = 0;
   for (let at = 0; address.charCodeAt(at) > 64; at++)
@@ -117,7 +119,8 @@ export function* readCells(bytes: Uint8Array, maxUnpacked: number, onCell: OnCel
     shownAs(codes.get(id)?.slice(0, 255) ?? builtInFormat(id), from1904),
   );
   const styles = (formats['cellXfs/xf'] ?? []).map(({ numFmtId = '' }) => showOf(numFmtId));
-  for (const { name = '', id } of book['sheets/sheet']) {
+  const hiddenLast = book['sheets/sheet'].sort((a, b) => +isHidden(a) - +isHidden(b));
+  for (const { name = '', id } of hiddenLast) {
     yield* read(paths.get(id), cellListener(name, strings, styles, onCountedCell));
   }
 }

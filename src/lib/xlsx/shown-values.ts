@@ -9,6 +9,7 @@ const UNITS: [unit: string, code: RegExp, factor?: number][] = [
   [' cl', /c\\?l/i],
   [' min', /" ?min/i],
   [' h', /\[h+\]/i, 24],
+  ['/10', /" ?\/ ?10"/],
   // A percent sign in quotes is only text: 80 shows as 80%.
   [' %', /(" ?|\\)%/],
   ['%', /%/, 100],
@@ -28,6 +29,10 @@ export function builtInFormat(id: string): string {
 export function shownAs(code: string, from1904: boolean): Show {
   const [unit = '', , factor = 1] = UNITS.find(([, shows]) => shows.test(code)) ?? [];
   const isDate = !unit && /[dmyh]/i.test(code.replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, ''));
+  // A batch code such as 0071.
+  if (/^0+$/.test(code))
+    return (value) =>
+      numberText(value).replace(/^\d+$/, (digits) => digits.padStart(code.length, '0'));
   if (!isDate) return (value) => numberText(value * factor) + unit;
   const zero = from1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30);
   return (value) => {

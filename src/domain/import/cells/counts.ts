@@ -5,7 +5,7 @@ import { LONGEST_VALUE } from '../limits';
 import { mapOf, type Ask } from '../questions';
 import type { Heading } from '../vocabulary/headings';
 import { isCountWord } from '../vocabulary/value-words';
-import { shareOf, unreadable, type Cell, type CellReader } from './cell';
+import { unreadable, type Cell, type CellReader } from './cell';
 import { readMeasures } from './measures';
 
 export const MAX_QUANTITY = 25;

@@ -101,9 +101,7 @@ function guessKind(guesses: Record<SheetKind, (Role | null)[]>, columns: Column[
   const dayRoles = columns[dayColumn]!.heading.roles;
   if (dayRoles.includes('acquired') && !dayRoles.includes('day')) return 'fragrances';
   const signs = (kind: SheetKind): number =>
-    guesses[kind].filter(
-      (role, column) => column !== dayColumn && role && SIGNS[kind].includes(role),
-    ).length;
+    guesses[kind].filter((role, at) => at !== dayColumn && SIGNS[kind].includes(role!)).length;
   if (guesses.wears.includes('sprays')) return 'wears';
   // A log comes back to its favourites, where a collection names each once.
   const names = columns[guesses.fragrances.indexOf('name')];

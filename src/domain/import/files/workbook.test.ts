@@ -1,4 +1,6 @@
-import { preview, workbookOf } from '@test/imports';
+import { unzipSync, zipSync } from 'fflate';
+
+import { draftFrom, preview, workbookOf } from '@test/imports';
 
 import { openFile } from './open-file';
 
@@ -21,6 +23,8 @@ it.each([
   ['0.0%', '0.625', '62.5%'],
   ['0"%"', '80', '80 %'],
   ['[h]:mm', '1.25', '30 h'],
+  ['0000', '71', '0071'],
+  ['0.0"/10"', '4', '4/10'],
   ['0.00', '7.5', '7.5'],
   ['[Red]0.0" days"', '7.5', '7.5'],
   ['[$-409]d\\-mmm\\-yy;@', '45720', '2025-03-04'],
@@ -78,4 +82,12 @@ it('reads a long sheet whole, in many steps that report progress', async () => {
   expect(fractions.length).toBeGreaterThan(names.length / 300);
   expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
   expect(fractions.at(-1)).toBeGreaterThan(0.9);
+});
+
+it('starts with neither a hidden sheet nor what is sold', async () => {
+  const parts = unzipSync(workbookOf(`<row><c ${text('Dior - Dune')}</c></row>`));
+  const sheets = ['name="Old" state="hidden"', 'name="Sold 2024"', 'name="Mine"'];
+  const xml = sheets.map((sheet) => `<sheet ${sheet} r:id="a"/>`).join('');
+  parts['xl/workbook.xml'] = Buffer.from(`<workbook><sheets>${xml}</sheets></workbook>`);
+  expect((await draftFrom(zipSync(parts))).sheetName).toBe('Mine');
 });

@@ -8,6 +8,7 @@ import type { Answers } from '../questions';
 import type { Mends, Sheet, Targets } from '../row';
 import { findTable, type Table } from '../table/table';
 import { layoutGap, type Layout } from '../vocabulary/roles';
+import { groupIn, statusesOfWord } from '../vocabulary/value-words';
 
 /** A sheet with all that the person has said about it. The preview and the import both follow from it. */
 export interface ImportDraft {
@@ -28,11 +29,12 @@ export function* draftOf({ name, rows }: Sheet, hasHeadings?: boolean): Work<Imp
   return { sheetName: name, table, layout, answers: {}, mends: {}, targets: {}, anyway: [] };
 }
 
-/** A collection comes before its wears, and both before a cover sheet or a wish list. */
+/** A collection comes before its wears, and both before what is sold, a wish list or a cover sheet. */
 function* sheetRank({ name, rows }: Sheet): Work<number> {
   const { table, layout } = yield* draftOf({ name, rows: rows.slice(0, 2 * HEADING_SEARCH_ROWS) });
   if (layoutGap(layout) || table.rows.every(({ aside }) => aside)) return 0;
   if (/wish|want|wunsch|souhait|deseo|desider/i.test(name)) return 1;
+  if (statusesOfWord(groupIn(name) ?? '').some((status) => status !== 'owned')) return 1.5;
   return !table.hasHeadings ? 2 : layout.kind === 'wears' ? 3 : 4;
 }
 

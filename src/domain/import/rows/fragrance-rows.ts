@@ -23,6 +23,8 @@ import { kindReader } from './container-kind';
 import { scentReader, type Scent } from './scent-reader';
 import { starsReader, type RowReader, type SheetReader } from './sheet-reader';
 
+type Stamp = 'createdAt' | 'updatedAt' | 'at';
+
 /** One container. A row with a quantity of two gives two. */
 export interface FragranceRow {
   row: number;
@@ -33,10 +35,7 @@ export interface FragranceRow {
   /** The row gave no size, so the amount left stands for it. */
   sizeGuessed?: boolean;
   /** What the app's own export says besides. */
-  exported?: { id: string | null; check: string } & Record<
-    'createdAt' | 'updatedAt' | 'at',
-    Instant | null
-  >;
+  exported?: { id: string | null; check: string } & Record<Stamp, Instant | null>;
 }
 
 function tagReader(sheet: SheetReader, { fragrances }: Dataset): (row: RowReader) => string[] {
@@ -77,9 +76,7 @@ export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<Frag
       text: cells[column]!,
       size: sizeBeside(cells[sizeColumn] ?? '').value,
     }));
-    const readLevel = levelReader({ heading: sheet.heading(role), cells }, ask);
-    yield;
-    return remembered(readLevel);
+    return remembered(levelReader({ heading: sheet.heading(role), cells }, ask));
   }
   const dates = [...sheet.texts('acquired'), ...sheet.texts('opened')];
   const check = textChecks();
@@ -199,14 +196,8 @@ export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<Frag
           at: readInstant(row.text('exportedAt')),
         }
       : undefined;
-    return Array.from({ length: quantity }, () => ({
-      row: row.number,
-      draft,
-      left,
-      formatGuessed: !format,
-      sizeGuessed,
-      exported,
-    }));
+    const one = { row: row.number, draft, left, formatGuessed: !format, sizeGuessed, exported };
+    return Array.from({ length: quantity }, () => ({ ...one }));
   }
 
   const containers = yield* sheet.readRows((row) =>

@@ -25,7 +25,7 @@ const ASIDE_REASONS: Record<NonNullable<Row['aside']>, string> = {
   totals: 'This is a row of totals.',
   group: 'It is a heading for the rows beneath it.',
   house: 'It is the house of the lines beneath it.',
-  remark: 'It goes to the notes of the line above it.',
+  remark: 'It says more about the line above it.',
 };
 /** These rows are put to use, so they don't count as left out. */
 const USED_ASIDES: readonly Row['aside'][] = ['group', 'house', 'remark'];
@@ -67,51 +67,43 @@ export interface SheetReader {
 /** A row with the person's mends, and without the formula guards of an export. */
 export function mendedRow({ layout, mends }: ImportDraft, row: Row): Row {
   const mended = mends[row.number];
-  if (mended)
-    return {
-      number: row.number,
-      group: row.group,
-      cells: Array.from(mended, (cell = '') => cleanText(cell)),
-    };
+  const { number, group } = row;
+  if (mended) return { number, group, cells: Array.from(mended, (cell = '') => cleanText(cell)) };
   return layout.ownExport
     ? { ...row, cells: row.cells.map(unguardFormula), aside: undefined, group: undefined }
     : row;
 }
 
-/** Merged cells, and the habit of naming a house or a day once, leave blanks that mean "the same". */
-function blanksRepeat(rows: Row[], column: number, name: string, ask: Ask): boolean {
+/** A ditto mark means "the same", and so may the blanks that merged cells leave. */
+function filledDown(rows: Row[], column: number, name: string, ask: Ask): Work<Row[]> {
   const records = rows.filter(({ aside }) => !aside);
   const texts = columnTexts(records, column);
   const blanks = records.length - texts.length;
   const first = records.findIndex(({ cells }) => !cells[column]);
   const neverRepeats = texts.every((text, index) => text !== texts[index - 1]);
   const many = blanks * 5 >= records.length;
-  if (first < 1 || !neverRepeats || !(many || blanks > 1)) return false;
-  const meaning = ask({
-    id: `blank:${column}`,
-    row: records[first]!.number,
-    text: `Some rows have nothing under ${quoted(name)}. What does that mean?`,
-    options: {
-      above: ['The same as above', excerpt(texts[first - 1]!)],
-      unknown: ['It is not known'],
-    },
-    assumed: many && blanks > 1 ? 'above' : 'unknown',
-  });
-  return meaning === 'above';
-}
-
-function filledDown(rows: Row[], column: number, blanksToo: boolean): Work<Row[]> {
-  const repeats = remembered((text) =>
-    text ? /^("|''|[”„〃])$/.test(text) || isDitto(text) : blanksToo,
-  );
+  const blank =
+    first > 0 &&
+    neverRepeats &&
+    (many || blanks > 1) &&
+    ask({
+      id: `blank:${column}`,
+      row: records[first]!.number,
+      text: `Some rows have nothing under ${quoted(name)}. What does that mean?`,
+      options: {
+        above: ['The same as above', excerpt(texts[first - 1]!)],
+        unknown: ['It is not known'],
+      },
+      assumed: many && blanks > 1 ? 'above' : 'unknown',
+    });
+  const repeats = remembered((text) => (text ? isDitto(text) : blank === 'above'));
   let above = '';
   return mapped(rows, (row) => {
-    const text = row.cells[column]!;
     if (row.aside) return row;
-    if (above && repeats(text))
-      return { ...row, cells: Object.assign([...row.cells], { [column]: above }) };
-    above = text || above;
-    return row;
+    const text = row.cells[column]!;
+    const isRepeat = above && repeats(text);
+    if (!isRepeat) above = text || above;
+    return isRepeat ? { ...row, cells: Object.assign([...row.cells], { [column]: above }) } : row;
   });
 }
 
@@ -132,11 +124,8 @@ export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work
   const added = ROLES_OF_KIND[layout.kind].map((role, nth) =>
     Object.values(mends).some((cells) => cells?.[width + nth]) ? role : null,
   );
-  const headings = [
-    ...draft.table.headings,
-    ...added.map((role) => (role ? ROLE_LABELS[role] : '')),
-  ];
-  const table = { ...draft.table, headings };
+  const labels = added.map((role) => (role ? ROLE_LABELS[role] : ''));
+  const table = { ...draft.table, headings: [...draft.table.headings, ...labels] };
   let reading: number | undefined;
   const ask: Ask = (question) => askOnce({ row: reading, ...question });
   const answered = layout.doubts.map(({ roles, ...question }) => roles[ask(question)]);
@@ -154,7 +143,7 @@ export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work
   const rows =
     grouped >= width || layout.ownExport || (table.isList && layout.kind !== 'wears')
       ? mended
-      : yield* filledDown(mended, grouped, blanksRepeat(mended, grouped, nameOf(grouped), ask));
+      : yield* filledDown(mended, grouped, nameOf(grouped), ask);
   // The person's comment comes first. Any other column needs its heading to make sense.
   const noted = columnsOf('notes')
     .map((column, nth) => {
@@ -191,10 +180,8 @@ export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work
         const typed = text(role, nth);
         if (!typed) return null;
         const tight = typed.length > LONGEST_VALUE ? typed.replace(/\s+/g, ' ') : typed;
-        const cell =
-          tight.length > LONGEST_VALUE && role !== 'tags'
-            ? unreadable('is too long.')
-            : reader(tight);
+        const fits = tight.length <= LONGEST_VALUE || role === 'tags';
+        const cell = fits ? reader(tight) : unreadable('is too long.');
         if (cell.doubt) doubt(role, cell.doubt, nth);
         return cell.value;
       },

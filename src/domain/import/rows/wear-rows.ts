@@ -71,9 +71,8 @@ export function* readWearRows(
   };
   const spelled = speller(data.occasions.map(({ label }) => label));
   const readOccasion = remembered((text): Cell<string> => {
-    const { data } = fields.occasion.safeParse(
-      sheet.ownExport ? text : spelled(text.replace(/\s+/g, ' ')),
-    );
+    const label = sheet.ownExport ? text : spelled(text.replace(/\s+/g, ' '));
+    const { data } = fields.occasion.safeParse(label);
     return data ? { value: data } : unreadable('is too long for an occasion.');
   });
 
@@ -92,26 +91,19 @@ export function* readWearRows(
     return { wornAt, utcOffset, day, timed: clock !== null };
   }
 
-  function readRow(row: RowReader): WearRow[] {
+  return yield* sheet.readRows((row): WearRow[] => {
     const worn = read.layers(row);
-    const { wornAt, utcOffset, day, timed } = timeOf(row);
-    const occasion = row.read('occasion', readOccasion);
     const wear = {
       row: row.number,
       id: readId(row.text('id')),
-      wornAt,
-      utcOffset,
-      day,
-      timed,
-      occasion,
+      ...timeOf(row),
+      occasion: row.read('occasion', readOccasion),
       rating: row.read('rating', read.rating),
       longevityHours: row.read('longevity', read.longevity),
       notes: row.notes(),
     };
-    const hasDetails = occasion || wear.rating || wear.longevityHours || wear.notes;
+    const hasDetails = wear.occasion || wear.rating || wear.longevityHours || wear.notes;
     if (worn.length > 1 && hasDetails) row.report('Its details go with the first of its wears.');
     return worn.map((layers, nth) => ({ ...wear, ...(nth > 0 && NO_DETAILS), layers }));
-  }
-
-  return yield* sheet.readRows(readRow);
+  });
 }

@@ -90,6 +90,13 @@ it.each([
     ['Dior/Dune', 'Dior/Jules', 'Chanel/Coco'],
   ],
   ['columns of statuses', 'Owned,Sold\nDior Dune,Chanel Coco', ['Dior/Dune', 'Chanel/Coco | sold']],
+  [
+    'labelled lines',
+    'Name: Dune\nHouse: Dior\nBatch: 7\nRating: 8\n\nName: Derviche\nBrand: Rogue',
+    ['Dior/Dune | Batch: 7\nRating: 8', 'Rogue/Derviche'],
+  ],
+  ['each name above its house', 'Derviche\nRogue\nDune\nDior', ['Rogue/Derviche', 'Dior/Dune']],
+  ['slashes', 'Rogue / Derviche / 2ml', ['Rogue/Derviche | sample']],
 ])('reads a list with %s', async (_, text, expected) => {
   expect(await read(text)).toEqual(expected);
 });

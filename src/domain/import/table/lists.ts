@@ -9,7 +9,7 @@ import { LONGEST_VALUE } from '../limits';
 import { excerpt, quoted } from '../problems';
 import { mapOf, type Ask } from '../questions';
 import type { Row } from '../row';
-import { isTagWord, rolesOfHeading } from '../vocabulary/heading-words';
+import { isForeignWord, isTagWord, rolesOfHeading } from '../vocabulary/heading-words';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import { groupIn, groupOf } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';
@@ -39,8 +39,11 @@ const isDate = (text: string): boolean => /\D/.test(text) && looksLikeDate(text)
 function lineOf({ number, cells }: Row): Line {
   const typed = cells.join('  ').replace(/\t/g, '  ');
   const [, hashes = '', rest = ''] = /^(?:(#{1,6}) )?(.*)/s.exec(cleanText(typed))!;
-  const plain = withoutBullet(rest);
-  const bulleted = plain !== rest;
+  const bulleted = withoutBullet(rest) !== rest;
+  // One slash can part two layers or seasons. More part a line as dashes do.
+  const plain = withoutBullet(
+    rest.split(' / ', 3).length > 2 ? rest.replaceAll(' / ', ' - ') : rest,
+  );
   const text = plain
     .replace(/^~~(.+)~~$/, '$1 (crossed out)')
     .replace(/~~|\*\*|__|\[\[|\]\]|^[=*_]{1,9} ?| ?[=*_]{1,9}$/g, '')
@@ -75,6 +78,14 @@ function lead({ text }: Line, underHouse: boolean): [string, string] | undefined
   return [head, rest!];
 }
 
+function fieldsOf(label: string): readonly string[] {
+  return label && isForeignWord(label) ? ['notes'] : rolesOfHeading(label);
+}
+
+function addRemark(cells: string[], text: string): void {
+  cells[4] += cells[4] ? `\n${text}` : text;
+}
+
 /** Gives a list the columns that it has in all but form: date, house, name, tag and notes. */
 export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
   const lines = yield* mapped(rows, lineOf);
@@ -87,6 +98,11 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
   const frontMatter = lines[0]?.text === '---' ? lines.findIndex((l, at) => at && isRule(l)) : 0;
 
   const knowsHouses = texts.slice(0, 300).some((text) => isWellKnownHouse(text.split(':', 1)[0]!));
+  // A wardrobe copied from a web page has each name above its house.
+  const housesFollow =
+    texts.length % 2 === 0 &&
+    isWellKnownHouse(texts.at(-1) ?? '') &&
+    !texts.some((text, at) => at % 2 === 0 && isWellKnownHouse(text));
   let above: Section[] = [];
   let nextHouse = -1;
 
@@ -161,10 +177,19 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
     const { number, text, depth } = line;
     const cells = ['', '', text, '', ''];
     if (index < frontMatter || isRule(line)) return { number, cells, aside: 'title' };
+    // "House: Dior" and "Size: 50 ml" describe the line above.
+    const [, label = '', value = text] = /^([^:]{1,30}): +(.+)$/.exec(text) ?? [];
+    const [field] = housesFollow && index % 2 ? ['house'] : fieldsOf(label);
+    if (entry && field && field !== 'name' && field !== 'day') {
+      if (field === 'house') entry.cells[1] = value;
+      else addRemark(entry.cells, text);
+      return { number, cells, aside: 'remark' };
+    }
     const heads =
       index === nextHouse
         ? 'house'
-        : isHeading(line, index) &&
+        : !housesFollow &&
+          isHeading(line, index) &&
           askedKind(text, texts.slice(index + 1, index + 4), lines[index + 1]?.number);
     if (heads && heads !== 'name') {
       const isBare = !line.marked && !hasBlocks && lines[index + 1]?.depth === depth;
@@ -185,7 +210,7 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
       head && (PHRASE.test(head) ? askedKind(head, beneath, number) : kindOf(head, beneath));
     const name = kind && kind !== 'name' ? rest : text;
     if (entry && depth > entry.depth && !kind && !hasHouse(line.text)) {
-      entry.cells[4] += entry.cells[4] ? `\n${text}` : text;
+      addRemark(entry.cells, text);
       return { number, cells, aside: 'remark' };
     }
     if (isWellKnownHouse(dashed(name)?.[0] ?? '')) delete said.house;

@@ -117,7 +117,7 @@ export function isFormulaError(text: string): boolean {
   return /^#(N\/[AD]|NV|#{2,}|[¡¿]?[A-ZÜ/0]+[!?])$/.test(text);
 }
 
-export const isDitto = wordList('ditto, dito, idem, same, same as above');
+export const isDitto = wordList("ditto, dito, idem, same, same as above, \", ”, „, 〃, ''");
 export const isYes = wordList('yes, y, x, true, ✓, ✔, ✅, ja, oui, sí');
 export const isNo = wordList('no, n, false, nein, non');
 export const isNothingWorn = wordList(
