@@ -19,8 +19,6 @@ export type Answers = Readonly<Record<string, string>>;
 /** Gives the answer, or the assumption. However many cells ask, the person is asked once. */
 export type Ask = <Value extends string>(question: Asked<Value>) => Value;
 
-export const assume: Ask = ({ assumed }) => assumed;
-
 export function inquiry(answers: Answers): { ask: Ask; asked(): Question[] } {
   const questions = new Map<string, Question>();
   return {

@@ -1,6 +1,6 @@
 import { LONGEST_VALUE } from '../limits';
 import { quoted } from '../problems';
-import { assume, type Ask } from '../questions';
+import type { Ask } from '../questions';
 import { isWellKnownHouse } from '../vocabulary/house-names';
 import { wordKey } from '../vocabulary/word-table';
 import { shareOf } from './cell';
@@ -98,7 +98,7 @@ export function houseSplitter(
   };
 }
 
-const splitAlone = houseSplitter([], [], assume);
+const splitAlone = houseSplitter([], [], ({ assumed }) => assumed);
 
 /** It names a house and a fragrance, by its form or by a well-known house. */
 export function hasHouse(text: string): boolean {

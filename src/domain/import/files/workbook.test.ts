@@ -88,6 +88,8 @@ it('starts with neither a hidden sheet nor what is sold', async () => {
   const parts = unzipSync(workbookOf(`<row><c ${text('Dior - Dune')}</c></row>`));
   const sheets = ['name="Old" state="hidden"', 'name="Sold 2024"', 'name="Mine"'];
   const xml = sheets.map((sheet) => `<sheet ${sheet} r:id="a"/>`).join('');
+  // One part is read three times, which the declared sizes must allow for.
+  parts.padding = new Uint8Array(1000);
   parts['xl/workbook.xml'] = Buffer.from(`<workbook><sheets>${xml}</sheets></workbook>`);
   expect((await draftFrom(zipSync(parts))).sheetName).toBe('Mine');
 });

@@ -6,7 +6,7 @@ import { shareOf } from '../cells/cell';
 import { hasHouse } from '../cells/houses';
 import { detailsOf } from '../cells/names';
 import { checkRowCount, HEADING_SEARCH_ROWS } from '../limits';
-import { assume } from '../questions';
+import { inquiry } from '../questions';
 import { filled, type Row } from '../row';
 import { isTagWord, isTotalsWord, unitsOfWord } from '../vocabulary/heading-words';
 import { headingScore, headsLists, readHeading } from '../vocabulary/headings';
@@ -20,7 +20,7 @@ export interface Table {
   hasHeadings: boolean;
   /** Its columns were made from the lines of a list. */
   isList: boolean;
-  /** Those lines, which are shaped again with the person's answers. */
+  /** Those lines, if they raised a question. They are shaped again with the answers. */
   lines?: Row[];
   /** Every row that isn't empty, but for the headings. */
   rows: Row[];
@@ -149,10 +149,11 @@ export function* findTable(sheet: Row[], hasHeadings?: boolean): Work<Table> {
   if (isGrid || (!hasHeadings && sheet.every(({ cells }) => filled(cells).length < 2))) {
     const lines = isGrid ? stacked(sheet) : sheet;
     checkRowCount(lines.length);
-    const rows = yield* shapeList(lines, assume);
+    const { ask, asked } = inquiry({});
+    const rows = yield* shapeList(lines, ask);
     const isDiary = columnTexts(rows, 0).length * 2 > columnTexts(rows, 2).length;
     const headings = [isDiary ? 'Date' : 'Acquired', 'House', 'Name', 'Tags', 'Notes'];
-    return { headings, hasHeadings: false, isList: true, lines, rows };
+    return { headings, hasHeadings: false, isList: true, lines: asked()[0] && lines, rows };
   }
   const rows = yield* mapped(sheet, ({ number, cells }): Row => ({
     number,
