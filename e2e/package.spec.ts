@@ -5,7 +5,6 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { forTarball } from '../scripts/packed-manifest';
 import { addBottle, balance } from './support/fragrance-steps';
 import { test as base, expect } from './support/test';
 
@@ -23,11 +22,11 @@ async function freePort() {
 async function unpackInto(folder: string) {
   const options = ['--ignore-scripts', '--offline', '--silent', '--pack-destination', folder];
   const { stdout: tarball } = await run('npm', ['pack', ...options]);
+  await run('npm', ['run', 'postpack', '--offline', '--pack-destination', folder]);
   await run('tar', ['-xzf', tarball.trim()], { cwd: folder });
   const root = path.join(folder, 'package');
-  const { bin, dependencies } = forTarball(
-    JSON.parse(readFileSync(path.join(root, 'package.json'), 'utf8')),
-  );
+  const { bin, dependencies } = JSON.parse(readFileSync(path.join(root, 'package.json'), 'utf8'));
+  expect(Object.keys(dependencies)).toEqual(['sirv']);
   mkdirSync(path.join(folder, 'node_modules'));
   for (const name of Object.keys(dependencies))
     symlinkSync(path.resolve('node_modules', name), path.join(folder, 'node_modules', name));

@@ -1,7 +1,6 @@
 // npm runs `prepare` to pack the package or install it from git, and both need the web build.
 // It also runs it after installing a checkout's own dependencies, where a build is wasted time.
 const { execSync } = require('node:child_process');
-const { swapIn } = require('./packed-manifest');
 
 const isOwnInstall =
   process.env.npm_config_local_prefix === process.cwd() &&
@@ -13,4 +12,3 @@ const isIgnored =
 
 // To standard error, so that `npm pack` still prints only the tarball's name.
 if (!isOwnInstall && !isIgnored) execSync('npm run -s build:web', { stdio: ['ignore', 2, 2] });
-if (process.env.npm_command === 'pack' && !isIgnored) swapIn();
