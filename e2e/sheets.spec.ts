@@ -6,7 +6,7 @@ import { settle } from './support/scenes';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 import { PHONE } from './support/viewports';
-import { wearRows } from './support/wear-steps';
+import { pick, wearRows } from './support/wear-steps';
 
 /** Taps twice on one spot, the second time as soon as `changed` has come about. */
 async function doubleTap(page: Page, target: Locator, changed: () => Promise<void>) {
@@ -47,6 +47,21 @@ test('a double tap presses nothing that a sheet puts under it, and saves once', 
   await button(page, 'Save').dblclick();
   await expect(button(page, 'Save')).toBeHidden();
   await page.goto('/wears');
+  await expect(wearRows(page)).toHaveCount(1);
+});
+
+test('a double tap on Save presses nothing on the screen that it leads back to', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await addBottle(page);
+  await page.goto('/wears');
+  await button(page, 'Log wear').click();
+  await pick(page, 'Philosykos');
+  await expect(sheet(page)).toBeHidden();
+  // The tab of Insights lies under the middle of Save.
+  await doubleTap(page, button(page, 'Save'), () => expect(button(page, 'Save')).toBeHidden());
+  await expect(page).toHaveURL('/wears');
   await expect(wearRows(page)).toHaveCount(1);
 });
 

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import {
   useLayoutEffect,
   useRef,
@@ -80,11 +81,18 @@ export function TapShield(): ReactElement | null {
   );
 }
 
+/** Save leads back to a screen whose own button lies in the same place. */
+function CoverOnArrival(): null {
+  useTapShield(usePathname());
+  return null;
+}
+
 /** Goes around the app. Presses in sheets reach it too, as they bubble through React's tree. */
 export function TapArea({ children }: { children: ReactNode }): ReactElement {
   return (
     <View collapsable={false} {...WATCH_PRESSES} style={styles.area}>
       {children}
+      <CoverOnArrival />
       <TapShield />
     </View>
   );
