@@ -14,13 +14,13 @@ interface Props {
 export function KeepLevelsSwitch({ count, ...choice }: Props): ReactElement | null {
   const format = useFormat();
   if (count === 0) return null;
-  const levels = format.count(count, 'measured level');
-  const effect = choice.value ? 'won’t move' : 'will move';
+  const measured = `${format.count(count, 'container')} ${count === 1 ? 'was' : 'were'} measured`;
+  const effect = `${choice.value ? 'won’t' : 'will'} change ${count === 1 ? 'its balance' : 'their balances'}`;
   return (
     <SwitchRow
       {...choice}
       label="Keep measured levels"
-      detail={`Some records are older than ${levels}, and ${effect} ${count === 1 ? 'it' : 'them'}.`}
+      detail={`${measured} after some of these records. Those ${effect}.`}
     />
   );
 }

@@ -163,7 +163,9 @@ test('a merge waits for an answer about deletions, and keeps a measured level un
   await shown(/choose what happens to the deleted records/);
 
   await press('Keep them');
-  await shown('Some records are older than 1 measured level, and won’t move it.');
+  await shown(
+    '1 container was measured after some of these records. Those won’t change its balance.',
+  );
   await press(/Keep measured levels/, 'switch');
   expect(screen.getByLabelText(/from 80.00 ml to 78.60 ml/)).toBeOnTheScreen();
   await act(() => router.back());

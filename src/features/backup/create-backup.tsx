@@ -134,10 +134,10 @@ export function CreateBackup(): ReactElement {
           onPress={saveToFolder}
         />
       )}
-      <StorageNotice />
       <Text preset="meta">
         One file holds everything. It isn’t encrypted. Keep it somewhere other than this device.
       </Text>
+      <StorageNotice />
     </Column>
   );
 }
