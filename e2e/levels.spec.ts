@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
-import { button, choice, sheet } from './support/controls';
+import { button, choice, sheet, sprays } from './support/controls';
 import { addBottle, balance, ledger, wearFromDetail } from './support/fragrance-steps';
 import { expect, test } from './support/test';
 
@@ -58,3 +58,49 @@ test('deleting a decant’s container returns its liquid', async ({ page }) => {
   await button(page, 'Delete').click();
   await expect(balance(page)).toHaveText('100.00 ml');
 });
+
+const settleSwitch = (page: Page) => page.getByRole('switch', { name: 'Set the balance to zero' });
+
+const WAYS_TO_FINISH: Record<string, (page: Page) => Promise<void>> = {
+  async 'the detail’s menu'(page) {
+    await button(page, 'More actions').click();
+    await button(page, /^Mark finished/).click();
+    await expect(settleSwitch(page)).toBeChecked();
+    await button(page, 'Mark finished').click();
+  },
+  async 'the edit form'(page) {
+    await button(page, 'Edit').click();
+    await choice(page, 'Finished').click();
+    await settleSwitch(page).click();
+    await button(page, 'Save').click();
+  },
+  async 'the wear form'(page) {
+    await button(page, 'Log wear').click();
+    await sprays(page).fill('11');
+    await button(page, 'Mark finished').click();
+    await settleSwitch(page).click();
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+  },
+  async 'Change status'(page) {
+    await page.goto('/');
+    await button(page, 'Select').click();
+    await page.getByTestId('fragrance-row').click();
+    await button(page, 'Change status').click();
+    await choice(page, 'Finished').click();
+    await settleSwitch(page).click();
+    await button(page, 'Save').click();
+    await expect(sheet(page)).toHaveCount(0);
+    await page.getByTestId('fragrance-row').click();
+  },
+};
+
+for (const [way, finish] of Object.entries(WAYS_TO_FINISH)) {
+  test(`finishing through ${way} can set the balance to zero`, async ({ page }) => {
+    await addBottle(page, { size: '1' });
+    await finish(page);
+    await expect(balance(page)).toHaveText('0.00 ml');
+    await expect(entry(page, 'Marked finished')).toHaveCount(1);
+    await expect(button(page, /^Finished on/)).toBeVisible();
+  });
+}

@@ -3,11 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useSubmit } from '@/components/use-submit';
 import { markFinished } from '@/store/fragrances/commands';
 import type { FragranceSummary } from '@/store/ledger/summary';
-import { SwitchRow } from '@/ui/controls/toggle-row';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import type { SheetState } from '@/ui/sheet/sheet';
 
-import { BalanceChange } from './balance-change';
+import { SettleSwitch } from './settle-switch';
 
 interface Props extends SheetState {
   fragrance: FragranceSummary;
@@ -24,11 +23,9 @@ export function FinishSheet({
   settleAtFirst = false,
   ...sheet
 }: Props): ReactElement {
-  const { id, name, balance, tracked } = fragrance;
+  const { id, name } = fragrance;
   const { submit, failure } = useSubmit({ close: sheet.onClose, done: 'Marked as finished' });
-  const [chosen, setChosen] = useState(settleAtFirst);
-  const canSettle = tracked && balance !== 0;
-  const settle = chosen && canSettle;
+  const [settle, setSettle] = useState(settleAtFirst);
   return (
     <ConfirmSheet
       {...sheet}
@@ -37,12 +34,7 @@ export function FinishSheet({
       error={failure?.message}
       onConfirm={() => submit(markFinished, id, settle)}
     >
-      {canSettle && (
-        <>
-          <SwitchRow label="Set the balance to zero" value={chosen} onChange={setChosen} />
-          <BalanceChange label="Balance" from={balance} to={settle ? 0 : null} />
-        </>
-      )}
+      <SettleSwitch stock={fragrance} value={settle} onChange={setSettle} />
     </ConfirmSheet>
   );
 }

@@ -12,11 +12,14 @@ import { useSheet } from '@/ui/sheet/sheet';
 
 import { CorrectionSheet } from '../correction/correction-sheet';
 import { FinishSheet } from '../correction/finish-sheet';
+import { SettleSwitch } from '../correction/settle-switch';
 import { isGone } from '../fragrance/fragrance-words';
 
 export interface Finishing {
   chosen: boolean;
   onChange: (chosen: boolean) => void;
+  settle: boolean;
+  onSettle: (settle: boolean) => void;
 }
 
 interface Props {
@@ -61,6 +64,13 @@ export function EmptiedNotice({ fragrance, left, finishing, style }: Props): Rea
           actions={actions}
           style={style}
         >
+          {chosen && (
+            <SettleSwitch
+              stock={{ balance: left, tracked }}
+              value={finishing.settle}
+              onChange={finishing.onSettle}
+            />
+          )}
           <FieldError message={failure?.message} />
         </Notice>
       )}

@@ -22,6 +22,8 @@ export const wearDraft = wearContent.extend({
   when: z.object({ day: fields.day, time: fields.time }).nullable(),
   /** The ids of worn fragrances to mark as finished with this save. */
   finished: z.array(z.string()).optional(),
+  /** Those among them whose balance is then set to zero. */
+  settled: z.array(z.string()).optional(),
 });
 
 export type WearContent = z.output<typeof wearContent>;

@@ -11,6 +11,7 @@ import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { ChipGroup } from '@/ui/controls/chip-group';
 import { Notice } from '@/ui/controls/notice';
+import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 
@@ -66,6 +67,7 @@ interface FormProps {
 function StatusForm({ ids, ending }: FormProps): ReactElement {
   const { submit, failure } = useSubmit(ending);
   const [status, setStatus] = useState<Status>();
+  const [settle, setSettle] = useState(false);
   return (
     <>
       <ChipGroup
@@ -75,11 +77,18 @@ function StatusForm({ ids, ending }: FormProps): ReactElement {
         value={status}
         onChange={setStatus}
       />
+      {status === 'finished' && (
+        <SwitchRow
+          label={ids.length === 1 ? 'Set the balance to zero' : 'Set their balances to zero'}
+          value={settle}
+          onChange={setSettle}
+        />
+      )}
       {failure && <Notice tone="error" message={failure.message} />}
       <Button
         label="Save"
         disabled={!status}
-        onPress={() => status && submit(changeStatus, ids, status)}
+        onPress={() => status && submit(changeStatus, ids, status, settle)}
       />
     </>
   );

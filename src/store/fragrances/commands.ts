@@ -9,7 +9,6 @@ import {
   type FragranceDetails,
   type FragranceDraft,
 } from '@/domain/fragrances';
-import { LEVEL_REASONS, measuredLevel } from '@/domain/ledger/corrections';
 import { sizeCorrection } from '@/domain/ledger/size';
 import type { Day, Fragrance, SprayRate, Status } from '@/domain/model';
 import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
@@ -24,6 +23,7 @@ import { fragrances } from '../db/schema';
 import type { Store } from '../db/store';
 import { commit } from '../ledger/commit';
 import { getContainer } from '../ledger/history';
+import { settleToZero } from '../ledger/settle-to-zero';
 
 export async function readFragrances(db: Db, ids: string[]): Promise<Fragrance[]> {
   return db.select(fragranceRecord).from(fragrances).where(isAmong(fragrances.id, ids));
@@ -42,12 +42,14 @@ function update(
   store: Store,
   ids: string[],
   change: (saved: Fragrance) => Partial<Fragrance>,
+  settled: string[] = [],
 ): Promise<void> {
   return store.write(async (tx, context) => {
     const records = await readFragrances(tx, ids);
     if (records.length === 0) throw new RuleError(FRAGRANCE_GONE);
     const changed = records.map((saved) => revised(saved, change(saved), context));
     await applyChanges(tx, { fragrances: changed });
+    await settleToZero(tx, settled, context);
   });
 }
 
@@ -69,7 +71,8 @@ async function renamedAlong(
 
 /**
  * With `correctBalance`, a container that started full started with its new size. With
- * `renameOthers`, a new house or name is that of the whole scent.
+ * `renameOthers`, a new house or name is that of the whole scent. With `settle`, one that is
+ * finished holds nothing.
  */
 export function editFragrance(
   store: Store,
@@ -77,6 +80,7 @@ export function editFragrance(
   details: FragranceDetails,
   correctBalance = false,
   renameOthers = false,
+  settle = false,
 ): Promise<void> {
   return store.write(async (tx, context) => {
     const container = await getContainer(tx, id);
@@ -87,6 +91,7 @@ export function editFragrance(
     const others = renameOthers ? await renamedAlong(tx, saved, edited, context) : [];
     const changes = { fragrances: [edited, ...others], entries };
     await commit(tx, { containers: [container], changes }, {}, context);
+    if (settle && edited.status === 'finished') await settleToZero(tx, [id], context);
   });
 }
 
@@ -106,22 +111,18 @@ export function changeGoneDay(store: Store, id: string, day: Day | null): Promis
   });
 }
 
-export function changeStatus(store: Store, ids: string[], status: Status): Promise<void> {
-  return update(store, ids, () => ({ status }));
+/** With `settle`, those that it finishes get a level of zero. */
+export function changeStatus(
+  store: Store,
+  ids: string[],
+  status: Status,
+  settle = false,
+): Promise<void> {
+  return update(store, ids, () => ({ status }), settle && status === 'finished' ? ids : []);
 }
 
-/** `settle` also sets its balance to zero, as a level. */
 export function markFinished(store: Store, id: string, settle: boolean): Promise<void> {
-  return store.write(async (tx, context) => {
-    const container = await getContainer(tx, id);
-    const { fragrance, head } = container;
-    const zero = measuredLevel(head, 0, LEVEL_REASONS.finished, context);
-    const changes = {
-      fragrances: [revised(fragrance, { status: 'finished' }, context)],
-      entries: settle && head.balance !== 0 ? [zero] : [],
-    };
-    await commit(tx, { containers: [container], changes }, {}, context);
-  });
+  return changeStatus(store, [id], 'finished', settle);
 }
 
 export function changeTags(

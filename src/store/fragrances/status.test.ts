@@ -82,6 +82,17 @@ test('one finished with some left stays finished, and one that was sold stays so
   expect((await it.stock()).status).toBe('sold');
 });
 
+test('finishing several settles each tracked balance, and leaves an unknown one unknown', async () => {
+  const it = await bottle();
+  const unknown = handling(it, await it.add({ name: 'Dune', size: null }));
+  await unknown.spray(4);
+  await changeStatus(it.store, [it.id], 'sold', true);
+  expect(await it.left()).toBe(10000);
+  await changeStatus(it.store, [it.id, unknown.id], 'finished', true);
+  expect(await it.stock()).toMatchObject({ status: 'finished', balance: 0 });
+  expect(await unknown.stock()).toMatchObject({ status: 'finished', tracked: false });
+});
+
 describe('an atomizer filled from a bottle', () => {
   async function decanted() {
     const it = await bottle();

@@ -19,6 +19,7 @@ import { wears } from '../db/schema';
 import type { Store } from '../db/store';
 import { commit, DONE, type LevelChoices, type Outcome } from '../ledger/commit';
 import { getSavedWear } from '../ledger/history';
+import { settleToZero } from '../ledger/settle-to-zero';
 import { finishedBy, planDelete, ratesOf, readWorn, statementsOf } from './wear-change';
 
 interface Save {
@@ -34,7 +35,7 @@ async function save(
   { id, draft, saved, usedNow, choices }: Save,
   context: CommandContext,
 ): Promise<Outcome> {
-  const { when, finished = [], ...content } = checked(wearDraft, draft);
+  const { when, finished = [], settled = [], ...content } = checked(wearDraft, draft);
   const values = { ...content, ...timeOfWear(when, context, saved?.wear), id };
   const detailed = saved && withDetails(values, saved.wear, context.now);
   if (detailed && finished.length === 0) {
@@ -50,6 +51,7 @@ async function save(
   const changes = { wears: [wear], entries, fragrances: finishedBy(wear, worn, finished, context) };
   const act = { containers: worn, changes, chains: saved?.entries, since: wear.createdAt };
   const { question } = await commit(tx, act, choices, context);
+  if (!question) await settleToZero(tx, settled, context);
   return { question };
 }
 

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import { CorrectionSheet } from '@/components/correction/correction-sheet';
+import { FinishSheet } from '@/components/correction/finish-sheet';
 import { FormSheet } from '@/components/correction/form-sheet';
 import { showWears } from '@/components/navigation/show-wears';
 import { useSubmit } from '@/components/use-submit';
@@ -53,7 +54,7 @@ function SprayRateSheet({ open, fragrance, onClose }: SprayRateSheetProps): Reac
   );
 }
 
-export type SheetName = 'menu' | 'correction' | 'decant' | 'sprayRate' | 'delete';
+export type SheetName = 'menu' | 'correction' | 'decant' | 'sprayRate' | 'finish' | 'delete';
 
 interface Props extends Containers {
   shown: SheetName | null;
@@ -99,6 +100,13 @@ export function DetailSheets({ fragrance, others, shown, onShow, onDeleted }: Pr
       icon: 'merge',
       onPress: () => router.push(`/fragrances/${fragrance.id}/merge`),
     },
+    {
+      label: 'Mark finished',
+      detail: 'If it has run out',
+      icon: 'check',
+      disabled: fragrance.status !== 'owned',
+      onPress: () => onShow('finish'),
+    },
     { label: 'Delete fragrance', icon: 'delete', danger: true, onPress: () => onShow('delete') },
   ];
 
@@ -115,6 +123,9 @@ export function DetailSheets({ fragrance, others, shown, onShow, onDeleted }: Pr
       )}
       {used.includes('sprayRate') && (
         <SprayRateSheet {...control('sprayRate')} fragrance={fragrance} />
+      )}
+      {used.includes('finish') && (
+        <FinishSheet {...control('finish')} fragrance={fragrance} settleAtFirst />
       )}
       {used.includes('delete') && (
         <DeleteSheet {...control('delete')} fragrance={fragrance} onDeleted={onDeleted} />

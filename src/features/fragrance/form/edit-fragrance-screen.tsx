@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 
 import { BalanceChange } from '@/components/correction/balance-change';
 import { CorrectionSheet } from '@/components/correction/correction-sheet';
+import { SettleSwitch } from '@/components/correction/settle-switch';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { numberFields } from '@/domain/fields';
 import type { FragranceDraft } from '@/domain/fragrances';
@@ -62,6 +63,17 @@ function ResizeOffer({ control, fragrance, start, ...choice }: Props): ReactElem
   );
 }
 
+/** Shown while the form would turn the container's status to finished. */
+function SettleOffer({ control, fragrance, ...choice }: Omit<Props, 'start'>): ReactElement | null {
+  const status = useWatch({ control, name: 'status' });
+  if (status !== 'finished' || fragrance.status === 'finished') return null;
+  return (
+    <Column gap="sm">
+      <SettleSwitch {...choice} stock={fragrance} />
+    </Column>
+  );
+}
+
 export function EditFragranceScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const fragrance = useLiveQuery(getFragrance, id);
@@ -83,9 +95,10 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
   const start = useLiveQuery(getStart, id);
   const [correctBalance, setCorrectBalance] = useState(true);
   const [renameOthers, setRenameOthers] = useState(true);
+  const [settle, setSettle] = useState(false);
 
   async function save(draft: FragranceDraft): Promise<boolean> {
-    const { ok } = await run(editFragrance, id, draft, correctBalance, renameOthers);
+    const { ok } = await run(editFragrance, id, draft, correctBalance, renameOthers, settle);
     if (ok) toast('Saved');
     return ok;
   }
@@ -115,6 +128,9 @@ function EditForm({ fragrance, onDone }: EditFormProps): ReactElement {
           />
         )
       }
+      underStatus={(control) => (
+        <SettleOffer {...{ control, fragrance }} value={settle} onChange={setSettle} />
+      )}
       onSave={save}
       onSaved={askLevelOrLeave}
       onCancel={onDone}

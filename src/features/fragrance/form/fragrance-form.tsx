@@ -54,6 +54,7 @@ interface Props {
   initialValues: FormValues;
   underNames?: (control: FormControl) => ReactNode;
   underSize?: (control: FormControl) => ReactNode;
+  underStatus?: (control: FormControl) => ReactNode;
   /** Resolves to whether it was written. */
   onSave: (draft: FragranceDraft) => Promise<boolean>;
   onSaved: () => void | Promise<void>;
@@ -66,7 +67,7 @@ interface Props {
 
 export function FragranceForm(props: Props): ReactElement {
   const { id, initialValues, onSave, onSaved, onAddAnother, onCancel, failure, children } = props;
-  const { isNew = false, underNames, underSize } = props;
+  const { isNew = false, underNames, underSize, underStatus } = props;
   const form = useForm({ resolver: zodResolver(fragranceForm), defaultValues: initialValues });
   const { control } = form;
   const { isDirty, isSubmitting, submitCount } = useFormState({ control });
@@ -153,7 +154,9 @@ export function FragranceForm(props: Props): ReactElement {
         onPress={() => setUnfolded(!unfolded)}
         style={styles.fold}
       />
-      {unfolded && <MoreDetails control={control} isNew={isNew} />}
+      {unfolded && (
+        <MoreDetails control={control} isNew={isNew} underStatus={underStatus?.(control)} />
+      )}
       <RevealError attempts={submitCount} />
       {guard.sheet}
       {children}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -30,10 +30,16 @@ interface Props {
   control: FormControl;
 }
 
-export function MoreDetails({ control, isNew }: Props & { isNew: boolean }): ReactElement {
+interface MoreDetailsProps extends Props {
+  isNew: boolean;
+  underStatus: ReactNode;
+}
+
+export function MoreDetails({ control, isNew, underStatus }: MoreDetailsProps): ReactElement {
   return (
     <>
       <ChoiceField control={control} name="status" />
+      {underStatus}
       <Row style={styles.dates}>
         <DayField control={control} name="acquiredOn" label="Acquired" />
         <DayField control={control} name="openedOn" label="Opened" />

@@ -57,7 +57,9 @@ export function LayerFields({ control, saved }: Props): ReactElement {
               errors={errors?.[index]}
               finishing={{
                 chosen: slot.finish,
-                onChange: (finish) => put(index, { ...slot, finish }),
+                onChange: (finish) => put(index, { ...slot, finish, settle: false }),
+                settle: slot.settle,
+                onSettle: (settle) => put(index, { ...slot, settle }),
               }}
               onChoose={() => setPicking(index)}
               onChangeSprays={(sprays) => put(index, { ...slot, sprays, doseChosen: true })}

@@ -22,7 +22,7 @@ import { RevealError } from '@/ui/layout/reveal-error';
 import { Screen } from '@/ui/screen/screen';
 
 import { LayerFields } from './layer-fields';
-import { finishedIds, wearFormSchema, type WearControl, type WearValues } from './wear-values';
+import { finishingOf, wearFormSchema, type WearControl, type WearValues } from './wear-values';
 import { WhenFields } from './when-fields';
 
 interface OccasionFieldProps {
@@ -83,7 +83,7 @@ export function WearForm({ id, initial, saved }: Props): ReactElement {
   async function write(values: WearDraft): Promise<void> {
     if (saving.current) return;
     saving.current = true;
-    const draft = { ...values, finished: finishedIds(getValues('layers')) };
+    const draft = { ...values, ...finishingOf(getValues('layers')) };
     const done = saved
       ? !isDirty || (await wears.edit(id, () => draft))
       : await wears.log(id, draft);

@@ -25,6 +25,8 @@ const slot = z
     doseChosen: z.boolean(),
     /** Mark the fragrance as finished on saving. */
     finish: z.boolean(),
+    /** And set its balance to zero. */
+    settle: z.boolean(),
   })
   .transform(({ fragrance, sprays }) => ({ fragranceId: fragrance!.id, sprays }));
 
@@ -44,6 +46,7 @@ export const EMPTY_SLOT: Slot = {
   sprays: String(DEFAULT_SPRAYS),
   doseChosen: false,
   finish: false,
+  settle: false,
 };
 
 export function withFragrance(old: Slot, fragrance: FragranceSummary): Slot {
@@ -51,8 +54,10 @@ export function withFragrance(old: Slot, fragrance: FragranceSummary): Slot {
   return { ...old, fragrance, sprays, finish: old.finish && old.fragrance?.id === fragrance.id };
 }
 
-export function finishedIds(slots: Slot[]): string[] {
-  return slots.flatMap(({ fragrance, finish }) => (finish && fragrance ? fragrance.id : []));
+export function finishingOf(slots: Slot[]): Pick<WearDraft, 'finished' | 'settled'> {
+  const finished = slots.filter(({ finish }) => finish);
+  const idsOf = (some: Slot[]): string[] => some.flatMap(({ fragrance }) => fragrance?.id ?? []);
+  return { finished: idsOf(finished), settled: idsOf(finished.filter(({ settle }) => settle)) };
 }
 
 function slotsOf({ layers }: WearDetail): Slot[] {
@@ -61,6 +66,7 @@ function slotsOf({ layers }: WearDetail): Slot[] {
     sprays: String(sprays),
     doseChosen: true,
     finish: false,
+    settle: false,
   }));
 }
 
