@@ -163,6 +163,7 @@ export const TOURS: Record<string, Scene[]> = {
     { name: 'column', steps: [press(/: House$/)], shows: 'Leave out' },
     { name: 'preview', steps: [close, press('Preview')], shows: /^Import \d/ },
     { name: 'mend', steps: [press(/^The same as above/, 'radio'), tap('import-row')], shows: /^Row \d+$/ },
+    { name: 'mend-more', steps: [press('More fields')], shows: 'Per spray' },
     { name: 'done', steps: [close, press(/^Import \d/)], shows: 'Import complete' },
     { name: 'wears', steps: [press('Wears'), press('Preview')], shows: /to match/ },
     { name: 'names', steps: [press(/to match/)], shows: 'Match names' },

@@ -185,7 +185,7 @@ describe('the app’s own exports', () => {
   /** Less the time of the export, which is later for a file exported again. */
   const lines = (csv: string) =>
     csv
-      .replace(/,2030-[^,]*Z\r\n/g, '\r\n')
+      .replace(/,2030-[^,]*Z(?=,\w+\r\n)/g, '')
       .split('\r\n')
       .sort();
   const tricky = fc

@@ -17,7 +17,7 @@ import type { SheetReader } from '../rows/sheet-reader';
 import { changeOf, type Change } from './changes';
 import type { Comparison, Facts } from './pair-off';
 import type { ImportPlan } from './plan';
-import { importedId, memoryOf, recognise, type Claim } from './recognise';
+import { memoryOf, recognise, type Claim } from './recognise';
 
 type Item = FragranceRow & Claim;
 type Identity = Pick<Fragrance, 'house' | 'name' | 'concentration' | 'format' | 'size' | 'status'>;
@@ -32,7 +32,10 @@ export function withClaim(row: FragranceRow, key = matchKey): Item {
   return { ...row, said, id: row.exported?.id ?? null };
 }
 
-function comparisons(key: typeof matchKey): Comparison<Item, Fragrance>[] {
+function comparisons(
+  key: typeof matchKey,
+  idOf: (item: Item) => string,
+): Comparison<Item, Fragrance>[] {
   const named = remembered(readName);
   const scentOf = ({ house, name, concentration }: Identity): Facts => [
     key(named(name).name),
@@ -62,8 +65,10 @@ function comparisons(key: typeof matchKey): Comparison<Item, Fragrance>[] {
     // A row that was copied in a spreadsheet has the id of another.
     [({ id, draft }) => [id ?? '', draft.name], ({ id, name }) => [id, name]],
     [({ id }) => [id ?? ''], ({ id }) => [id]],
+    // A bottle that was sold since its import goes to a row that says so, if there is one.
+    [(item) => [idOf(item), item.draft.status], ({ id, status }) => [id, status]],
     [({ draft }) => identityOf(draft, key), (record) => identityOf(record, key)],
-    [({ said }) => [importedId(said)], ({ id }) => [id]],
+    [(item) => [idOf(item)], ({ id }) => [id]],
     known,
     completing,
   ];
@@ -79,11 +84,16 @@ export function* planFragrances(
   const items = yield* mapped(yield* readFragranceRows(sheet, data), (row) => withClaim(row, key));
   yield 0.7;
   const respell = respeller(sheet.ownExport ? [] : data.fragrances, sheet.ask);
-  const found = yield* recognise(items, data.fragrances, comparisons(key), memory, (unknown) =>
-    mapped(unknown, (item) => {
-      const meant = data.fragrances.length > 0 && respell(item.draft, item.row);
-      return meant ? { ...item, draft: { ...item.draft, ...meant } } : item;
-    }),
+  const found = yield* recognise(
+    items,
+    data.fragrances,
+    (idOf) => comparisons(key, idOf),
+    memory,
+    (unknown) =>
+      mapped(unknown, (item) => {
+        const meant = data.fragrances.length > 0 && respell(item.draft, item.row);
+        return meant ? { ...item, draft: { ...item.draft, ...meant } } : item;
+      }),
   );
 
   const ledgers = yield* groupedBy(

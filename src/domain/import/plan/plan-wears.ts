@@ -56,7 +56,7 @@ function containerKey(day: Day, name: WornName): string {
 }
 
 /** A bottle and its decant are one scent here, since a sheet seldom says which was worn. */
-function comparisons(scentOf: ScentOf): Comparison<Item, Wear>[] {
+function comparisons(scentOf: ScentOf, idOf: (item: Item) => string): Comparison<Item, Wear>[] {
   const [parts, key] = [remembered((id) => scentOf(id).split('\t')), remembered(matchKey)];
   const meanings = new Map<WornName, Facts>();
   /** What its containers don't agree on is open. A name that has none agrees with nothing. */
@@ -87,7 +87,7 @@ function comparisons(scentOf: ScentOf): Comparison<Item, Wear>[] {
     [notes, key(occasion ?? ''), rating].join(),
   ];
   return [
-    [({ id }) => [id ?? ''], ({ id }) => [id]],
+    [(item) => [idOf(item)], ({ id }) => [id]],
     [(row) => [...details(row), ...ofRow(row)], (wear) => [...details(wear), ...ofWear(wear)]],
     [ofRow, ofWear],
   ];
@@ -161,7 +161,13 @@ export function* planWears(
   });
   yield 0.6;
   const memory = memoryOf(data, anyway);
-  const found = yield* recognise(items, data.wears, comparisons(scentOf), memory, asMeant);
+  const found = yield* recognise(
+    items,
+    data.wears,
+    (idOf) => comparisons(scentOf, idOf),
+    memory,
+    asMeant,
+  );
 
   function* asMeant(unknown: Item[]): Work<Item[]> {
     const open = (yield* rowsByName(unknown)).filter(([{ key }]) => !(key in targets));
@@ -215,7 +221,7 @@ export function* planWears(
     withClaim(created(scent, first!.row, defaultMlPerSpray)),
   );
   const all = { ...memory, anyway: new Set(rows.map(({ row }) => row)) };
-  const { added: fragrances } = yield* recognise(rows, data.fragrances, [], all);
+  const { added: fragrances } = yield* recognise(rows, data.fragrances, () => [], all);
   const made = new Map(toCreate.map(([name], nth) => [name, fragrances[nth]!]));
   return {
     fragrances,

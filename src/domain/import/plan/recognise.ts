@@ -1,6 +1,7 @@
 import { derivedId, idOf } from '@/domain/ids';
 import type { Dataset } from '@/domain/model';
-import { each, keyedBy, type Work } from '@/lib/work';
+import { remembered } from '@/lib/memoize';
+import { each, keyedBy, mapped, type Work } from '@/lib/work';
 
 import { pairOff, type Comparison } from './pair-off';
 
@@ -22,11 +23,6 @@ export interface Memory {
   settled(...parts: string[]): boolean;
 }
 
-/** The id of the `nth` record that is described in this way. */
-export function importedId(said: string, nth = 1): string {
-  return derivedId(`${said}\n${nth}`);
-}
-
 export function markOf(...parts: string[]): string {
   return derivedId('settled row', ...parts);
 }
@@ -46,26 +42,39 @@ export interface Recognition<Item, Existing> {
   present: [Item, Existing | undefined][];
 }
 
+/** Gives each item the next id of its description, so that equal rows stay apart. */
+function numbering(derive: (text: string) => string): (item: Claim) => string {
+  const counts = new Map<string, number>();
+  return ({ said, id }) => {
+    const nth = (counts.get(id ?? said) ?? 0) + 1;
+    counts.set(id ?? said, nth);
+    return (nth === 1 && id) || derive(`${id ?? said}\n${nth}`);
+  };
+}
+
 /**
- * An item that no comparison pairs is still known if a record has the id that it would get, which
- * finds one that has been edited since, or if that id is marked as settled. `asMeant` may give the
- * rest another spelling, under which they are compared once more.
+ * An item is known by its content, by the id that an import gave it, which finds a record that has
+ * been edited since, or by a mark on that id. `asMeant` may give the rest another spelling, under
+ * which they are compared once more.
  */
 export function* recognise<Item extends Claim, Existing extends { id: string }>(
   items: Item[],
   records: Existing[],
-  comparisons: Comparison<Item, Existing>[],
+  comparing: (idOfItem: (item: Item) => string) => Comparison<Item, Existing>[],
   { anyway, settled }: Memory,
   asMeant?: (unknown: Item[]) => Work<Item[]>,
 ): Work<Recognition<Item, Existing>> {
+  const derive = remembered(derivedId);
+  const given = numbering(derive);
+  const firstIds = new Map(yield* mapped(items, (item) => [item, given(item)] as const));
+  const comparisons = comparing((item) => firstIds.get(item) ?? '');
   const pairs = yield* pairOff(items, records, comparisons);
   const held = yield* keyedBy(records, idOf);
   const claimed = new Set([...pairs.values()].map(idOf));
-  const counts = new Map<string, number>();
-  function nextId({ said, id: ownId }: Item, isTaken: (id: string) => boolean): string {
-    for (const identity = ownId ?? said; ;) {
-      const nth = counts.set(identity, (counts.get(identity) ?? 0) + 1).get(identity)!;
-      const id = (nth === 1 && ownId) || importedId(identity, nth);
+  const next = numbering(derive);
+  function nextId(item: Item, isTaken: (id: string) => boolean): string {
+    for (;;) {
+      const id = next(item);
       if (!isTaken(id)) return id;
     }
   }
