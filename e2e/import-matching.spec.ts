@@ -43,7 +43,7 @@ test('rows mended in any field or left out are known again, and can be added any
 
   await preview(page, sheet);
   await expect(page.getByText('Nothing new to import')).toBeVisible();
-  await expect(rows(page).filter({ hasText: 'in an earlier import' })).toHaveCount(2);
+  await expect(rows(page).filter({ hasText: 'left it out before' })).toHaveCount(2);
   await expectAccessible(page);
   await tap(page, /Dune/);
   await tap(page, 'Add anyway');
@@ -89,5 +89,5 @@ test('our own CSV, edited, gives a Changed list that is applied and undone', asy
   await tap(page, 'Undo');
   await tap(page, 'Bring it back');
   await tap(page, 'Open Collection');
-  await expect(page.getByTestId('fragrance-row').first()).toContainText('99.60 ml');
+  await expect(button(page, /Philosykos.*99\.60 ml/)).toBeVisible();
 });

@@ -86,22 +86,24 @@ export function changeOf(
   context: CommandContext,
 ): Change | null {
   const { draft, left, exported } = row;
+  const values = { ...draft, balance: left };
+  const own = exported?.id === record.id ? exported : null;
+  const known = own && editedFields(values, own.check);
+  if (own ? known?.length === 0 : record.size !== null || draft.size === null) return null;
   const shown = (size: Amount | null, entries: Ledger, balance: Amount): Amount | null =>
     capacityOf(size, entries).tracked ? balance : null;
   const before = { ...record, balance: shown(record.size, ledger, balanceOf(ledger)) };
   let [details, leveled]: [Partial<Fragrance>, boolean] = [{}, left !== null];
 
-  if (exported?.id === record.id) {
-    const values = { ...draft, balance: left };
+  if (own) {
     const differing = differingFields(values, { ...before, initialAmount: draft.initialAmount });
     // Without its check, a row is known to be the newer only where the record's stamp is its own.
     const unstamped = ['balance', 'rating', 'color'];
-    const known = editedFields(values, exported.check);
     const edited = (
       known ??
       differing.filter(
         (key) =>
-          exported.updatedAt === Math.max(record.updatedAt, record.createdAt) &&
+          own.updatedAt === Math.max(record.updatedAt, record.createdAt) &&
           !unstamped.includes(key),
       )
     ).filter((key) => exportedFields.includes(key));
@@ -115,8 +117,7 @@ export function changeOf(
         details = withTrait({ ...record, ...details }, key, draft[key] ?? null, context.now);
       } else if (key !== 'balance') details = { ...details, [key]: draft[key] };
     }
-  } else if (record.size === null && draft.size !== null) details = completion(record, row);
-  else return null;
+  } else details = completion(record, row);
 
   let next = revised(record, details, context);
   const sized = next.size !== record.size && !(leveled && record.size === null);

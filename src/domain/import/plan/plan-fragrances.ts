@@ -76,11 +76,11 @@ function comparisons(
 
 export function* planFragrances(
   sheet: SheetReader,
-  { table, layout, anyway }: ImportDraft,
+  draft: ImportDraft,
   data: Dataset,
   context: CommandContext,
 ): Work<Partial<ImportPlan>> {
-  const [key, memory] = [remembered(matchKey), memoryOf(data, anyway)];
+  const [key, memory] = [remembered(matchKey), memoryOf(data, draft)];
   const items = yield* mapped(yield* readFragranceRows(sheet, data), (row) => withClaim(row, key));
   yield 0.7;
   const respell = respeller(sheet.ownExport ? [] : data.fragrances, sheet.ask);
@@ -101,7 +101,7 @@ export function* planFragrances(
     (entry) => entry.fragranceId,
   );
   const exportedFields = CHECKED_FIELDS.filter(
-    (field) => layout.roles[table.headings.indexOf(FRAGRANCE_COLUMNS[field])],
+    (field) => draft.layout.roles[draft.table.headings.indexOf(FRAGRANCE_COLUMNS[field])],
   );
   const changed: Change[] = [];
   const present = yield* filtered(found.present, ([item, record]) => {
@@ -121,6 +121,7 @@ export function* planFragrances(
     present: present.map(([{ row, draft }, record]) => ({
       row,
       label: fullName(draft),
+      typed: draft,
       containers: record ? [record] : [],
     })),
   };

@@ -3,7 +3,7 @@ import type { Changes, Dataset, Tombstone } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
 import { localTimeIn } from '@/domain/time/days';
-import { keyedBy, mapped, type Work } from '@/lib/work';
+import { each, keyedBy, type Work } from '@/lib/work';
 
 import { fileNote, quoted, saidOnce, type Problem } from '../problems';
 import { inquiry } from '../questions';
@@ -69,31 +69,25 @@ export function* marksFor(
   context: CommandContext,
 ): Work<Tombstone[]> {
   const answers = Object.entries(draft.answers).filter(([id]) => !id.startsWith(NAME_QUESTION));
-  const said = Object.keys({ ...draft.mends, ...draft.targets, ...draft.answers });
+  const mended = Object.keys(draft.mends).length > 0;
+  const named = Object.keys({ ...draft.targets, ...draft.answers }).length > answers.length;
   // The fragrances that a log adds can change how its names are read.
-  if (said.length === answers.length && !(wears.length && fragrances.length)) return [];
+  if (!mended && !named && !(wears.length && fragrances.length)) return [];
   const after = {
     ...data,
     fragrances: [...(yield* keyedBy([...data.fragrances, ...fragrances], idOf)).values()],
     wears: data.wears.concat(wears),
     entries: data.entries.concat(entries),
   };
-  const bare = {
-    ...draft,
-    answers: Object.fromEntries(answers),
-    mends: {},
-    targets: {},
-    anyway: [],
-  };
-  const again = yield* planImport(bare, after, context);
-  const added = again.wears.length ? again.wears : again.fragrances;
-  const rows = [
-    ...added.map(({ id, proviso = '' }) => [id, proviso]),
-    ...again.changed.map(changeParts),
-  ];
-  return yield* mapped(rows, (parts) => ({
-    id: markOf(...parts),
-    kind: 'row',
-    deletedAt: context.now,
-  }));
+  const unnamed = { ...draft, answers: Object.fromEntries(answers), targets: {}, anyway: [] };
+  const marks = new Set<string>();
+  for (const mends of mended && named ? [{}, draft.mends] : [{}]) {
+    const again = yield* planImport({ ...unnamed, mends }, after, context);
+    const added = again.wears.length ? again.wears : again.fragrances;
+    yield* each<{ id: string; proviso?: string }>(added, ({ id, proviso = '' }) =>
+      marks.add(markOf(id, proviso)),
+    );
+    yield* each(again.changed, (change) => marks.add(markOf(...changeParts(change))));
+  }
+  return [...marks].map((id) => ({ id, kind: 'row', deletedAt: context.now }));
 }

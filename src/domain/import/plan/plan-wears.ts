@@ -137,10 +137,11 @@ function* rowsByName(items: Item[]): Work<[WornName, { row: number }[]][]> {
 
 export function* planWears(
   sheet: SheetReader,
-  { targets, anyway }: ImportDraft,
+  draft: ImportDraft,
   data: Dataset,
   context: CommandContext,
 ): Work<Partial<ImportPlan>> {
+  const { targets } = draft;
   const index = yield* indexCollection(data.fragrances);
   const nameOf = nameMatcher(index, targets);
   const scents = new Map(
@@ -160,7 +161,7 @@ export function* planWears(
     };
   });
   yield 0.6;
-  const memory = memoryOf(data, anyway);
+  const memory = memoryOf(data, draft);
   const found = yield* recognise(
     items,
     data.wears,

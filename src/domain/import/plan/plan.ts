@@ -21,13 +21,21 @@ export interface PlannedWear extends Omit<WearRow, 'layers'>, Pick<Claim, 'provi
   layers: PlannedLayer[];
 }
 
+interface PresentRow {
+  row: number;
+  label: string;
+  day?: Day;
+  typed?: FragranceRow['draft'];
+  /** Those of its record. None if the person settled it before. */
+  containers: Fragrance[];
+}
+
 /** What an import would do. Each row of the sheet is in a record, in `present`, or skipped in `problems`. */
 export interface ImportPlan {
   fragrances: PlannedFragrance[];
   changed: Change[];
   wears: PlannedWear[];
-  /** With the containers of the record that it is, or none if an earlier import settled it. */
-  present: { row: number; label: string; day?: Day; containers: Fragrance[] }[];
+  present: PresentRow[];
   /** The names that match no fragrance or several, with how many wears have each. */
   openNames: (WornName & { wears: number })[];
   questions: Question[];

@@ -3,6 +3,7 @@ import type { Dataset } from '@/domain/model';
 import { remembered } from '@/lib/memoize';
 import { each, keyedBy, mapped, type Work } from '@/lib/work';
 
+import type { ImportDraft } from '../rows/draft';
 import { pairOff, type Comparison } from './pair-off';
 
 /** A container or a wear of the sheet. */
@@ -27,11 +28,16 @@ export function markOf(...parts: string[]): string {
   return derivedId('settled row', ...parts);
 }
 
-export function memoryOf({ tombstones }: Dataset, anyway: readonly number[]): Memory {
+export function memoryOf({ tombstones }: Dataset, { anyway, layout }: ImportDraft): Memory {
+  // An old export must not undo a deletion.
+  const deleted = new Set(
+    tombstones.filter(({ kind }) => layout.ownExport && kind === 'fragrance').map(idOf),
+  );
   const marks = new Set(tombstones.filter(({ kind }) => kind === 'row').map(idOf));
   return {
     anyway: new Set(anyway),
-    settled: (...parts) => marks.size > 0 && marks.has(markOf(...parts)),
+    settled: (...parts) =>
+      deleted.has(parts[0]!) || (marks.size > 0 && marks.has(markOf(...parts))),
   };
 }
 

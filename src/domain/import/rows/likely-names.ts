@@ -47,6 +47,7 @@ export function respeller<Known extends Spelling>(
     if (!houses.has(name)) houses.set(name, new Map());
     if (!houses.get(name)!.has(house)) houses.get(name)!.set(house, nth);
   });
+  const owned = new Set(collection.map(({ house }) => houseKey(house ?? '')));
   const slipsOf = remembered(slipFinder([...houses.keys()], String));
 
   return (typed, row) => {
@@ -54,9 +55,11 @@ export function respeller<Known extends Spelling>(
     const own =
       (house ? houses.get(name)?.get(house) : houses.get(name)?.values().next().value) ?? Infinity;
     if (own < collection.length) return null;
+    // A house of the collection is no misspelling of another.
+    const most = house && owned.has(house) ? 0 : MOST_NAMESAKES;
     const likely = [name, ...slipsOf(name)]
       .map((near) => houses.get(near) ?? new Map<string, number>())
-      .flatMap((of) => [of.get(house) ?? own, ...(of.size > MOST_NAMESAKES ? [] : of.values())])
+      .flatMap((of) => [of.get(house) ?? own, ...(of.size > most ? [] : of.values())])
       .flatMap((nth) => (nth < own ? [known[nth]!] : []))
       .find((one) => !house || mayBeOneHouse(typed.house!, one.house ?? UNKNOWN_HOUSE));
     if (!likely) return null;

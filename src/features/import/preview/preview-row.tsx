@@ -7,6 +7,7 @@ import { WearNames } from '@/components/wear/wear-names';
 import { totalSprays } from '@/components/wear/wear-words';
 import { detailsOf } from '@/domain/import/plan/plan';
 import { fullName } from '@/domain/labels';
+import type { Fragrance } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
 import { Stars } from '@/ui/controls/stars';
 import { Touchable } from '@/ui/controls/touchable';
@@ -20,7 +21,7 @@ import { containerText, joined } from '../words';
 import { changeLines } from './change-lines';
 import type { PreviewItem } from './preview-items';
 
-const SETTLED = 'You mended it or left it out in an earlier import';
+const SETTLED = 'You mended it, deleted it or left it out before';
 const OUTCOMES = { skipped: 'Left out', changed: 'Read with a change', note: 'Note' };
 
 interface FrameProps {
@@ -131,12 +132,17 @@ function Changed({ item: { change }, onPress }: ItemProps<'change'>): ReactEleme
 
 function Present({ item, onPress }: ItemProps<'present'>): ReactElement {
   const format = useFormat();
-  const { row, label, day, containers } = item;
+  const { row, label, day, typed, containers } = item;
+  const kind = typed && containerText(typed, format);
+  const isAsTyped = (one: Fragrance): boolean =>
+    fullName(one) === label && containerText(one, format) === kind;
   return (
     <Frame onPress={onPress}>
-      <Text preset="meta">{joined([`Row ${row}`, !!day && format.fullDay(day)])}</Text>
+      <Text preset="meta">
+        {joined([`Row ${row}`, !!day && format.fullDay(day), kind ?? null])}
+      </Text>
       <Text preset="name">{label}</Text>
-      <Containers of={containers} named lead="Yours: " />
+      <Containers of={containers.filter((one) => !isAsTyped(one))} named lead="Yours: " />
       {!containers.length && <Text preset="meta">{SETTLED}</Text>}
     </Frame>
   );
