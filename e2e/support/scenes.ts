@@ -48,6 +48,7 @@ const philosykos = `/fragrances/${fragrance('Philosykos')}`;
 const { id: layeredWear, layers } = data.wears.findLast(
   (wear) => wear.layers.length === 3 && wear.notes,
 )!;
+const [twin, sibling] = data.fragrances.filter(({ name }) => name.startsWith('Terre'));
 const spreadsheet = path.join(__dirname, '../../test/fixtures/import/workbook.xlsx');
 
 // prettier-ignore
@@ -146,6 +147,20 @@ export const TOURS: Record<string, Scene[]> = {
     { name: 'about', url: '/settings/about', shows: 'Everything stays here' },
     { name: 'export', url: '/settings/export', shows: 'Wears CSV' },
     { name: 'feedback', url: '/settings/feedback', steps: [type('Your feedback', 'A widget would be lovely.'), press('Include app version', 'checkbox')], shows: /App version/ },
+  ],
+  tidy: [
+    { name: 'houses', url: '/settings/tidy', shows: 'Diptyque' },
+    { name: 'rename', steps: [press(/^Rename Chanel/), type('House', 'Diptyque')], shows: /will join/ },
+    { name: 'renamed', steps: [press('Merge')], shows: /^Merged/ },
+    { name: 'duplicates', steps: [press('Undo'), press('Duplicates', 'radio')], shows: /alike|No likely duplicates/ },
+    { name: 'merge', url: `/fragrances/${twin!.id}/merge?into=${sibling!.id}`, shows: 'Balance that stays' },
+    { name: 'merged', steps: [press('Merge')], shows: /^You can also undo/ },
+    { name: 'merge-undone', steps: [press('Undo')], shows: 'This one goes' },
+    { name: 'move', url: `/fragrances/${twin!.id}/move`, steps: [press('Select all')], shows: /^Move \d/ },
+    { name: 'move-preview', steps: [press(/^Move \d/)], shows: /^To the / },
+    { name: 'moved', steps: [press('Move')], shows: /^Moved/ },
+    { name: 'selection', url: '/', steps: [press('Select'), press('Select all')], shows: 'Change tags' },
+    { name: 'share-list', steps: [press('Share list')], shows: /^Only these lines/ },
   ],
   backup: [
     { name: 'start', url: '/settings/backup', shows: 'Not backed up' },

@@ -53,10 +53,15 @@ export interface DecantSide {
   head: LedgerHead;
 }
 
-/** "Santal 33 (10 ml decant)" */
-export function containerName({ name, format, size }: DecantSide['fragrance']): string {
+/** "10 ml decant" */
+export function containerKind({ format, size }: DecantSide['fragrance']): string {
   const kind = FORMAT_LABELS[format].toLowerCase();
-  return `${name} (${size === null ? kind : `${plainMl(size)} ${kind}`})`;
+  return size === null ? kind : `${plainMl(size)} ${kind}`;
+}
+
+/** "Santal 33 (10 ml decant)" */
+export function containerName(fragrance: DecantSide['fragrance']): string {
+  return `${fragrance.name} (${containerKind(fragrance)})`;
 }
 
 /** Corrections, so that poured liquid never counts as use. With no target it was given away. */

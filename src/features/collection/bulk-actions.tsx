@@ -16,7 +16,6 @@ import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 
 import { TagChoices } from '@/components/fragrance/tag-choices';
-import { ShareListButton } from './share-list-button';
 
 interface Props {
   ids: string[];
@@ -47,7 +46,6 @@ export function BulkActions({ ids, onDone }: Props): ReactElement {
           disabled={none}
           onPress={() => setSheet('tags')}
         />
-        <ShareListButton ids={ids} />
       </Row>
       <Sheet open={sheet === 'status'} title={`Status of ${subject}`} onClose={close}>
         <StatusForm {...form} />

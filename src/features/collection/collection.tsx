@@ -19,6 +19,7 @@ import { CollectionHeader } from './collection-header';
 import { CollectionList } from './collection-list';
 import { FilterSheet } from './filter-sheet';
 import { appliedFilters, NO_FILTERS, type Filters } from './filters';
+import { ShareListButton } from './share-list-button';
 import { SORT_LABELS } from './sorts';
 import { TodayCard } from './today/today-card';
 import { useCollectionView } from './use-collection-view';
@@ -70,7 +71,10 @@ export function Collection({ savedSort, currentId, withToday, onOpen }: Props): 
       title={selection.ids ? `${format.number(selection.ids.size)} selected` : 'Collection'}
       actions={
         selection.ids ? (
-          <Button variant="text" label="Done" onPress={selection.end} />
+          <>
+            <ShareListButton ids={[...selection.ids]} />
+            <Button variant="text" label="Done" onPress={selection.end} />
+          </>
         ) : (
           <>
             <IconButton icon="select" label="Select" onPress={selection.begin} />

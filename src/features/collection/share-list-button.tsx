@@ -9,6 +9,7 @@ import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { listForSharing } from '@/store/tidy/queries';
 import { Button } from '@/ui/controls/button';
+import { IconButton } from '@/ui/controls/icon-button';
 import { toast } from '@/ui/controls/toast';
 import { Card } from '@/ui/layout/layout';
 import { Sheet, useSheet } from '@/ui/sheet/sheet';
@@ -58,9 +59,8 @@ export function ShareListButton({ ids }: { ids: string[] }): ReactElement {
 
   return (
     <>
-      <Button
-        grow
-        variant="tonal"
+      <IconButton
+        icon="share"
         label="Share list"
         disabled={ids.length === 0}
         onPress={sheet.open}

@@ -67,7 +67,7 @@ export function MergeDetails({
   const [level] = levels;
   const measuredOn = level && format.fullDay(localTimeIn(deviceZone, level.measuredAt).day);
   const older = levels.length > 1 ? `, and ${format.number(levels.length - 1)} older` : '';
-  const joined = layered > 0 ? `, ${format.number(layered)} with both as layers, which join` : '';
+  const joined = layered > 0 ? ` (in ${format.number(layered)}, the two layers become one)` : '';
   const brought: Line[] = [
     ['Wears', wears > 0 ? format.number(wears) + joined : 'None'],
     ['Measured level', level ? `${format.volume(level.level)} on ${measuredOn}${older}` : ''],

@@ -42,7 +42,12 @@ export function MergeScreen(): ReactElement {
   const [merged, setMerged] = useState(false);
   const { submit, busy, failure } = useSubmit({ close: tidying ? goBack : () => setMerged(true) });
   const view = useLiveQuery(getMergeView, choice);
-  if (!view) return <Screen onCancel={goBack}>{<Loading />}</Screen>;
+  if (!view)
+    return (
+      <Screen onCancel={goBack}>
+        <Loading />
+      </Screen>
+    );
 
   const { duplicate, kept, preview } = view;
   const pair = { fromId: choice.fromId, toId: kept?.id ?? null, withAmounts: null };
@@ -119,6 +124,8 @@ export function MergeScreen(): ReactElement {
           today={today}
           onPress={() => setPicking('fromId')}
         />
+      </View>
+      <View>
         <SectionHeading
           title="This one stays"
           action={{
@@ -143,6 +150,12 @@ export function MergeScreen(): ReactElement {
       </View>
       {shown && kept && (
         <>
+          {!couldBeOneContainer(duplicate, kept) && (
+            <Notice
+              tone="warning"
+              message="They differ in format or size. If you really have both, keep them, and use Move wears instead."
+            />
+          )}
           <MergeDetails preview={shown} kept={kept} />
           <View>
             {view.hasAmounts && (

@@ -7,7 +7,7 @@ import { KeepLevelsSwitch } from '@/components/jobs/keep-levels-switch';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { useSubmit } from '@/components/use-submit';
 import { idOf } from '@/domain/ids';
-import { containerName } from '@/domain/ledger/corrections';
+import { containerKind } from '@/domain/ledger/corrections';
 import { useToday } from '@/platform/use-clock';
 import { getFragrance, listOtherContainers } from '@/store/fragrances/detail';
 import { useFormat } from '@/store/react/settings-provider';
@@ -52,12 +52,12 @@ function Confirm({ move, onMoved }: ConfirmProps): ReactElement | null {
     <>
       <Column gap="sm">
         <SideBalance
-          label={`From ${containerName(from.fragrance)}`}
+          label={`From the ${containerKind(from.fragrance)}`}
           side={from}
           keepLevels={keepLevels}
         />
         <SideBalance
-          label={`To ${containerName(to.fragrance)}`}
+          label={`To the ${containerKind(to.fragrance)}`}
           side={to}
           keepLevels={keepLevels}
         />
@@ -94,7 +94,12 @@ export function MoveScreen(): ReactElement {
     title: 'Move wears',
     back: { label: source?.name ?? 'Collection', onPress: goBack },
   };
-  if (source === undefined || !others || !wears) return <Screen {...frame}>{<Loading />}</Screen>;
+  if (source === undefined || !others || !wears)
+    return (
+      <Screen {...frame}>
+        <Loading />
+      </Screen>
+    );
   if (!source || others.length === 0) {
     return (
       <Screen {...frame}>
@@ -150,7 +155,7 @@ export function MoveScreen(): ReactElement {
         rowHeight={size.collectionRow}
         header={
           <>
-            <SectionHeading title="To" style={styles.inset} />
+            <SectionHeading title="To" style={styles.heading} />
             <View collapsable={false} role="radiogroup" aria-label="To">
               {others.map((other) => (
                 <FragranceRow
@@ -165,19 +170,17 @@ export function MoveScreen(): ReactElement {
               ))}
             </View>
             <SectionHeading
-              title={`From ${containerName(source)}`}
+              title={`From the ${containerKind(source)}`}
               action={wears.length > 0 ? selectAll : undefined}
-              style={styles.from}
+              style={styles.heading}
             />
           </>
         }
         renderItem={(wear) => (
           <View style={styles.inset}>
             <CheckboxRow
-              label={format.day(wear.day, today)}
-              detail={[format.count(wear.sprays, 'spray'), wear.occasion]
-                .filter(Boolean)
-                .join(' · ')}
+              label={`${format.day(wear.day, today)} · ${format.count(wear.sprays, 'spray')}`}
+              detail={wear.occasion ?? undefined}
               value={chosen.has(wear.id)}
               onChange={() => toggle(wear.id)}
             />
@@ -194,5 +197,5 @@ export function MoveScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.margin },
-  from: { paddingHorizontal: space.margin, marginTop: space.md },
+  heading: { paddingHorizontal: space.margin, marginTop: space.lg, marginBottom: space.sm },
 });

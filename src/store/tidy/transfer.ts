@@ -2,7 +2,6 @@ import { eq, sql } from 'drizzle-orm';
 
 import { revised } from '@/domain/fragrances';
 import { idOf } from '@/domain/ids';
-import { fullName } from '@/domain/labels';
 import { refills } from '@/domain/ledger/act';
 import { containerName } from '@/domain/ledger/corrections';
 import { isLevel, levelFix, type Level } from '@/domain/ledger/levels';
@@ -185,7 +184,7 @@ export async function previewTransfer(
 
 function summaryOf({ from, to, moved }: Plan): string {
   const target = containerName(to.fragrance);
-  if (moved.duplicate) return `Merged ${fullName(from.fragrance)} into ${target}.`;
+  if (moved.duplicate) return `Merged ${containerName(from.fragrance)} into ${target}.`;
   const { length } = moved.wears;
   return `Moved ${length} ${length === 1 ? 'wear' : 'wears'} to ${target}.`;
 }
