@@ -1,6 +1,8 @@
+import fc from 'fast-check';
+
 import { seededRandom } from '@test/random';
 
-import { oneSlipApart } from './slips';
+import { oneSlipApart, slipFinder } from './slips';
 
 it.each([
   ['maroccain', 'marocain', true],
@@ -32,4 +34,18 @@ it('agrees with trying every slip', () => {
     const [a, b] = [word(), word()];
     expect([a, b, oneSlipApart(a, b)]).toEqual([a, b, a !== b && slipsOf(a).includes(b)]);
   }
+});
+
+test('the finder gives exactly the texts that are one slip away', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'ab1'), minLength: 3, maxLength: 7 });
+  fc.assert(
+    fc.property(fc.array(text, { minLength: 60, maxLength: 60 }), text, (texts, typed) => {
+      const numbers = (of: string) => `${of.match(/\d+/g)}`;
+      const near = texts.filter(
+        (one) => oneSlipApart(typed, one) && numbers(one) === numbers(typed),
+      );
+      expect(slipFinder(texts, String)(typed)).toEqual(near);
+    }),
+    { seed: 14, numRuns: 300 },
+  );
 });

@@ -53,6 +53,7 @@ export function* planImport(
     present: [],
     openNames: [],
     ...records,
+    rows: sheet.rows,
     questions: asked(),
     problems: (yield* saidOnce(problems)).sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };

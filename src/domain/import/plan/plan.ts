@@ -2,6 +2,7 @@ import type { Day, Fragrance } from '@/domain/model';
 
 import type { Problem } from '../problems';
 import type { Answers, Question } from '../questions';
+import type { Row } from '../row';
 import type { FragranceRow } from '../rows/fragrance-rows';
 import type { WornName } from '../rows/wear-matching';
 import type { WearRow } from '../rows/wear-rows';
@@ -38,6 +39,8 @@ export interface ImportPlan {
   present: PresentRow[];
   /** The names that match no fragrance or several, with how many wears have each. */
   openNames: (WornName & { wears: number })[];
+  /** As they were read, after the answers and mends. */
+  rows: Row[];
   questions: Question[];
   /** Notes about the file, then rows in order. */
   problems: Problem[];

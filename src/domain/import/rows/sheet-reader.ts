@@ -65,7 +65,7 @@ export interface SheetReader {
 }
 
 /** A row with the person's mends, and without the formula guards of an export. */
-export function mendedRow({ layout, mends }: ImportDraft, row: Row): Row {
+function mendedRow({ layout, mends }: ImportDraft, row: Row): Row {
   const mended = mends[row.number];
   const { number, group } = row;
   if (mended) return { number, group, cells: Array.from(mended, (cell = '') => cleanText(cell)) };

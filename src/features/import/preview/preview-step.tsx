@@ -7,7 +7,6 @@ import { detailsOf, tallyOf } from '@/domain/import/plan/plan';
 import { excerpt, type Problem } from '@/domain/import/problems';
 import type { Row } from '@/domain/import/row';
 import type { ImportDraft } from '@/domain/import/rows/draft';
-import { mendedRow } from '@/domain/import/rows/sheet-reader';
 import { importSheet, type ImportOutcome } from '@/store/import/commands';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
@@ -26,10 +25,9 @@ import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
 import type { PreviewState } from './use-preview';
 
-/** Finds a row by its number, as it stands after the person's mends. */
-function rowFinder(draft: ImportDraft): (number: number) => Row {
-  const rows = new Map(draft.table.rows.map((row) => [row.number, row]));
-  return (number) => mendedRow(draft, rows.get(number)!);
+function rowFinder(rows: Row[] = []): (number: number) => Row {
+  const byNumber = new Map(rows.map((row) => [row.number, row]));
+  return (number) => byNumber.get(number)!;
 }
 
 /** Enough of a row to know it by. */
@@ -82,7 +80,7 @@ export function PreviewStep({
   const plan = preview?.plan;
   const items = preview?.items;
   const tally = plan && tallyOf(plan, draft.answers);
-  const rowOf = useMemo(() => rowFinder(draft), [draft]);
+  const rowOf = useMemo(() => rowFinder(plan?.rows), [plan]);
   const tabs = TABS.filter((name) => items?.[name].length);
   const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0];
   const noted = useMemo(() => items && note?.rows && itemsOfRows(items, note.rows), [items, note]);
