@@ -23,7 +23,7 @@ export function FinishSheet({
   settleAtFirst = false,
   ...sheet
 }: Props): ReactElement {
-  const { id, name } = fragrance;
+  const { id, name, tracked } = fragrance;
   const { submit, failure } = useSubmit({ close: sheet.onClose, done: 'Marked as finished' });
   const [settle, setSettle] = useState(settleAtFirst);
   return (
@@ -32,7 +32,7 @@ export function FinishSheet({
       title={title ?? `Mark ${name} finished?`}
       confirmLabel="Mark finished"
       error={failure?.message}
-      onConfirm={() => submit(markFinished, id, settle)}
+      onConfirm={() => submit(markFinished, id, settle && tracked)}
     >
       <SettleSwitch stock={fragrance} value={settle} onChange={setSettle} />
     </ConfirmSheet>

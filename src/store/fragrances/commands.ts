@@ -24,6 +24,7 @@ import type { Store } from '../db/store';
 import { commit } from '../ledger/commit';
 import { getContainer } from '../ledger/history';
 import { settleToZero } from '../ledger/settle-to-zero';
+import { tracked } from '../ledger/summary';
 
 export async function readFragrances(db: Db, ids: string[]): Promise<Fragrance[]> {
   return db.select(fragranceRecord).from(fragrances).where(isAmong(fragrances.id, ids));
@@ -42,14 +43,14 @@ function update(
   store: Store,
   ids: string[],
   change: (saved: Fragrance) => Partial<Fragrance>,
-  settled: string[] = [],
+  then?: (tx: Db, context: CommandContext) => Promise<void>,
 ): Promise<void> {
   return store.write(async (tx, context) => {
     const records = await readFragrances(tx, ids);
     if (records.length === 0) throw new RuleError(FRAGRANCE_GONE);
     const changed = records.map((saved) => revised(saved, change(saved), context));
     await applyChanges(tx, { fragrances: changed });
-    await settleToZero(tx, settled, context);
+    await then?.(tx, context);
   });
 }
 
@@ -111,18 +112,41 @@ export function changeGoneDay(store: Store, id: string, day: Day | null): Promis
   });
 }
 
-/** With `settle`, those that it finishes get a level of zero. */
+/** With `settle`, those that it finishes get a level of zero. An unknown amount stays unknown. */
 export function changeStatus(
   store: Store,
   ids: string[],
   status: Status,
   settle = false,
 ): Promise<void> {
-  return update(store, ids, () => ({ status }), settle && status === 'finished' ? ids : []);
+  async function settleTracked(tx: Db, context: CommandContext): Promise<void> {
+    const { id } = fragrances;
+    const known = await tx
+      .select({ id })
+      .from(fragrances)
+      .where(and(isAmong(id, ids), tracked));
+    await settleToZero(
+      tx,
+      known.map((row) => row.id),
+      context,
+    );
+  }
+  return update(
+    store,
+    ids,
+    () => ({ status }),
+    settle && status === 'finished' ? settleTracked : undefined,
+  );
 }
 
+/** `settle` also sets its balance to zero, as a level. */
 export function markFinished(store: Store, id: string, settle: boolean): Promise<void> {
-  return changeStatus(store, [id], 'finished', settle);
+  return update(
+    store,
+    [id],
+    () => ({ status: 'finished' }),
+    (tx, context) => settleToZero(tx, settle ? [id] : [], context),
+  );
 }
 
 export function changeTags(
