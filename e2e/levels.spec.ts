@@ -31,6 +31,19 @@ test('reversing a spill from before a level asks, and Change moves the level’s
   await expect(ledger(page)).toHaveCount(4);
 });
 
+test('a balance that has moved since its level is not called measured', async ({ page }) => {
+  await addBottle(page);
+  await correct(page, 'Remove', '20');
+  await correct(page, 'Set balance', '50');
+  await correct(page, 'Remove', '1');
+  await button(entry(page, '−20.00'), 'Reverse').click();
+  await button(page, 'Reverse entry').click();
+  await expect(page.getByText(/before you measured Philosykos at 50\.00 ml/)).toBeVisible();
+  await button(page, 'Keep 49.00 ml').click();
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(balance(page)).toHaveText('49.00 ml');
+});
+
 test('Mark finished settles a balance below zero, and the warning goes', async ({ page }) => {
   await addBottle(page, { size: '1' });
   await wearFromDetail(page, 11);

@@ -31,6 +31,11 @@ function Question({ question, onAnswer }: Props): ReactElement {
   const { name, level, keptBalance, changedBalance } = question;
   const { day } = localTimeIn(deviceZone, level.measuredAt);
   const [did, leadIn] = wordsFor(level);
+  // What was used or poured since has moved the balance away from the level.
+  const origin =
+    keptBalance === level.level
+      ? ` (${did} ${day === today ? 'today' : format.day(day, today)})`
+      : '';
   return (
     <>
       <Text tone="secondary">
@@ -42,7 +47,7 @@ function Question({ question, onAnswer }: Props): ReactElement {
       </Text>
       <Column gap="sm">
         <Button
-          label={`Keep ${format.volume(keptBalance)} (${did} ${day === today ? 'today' : format.day(day, today)})`}
+          label={`Keep ${format.volume(keptBalance)}${origin}`}
           onPress={() => onAnswer('keep')}
         />
         <Button
