@@ -97,6 +97,16 @@ it.each([
   ],
   ['each name above its house', 'Derviche\nRogue\nDune\nDior', ['Rogue/Derviche', 'Dior/Dune']],
   ['slashes', 'Rogue / Derviche / 2ml', ['Rogue/Derviche | sample']],
+  [
+    'a status that leads a later line',
+    'Dior Dune\nSold: Dior Jules',
+    ['Dior/Dune', 'Dior/Jules | sold'],
+  ],
+  [
+    'a title above one name for each house',
+    'My list\nDior\nDune\nChanel\nCoco\nNo 5',
+    ['Dior/Dune', 'Chanel/Coco', 'Chanel/No 5'],
+  ],
 ])('reads a list with %s', async (_, text, expected) => {
   expect(await read(text)).toEqual(expected);
 });

@@ -78,8 +78,11 @@ function lead({ text }: Line, underHouse: boolean): [string, string] | undefined
   return [head, rest!];
 }
 
-function fieldsOf(label: string): readonly string[] {
-  return label && isForeignWord(label) ? ['notes'] : rolesOfHeading(label);
+/** What "House: Dior" or "Batch: 7" says of the line above. "Sold: Dior Dune" is a line of its own. */
+function fieldOf(label: string, value: string): string | undefined {
+  const [role] = label && isForeignWord(label) ? ['notes'] : rolesOfHeading(label);
+  const leads = groupOf(label) || role === 'name' || role === 'day';
+  return !role || leads || (role !== 'notes' && hasHouse(value)) ? undefined : role;
 }
 
 function addRemark(cells: string[], text: string): void {
@@ -99,10 +102,18 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
 
   const knowsHouses = texts.slice(0, 300).some((text) => isWellKnownHouse(text.split(':', 1)[0]!));
   // A wardrobe copied from a web page has each name above its house.
+  const known = (side: number): number =>
+    shareOf(
+      texts.slice(0, 200).filter((_, at) => at % 2 === side),
+      isWellKnownHouse,
+    );
   const housesFollow =
+    texts.length > 3 &&
     texts.length % 2 === 0 &&
-    isWellKnownHouse(texts.at(-1) ?? '') &&
-    !texts.some((text, at) => at % 2 === 0 && isWellKnownHouse(text));
+    !known(0) &&
+    known(1) >= 0.5 &&
+    !TITLE.test(texts[0]!) &&
+    lines.every(({ depth, marked }) => !depth && !marked);
   let above: Section[] = [];
   let nextHouse = -1;
 
@@ -177,10 +188,9 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
     const { number, text, depth } = line;
     const cells = ['', '', text, '', ''];
     if (index < frontMatter || isRule(line)) return { number, cells, aside: 'title' };
-    // "House: Dior" and "Size: 50 ml" describe the line above.
     const [, label = '', value = text] = /^([^:]{1,30}): +(.+)$/.exec(text) ?? [];
-    const [field] = housesFollow && index % 2 ? ['house'] : fieldsOf(label);
-    if (entry && field && field !== 'name' && field !== 'day') {
+    const field = housesFollow && index % 2 ? 'house' : label && fieldOf(label, value);
+    if (entry && field) {
       if (field === 'house') entry.cells[1] = value;
       else addRemark(entry.cells, text);
       return { number, cells, aside: 'remark' };
