@@ -15,6 +15,10 @@ export interface Fact {
   overdrawn?: number;
   /** The level that a change restates, or the other side of a decant. */
   link?: string;
+  /** The decant that made its container. */
+  filled?: boolean;
+  /** The fact of a merged duplicate that it repeats. */
+  original?: string;
 }
 
 /** Sprays used at one time: a layer's first ones, or a re-spray. */
@@ -99,6 +103,29 @@ export function newDose(container: string, sprays: number, rate: number, time: n
   return { container, rate, time, parts: [{ sprays, amount: used(sprays, rate), time, flips: 0 }] };
 }
 
+/** The same sprays out of another container, at its `rate` if it has an atomizer of its own. */
+export function movedTo(container: string, dose: Dose, rate?: number, resident?: Dose): Dose {
+  let sofar = 0;
+  const [first, ...resprays] = dose.parts.map((part) => {
+    const amount = rate ? used(sofar + part.sprays, rate) - used(sofar, rate) : part.amount;
+    sofar += part.sprays;
+    return { ...part, amount, flips: part.flips % 2 };
+  });
+  if (!resident)
+    return { ...dose, container, rate: rate ?? dose.rate, parts: [first, ...resprays] };
+  const [own, ...ownResprays] = resident.parts.map((part) => ({ ...part, flips: part.flips % 2 }));
+  const counting = [own, first].filter(counts);
+  const amount = total(counting.length > 0 ? counting : [own, first]);
+  const both = {
+    ...own,
+    sprays: own.sprays + first.sprays,
+    amount,
+    flips: counting.length > 0 ? 0 : 1,
+  };
+  const later = [...ownResprays, ...resprays].sort((a, b) => a.time - b.time);
+  return { ...resident, parts: [both, ...later] };
+}
+
 /** A dose whose first sprays were at `time`. Added sprays join those, unless they are used `now`. */
 export function redosed(dose: Dose, sprays: number, time: number, now?: number): Dose {
   const parts = dose.parts.map((part) => ({ ...part, flips: part.flips % 2 }));
@@ -110,7 +137,8 @@ export function redosed(dose: Dose, sprays: number, time: number, now?: number):
   parts[0].time = time;
   let sofar = 0;
   for (const part of parts) {
-    part.amount = used(sofar + part.sprays, dose.rate) - used(sofar, dose.rate);
+    const amount = used(sofar + part.sprays, dose.rate) - used(sofar, dose.rate);
+    if (more !== 0 || part.time === now) part.amount = amount;
     sofar += part.sprays;
   }
   return { ...dose, time, parts };

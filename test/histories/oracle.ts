@@ -1,9 +1,12 @@
-import type { Dataset, LedgerEntry } from '@/domain/model';
+import { derivedId } from '@/domain/ids';
+import type { Dataset, LedgerEntry, Wear } from '@/domain/model';
 
+import { isTracked } from './files';
 import {
   counts,
   factsOf,
   joined,
+  movedTo,
   newDose,
   read,
   redosed,
@@ -12,7 +15,7 @@ import {
   type Fact,
   type Notebook,
 } from './notebook';
-import { backdated, nth, subjectsOf, type Step } from './steps';
+import { backdated, nth, pairOf, subjectsOf, type Step, type Tidying } from './steps';
 
 // Writes what was done into a notebook. From the stored data it learns ids and which records exist,
 // and never an entry's amount or place.
@@ -27,6 +30,9 @@ export type Said = Record<string, { start: number; left: number | null; time?: n
 
 const layersOf = ({ wears }: Dataset) =>
   wears.flatMap((wear) => wear.layers.map((layer) => ({ ...layer, wear })));
+
+const useOf = ({ id, wornAt, layers }: Wear) =>
+  [id, wornAt, ...layers.flatMap((l) => [l.fragranceId, l.sprays])].join();
 
 export const balancesIn = ({ data, book }: State) =>
   Object.fromEntries(data.fragrances.map(({ id }) => [id, read(book, id).balance]));
@@ -93,6 +99,41 @@ function reversed(book: Notebook, entries: LedgerEntry[], entry: LedgerEntry) {
   return book.doses[root.wearLayerId!].parts[resprays.indexOf(root) + 1];
 }
 
+/** What the notebook says of a duplicate that is also true of the container that stays, by id. */
+function inherited({ book, data }: State, step: Tidying & { type: 'mergeDuplicate' }) {
+  const { fromId, toId } = pairOf(data, step);
+  const copyId = (id: string, into: string, level: number | null) =>
+    derivedId('merged', id, into, level);
+  const facts = factsOf(book, fromId);
+  const owned = data.fragrances.find(({ id }) => id === toId)!.status === 'owned';
+  const startOf = (container: string) => {
+    const own = factsOf(book, container);
+    const unknown = data.entries.some(
+      (e) => e.fragranceId === container && e.kind === 'initial' && e.level === null,
+    );
+    return (
+      own.findLast(({ kind }) => kind === 'size') ??
+      own.find(({ kind }) => kind === 'start' && !unknown)
+    );
+  };
+  const copies: Record<string, Fact> = {};
+  for (const { id, kind, amount, time, seen, overdrawn, link, filled, original } of facts) {
+    const copy = (as: Fact['kind'], stated: number | null) => {
+      const fact = { container: toId, kind: as, amount: stated ?? amount, time, flips: 0 };
+      copies[copyId(id, toId, stated)] = { ...fact, overdrawn: overdrawn && 0, original: id };
+    };
+    const restated = facts.findLast((fact) => fact.kind === 'change' && fact.link === id);
+    if (book.facts[original!]?.container === toId) continue;
+    if (kind === 'correction' && book.facts[link!]?.container === toId) copy(kind, null);
+    else if (!step.withAmounts) continue;
+    else if (kind === 'level' || seen) {
+      if (overdrawn === undefined || !owned) copy('level', restated?.amount ?? amount);
+    } else if (id === startOf(fromId)?.id && !startOf(toId)) copy('size', amount);
+    else if (kind === 'correction' && !(filled && startOf(toId))) copy(kind, null);
+  }
+  return copies;
+}
+
 export function afterStep(before: State, step: Step, data: Dataset, now: number) {
   const { book, idOf, note, close, added, undosed, rateOf } = noting(before, data, now);
   const { fragrance, wear, entry, doses } = subjectsOf(before.data, step);
@@ -128,7 +169,8 @@ export function afterStep(before: State, step: Step, data: Dataset, now: number)
       break;
     case 'finish': {
       const { balance } = read(book, id);
-      if (step.settle && balance !== 0) note(id, 'level', 0, { overdrawn: Math.max(0, -balance) });
+      const settles = step.settle && balance !== 0 && isTracked(before.data, id);
+      if (settles) note(id, 'level', 0, { overdrawn: Math.max(0, -balance) });
       break;
     }
     case 'resize': {
@@ -148,7 +190,10 @@ export function afterStep(before: State, step: Step, data: Dataset, now: number)
       const into = step.into === null ? added[0].id : nth(before.data.fragrances, step.into)!.id;
       if (step.into === null) note(into, 'start', 0);
       const taken = note(id, 'correction', -step.amount);
-      book.facts[taken].link = note(into, 'correction', step.amount, { link: taken });
+      book.facts[taken].link = note(into, 'correction', step.amount, {
+        link: taken,
+        filled: step.into === null,
+      });
       break;
     }
     case 'reverse': {
@@ -156,6 +201,32 @@ export function afterStep(before: State, step: Step, data: Dataset, now: number)
       const other = 'link' in fact ? book.facts[fact.link!] : undefined;
       if (step.both && other && counts(other) === counts(fact)) other.flips++;
       fact.flips++;
+      break;
+    }
+    case 'moveWear':
+    case 'mergeDuplicate': {
+      const { fromId, toId } = pairOf(before.data, step);
+      const rate = step.type === 'moveWear' && !step.undone ? rateOf(toId) : undefined;
+      for (const {
+        id: layerId,
+        fragranceId: of,
+        wear: { id: wearId },
+      } of undosed()) {
+        const old = before.data.wears
+          .find((w) => w.id === wearId)!
+          .layers.map((l) => book.doses[l.id]);
+        const doseOf = (container: string) => old.find((dose) => dose.container === container);
+        book.doses[layerId] =
+          of === toId && !step.undone
+            ? movedTo(of, doseOf(fromId)!, rate, doseOf(of))
+            : movedTo(of, doseOf(of)!);
+      }
+      const copies = step.type === 'mergeDuplicate' ? inherited(before, step) : {};
+      for (const [copyId, copy] of Object.entries(copies)) {
+        const fact = (book.facts[copyId] ??= copy);
+        if (!counts(fact)) fact.flips++;
+        if (step.undone) fact.flips++;
+      }
       break;
     }
     case 'deleteFragrance': {
@@ -183,7 +254,9 @@ export function afterMerge(
   const { book, close, undosed } = noting(before, data, now, joined(before.book, backup.book));
   // A wear that one side deleted and the person kept is saved again, as the other side had it.
   for (const { id, fragranceId, wear } of undosed()) {
-    const side = [before, backup].find((state) => state.data.wears.some((w) => w.id === wear.id))!;
+    const side = [before, backup].find((state) =>
+      state.data.wears.some((w) => useOf(w) === useOf(wear)),
+    )!;
     const old = layersOf(side.data).find(
       (l) => l.wear.id === wear.id && l.fragranceId === fragranceId,
     )!;

@@ -16,6 +16,8 @@ import { addCorrection, reverseEntry } from '@/store/ledger/commands';
 import type { LevelChoices } from '@/store/ledger/commit';
 import { changeSetting } from '@/store/settings/commands';
 import { addOccasion, removeOccasion } from '@/store/settings/occasions';
+import { previewTransfer, transfer } from '@/store/tidy/transfer';
+import { undoTidying } from '@/store/tidy/undo';
 import { deleteWear, editWear, logWear, resprayWear } from '@/store/wears/commands';
 
 import { HOUR, wearDraft, type TestDevice } from '../device';
@@ -30,6 +32,7 @@ const hoursAgo = fc.option(fc.oneof(fc.integer({ min: 1, max: 4 }), fc.constant(
 const choice = fc.constantFrom('keep' as const, 'change' as const);
 const rate = fc.constantFrom(10, 75, 100, 145, 1000);
 const yesOrNo = fc.boolean();
+const rarely = fc.constantFrom(false, false, false, true);
 
 export const kind = <Type extends string, Shape extends object>(
   weight: number,
@@ -58,6 +61,8 @@ export const anyStep = fc.oneof(
   kind(1, 'changeRate', { target, rate }),
   kind(1, 'tag', { target, tag: fc.constantFrom('winter', 'fig') }),
   kind(2, 'deleteFragrance', { target, returnLiquid: yesOrNo, choice }),
+  kind(3, 'moveWear', { target, into: target, choice, undone: rarely }),
+  kind(2, 'mergeDuplicate', { target, into: target, withAmounts: yesOrNo, choice, undone: rarely }),
   kind(1, 'setting', { rate }),
   kind(1, 'occasion', { label: fc.constantFrom('Work', 'work', 'Gym', 'GYM') }),
 );
@@ -88,6 +93,32 @@ export function subjectsOf(data: Dataset, step: Step) {
   };
 }
 
+export type Tidying = Extract<Step, { undone: boolean }>;
+
+/** The two containers of a move or a merge. */
+export function pairOf(data: Dataset, step: Tidying) {
+  const { fragrance, wear } = subjectsOf(data, step);
+  const fromId = step.type === 'moveWear' ? wear?.layers[0].fragranceId : fragrance?.id;
+  const others = data.fragrances.filter(({ id }) => id !== fromId);
+  return { fromId: fromId ?? '', toId: nth(others, step.into)?.id ?? '' };
+}
+
+/** Its preview names the levels that it reaches behind. One that is undone at once keeps them. */
+async function tidy({ store }: TestDevice, data: Dataset, step: Tidying, choices: LevelChoices) {
+  const pair = pairOf(data, step);
+  const request =
+    step.type === 'moveWear'
+      ? { ...pair, wearIds: [subjectsOf(data, step).wear!.id] }
+      : { ...pair, withAmounts: step.withAmounts };
+  const preview = await store.read((db) => previewTransfer(db, request));
+  if (typeof preview === 'string') throw new RuleError(preview);
+  await transfer(store, request, step.undone || step.choice === 'keep');
+  if (step.undone) return undoTidying(store);
+  for (const { fragrance, shift } of [preview.from, preview.to]) {
+    if (shift !== 0) choices[fragrance.id] = step.choice;
+  }
+}
+
 /** Half past an earlier hour, which is clear of everything done on the hour. */
 export const backdated = (now: number, hours: number) =>
   (Math.floor(now / HOUR) - hours) * HOUR + HOUR / 2;
@@ -105,7 +136,7 @@ function run(device: TestDevice, data: Dataset, step: Step, choices: LevelChoice
     return saved ? removeOccasion(store, saved.id) : addOccasion(store, step.label);
   }
   const { fragrance, wear, entry, doses } = subjectsOf(data, step);
-  const needsWear = /^(edit|respray|deleteWear)/.test(step.type);
+  const needsWear = /^(edit|respray|deleteWear|moveWear)/.test(step.type);
   if (!fragrance || (needsWear && !wear)) throw new RuleError('There is no such record.');
 
   const fragranceId = fragrance.id;
@@ -147,6 +178,9 @@ function run(device: TestDevice, data: Dataset, step: Step, choices: LevelChoice
       return changeSprayRate(store, fragranceId, step.rate);
     case 'tag':
       return changeTags(store, [fragranceId], { add: [step.tag], remove: [] });
+    case 'moveWear':
+    case 'mergeDuplicate':
+      return tidy(device, data, step, choices);
     case 'deleteFragrance':
       return deleteFragrance(store, fragranceId, step.returnLiquid, choices);
   }

@@ -6,7 +6,7 @@ import { HOUR, type TestDevice } from '../device';
 import { exportsOf, saidByExport, SHEETS, START, type SheetFile } from './files';
 import { afterImport, afterMerge, afterStep, balancesIn, type State } from './oracle';
 import { anyEvents, bringIn, dataAfter, expectSame, KEEP, merge, openDevices } from './play';
-import { nth, runStep, subjectsOf, type Step, type ValueOf } from './steps';
+import { nth, pairOf, runStep, subjectsOf, type Step, type ValueOf } from './steps';
 import { balances } from '../invariants';
 
 const MINUTE = 60_000;
@@ -23,11 +23,13 @@ async function play(skews: number[], newDevice: boolean, events: ValueOf<typeof 
   const pasts: State[][] = devices.map(() => [empty]);
   const exported: SheetFile[][] = [];
   const levelHours = new Set<string>();
+  const sharedHours = new Set<number>();
   let [now, actor] = [START + 4 * MINUTE, 0];
   let device: TestDevice;
 
   function actOn(index: number, informed = index === actor) {
     now = informed ? now + 5000 : (hourOf(now) + 1) * HOUR + 4 * MINUTE;
+    if (informed && index !== actor) sharedHours.add(hourOf(now));
     [actor, device] = [index, devices[index]];
     device.clock.now = now + skews[index] * MINUTE - 1000;
     return pasts[index][0];
@@ -51,6 +53,9 @@ async function play(skews: number[], newDevice: boolean, events: ValueOf<typeof 
     const keepsTime = wear && step.type === 'editLayers' && step.hoursAgo === null;
     const joins = (id: string) => !wear!.layers.some(({ fragranceId }) => fragranceId === id);
     if (keepsTime && Object.keys(doses).some((id) => joins(id) && unclear(id, wear.wornAt))) return;
+    // Nor can the levels of one container be ordered among another's entries of the same minutes.
+    const pair = 'undone' in step ? Object.values(pairOf(before.data, step)) : [];
+    if (pair.some((id) => [...sharedHours].some((hour) => unclear(id, hour * HOUR)))) return;
 
     const asked = await runStep(device, step, before.data);
     const data = await dataAfter(device, before.data);

@@ -1,14 +1,17 @@
 import { mergeInto } from '@test/backups';
 import { openDevice, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
+import { draftFrom } from '@test/imports';
 import { balances, expectConsistent } from '@test/invariants';
 
 import { editFragrance, markFinished } from '../fragrances/commands';
 import { decant } from '../fragrances/decant';
 import { deleteFragrance } from '../fragrances/delete';
 import { rateScent } from '../fragrances/scent-commands';
+import { importSheet } from '../import/commands';
 import { addCorrection, reverseEntry } from '../ledger/commands';
 import { deleteWear, editWear, resprayWear } from '../wears/commands';
+import { renameLabel } from './rename';
 import { previewTransfer, transfer, type Merge, type Move } from './transfer';
 import { undoTidying } from './undo';
 
@@ -257,6 +260,19 @@ describe('merging a duplicate', () => {
       await device.add({ notes: 'b'.repeat(600) }),
     ];
     await expect(merge(a, b)).rejects.toThrow('Shorten one of them first.');
+  });
+
+  test('importing its sheet again does not bring it back', async () => {
+    const sheet =
+      'House,Name,Size\nCreed,Aventus,100\nKreed,Aventus Green,100\nDior,Homme,50\nDior,Homme,50';
+    const bringIn = async () =>
+      importSheet(device.store, await draftFrom(sheet), { keepLevels: true });
+    await bringIn();
+    const ids = (await device.data()).fragrances.map(({ id }) => id);
+    await merge(ids[1], ids[0]);
+    await merge(ids[2], ids[3]);
+    await renameLabel(device.store, { kind: 'house', from: 'Dior', to: 'Maison CD' });
+    await expect(bringIn()).rejects.toThrow(/nothing new/i);
   });
 
   test('a failure halfway changes nothing', async () => {

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { revised } from '@/domain/fragrances';
 import { idOf } from '@/domain/ids';
+import { markOf } from '@/domain/import/plan/recognise';
 import { refills } from '@/domain/ledger/act';
 import { containerName } from '@/domain/ledger/corrections';
 import { isLevel, levelFix, type Level } from '@/domain/ledger/levels';
@@ -101,7 +102,11 @@ async function planMerge(db: Db, merge: Merge, context: CommandContext): Promise
       ...entries.filter(({ fragranceId }) => fragranceId !== fromId),
       ...setCounting(toLedger, facts, true, context.now),
     ],
-    tombstones: [{ id: fromId, kind: 'fragrance' as const, deletedAt }],
+    tombstones: [
+      { id: fromId, kind: 'fragrance' as const, deletedAt },
+      // Or importing the sheet that it came from would bring it back.
+      { id: markOf(fromId, ''), kind: 'row' as const, deletedAt },
+    ],
   };
   const act = { containers: [to], changes, chains: toLedger };
   const { balance } = await foresee(db, to, act);
