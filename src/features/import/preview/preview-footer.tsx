@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { JobProgress, type Meter } from '@/components/jobs/job-progress';
 import type { LongJob } from '@/components/jobs/use-long-job';
@@ -9,9 +9,6 @@ import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/controls/notice';
 
 import { additions } from '../words';
-
-/** Import appears where Preview was, and the second half of a double tap must not press it. */
-const DOUBLE_TAP_MS = 400;
 
 function actionOf(tally: Tally | undefined, format: Formatter): string {
   const added = tally && additions(tally, format);
@@ -36,11 +33,6 @@ interface Props {
 export function PreviewFooter(props: Props): ReactElement {
   const { tally, reading, importing, failure, insisting, onlyChoices, onImport } = props;
   const format = useFormat();
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const open = insisting && tally?.unanswered;
   const problem = failure ?? (open && `Answer ${format.count(open, 'question')} above first.`);
@@ -53,9 +45,7 @@ export function PreviewFooter(props: Props): ReactElement {
       <Button
         label={onlyChoices ? 'Remember my choices' : actionOf(tally, format)}
         busy={busy}
-        disabled={
-          !armed || busy || !tally || (tally.changes + tally.unanswered === 0 && !onlyChoices)
-        }
+        disabled={busy || !tally || (tally.changes + tally.unanswered === 0 && !onlyChoices)}
         onPress={onImport}
       />
     </>
