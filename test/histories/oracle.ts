@@ -1,7 +1,6 @@
 import { derivedId } from '@/domain/ids';
 import type { Dataset, LedgerEntry, Wear } from '@/domain/model';
 
-import { isTracked } from './files';
 import {
   counts,
   factsOf,
@@ -169,8 +168,7 @@ export function afterStep(before: State, step: Step, data: Dataset, now: number)
       break;
     case 'finish': {
       const { balance } = read(book, id);
-      const settles = step.settle && balance !== 0 && isTracked(before.data, id);
-      if (settles) note(id, 'level', 0, { overdrawn: Math.max(0, -balance) });
+      if (step.settle && balance !== 0) note(id, 'level', 0, { overdrawn: Math.max(0, -balance) });
       break;
     }
     case 'resize': {
