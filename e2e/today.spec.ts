@@ -7,6 +7,7 @@ import { newRecords } from './support/records';
 import { seed } from './support/seed';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
+import { TABLET } from './support/viewports';
 
 const card = (page: Page) => page.getByRole('region', { name: 'Today' });
 const PHILOSYKOS = 'Log Philosykos, 4 sprays';
@@ -245,3 +246,30 @@ for (const [width, height] of [
     expect(name.height).toBeLessThan(30);
   });
 }
+
+test('at 360 wide the stars keep their targets, clear of the hours', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await launch(page);
+  await button(page, PHILOSYKOS).click();
+  const star = (await choice(page, '5 stars').boundingBox())!;
+  const hours = (await button(page, 'Hours').boundingBox())!;
+  expect(Math.round(star.width)).toBe(48);
+  expect(hours.y).toBe(star.y);
+  expect(hours.x).toBeGreaterThanOrEqual(Math.floor(star.x + star.width));
+});
+
+test('Put it back outlasts a turn of the device and a look at a fragrance', async ({ page }) => {
+  await launch(page);
+  await button(page, PHILOSYKOS).click();
+  await page.getByLabel('Note', { exact: true }).fill('Greener today');
+  await button(page, 'Undo').click();
+  await button(page, 'Put it back').waitFor();
+
+  await page.setViewportSize(TABLET);
+  await page.getByRole('heading', { name: 'Shelf' }).waitFor();
+  await rowOf(page, 'Sycomore').click();
+  await button(page, /Today$/).click();
+  await button(page, 'Put it back').click();
+  await expect(page.getByLabel('Note', { exact: true })).toHaveValue('Greener today');
+  await expect(rowOf(page, 'Philosykos')).toContainText('99.20 ml');
+});

@@ -35,7 +35,7 @@ export function TagChoices({ label, tags, chosen, onChange }: Props): ReactEleme
         values={chosen}
         onChange={onChange}
       />
-      {found.length === 0 && <Text preset="meta">No tag has those letters.</Text>}
+      {wanted !== '' && found.length === 0 && <Text preset="meta">No tag has those letters.</Text>}
       {tags.length > MAX_SHOWN && (
         <SearchBar
           aria-label="Find a tag"

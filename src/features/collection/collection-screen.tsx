@@ -17,7 +17,7 @@ import { useWide } from '@/ui/theme/use-wide';
 
 import { Collection } from './collection';
 import { ShelfPane } from './shelf/shelf-pane';
-import { UnsavedNotes } from './today/note-field';
+import { CardMemory, newCardMemory } from './today/card-memory';
 import { TodayCard } from './today/today-card';
 
 /** Goes to Backup & Restore, which opens the file picker at once. */
@@ -80,7 +80,7 @@ export function CollectionScreen({ detail }: Props): ReactElement {
   // Today changes sides with the width, but not from under a sheet that it has opened.
   const todayBeside = useSheetHold(wide);
   const collection = useLiveQuery(getCollectionView);
-  const [unsavedNotes] = useState(() => new Map<string, string>());
+  const [cardMemory] = useState(newCardMemory);
   const readDetail = useReadDetail();
   const open = (id: string): void =>
     void readDetail(id).then(() => (wide ? select : openFullScreen)(id));
@@ -93,7 +93,7 @@ export function CollectionScreen({ detail }: Props): ReactElement {
   }
   if (collection.empty) return <EmptyCollection />;
   return (
-    <UnsavedNotes value={unsavedNotes}>
+    <CardMemory value={cardMemory}>
       <SplitView
         list={
           <Collection
@@ -116,6 +116,6 @@ export function CollectionScreen({ detail }: Props): ReactElement {
         keepDetail={todayBeside}
         closePane={selected ? { label: 'Today', onPress: deselect } : undefined}
       />
-    </UnsavedNotes>
+    </CardMemory>
   );
 }

@@ -96,8 +96,8 @@ const styles = StyleSheet.create({
   // The last star, not its target, lines up with the margin.
   stars: { flexDirection: 'row', marginRight: -10 },
   // Beside another control, the stars move a little closer before the line wraps.
-  bare: { flexGrow: 1, flexBasis: 5 * 44 - 22 },
-  leading: { flex: 1, marginLeft: -12 },
+  bare: { flexGrow: 1, flexBasis: 5 * 44 - 12 },
+  leading: { flex: 1, marginLeft: -12, marginRight: 0 },
   squeezable: { flexShrink: 1 },
   star: {
     width: size.touch,

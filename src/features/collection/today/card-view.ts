@@ -20,9 +20,11 @@ export function choose(id: string | null, wears: readonly DatedWear[]): Choice {
 interface Circumstances {
   today: Day;
   morning: boolean;
-  choice: Choice | undefined;
+  choice?: Choice;
   /** Rated on the card just now, so they stay where the finger is. */
   ratedIds: readonly string[];
+  /** Yesterday's, but still open. */
+  lateId?: string;
 }
 
 export interface CardView<Wear> {
@@ -36,15 +38,16 @@ export interface CardView<Wear> {
 /** `wears` are those from yesterday on, newest first. After a flight west, "today" includes later days. */
 export function cardView<Wear extends DatedWear>(
   wears: readonly Wear[],
-  { today, morning, choice, ratedIds }: Circumstances,
+  { today, morning, choice, ratedIds, lateId }: Circumstances,
 ): CardView<Wear> {
   const shown = wears.filter(
     ({ id, day, rating }) =>
-      day >= today || (morning && (rating === null || ratedIds.includes(id))),
+      day >= today || id === lateId || (morning && (rating === null || ratedIds.includes(id))),
   );
   const todays = shown.filter(({ day }) => day >= today);
   const latestUnseen = todays.find(({ id }) => !choice?.knownIds.includes(id));
-  const chosen = choice?.id ? (shown.find(({ id }) => id === choice.id) ?? todays[0]) : undefined;
+  const chosenId = choice ? choice.id : lateId;
+  const chosen = chosenId ? (shown.find(({ id }) => id === chosenId) ?? todays[0]) : undefined;
   const open = latestUnseen ?? chosen;
   const toRate = open || todays.length > 0 ? undefined : shown[0];
   return { open, toRate, others: shown.filter((wear) => wear !== open && wear !== toRate) };

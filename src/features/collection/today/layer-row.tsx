@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Children, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
@@ -26,6 +26,29 @@ const LETTER_WIDTH = 10.5;
 function widthFor(name: string): number {
   const letters = Math.max(...name.split(/[\s-]/).map((word) => word.length));
   return Math.max(128, VESSEL_WIDTH + letters * LETTER_WIDTH);
+}
+
+const DOT_WIDTH = 10;
+
+/** Each follows a dot. One that starts a line has its dot outside the box, where it is cut off. */
+function Facts({ children }: { children: ReactNode }): ReactElement {
+  const dot = DOT_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.clip}>
+      <View style={[styles.facts, { marginLeft: scalable(-dot) }]}>
+        {Children.map(children, (fact) =>
+          fact ? (
+            <View style={styles.fact}>
+              <Text aria-hidden preset="meta" align="center" style={{ width: scalable(dot) }}>
+                ·
+              </Text>
+              <View style={styles.shrink}>{fact}</View>
+            </View>
+          ) : null,
+        )}
+      </View>
+    </View>
+  );
 }
 
 interface Props {
@@ -83,16 +106,16 @@ export function LayerRow({
         <FragranceVessel fragrance={fragrance} />
         <View style={styles.words}>
           <Row wrap={false} gap="xs">
-            <Text preset="name" tone="accent" style={styles.name}>
+            <Text preset="name" tone="accent" style={styles.shrink}>
               {name}
             </Text>
             <Icon name="right" size={14} tone="accent" />
           </Row>
-          <View style={styles.facts}>
-            {when && <Text preset="meta">{`${when} ·`}</Text>}
+          <Facts>
+            {when && <Text preset="meta">{when}</Text>}
             {qualifier && (
               <Text ltr preset="meta">
-                {isolated(qualifier) + (showLeft ? ' ·' : '')}
+                {isolated(qualifier)}
               </Text>
             )}
             {showLeft && (
@@ -103,7 +126,7 @@ export function LayerRow({
                 {left}
               </Text>
             )}
-          </View>
+          </Facts>
         </View>
       </Touchable>
       <Stepper
@@ -133,6 +156,8 @@ const styles = StyleSheet.create({
     marginLeft: -space.xs,
   },
   words: { flex: 1 },
-  name: { flexShrink: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+  shrink: { flexShrink: 1 },
+  clip: { overflow: 'hidden' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap' },
+  fact: { flexDirection: 'row', maxWidth: '100%' },
 });

@@ -1,12 +1,4 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { use, useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Wear } from '@/domain/model';
@@ -21,10 +13,9 @@ import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
 import { scalable, typography } from '@/ui/theme/typography';
 
-const PAUSE_MS = 300;
+import { CardMemory } from './card-memory';
 
-/** By wear. Held above the card, which a search, a fold or a turn of the device takes away. */
-export const UnsavedNotes = createContext(new Map<string, string>());
+const PAUSE_MS = 300;
 
 interface Props {
   wear: Pick<Wear, 'id' | 'notes'>;
@@ -36,7 +27,7 @@ interface Props {
 export function NoteField({ wear: { id, notes }, children }: Props): ReactElement {
   const styles = useStyles();
   const { run, failure } = useCommands();
-  const unsaved = use(UnsavedNotes);
+  const unsaved = use(CardMemory).unsavedNotes;
   const [text, setText] = useState(() => unsaved.get(id) ?? notes);
   const [stored, setStored] = useState(notes);
   const [focused, setFocused] = useState(false);

@@ -114,6 +114,7 @@ export function OpenWear({
           <NoteField wear={wear}>
             {labels.length > 0 && (
               <Pill
+                tight
                 label={occasion ?? 'Occasion'}
                 aria-label={occasion ? `Occasion, ${occasion}` : undefined}
                 filled={occasion !== null}

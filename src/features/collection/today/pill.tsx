@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CHIP_BLEED } from '@/ui/controls/chip';
 import { Touchable, type TouchableProps } from '@/ui/controls/touchable';
@@ -8,6 +8,9 @@ import { Text, type Tone } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, size, space } from '@/ui/theme/tokens';
 
+/** With less, five stars and a pill would not keep their targets on one line. */
+const ROOM_FOR_CHEVRON = 384;
+
 interface Props extends Omit<TouchableProps, 'children' | 'feedback'> {
   label: string;
   /** Makes it an action. Without one it opens a choice, and says so with a chevron. */
@@ -15,6 +18,8 @@ interface Props extends Omit<TouchableProps, 'children' | 'feedback'> {
   tone?: Tone;
   /** Holds a value. */
   filled?: boolean;
+  /** Shares a full line, so on a narrow phone it does without its chevron. */
+  tight?: boolean;
   /** Its name is not its label, which is then read out after the name. */
   describedByLabel?: boolean;
 }
@@ -24,12 +29,14 @@ export function Pill({
   icon,
   tone = 'ink',
   filled,
+  tight,
   describedByLabel,
   style,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
   const id = useId();
+  const narrow = useWindowDimensions().width < ROOM_FOR_CHEVRON;
   return (
     <Touchable
       {...(describedByLabel && { 'aria-describedby': id, accessibilityHint: label })}
@@ -41,7 +48,7 @@ export function Pill({
         <Text id={id} preset="chip" tone={tone} style={styles.label}>
           {label}
         </Text>
-        {!icon && <Icon name="down" size={16} />}
+        {!icon && !(tight && narrow) && <Icon name="down" size={16} />}
       </View>
     </Touchable>
   );

@@ -9,7 +9,7 @@ import { space } from '@/ui/theme/tokens';
 
 import { useCardStyles } from './card-styles';
 
-export interface Reversible {
+interface Props {
   message: string;
   /** The way back. */
   action: string;
@@ -17,7 +17,7 @@ export interface Reversible {
 }
 
 /** A step that asks no question says what it did, and can itself be taken back. */
-export function ReversibleLine({ message, action, onPress }: Reversible): ReactElement {
+export function ReversibleLine({ message, action, onPress }: Props): ReactElement {
   const card = useCardStyles();
   useAnnouncement(message);
   return (

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { addCorrection } from '@/store/ledger/commands';
+import { rememberOnDevice } from '@/store/settings/device-state';
+import { OFFER_KEY } from '@/store/today/today';
 import { prepareApp, type TestDevice } from '@test/device';
 import { failStatement, recordStatements } from '@test/fakes/sqlite';
 import { renderApp } from '@test/render-app';
@@ -162,6 +165,20 @@ test('an offer with nothing in it says why, and a tag can be pinned and unpinned
   await waitFor(() => expect(screen.getAllByTestId('quick-log')).toHaveLength(2));
 });
 
+test('a pinned tag that nothing has any more can still be unpinned', async () => {
+  await start(async (device) => {
+    await device.add();
+    await rememberOnDevice(device.store, OFFER_KEY, { kind: 'tag', tag: 'trip' });
+  });
+  await screen.findByText(/^Nothing with liquid in it has the tag/);
+  await press('Offer me…');
+  await press('Change');
+  await screen.findByText(/^Nothing has this tag any more/);
+  expect(screen.queryByText('No tag has those letters.')).toBeNull();
+  await press('trip', 'checkbox');
+  expect(await screen.findByTestId('quick-log')).toBeOnTheScreen();
+});
+
 describe('the note', () => {
   const wornToday = async (device: TestDevice) => device.wear({ [await device.add()]: 4 });
   const writesOf = (statements: { sql: string; params: unknown }[], table: string) =>
@@ -214,6 +231,19 @@ describe('the note', () => {
     expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Fig leaf');
   });
 
+  test('is saved without a pause when the app is left', async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    await start(wornToday);
+    await type('Note', 'Fig');
+    const statements = recordStatements();
+    await act(() => {
+      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+        listener('background');
+    });
+    await wait(50);
+    expect(JSON.stringify(writesOf(statements, 'wears'))).toContain('Fig');
+  });
+
   test('follows the full form', async () => {
     await start(wornToday);
     await type('Note', 'Fig');
@@ -254,8 +284,36 @@ test('midnight waits for an open sheet, and what was typed in it is saved', asyn
   await wait(61_000);
   await press('Done');
 
-  await press(/^Philosykos, Yesterday/);
+  await screen.findByText(/^Yesterday /);
   expect(await screen.findByRole('button', { name: 'Hours, 7.5 h' })).toBeOnTheScreen();
+});
+
+test('Put it back outlasts a search', async () => {
+  await start(wornLastWeek());
+  await press(/^Log Philosykos/);
+  await press('Undo');
+  await screen.findByText('Wear removed: Philosykos');
+  await type('Search', 'fig');
+  await type('Search', '');
+  await press('Put it back');
+  expect(await screen.findByText('99.20 ml left')).toBeOnTheScreen();
+});
+
+test('a wear stays open past midnight while it is written about, and then makes way', async () => {
+  await start(wornLastWeek(), '23:58');
+  await press(/^Log Philosykos/);
+  await press('4 stars', 'radio');
+  await type('Note', 'Fig');
+  await wait(4 * 60_000);
+  await screen.findByText(/^Yesterday (23:58|11:58\sPM)/);
+  await type('Note', 'Fig and cedar');
+  await wait(1000);
+  await wait(4 * 60_000);
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Fig and cedar');
+
+  await wait(6 * 60_000);
+  expect(screen.queryByLabelText('Note')).toBeNull();
+  expect(screen.getByTestId('quick-log')).toHaveTextContent(/Yesterday/);
 });
 
 test('the spot of a press is covered for a moment, in a sheet’s own window too', async () => {

@@ -6,7 +6,8 @@ import type { Day } from '@/domain/model';
 import { addDays, localTime, type LocalTime } from '@/domain/time/days';
 import type { Offer } from '@/domain/wears/offers';
 import type { WearDraft } from '@/domain/wears/wears';
-import { useClock, useToday } from '@/platform/use-clock';
+import { now } from '@/platform/clock';
+import { useToday } from '@/platform/use-clock';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
@@ -28,11 +29,13 @@ import { Text } from '@/ui/text/text';
 import { useAnnouncement } from '@/ui/text/use-announcement';
 
 import { useRemember } from '../use-remember';
+import type { Step } from './card-memory';
 import { useCardStyles } from './card-styles';
-import { cardView, choose, type Choice } from './card-view';
+import { choose } from './card-view';
 import { Invitation } from './offers/invitation';
 import { OpenWear } from './open-wear';
-import { ReversibleLine, type Reversible } from './reversible-line';
+import { ReversibleLine } from './reversible-line';
+import { useCardState } from './use-card-state';
 import { WearLine } from './wear-line';
 import { titleOf, weekdayOf } from './wear-words';
 import { YesterdaysWear } from './yesterdays-wear';
@@ -68,13 +71,7 @@ export function TodayCard({ hidden, onOpenFragrance }: Props): ReactElement | nu
   useRetagging(() => setOffer(undefined));
   if (!data || hidden) return null;
   return (
-    <DayCard
-      key={today}
-      today={today}
-      data={data}
-      onChangeOffer={setOffer}
-      onOpenFragrance={onOpenFragrance}
-    />
+    <DayCard today={today} data={data} onChangeOffer={setOffer} onOpenFragrance={onOpenFragrance} />
   );
 }
 
@@ -88,23 +85,18 @@ function DayCard({ today, data, onChangeOffer, onOpenFragrance }: DayCardProps):
   const format = useFormat();
   const { besideList } = usePane();
   const card = useCardStyles();
-  const morning = useSheetHold(useClock(({ time }) => time < '12:00'));
   const commands = useWearCommands();
   const { run } = useCommands();
-  const [choice, setChoice] = useState<Choice>();
   const [collapsedId, setCollapsedId] = useState(data.collapsedId);
-  const [ratedIds, setRatedIds] = useState<string[]>([]);
   const [loggedId, setLoggedId] = useState<string>();
-  const [lastStep, setLastStep] = useState<Reversible>();
 
   const { wears } = data;
-  const { open, toRate, others } = cardView(wears, { today, morning, choice, ratedIds });
+  const { open, toRate, others, lastStep, update } = useCardState(wears, today);
   const collapsed = open !== undefined && open.id === collapsedId;
   useTapShield(`${open?.id} ${collapsed}`, SLEEPY_DOUBLE_TAP_MS);
 
   function show(id: string | null): void {
-    setChoice(choose(id, wears));
-    setLastStep(undefined);
+    update(() => ({ choice: choose(id, wears), lastStep: undefined }));
     if (id && id === collapsedId) collapse('');
   }
 
@@ -114,42 +106,46 @@ function DayCard({ today, data, onChangeOffer, onOpenFragrance }: DayCardProps):
   }
 
   function review(id: string, change: Partial<WearDraft>): void {
-    setRatedIds((ids) => [...ids, id]);
+    update(({ ratedIds }) => ({ ratedIds: [...ratedIds, id] }));
     void commands.edit(id, () => change);
   }
 
   async function showOnceSaved(id: string, saving: Promise<boolean>): Promise<void> {
     if (!(await saving)) return;
-    setLastStep(undefined);
+    update(() => ({ lastStep: undefined }));
     setLoggedId(id);
   }
 
   /** Brings back the chips, never the wear before it, whose Undo would then lie under the finger. */
-  function takeOffCard(wear: TodayWear, step: Reversible): void {
-    const rest = wears.filter(({ id }) => id !== wear.id);
-    setChoice(choose(null, rest));
-    setLastStep(step);
+  function takeOffCard(step: Step): void {
+    const rest = wears.filter(({ id }) => id !== step.wearId);
+    update(() => ({ choice: choose(null, rest), lastStep: step }));
   }
 
   async function undo(wear: TodayWear): Promise<void> {
-    const record = await commands.undo(wear.id);
-    if (!record) return;
-    takeOffCard(wear, {
-      message: `Wear removed: ${titleOf(wear)}`,
-      action: 'Put it back',
-      onPress: () => showOnceSaved(wear.id, commands.putBack(record)),
+    const undone = await commands.undo(wear.id);
+    if (!undone) return;
+    takeOffCard({ wearId: wear.id, message: `Wear removed: ${titleOf(wear)}`, at: now(), undone });
+  }
+
+  const move = (id: string, when: LocalTime): Promise<boolean> =>
+    commands.edit(id, () => ({ when }));
+
+  async function countForYesterday(wear: TodayWear): Promise<void> {
+    const day = addDays(wear.day, -1);
+    if (!(await move(wear.id, { day, time: '23:59' }))) return;
+    takeOffCard({
+      wearId: wear.id,
+      message: `${titleOf(wear)} counts for ${weekdayOf(day, format)}`,
+      at: now(),
+      movedFrom: localTime(wear.wornAt, wear.utcOffset),
     });
   }
 
-  async function countForYesterday(wear: TodayWear): Promise<void> {
-    const moveTo = (when: LocalTime): Promise<boolean> => commands.edit(wear.id, () => ({ when }));
-    const day = addDays(wear.day, -1);
-    if (!(await moveTo({ day, time: '23:59' }))) return;
-    takeOffCard(wear, {
-      message: `${titleOf(wear)} counts for ${weekdayOf(day, format)}`,
-      action: 'Undo',
-      onPress: () => showOnceSaved(wear.id, moveTo(localTime(wear.wornAt, wear.utcOffset))),
-    });
+  function takeBack(step: Step): Promise<void> {
+    const { wearId } = step;
+    const saving = 'undone' in step ? commands.putBack(step.undone) : move(wearId, step.movedFrom);
+    return showOnceSaved(wearId, saving);
   }
 
   return (
@@ -179,14 +175,24 @@ function DayCard({ today, data, onChangeOffer, onOpenFragrance }: DayCardProps):
           onCountForYesterday={() => countForYesterday(open)}
           onOpenFragrance={onOpenFragrance}
           onUndo={() => undo(open)}
-          onCollapse={() => (open.day < today ? setChoice(undefined) : collapse(open.id))}
+          onCollapse={() =>
+            open.day < today
+              ? update(() => ({ choice: undefined, lateId: undefined }))
+              : collapse(open.id)
+          }
           onAnother={() => show(null)}
         />
       )}
       {commands.failure && (
         <Notice style={card.notice} tone="error" message={commands.failure.message} />
       )}
-      {lastStep && !open && <ReversibleLine {...lastStep} />}
+      {lastStep && !open && (
+        <ReversibleLine
+          message={lastStep.message}
+          action={'undone' in lastStep ? 'Put it back' : 'Undo'}
+          onPress={() => takeBack(lastStep)}
+        />
+      )}
       {toRate && (
         <YesterdaysWear
           key={toRate.id}

@@ -50,6 +50,7 @@ export function Verdict({ wear, choosingHours, onChooseHours, onChange }: Props)
     <Row gap="xs" style={styles.line}>
       <StarsInput hideLabel value={wear.rating} onChange={rate} />
       <Pill
+        tight
         label={hours ?? 'Hours'}
         aria-label={hours ? `Hours, ${hours}` : undefined}
         filled={hours !== null}

@@ -81,6 +81,7 @@ export function Invitation({
               key={suggestion.key}
               layers={suggestion.layers}
               why={whyOffered(suggestion, offer.kind, format, today)}
+              alone={suggestions.length === 1}
               onPress={() => log(suggestion.layers)}
             />
           ))}

@@ -118,16 +118,19 @@ function Kinds({ offer, onChoose, onChangeTag }: KindsProps): ReactElement {
   );
 }
 
+function tagHelp(tags: readonly string[] | undefined, pinned: string | null): string {
+  if (tags?.length !== 0)
+    return 'Today will offer what has this tag. Tap the pinned one to unpin it.';
+  if (pinned !== null) return 'Nothing has this tag any more. Tap it to unpin it.';
+  return 'Nothing has a tag yet. Select some fragrances in the list, tap Change tags, and pin that tag here.';
+}
+
 function Tags({ offer, onChange }: Pick<Props, 'offer' | 'onChange'>): ReactElement {
   const tags = useLiveQuery(listTags);
   const unpinned: Offer = { kind: offer.kind === 'tag' ? 'recent' : offer.kind, tag: null };
   return (
     <>
-      <Text tone="secondary">
-        {tags?.length === 0
-          ? 'Nothing has a tag yet. Select some fragrances in the list, tap Change tags, and pin that tag here.'
-          : 'Today will offer what has this tag. Tap the pinned one to unpin it.'}
-      </Text>
+      <Text tone="secondary">{tagHelp(tags, offer.tag)} </Text>
       <TagChoices
         label="Tags"
         tags={tags ?? []}

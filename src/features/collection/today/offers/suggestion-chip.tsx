@@ -13,9 +13,10 @@ import { Span, Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
 
-const WIDEST = 320;
-/** The margins, and a glimpse of the next chip. */
-const BESIDE_CHIP = 76;
+const WIDEST = 380;
+const MARGINS = 66;
+/** Of the next chip. */
+const GLIMPSE = 10;
 
 /** Empty where the name is enough. */
 function whichContainer({ fragrance, hasDouble }: SuggestedLayer, format: Formatter): string {
@@ -27,13 +28,15 @@ function whichContainer({ fragrance, hasDouble }: SuggestedLayer, format: Format
 interface Props {
   layers: SuggestedLayer[];
   why: string;
+  alone: boolean;
   onPress: () => void;
 }
 
-export function SuggestionChip({ layers, why, onPress }: Props): ReactElement {
+export function SuggestionChip({ layers, why, alone, onPress }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
+  const room = width - MARGINS - (alone ? 0 : GLIMPSE);
   const whyId = useId();
   const dose = totalSprays(layers, format);
   const names = layers.map((layer) => ({
@@ -50,7 +53,7 @@ export function SuggestionChip({ layers, why, onPress }: Props): ReactElement {
       aria-describedby={whyId}
       accessibilityHint={why}
       onPress={onPress}
-      style={[styles.chip, { maxWidth: Math.min(WIDEST * fontScale, width - BESIDE_CHIP) }]}
+      style={[styles.chip, { maxWidth: Math.min(WIDEST * fontScale, room) }]}
     >
       <View style={styles.vessels}>
         {layers.map(({ fragrance }) => (

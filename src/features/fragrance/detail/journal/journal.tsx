@@ -6,7 +6,7 @@ import { showWears } from '@/components/navigation/show-wears';
 import { dayNumber, longDay, totalSprays } from '@/components/wear/wear-words';
 import { isolated } from '@/domain/formatter';
 import { distinctName, FORMAT_LABELS } from '@/domain/labels';
-import { yearOf } from '@/domain/time/days';
+import { daysBetween, yearOf } from '@/domain/time/days';
 import { useToday } from '@/platform/use-clock';
 import type { Overview } from '@/store/journal/overview';
 import type { FragranceSummary } from '@/store/ledger/summary';
@@ -23,6 +23,9 @@ import { scalable } from '@/ui/theme/typography';
 
 import { FoldedNote } from '../folded-note';
 import { Section } from './section';
+
+/** In January, December needs no year. */
+const DAYS_WITHOUT_YEAR = 182;
 
 /** The latest wears of the scent, from whichever container. */
 export function Journal({ fragrance, latestWears, usage }: Overview): ReactElement | null {
@@ -87,7 +90,7 @@ function Entry({ wear, fragrance }: EntryProps): ReactElement {
           {dayNumber(day, format)}
         </Text>
         <Text preset="meta">{format.date(day, { month: 'short' })}</Text>
-        {yearOf(day) !== yearOf(today) && (
+        {yearOf(day) !== yearOf(today) && daysBetween(day, today) > DAYS_WITHOUT_YEAR && (
           <Text preset="meta">{format.date(day, { year: 'numeric' })}</Text>
         )}
       </View>

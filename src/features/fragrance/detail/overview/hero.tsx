@@ -14,6 +14,7 @@ import { LevelBar } from '@/ui/graphics/level-bar';
 import { Column, Row } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
 import { useTints } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 
 /** Set smaller, so that the balance stays on the first screen and no word is broken. */
@@ -80,7 +81,7 @@ function Balance({ fragrance, pace }: Pick<Props, 'fragrance' | 'pace'>): ReactE
       {fraction !== null && (
         <LevelBar label="Amount left" fraction={fraction} color={tints[tintOf(fragrance)]} />
       )}
-      <Row spread gap="xs">
+      <Row spread style={styles.shares}>
         <Text preset="meta">
           {warning && (
             <Span tone="danger" strong>
@@ -115,6 +116,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     justifyContent: 'space-between',
   },
+  shares: { columnGap: space.md, rowGap: 0 },
   titleLine: { alignItems: 'flex-start' },
   title: { flex: 1, gap: 2 },
 });
