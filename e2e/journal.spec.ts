@@ -74,7 +74,7 @@ test('a color is chosen for the scent, and its decant shares it', async ({ page 
 
 test('the detail goes on through its partners and containers to the ledger', async ({ page }) => {
   await seed(page, records, `/fragrances/${chergui}`);
-  await expect(shown(page, 'forecast')).toHaveText(/^Empty .* at this pace$/);
+  await expect(shown(page, 'forecast')).toHaveText(/^Empty .* at\sthis\space$/);
   await expect(shown(page, 'partner-row')).toContainText([
     /Grand Soir.*6 wears/,
     /Molecule 01.*3 wears/,

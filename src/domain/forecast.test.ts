@@ -13,7 +13,7 @@ test.each([
   [4400, 'Lasts about 12 years'],
   [9_000_000, 'Lasts for decades'],
 ])('%i days read “%s”', (days, words) => {
-  expect(forecastText(days, TODAY, format)).toBe(`${words} at this pace`);
+  expect(forecastText(days, TODAY, format)).toBe(`${words} at\u00A0this\u00A0pace`);
 });
 
 test('a sample begun last week goes by that week, and two wears tell nothing', () => {

@@ -41,5 +41,6 @@ export function forecastText(days: number, today: Day, format: Formatter): strin
     if (days < 30 * YEAR) return `Lasts about ${format.count(Math.round(days / YEAR), 'year')}`;
     return 'Lasts for decades';
   }
-  return `${outlook()} at this pace`;
+  // Unbroken, so that a second line never holds one word.
+  return `${outlook()} at\u00A0this\u00A0pace`;
 }
