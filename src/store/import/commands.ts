@@ -52,12 +52,14 @@ export function importSheet(
       changesOf(plan, keepLevels, data, context),
       progressBetween(onProgress, 0.1, 0.15),
     );
-    const tombstones = await paced(
+    const marks = await paced(
       marksFor(draft, data, records, context),
       progressBetween(onProgress, 0.15, 0.2),
     );
-    if (!tally.changes && !tombstones.length)
-      throw new RuleError('There is nothing new to import.');
+    if (!tally.changes && !marks.length) throw new RuleError('There is nothing new to import.');
+    const tombstones = [...new Set([...marks, ...plan.marks])].map(
+      (id) => ({ id, kind: 'row', deletedAt: context.now }) as const,
+    );
     const changes = { ...records, tombstones };
     const stamp = { action: 'import', createdAt: context.now } as const;
     const copyId = await keepCopy(tx, data, stamp, progressBetween(onProgress, 0.2, 0.4));

@@ -127,6 +127,19 @@ describe('a row is known by what the file said', () => {
     await expect(bring(SHEET)).rejects.toThrow(NOTHING_NEW);
   });
 
+  it.each([
+    ['added by hand', () => device.add({ house: 'Dior', name: 'Dune', size: 5000 })],
+    ['made for a wear', () => bring('Date,House,Name\n2026-01-05,Dior,Dune')],
+  ])('after the record that it found, %s, was sold in the app', async (_, begin) => {
+    await begin();
+    const [dune] = (await device.data()).fragrances;
+    await bring(SHEET);
+    await changeStatus(device.store, [dune!.id], 'sold');
+    await expect(bring(SHEET)).rejects.toThrow(NOTHING_NEW);
+    const rebought = await planFor('House,Name,Size,Status\nDior,Dune,50,\nDior,Dune,50,sold');
+    expect(rebought.fragrances).toMatchObject([{ row: 2 }]);
+  });
+
   it('on a second device, and not after Undo or Erase', async () => {
     const { copyId } = await bring(SHEET, MENDS);
     const other = await openDevice({ seed: 2, now: NOW });

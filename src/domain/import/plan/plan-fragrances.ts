@@ -17,7 +17,7 @@ import type { SheetReader } from '../rows/sheet-reader';
 import { changeOf, type Change } from './changes';
 import type { Comparison, Facts } from './pair-off';
 import type { ImportPlan } from './plan';
-import { memoryOf, recognise, type Claim } from './recognise';
+import { markOf, memoryOf, recognise, type Claim, type Memory } from './recognise';
 
 type Item = FragranceRow & Claim;
 type Identity = Pick<Fragrance, 'house' | 'name' | 'concentration' | 'format' | 'size' | 'status'>;
@@ -35,6 +35,7 @@ export function withClaim(row: FragranceRow, key = matchKey): Item {
 function comparisons(
   key: typeof matchKey,
   idOf: (item: Item) => string,
+  { settled }: Memory,
 ): Comparison<Item, Fragrance>[] {
   const named = remembered(readName);
   const scentOf = ({ house, name, concentration }: Identity): Facts => [
@@ -71,6 +72,8 @@ function comparisons(
     [(item) => [idOf(item)], ({ id }) => [id]],
     known,
     completing,
+    // The record that an earlier import found for this row may have been finished or resized since.
+    [({ draft, said }) => [...scentOf(draft), +settled(said)], (record) => [...scentOf(record), 1]],
   ];
 }
 
@@ -87,7 +90,7 @@ export function* planFragrances(
   const found = yield* recognise(
     items,
     data.fragrances,
-    (idOf) => comparisons(key, idOf),
+    (idOf) => comparisons(key, idOf, memory),
     memory,
     (unknown) =>
       mapped(unknown, (item) => {
@@ -118,6 +121,7 @@ export function* planFragrances(
   return {
     fragrances: found.added,
     changed,
+    marks: yield* mapped(found.alike, ({ said }) => markOf(said)),
     present: present.map(([{ row, draft }, record]) => ({
       row,
       label: fullName(draft),

@@ -1,5 +1,5 @@
 import { idOf } from '@/domain/ids';
-import type { Changes, Dataset, Tombstone } from '@/domain/model';
+import type { Changes, Dataset } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
 import { localTimeIn } from '@/domain/time/days';
@@ -51,6 +51,7 @@ export function* planImport(
     changed,
     wears,
     present: [],
+    marks: [],
     openNames: [],
     ...records,
     rows: sheet.rows,
@@ -68,7 +69,7 @@ export function* marksFor(
   data: Dataset,
   { fragrances = [], wears = [], entries = [] }: Changes,
   context: CommandContext,
-): Work<Tombstone[]> {
+): Work<string[]> {
   const answers = Object.entries(draft.answers).filter(([id]) => !id.startsWith(NAME_QUESTION));
   const mended = Object.keys(draft.mends).length > 0;
   const named = Object.keys({ ...draft.targets, ...draft.answers }).length > answers.length;
@@ -90,5 +91,5 @@ export function* marksFor(
     );
     yield* each(again.changed, (change) => marks.add(markOf(...changeParts(change))));
   }
-  return [...marks].map((id) => ({ id, kind: 'row', deletedAt: context.now }));
+  return [...marks];
 }

@@ -37,6 +37,8 @@ export interface ImportPlan {
   changed: Change[];
   wears: PlannedWear[];
   present: PresentRow[];
+  /** For the rows that were found in a record that no import of theirs had made. */
+  marks: string[];
   /** The names that match no fragrance or several, with how many wears have each. */
   openNames: (WornName & { wears: number })[];
   /** As they were read, after the answers and mends. */

@@ -46,6 +46,8 @@ export interface Recognition<Item, Existing> {
   added: (Item & { id: string })[];
   /** Without a record if an earlier import settled it. */
   present: [Item, Existing | undefined][];
+  /** Those that only their content ties to a record. */
+  alike: Item[];
 }
 
 /** Gives each item the next id of its description, so that equal rows stay apart. */
@@ -107,5 +109,6 @@ export function* recognise<Item extends Claim, Existing extends { id: string }>(
   return {
     added: meant.flatMap((item, nth) => (late.has(item) ? [] : [{ ...item, id: ids[nth]! }])),
     present: [...present, ...late].sort(([a], [b]) => a.row - b.row),
+    alike: items.filter((item) => pairs.has(item) && !held.has(firstIds.get(item)!)),
   };
 }

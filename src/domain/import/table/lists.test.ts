@@ -33,6 +33,11 @@ it.each([
     ['Dior/Dune | sample', 'Dior/Jules | sold', 'Chanel/Coco'],
   ],
   [
+    'lines that step back out of a heading',
+    'Sold:\n- Dior Jules\nCreed Viking\n\nPapillon:\n  Salome\n\nChanel Coco',
+    ['Dior/Jules | sold', 'Creed/Viking', 'Papillon/Salome', 'Chanel/Coco'],
+  ],
+  [
     'headings above lines with houses',
     'Holidays:\nDior Dune\nCreed Viking',
     ['Dior/Dune | Holidays', 'Creed/Viking | Holidays'],

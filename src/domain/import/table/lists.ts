@@ -212,6 +212,9 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
       entry = null;
       return { number, cells, aside: heads === 'title' || heads === 'house' ? heads : 'group' };
     }
+    // A line that steps back out of a heading's bullets or block no longer stands under it.
+    const leaves = !follows(index) || (lines[index - 1]!.bulleted && !line.bulleted);
+    if (entry && leaves && depth < entry.depth) above = above.filter((of) => of.depth < depth);
     const said = Object.fromEntries(above.map((section) => [section.kind, section.text]));
     const [head = '', rest = ''] = lead(line, 'house' in said) ?? [];
     const beneath = rest.split(', ', 5);

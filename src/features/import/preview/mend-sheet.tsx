@@ -36,6 +36,8 @@ interface Props {
   draft: ImportDraft;
   /** Null while closed. */
   row: SheetRow | null;
+  /** A line of a list can name several fragrances, and a row can have a quantity. */
+  records: number;
   messages: readonly string[];
   /** The house that was read out of the row's name, if any. */
   house: string | undefined;
@@ -48,7 +50,7 @@ interface Props {
 
 /** The row's cells as typed. They are read again like any other row. */
 export function MendSheet(props: Props): ReactElement {
-  const { draft, row, messages, house, onMend, onAddAnyway, onClose } = props;
+  const { draft, row, records, messages, house, onMend, onAddAnyway, onClose } = props;
   // Kept by row, so that a sheet closed by a slip of the thumb loses nothing.
   const [typed, setTyped] = useState<Record<number, string[]>>({});
   const [unfolded, setUnfolded] = useState<number>();
@@ -56,6 +58,7 @@ export function MendSheet(props: Props): ReactElement {
   const cells = typed[number] ?? row?.cells ?? [];
   const { own, more } = row ? cellsOf(draft, row) : { own: [], more: [] };
   const showsMore = unfolded === number || more.some(({ at }) => cells[at]);
+  const all = records > 1 ? ` all ${records}` : '';
   const houseAt = draft.layout.roles.indexOf('house');
 
   function closeAnd(act: () => void): () => void {
@@ -88,14 +91,14 @@ export function MendSheet(props: Props): ReactElement {
         <Button
           grow
           variant="tonal"
-          label="Add anyway"
+          label={`Add${all} anyway`}
           onPress={closeAnd(() => onAddAnyway(number, typed[number]))}
         />
       ) : (
         <Button
           grow
           variant="tonal"
-          label="Leave out"
+          label={`Leave${all} out`}
           onPress={closeAnd(() => onMend(number, null))}
         />
       )}

@@ -186,6 +186,7 @@ export function PreviewStep({
       <MendSheet
         draft={draft}
         row={mending && rowOf(mending.row)}
+        records={items && mending ? itemsOfRows(items, [mending.row]).length : 0}
         messages={about?.map(({ message }) => message) ?? []}
         house={houseOf(mending)}
         onMend={mend}
