@@ -23,7 +23,7 @@ test('Check 9: a name with a comma and a quote stays in its column', async ({ pa
     {
       House: 'Hermès',
       Name: 'Terre, "Intense"',
-      ContainerFormat: 'Bottle',
+      Format: 'Bottle',
       'Balance (ml)': '100.00',
     },
   ]);
