@@ -6,7 +6,8 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 
 /** The layers that each layer may import. */
 const MAY_IMPORT = {
-  app: ['shell', 'features', 'components', 'ui', 'store', 'platform', 'domain', 'lib'],
+  app: ['deferred', 'shell', 'features', 'components', 'ui', 'store', 'platform', 'domain', 'lib'],
+  deferred: ['features', 'ui', 'platform'],
   shell: ['components', 'ui', 'store', 'platform', 'domain', 'lib'],
   features: ['components', 'ui', 'store', 'platform', 'domain', 'lib'],
   components: ['ui', 'store', 'platform', 'domain', 'lib'],

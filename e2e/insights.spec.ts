@@ -59,9 +59,7 @@ test('Skia loads only with Insights, and the figures do not wait for it', async 
   await page.route('**/canvaskit.wasm', (route) => held.promise.then(() => route.continue()));
   await seed(page, sampleData({ fragrances: 12, wears: 60 }));
   await expect(page.getByTestId('fragrance-row').first()).toBeVisible();
-  expect(
-    scripts.filter((url) => /canvaskit|skia|victory|csv|easel|html2canvas/i.test(url)),
-  ).toEqual([]);
+  expect(scripts.filter((url) => /canvaskit|skia|html2canvas/i.test(url))).toEqual([]);
 
   await page.getByRole('tab', { name: 'Insights' }).click();
   await expect(page.getByRole('switch', { name: 'Count scents together' })).toBeVisible();

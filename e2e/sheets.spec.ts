@@ -85,6 +85,7 @@ for (const opener of ['Find…', 'Filter']) {
   }) => {
     await seed(page, sampleData({ fragrances: 60, wears: 0 }));
     await button(page, opener).click();
+    await expect(button(page, 'Close')).toBeVisible();
     for (const height of [300, 500, 300, 500]) {
       await page.setViewportSize({ width: PHONE.width, height });
       await settle(page);

@@ -2,6 +2,7 @@ import { Slot } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { SheetHost } from '@/ui/sheet/sheet-host';
+import { SheetWindow } from '@/ui/sheet/sheet-window';
 
 /** Starts the whole app at `url`, on Jest's fake timers. The result also tells the current path. */
 export function renderApp(url = '/') {
@@ -12,7 +13,7 @@ export function renderApp(url = '/') {
 export function renderScreen(part) {
   return renderRouter({
     _layout: () => (
-      <SheetHost>
+      <SheetHost window={<SheetWindow />}>
         <Slot />
       </SheetHost>
     ),

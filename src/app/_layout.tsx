@@ -1,2 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { deferred, warmUp } from '@/deferred/deferred';
+import { RootLayout } from '@/shell/root-layout';
+
 export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
-export { RootLayout as default } from '@/shell/root-layout';
+
+const SheetWindow = deferred('SheetWindow', null);
+
+export default function RootRoute(): ReactElement {
+  return <RootLayout sheetWindow={<SheetWindow />} onStarted={warmUp} />;
+}

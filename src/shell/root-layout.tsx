@@ -7,12 +7,13 @@ import {
 } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { sweepCachedFiles } from '@/platform/files';
 import { SettingsProvider, useSettings } from '@/store/react/settings-provider';
 import { StoreProvider, type StoreProblem } from '@/store/react/store-provider';
+import { useFirstRest } from '@/store/react/use-first-rest';
 import { ToastHost } from '@/ui/controls/toast';
+import { useScreenAnimation } from '@/ui/screen/use-screen-animation';
 import { SheetHost } from '@/ui/sheet/sheet-host';
 import { useColors, useScheme } from '@/ui/theme/theme';
 
@@ -97,7 +98,13 @@ function PageTitle(): null {
 
 void SplashScreen.preventAutoHideAsync();
 
-export function RootLayout(): ReactElement {
+interface Props {
+  sheetWindow: ReactElement;
+  /** The first screen has been drawn. */
+  onStarted: () => void;
+}
+
+export function RootLayout(props: Props): ReactElement {
   // Starts the font loading while the database opens.
   useSerifSettled();
   useEffect(() => sweepCachedFiles(), []);
@@ -106,17 +113,17 @@ export function RootLayout(): ReactElement {
       renderProblem={(problem, retry) => <StoreProblemScreen problem={problem} retry={retry} />}
     >
       <SettingsProvider>
-        <App />
+        <App {...props} />
       </SettingsProvider>
     </StoreProvider>
   );
 }
 
-function App(): ReactElement {
+function App({ sheetWindow, onStarted }: Props): ReactElement {
   return (
     <Themed appearance={useSettings().appearance}>
-      <SheetHost>
-        <Screens />
+      <SheetHost window={sheetWindow}>
+        <Screens onStarted={onStarted} />
       </SheetHost>
       <ToastHost />
       {Platform.OS === 'web' && <PageTitle />}
@@ -124,10 +131,11 @@ function App(): ReactElement {
   );
 }
 
-function Screens(): ReactElement {
+function Screens({ onStarted }: Pick<Props, 'onStarted'>): ReactElement {
   const { page } = useColors();
   const dark = useScheme() === 'dark';
-  const animation = useReducedMotion() ? 'fade' : 'default';
+  const animation = useScreenAnimation();
+  useFirstRest(onStarted);
   return (
     <NavigationTheme
       value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }}

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { deferred } from '@/deferred/deferred';
 import { CollectionScreen } from '@/features/collection/collection-screen';
-import { FragrancePane } from '@/features/fragrance/detail/fragrance-detail';
+
+const FragrancePane = deferred('FragrancePane');
 
 export default function CollectionRoute(): ReactElement {
   return <CollectionScreen detail={(id) => <FragrancePane id={id} />} />;

@@ -1,1 +1,3 @@
-export { InsightsScreen as default } from '@/features/insights/insights-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('InsightsScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('SettingsScreen');

@@ -1,1 +1,3 @@
-export { WearLogScreen as default } from '@/features/wears/log/wear-log-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('WearLogScreen');

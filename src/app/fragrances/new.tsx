@@ -1,1 +1,3 @@
-export { NewFragranceScreen as default } from '@/features/fragrance/form/new-fragrance-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('NewFragranceScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/import/import-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('ImportFlow');

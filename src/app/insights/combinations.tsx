@@ -1,1 +1,3 @@
-export { CombinationsScreen as default } from '@/features/insights/list-screens';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('CombinationsScreen');

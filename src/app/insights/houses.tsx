@@ -1,1 +1,3 @@
-export { HousesScreen as default } from '@/features/insights/list-screens';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('HousesScreen');

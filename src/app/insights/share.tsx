@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '@/features/insights/share/share-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('ShareScreen');

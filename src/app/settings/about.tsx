@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/features/settings/about-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('AboutScreen');

@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/features/export/export-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('ExportScreen');

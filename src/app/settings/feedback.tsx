@@ -1,1 +1,3 @@
-export { FeedbackScreen as default } from '@/features/feedback/feedback-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('FeedbackScreen');

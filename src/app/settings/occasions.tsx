@@ -1,1 +1,3 @@
-export { OccasionsScreen as default } from '@/features/settings/occasions-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('OccasionsScreen');

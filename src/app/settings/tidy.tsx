@@ -1,1 +1,3 @@
-export { TidyScreen as default } from '@/features/tidy/tidy-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('TidyScreen');

@@ -1,1 +1,3 @@
-export { NewWearScreen as default } from '@/features/wears/form/new-wear-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('NewWearScreen');

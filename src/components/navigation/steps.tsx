@@ -1,6 +1,7 @@
 import { router, Stack, useFocusEffect, useRoute, type Href } from 'expo-router';
 import { createContext, use, useCallback, type ReactElement, type ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+
+import { useScreenAnimation } from '@/ui/screen/use-screen-animation';
 
 interface Flow {
   /** The address of the first step. */
@@ -16,7 +17,7 @@ const FlowContext = createContext<Flow | null>(null);
  * step, while the layout holds the work for as long as any of them is open.
  */
 export function Steps(flow: Flow): ReactElement {
-  const animation = useReducedMotion() ? 'fade' : 'default';
+  const animation = useScreenAnimation();
   return (
     <FlowContext value={flow}>
       <Stack screenOptions={{ headerShown: false, animation }} />

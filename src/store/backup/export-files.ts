@@ -1,3 +1,4 @@
+import { fragrancesCsv, wearsCsv } from '@/domain/export/csv';
 import { textSummary } from '@/domain/export/summary';
 import type { Formatter } from '@/domain/formatter';
 import type { Day } from '@/domain/model';
@@ -29,8 +30,6 @@ export async function buildExport(
     const bytes = utf8(await paced(textSummary(facts, format), onProgress));
     return { name: `fragrance-summary-${today}.txt`, mimeType: 'text/plain', bytes };
   }
-  // Loaded here, to keep the CSV library out of start-up.
-  const { fragrancesCsv, wearsCsv } = await import('@/domain/export/csv');
   const writing =
     kind === 'fragrances'
       ? fragrancesCsv(await store.read(readExportedFragrances), now())

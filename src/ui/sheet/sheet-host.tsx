@@ -1,84 +1,27 @@
-import {
-  useEffect,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 
-import { useCoveredPage } from './covering';
-import { SheetLayer } from './sheet-layer';
-import { createSheetStack, SheetStackContext, useSheetStack } from './sheet-stack';
-import { TapArea, TapShield } from './tap-shield';
+import { createSheetStack, SheetStackContext } from './sheet-stack';
+import { TapArea } from './tap-shield';
 
-/** Goes around the app, and draws all its sheets in one native modal. */
-export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+interface Props {
+  /** A `SheetWindow`. It is passed in so that its gesture and animation libraries can load later. */
+  window: ReactElement;
+  children: ReactNode;
+}
+
+/** Goes around the app, and shows the sheets' window while there is a sheet. */
+export function SheetHost({ window, children }: Props): ReactElement {
   const [stack] = useState(createSheetStack);
+  const inUse = useSyncExternalStore(stack.subscribe, () => {
+    const { sheets, modal } = stack.getState();
+    return sheets.length > 0 || modal !== 'absent';
+  });
   return (
     <SheetStackContext value={stack}>
       <TapArea>
         {children}
-        <SheetWindow />
+        {inUse && window}
       </TapArea>
     </SheetStackContext>
   );
 }
-
-function SheetWindow(): ReactElement | null {
-  const stack = useSheetStack();
-  const { sheets, modal } = useSyncExternalStore(stack.subscribe, stack.getState);
-  const { bottom } = useSafeAreaInsets();
-  const front = sheets.findLast(({ leaving }) => !leaving);
-  const frontId = front?.id;
-  const close = (): void => front?.content.onClose();
-  useCoveredPage(front && close);
-  // A field that is covered or leaving would keep the keyboard up.
-  useEffect(() => (frontId ? () => Keyboard.dismiss() : undefined), [frontId]);
-
-  if (sheets.length === 0 && modal === 'absent') return null;
-  // A sheet that is opened during a dismissal waits for the end of it.
-  const visible = modal !== 'leaving';
-  return (
-    <Modal
-      visible={visible}
-      aria-label={(front ?? sheets.at(-1))?.content.title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onShow={stack.modalShown}
-      onDismiss={stack.modalDismissed}
-      onRequestClose={close}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-bottom}
-          // A view with nothing but this handler would be flattened away.
-          collapsable={false}
-          onAccessibilityEscape={close}
-          style={styles.fill}
-        >
-          <View style={styles.fill}>
-            {visible &&
-              sheets.map((sheet) => (
-                <SheetLayer
-                  key={sheet.id}
-                  sheet={sheet}
-                  inFront={sheet === front}
-                  presented={modal === 'shown'}
-                  onLeft={() => stack.sheetLeft(sheet.id)}
-                />
-              ))}
-          </View>
-        </KeyboardAvoidingView>
-        <TapShield />
-      </GestureHandlerRootView>
-    </Modal>
-  );
-}
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

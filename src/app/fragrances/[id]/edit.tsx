@@ -1,1 +1,3 @@
-export { EditFragranceScreen as default } from '@/features/fragrance/form/edit-fragrance-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('EditFragranceScreen');

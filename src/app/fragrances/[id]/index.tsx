@@ -1,1 +1,3 @@
-export { FragranceScreen as default } from '@/features/fragrance/detail/fragrance-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('FragranceScreen');

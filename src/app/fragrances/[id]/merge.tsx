@@ -1,1 +1,3 @@
-export { MergeScreen as default } from '@/features/tidy/merge-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('MergeScreen');

@@ -1,1 +1,3 @@
-export { MoveScreen as default } from '@/features/tidy/move-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('MoveScreen');

@@ -1,1 +1,3 @@
-export { BackupFlow as default } from '@/features/backup/backup-flow';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('BackupFlow');

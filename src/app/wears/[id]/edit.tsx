@@ -1,1 +1,3 @@
-export { EditWearScreen as default } from '@/features/wears/form/edit-wear-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('EditWearScreen');

@@ -1,1 +1,3 @@
-export { WearDetailScreen as default } from '@/features/wears/detail/wear-detail-screen';
+import { deferred } from '@/deferred/deferred';
+
+export default deferred('WearDetailScreen');

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGoBack } from '@/components/navigation/use-go-back';
@@ -19,9 +19,7 @@ import { Text } from '@/ui/text/text';
 import { palettes, space } from '@/ui/theme/tokens';
 
 import { useLinkedScope } from '../use-scope';
-import type { Drawn } from './easel';
-
-const Easel = lazy(async () => ({ default: (await import('./easel')).Easel }));
+import { Easel, type Drawn } from './easel';
 
 /** What the header and the buttons take of the window's height. */
 const CHROME_HEIGHT = 230;
@@ -127,9 +125,8 @@ function Preview({ recap, back }: PreviewProps): ReactElement {
             </View>
           ) : (
             <>
-              <Suspense>
-                <Easel recap={recap} onDrawn={setDrawn} />
-              </Suspense>
+              <Easel recap={recap} onDrawn={setDrawn} />
+
               <View style={styles.cover}>
                 <ActivityIndicator aria-label="Drawing the picture" color={palettes.dark.accent} />
               </View>

@@ -1,0 +1,2 @@
+/** A phone has Skia built in. */
+export async function startSkia(): Promise<void> {}
