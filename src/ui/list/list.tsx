@@ -1,9 +1,11 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import { useIsFocused } from 'expo-router';
 import {
   useCallback,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
+  useState,
   type ReactElement,
   type Ref,
 } from 'react';
@@ -44,6 +46,17 @@ function scrollToTop(list: LegendListRef | null, animated: boolean): void {
   if (list && list.getState().scroll > 0) void list.scrollToOffset({ offset: 0, animated });
 }
 
+/**
+ * Keeps a list as it was while another screen covers it. Nobody sees it redrawn there, and in a
+ * browser its rows then measure nothing, so that it would read and mount every one of them.
+ */
+function HeldWhileCovered({ children }: { children: ReactElement }): ReactElement {
+  const covered = !useIsFocused();
+  const [held, hold] = useState<ReactElement | null>(null);
+  if (covered !== (held !== null)) hold(covered ? children : null);
+  return held ?? children;
+}
+
 const NO_ITEMS: never[] = [];
 
 export function List<Item>({
@@ -68,25 +81,27 @@ export function List<Item>({
     [renderItem],
   );
   return (
-    <LegendList
-      ref={list}
-      data={items ?? NO_ITEMS}
-      keyExtractor={keyOf}
-      renderItem={renderRow}
-      extraData={renderRow}
-      estimatedItemSize={rowHeight}
-      recycleItems
-      // The first page is short, and is not to be followed by a second before any scroll.
-      onEndReachedThreshold={(items?.length ?? 0) > FIRST_PAGE.limit * 2 ? 3 : 0.5}
-      onEndReached={paging?.readMore}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      ListHeaderComponent={header}
-      ListEmptyComponent={items ? empty : <Loading />}
-      style={styles.list}
-      contentContainerStyle={{ paddingBottom }}
-      {...rest}
-    />
+    <HeldWhileCovered>
+      <LegendList
+        ref={list}
+        data={items ?? NO_ITEMS}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        extraData={renderRow}
+        estimatedItemSize={rowHeight}
+        recycleItems
+        // The first page is short, and is not to be followed by a second before any scroll.
+        onEndReachedThreshold={(items?.length ?? 0) > FIRST_PAGE.limit * 2 ? 3 : 0.5}
+        onEndReached={paging?.readMore}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={header}
+        ListEmptyComponent={items ? empty : <Loading />}
+        style={styles.list}
+        contentContainerStyle={{ paddingBottom }}
+        {...rest}
+      />
+    </HeldWhileCovered>
   );
 }
 
