@@ -10,7 +10,7 @@ import {
 } from '@/store/fragrances/collection';
 import { SORT_KEY, type CollectionOrder } from '@/store/fragrances/collection-view';
 import type { FragranceSummary } from '@/store/ledger/summary';
-import { useLiveQuery } from '@/store/react/use-live-query';
+import { useAnswer } from '@/store/react/use-live-query';
 import { usePagedQuery } from '@/store/react/use-paged-query';
 
 import { useRemember } from './use-remember';
@@ -32,7 +32,7 @@ export function useCollectionView(
   // Counted once the rows are in, so that a keystroke waits for one query and not two.
   const [counted, setCounted] = useState(filter);
   if (!outdated && counted !== filter) setCounted(filter);
-  const counts = useLiveQuery(countCollection, counted);
+  const counts = useAnswer(countCollection, [counted], { trailing: true })?.result;
   const [shownSort, setShownSort] = useState(sort);
   if (!outdated && shownSort !== sort) setShownSort(sort);
   useRemember(SORT_KEY, shownSort);

@@ -1,5 +1,7 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
-import { useLayoutEffect, useReducer } from 'react';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
+import { createContext, useLayoutEffect, useReducer } from 'react';
+
+import { nextPaint } from '@/platform/next-paint';
 
 import type { Store } from '../db/store';
 
@@ -20,23 +22,35 @@ function tellScreens(): void {
   for (const notify of unheard.splice(0)) notify();
 }
 
+/** Given `useChangesRead()`. Each live query takes up its new answer when this changes. */
+export const ChangesRead = createContext(0);
+
 /**
- * Lets the screens hear of a change in the render that holds the step after it. Heard any sooner, a
- * closing sheet would keep a preview made from the new figures.
+ * Counts the changes whose answers are in. As state, it is drawn in the one render that also holds
+ * the step after the change. Any sooner, a closing sheet would keep a preview of the new figures.
  */
-export function ChangeTeller(): null {
-  const [renders, render] = useReducer((count: number) => count + 1, 0);
+export function useChangesRead(): number {
+  const [changes, count] = useReducer((before: number) => before + 1, 0);
   useLayoutEffect(() => {
     tellScreens();
-    askForRender = render;
+    askForRender = count;
     return () => void (askForRender = tellScreens);
-  }, [renders]);
-  return null;
+  }, [changes]);
+  return changes;
 }
 
 /** Resolves once the open screens have read what was last changed. What follows is drawn with it. */
 export function caughtUp(): Promise<void> {
   return catchingUp ?? Promise.resolve();
+}
+
+const trails = (query: Query): boolean => query.meta?.trailing === true;
+
+async function readTrailing(queries: QueryClient): Promise<void> {
+  const trailing = { type: 'active', predicate: trails } as const;
+  if (queries.getQueryCache().findAll(trailing).length === 0) return;
+  await nextPaint();
+  await queries.refetchQueries(trailing);
 }
 
 export function createQueryCache(store: Store): QueryClient {
@@ -54,8 +68,11 @@ export function createQueryCache(store: Store): QueryClient {
   store.subscribe(() => {
     // Dropped, not just marked stale, so that a form never opens on an outdated record.
     queries.removeQueries({ type: 'inactive' });
-    const reading = queries.invalidateQueries().then(() => {
-      if (catchingUp === reading) catchingUp = undefined;
+    void queries.invalidateQueries({ predicate: trails, refetchType: 'none' });
+    const reading = queries.invalidateQueries({ predicate: (one) => !trails(one) }).then(() => {
+      if (catchingUp !== reading) return;
+      catchingUp = undefined;
+      void readTrailing(queries);
     });
     catchingUp = reading;
   });

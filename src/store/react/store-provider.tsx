@@ -9,7 +9,7 @@ import { newId } from '@/platform/ids';
 
 import { NewerDatabaseError } from '../db/errors';
 import { DATABASE_NAME, openStore, type Store } from '../db/store';
-import { ChangeTeller, createQueryCache } from './query-cache';
+import { ChangesRead, createQueryCache, useChangesRead } from './query-cache';
 
 export type StoreProblem = 'newer' | 'otherTab' | { unreadable: string };
 
@@ -40,6 +40,7 @@ interface Props {
 export function StoreProvider({ children, renderProblem }: Props): ReactNode {
   const [state, setState] = useState<State>(null);
   const [attempt, setAttempt] = useState(0);
+  const changesRead = useChangesRead();
 
   useEffect(() => {
     const opening = claimDatabase(() => setState({ problem: 'otherTab' })).then(() =>
@@ -71,8 +72,7 @@ export function StoreProvider({ children, renderProblem }: Props): ReactNode {
   return (
     <StoreContext value={state.store}>
       <QueryClientProvider client={state.queries}>
-        {children}
-        <ChangeTeller />
+        <ChangesRead value={changesRead}>{children}</ChangesRead>
       </QueryClientProvider>
     </StoreContext>
   );

@@ -8,6 +8,7 @@ import { createContext, use } from 'react';
 
 import type { Db } from '../db/driver';
 import type { Store } from '../db/store';
+import { ChangesRead } from './query-cache';
 import { useStore } from './store-provider';
 
 export type Query<Args extends unknown[], Result> = (db: Db, ...args: Args) => Promise<Result>;
@@ -39,15 +40,22 @@ function reading<Args extends unknown[], Result>(
   };
 }
 
-/** The latest answer, which belongs to the previous arguments while new ones load. */
+/**
+ * The latest answer, which belongs to the previous arguments while new ones load. A `trailing` query
+ * is too slow for a tap to wait for: after a change it is read once the others have been painted.
+ */
 export function useAnswer<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   args: Args,
+  { trailing = false } = {},
 ): Answer<Args, Result> | undefined {
+  const awake = use(QueriesAwake);
+  if (awake && !trailing) use(ChangesRead);
   return useQuery({
     ...reading(useStore(), query, args),
     placeholderData: keepPreviousData,
-    subscribed: use(QueriesAwake),
+    subscribed: awake,
+    meta: { trailing },
   }).data;
 }
 

@@ -5,6 +5,9 @@ import { FIRST_PAGE, longerPage, type Page, type Paging } from '@/lib/paging';
 
 import { useAnswer, type Query } from './use-live-query';
 
+/** A list that has been scrolled further takes too long to read again for a tap to wait. */
+const MOST_ROWS_AWAITED = longerPage(FIRST_PAGE).limit;
+
 /** Gives an unchanged row its old identity wherever it has moved to, so that it isn't redrawn. */
 function rowKeeper<Row>(): (rows: Row[]) => Row[] {
   let known = new Map<string, Row>();
@@ -31,7 +34,8 @@ export function usePagedQuery<Filter, Row>(
   const view = hashKey([filter]);
   const [grown, grow] = useState<{ view: string; page: Page }>();
   if (grown && grown.view !== view) grow(undefined);
-  const answer = useAnswer(query, [filter, grown?.view === view ? grown.page : FIRST_PAGE]);
+  const page = grown?.view === view ? grown.page : FIRST_PAGE;
+  const answer = useAnswer(query, [filter, page], { trailing: page.limit > MOST_ROWS_AWAITED });
 
   const [keepRows] = useState(rowKeeper<Row>);
   const rows = useMemo(() => answer && keepRows(answer.result), [answer, keepRows]);
