@@ -26,13 +26,14 @@ export function useSubmit({ close, done }: Ending): Submitter {
 
   const submit: Submitter['submit'] = (command, ...args) => {
     setBusy(true);
-    pending.current ??= run(command, ...args).then((attempt) => {
-      pending.current = undefined;
-      setBusy(false);
-      if (attempt.ok) close();
-      if (attempt.ok && done) toast(done);
-      return attempt;
-    });
+    if (!pending.current)
+      pending.current = run(command, ...args).then((attempt) => {
+        pending.current = undefined;
+        setBusy(false);
+        if (attempt.ok) close();
+        if (attempt.ok && done) toast(done);
+        return attempt;
+      });
     return pending.current as ReturnType<typeof submit<typeof args, never>>;
   };
 

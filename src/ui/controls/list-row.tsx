@@ -18,6 +18,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'feedbac
   trailing?: ReactNode;
 }
 
+const CHEVRON = <Icon name="right" size={18} tone="outline" />;
+
 /** A settings-style row. Its highlight reaches a little past the margins. */
 export function ListRow({
   label,
@@ -26,7 +28,7 @@ export function ListRow({
   value,
   danger,
   leading,
-  trailing = <Icon name="right" size={18} tone="outline" />,
+  trailing = CHEVRON,
   style,
   ...rest
 }: ListRowProps): ReactElement {

@@ -65,7 +65,7 @@ export function Stepper({
   }
 
   function type(text: string): void {
-    before.current ??= value;
+    if (before.current === undefined) before.current = value;
     onChange(text);
   }
 
