@@ -91,3 +91,23 @@ test('our own CSV, edited, gives a Changed list that is applied and undone', asy
   await tap(page, 'Open Collection');
   await expect(button(page, /Philosykos.*99\.60 ml/)).toBeVisible();
 });
+
+test('a line of several fragrances is left out whole, and that alone is remembered', async ({
+  page,
+}) => {
+  const { records, add } = newRecords();
+  add('Creed', 'Aventus');
+  await seed(page, records, '/');
+  const list = 'Dior: Sauvage, Fahrenheit, Dune\nCreed: Aventus';
+  await preview(page, list);
+  await choose(page, /^Yes/);
+  await tap(page, /^Dior Fahrenheit/);
+  await tap(page, 'Leave all 3 out');
+  await tap(page, 'Remember my choices');
+  await expect(page.getByText('Import complete')).toBeVisible();
+
+  await preview(page, list);
+  await expect(page.getByText('Nothing new to import')).toBeVisible();
+  await tap(page, /Dior – Dune/);
+  await expect(button(page, 'Add all 3 anyway')).toBeVisible();
+});
