@@ -95,8 +95,7 @@ async function play(
   expectMergeLaws(latest, everDeleted);
 
   /** The first device hears from each other one, and then they all hear from it. */
-  async function exchange() {
-    const answers = keep ? KEEP : DELETE;
+  async function exchange(answers = KEEP) {
     for (const backup of latest.slice(1)) {
       latest[0] = await merge(devices[0], latest[0], backup, answers);
     }
@@ -105,7 +104,8 @@ async function play(
     }
   }
   const agree = () => latest.every((data) => isDeepStrictEqual(sorted(data), sorted(latest[0])));
-  await exchange();
+  // Two people can each insist on a deletion that the other's rules out, so then one gives way.
+  await exchange(keep ? KEEP : DELETE);
   if (!agree()) await exchange();
   for (const data of latest) expectSame(data, latest[0]);
 
