@@ -14,6 +14,7 @@ import { Stepper } from '@/ui/fields/stepper';
 import { Icon } from '@/ui/graphics/icon';
 import { Row } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
+import { useColors } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 
@@ -32,6 +33,7 @@ const DOT_WIDTH = 10;
 
 /** Each follows a dot. One that starts a line has its dot outside the box, where it is cut off. */
 function Facts({ children }: { children: ReactNode }): ReactElement {
+  const { secondary } = useColors();
   const dot = DOT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.clip}>
@@ -39,9 +41,9 @@ function Facts({ children }: { children: ReactNode }): ReactElement {
         {Children.map(children, (fact) =>
           fact ? (
             <View style={styles.fact}>
-              <Text aria-hidden preset="meta" align="center" style={{ width: scalable(dot) }}>
-                ·
-              </Text>
+              <View style={[styles.gap, { width: scalable(dot) }]}>
+                <View style={[styles.dot, { backgroundColor: secondary }]} />
+              </View>
               <View style={styles.shrink}>{fact}</View>
             </View>
           ) : null,
@@ -157,6 +159,8 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   shrink: { flexShrink: 1 },
+  gap: { alignItems: 'center', justifyContent: 'center' },
+  dot: { width: 2, height: 2, borderRadius: 1 },
   clip: { overflow: 'hidden' },
   facts: { flexDirection: 'row', flexWrap: 'wrap' },
   fact: { flexDirection: 'row', maxWidth: '100%' },
