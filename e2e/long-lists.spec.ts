@@ -114,3 +114,15 @@ test('the wears of one fragrance start at the top of a log that was scrolled', a
   await button(page, 'Show its wears').click();
   await expect(button(page, 'October 2025')).toBeInViewport();
 });
+
+test('a list that changes behind a form mounts no more rows than before', async ({ page }) => {
+  await seed(page, sampleData({ fragrances: 300, wears: 0, now: NOW }));
+  const rows = page.getByTestId('fragrance-row');
+  await button(page, 'Add fragrance').click();
+  await page.getByLabel('House').fill('Aaa');
+  await page.getByLabel('Name', { exact: true }).fill('Newest');
+  await button(page, 'Save').click();
+  await button(page, 'Back to Collection').click();
+  await expect(rows.filter({ hasText: 'Newest' })).toBeVisible();
+  expect(await rows.count()).toBeLessThan(40);
+});

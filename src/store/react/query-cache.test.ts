@@ -34,3 +34,31 @@ test('after a change, no screen hears of its answer until every screen has one',
   for (const stop of stops) stop();
   queries.clear();
 });
+
+test('a change does not wait for a trailing query, which still reads it', async () => {
+  const { store } = await openDevice();
+  const queries = createQueryCache(store);
+  let gate = Promise.resolve();
+  const trailing = new QueryObserver(queries, {
+    queryKey: ['totals'],
+    meta: { trailing: true },
+    queryFn: () => gate.then(() => store.read(getSettings)),
+  });
+  const stop = trailing.subscribe(() => undefined);
+  await trailing.refetch();
+
+  let open;
+  gate = new Promise((resolve) => (open = resolve));
+  await changeSetting(store, 'volumeUnit', 'floz');
+  await caughtUp();
+  expect(trailing.getCurrentResult()).toMatchObject({
+    isFetching: true,
+    data: { volumeUnit: 'ml' },
+  });
+
+  open();
+  const { data } = await trailing.refetch({ cancelRefetch: false });
+  expect(data.volumeUnit).toBe('floz');
+  stop();
+  queries.clear();
+});

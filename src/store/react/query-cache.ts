@@ -1,8 +1,6 @@
 import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { createContext, useLayoutEffect, useReducer } from 'react';
 
-import { nextPaint } from '@/platform/next-paint';
-
 import type { Store } from '../db/store';
 
 /** The reading again after the latest change, while it lasts. */
@@ -46,13 +44,6 @@ export function caughtUp(): Promise<void> {
 
 const trails = (query: Query): boolean => query.meta?.trailing === true;
 
-async function readTrailing(queries: QueryClient): Promise<void> {
-  const trailing = { type: 'active', predicate: trails } as const;
-  if (queries.getQueryCache().findAll(trailing).length === 0) return;
-  await nextPaint();
-  await queries.refetchQueries(trailing);
-}
-
 export function createQueryCache(store: Store): QueryClient {
   const queries = new QueryClient({
     defaultOptions: {
@@ -68,13 +59,11 @@ export function createQueryCache(store: Store): QueryClient {
   store.subscribe(() => {
     // Dropped, not just marked stale, so that a form never opens on an outdated record.
     queries.removeQueries({ type: 'inactive' });
-    void queries.invalidateQueries({ predicate: trails, refetchType: 'none' });
     const reading = queries.invalidateQueries({ predicate: (one) => !trails(one) }).then(() => {
-      if (catchingUp !== reading) return;
-      catchingUp = undefined;
-      void readTrailing(queries);
+      if (catchingUp === reading) catchingUp = undefined;
     });
     catchingUp = reading;
+    void queries.invalidateQueries({ predicate: trails });
   });
   return queries;
 }

@@ -6,9 +6,11 @@ import {
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
+import { nextPaint } from '@/platform/next-paint';
+
 import type { Db } from '../db/driver';
 import type { Store } from '../db/store';
-import { ChangesRead } from './query-cache';
+import { caughtUp, ChangesRead } from './query-cache';
 import { useStore } from './store-provider';
 
 export type Query<Args extends unknown[], Result> = (db: Db, ...args: Args) => Promise<Result>;
@@ -33,16 +35,21 @@ function reading<Args extends unknown[], Result>(
   store: Store,
   query: Query<Args, Result>,
   args: Args,
+  trailing = false,
 ): UseQueryOptions<Answer<Args, Result>> {
   return {
     queryKey: [idOf(query), args],
-    queryFn: () => store.read(async (db) => ({ args, result: await query(db, ...args) })),
+    meta: { trailing },
+    async queryFn() {
+      if (trailing) await caughtUp().then(nextPaint);
+      return store.read(async (db) => ({ args, result: await query(db, ...args) }));
+    },
   };
 }
 
 /**
  * The latest answer, which belongs to the previous arguments while new ones load. A `trailing` query
- * is too slow for a tap to wait for: after a change it is read once the others have been painted.
+ * is too slow for a tap to wait for: it is read after the others, and after their paint.
  */
 export function useAnswer<Args extends unknown[], Result>(
   query: Query<Args, Result>,
@@ -52,10 +59,9 @@ export function useAnswer<Args extends unknown[], Result>(
   const awake = use(QueriesAwake);
   if (awake && !trailing) use(ChangesRead);
   return useQuery({
-    ...reading(useStore(), query, args),
+    ...reading(useStore(), query, args, trailing),
     placeholderData: keepPreviousData,
     subscribed: awake,
-    meta: { trailing },
   }).data;
 }
 
