@@ -59,6 +59,12 @@ function HeldWhileCovered({ children }: { children: ReactElement }): ReactElemen
 
 const NO_ITEMS: never[] = [];
 
+/** Far down, a row that is added above moves nothing. Near the top it is to be seen. */
+const KEEP_PLACE = {
+  data: true,
+  shouldRestorePosition: (_item: unknown, index: number) => index >= FIRST_PAGE.limit,
+};
+
 export function List<Item>({
   items,
   keyOf,
@@ -74,6 +80,7 @@ export function List<Item>({
   const paddingBottom = useScreenInsets().bottom + (floatingRoom ? size.floatingRoom : space.lg);
   const list = useRef<LegendListRef>(null);
   const view = paging?.view;
+  const grown = (items?.length ?? 0) > FIRST_PAGE.limit * 2;
   useLayoutEffect(() => scrollToTop(list.current, false), [view]);
   useImperativeHandle(ref, () => ({ scrollToTop: () => scrollToTop(list.current, true) }), []);
   const renderRow = useCallback(
@@ -91,8 +98,9 @@ export function List<Item>({
         estimatedItemSize={rowHeight}
         recycleItems
         // The first page is short, and is not to be followed by a second before any scroll.
-        onEndReachedThreshold={(items?.length ?? 0) > FIRST_PAGE.limit * 2 ? 3 : 0.5}
+        onEndReachedThreshold={grown ? 3 : 0.5}
         onEndReached={paging?.readMore}
+        maintainVisibleContentPosition={paging && grown ? KEEP_PLACE : undefined}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
