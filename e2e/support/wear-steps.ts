@@ -7,8 +7,10 @@ export const wearRows = (page: Page) => page.getByTestId('wear-row').filter({ vi
 /** Opens the picker with the `opener` button, and chooses the fragrance of this name. */
 export async function pick(page: Page, name: string, opener = 'Choose a fragrance') {
   await button(page, opener).click();
-  // The picker before it may still be sliding away.
-  await sheet(page).last().getByTestId('picker-row').filter({ hasText: name }).click();
+  // The picker before it may still be sliding away, and its recycled rows with it.
+  const row = sheet(page).last().getByTestId('picker-row').filter({ hasText: name });
+  await expect(row).toHaveCount(1);
+  await row.click();
 }
 
 export async function expectLeft(page: Page, name: string, amount: string) {

@@ -72,8 +72,8 @@ function count(entries: Entries, ...causes: EntryCause[]): number {
   return entries.filter(({ cause }) => cause && causes.includes(cause)).length;
 }
 
-function startsAtLevel(entries: Entries): boolean {
-  return entries.some((entry) => entry.kind === 'initial' && isLevel(entry));
+function initialOf(entries: Entries): LedgerEntry {
+  return entries.find(({ kind }) => kind === 'initial')!;
 }
 
 /**
@@ -83,7 +83,7 @@ function startsAtLevel(entries: Entries): boolean {
 export function heldThroughMerge(merged: Entries, sides: readonly SideLedger[]): LedgerEntry[] {
   const upgradedOtherwise = ({ entries }: SideLedger): boolean =>
     count(entries, 'upgrade') < count(merged, 'upgrade') ||
-    startsAtLevel(entries) !== startsAtLevel(merged);
+    isLevel(initialOf(entries)) !== isLevel(initialOf(merged));
   if (!sides.some(upgradedOtherwise)) return [];
 
   const facts = (entries: Entries): number =>
@@ -91,6 +91,8 @@ export function heldThroughMerge(merged: Entries, sides: readonly SideLedger[]):
   const lead = (a: SideLedger, b: SideLedger): number =>
     count(a.entries, 'levelFix') - count(b.entries, 'levelFix') || a.updatedAt - b.updatedAt;
   const [later, other] = sides
+    // A side that began as a CSV's copy lacks the real start, however many facts it has.
+    .filter(({ entries }) => initialOf(entries).id === initialOf(merged).id)
     .filter(({ entries }) => facts(entries) === facts(merged))
     .sort((a, b) => lead(b, a));
   const stands = later && (!other || lead(later, other) > 0) && upgradedOtherwise(later);

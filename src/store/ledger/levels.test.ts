@@ -242,7 +242,17 @@ describe('an import', () => {
   });
 
   test('nor does one of an older CSV, which doesn’t say when it was exported', async () => {
-    expect(await importedLater((file) => file.replace(/,[^,]*\r\n/g, '\r\n'))).toBe(8450);
+    expect(await importedLater((file) => file.replace(/(,[^,]*){2}\r\n/g, '\r\n'))).toBe(8450);
+  });
+
+  test('once reversed, gives way to the part-used start that a merge brings', async () => {
+    const a = await bottle({ initialAmount: 5000 });
+    const [fragrances] = await csvFiles(a);
+    const b = handling(await openDevice({ now: a.clock.now + DAY }), a.id);
+    await bring(b, fragrances);
+    await b.spray(1, LAST_WEEK, 'keep');
+    await b.reverse((await b.data()).entries.find(({ reason }) => /^Imported/.test(reason)).id);
+    expect(await mergeBoth(a, b)).toBe(5000);
   });
 });
 
