@@ -60,7 +60,7 @@ export function isTracked({ fragrances, entries }: Dataset, id: string) {
   return capacityOf(fragrances.find((record) => record.id === id)!.size, own).tracked;
 }
 
-/** What a Fragrances CSV exported at this time should say. */
+/** What the CSVs exported at this time should say. */
 export function saidByExport(state: State, time: number): Said {
   const balances = balancesIn(state);
   const said: Said = {};
@@ -68,6 +68,9 @@ export function saidByExport(state: State, time: number): Said {
     const start = factsOf(state.book, id).find(({ kind }) => kind === 'start')!.amount;
     said[id] = { start, left: isTracked(state.data, id) ? balances[id] : null, time };
     if (format === 'bottle' && size !== null) said[name] = said[id];
+  }
+  for (const { id, layers } of state.data.wears) {
+    said[id] = { time: state.book.doses[layers[0].id].time };
   }
   return said;
 }

@@ -24,8 +24,8 @@ export interface State {
   book: Notebook;
 }
 
-/** What a file said of a container, by its id or else its name. */
-export type Said = Record<string, { start: number; left: number | null; time?: number }>;
+/** What a file said of a container, by its id or else its name, and the true time of a wear. */
+export type Said = Record<string, { start?: number; left?: number | null; time?: number }>;
 
 const layersOf = ({ wears }: Dataset) =>
   wears.flatMap((wear) => wear.layers.map((layer) => ({ ...layer, wear })));
@@ -279,7 +279,12 @@ export function afterImport(before: State, said: Said, data: Dataset, now: numbe
     if (left !== null) note(id, 'level', left, { time });
   }
   for (const { id, fragranceId, sprays, wear } of undosed()) {
-    book.doses[id] = newDose(fragranceId, sprays, rateOf(fragranceId), wear.wornAt);
+    book.doses[id] = newDose(
+      fragranceId,
+      sprays,
+      rateOf(fragranceId),
+      said[wear.id]?.time ?? wear.wornAt,
+    );
   }
   return close(!keep);
 }

@@ -87,11 +87,8 @@ async function play(skews: number[], newDevice: boolean, events: ValueOf<typeof 
   async function exportFrom(index: number) {
     const state = actOn(index, false);
     const clear = ({ layers, wornAt }) => !layers.some((l) => unclear(l.fragranceId, wornAt));
-    const [fragrances, wears] = await exportsOf(device, clear);
-    exported.push([
-      { content: fragrances, said: saidByExport(state, now) },
-      { content: wears, said: {} },
-    ]);
+    const said = saidByExport(state, now);
+    exported.push((await exportsOf(device, clear)).map((content) => ({ content, said })));
     actOn(index, false);
   }
 
