@@ -51,7 +51,7 @@ async function preview(): Promise<string> {
   const plan = await paced(
     planImport(draft, data, { now: now(), zone: deviceZone, newId: randomUUID }),
   );
-  plan.problems.unshift(...sourceNotes(source, draft).map(fileNote));
+  plan.problems.unshift(...sourceNotes(source, draft).map((note) => fileNote(note)));
   return JSON.stringify(reportOf(plan), null, 2);
 }
 
