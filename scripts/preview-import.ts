@@ -13,7 +13,7 @@ import { fileNote } from '@/domain/import/problems';
 import { reportOf } from '@/domain/import/plan/report';
 import { defaultOccasions } from '@/domain/occasions';
 import { paced, type Work } from '@/lib/work';
-import { deviceZone, now } from '@/platform/clock';
+import { deviceZone, now } from '@/platform/time/clock';
 
 const USAGE = 'Usage: npm run -s preview-import -- FILE [--sheet NAME] [--encoding NAME]';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { copyFileSync } from 'node:fs';
 import type { Changes } from '@/domain/model';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 import { applyChanges } from '@/store/db/apply-changes';
 import { DATABASE_NAME, openStore } from '@/store/db/store';
 import { databaseFile, removeDatabaseFiles } from './node-sqlite';

@@ -3,7 +3,7 @@ import { DAY } from '@/domain/time/days';
 import { newFragrance, type FragranceDraft } from '@/domain/fragrances';
 import type { Fragrance, LedgerEntry, Wear } from '@/domain/model';
 import { writeWear, type WearContent } from '@/domain/wears/wears';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 
 const at = (now: number) => ({ now, zone: deviceZone, newId: randomUUID });
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '@/domain/model';
 import { localTimeIn } from '@/domain/time/days';
 import { questionAboutDay, type Doubt } from '@/domain/time/doubtful-day';
-import { deviceZone, now } from '@/platform/clock';
-import { useToday } from '@/platform/use-clock';
+import { deviceZone, now } from '@/platform/time/clock';
+import { useToday } from '@/platform/time/use-clock';
 import { Button } from '@/ui/controls/button';
 import { FieldError } from '@/ui/controls/labelled';
 

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Found } from '@/store/db/search';
-import { Notice } from '@/ui/controls/notice';
+import type { Found } from '@/store/db/reading/search';
+import { Notice } from '@/ui/messages/notice';
 import { space } from '@/ui/theme/tokens';
 
 interface Props extends Pick<ComponentProps<typeof Notice>, 'actions'> {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useCommands, type CommandRunner } from '@/store/react/use-commands';
-import { toast } from '@/ui/controls/toast';
+import { toast } from '@/ui/messages/toast';
 
 export interface Ending {
   /** Closes the sheet, or leaves the form. */

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
-import { nextTurn } from '@/platform/next-turn';
+import { nextTurn } from '@/platform/time/next-turn';
 import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 

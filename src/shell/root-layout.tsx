@@ -12,7 +12,7 @@ import { sweepCachedFiles } from '@/platform/files';
 import { SettingsProvider, useSettings } from '@/store/react/settings-provider';
 import { StoreProvider, type StoreProblem } from '@/store/react/store-provider';
 import { useFirstRest } from '@/store/react/use-first-rest';
-import { ToastHost } from '@/ui/controls/toast';
+import { ToastHost } from '@/ui/messages/toast';
 import { useScreenAnimation } from '@/ui/screen/use-screen-animation';
 import { SheetHost } from '@/ui/sheet/sheet-host';
 import { useColors, useScheme } from '@/ui/theme/theme';

@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import { nextPaint } from '@/platform/next-paint';
+import { nextPaint } from '@/platform/time/next-paint';
 
 /** The value as it was at the last paint, or null before the first: for work that must not delay one. */
 export function useAfterPaint<Value extends object>(value: Value): Value | null {

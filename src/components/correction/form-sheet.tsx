@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { RevealError } from '@/ui/layout/reveal-error';
 import { Sheet, type SheetProps } from '@/ui/sheet/sheet';
 import { space } from '@/ui/theme/tokens';

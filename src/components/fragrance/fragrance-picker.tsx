@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { StyleSheet, View } from 'react-native';
 
 import { idOf } from '@/domain/ids';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { listCollection, listSummaries } from '@/store/fragrances/collection';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';

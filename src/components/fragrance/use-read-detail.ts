@@ -1,5 +1,5 @@
 import { FIRST_PAGE } from '@/lib/paging';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { getOverview } from '@/store/journal/overview';
 import { listLedger } from '@/store/ledger/lines';
 import { useReadAhead } from '@/store/react/use-live-query';

@@ -4,7 +4,7 @@ import { previewUndo, type UndoPreview } from '@/store/backup/jobs';
 import { bringBackCopy } from '@/store/backup/restore';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Column, Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';

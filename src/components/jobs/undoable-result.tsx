@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 
 import { UndoSheet } from './undo-sheet';
 

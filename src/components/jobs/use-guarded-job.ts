@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 
-import { toast } from '@/ui/controls/toast';
+import { toast } from '@/ui/messages/toast';
 
 import { useLongJob, type LongJob } from './use-long-job';
 

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
 import type { OnProgress } from '@/lib/progress';
-import { nextPaint } from '@/platform/next-paint';
-import { takingTurns } from '@/platform/turns';
+import { nextPaint } from '@/platform/time/next-paint';
+import { takingTurns } from '@/platform/time/turns';
 import type { Store } from '@/store/db/store';
 import { useCommands } from '@/store/react/use-commands';
 

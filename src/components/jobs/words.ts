@@ -2,7 +2,7 @@ import type { Difference, Differences, Entity } from '@/domain/backup/merge/diff
 import type { Formatter } from '@/domain/formatter';
 import type { Instant } from '@/domain/model';
 import { localTimeIn } from '@/domain/time/days';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 
 type Counts = Partial<Record<Entity, number>>;
 

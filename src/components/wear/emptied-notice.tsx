@@ -6,8 +6,8 @@ import { markFinished } from '@/store/fragrances/commands';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';
 import { FieldError } from '@/ui/controls/labelled';
-import { Notice } from '@/ui/controls/notice';
-import { toast } from '@/ui/controls/toast';
+import { Notice } from '@/ui/messages/notice';
+import { toast } from '@/ui/messages/toast';
 import { useSheet } from '@/ui/sheet/sheet';
 
 import { CorrectionSheet } from '../correction/correction-sheet';

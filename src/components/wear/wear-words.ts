@@ -1,7 +1,7 @@
 import type { Formatter } from '@/domain/formatter';
 import type { Day } from '@/domain/model';
 import { localTime, type ZonedInstant } from '@/domain/time/days';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 
 export function wornTime({ wornAt, utcOffset }: ZonedInstant, format: Formatter): string {
   return format.time(localTime(wornAt, utcOffset).time);

@@ -19,7 +19,7 @@ import { renderApp } from '@test/render-app';
 import { press } from '@test/steps';
 
 // A press waits for its handler, which would wait for a frame that fake timers never bring.
-jest.mock('@/platform/next-paint', () => ({ nextPaint: async () => {} }));
+jest.mock('@/platform/time/next-paint', () => ({ nextPaint: async () => {} }));
 
 const SCREEN = '/settings/backup';
 const shown = async (text: string | RegExp) =>

@@ -18,7 +18,7 @@ import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { ListRow } from '@/ui/controls/list-row';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Column } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';

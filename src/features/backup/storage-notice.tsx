@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useStorageRisk } from '@/platform/storage';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 
 const ADVICE = {
   installable:

@@ -10,7 +10,7 @@ import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { ChipGroup } from '@/ui/controls/chip-group';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useStorageRisk } from '@/platform/storage';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { dismissReminder } from '@/store/backup/backup-log';
 import { getReminder } from '@/store/backup/queries';
 import {

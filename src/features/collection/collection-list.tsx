@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { FragranceRow } from '@/components/fragrance/fragrance-row';
 import type { Day } from '@/domain/model';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { SectionHeading } from '@/ui/controls/section-heading';

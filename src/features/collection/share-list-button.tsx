@@ -10,7 +10,7 @@ import { useLiveQuery } from '@/store/react/use-live-query';
 import { listForSharing } from '@/store/tidy/queries';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
-import { toast } from '@/ui/controls/toast';
+import { toast } from '@/ui/messages/toast';
 import { Card } from '@/ui/layout/layout';
 import { Sheet, useSheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';

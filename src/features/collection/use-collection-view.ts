@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Paging } from '@/lib/paging';
-import type { Found } from '@/store/db/search';
+import type { Found } from '@/store/db/reading/search';
 import {
   countCollection,
   listCollection,

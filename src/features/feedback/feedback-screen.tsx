@@ -10,7 +10,7 @@ import { composeMail, type Mail, type MailOutcome } from '@/platform/mail';
 import { getTotals } from '@/store/fragrances/totals';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { CheckboxRow } from '@/ui/controls/toggle-row';
 import { Field } from '@/ui/fields/field';

@@ -11,7 +11,7 @@ import type { ImportOutcome } from '@/store/import/commands';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
 import { ListRow } from '@/ui/controls/list-row';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Column } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';

@@ -11,7 +11,7 @@ import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { changeSetting } from '@/store/settings/commands';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { LevelBar } from '@/ui/graphics/level-bar';
 import { Column, Divider } from '@/ui/layout/layout';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { addDays, localTimeIn } from '@/domain/time/days';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 import { changeSetting } from '@/store/settings/commands';
 import { prepareApp, type TestDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';

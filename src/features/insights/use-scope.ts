@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { periodFromKey, type Period, type Scope } from '@/domain/insights/period';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { useSettings } from '@/store/react/settings-provider';
 
 export function useScope(period: Period): Scope {

@@ -12,7 +12,7 @@ import {
   renameOccasion,
 } from '@/store/settings/occasions';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';

@@ -11,7 +11,7 @@ import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { changeSetting } from '@/store/settings/commands';
 import { ListRow } from '@/ui/controls/list-row';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Segmented } from '@/ui/controls/segmented';
 import { Column, Divider } from '@/ui/layout/layout';

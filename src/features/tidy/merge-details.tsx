@@ -10,7 +10,7 @@ import {
 } from '@/domain/labels';
 import type { Fragrance } from '@/domain/model';
 import { localTimeIn } from '@/domain/time/days';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 import { useFormat } from '@/store/react/settings-provider';
 import type { TransferPreview } from '@/store/tidy/transfer';
 import { SectionHeading } from '@/ui/controls/section-heading';

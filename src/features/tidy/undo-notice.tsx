@@ -5,8 +5,8 @@ import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { getStepSummary } from '@/store/tidy/last-step';
 import { undoTidying } from '@/store/tidy/undo';
-import { Notice } from '@/ui/controls/notice';
-import { toast } from '@/ui/controls/toast';
+import { Notice } from '@/ui/messages/notice';
+import { toast } from '@/ui/messages/toast';
 
 /** The last step of tidying, with the way back. */
 export function UndoNotice({ onUndone }: { onUndone?: () => void }): ReactElement | null {

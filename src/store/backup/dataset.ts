@@ -6,7 +6,7 @@ import { counter, unwatched, type OnProgress } from '@/lib/progress';
 
 import { jsonObject, readRows, type OnRows } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { fragranceRecord, wearRecord } from '../db/records';
+import { fragranceRecord, wearRecord } from '../db/reading/records';
 import { fragrances, ledgerEntries, occasions, settings, tombstones, wears } from '../db/schema';
 
 /** Consistent, as no write can come between the statements of one `read`. */

@@ -5,7 +5,7 @@ import type { Day } from '@/domain/model';
 import { utf8 } from '@/lib/bytes';
 import type { OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
-import { now } from '@/platform/clock';
+import { now } from '@/platform/time/clock';
 import type { OutgoingFile } from '@/platform/file-types';
 
 import { readExportedFragrances, readExportedWears, readSummaryFacts } from './export';

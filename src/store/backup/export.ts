@@ -8,7 +8,7 @@ import { compareText } from '@/domain/text/text';
 
 import { jsonObject, readRows } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { fragranceRecord, wearRecord } from '../db/records';
+import { fragranceRecord, wearRecord } from '../db/reading/records';
 import { fragrances, wears } from '../db/schema';
 import { readOverview } from '../insights/overview';
 import { readRotation } from '../insights/rotation';

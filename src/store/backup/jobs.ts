@@ -18,7 +18,7 @@ import { zonedInstantText } from '@/domain/time/days';
 import type { Bytes } from '@/lib/bytes';
 import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced, type Work } from '@/lib/work';
-import { deviceZone as zone, now } from '@/platform/clock';
+import { deviceZone as zone, now } from '@/platform/time/clock';
 import type { FileLabel } from '@/platform/file-types';
 import { sha256 } from '@/platform/hash';
 import { newId } from '@/platform/ids';

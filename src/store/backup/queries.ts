@@ -10,7 +10,7 @@ import {
 import type { Instant } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { utf8, type Bytes } from '@/lib/bytes';
-import { now } from '@/platform/clock';
+import { now } from '@/platform/time/clock';
 
 import type { Db } from '../db/driver';
 import { undoCopies, undoCopyParts } from '../db/schema';

@@ -11,7 +11,7 @@ import { refillCapacities } from './capacities';
 import type { Db } from './driver';
 import { noteEffects } from './effects';
 import { fragranceRow, withNamesakes } from './fragrance-rows';
-import { fragranceRecord, wearRecord } from './records';
+import { fragranceRecord, wearRecord } from './reading/records';
 import {
   fragrances,
   ledgerEntries,

@@ -7,8 +7,8 @@ import { fold, matchKey } from '@/domain/text/text';
 
 import { isAmong, jsonObject } from './bulk';
 import type { Db } from './driver';
-import { readJson } from './read-json';
-import { fragranceRecord } from './records';
+import { readJson } from './reading/read-json';
+import { fragranceRecord } from './reading/records';
 import { fragrances } from './schema';
 
 export type KeyedFragrance = Fragrance & { scentKey: string };

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { LedgerEntry } from '@/domain/model';
 
 import type { Db } from './driver';
-import { prepared } from './prepared';
+import { prepared } from './reading/prepared';
 import { ledgerEntries } from './schema';
 
 const statementsOf = prepared((db) => {

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Changes } from '@/domain/model';
-import { now } from '@/platform/clock';
+import { now } from '@/platform/time/clock';
 
 import type { Db } from './driver';
 

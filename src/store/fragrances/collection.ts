@@ -13,8 +13,8 @@ import type { Page } from '@/lib/paging';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { readJson } from '../db/read-json';
-import { parsed } from '../db/records';
+import { readJson } from '../db/reading/read-json';
+import { parsed } from '../db/reading/records';
 import { fragrances } from '../db/schema';
 import {
   asFound,
@@ -23,7 +23,7 @@ import {
   matchesSearch,
   type Found,
   type Searched,
-} from '../db/search';
+} from '../db/reading/search';
 import {
   balance,
   capacity,

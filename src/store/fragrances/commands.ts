@@ -18,7 +18,7 @@ import type { CommandContext } from '@/domain/time/command-context';
 import { applyChanges } from '../db/apply-changes';
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { fragranceRecord } from '../db/records';
+import { fragranceRecord } from '../db/reading/records';
 import { fragrances } from '../db/schema';
 import type { Store } from '../db/store';
 import { commit } from '../ledger/commit';

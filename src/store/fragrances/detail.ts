@@ -4,7 +4,7 @@ import type { Fragrance } from '@/domain/model';
 import { matchKey } from '@/domain/text/text';
 
 import type { Db } from '../db/driver';
-import { fragranceRecord } from '../db/records';
+import { fragranceRecord } from '../db/reading/records';
 import { fragrances } from '../db/schema';
 import { fragranceSummary, goneLast, type FragranceSummary } from '../ledger/summary';
 

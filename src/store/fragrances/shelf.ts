@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { FORMATS, type Amount } from '@/domain/model';
 
 import type { Db } from '../db/driver';
-import { readJson } from '../db/read-json';
+import { readJson } from '../db/reading/read-json';
 import { fragrances } from '../db/schema';
 import { balance, capacity, liquidOwned, tracked, type FragranceSummary } from '../ledger/summary';
 

@@ -4,7 +4,7 @@ import { startKey } from '@/domain/text/text';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { readJson } from '../db/read-json';
+import { readJson } from '../db/reading/read-json';
 
 // The person's own words, the most used first, in one spelling each.
 

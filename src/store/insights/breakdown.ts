@@ -6,7 +6,7 @@ import { compareText, matchKey } from '@/domain/text/text';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
-import { readJson } from '../db/read-json';
+import { readJson } from '../db/reading/read-json';
 import { layerIn, wearIn } from './scope';
 
 interface Houses {

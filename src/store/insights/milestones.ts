@@ -10,7 +10,7 @@ import { rangeOf, type Scope } from '@/domain/insights/period';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
-import { readJson } from '../db/read-json';
+import { readJson } from '../db/reading/read-json';
 import { dayIn, firstRows, layerIn, readContainers, withContainers, type Bare } from './scope';
 
 /**

@@ -7,7 +7,7 @@ import type { Day } from '@/domain/model';
 import { addDays } from '@/domain/time/days';
 
 import type { Db } from '../db/driver';
-import { readJson } from '../db/read-json';
+import { readJson } from '../db/reading/read-json';
 import { siblings, wearIn, withContainers, type Bare } from './scope';
 import { mostWorn, worn } from './worn';
 

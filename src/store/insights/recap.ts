@@ -6,7 +6,7 @@ import type { Day, LiquidColor } from '@/domain/model';
 import { tintOf } from '@/domain/scents';
 
 import type { Db } from '../db/driver';
-import { readJson } from '../db/read-json';
+import { readJson } from '../db/reading/read-json';
 import { readMilestones } from './milestones';
 import { readOverview } from './overview';
 import { wearIn } from './scope';

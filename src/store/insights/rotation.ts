@@ -12,8 +12,8 @@ import { rangeOf, type Scope } from '@/domain/insights/period';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
-import { qualifier, scentQualifier } from '../db/qualifier';
-import { readJson } from '../db/read-json';
+import { qualifier, scentQualifier } from '../db/reading/qualifier';
+import { readJson } from '../db/reading/read-json';
 import {
   bareFields,
   firstRows,

@@ -3,7 +3,7 @@ import { asc, desc, eq, sql } from 'drizzle-orm';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
-import { scentQualifier } from '../db/qualifier';
+import { scentQualifier } from '../db/reading/qualifier';
 import { fragrances } from '../db/schema';
 import { fragranceSummary, type FragranceSummary } from '../ledger/summary';
 import { wearsOfScent } from '../wears/queries';

@@ -9,7 +9,7 @@ import type { CommandContext } from '@/domain/time/command-context';
 
 import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
-import { qualifier } from '../db/qualifier';
+import { qualifier } from '../db/reading/qualifier';
 import { fragrances } from '../db/schema';
 import { readLedger, type Container } from './history';
 

@@ -7,8 +7,8 @@ import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
 import type { SavedWear } from '@/domain/wears/wears';
 
 import type { Db } from '../db/driver';
-import { prepared } from '../db/prepared';
-import { fragranceRecord, wearRecord } from '../db/records';
+import { prepared } from '../db/reading/prepared';
+import { fragranceRecord, wearRecord } from '../db/reading/records';
 import { fragrances, ledgerEntries, wearLayers, wears } from '../db/schema';
 import { readStatements } from '../db/statements';
 import { balance } from './summary';

@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { USUAL_OF_LAST, usualDose, type Stock } from '@/domain/amounts';
 import type { Amount, Day, Fragrance, Instant } from '@/domain/model';
 
-import { qualifier } from '../db/qualifier';
+import { qualifier } from '../db/reading/qualifier';
 import { fragrances } from '../db/schema';
 
 // Expressions about the row of `fragrances` in the query that holds them.

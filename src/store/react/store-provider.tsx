@@ -2,7 +2,7 @@ import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { deviceZone, now } from '@/platform/clock';
+import { deviceZone, now } from '@/platform/time/clock';
 import { claimDatabase } from '@/platform/database-lock';
 import { describeFailure, reportError } from '@/platform/errors';
 import { newId } from '@/platform/ids';

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { nextPaint } from '@/platform/next-paint';
+import { nextPaint } from '@/platform/time/next-paint';
 
 /** One answer can lead to the next query, and a list measures itself before it draws its rows. */
 const QUIET_FRAMES = 3;

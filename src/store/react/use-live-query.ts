@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
-import { nextPaint } from '@/platform/next-paint';
+import { nextPaint } from '@/platform/time/next-paint';
 
 import type { Db } from '../db/driver';
 import type { Store } from '../db/store';

@@ -5,7 +5,7 @@ import { listed } from '@/domain/occasions';
 import { readSettings, type Settings } from '@/domain/settings';
 
 import type { Db } from '../db/driver';
-import { prepared } from '../db/prepared';
+import { prepared } from '../db/reading/prepared';
 import { deviceState, occasions, settings } from '../db/schema';
 
 const allSettings = prepared((db) => db.select().from(settings));

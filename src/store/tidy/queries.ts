@@ -5,7 +5,7 @@ import type { Listed } from '@/domain/tidy/plain-list';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { readJson } from '../db/read-json';
+import { readJson } from '../db/reading/read-json';
 import { fragrances } from '../db/schema';
 import { balance, tracked } from '../ledger/summary';
 import type { LabelKind } from './rename';

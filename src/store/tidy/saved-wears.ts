@@ -4,7 +4,7 @@ import type { SavedWear } from '@/domain/wears/wears';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { wearRecord } from '../db/records';
+import { wearRecord } from '../db/reading/records';
 import { ledgerEntries, wearLayers, wears } from '../db/schema';
 
 /** Those that still exist. */

@@ -13,10 +13,10 @@ import { dosesOf, transferred, usageKey, withDoses } from '@/domain/tidy/doses';
 import { absorbing, carriedFacts, couldBeOneContainer, setCounting } from '@/domain/tidy/duplicate';
 import { editsBetween } from '@/domain/tidy/edits';
 import { nextStamp, type CommandContext } from '@/domain/time/command-context';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 
 import type { Db } from '../db/driver';
-import { fragranceRecord } from '../db/records';
+import { fragranceRecord } from '../db/reading/records';
 import { fragrances, wearLayers } from '../db/schema';
 import type { Store } from '../db/store';
 import { readFragrances } from '../fragrances/commands';

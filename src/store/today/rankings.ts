@@ -9,9 +9,9 @@ import { recentsOf, type PastLayer, type Recent } from '@/domain/wears/recents';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { prepared } from '../db/prepared';
-import { readJson } from '../db/read-json';
-import { parsed } from '../db/records';
+import { prepared } from '../db/reading/prepared';
+import { readJson } from '../db/reading/read-json';
+import { parsed } from '../db/reading/records';
 import { wears } from '../db/schema';
 import { hasTags } from '../fragrances/collection';
 import { balance, lastDoses, lastWornDay, tracked, wearable } from '../ledger/summary';

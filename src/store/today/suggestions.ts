@@ -4,7 +4,7 @@ import type { Day } from '@/domain/model';
 import { MOST_OFFERED, type Offer } from '@/domain/wears/offers';
 
 import type { Db } from '../db/driver';
-import { prepared } from '../db/prepared';
+import { prepared } from '../db/reading/prepared';
 import { fragrances } from '../db/schema';
 import {
   balance,

@@ -5,8 +5,8 @@ import { readOffer, type Offer } from '@/domain/wears/offers';
 import { addDays } from '@/domain/time/days';
 
 import type { Db } from '../db/driver';
-import { prepared } from '../db/prepared';
-import { wearRecord } from '../db/records';
+import { prepared } from '../db/reading/prepared';
+import { wearRecord } from '../db/reading/records';
 import { wears } from '../db/schema';
 import type { FragranceSummary } from '../ledger/summary';
 import { getDeviceState } from '../settings/queries';

@@ -8,11 +8,11 @@ import type { Page } from '@/lib/paging';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { prepared, type Prepared } from '../db/prepared';
-import { qualifier } from '../db/qualifier';
-import { parsed } from '../db/records';
+import { prepared, type Prepared } from '../db/reading/prepared';
+import { qualifier } from '../db/reading/qualifier';
+import { parsed } from '../db/reading/records';
 import { fragrances, wears } from '../db/schema';
-import { IN_WEARS, matchesSearch, type Searched } from '../db/search';
+import { IN_WEARS, matchesSearch, type Searched } from '../db/reading/search';
 import { getSavedWear } from '../ledger/history';
 import { fragranceSummary, type FragranceSummary } from '../ledger/summary';
 

@@ -9,9 +9,9 @@ import type { Page } from '@/lib/paging';
 
 import { isAmong } from '../db/bulk';
 import type { Db } from '../db/driver';
-import { qualifier, scentQualifier } from '../db/qualifier';
+import { qualifier, scentQualifier } from '../db/reading/qualifier';
 import { fragrances, wearLayers, wears } from '../db/schema';
-import { asFound, forgiven, IN_WEARS, type Found } from '../db/search';
+import { asFound, forgiven, IN_WEARS, type Found } from '../db/reading/search';
 import { listOccasions } from '../settings/queries';
 import { listWears, matching, type WearFilter, type WearSummary } from './queries';
 

@@ -10,7 +10,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { DateField, TimeField } from '../fields/date-field';
 import { StarsInput } from './stars';
 import { Stepper } from '../fields/stepper';
-import { toast, ToastHost } from './toast';
+import { toast, ToastHost } from '../messages/toast';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),

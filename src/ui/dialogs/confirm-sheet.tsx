@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '../controls/button';
-import { Notice } from '../controls/notice';
+import { Notice } from '../messages/notice';
 import { Field } from '../fields/field';
 import { Row } from '../layout/layout';
 import { Sheet, type SheetState } from '../sheet/sheet';

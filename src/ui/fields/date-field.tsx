@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { createFormatter } from '@/domain/formatter';
 import type { Day } from '@/domain/model';
 import { useRegion } from '@/platform/region';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 
 import type { LabelledProps } from '../controls/labelled';
 import { DateTimePicker } from './date-time-picker';

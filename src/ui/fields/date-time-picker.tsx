@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { dateAt, instantAtOffset, localTime, localTimeIn } from '@/domain/time/days';
-import { deviceZone, now } from '@/platform/clock';
+import { deviceZone, now } from '@/platform/time/clock';
 import { useRegion } from '@/platform/region';
 
 import { Button } from '../controls/button';

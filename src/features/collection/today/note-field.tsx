@@ -5,7 +5,7 @@ import type { Wear } from '@/domain/model';
 import { cleanText } from '@/domain/text/text';
 import { useCommands } from '@/store/react/use-commands';
 import { editWear } from '@/store/wears/commands';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { Input } from '@/ui/fields/input';
 import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';

@@ -5,7 +5,7 @@ import { EmptiedNotice } from '@/components/wear/emptied-notice';
 import type { WearCommands } from '@/components/wear/use-wear-commands';
 import type { Day, Wear } from '@/domain/model';
 import { addDays, localTime } from '@/domain/time/days';
-import { useClock } from '@/platform/use-clock';
+import { useClock } from '@/platform/time/use-clock';
 import { useFormat, useOccasions } from '@/store/react/settings-provider';
 import type { TodayWear } from '@/store/today/today';
 import { CHIP_BLEED } from '@/ui/controls/chip';

@@ -6,8 +6,8 @@ import type { Day } from '@/domain/model';
 import { addDays, localTime, type LocalTime } from '@/domain/time/days';
 import type { Offer } from '@/domain/wears/offers';
 import type { WearDraft } from '@/domain/wears/wears';
-import { now } from '@/platform/clock';
-import { useToday } from '@/platform/use-clock';
+import { now } from '@/platform/time/clock';
+import { useToday } from '@/platform/time/use-clock';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
@@ -20,7 +20,7 @@ import {
   type Today,
   type TodayWear,
 } from '@/store/today/today';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { Card } from '@/ui/layout/layout';
 import { usePane } from '@/ui/screen/split-view';
 import { useTapShield } from '@/ui/sheet/tap-shield';

@@ -2,8 +2,8 @@ import { use, useEffect, useState } from 'react';
 
 import type { Day, Instant } from '@/domain/model';
 import { MINUTE } from '@/domain/time/days';
-import { now } from '@/platform/clock';
-import { useClock } from '@/platform/use-clock';
+import { now } from '@/platform/time/clock';
+import { useClock } from '@/platform/time/use-clock';
 import type { TodayWear } from '@/store/today/today';
 import { useSheetHold } from '@/ui/sheet/use-sheet-hold';
 

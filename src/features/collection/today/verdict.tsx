@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { LongevityChips } from '@/components/wear/longevity-chips';
 import type { Wear } from '@/domain/model';
-import { now } from '@/platform/clock';
+import { now } from '@/platform/time/clock';
 import { useFormat } from '@/store/react/settings-provider';
 import { StarsInput } from '@/ui/controls/stars';
 import { Row } from '@/ui/layout/layout';

@@ -14,12 +14,12 @@ import { fields, numberFields, typedNumber } from '@/domain/fields';
 import type { Formatter } from '@/domain/formatter';
 import type { Amount, ContainerFormat } from '@/domain/model';
 import { newId } from '@/platform/ids';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { decant, type DecantDraft } from '@/store/fragrances/decant';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { ChipGroup, type Option } from '@/ui/controls/chip-group';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { Icon } from '@/ui/graphics/icon';
 
 import { PresetField } from '../preset-field';

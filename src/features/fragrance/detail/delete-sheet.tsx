@@ -8,7 +8,7 @@ import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
-import { toast } from '@/ui/controls/toast';
+import { toast } from '@/ui/messages/toast';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { Sheet } from '@/ui/sheet/sheet';

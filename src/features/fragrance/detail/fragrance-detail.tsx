@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { deselect, select } from '@/components/navigation/split-selection';
 import { useGoBack } from '@/components/navigation/use-go-back';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { getOverview } from '@/store/journal/overview';
 import { listLedger } from '@/store/ledger/lines';
 import { useLiveQuery } from '@/store/react/use-live-query';

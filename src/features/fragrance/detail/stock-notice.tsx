@@ -7,7 +7,7 @@ import { markFinished } from '@/store/fragrances/commands';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useCommands } from '@/store/react/use-commands';
 import { FieldError } from '@/ui/controls/labelled';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { useSheet } from '@/ui/sheet/sheet';
 
 interface Props {

@@ -16,7 +16,7 @@ import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { useLiveQuery } from '@/store/react/use-live-query';
-import { toast } from '@/ui/controls/toast';
+import { toast } from '@/ui/messages/toast';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Column } from '@/ui/layout/layout';
 import { Loading } from '@/ui/screen/empty-state';

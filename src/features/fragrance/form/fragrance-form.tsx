@@ -9,7 +9,7 @@ import type { FragranceDraft } from '@/domain/fragrances';
 import { listNamesakes } from '@/store/fragrances/detail';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { Row } from '@/ui/layout/layout';
 import { RevealError } from '@/ui/layout/reveal-error';
 import { Screen } from '@/ui/screen/screen';

@@ -9,7 +9,7 @@ import { newId } from '@/platform/ids';
 import { addFragrance } from '@/store/fragrances/commands';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
-import { toast } from '@/ui/controls/toast';
+import { toast } from '@/ui/messages/toast';
 import { useWide } from '@/ui/theme/use-wide';
 
 import { BLANK_DETAILS, formValues } from './form-schema';

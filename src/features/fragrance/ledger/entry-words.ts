@@ -3,7 +3,7 @@ import type { LedgerRow } from '@/domain/ledger/ledger-view';
 import { isLevel } from '@/domain/ledger/levels';
 import type { Day } from '@/domain/model';
 import { localTime } from '@/domain/time/days';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 
 export interface EntryWords {
   title: string;

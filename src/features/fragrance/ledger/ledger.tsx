@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { foldEdits, type LedgerLine, type LedgerRow } from '@/domain/ledger/ledger-view';
 import type { Paging } from '@/lib/paging';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { List } from '@/ui/list/list';
 import { size } from '@/ui/theme/tokens';

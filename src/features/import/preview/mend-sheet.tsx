@@ -5,7 +5,7 @@ import type { ImportDraft } from '@/domain/import/rows/draft';
 import { columnName } from '@/domain/import/table/table';
 import { ROLE_LABELS, ROLES_OF_KIND, type Role } from '@/domain/import/vocabulary/roles';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { Field } from '@/ui/fields/field';
 import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';

@@ -6,7 +6,7 @@ import type { Formatter } from '@/domain/formatter';
 import type { Tally } from '@/domain/import/plan/plan';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 
 import { additions } from '../words';
 

@@ -10,7 +10,7 @@ import type { ImportDraft } from '@/domain/import/rows/draft';
 import { importSheet, type ImportOutcome } from '@/store/import/commands';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { Segmented } from '@/ui/controls/segmented';
 import { Column } from '@/ui/layout/layout';
 import { List, type ListRef } from '@/ui/list/list';

@@ -7,11 +7,11 @@ import { levelsReachedBy } from '@/domain/import/plan/records';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import { progressBetween, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
-import { deviceZone, now } from '@/platform/clock';
+import { deviceZone, now } from '@/platform/time/clock';
 import { describeFailure } from '@/platform/errors';
 import { newId } from '@/platform/ids';
-import { nextPaint } from '@/platform/next-paint';
-import { takingTurns } from '@/platform/turns';
+import { nextPaint } from '@/platform/time/next-paint';
+import { takingTurns } from '@/platform/time/turns';
 import type { Snapshot } from '@/store/backup/dataset';
 import type { DatasetSource } from '@/store/import/use-dataset';
 

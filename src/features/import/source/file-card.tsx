@@ -11,7 +11,7 @@ import type { OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import { useFormat } from '@/store/react/settings-provider';
 import { ListRow } from '@/ui/controls/list-row';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { MenuSheet } from '@/ui/dialogs/menu-sheet';
 import { Card, Divider, Row } from '@/ui/layout/layout';

@@ -8,7 +8,7 @@ import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { useCommands } from '@/store/react/use-commands';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { Icon, type IconName } from '@/ui/graphics/icon';
 import { Vessel } from '@/ui/graphics/vessel';
 import { Card, Column, Row } from '@/ui/layout/layout';

@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewInstance } from 'react-native';
 import type { Recap } from '@/domain/insights/recap';
 import type { Bytes } from '@/lib/bytes';
 import { describeFailure } from '@/platform/errors';
-import { nextPaint } from '@/platform/next-paint';
+import { nextPaint } from '@/platform/time/next-paint';
 import { capturePng } from '@/platform/snapshot';
 
 import { Picture, PICTURE } from './picture';

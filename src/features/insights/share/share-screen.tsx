@@ -11,7 +11,7 @@ import { readRecap } from '@/store/insights/recap';
 import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { Card, Row } from '@/ui/layout/layout';
 import { EmptyState, Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';

@@ -13,7 +13,7 @@ import { Button } from '@/ui/controls/button';
 import { Facts } from '@/ui/controls/facts';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Stars } from '@/ui/controls/stars';
-import { toast } from '@/ui/controls/toast';
+import { toast } from '@/ui/messages/toast';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { Column, Row } from '@/ui/layout/layout';
 import { Loading } from '@/ui/screen/empty-state';

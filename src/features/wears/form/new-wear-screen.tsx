@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { newId } from '@/platform/ids';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { listSummaries } from '@/store/fragrances/collection';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { getWear } from '@/store/wears/queries';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { localTimeIn } from '@/domain/time/days';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 import { changeSprayRate } from '@/store/fragrances/commands';
 import { addCorrection, reverseEntry } from '@/store/ledger/commands';
 import { DAY, prepareApp, type TestDevice } from '@test/device';

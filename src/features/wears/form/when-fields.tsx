@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { DateQuestion } from '@/components/date-question';
 import { foreignZone } from '@/components/wear/wear-words';
 import { localTime, type LocalTime, type ZonedInstant } from '@/domain/time/days';
-import { useClock, useToday } from '@/platform/use-clock';
+import { useClock, useToday } from '@/platform/time/use-clock';
 import { FieldError } from '@/ui/controls/labelled';
 import { DateField, TimeField } from '@/ui/fields/date-field';
 import { Column, Row } from '@/ui/layout/layout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { useFormat } from '@/store/react/settings-provider';
 import { ActiveFilters, type ActiveFilter } from '@/ui/fields/search-bar';
 

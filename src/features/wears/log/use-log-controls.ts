@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import type { Day } from '@/domain/model';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 
 import { NO_FILTERS, subjectIds, type LogFilters, type Subject } from './log-filters';
 

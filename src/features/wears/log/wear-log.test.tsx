@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { localTimeIn } from '@/domain/time/days';
-import { deviceZone } from '@/platform/clock';
+import { deviceZone } from '@/platform/time/clock';
 import { addCorrection } from '@/store/ledger/commands';
 import { DAY, prepareApp } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';

@@ -7,7 +7,7 @@ import { dayNumber, longDay, totalSprays } from '@/components/wear/wear-words';
 import { isolated } from '@/domain/formatter';
 import { distinctName, FORMAT_LABELS } from '@/domain/labels';
 import { daysBetween, yearOf } from '@/domain/time/days';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import type { Overview } from '@/store/journal/overview';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';

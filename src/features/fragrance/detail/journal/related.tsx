@@ -8,7 +8,7 @@ import { SmallRating } from '@/components/fragrance/small-rating';
 import { WearNames } from '@/components/wear/wear-names';
 import { idOf } from '@/domain/ids';
 import { distinctName } from '@/domain/labels';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { SECTION_ROWS, type Overview } from '@/store/journal/overview';
 import { listPartners, type Partner } from '@/store/journal/partners';
 import type { FragranceSummary } from '@/store/ledger/summary';

@@ -7,7 +7,7 @@ import { LIQUID_COLORS } from '@/domain/model';
 import { tintOf } from '@/domain/scents';
 import { colorScent } from '@/store/fragrances/scent-commands';
 import type { FragranceSummary } from '@/store/ledger/summary';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/graphics/icon';
 import { Vessel } from '@/ui/graphics/vessel';

@@ -5,7 +5,7 @@ import { isGone } from '@/components/fragrance/fragrance-words';
 import { fillFraction } from '@/domain/amounts';
 import { COLOR_LABELS, STATUS_LABELS } from '@/domain/labels';
 import { tintOf } from '@/domain/scents';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import type { FragranceDetail } from '@/store/fragrances/detail';
 import { useFormat } from '@/store/react/settings-provider';
 import { Facts, type Fact } from '@/ui/controls/facts';

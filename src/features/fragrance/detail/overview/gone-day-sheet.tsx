@@ -5,7 +5,7 @@ import { areSettled, DateQuestion } from '@/components/date-question';
 import { useSubmit } from '@/components/use-submit';
 import { STATUS_LABELS } from '@/domain/labels';
 import type { Day } from '@/domain/model';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import { changeGoneDay } from '@/store/fragrances/commands';
 import type { FragranceDetail } from '@/store/fragrances/detail';
 import { DateField } from '@/ui/fields/date-field';

@@ -7,7 +7,7 @@ import { balanceText, isGone, stockWarning } from '@/components/fragrance/fragra
 import { deduction, fillFraction } from '@/domain/amounts';
 import { daysLeft, forecastText, type Pace } from '@/domain/forecast';
 import { tintOf } from '@/domain/scents';
-import { useToday } from '@/platform/use-clock';
+import { useToday } from '@/platform/time/use-clock';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { LevelBar } from '@/ui/graphics/level-bar';

@@ -6,7 +6,7 @@ import { declineRate } from '@/store/journal/rate-offer';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { FieldError } from '@/ui/controls/labelled';
-import { Notice } from '@/ui/controls/notice';
+import { Notice } from '@/ui/messages/notice';
 
 export function RateOffer({ fragrance, rateOffer }: Overview): ReactElement | null {
   const format = useFormat();

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import type { WearLayer } from '@/domain/model';
 
-import { fragrances, wears } from './schema';
+import { fragrances, wears } from '../schema';
 
 // Selections that give the domain's records, without the derived columns.
 

@@ -3,10 +3,10 @@ import { fragranceDraft, openDevice } from '@test/device';
 import { seededRandom } from '@test/random';
 import { sampleData } from '@test/sample-data';
 
-import { countCollection, listCollection, listMatchingIds } from '../fragrances/collection';
-import { editFragrance } from '../fragrances/commands';
-import { listWears } from '../wears/queries';
-import { listLog } from '../wears/wear-log';
+import { countCollection, listCollection, listMatchingIds } from '@/store/fragrances/collection';
+import { editFragrance } from '@/store/fragrances/commands';
+import { listWears } from '@/store/wears/queries';
+import { listLog } from '@/store/wears/wear-log';
 
 const page = { limit: 50 };
 

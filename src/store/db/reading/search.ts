@@ -3,9 +3,9 @@ import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { meantBy, spellingsOf, unslippedParts } from '@/domain/text/name-search';
 import { searchTerms } from '@/domain/text/text';
 
-import type { Db } from './driver';
+import type { Db } from '../driver';
 import { readJson } from './read-json';
-import { fragrances, wears } from './schema';
+import { fragrances, wears } from '../schema';
 
 export interface Searched {
   search?: string;

@@ -1,4 +1,4 @@
-import type { Db } from './driver';
+import type { Db } from '../driver';
 
 export interface Prepared<Row> {
   all(placeholders?: Record<string, unknown>): Promise<Row[]>;

@@ -6,7 +6,7 @@ import { Text } from '../text/text';
 import { useAnnouncement } from '../text/use-announcement';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
-import { Button, type ButtonProps } from './button';
+import { Button, type ButtonProps } from '../controls/button';
 
 interface NoticeProps {
   tone?: 'info' | 'success' | 'warning' | 'error';

@@ -1,7 +1,7 @@
 import { openDevice } from '@test/device';
 
 import { qualifier, scentQualifier } from './qualifier';
-import { fragrances } from './schema';
+import { fragrances } from '../schema';
 
 test('a name gets only the words that tell it from its namesakes', async () => {
   const device = await openDevice();
