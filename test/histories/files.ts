@@ -67,7 +67,7 @@ export function saidByExport(state: State, time: number): Said {
   for (const { id, name, size, format } of state.data.fragrances) {
     const start = factsOf(state.book, id).find(({ kind }) => kind === 'start')!.amount;
     said[id] = { start, left: isTracked(state.data, id) ? balances[id] : null, time };
-    if (format === 'bottle' && size !== null) said[name] = said[id];
+    said[[name, format, size].join()] = said[id];
   }
   for (const { id, layers } of state.data.wears) {
     said[id] = { time: state.book.doses[layers[0].id].time };

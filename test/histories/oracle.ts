@@ -24,7 +24,7 @@ export interface State {
   book: Notebook;
 }
 
-/** What a file said of a container, by its id or else its name, and the true time of a wear. */
+/** What a file said of a container, by its id or else by what it is, and the true time of a wear. */
 export type Said = Record<string, { start?: number; left?: number | null; time?: number }>;
 
 const layersOf = ({ wears }: Dataset) =>
@@ -270,8 +270,12 @@ export function afterImport(before: State, said: Said, data: Dataset, now: numbe
     ({ id, size }) => size && before.data.fragrances.find((old) => old.id === id)?.size === null,
   );
   for (const fragrance of [...added, ...sized]) {
-    const { id, name, createdAt } = fragrance;
-    const { start = 0, left = null, time = now } = said[id] ?? said[name] ?? {};
+    const { id, name, format, size, createdAt } = fragrance;
+    const {
+      start = 0,
+      left = null,
+      time = now,
+    } = said[id] ?? said[[name, format, size].join()] ?? said[name] ?? {};
     // The app's own CSV copies a start, and the original stays the one that counts.
     const copied = id in said ? { time: createdAt + 1e9 } : {};
     if (added.includes(fragrance)) note(id, 'start', start, copied);
