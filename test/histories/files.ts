@@ -60,8 +60,8 @@ export function isTracked({ fragrances, entries }: Dataset, id: string) {
   return capacityOf(fragrances.find((record) => record.id === id)!.size, own).tracked;
 }
 
-/** What the CSVs exported at this time should say. */
-export function saidByExport(state: State, time: number): Said {
+/** What each of the two CSVs should say, if exported at this time. */
+export function saidByExport(state: State, time: number): Said[] {
   const balances = balancesIn(state);
   const said: Said = {};
   for (const { id, name, size, format } of state.data.fragrances) {
@@ -69,8 +69,9 @@ export function saidByExport(state: State, time: number): Said {
     said[id] = { start, left: isTracked(state.data, id) ? balances[id] : null, time };
     said[[name, format, size].join()] = said[id];
   }
-  for (const { id, layers } of state.data.wears) {
-    said[id] = { time: state.book.doses[layers[0].id].time };
-  }
-  return said;
+  const times = state.data.wears.map(({ id, layers }) => [
+    id,
+    { time: state.book.doses[layers[0].id].time },
+  ]);
+  return [said, Object.fromEntries(times)];
 }

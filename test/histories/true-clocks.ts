@@ -88,7 +88,9 @@ async function play(skews: number[], newDevice: boolean, events: ValueOf<typeof 
     const state = actOn(index, false);
     const clear = ({ layers, wornAt }) => !layers.some((l) => unclear(l.fragranceId, wornAt));
     const said = saidByExport(state, now);
-    exported.push((await exportsOf(device, clear)).map((content) => ({ content, said })));
+    exported.push(
+      (await exportsOf(device, clear)).map((content, file) => ({ content, said: said[file] })),
+    );
     actOn(index, false);
   }
 
