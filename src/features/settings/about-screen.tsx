@@ -46,7 +46,7 @@ export function AboutScreen(): ReactElement {
     ...TOPICS,
   ];
   return (
-    <Screen title="About and privacy" back={{ label: 'Settings', onPress: goBack }}>
+    <Screen title="About and privacy" textOnly back={{ label: 'Settings', onPress: goBack }}>
       <Row gap="lg">
         <Vessel format="bottle" level={0.7} height={64} />
         <Column gap="xs" style={{ flex: 1 }}>

@@ -13,6 +13,8 @@ interface ScreenProps extends ScreenHeaderProps {
   toolbar?: ReactNode;
   /** A scrolling screen sets margins and gaps. One that holds a List sets neither. */
   scroll?: boolean;
+  /** It holds no control, so a keyboard must be able to focus the page itself to scroll it. */
+  textOnly?: boolean;
   /** Lifts the readable width, for a screen that lays out its own columns. */
   fullWidth?: boolean;
   /** Stays at the bottom, above the keyboard. */
@@ -24,6 +26,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   toolbar,
   scroll = true,
+  textOnly,
   fullWidth,
   footer,
   scrollRef,
@@ -52,6 +55,7 @@ export function Screen({
       {scroll ? (
         <Scroller
           ref={scrollRef}
+          tabIndex={textOnly ? 0 : undefined}
           contentContainerStyle={[
             styles.content,
             column,
