@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { PHONE } from './e2e/support/viewports';
 import { launchOptions } from './scripts/browser';
@@ -10,7 +9,7 @@ const baseURL = `http://127.0.0.1:${port}`;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: Math.min(4, Math.max(2, availableParallelism())),
+  workers: 2,
   // A test that passes at its second try is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),

@@ -146,6 +146,7 @@ test('on a tablet See all goes from the Collection’s pane to the log and its m
 test('a search shows the words that it found, in a house or deep in a note', async ({ page }) => {
   await seed(page, records, '/wears');
   await page.getByLabel('Search').fill('LEATH');
+  await expect(wearRows(page)).toHaveCount(1);
   await expect(wearRows(page)).toContainText('…close to the cuff. Leather at last.');
   await expect(shown(page, 'search-hit')).toHaveText(['Leather']);
   await page.getByLabel('Search').fill('lutens tobacco');
