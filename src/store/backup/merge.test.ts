@@ -1,4 +1,5 @@
 import { balancesAfter } from '@/domain/backup/merge/balances';
+import { differencesBetween } from '@/domain/backup/merge/differences';
 import { planMerge } from '@/domain/backup/merge/plan';
 import type { Dataset } from '@/domain/model';
 import { localTime } from '@/domain/time/days';
@@ -76,6 +77,17 @@ test('a balance set to 80 on two devices is 80', async () => {
   await setBalance(a, 8000);
   await setBalance(b, 8000);
   await expectBothReach(8000, [[4]]);
+});
+
+test('the result counts the entries that the preview did, not those that settle them', async () => {
+  await setBalance(a, 8000);
+  await setBalance(b, 7000);
+  const [before, backup] = [await a.data(), await b.data()];
+  const previewed = atOnce(differencesBetween(before, backup)).entries.added;
+  const { differences } = await mergeInto(a, backup);
+  expect(previewed).toHaveLength(1);
+  expect(differences.entries.added).toEqual(previewed);
+  expect((await a.data()).entries).toHaveLength(before.entries.length + 2);
 });
 
 test('two fresh installs have one set of occasions', async () => {

@@ -67,13 +67,12 @@ export function mergeBackup(
         ? previewed.plan
         : await paced(planning, progressBetween(onProgress, 0.05, 0.1));
     const comparing = outcomeOfPlan(plan, { device, backup: backup.data }, keepLevels, context);
-    const { changes, differences, beyondBackup } = await paced(
+    const { changes, differences, edits, beyondBackup } = await paced(
       comparing,
       progressBetween(onProgress, 0.1, 0.2),
     );
 
     // A tombstone for a record that this device never had leaves nothing to undo.
-    const edits = countEdits(differences);
     const undoable = edits > 0 || countRecords(changes) > changes.tombstones.length;
     const stamp = { action: 'merge', createdAt: context.now } as const;
     const copyId = undoable

@@ -114,8 +114,10 @@ export function* planMerge(
 export interface MergeOutcome {
   /** What to write over the device's data. */
   changes: Dataset;
-  /** The result against the device's data. */
+  /** The result against the device's data. Of new entries it has only the backup's, as a preview does. */
   differences: Differences;
+  /** How many edits the result is away from the device's data. */
+  edits: number;
   /** How many edits the result is away from the backup. */
   beyondBackup: number;
 }
@@ -145,9 +147,13 @@ export function* outcomeOfPlan(
     tombstones: yield* changed('tombstones'),
   };
   const result = { ...merged, entries: merged.entries.concat(answers) };
+  const differences = yield* differencesBetween(device, result);
+  const added = new Set(differences.entries.added);
+  const brought = yield* filtered(backup.entries, ({ id }) => added.has(id));
   return {
     changes,
-    differences: yield* differencesBetween(device, result),
+    differences: { ...differences, entries: { ...differences.entries, added: brought.map(idOf) } },
+    edits: countEdits(differences),
     beyondBackup: countEdits(yield* differencesBetween(backup, result)),
   };
 }
