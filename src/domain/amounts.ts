@@ -1,4 +1,4 @@
-import type { Amount, SprayRate } from './model';
+import type { Amount, ContainerFormat, SprayRate } from './model';
 
 export const DEFAULT_SPRAY_RATE: SprayRate = 100;
 /** The dose offered for a fragrance that has never been worn. */
@@ -68,4 +68,25 @@ export function stockState({ balance, capacity, tracked }: Stock): StockState {
 export function fillFraction({ balance, capacity, tracked }: Stock): number | null {
   if (!tracked || capacity === 0) return null;
   return Math.min(1, Math.max(0, balance / capacity));
+}
+
+export const SIZE_PRESETS: Record<ContainerFormat, readonly Amount[]> = {
+  bottle: [3000, 5000, 10000],
+  decant: [200, 500, 1000],
+  sample: [100, 150, 200],
+};
+
+/** One touch of an oil's wand or a vial's stopper. */
+export const DAB_RATE: SprayRate = 30;
+
+/** Levels that can be judged by eye, in quarters of the size. */
+export const LEVEL_PRESETS = [
+  { quarters: 4, label: 'Full' },
+  { quarters: 3, label: '¾' },
+  { quarters: 2, label: '½' },
+  { quarters: 1, label: '¼' },
+] as const;
+
+export function levelAt(quarters: number, size: Amount): Amount {
+  return Math.round((size * quarters) / 4);
 }

@@ -35,10 +35,16 @@ export function checkRelatedFields(values: RelatedFields, context: z.RefinementC
     const message = 'The opened date can’t be before the acquired date.';
     context.addIssue({ code: 'custom', path: ['openedOn'], message });
   }
-  if (size !== null && (initialAmount ?? 0) > 3 * size) {
+  if (overfillMessage(initialAmount ?? 0, size)) {
     const message = 'The initial amount can be three times the size at most.';
     context.addIssue({ code: 'custom', path: ['initialAmount'], message });
   }
+}
+
+/** Why a container can't hold this much, or null. The limit is that of the initial amount. */
+export function overfillMessage(level: Amount, size: Amount | null): string | null {
+  if (size === null || level <= 3 * size) return null;
+  return 'A container can hold three times its size at most. If it is bigger, edit its size first.';
 }
 
 export const fragranceEdit = fragranceDetails.superRefine(checkRelatedFields);

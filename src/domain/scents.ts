@@ -1,3 +1,5 @@
+import { addToGroup } from '@/lib/work';
+
 import {
   LIQUID_COLORS,
   type Fragrance,
@@ -5,7 +7,7 @@ import {
   type LiquidColor,
   type ScentTraits,
 } from './model';
-import { compareText, fold, matchKey } from './text/text';
+import { compareText, fold, matchKey, quickHash } from './text/text';
 
 export type ScentName = Pick<Fragrance, 'house' | 'name' | 'concentration'>;
 
@@ -109,11 +111,7 @@ export function shareTraits(
 ): Fragrance[] {
   const keys = scentKeys(containers);
   const scents = new Map<string, Fragrance[]>();
-  containers.forEach((container, index) => {
-    const members = scents.get(keys[index]!);
-    if (members) members.push(container);
-    else scents.set(keys[index]!, [container]);
-  });
+  containers.forEach((container, index) => addToGroup(scents, keys[index]!, container));
   const shared = new Map<string, ScentTraits>();
   for (const [key, members] of scents) {
     const residents = members.filter((member) => !joining(member));
@@ -133,11 +131,7 @@ export function tintOf({
   color,
 }: Pick<Fragrance, 'house' | 'name'> & Partial<Pick<Fragrance, 'color'>>): LiquidColor {
   if (color) return color;
-  const letters = fold(house + name).replace(/ /g, '');
-  // FNV-1a. Its high bits are the better mixed.
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < letters.length; at++) {
-    hash = Math.imul(hash ^ letters.charCodeAt(at), 0x01000193);
-  }
+  // The hash's high bits are the better mixed.
+  const hash = quickHash(fold(house + name).replace(/ /g, ''));
   return LIQUID_COLORS[(hash >>> 8) % LIQUID_COLORS.length]!;
 }

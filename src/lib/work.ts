@@ -86,14 +86,15 @@ export function* keyedBy<Item, Key>(
   return byKey;
 }
 
+export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+}
+
 export function* groupedBy<Item, Key>(
   items: readonly Item[],
   keyOf: (item: Item) => Key,
 ): Work<Map<Key, Item[]>> {
   const groups = new Map<Key, Item[]>();
-  yield* each(items, (item) => {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  });
+  yield* each(items, (item) => addToGroup(groups, keyOf(item), item));
   return groups;
 }

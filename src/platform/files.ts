@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { RuleError } from '@/domain/rule-error';
 import type { Bytes } from '@/lib/bytes';
@@ -56,6 +56,11 @@ export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promis
   const file = new File(folder, name);
   await writeVerified(file, bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Hands the text to the share sheet as a message. A browser saves it as a file of this name. */
+export async function shareText(_name: string, text: string): Promise<void> {
+  await Share.share({ message: text });
 }
 
 export function canSaveToFolder(): boolean {

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { RuleError } from '@/domain/rule-error';
-import type { Bytes } from '@/lib/bytes';
+import { utf8, type Bytes } from '@/lib/bytes';
 
 import type { FileLabel, OutgoingFile, PickedFile, SaveFile, SizeLimit } from './file-types';
 import { sha256 } from './hash';
@@ -29,6 +29,10 @@ export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promis
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
+}
+
+export function shareText(name: string, text: string): Promise<void> {
+  return shareFile({ name: `${name}.txt`, mimeType: 'text/plain', bytes: utf8(`${text}\n`) });
 }
 
 export function canSaveToFolder(): boolean {

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
-
 import fc from 'fast-check';
 
 import { balancesAfter } from '@/domain/backup/merge/balances';
-import { idsOfDropped } from '@/domain/backup/merge/keep';
+import { idsOfDropped } from '@/domain/backup/merge/deletions';
 import { planMerge } from '@/domain/backup/merge/plan';
 import type { Dataset } from '@/domain/model';
 import { mergeBackup } from '@/store/backup/restore';

@@ -2,9 +2,8 @@ import * as z from 'zod';
 
 import { negate } from '@/domain/amounts';
 import { fields, numberFields, typedNumber } from '@/domain/fields';
+import { overfillMessage } from '@/domain/fragrances';
 import type { Amount } from '@/domain/model';
-
-import { overfillMessage } from '../fragrance/overfill';
 
 export const MODES = ['add', 'remove', 'set'] as const;
 export type Mode = (typeof MODES)[number];

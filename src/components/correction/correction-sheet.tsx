@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useSubmit } from '@/components/use-submit';
+import { LEVEL_PRESETS, levelAt } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
-import { LEVEL_PRESETS, levelAt } from '@/domain/presets';
 import { newId } from '@/platform/ids';
 import { addCorrection } from '@/store/ledger/commands';
 import type { FragranceSummary } from '@/store/ledger/summary';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { LEVEL_PRESETS } from '@/domain/amounts';
 import type { ContainerFormat } from '@/domain/model';
-import { LEVEL_PRESETS } from '@/domain/presets';
 import { ChipGroup } from '@/ui/controls/chip-group';
 import { Vessel } from '@/ui/graphics/vessel';
 

@@ -7,8 +7,8 @@ import { balances } from '@test/invariants';
 import { sampleData } from '@test/sample-data';
 
 import type { Dataset } from '../model';
-import { canonicalJson } from './canonical-json';
 import { REFUSALS } from './format';
+import { canonicalJson } from './json';
 
 let data: Dataset;
 let text: string;

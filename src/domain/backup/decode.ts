@@ -4,6 +4,7 @@ import { MAX_LAYERS } from '../fields';
 import { idOf } from '../ids';
 import type { Dataset, Wear } from '../model';
 import { SETTING_KEYS } from '../settings';
+import { firstOfEach } from '../text/text';
 import type { Zone } from '../time/command-context';
 import type { Envelope } from './envelope';
 import { FieldFault } from './field-readers';
@@ -63,12 +64,6 @@ function* attachLayers(wears: Wear[], layers: FileLayer[]): Work {
     // A push would reserve room for a dozen more, in each of 100,000 wears.
     wear.layers = wear.layers.concat({ id, fragranceId, sprays });
   });
-}
-
-function firstOfEach<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
-  const byKey = new Map<string, Item>();
-  for (const item of items) if (!byKey.has(keyOf(item))) byKey.set(keyOf(item), item);
-  return [...byKey.values()];
 }
 
 /** Reads each record by itself. How they fit together is for `integrity.ts`. */

@@ -6,9 +6,8 @@ import type { OnProgress } from '@/lib/progress';
 import type { Instant } from '../model';
 import { RuleError } from '../rule-error';
 import { instantText } from '../time/days';
-import { canonicalJson } from './canonical-json';
 import { BACKUP_FORMAT, BACKUP_VERSION, REFUSALS, type Sha256 } from './format';
-import { parseObject, type JsonObject } from './parse-object';
+import { canonicalJson, parseObject, type JsonObject } from './json';
 import { portionsOf, type Portion } from './portions';
 
 /** A file whose hashes are right and whose version this app reads. */

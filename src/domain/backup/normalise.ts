@@ -10,7 +10,7 @@ import {
   type LedgerEntry,
   type WearLayer,
 } from '../model';
-import { byLayer } from '../wears/by-layer';
+import { byLayer } from '../wears/dose';
 import { ownLayerId } from './version-1';
 
 type Layers = ReadonlyMap<string | null, WearLayer>;

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { RuleError } from '../rule-error';
 import { REFUSALS } from './format';
-import { parseObject } from './parse-object';
+import { parseObject } from './json';
 
 /** A file's `data` with some of its records, each under the name of its list. */
 export interface Portion {

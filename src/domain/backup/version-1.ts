@@ -1,12 +1,12 @@
 import { v5 } from 'uuid';
 
-import { each, type Work } from '@/lib/work';
+import { addToGroup, each, type Work } from '@/lib/work';
 
 import { deduction } from '../amounts';
 import { ID_NAMESPACE } from '../ids';
 import { chainsOf, type Chain } from '../ledger/ledger';
 import type { Dataset, LedgerEntry, WearLayer } from '../model';
-import { byLayer } from '../wears/by-layer';
+import { byLayer } from '../wears/dose';
 
 /** For a deduction that needs a layer id of its own. Every device derives the same one. */
 export function ownLayerId({ id }: LedgerEntry): string {
@@ -48,8 +48,7 @@ export function* migrateVersion1({ fragrances, entries, wears }: Dataset): Work 
       root.level = root.delta;
     }
     if (root.kind !== 'wear' || !root.wearLayerId) return;
-    if (!chainsByLayer.has(root.wearLayerId)) chainsByLayer.set(root.wearLayerId, []);
-    chainsByLayer.get(root.wearLayerId)!.push(chain);
+    addToGroup(chainsByLayer, root.wearLayerId, chain);
   });
 
   const layersById = yield* byLayer(wears, (layer) => layer);

@@ -1,3 +1,4 @@
+import { quickHash } from '../text/text';
 import type { ExportedFragrance } from './records';
 
 // The Fragrances CSV's last column holds a short hash of each of these, as it was exported. That
@@ -36,10 +37,7 @@ function textOf(value: CheckedValues[CheckedField]): string {
 }
 
 function hashOf(value: CheckedValues[CheckedField]): string {
-  const text = textOf(value);
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return ((hash >>> 0) % 36 ** WIDTH).toString(36).padStart(WIDTH, '0');
+  return (quickHash(textOf(value)) % 36 ** WIDTH).toString(36).padStart(WIDTH, '0');
 }
 
 export function checkOf(values: CheckedValues): string {

@@ -1,5 +1,4 @@
-import { wholeTicks } from './axis';
-import { fillBars } from './bars';
+import { fillBars, wholeTicks } from './bars';
 import { periodFromKey, periodKey, type Period } from './period';
 
 const today = '2024-03-02';

@@ -55,3 +55,14 @@ export function fillBars(scope: Scope, wearsByStart: Record<Day, number>): WearB
   const firstWorn = Object.keys(wearsByStart).sort()[0] ?? scope.today;
   return barStarts(scope, firstWorn).map((start) => ({ start, wears: wearsByStart[start] ?? 0 }));
 }
+
+const MOST_TICKS = 4;
+const LEAST_TOP = 2;
+
+/** Evenly spaced whole numbers above 0. The last is the top of the axis, and holds `greatest`. */
+export function wholeTicks(greatest: number): number[] {
+  const top = Math.max(LEAST_TOP, greatest);
+  const magnitude = 10 ** (String(Math.ceil(top / MOST_TICKS)).length - 1);
+  const step = [1, 2, 5, 10].map((n) => n * magnitude).find((n) => n * MOST_TICKS >= top)!;
+  return Array.from({ length: Math.ceil(top / step) }, (_, index) => (index + 1) * step);
+}

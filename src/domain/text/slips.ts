@@ -1,3 +1,5 @@
+import { addToGroup } from '@/lib/work';
+
 /** In anything shorter, one letter makes another word. */
 export const SHORTEST_SLIPPED = 4;
 
@@ -33,9 +35,7 @@ export function slipFinder<Item>(
   const byEnd = new Map<string, number[]>();
   const texts = items.map(textOf);
   texts.forEach((text, index) => {
-    for (const end of endsOf(text, text.length)) {
-      if (!byEnd.get(end)?.push(index)) byEnd.set(end, [index]);
-    }
+    for (const end of endsOf(text, text.length)) addToGroup(byEnd, end, index);
   });
   return (text) => {
     const near = new Set<number>();

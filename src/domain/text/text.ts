@@ -94,14 +94,25 @@ export function startKey(typed: string): string {
   return matchKey(typed).replace(/(?!^)[-+*#?]+$/, '');
 }
 
+export function firstOfEach<Item>(items: readonly Item[], keyOf: (item: Item) => string): Item[] {
+  const byKey = new Map<string, Item>();
+  for (const item of items) if (!byKey.has(keyOf(item))) byKey.set(keyOf(item), item);
+  return [...byKey.values()];
+}
+
 /** The first spelling of each label. */
 export function distinctLabels(labels: readonly string[]): string[] {
-  const byKey = new Map<string, string>();
-  for (const label of labels) if (!byKey.has(matchKey(label))) byKey.set(matchKey(label), label);
-  return [...byKey.values()];
+  return firstOfEach(labels, matchKey);
 }
 
 /** By UTF-16 code unit, so that every device sorts alike. */
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
+}
+
+/** FNV-1a, as 32 bits without a sign. */
+export function quickHash(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return hash >>> 0;
 }

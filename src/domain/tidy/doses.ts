@@ -1,21 +1,18 @@
 import { deduction } from '../amounts';
 import { numberFields } from '../fields';
-import { reversalOf } from '../ledger/ledger';
 import { placeOfUse } from '../ledger/levels';
 import type { Instant, LedgerEntry, SprayRate, Wear } from '../model';
 import { RuleError } from '../rule-error';
 import { nextStamp, type CommandContext } from '../time/command-context';
 import { localTime } from '../time/days';
-import { chainsOfLayer, type DosePart } from '../wears/dose';
-import { deductionsFor, type SavedWear } from '../wears/wears';
-
-type Part = Omit<DosePart, 'old'> & Pick<LedgerEntry, 'at' | 'measuredAt'>;
+import { chainsOfLayer } from '../wears/dose';
+import { cancelledByEdit, deductionsFor, type PlacedPart, type SavedWear } from '../wears/wears';
 
 /** A layer with its deductions and without its ids, so that it can be written anywhere. */
 export interface Dose {
   fragranceId: string;
   /** The first sprays, then each re-spray. */
-  parts: Part[];
+  parts: PlacedPart[];
 }
 
 export function dosesOf({ wear, entries }: SavedWear): Dose[] {
@@ -32,25 +29,28 @@ export function dosesOf({ wear, entries }: SavedWear): Dose[] {
   }));
 }
 
-function spraysOf(parts: Part[]): number {
+function spraysOf(parts: PlacedPart[]): number {
   return parts.reduce((sum, { sprays }) => sum + sprays, 0);
 }
 
-function timeOf({ at, measuredAt }: Part): Instant {
+function timeOf({ at, measuredAt }: PlacedPart): Instant {
   return measuredAt ?? at;
 }
 
-function placed(part: Part, at: Instant): Part {
+function placed(part: PlacedPart, at: Instant): PlacedPart {
   return { ...part, at, measuredAt: at === timeOf(part) ? null : timeOf(part) };
 }
 
-function atRate(parts: Part[], sprayRate: SprayRate): Part[] {
+function atRate(parts: PlacedPart[], sprayRate: SprayRate): PlacedPart[] {
   const taken = (count: number): number => deduction(spraysOf(parts.slice(0, count)), sprayRate);
   return parts.map((part, nth) => ({ ...part, sprayRate, delta: taken(nth + 1) - taken(nth) }));
 }
 
 /** Two layers as one that takes what both took. Sprays reversed by hand still take nothing. */
-function joined([own, ...ownResprays]: Part[], [other, ...otherResprays]: Part[]): Part[] {
+function joined(
+  [own, ...ownResprays]: PlacedPart[],
+  [other, ...otherResprays]: PlacedPart[],
+): PlacedPart[] {
   const firsts = [own!, other!];
   const counting = firsts.filter(({ reversal }) => !reversal);
   const first = {
@@ -63,7 +63,7 @@ function joined([own, ...ownResprays]: Part[], [other, ...otherResprays]: Part[]
 }
 
 /** A layer's re-sprays are told apart by their places. */
-function inOrder([first, ...resprays]: Part[]): Part[] {
+function inOrder([first, ...resprays]: PlacedPart[]): PlacedPart[] {
   let last: Instant | undefined;
   return [first!, ...resprays.map((part) => placed(part, (last = nextStamp(part.at, last))))];
 }
@@ -102,33 +102,23 @@ export function transferred(saved: SavedWear, { fromId, toId, levels, rate }: Tr
 
 /** Equal for as long as nobody changes what a wear used, or when. */
 export function usageKey(doses: Dose[]): string {
-  const keyOf = ({ sprays, delta, at, reversal }: Part): string =>
+  const keyOf = ({ sprays, delta, at, reversal }: PlacedPart): string =>
     [sprays, delta, at, !reversal].join();
   return doses.map(({ fragranceId, parts }) => [fragranceId, ...parts.map(keyOf)].join(' ')).join();
 }
 
 /** As any edit of what a wear used: new layers, and the old deductions cancelled. */
 export function withDoses(
-  { wear, entries }: SavedWear,
+  saved: SavedWear,
   doses: Dose[],
   context: CommandContext,
 ): { wear: Wear; entries: LedgerEntry[] } {
-  const cancelled = wear.layers
-    .flatMap(({ id }) => chainsOfLayer(id, entries))
-    .filter(({ counts }) => counts)
-    .map(({ tip }) => reversalOf(tip, 'edit', tip.at));
   const layers = doses.map(({ fragranceId, parts }) => ({
     id: context.newId(),
     fragranceId,
     sprays: spraysOf(parts),
   }));
-  const written = doses.flatMap(({ parts }, index) => {
-    const placeOf = (_: DosePart, nth: number): Pick<Part, 'at' | 'measuredAt'> => {
-      const { at, measuredAt } = parts[nth]!;
-      return { at, measuredAt };
-    };
-    return deductionsFor(layers[index]!, parts, placeOf, context);
-  });
-  const updatedAt = nextStamp(context.now, wear.updatedAt);
-  return { wear: { ...wear, layers, updatedAt }, entries: [...cancelled, ...written] };
+  const written = doses.flatMap(({ parts }, nth) => deductionsFor(layers[nth]!, parts, context));
+  const wear = { ...saved.wear, layers, updatedAt: nextStamp(context.now, saved.wear.updatedAt) };
+  return { wear, entries: [...cancelledByEdit(saved), ...written] };
 }

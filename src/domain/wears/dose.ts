@@ -1,6 +1,8 @@
+import { each, type Work } from '@/lib/work';
+
 import { deduction } from '../amounts';
 import { balanceOf, chainsOf, type Chain } from '../ledger/ledger';
-import type { Amount, LedgerEntry, SprayRate } from '../model';
+import type { Amount, LedgerEntry, SprayRate, Wear, WearLayer } from '../model';
 
 /** A layer's deduction, then its re-sprays of one spray each, oldest first. */
 export function chainsOfLayer(layerId: string, entries: readonly LedgerEntry[]): Chain[] {
@@ -65,4 +67,33 @@ export function partsOfDose(
       reversal,
     };
   });
+}
+
+export interface LayerPreview {
+  /** 0 for a layer that stays reversed. */
+  delta: Amount;
+  left: Amount;
+}
+
+/** What saving a dose will do to a container, whose balance already holds the saved layer. */
+export function previewLayer(
+  { balance, sprayRate }: { balance: Amount; sprayRate: SprayRate },
+  sprays: number,
+  saved?: SavedDose,
+): LayerPreview {
+  const parts = partsOfDose(sprays, sprayRate, saved).filter(({ reversal }) => !reversal);
+  const delta = parts.reduce((sum, part) => sum + part.delta, 0);
+  return { delta, left: balance - takenBy(saved?.chains ?? []) + delta };
+}
+
+/** Something of each layer of these wears, by the layer's id. */
+export function* byLayer<Value>(
+  wears: readonly Wear[],
+  valueOf: (layer: WearLayer, wear: Wear) => Value,
+): Work<Map<string, Value>> {
+  const values = new Map<string, Value>();
+  yield* each(wears, (wear) => {
+    for (const layer of wear.layers) values.set(layer.id, valueOf(layer, wear));
+  });
+  return values;
 }

@@ -4,7 +4,7 @@ import { editWear } from '@/store/wears/commands';
 import { getWear } from '@/store/wears/queries';
 import { openDevice } from '@test/device';
 
-import { previewLayer } from './layer-preview';
+import { previewLayer } from './dose';
 
 test('a new layer is deducted at the container’s rate', () => {
   expect(previewLayer({ balance: 20, sprayRate: 75 }, 3)).toEqual({ delta: -23, left: -3 });

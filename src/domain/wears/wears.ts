@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { fields } from '../fields';
-import { chainsOf, newEntry, reversalOf, type Chain } from '../ledger/ledger';
+import { chainsOf, newEntry, reversalOf } from '../ledger/ledger';
 import { placeOfNow, placeOfUse } from '../ledger/levels';
 import type { Instant, LedgerEntry, SprayRate, Wear, WearLayer } from '../model';
 import { RuleError } from '../rule-error';
@@ -51,10 +51,20 @@ export interface SavedWear {
   entries: readonly LedgerEntry[];
 }
 
-function layerChains({ wear, entries }: SavedWear): Chain[] {
+/** The last entry of each of the wear's deductions that counts. */
+function countingTips({ wear, entries }: SavedWear): LedgerEntry[] {
   const layerIds = new Set<string | null>(wear.layers.map((layer) => layer.id));
-  return chainsOf(entries.filter((entry) => layerIds.has(entry.wearLayerId)));
+  return chainsOf(entries.filter((entry) => layerIds.has(entry.wearLayerId)))
+    .filter((chain) => chain.counts)
+    .map(({ tip }) => tip);
 }
+
+/** Dated with what they cancel, so that each pair folds into one line of the ledger. */
+export function cancelledByEdit(saved: SavedWear): LedgerEntry[] {
+  return countingTips(saved).map((tip) => reversalOf(tip, 'edit', tip.at));
+}
+
+export type PlacedPart = Omit<DosePart, 'old'> & Pick<LedgerEntry, 'at' | 'measuredAt'>;
 
 export type WearValues = WearContent & ZonedInstant & { id: string };
 
@@ -67,15 +77,13 @@ interface WearOptions {
 
 export function deductionsFor(
   { id: wearLayerId, fragranceId }: WearLayer,
-  parts: DosePart[],
-  placeOf: (part: DosePart, nth: number) => Pick<LedgerEntry, 'at' | 'measuredAt'>,
+  parts: PlacedPart[],
   { newId }: CommandContext,
 ): LedgerEntry[] {
-  return parts.flatMap((part, nth) => {
-    const { sprays, delta, sprayRate, reversal } = part;
+  return parts.flatMap(({ sprays, delta, sprayRate, at, measuredAt, reversal }, nth) => {
     const cause = nth > 0 ? ('respray' as const) : null;
     const fields = { fragranceId, wearLayerId, delta, sprays, sprayRate, cause };
-    const entry = newEntry({ id: newId(), kind: 'wear', ...fields, ...placeOf(part, nth) });
+    const entry = newEntry({ id: newId(), kind: 'wear', ...fields, at, measuredAt });
     return reversal ? [entry, reversalOf(entry, 'hand', nextStamp(reversal.at, entry.at))] : entry;
   });
 }
@@ -118,10 +126,7 @@ export function writeWear(
     fragranceId,
     sprays,
   }));
-  // Dated with what they cancel, so that the pair folds into one line of the ledger.
-  const cancelled = (saved ? layerChains(saved) : [])
-    .filter((chain) => chain.counts)
-    .map(({ tip }) => reversalOf(tip, 'edit', tip.at));
+  const cancelled = saved ? cancelledByEdit(saved) : [];
   const moved = values.wornAt !== saved?.wear.wornAt;
 
   const written = layers.flatMap((layer) => {
@@ -137,16 +142,15 @@ export function writeWear(
         : placeOfUse(levelsOf(fragranceId), time);
       return { at, measuredAt: at === time ? null : time };
     };
-    return deductionsFor(layer, parts, placeOf, context);
+    const placed = parts.map((part, nth) => ({ ...part, ...placeOf(part, nth) }));
+    return deductionsFor(layer, placed, context);
   });
   return { wear: wearOf(values, layers, saved?.wear, now), entries: [...cancelled, ...written] };
 }
 
 /** The reversals that give a deleted wear's liquid back. */
 export function cancelWear(saved: SavedWear, now: Instant): LedgerEntry[] {
-  return layerChains(saved)
-    .filter((chain) => chain.counts)
-    .map(({ tip }) => reversalOf(tip, 'delete', nextStamp(now, tip.at)));
+  return countingTips(saved).map((tip) => reversalOf(tip, 'delete', nextStamp(now, tip.at)));
 }
 
 /** A deleted wear as it was, amounts and hand reversals included, stamped above its tombstone. */

@@ -4,8 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useStorageRisk } from '@/platform/storage';
 import { useToday } from '@/platform/time/use-clock';
-import { dismissReminder } from '@/store/backup/backup-log';
-import { getReminder } from '@/store/backup/queries';
+import { dismissReminder, getReminder } from '@/store/backup/backup-log';
 import {
   listMatchingIds,
   type CollectionCounts,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ShortList } from '@/components/jobs/short-list';
 import { listLine } from '@/domain/tidy/plain-list';
 import { describeFailure } from '@/platform/errors';
-import { shareText } from '@/platform/share-text';
+import { shareText } from '@/platform/files';
 import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { listForSharing } from '@/store/tidy/queries';

@@ -8,7 +8,7 @@ import { shareFile } from '@/platform/files';
 import { nextPaint } from '@/platform/time/next-paint';
 import { takingTurns } from '@/platform/time/turns';
 import { useToday } from '@/platform/time/use-clock';
-import { buildExport, type ExportKind } from '@/store/backup/export-files';
+import { buildExport, type ExportKind } from '@/store/backup/export';
 import { getTotals } from '@/store/fragrances/totals';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useStore } from '@/store/react/store-provider';

@@ -1,7 +1,6 @@
-import { ML_PER_FL_OZ, NOMINAL_SIZES } from '@/domain/amounts';
+import { ML_PER_FL_OZ, NOMINAL_SIZES, SIZE_PRESETS } from '@/domain/amounts';
 import type { Formatter } from '@/domain/formatter';
 import type { ContainerFormat } from '@/domain/model';
-import { SIZE_PRESETS } from '@/domain/presets';
 import type { Option } from '@/ui/controls/chip-group';
 
 /** As on a label: "100 ml" over "3.4 oz". */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { DAB_RATE } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
-import { DAB_RATE } from '@/domain/presets';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
 
 import { PresetField, type BoundField } from './preset-field';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { wholeTicks } from '@/domain/insights/axis';
+import { wholeTicks } from '@/domain/insights/bars';
 import { chartWords } from '@/domain/insights/chart-words';
 import type { Overview } from '@/domain/insights/figures';
 import { periodKey } from '@/domain/insights/period';

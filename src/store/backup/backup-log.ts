@@ -1,15 +1,32 @@
 import {
   afterBackup,
   afterDismissal,
+  readBackupLog,
+  reminderReason,
   type BackupLog,
   type BackupMark,
+  type ReminderReason,
 } from '@/domain/backup/backup-log';
+import { now } from '@/platform/time/clock';
 
 import type { Db } from '../db/driver';
 import type { Store } from '../db/store';
 import { BACKUP_LOG } from '../db/unsaved-changes';
 import { putDeviceState } from '../settings/commands';
-import { getBackupLog } from './queries';
+import { getDeviceState } from '../settings/queries';
+
+export async function getBackupLog(db: Db): Promise<BackupLog> {
+  return readBackupLog(await getDeviceState(db, BACKUP_LOG));
+}
+
+/** It takes the day only so that a screen left open asks again on the next one. */
+export async function getReminder(
+  db: Db,
+  _today: string,
+  atRisk: boolean,
+): Promise<ReminderReason | null> {
+  return reminderReason(await getBackupLog(db), now(), atRisk);
+}
 
 export async function updateBackupLog(
   tx: Db,

@@ -1,6 +1,6 @@
 import { conflictsOf } from '@/domain/backup/merge/conflicts';
+import { idsOfDropped } from '@/domain/backup/merge/deletions';
 import { differencesBetween } from '@/domain/backup/merge/differences';
-import { idsOfDropped } from '@/domain/backup/merge/keep';
 import { planMerge } from '@/domain/backup/merge/plan';
 import { occasionId } from '@/domain/ids';
 import { atOnce } from '@test/at-once';

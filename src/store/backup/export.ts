@@ -1,15 +1,24 @@
 import { sql } from 'drizzle-orm';
 
+import { fragrancesCsv, wearsCsv } from '@/domain/export/csv';
 import type { ExportedFragrance, ExportedWear } from '@/domain/export/records';
-import type { SummaryFacts } from '@/domain/export/summary';
+import { textSummary, type SummaryFacts } from '@/domain/export/summary';
+import type { Formatter } from '@/domain/formatter';
 import type { Overview, Rotation } from '@/domain/insights/figures';
 import type { Period, Scope } from '@/domain/insights/period';
+import type { Day } from '@/domain/model';
 import { compareText } from '@/domain/text/text';
+import { utf8 } from '@/lib/bytes';
+import type { OnProgress } from '@/lib/progress';
+import { paced } from '@/lib/work';
+import type { OutgoingFile } from '@/platform/file-types';
+import { now } from '@/platform/time/clock';
 
 import { jsonObject, readRows } from '../db/bulk';
 import type { Db } from '../db/driver';
 import { fragranceRecord, wearRecord } from '../db/reading/records';
 import { fragrances, wears } from '../db/schema';
+import type { Store } from '../db/store';
 import { readOverview } from '../insights/overview';
 import { readRotation } from '../insights/rotation';
 import { lastEntryAt } from '../ledger/history';
@@ -67,5 +76,35 @@ export async function readSummaryFacts(
     fragrances: await readExportedFragrances(db),
     recent: await figures({ kind: 'days', count: 30 }),
     allTime: await figures({ kind: 'all' }),
+  };
+}
+
+export type ExportKind = 'fragrances' | 'wears' | 'summary';
+
+interface ExportOptions {
+  today: Day;
+  together: boolean;
+  format: Formatter;
+}
+
+export async function buildExport(
+  store: Store,
+  kind: ExportKind,
+  { today, together, format }: ExportOptions,
+  onProgress?: OnProgress,
+): Promise<OutgoingFile> {
+  if (kind === 'summary') {
+    const facts = await store.read((db) => readSummaryFacts(db, { today, together }));
+    const bytes = utf8(await paced(textSummary(facts, format), onProgress));
+    return { name: `fragrance-summary-${today}.txt`, mimeType: 'text/plain', bytes };
+  }
+  const writing =
+    kind === 'fragrances'
+      ? fragrancesCsv(await store.read(readExportedFragrances), now())
+      : wearsCsv(await store.read(readExportedWears));
+  return {
+    name: `${kind}-${today}.csv`,
+    mimeType: 'text/csv',
+    bytes: await paced(writing, onProgress),
   };
 }

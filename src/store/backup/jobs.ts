@@ -23,8 +23,8 @@ import type { FileLabel } from '@/platform/file-types';
 import { sha256 } from '@/platform/hash';
 import { newId } from '@/platform/ids';
 
+import { getBackupLog } from './backup-log';
 import { readSnapshot, type Snapshot } from './dataset';
-import { getBackupLog } from './queries';
 import { readUndoCopy, type OpenedCopy } from './undo-copies';
 import type { Store } from '../db/store';
 

@@ -8,8 +8,8 @@ import { rateScent } from '../fragrances/scent-commands';
 import { importSheet } from '../import/commands';
 import { addCorrection } from '../ledger/commands';
 import { editWear } from '../wears/commands';
-import { listUndoCopies } from './queries';
 import { replaceWithBackup } from './restore';
+import { listUndoCopies } from './undo-copies';
 
 jest.mock('@/domain/backup/format', () => ({
   ...jest.requireActual('@/domain/backup/format'),

@@ -23,9 +23,8 @@ import { addUnsavedChanges } from '../db/unsaved-changes';
 import { forgetStep } from '../tidy/last-step';
 import { updateBackupLog } from './backup-log';
 import { readSnapshot, type Snapshot } from './dataset';
-import type { UndoableAction } from './queries';
 import { refuseIfTooLarge } from './size-limit';
-import { keepCopy, writeInBulk, type OpenedCopy } from './undo-copies';
+import { keepCopy, writeInBulk, type OpenedCopy, type UndoableAction } from './undo-copies';
 
 type BackupFile = Pick<Backup, 'createdAt' | 'data'>;
 
@@ -55,34 +54,20 @@ export function mergeBackup(
   { previewed, onProgress = unwatched }: RestoreOptions<{ plan: MergePlan }> = {},
 ): Promise<RestoreOutcome> {
   return writeInBulk(store, async (tx, context) => {
-    const snapshot = await readSnapshot(
-      tx,
-      progressBetween(onProgress, 0, 0.05),
-      previewed?.snapshot,
-    );
+    const share = (from: number, to: number): OnProgress => progressBetween(onProgress, from, to);
+    const snapshot = await readSnapshot(tx, share(0, 0.05), previewed?.snapshot);
     const device = snapshot.data;
     const planning = planMerge({ device, backup: backup.data }, deleted, context);
     const plan =
-      snapshot === previewed?.snapshot
-        ? previewed.plan
-        : await paced(planning, progressBetween(onProgress, 0.05, 0.1));
+      snapshot === previewed?.snapshot ? previewed.plan : await paced(planning, share(0.05, 0.1));
     const comparing = outcomeOfPlan(plan, { device, backup: backup.data }, keepLevels, context);
-    const { changes, differences, edits, beyondBackup } = await paced(
-      comparing,
-      progressBetween(onProgress, 0.1, 0.2),
-    );
+    const { changes, differences, edits, beyondBackup } = await paced(comparing, share(0.1, 0.2));
 
     // A tombstone for a record that this device never had leaves nothing to undo.
     const undoable = edits > 0 || countRecords(changes) > changes.tombstones.length;
     const stamp = { action: 'merge', createdAt: context.now } as const;
-    const copyId = undoable
-      ? await keepCopy(tx, device, stamp, progressBetween(onProgress, 0.2, 0.4))
-      : null;
-    await writeRecords(
-      tx,
-      changes,
-      counter(progressBetween(onProgress, 0.4, 1), countRecords(changes)),
-    );
+    const copyId = undoable ? await keepCopy(tx, device, stamp, share(0.2, 0.4)) : null;
+    await writeRecords(tx, changes, counter(share(0.4, 1), countRecords(changes)));
     if (copyId !== null) await refuseIfTooLarge(tx, 'merge', copyId, changes);
     await addUnsavedChanges(tx, edits);
     // An old file that brought nothing doesn't take the place of the last backup.
@@ -107,29 +92,17 @@ function replace(
   { previewed, onProgress = unwatched }: RestoreOptions,
 ): Promise<RestoreOutcome> {
   return writeInBulk(store, async (tx, { now }) => {
-    const { data: current } = await readSnapshot(
-      tx,
-      progressBetween(onProgress, 0, 0.1),
-      previewed?.snapshot,
-    );
-    const comparing = progressBetween(onProgress, 0.1, 0.1);
+    const share = (from: number, to: number): OnProgress => progressBetween(onProgress, from, to);
+    const { data: current } = await readSnapshot(tx, share(0, 0.1), previewed?.snapshot);
+    const comparing = share(0.1, 0.1);
     const differences = await paced(differencesBetween(current, data), comparing);
     noteEffects(tx, { replacedAll: true });
     await forgetStep(tx);
     let copyId = null;
     if (!(await paced(areIdentical(current, data), comparing))) {
-      copyId = await keepCopy(
-        tx,
-        current,
-        { action, createdAt: now },
-        progressBetween(onProgress, 0.1, 0.3),
-      );
+      copyId = await keepCopy(tx, current, { action, createdAt: now }, share(0.1, 0.3));
       await eraseDataset(tx);
-      await writeRecords(
-        tx,
-        data,
-        counter(progressBetween(onProgress, 0.35, 1), countRecords(data)),
-      );
+      await writeRecords(tx, data, counter(share(0.35, 1), countRecords(data)));
       await addUnsavedChanges(tx, countEdits(differences));
     }
     // The import that the reminder speaks of may be what was just undone.

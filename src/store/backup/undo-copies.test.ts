@@ -12,11 +12,10 @@ import { changeStatus } from '../fragrances/commands';
 import { deleteFragrance } from '../fragrances/delete';
 import { importSheet } from '../import/commands';
 import { deleteWear, editWear } from '../wears/commands';
-import { dismissReminder, recordBackup } from './backup-log';
+import { dismissReminder, getBackupLog, recordBackup } from './backup-log';
 import { readSnapshot } from './dataset';
-import { getBackupLog, listUndoCopies } from './queries';
 import { bringBackCopy, mergeBackup, replaceWithBackup } from './restore';
-import { readUndoCopy } from './undo-copies';
+import { listUndoCopies, readUndoCopy } from './undo-copies';
 
 const copyOf = (device: TestDevice, id: number) => readUndoCopy(device.store, id, tools.zone);
 const copies = (device: TestDevice) => device.store.read(listUndoCopies);

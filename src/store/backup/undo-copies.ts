@@ -1,30 +1,63 @@
-import { sql } from 'drizzle-orm';
+import { asc, desc, eq, sql } from 'drizzle-orm';
 
 import { readBackup } from '@/domain/backup/backup-file';
-import { standingOf } from '@/domain/backup/backup-log';
+import { standingOf, type Standing } from '@/domain/backup/backup-log';
 import { encodeData } from '@/domain/backup/encode';
 import { seal } from '@/domain/backup/envelope';
 import type { Dataset, Instant } from '@/domain/model';
+import { RuleError } from '@/domain/rule-error';
 import type { CommandContext, Zone } from '@/domain/time/command-context';
-import { joinBytes, type Bytes } from '@/lib/bytes';
+import { joinBytes, utf8, type Bytes } from '@/lib/bytes';
 import { counter, progressBetween, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 import { sha256 } from '@/platform/hash';
 
 import type { Db } from '../db/driver';
-import { undoCopies } from '../db/schema';
+import { undoCopies, undoCopyParts } from '../db/schema';
 import type { Store } from '../db/store';
-import {
-  getBackupLog,
-  listUndoCopies,
-  readCopyParts,
-  type CopySummary,
-  type UndoableAction,
-  type UndoCopy,
-} from './queries';
+import { getBackupLog } from './backup-log';
 
 const COPIES_KEPT = 5;
 const PART_BYTES = 250_000;
+
+export type UndoableAction = 'merge' | 'replace' | 'import' | 'undo';
+
+interface CopySummary {
+  /** What was about to be done. */
+  action: UndoableAction;
+  fragrances: number;
+  wears: number;
+  /** How well the data was backed up. Copies from before this was noted lack it. */
+  standing?: Standing;
+}
+
+interface UndoCopy extends CopySummary {
+  id: number;
+  createdAt: Instant;
+}
+
+/** Newest first. */
+export async function listUndoCopies(db: Db): Promise<UndoCopy[]> {
+  const rows = await db.select().from(undoCopies).orderBy(desc(undoCopies.id));
+  return rows.map(({ summary, ...copy }) => ({ ...copy, ...(summary as CopySummary) }));
+}
+
+/** A part at a time, so that no result is too large for the bridge. */
+async function readCopyParts(db: Db, copyId: number): Promise<Bytes[]> {
+  const { id, content } = undoCopyParts;
+  const parts = await db
+    .select({ id })
+    .from(undoCopyParts)
+    .where(eq(undoCopyParts.copyId, copyId))
+    .orderBy(asc(id));
+  if (parts.length === 0) throw new RuleError('This copy is no longer kept. Nothing was changed.');
+  const pieces: Bytes[] = [];
+  for (const part of parts) {
+    const row = await db.select({ content }).from(undoCopyParts).where(eq(id, part.id)).get();
+    pieces.push(utf8(row!.content));
+  }
+  return pieces;
+}
 
 /** A part is stored as text, so it may not end inside a character. */
 function* partsOf(pieces: Bytes[]): Generator<Bytes> {

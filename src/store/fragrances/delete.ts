@@ -4,7 +4,7 @@ import { containerName, correction, handReversal } from '@/domain/ledger/correct
 import { balanceOf } from '@/domain/ledger/ledger';
 import type { Amount } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
-import { nextStamp, type CommandContext } from '@/domain/time/command-context';
+import { tombstoneOf, type CommandContext } from '@/domain/time/command-context';
 
 import type { Db } from '../db/driver';
 import { ledgerEntries, wearLayers } from '../db/schema';
@@ -84,8 +84,7 @@ export function deleteFragrance(
     const act: Act = origin
       ? returning(origin, container, context)
       : { containers: [], changes: { entries: [] } };
-    const deletedAt = nextStamp(context.now, container.fragrance.updatedAt);
-    act.changes.tombstones = [{ id, kind: 'fragrance', deletedAt }];
+    act.changes.tombstones = [tombstoneOf('fragrance', container.fragrance, context.now)];
     const { question } = await commit(tx, act, choices, context);
     return { question };
   });

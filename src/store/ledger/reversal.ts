@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { containerName, handReversal } from '@/domain/ledger/corrections';
 import type { Amount, Instant, Tombstone } from '@/domain/model';
 import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
-import { nextStamp } from '@/domain/time/command-context';
+import { tombstoneOf } from '@/domain/time/command-context';
 import { capacityOf } from '@/domain/ledger/size';
 
 import type { Db } from '../db/driver';
@@ -51,9 +51,7 @@ export async function planReversal(
     const container = await getContainer(db, side.root.fragranceId);
     containers.push(container);
     if (await madeOnlyBy(db, side, container)) {
-      const { fragrance } = container;
-      const deletedAt = nextStamp(now, fragrance.updatedAt);
-      tombstones.push({ id: fragrance.id, kind: 'fragrance', deletedAt });
+      tombstones.push(tombstoneOf('fragrance', container.fragrance, now));
     }
   }
   const chains = [chain, ...others].flatMap((side) => side.entries);

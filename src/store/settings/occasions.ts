@@ -7,7 +7,7 @@ import {
   planRemoving,
   planRenaming,
   type OccasionList,
-} from '@/domain/occasion-edits';
+} from '@/domain/occasions';
 
 import { applyChanges } from '../db/apply-changes';
 import { occasions, tombstones } from '../db/schema';

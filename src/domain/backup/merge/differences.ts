@@ -4,7 +4,7 @@ import type { Dataset, Day, Wear, WearLayer } from '@/domain/model';
 import { localTime } from '@/domain/time/days';
 import { each, flatMapped, keyedBy, type Work } from '@/lib/work';
 
-import { sameContent } from './same-content';
+import { sameContent } from '../json';
 
 export const ENTITIES = [
   'fragrances',

@@ -5,11 +5,10 @@ import type { Dataset, Instant, LedgerEntry, Occasion, Tombstone, Wear } from '@
 import { sortStamp } from '@/domain/occasions';
 import { shareTraits, withLatestTraits } from '@/domain/scents';
 import { compareText } from '@/domain/text/text';
-import { byLayer } from '@/domain/wears/by-layer';
 import { each, filtered, flatMapped, groupedBy, keyedBy, mapped, type Work } from '@/lib/work';
 
-import { canonicalJson } from '../canonical-json';
-import { sameContent } from './same-content';
+import { byLayer } from '../../wears/dose';
+import { canonicalJson, sameContent } from '../json';
 
 /** Positive if the first of two versions of a record wins. */
 type Preference<Item> = (a: Item, b: Item) => number;

@@ -1,10 +1,9 @@
 import { idOf } from '@/domain/ids';
 import { settleAll } from '@/domain/ledger/settle';
-import type { Dataset, Tombstone } from '@/domain/model';
+import type { Dataset } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
-import { byLayer } from '@/domain/wears/by-layer';
-import { each, filtered, keyedBy, type Work } from '@/lib/work';
+import { filtered, keyedBy, type Work } from '@/lib/work';
 
 import { InconsistentData } from '../format';
 import { checkIntegrity } from '../integrity';
@@ -15,31 +14,17 @@ import {
   withStatusFollowed,
   type MergedLedger,
 } from './balances';
+import {
+  deletedAgain,
+  droppedFrom,
+  idsOfDropped,
+  revivedFor,
+  savedAgain,
+  withImpliedDeletions,
+  type Dropped,
+} from './deletions';
 import { countEdits, differencesBetween, type Differences } from './differences';
-import { droppedFrom, idsOfDropped, savedAgain, type Dropped } from './keep';
 import { mergeDatasets } from './merge';
-import { deletedAgain, revivedFor } from './revived';
-
-/**
- * Version 1 has no tombstones: all that shows of a deleted wear is its cancelled deduction. Merged
- * as it is, the other side's copy of that wear would stay unasked, and take no liquid. This gives
- * `side` a tombstone for each such wear of `other`.
- */
-function* withImpliedDeletions(side: Dataset, other: Dataset): Work<Dataset> {
-  const known = yield* keyedBy([...side.wears, ...side.tombstones], idOf);
-  const absent = yield* filtered(other.wears, ({ id }) => !known.has(id));
-  const absentByLayer = yield* byLayer(absent, (_, wear) => wear);
-  if (absentByLayer.size === 0) return side;
-
-  const implied = new Map<string, Tombstone>();
-  yield* each(side.entries, ({ wearLayerId, at }) => {
-    const wear = absentByLayer.get(wearLayerId ?? '');
-    if (!wear) return;
-    const deletedAt = Math.max(at, implied.get(wear.id)?.deletedAt ?? wear.updatedAt);
-    implied.set(wear.id, { id: wear.id, kind: 'wear', deletedAt });
-  });
-  return { ...side, tombstones: [...side.tombstones, ...implied.values()] };
-}
 
 export type Side = 'device' | 'backup';
 

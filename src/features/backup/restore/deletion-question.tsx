@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { RecordList } from '@/components/jobs/record-list';
 import { countsText } from '@/components/jobs/words';
+import { idsOfDropped } from '@/domain/backup/merge/deletions';
 import type { RecordName } from '@/domain/backup/merge/differences';
-import { idsOfDropped } from '@/domain/backup/merge/keep';
 import type { Side } from '@/domain/backup/merge/plan';
 import type { Dataset } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { LongJob } from '@/components/jobs/use-long-job';
-import { idsOfDropped, type Dropped } from '@/domain/backup/merge/keep';
+import { idsOfDropped, type Dropped } from '@/domain/backup/merge/deletions';
 import { KEEP_EVERYTHING, type MergePlan, type Side } from '@/domain/backup/merge/plan';
 import { planAgain, type RestorePreview } from '@/store/backup/jobs';
 

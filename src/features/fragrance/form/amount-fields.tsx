@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { LevelChips } from '@/components/correction/level-chips';
+import { levelAt } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
-import { levelAt } from '@/domain/presets';
 import { useFormat } from '@/store/react/settings-provider';
 import { FormField } from '@/ui/fields/form-field';
 import { Span, Text } from '@/ui/text/text';

@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import type { Control } from 'react-hook-form';
 
 import { areSettled } from '@/components/date-question';
+import { levelAt } from '@/domain/amounts';
 import { fields, numberFields, typedNumber } from '@/domain/fields';
 import type { Formatter } from '@/domain/formatter';
 import {
@@ -10,8 +12,6 @@ import {
   type FragranceDraft,
 } from '@/domain/fragrances';
 import type { SprayRate } from '@/domain/model';
-import { levelAt } from '@/domain/presets';
-import type { Control } from 'react-hook-form';
 
 export const typedSprayRate = typedNumber(numberFields.sprayRate).pipe(
   z.number(numberFields.sprayRate.rangeMessage),

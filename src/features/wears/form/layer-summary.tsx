@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { isGone } from '@/components/fragrance/fragrance-words';
 import { FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
-import type { LayerPreview } from '@/domain/wears/layer-preview';
+import type { LayerPreview } from '@/domain/wears/dose';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { Icon, type IconName } from '@/ui/graphics/icon';

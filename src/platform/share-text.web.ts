@@ -1,7 +1,0 @@
-import { utf8 } from '@/lib/bytes';
-
-import { shareFile } from './files';
-
-export function shareText(name: string, text: string): Promise<void> {
-  return shareFile({ name: `${name}.txt`, mimeType: 'text/plain', bytes: utf8(`${text}\n`) });
-}
