@@ -11,8 +11,12 @@ import { changeStatus } from '@/store/fragrances/commands';
 import { deleteFragrance } from '@/store/fragrances/delete';
 import { colorScent, rateScent } from '@/store/fragrances/scent-commands';
 import { addCorrection, reverseEntry } from '@/store/ledger/commands';
-import { addOccasion, moveOccasion, removeOccasion } from '@/store/settings/occasions';
-import { changeSetting } from '@/store/settings/commands';
+import {
+  addOccasion,
+  changeSetting,
+  moveOccasion,
+  removeOccasion,
+} from '@/store/settings/commands';
 import { replaceWithBackup } from '@/store/backup/restore';
 import { listUndoCopies, readUndoCopy } from '@/store/backup/undo-copies';
 import { deleteWear, editWear } from '@/store/wears/commands';

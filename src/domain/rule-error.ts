@@ -9,4 +9,12 @@ export class RuleError extends Error {
   }
 }
 
+/** For a preview: a rule's refusal is an answer, in its own words. */
+export function orRefusal<Result>(work: Promise<Result>): Promise<Result | string> {
+  return work.catch((error: unknown) => {
+    if (error instanceof RuleError) return error.message;
+    throw error;
+  });
+}
+
 export const FRAGRANCE_GONE = 'This fragrance has been deleted.';

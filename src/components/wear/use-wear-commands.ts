@@ -3,8 +3,14 @@ import type { ReactElement } from 'react';
 import type { Wear } from '@/domain/model';
 import type { WearDraft } from '@/domain/wears/wears';
 import { useCommands, type Failure } from '@/store/react/use-commands';
-import { deleteWear, editWear, logWear, resprayWear } from '@/store/wears/commands';
-import { putWearBack, undoWear, type UndoneWear } from '@/store/wears/put-back-wear';
+import {
+  deleteWear,
+  editWear,
+  logWear,
+  putWearBack,
+  resprayWear,
+  type UndoneWear,
+} from '@/store/wears/commands';
 
 import { useLevelQuestion } from '../correction/use-level-question';
 
@@ -14,9 +20,8 @@ export interface WearCommands {
   edit(id: string, change: (saved: Wear) => Partial<WearDraft>): Promise<boolean>;
   /** One more spray of each layer, used now. */
   respray(id: string): Promise<boolean>;
-  remove(id: string): Promise<boolean>;
   /** Resolves to what `putBack` takes, if the wear was removed. */
-  undo(id: string): Promise<UndoneWear | undefined>;
+  remove(id: string): Promise<UndoneWear | undefined>;
   putBack(undone: UndoneWear): Promise<boolean>;
   failure: Failure | null;
   /** Render it once. It asks about any level that a change reaches behind. */
@@ -31,8 +36,7 @@ export function useWearCommands(): WearCommands {
     edit: (id, change) =>
       withAnswers(id, (chosen) => run(editWear, id, change, chosen)).then(Boolean),
     respray: async (id) => (await run(resprayWear, id)).ok,
-    remove: (id) => withAnswers(id, (chosen) => run(deleteWear, id, chosen)).then(Boolean),
-    undo: async (id) => (await withAnswers(id, (chosen) => run(undoWear, id, chosen)))?.undone,
+    remove: async (id) => (await withAnswers(id, (chosen) => run(deleteWear, id, chosen)))?.undone,
     putBack: (undone) =>
       withAnswers(undone.wear.id, (chosen) => run(putWearBack, undone, chosen)).then(Boolean),
     failure,

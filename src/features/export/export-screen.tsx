@@ -9,7 +9,7 @@ import { nextPaint } from '@/platform/time/next-paint';
 import { takingTurns } from '@/platform/time/turns';
 import { useToday } from '@/platform/time/use-clock';
 import { buildExport, type ExportKind } from '@/store/backup/export';
-import { getTotals } from '@/store/fragrances/totals';
+import { getTotals } from '@/store/fragrances/collection';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useStore } from '@/store/react/store-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';

@@ -7,7 +7,7 @@ import { FEEDBACK_SUBJECT, feedbackBody, feedbackProblem } from '@/domain/feedba
 import { appVersion, deviceModel, feedbackRecipient } from '@/platform/app-info';
 import { lastErrorLine, reportError } from '@/platform/errors';
 import { composeMail, type Mail, type MailOutcome } from '@/platform/mail';
-import { getTotals } from '@/store/fragrances/totals';
+import { getTotals } from '@/store/fragrances/collection';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/messages/notice';

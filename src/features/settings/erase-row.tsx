@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useSubmit } from '@/components/use-submit';
 import { eraseAllData } from '@/store/backup/erase';
-import { getTotals } from '@/store/fragrances/totals';
+import { getTotals } from '@/store/fragrances/collection';
 import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { ListRow } from '@/ui/controls/list-row';

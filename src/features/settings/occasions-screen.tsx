@@ -10,7 +10,7 @@ import {
   moveOccasion,
   removeOccasion,
   renameOccasion,
-} from '@/store/settings/occasions';
+} from '@/store/settings/commands';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/messages/notice';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';

@@ -12,8 +12,7 @@ import { now } from '@/platform/time/clock';
 import type { Db } from '../db/driver';
 import type { Store } from '../db/store';
 import { BACKUP_LOG } from '../db/unsaved-changes';
-import { putDeviceState } from '../settings/commands';
-import { getDeviceState } from '../settings/queries';
+import { getDeviceState, putDeviceState } from '../settings/device-state';
 
 export async function getBackupLog(db: Db): Promise<BackupLog> {
   return readBackupLog(await getDeviceState(db, BACKUP_LOG));

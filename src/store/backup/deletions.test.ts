@@ -11,7 +11,7 @@ import { balances, expectConsistent } from '@test/invariants';
 import { editFragrance } from '../fragrances/commands';
 import { deleteFragrance } from '../fragrances/delete';
 import { rateScent } from '../fragrances/scent-commands';
-import { moveOccasion, renameOccasion } from '../settings/occasions';
+import { moveOccasion, renameOccasion } from '../settings/commands';
 import { listOccasions } from '../settings/queries';
 import { deleteWear, editWear } from '../wears/commands';
 

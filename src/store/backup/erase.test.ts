@@ -6,8 +6,8 @@ import { filesIn } from '@test/fakes/files';
 import { databaseFile } from '@test/node-sqlite';
 
 import { deviceState, undoCopies, undoCopyParts } from '../db/schema';
-import { changeSetting, putDeviceState } from '../settings/commands';
-import { removeOccasion } from '../settings/occasions';
+import { changeSetting, removeOccasion } from '../settings/commands';
+import { putDeviceState } from '../settings/device-state';
 import { eraseAllData } from './erase';
 
 test('erasing leaves a fresh install, with no trace in the files', async () => {

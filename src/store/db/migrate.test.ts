@@ -7,8 +7,8 @@ import { failStatement, seedDatabase } from '@test/fakes/sqlite';
 import { balances } from '@test/invariants';
 import { databaseFile } from '@test/node-sqlite';
 
+import { removeOccasion, renameOccasion } from '../settings/commands';
 import { listOccasions } from '../settings/queries';
-import { removeOccasion, renameOccasion } from '../settings/occasions';
 import { listWears } from '../wears/queries';
 import { listKnownOccasions } from '../wears/wear-log';
 import { fragrances } from './schema';

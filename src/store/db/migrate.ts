@@ -2,12 +2,18 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { mendedDay } from '@/domain/time/days';
 
-import { NewerDatabaseError } from './errors';
 import initial from './migrations/0000_initial.sql';
 import scents from './migrations/0001_scents.sql';
 
 /** A database's `user_version` is the number of these that it has had. */
 const MIGRATIONS = [initial, scents];
+
+export class NewerDatabaseError extends Error {
+  constructor() {
+    super('The database was written by a newer version of the app.');
+    this.name = 'NewerDatabaseError';
+  }
+}
 
 export async function schemaVersion(connection: SQLiteDatabase): Promise<number> {
   const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');

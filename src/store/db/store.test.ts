@@ -6,7 +6,7 @@ import { openDevice } from '@test/device';
 import { failStatement } from '@test/fakes/sqlite';
 import { databaseFile } from '@test/node-sqlite';
 
-import { NewerDatabaseError } from './errors';
+import { NewerDatabaseError } from './migrate';
 
 const name = 'store.db';
 

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Db } from '../db/driver';
 import { fragrances } from '../db/schema';
-import { getDeviceState } from '../settings/queries';
+import { getDeviceState } from '../settings/device-state';
 import { SHELF_KEY, type ShelfGrouping } from './shelf';
 
 export const SORT_KEY = 'collectionSort';

@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, gte, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { LOW_PERCENT } from '@/domain/amounts';
+import type { Totals } from '@/domain/feedback';
 import {
   FORMATS,
   type Amount,
@@ -159,4 +160,11 @@ export async function listMatchingIds(db: Db, filter: CollectionFilter): Promise
 /** In no set order, and without those that no longer exist. */
 export async function listSummaries(db: Db, ids: string[]): Promise<FragranceSummary[]> {
   return db.select(fragranceSummary).from(fragrances).where(isAmong(fragrances.id, ids));
+}
+
+export async function getTotals(db: Db): Promise<Totals> {
+  const [fragrances, wears] = await db.get<[number, number]>(
+    sql`select (select count(*) from fragrances), (select count(*) from wears)`,
+  );
+  return { fragrances, wears };
 }

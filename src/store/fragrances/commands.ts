@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import { checked, fields } from '@/domain/fields';
 import {
@@ -9,6 +9,7 @@ import {
   type FragranceDetails,
   type FragranceDraft,
 } from '@/domain/fragrances';
+import { idOf } from '@/domain/ids';
 import { sizeCorrection } from '@/domain/ledger/size';
 import type { Day, Fragrance, SprayRate, Status } from '@/domain/model';
 import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
@@ -21,9 +22,8 @@ import type { Db } from '../db/driver';
 import { fragranceRecord } from '../db/reading/records';
 import { fragrances } from '../db/schema';
 import type { Store } from '../db/store';
-import { commit } from '../ledger/commit';
+import { commit, settleToZero } from '../ledger/commit';
 import { getContainer } from '../ledger/history';
-import { settleToZero } from '../ledger/settle-to-zero';
 import { tracked } from '../ledger/summary';
 
 export async function readFragrances(db: Db, ids: string[]): Promise<Fragrance[]> {
@@ -39,18 +39,24 @@ export function addFragrance(store: Store, id: string, draft: FragranceDraft): P
   });
 }
 
+/** Those that meet the condition `settling` then get a level of zero. */
 function update(
   store: Store,
   ids: string[],
   change: (saved: Fragrance) => Partial<Fragrance>,
-  then?: (tx: Db, context: CommandContext) => Promise<void>,
+  settling?: SQL,
 ): Promise<void> {
   return store.write(async (tx, context) => {
     const records = await readFragrances(tx, ids);
     if (records.length === 0) throw new RuleError(FRAGRANCE_GONE);
     const changed = records.map((saved) => revised(saved, change(saved), context));
     await applyChanges(tx, { fragrances: changed });
-    await then?.(tx, context);
+    if (!settling) return;
+    const settled = await tx
+      .select({ id: fragrances.id })
+      .from(fragrances)
+      .where(and(isAmong(fragrances.id, ids), settling));
+    await settleToZero(tx, settled.map(idOf), context);
   });
 }
 
@@ -119,34 +125,17 @@ export function changeStatus(
   status: Status,
   settle = false,
 ): Promise<void> {
-  async function settleTracked(tx: Db, context: CommandContext): Promise<void> {
-    const { id } = fragrances;
-    const known = await tx
-      .select({ id })
-      .from(fragrances)
-      .where(and(isAmong(id, ids), tracked));
-    await settleToZero(
-      tx,
-      known.map((row) => row.id),
-      context,
-    );
-  }
   return update(
     store,
     ids,
     () => ({ status }),
-    settle && status === 'finished' ? settleTracked : undefined,
+    settle && status === 'finished' ? tracked : undefined,
   );
 }
 
 /** `settle` also sets its balance to zero, as a level. */
 export function markFinished(store: Store, id: string, settle: boolean): Promise<void> {
-  return update(
-    store,
-    [id],
-    () => ({ status: 'finished' }),
-    (tx, context) => settleToZero(tx, settle ? [id] : [], context),
-  );
+  return update(store, [id], () => ({ status: 'finished' }), settle ? sql`true` : undefined);
 }
 
 export function changeTags(

@@ -9,9 +9,8 @@ import { tombstoneOf, type CommandContext } from '@/domain/time/command-context'
 import type { Db } from '../db/driver';
 import { ledgerEntries, wearLayers } from '../db/schema';
 import type { Store } from '../db/store';
-import { readChain, type ReadChain } from '../ledger/chain';
 import { commit, DONE, type Act, type LevelChoices, type Outcome } from '../ledger/commit';
-import { readContainers, type Container } from '../ledger/history';
+import { readChain, readContainers, type Container, type ReadChain } from '../ledger/history';
 
 /** What was decanted into a container from others that are still there. */
 interface Origin {

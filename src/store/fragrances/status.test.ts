@@ -3,7 +3,6 @@ import { bottle, handling, mergeBoth, twinOf } from '@test/level-steps';
 
 import { previewReversal } from '../ledger/reversal';
 import { deleteWear, editWear } from '../wears/commands';
-import { undoWear } from '../wears/put-back-wear';
 import { changeStatus, markFinished } from './commands';
 import { decant } from './decant';
 import { deleteFragrance, getReturnable } from './delete';
@@ -45,7 +44,7 @@ describe('a 1 ml sample finished by a mistaken wear of 12 sprays', () => {
   test('is owned again after − and then Undo', async () => {
     const it = await mistaken();
     await it.setDose(11);
-    await undoWear(it.store, it.worn);
+    await deleteWear(it.store, it.worn);
     expect(await it.stock()).toMatchObject({ ...OWNED, balance: 100 });
   });
 

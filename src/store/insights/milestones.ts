@@ -11,7 +11,7 @@ import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
 import { readJson } from '../db/reading/read-json';
-import { dayIn, firstRows, layerIn, readContainers, withContainers, type Bare } from './scope';
+import { dayIn, firstRows, layerIn, readContainers, readScents, type Bare } from './scope';
 
 /**
  * The table `tries`: each scent's first wear, if it is in the period. It goes by scent whatever
@@ -75,16 +75,10 @@ export async function readMilestones(db: Db, scope: Scope): Promise<Milestones> 
   };
 }
 
-export async function listFirstTries(db: Db, scope: Scope, { limit }: Page): Promise<FirstTry[]> {
-  const query = sql`with ${tries(scope)} select ${latestTries(limit)}`;
-  return withContainers(db, await readJson<Bare<FirstTry>[]>(db, query));
+export function listFirstTries(db: Db, scope: Scope, { limit }: Page): Promise<FirstTry[]> {
+  return readScents(db, sql`with ${tries(scope)} select ${latestTries(limit)}`);
 }
 
-export async function listFinished(
-  db: Db,
-  scope: Scope,
-  { limit }: Page,
-): Promise<FinishedContainer[]> {
-  const query = sql`with ${finished(scope)} select ${latestFinished(limit)}`;
-  return withContainers(db, await readJson<Bare<FinishedContainer>[]>(db, query));
+export function listFinished(db: Db, scope: Scope, { limit }: Page): Promise<FinishedContainer[]> {
+  return readScents(db, sql`with ${finished(scope)} select ${latestFinished(limit)}`);
 }

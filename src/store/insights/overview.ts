@@ -8,7 +8,7 @@ import { addDays } from '@/domain/time/days';
 
 import type { Db } from '../db/driver';
 import { readJson } from '../db/reading/read-json';
-import { siblings, wearIn, withContainers, type Bare } from './scope';
+import { readContainers, siblings, wearIn, type Bare } from './scope';
 import { mostWorn, worn } from './worn';
 
 const AFTER_ANY_DAY = '9999-99-99';
@@ -79,5 +79,5 @@ export async function readOverview(db: Db, scope: Scope): Promise<Overview> {
   );
   const bars = fillBars(scope, byBar);
   const wears = bars.reduce((sum, bar) => sum + bar.wears, 0);
-  return { scope, ...figures, bars, wears, top: await withContainers(db, top) };
+  return { scope, ...figures, bars, wears, top: top.map(await readContainers(db, top)) };
 }

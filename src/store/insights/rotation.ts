@@ -19,9 +19,9 @@ import {
   firstRows,
   layerIn,
   readContainers,
+  readScents,
   siblings,
   wearIn,
-  withContainers,
   type Bare,
 } from './scope';
 import { favorites, liked, worn } from './worn';
@@ -138,9 +138,8 @@ export async function readRotation(db: Db, scope: Scope): Promise<Rotation> {
   };
 }
 
-export async function listUnworn(db: Db, scope: Scope, { limit }: Page): Promise<UnwornScent[]> {
-  const query = sql`with ${siblings(scope)}, ${owned(scope)} select ${unworn(limit)}`;
-  return withContainers(db, await readJson<Bare<UnwornScent>[]>(db, query));
+export function listUnworn(db: Db, scope: Scope, { limit }: Page): Promise<UnwornScent[]> {
+  return readScents(db, sql`with ${siblings(scope)}, ${owned(scope)} select ${unworn(limit)}`);
 }
 
 export async function listCombinations(

@@ -5,6 +5,7 @@ import type { DayRange, Scope } from '@/domain/insights/period';
 import { DAY, dayAsUtc } from '@/domain/time/days';
 
 import type { Db } from '../db/driver';
+import { readJson } from '../db/reading/read-json';
 import { listSummaries } from '../fragrances/collection';
 
 // What the figures share. In their SQL `w` is a wear, `l` a layer and `f` a fragrance.
@@ -66,9 +67,8 @@ export async function readContainers(db: Db, rows: { id: string }[]): Promise<Co
   return (row) => ({ ...byId.get(row.id)!, ...row });
 }
 
-export async function withContainers<Row extends Bare<ShownScent>>(
-  db: Db,
-  rows: Row[],
-): Promise<(Row & ShownScent)[]> {
-  return rows.map(await readContainers(db, rows));
+/** Runs a query whose value is a JSON list of Bare rows. */
+export async function readScents<Row extends ShownScent>(db: Db, query: SQL): Promise<Row[]> {
+  const rows = await readJson<Bare<Row>[]>(db, query);
+  return rows.map(await readContainers(db, rows)) as Row[];
 }

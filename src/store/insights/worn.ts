@@ -5,16 +5,7 @@ import { rangeOf, type Scope } from '@/domain/insights/period';
 import type { Page } from '@/lib/paging';
 
 import type { Db } from '../db/driver';
-import { readJson } from '../db/reading/read-json';
-import {
-  bareFields,
-  firstRows,
-  layerIn,
-  siblings,
-  wearIn,
-  withContainers,
-  type Bare,
-} from './scope';
+import { bareFields, firstRows, layerIn, readScents, siblings, wearIn } from './scope';
 
 /** The table `worn`: a row for each scent worn in the period. It needs `siblings`. */
 export function worn(scope: Scope): SQL {
@@ -62,9 +53,8 @@ export function favorites(limit: number): SQL {
   return firstRows(liked, order, wornFields, limit);
 }
 
-async function listWorn(db: Db, scope: Scope, rows: SQL): Promise<WornScent[]> {
-  const query = sql`with ${siblings(scope)}, ${worn(scope)} select ${rows}`;
-  return withContainers(db, await readJson<Bare<WornScent>[]>(db, query));
+function listWorn(db: Db, scope: Scope, rows: SQL): Promise<WornScent[]> {
+  return readScents(db, sql`with ${siblings(scope)}, ${worn(scope)} select ${rows}`);
 }
 
 export function listMostWorn(db: Db, scope: Scope, { limit }: Page): Promise<WornScent[]> {

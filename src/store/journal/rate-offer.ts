@@ -10,12 +10,11 @@ import type { Day, LedgerEntry } from '@/domain/model';
 import { addDays, dayAsUtc } from '@/domain/time/days';
 
 import type { Db } from '../db/driver';
-import { ledgerEntries } from '../db/schema';
 import { readStatements } from '../db/statements';
 import type { Store } from '../db/store';
+import { readEntries } from '../ledger/history';
 import type { FragranceSummary } from '../ledger/summary';
-import { putDeviceState } from '../settings/commands';
-import { getDeviceState } from '../settings/queries';
+import { getDeviceState, putDeviceState } from '../settings/device-state';
 
 export interface RateOffer extends TrueRate {
   levelId: string;
@@ -37,10 +36,7 @@ async function readSpan(db: Db, id: string, { from, to }: MeasuredSpan): Promise
       where fragranceId = ${id} and at between ${start} and ${to.place}
       union select r.id from chain join ledger_entries r on r.reversesEntryId = chain.id)
     select id from chain`;
-  return db
-    .select()
-    .from(ledgerEntries)
-    .where(sql`${ledgerEntries.id} in (${ids})`);
+  return readEntries(db, ids);
 }
 
 /** The rate that a Set balance of today or yesterday shows, unless it has been declined. */

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { revised } from '@/domain/fragrances';
 import { distinctName } from '@/domain/labels';
 import { outcomeOf, refills, type ActOutcome } from '@/domain/ledger/act';
+import { LEVEL_REASONS, measuredLevel } from '@/domain/ledger/corrections';
 import { changedLevel, levelFix, type Level, type LevelChoice } from '@/domain/ledger/levels';
 import type { Amount, Changes, Fragrance, Instant, LedgerEntry } from '@/domain/model';
 import type { CommandContext } from '@/domain/time/command-context';
@@ -11,7 +12,7 @@ import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
 import { qualifier } from '../db/reading/qualifier';
 import { fragrances } from '../db/schema';
-import { readLedger, type Container } from './history';
+import { readContainers, readLedger, type Container } from './history';
 
 /** Answers about levels, by fragrance id. */
 export type LevelChoices = Record<string, LevelChoice>;
@@ -110,4 +111,14 @@ export async function commit(
   const records = [...(changes.fragrances ?? []), ...reopened];
   await applyChanges(tx, { ...changes, entries, fragrances: records });
   return { question: null, reopenedIds: reopened.map((fragrance) => fragrance.id) };
+}
+
+/** Gives containers that were just finished a level of zero, unless they are at zero already. */
+export async function settleToZero(tx: Db, ids: string[], context: CommandContext): Promise<void> {
+  if (ids.length === 0) return;
+  const containers = (await readContainers(tx, ids)).filter(({ head }) => head.balance !== 0);
+  const entries = containers.map(({ head }) =>
+    measuredLevel(head, 0, LEVEL_REASONS.finished, context),
+  );
+  await commit(tx, { containers, changes: { entries } }, {}, context);
 }

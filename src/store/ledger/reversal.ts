@@ -2,15 +2,14 @@ import { eq } from 'drizzle-orm';
 
 import { containerName, handReversal } from '@/domain/ledger/corrections';
 import type { Amount, Instant, Tombstone } from '@/domain/model';
-import { FRAGRANCE_GONE, RuleError } from '@/domain/rule-error';
+import { FRAGRANCE_GONE, orRefusal, RuleError } from '@/domain/rule-error';
 import { tombstoneOf } from '@/domain/time/command-context';
 import { capacityOf } from '@/domain/ledger/size';
 
 import type { Db } from '../db/driver';
 import { ledgerEntries, wearLayers } from '../db/schema';
-import { readChain, type ReadChain } from './chain';
 import { foresee, type Act } from './commit';
-import { getContainer, type Container } from './history';
+import { getContainer, readChain, type Container, type ReadChain } from './history';
 
 /** The other side of a decant, if reversing this chain alone would leave the two at odds. */
 async function otherSideOf(db: Db, { root, counts }: ReadChain): Promise<ReadChain[]> {
@@ -72,13 +71,8 @@ export interface ReversedSide {
 
 /** The entry's container, then the other side of a decant. Null if it can't be reversed any more. */
 export async function previewReversal(db: Db, id: string): Promise<ReversedSide[] | null> {
-  let act: Act;
-  try {
-    act = await planReversal(db, id, true, 0);
-  } catch (error) {
-    if (error instanceof RuleError) return null;
-    throw error;
-  }
+  const act = await orRefusal(planReversal(db, id, true, 0));
+  if (typeof act === 'string') return null;
   const { tombstones = [] } = act.changes;
   const sideOf = async (container: Container): Promise<ReversedSide> => {
     const { fragrance, head, statements } = container;

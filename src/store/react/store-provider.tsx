@@ -7,7 +7,7 @@ import { claimDatabase } from '@/platform/database-lock';
 import { describeFailure, reportError } from '@/platform/errors';
 import { newId } from '@/platform/ids';
 
-import { NewerDatabaseError } from '../db/errors';
+import { NewerDatabaseError } from '../db/migrate';
 import { DATABASE_NAME, openStore, type Store } from '../db/store';
 import { ChangesRead, createQueryCache, useChangesRead } from './query-cache';
 

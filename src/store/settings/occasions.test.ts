@@ -2,7 +2,7 @@ import { occasionId } from '@/domain/ids';
 import { openDevice } from '@test/device';
 
 import { applyChanges } from '../db/apply-changes';
-import { addOccasion, moveOccasion, removeOccasion, renameOccasion } from './occasions';
+import { addOccasion, moveOccasion, removeOccasion, renameOccasion } from './commands';
 import { listOccasions } from './queries';
 
 async function setUp() {

@@ -7,8 +7,7 @@ import type { Edit } from '@/domain/tidy/edits';
 
 import type { Db } from '../db/driver';
 import { deviceState } from '../db/schema';
-import { putDeviceState } from '../settings/commands';
-import { getDeviceState } from '../settings/queries';
+import { getDeviceState, putDeviceState } from '../settings/device-state';
 
 const KEY = 'lastTidying';
 

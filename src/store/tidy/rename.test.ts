@@ -3,8 +3,7 @@ import { openDevice, type TestDevice } from '@test/device';
 
 import { changeTags, editFragrance } from '../fragrances/commands';
 import { colorScent, rateScent } from '../fragrances/scent-commands';
-import { rememberOnDevice } from '../settings/device-state';
-import { getDeviceState } from '../settings/queries';
+import { getDeviceState, rememberOnDevice } from '../settings/device-state';
 import { OFFER_KEY } from '../today/today';
 import { listWears } from '../wears/queries';
 import { getStepSummary } from './last-step';

@@ -4,7 +4,7 @@ import { checked, fields } from '@/domain/fields';
 import { revised } from '@/domain/fragrances';
 import { idOf } from '@/domain/ids';
 import type { Fragrance } from '@/domain/model';
-import { RuleError } from '@/domain/rule-error';
+import { orRefusal, RuleError } from '@/domain/rule-error';
 import { scentKeys, shareTraits } from '@/domain/scents';
 import { distinctLabels, matchKey } from '@/domain/text/text';
 import { editsBetween } from '@/domain/tidy/edits';
@@ -20,8 +20,7 @@ import { fragrances } from '../db/schema';
 import type { Store } from '../db/store';
 import { hasTags } from '../fragrances/collection';
 import { readFragrances } from '../fragrances/commands';
-import { putDeviceState } from '../settings/commands';
-import { getDeviceState } from '../settings/queries';
+import { getDeviceState, putDeviceState } from '../settings/device-state';
 import { OFFER_KEY } from '../today/today';
 import { keepStep } from './last-step';
 
@@ -97,16 +96,12 @@ function joiningScents({ before, after }: RenamePlan): RenamePreview['joining'] 
 
 /** A refusal's words where the name can't be used. */
 export async function previewRename(db: Db, rename: Rename): Promise<RenamePreview | string> {
-  try {
-    const plan = await planRename(db, rename);
-    const { to, residents, before, after } = plan;
-    const count = after.filter((next, index) => next !== before[index]).length;
-    const joining = rename.kind === 'house' && residents > 0 ? joiningScents(plan) : [];
-    return { to, residents, count, joining };
-  } catch (error) {
-    if (error instanceof RuleError) return error.message;
-    throw error;
-  }
+  const plan = await orRefusal(planRename(db, rename));
+  if (typeof plan === 'string') return plan;
+  const { to, residents, before, after } = plan;
+  const count = after.filter((next, index) => next !== before[index]).length;
+  const joining = rename.kind === 'house' && residents > 0 ? joiningScents(plan) : [];
+  return { to, residents, count, joining };
 }
 
 /** Whether Today had `from` pinned. */

@@ -8,7 +8,7 @@ import { containerName } from '@/domain/ledger/corrections';
 import { isLevel, levelFix, type Level } from '@/domain/ledger/levels';
 import { capacityOf } from '@/domain/ledger/size';
 import type { Amount, Fragrance } from '@/domain/model';
-import { RuleError } from '@/domain/rule-error';
+import { orRefusal, RuleError } from '@/domain/rule-error';
 import { dosesOf, transferred, usageKey, withDoses } from '@/domain/tidy/doses';
 import { absorbing, carriedFacts, couldBeOneContainer, setCounting } from '@/domain/tidy/duplicate';
 import { editsBetween } from '@/domain/tidy/edits';
@@ -21,9 +21,8 @@ import { fragrances, wearLayers } from '../db/schema';
 import type { Store } from '../db/store';
 import { readFragrances } from '../fragrances/commands';
 import { commit, foresee, type Act, type LevelChoices } from '../ledger/commit';
-import { getContainer, readLedger, type Container } from '../ledger/history';
+import { getContainer, readLedger, readSavedWears, type Container } from '../ledger/history';
 import { keepStep, type Moved } from './last-step';
-import { readSavedWears } from './saved-wears';
 
 interface Pair {
   fromId: string;
@@ -158,13 +157,8 @@ export async function previewTransfer(
 ): Promise<TransferPreview | string> {
   let count = 0;
   const rehearsal = { now: 0, zone: deviceZone, newId: (): string => `${count++}` };
-  let planned: Plan;
-  try {
-    planned = await plan(db, request, rehearsal);
-  } catch (error) {
-    if (error instanceof RuleError) return error.message;
-    throw error;
-  }
+  const planned = await orRefusal(plan(db, request, rehearsal));
+  if (typeof planned === 'string') return planned;
   const { act, moved } = planned;
   async function sideOf(container: Container): Promise<Side> {
     const { head, statements } = container;

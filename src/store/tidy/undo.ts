@@ -14,10 +14,9 @@ import { noteEffects } from '../db/effects';
 import type { Store } from '../db/store';
 import { readFragrances } from '../fragrances/commands';
 import { commit, foresee, type Act } from '../ledger/commit';
-import { readContainers, readLedger, type Container } from '../ledger/history';
+import { readContainers, readLedger, readSavedWears, type Container } from '../ledger/history';
 import { forgetStep, readStep, type Moved, type MovedWear } from './last-step';
 import { repin } from './rename';
-import { readSavedWears } from './saved-wears';
 
 // Undo is a new change with later stamps, so it wins over a backup that holds what it takes back.
 

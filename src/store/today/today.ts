@@ -9,7 +9,7 @@ import { prepared } from '../db/reading/prepared';
 import { wearRecord } from '../db/reading/records';
 import { wears } from '../db/schema';
 import type { FragranceSummary } from '../ledger/summary';
-import { getDeviceState } from '../settings/queries';
+import { getDeviceState } from '../settings/device-state';
 import { newestWearFirst, wornIn } from '../wears/queries';
 import { listSuggestions, type Suggestion } from './suggestions';
 

@@ -1,10 +1,14 @@
 import { eq } from 'drizzle-orm';
 
 import { checked } from '@/domain/fields';
-import type { Wear } from '@/domain/model';
+import { revised } from '@/domain/fragrances';
+import type { Fragrance, Instant, LedgerEntry, SprayRate, Wear } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
-import type { CommandContext } from '@/domain/time/command-context';
+import { tombstoneOf, type CommandContext } from '@/domain/time/command-context';
+import { localTime } from '@/domain/time/days';
 import {
+  cancelWear,
+  restoreWear,
   timeOfWear,
   wearDraft,
   withDetails,
@@ -17,10 +21,39 @@ import { applyChanges } from '../db/apply-changes';
 import type { Db } from '../db/driver';
 import { wears } from '../db/schema';
 import type { Store } from '../db/store';
-import { commit, DONE, type LevelChoices, type Outcome } from '../ledger/commit';
-import { getSavedWear } from '../ledger/history';
-import { settleToZero } from '../ledger/settle-to-zero';
-import { finishedBy, planDelete, ratesOf, readWorn, statementsOf } from './wear-change';
+import { commit, DONE, settleToZero, type LevelChoices, type Outcome } from '../ledger/commit';
+import { getSavedWear, readContainers, type Container } from '../ledger/history';
+
+function readWorn(tx: Db, layers: WearDraft['layers']): Promise<Container[]> {
+  return readContainers(
+    tx,
+    layers.map((layer) => layer.fragranceId),
+  );
+}
+
+function containerAmong(worn: Container[], id: string): Container {
+  const container = worn.find(({ fragrance }) => fragrance.id === id);
+  if (!container) throw new RuleError('One of these fragrances has been deleted.', 'layers');
+  return container;
+}
+
+function ratesOf(worn: Container[]): (fragranceId: string) => SprayRate {
+  return (id) => containerAmong(worn, id).fragrance.sprayRate;
+}
+
+/** Those of `ids` that the wear uses, finished on its day. */
+function finishedBy(
+  { layers, wornAt, utcOffset }: Wear,
+  worn: Container[],
+  ids: readonly string[],
+  context: CommandContext,
+): Fragrance[] {
+  const goneOn = localTime(wornAt, utcOffset).day;
+  return layers
+    .map(({ fragranceId }) => containerAmong(worn, fragranceId).fragrance)
+    .filter(({ id, status }) => status === 'owned' && ids.includes(id))
+    .map((saved) => revised(saved, { status: 'finished', goneOn }, context));
+}
 
 interface Save {
   id: string;
@@ -44,10 +77,11 @@ async function save(
   }
 
   const worn = await readWorn(tx, [...content.layers, ...(saved?.wear.layers ?? [])]);
-  const options = { levelsOf: statementsOf(worn), usedNow };
+  const levelsOf = (fragranceId: string): LedgerEntry[] =>
+    containerAmong(worn, fragranceId).statements;
   const { wear, entries } = detailed
     ? { wear: detailed, entries: [] }
-    : writeWear(values, saved, ratesOf(worn), context, options);
+    : writeWear(values, saved, ratesOf(worn), context, { levelsOf, usedNow });
   const changes = { wears: [wear], entries, fragrances: finishedBy(wear, worn, finished, context) };
   const act = { containers: worn, changes, chains: saved?.entries, since: wear.createdAt };
   const { question } = await commit(tx, act, choices, context);
@@ -100,11 +134,48 @@ export function resprayWear(store: Store, id: string): Promise<Outcome> {
   return revise(store, id, oneMore, { usedNow: true, choices: {} });
 }
 
-export function deleteWear(store: Store, id: string, choices: LevelChoices = {}): Promise<Outcome> {
+/** All that it takes to put an undone wear back. */
+export interface UndoneWear extends SavedWear {
+  deletedAt: Instant;
+  /** The fragrances that went from finished back to owned. */
+  reopenedIds: string[];
+}
+
+/** Deletes a wear, and returns what puts it back. */
+export function deleteWear(
+  store: Store,
+  id: string,
+  choices: LevelChoices = {},
+): Promise<Outcome & { undone?: UndoneWear }> {
   return store.write(async (tx, context) => {
     const saved = await getSavedWear(tx, id);
     if (!saved) return DONE;
-    const { question } = await commit(tx, await planDelete(tx, saved, context), choices, context);
+    const tombstone = tombstoneOf('wear', saved.wear, context.now);
+    const act = {
+      containers: await readWorn(tx, saved.wear.layers),
+      changes: { entries: cancelWear(saved, context.now), tombstones: [tombstone] },
+      chains: saved.entries,
+      since: saved.wear.createdAt,
+    };
+    const { question, reopenedIds } = await commit(tx, act, choices, context);
+    if (question) return { question };
+    return { question, undone: { ...saved, deletedAt: tombstone.deletedAt, reopenedIds } };
+  });
+}
+
+/** A repeat writes nothing. */
+export function putWearBack(
+  store: Store,
+  undone: UndoneWear,
+  choices: LevelChoices = {},
+): Promise<Outcome> {
+  return store.write(async (tx, context) => {
+    if (await getSavedWear(tx, undone.wear.id)) return DONE;
+    const worn = await readWorn(tx, undone.wear.layers);
+    const { wear, entries } = restoreWear(undone, undone.deletedAt, ratesOf(worn), context);
+    const fragrances = finishedBy(wear, worn, undone.reopenedIds, context);
+    const changes = { wears: [wear], entries, fragrances };
+    const { question } = await commit(tx, { containers: worn, changes }, choices, context);
     return { question };
   });
 }

@@ -3,8 +3,7 @@ import { namedZone, openDevice, wearDraft } from '@test/device';
 
 import { changeSprayRate, changeStatus } from '../fragrances/commands';
 import { reverseEntry } from '../ledger/commands';
-import { logWear } from './commands';
-import { putWearBack, undoWear } from './put-back-wear';
+import { deleteWear, logWear, putWearBack } from './commands';
 
 test('a wear comes back with its instant, offset, amounts and hand reversal', async () => {
   const device = await openDevice({ now: Date.parse('2026-03-10T08:00:42.123Z') });
@@ -15,7 +14,7 @@ test('a wear comes back with its instant, offset, amounts and hand reversal', as
   for (const bottle of [fig, iso]) await changeSprayRate(store, bottle, 150);
   const [before] = (await device.data()).wears;
 
-  const { undone } = await undoWear(store, id);
+  const { undone } = await deleteWear(store, id);
   const [{ deletedAt }] = (await device.data()).tombstones;
   device.clock.zone = namedZone('Asia/Tokyo');
   device.clock.now -= 60_000;
@@ -46,7 +45,7 @@ test('Undo reopens only what the wear finished, and putting back finishes it aga
   const doses = { [emptied]: 4, [finishedBefore]: 4, [halfFull]: 4 };
   await logWear(store, id, wearDraft(doses, { finished: [emptied, halfFull] }));
 
-  const { undone } = await undoWear(store, id);
+  const { undone } = await deleteWear(store, id);
   expect(await statuses()).toEqual(['owned', 'finished', 'finished']);
   await putWearBack(store, undone!);
   expect(await statuses()).toEqual(['finished', 'finished', 'finished']);

@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 import type { Day, Instant } from '@/domain/model';
 import type { LocalTime } from '@/domain/time/days';
-import type { UndoneWear } from '@/store/wears/put-back-wear';
+import type { UndoneWear } from '@/store/wears/commands';
 
 import type { Choice } from './card-view';
 

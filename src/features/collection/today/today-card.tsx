@@ -123,7 +123,7 @@ function DayCard({ today, data, onChangeOffer, onOpenFragrance }: DayCardProps):
   }
 
   async function undo(wear: TodayWear): Promise<void> {
-    const undone = await commands.undo(wear.id);
+    const undone = await commands.remove(wear.id);
     if (!undone) return;
     takeOffCard({ wearId: wear.id, message: `Wear removed: ${titleOf(wear)}`, at: now(), undone });
   }
