@@ -1,7 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 import { nextTurn } from '@/platform/time/next-turn';
-import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 
 type Parts = typeof import('./parts');
@@ -47,16 +46,10 @@ function useParts(): Parts | undefined {
   return outcome.parts;
 }
 
-const LOADING_SCREEN = (
-  <Screen>
-    <Loading />
-  </Screen>
-);
-
 /** Stands for a component of parts.ts, and keeps its code out of start-up. */
 export function deferred<Name extends keyof Parts>(
   name: Name,
-  meanwhile: ReactNode = LOADING_SCREEN,
+  meanwhile: ReactNode = <Screen loading />,
 ): Parts[Name] {
   return function Deferred(props: object): ReactNode {
     const Part = useParts()?.[name] as ComponentType | undefined;

@@ -3,6 +3,7 @@ import {
   SplashScreen,
   Stack,
   ThemeProvider as NavigationTheme,
+  usePathname,
   useSegments,
 } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
@@ -88,8 +89,10 @@ const TITLES: Record<string, string> = {
 /** Names the kind of page, never a record: browsers sync their history. */
 function PageTitle(): null {
   const segments = useSegments();
+  const pathname = usePathname();
+  const route = segments.at(-1) === '[ranking]' ? pathname.slice(1) : segments.join('/');
   // A step has the title of its task.
-  const title = TITLES[segments.join('/')] ?? TITLES[segments.slice(0, -1).join('/')];
+  const title = TITLES[route] ?? TITLES[segments.slice(0, -1).join('/')];
   useEffect(() => {
     document.title = title ? `${title} · ${APP_NAME}` : APP_NAME;
   }, [title]);

@@ -47,3 +47,9 @@ export function parseNumber(text: string, { decimals, min, max }: NumberRule): P
   if ('problem' in reading) return reading;
   return fits(reading.value) ? { value: signed(reading.value) } : { problem: 'outOfRange' };
 }
+
+/** What a field's text reads as so far, for a preview. Null while it is blank or invalid. */
+export function typedValue(text: string, rule: NumberRule): number | null {
+  const parsed = parseNumber(text, rule);
+  return 'value' in parsed ? parsed.value : null;
+}

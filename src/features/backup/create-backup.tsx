@@ -6,6 +6,7 @@ import { useLongJob } from '@/components/jobs/use-long-job';
 import { momentText } from '@/components/jobs/words';
 import { unsavedChanges, type BackupMark } from '@/domain/backup/backup-log';
 import { localTimeIn } from '@/domain/time/days';
+import { useStorageRisk } from '@/platform/storage';
 import { deviceZone } from '@/platform/time/clock';
 import { explainFailure } from '@/platform/errors';
 import { canSaveToFolder, chooseDestination, shareFile } from '@/platform/files';
@@ -21,7 +22,6 @@ import { Column } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
 
 import { StatusCard } from './status-card';
-import { StorageNotice } from './storage-notice';
 
 function BackupStatus(): ReactElement {
   const log = useLiveQuery(getBackupLog);
@@ -51,6 +51,21 @@ function BackupStatus(): ReactElement {
         },
       ]}
     />
+  );
+}
+
+const ADVICE = {
+  installable:
+    'It hasn’t agreed to keep your data. Back up, then choose Install or Add to Home Screen in its menu. If the installed app starts empty, restore the backup there.',
+  installed: 'It hasn’t agreed to keep your data when space runs low. Back up often.',
+};
+
+function StorageNotice(): ReactElement | null {
+  const risk = useStorageRisk();
+  return (
+    risk && (
+      <Notice tone="warning" title="This browser may erase your data" message={ADVICE[risk]} />
+    )
   );
 }
 

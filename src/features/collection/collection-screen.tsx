@@ -9,7 +9,7 @@ import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button, type ButtonProps } from '@/ui/controls/button';
 import { Vessel } from '@/ui/graphics/vessel';
 import { Row } from '@/ui/layout/layout';
-import { EmptyState, Loading } from '@/ui/screen/empty-state';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { SplitView } from '@/ui/screen/split-view';
 import { useSheetHold } from '@/ui/sheet/use-sheet-hold';
@@ -84,13 +84,7 @@ export function CollectionScreen({ detail }: Props): ReactElement {
   const readDetail = useReadDetail();
   const open = (id: string): void =>
     void readDetail(id).then(() => (wide ? select : openFullScreen)(id));
-  if (!collection) {
-    return (
-      <Screen title="Collection">
-        <Loading />
-      </Screen>
-    );
-  }
+  if (!collection) return <Screen loading title="Collection" />;
   if (collection.empty) return <EmptyCollection />;
   return (
     <CardMemory value={cardMemory}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useGoBack } from '@/components/navigation/use-go-back';
@@ -17,7 +17,7 @@ import { Button } from '@/ui/controls/button';
 import { ListRow } from '@/ui/controls/list-row';
 import { Notice } from '@/ui/messages/notice';
 import { Icon } from '@/ui/graphics/icon';
-import { Divider, Row } from '@/ui/layout/layout';
+import { Divided, Row } from '@/ui/layout/layout';
 import { IconDisc } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
@@ -85,10 +85,10 @@ export function ExportScreen(): ReactElement {
         Each file is made on this device, and goes only where you send it.
       </Text>
       <View>
-        {files.map(({ kind, label, icon, detail }, index) => (
-          <Fragment key={kind}>
-            {index > 0 && <Divider />}
+        <Divided>
+          {files.map(({ kind, label, icon, detail }) => (
             <ListRow
+              key={kind}
               label={label}
               detail={detail ?? ' '}
               aria-busy={busy === kind}
@@ -103,8 +103,8 @@ export function ExportScreen(): ReactElement {
               onPress={() => void start(kind)}
               style={ROOMY}
             />
-          </Fragment>
-        ))}
+          ))}
+        </Divided>
       </View>
       {outcome && 'failure' in outcome ? (
         <Notice tone="error" title="The file couldn’t be exported" message={outcome.failure} />

@@ -8,16 +8,18 @@ import {
 } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import type { NumberRule } from '@/domain/text/numbers';
-import { useFormat } from '@/store/react/settings-provider';
+import { DAB_RATE, ML_PER_FL_OZ, NOMINAL_SIZES, SIZE_PRESETS } from '@/domain/amounts';
+import { numberFields } from '@/domain/fields';
+import type { Formatter } from '@/domain/formatter';
+import type { ContainerFormat } from '@/domain/model';
+import { typedValue, type NumberRule } from '@/domain/text/numbers';
+import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { Chip } from '@/ui/controls/chip';
 import { ChipRow, type Option } from '@/ui/controls/chip-group';
 import { Labelled } from '@/ui/controls/labelled';
 import { Field } from '@/ui/fields/field';
 import { space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
-
-import { typedValue } from './typed-value';
 
 export interface BoundField<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -70,6 +72,37 @@ export function PresetField<Values extends FieldValues, Output>(
       </ChipRow>
     </Labelled>
   );
+}
+
+export function SprayRateField<Values extends FieldValues, Output>(
+  props: BoundField<Values, Output>,
+): ReactElement {
+  const format = useFormat();
+  const presets = [
+    { label: 'Spray', value: useSettings().defaultMlPerSpray },
+    { label: 'Dab', value: DAB_RATE },
+  ].map((preset) => ({ ...preset, detail: format.sprayRate(preset.value) }));
+  return (
+    <PresetField
+      {...props}
+      label="Per spray"
+      hint="For an oil or a vial, a dab counts as one spray."
+      rule={numberFields.sprayRate}
+      presets={presets}
+    />
+  );
+}
+
+/** As on a label: "100 ml" over "3.4 oz". */
+export function sizePresets(container: ContainerFormat, format: Formatter): Option<number>[] {
+  return SIZE_PRESETS[container].map((size) => {
+    const nominal = NOMINAL_SIZES.find((label) => label.size === size);
+    return {
+      value: size,
+      label: `${format.number(size / 100)} ml`,
+      detail: `${format.number(nominal?.ounces ?? size / 100 / ML_PER_FL_OZ)} oz`,
+    };
+  });
 }
 
 const styles = StyleSheet.create({

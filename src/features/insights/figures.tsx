@@ -1,4 +1,4 @@
-import { Fragment, memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Overview, Rotation } from '@/domain/insights/figures';
@@ -14,7 +14,7 @@ import { changeSetting } from '@/store/settings/commands';
 import { Notice } from '@/ui/messages/notice';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { LevelBar } from '@/ui/graphics/level-bar';
-import { Column, Divider } from '@/ui/layout/layout';
+import { Column, Divided, Divider } from '@/ui/layout/layout';
 import { Span, Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 import { useAfterPaint } from '@/ui/use-after-paint';
@@ -106,12 +106,11 @@ function BreakdownFigures({ scope: asked }: { scope: Scope }): ReactElement | nu
     <>
       <RankingPreview ranking={HOUSES} rows={houses} count={counts.houses} scope={scope} />
       <Section title="Occasions" empty={byOccasion.length === 0 && HOUSES.empty}>
-        {byOccasion.map((row, place) => (
-          <Fragment key={place}>
-            {place > 0 && <Divider />}
-            <TallyRow row={row} leader={busiest} scope={scope} />
-          </Fragment>
-        ))}
+        <Divided>
+          {byOccasion.map((row, place) => (
+            <TallyRow key={place} row={row} leader={busiest} scope={scope} />
+          ))}
+        </Divided>
       </Section>
     </>
   );

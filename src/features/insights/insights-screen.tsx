@@ -6,7 +6,7 @@ import { readOverview } from '@/store/insights/overview';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { Row } from '@/ui/layout/layout';
-import { EmptyState, Loading } from '@/ui/screen/empty-state';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { useWide } from '@/ui/theme/use-wide';
 
@@ -33,6 +33,7 @@ export function InsightsScreen(): ReactElement {
     <Screen
       title="Insights"
       fullWidth
+      loading={!overview}
       actions={!wide && years}
       toolbar={
         <Row gap="lg">
@@ -41,9 +42,7 @@ export function InsightsScreen(): ReactElement {
         </Row>
       }
     >
-      {!overview ? (
-        <Loading />
-      ) : overview.firstDay ? (
+      {overview?.firstDay ? (
         <Figures overview={overview} />
       ) : (
         <EmptyState

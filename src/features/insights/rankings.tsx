@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Fragment, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import type {
   Combination,
@@ -17,7 +17,7 @@ import { listFinished, listFirstTries } from '@/store/insights/milestones';
 import { listCombinations, listUnworn } from '@/store/insights/rotation';
 import { listFavorites, listMostWorn } from '@/store/insights/worn';
 import { useFormat } from '@/store/react/settings-provider';
-import { Divider } from '@/ui/layout/layout';
+import { Divided } from '@/ui/layout/layout';
 
 import {
   CombinationRow,
@@ -36,7 +36,8 @@ export interface Ranking<Row> {
   title: string;
   /** The title of its first rows, where that differs. */
   preview?: string;
-  path: string;
+  /** The end of its address. */
+  slug: string;
   rule: string;
   empty: string;
   list: (db: Db, scope: Scope, page: Page) => Promise<Row[]>;
@@ -47,7 +48,7 @@ export interface Ranking<Row> {
 export const MOST_WORN: Ranking<WornScent> = {
   title: 'Most worn',
   preview: 'Top five',
-  path: '/insights/most-worn',
+  slug: 'most-worn',
   rule: 'By number of wears',
   empty: 'Log wears to see insights',
   list: listMostWorn,
@@ -57,7 +58,7 @@ export const MOST_WORN: Ranking<WornScent> = {
 
 export const FIRST_TRIES: Ranking<FirstTry> = {
   title: 'First tries',
-  path: '/insights/first-tries',
+  slug: 'first-tries',
   rule: 'Worn for the first time, latest first',
   empty: 'Nothing was worn for the first time in this period.',
   list: listFirstTries,
@@ -67,7 +68,7 @@ export const FIRST_TRIES: Ranking<FirstTry> = {
 
 export const FINISHED: Ranking<FinishedContainer> = {
   title: 'Finished',
-  path: '/insights/finished',
+  slug: 'finished',
   rule: 'Used up, latest first',
   empty: 'Nothing was finished in this period.',
   list: listFinished,
@@ -77,7 +78,7 @@ export const FINISHED: Ranking<FinishedContainer> = {
 
 export const FAVORITES: Ranking<WornScent> = {
   title: 'Favorites',
-  path: '/insights/favorites',
+  slug: 'favorites',
   rule: 'Worn twice or more, and rated 4 or more on average',
   empty: 'A favorite has two wears or more in this period, and averages 4 stars or more.',
   list: listFavorites,
@@ -87,7 +88,7 @@ export const FAVORITES: Ranking<WornScent> = {
 
 export const UNWORN: Ranking<UnwornScent> = {
   title: 'Unworn',
-  path: '/insights/unworn',
+  slug: 'unworn',
   rule: 'Owned and not worn, longest first',
   empty: 'Nothing you own went unworn in this period.',
   list: listUnworn,
@@ -97,7 +98,7 @@ export const UNWORN: Ranking<UnwornScent> = {
 
 export const COMBINATIONS: Ranking<Combination> = {
   title: 'Combinations',
-  path: '/insights/combinations',
+  slug: 'combinations',
   rule: 'Scents layered in one wear',
   empty: 'No layered wears in this period.',
   list: listCombinations,
@@ -108,7 +109,7 @@ export const COMBINATIONS: Ranking<Combination> = {
 export const HOUSES: Ranking<Tally> = {
   title: 'Houses',
   preview: 'Top houses',
-  path: '/insights/houses',
+  slug: 'houses',
   rule: 'By wears with a layer from the house',
   empty: 'No wears in this period.',
   list: listHouses,
@@ -130,12 +131,12 @@ export function RankingPreview<Row>({
   count,
   scope,
 }: PreviewProps<Row>): ReactElement {
-  const { title, preview = title, path, empty } = ranking;
+  const { title, preview = title, slug, empty } = ranking;
   const label = `See all ${useFormat().number(count)}`;
   const seeAll = {
     label,
     'aria-label': `${label} ${title.toLowerCase()}`,
-    onPress: () => router.push(`${path}?period=${periodKey(scope.period)}`),
+    onPress: () => router.push(`/insights/${slug}?period=${periodKey(scope.period)}`),
   };
   return (
     <Section
@@ -143,13 +144,12 @@ export function RankingPreview<Row>({
       action={count > rows.length ? seeAll : undefined}
       empty={count === 0 && empty}
     >
-      {rows.map((row, place) => (
-        // Keyed by place, so that another period changes the words and mounts nothing.
-        <Fragment key={place}>
-          {place > 0 && <Divider />}
-          <ranking.Row row={row} leader={rows[0]!} scope={scope} />
-        </Fragment>
-      ))}
+      <Divided>
+        {rows.map((row, place) => (
+          // Keyed by place, so that another period changes the words and mounts nothing.
+          <ranking.Row key={place} row={row} leader={rows[0]!} scope={scope} />
+        ))}
+      </Divided>
     </Section>
   );
 }

@@ -7,10 +7,9 @@ import { DiscardSheet } from '@/ui/dialogs/discard-sheet';
 import { Field, type FieldProps } from '@/ui/fields/field';
 import { Sheet } from '@/ui/sheet/sheet';
 
-interface EditSheetProps {
+interface Props {
   title: string;
-  /** The text to start from; undefined keeps the sheet closed. */
-  initial: string | undefined;
+  initial: string;
   field: Pick<FieldProps, 'label' | 'hint' | 'unit' | 'inputMode' | 'autoCapitalize'>;
   /** Its refusal is shown beside the field. */
   save: (store: Store, text: string) => Promise<void>;
@@ -18,17 +17,7 @@ interface EditSheetProps {
 }
 
 /** Changes one value, and asks before a changed text is dropped. */
-export function EditSheet({ initial, ...props }: EditSheetProps): ReactElement | null {
-  return initial === undefined ? null : <Editing {...props} initial={initial} />;
-}
-
-function Editing({
-  title,
-  initial,
-  field,
-  save,
-  onClose,
-}: EditSheetProps & { initial: string }): ReactElement {
+export function EditSheet({ title, initial, field, save, onClose }: Props): ReactElement {
   const { submit, busy, failure } = useSubmit({ close: onClose });
   const [text, setText] = useState(initial);
   const [asking, setAsking] = useState(false);

@@ -61,15 +61,17 @@ export function OccasionsScreen(): ReactElement {
           />
         ))}
       </View>
-      <EditSheet
-        title={edited?.id ? 'Rename occasion' : 'New occasion'}
-        initial={edited?.label}
-        field={{ label: 'Occasion' }}
-        save={(store, label) =>
-          edited?.id ? renameOccasion(store, edited.id, label) : addOccasion(store, label)
-        }
-        onClose={() => setEdited(undefined)}
-      />
+      {edited && (
+        <EditSheet
+          title={edited.id ? 'Rename occasion' : 'New occasion'}
+          initial={edited.label}
+          field={{ label: 'Occasion' }}
+          save={(store, label) =>
+            edited.id ? renameOccasion(store, edited.id, label) : addOccasion(store, label)
+          }
+          onClose={() => setEdited(undefined)}
+        />
+      )}
       <ConfirmSheet
         open={removed !== undefined}
         title={`Remove “${removed?.label}”?`}

@@ -1,20 +1,20 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { checked, numberFields, typedNumber } from '@/domain/fields';
 import { APPEARANCE_LABELS, VOLUME_UNIT_LABELS } from '@/domain/labels';
 import { RuleError } from '@/domain/rule-error';
-import { APPEARANCES, VOLUME_UNITS } from '@/domain/settings';
+import { optionsOf } from '@/lib/options';
 import type { Store } from '@/store/db/store';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
 import { changeSetting } from '@/store/settings/commands';
-import { ListRow } from '@/ui/controls/list-row';
+import { ListRow, type ListRowProps } from '@/ui/controls/list-row';
 import { Notice } from '@/ui/messages/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { Segmented } from '@/ui/controls/segmented';
-import { Column, Divider } from '@/ui/layout/layout';
+import { Column, Divided } from '@/ui/layout/layout';
 import { Screen } from '@/ui/screen/screen';
 
 import { EditSheet } from './edit-sheet';
@@ -40,24 +40,26 @@ function DefaultRateRow(): ReactElement {
         value={format.sprayRate(rate)}
         onPress={() => setOpen(true)}
       />
-      <EditSheet
-        title="Default spray"
-        initial={open ? format.editable(rate, RATE.decimals) : undefined}
-        field={{
-          label: 'Default ml per spray',
-          unit: 'ml',
-          inputMode: 'decimal',
-          hint: 'For fragrances that you add from now on. The others keep their own rate.',
-        }}
-        save={saveRate}
-        onClose={() => setOpen(false)}
-      />
+      {open && (
+        <EditSheet
+          title="Default spray"
+          initial={format.editable(rate, RATE.decimals)}
+          field={{
+            label: 'Default ml per spray',
+            unit: 'ml',
+            inputMode: 'decimal',
+            hint: 'For fragrances that you add from now on. The others keep their own rate.',
+          }}
+          save={saveRate}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }
 
-const UNITS = VOLUME_UNITS.map((value) => ({ value, label: VOLUME_UNIT_LABELS[value] }));
-const LOOKS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }));
+const UNITS = optionsOf(VOLUME_UNIT_LABELS);
+const LOOKS = optionsOf(APPEARANCE_LABELS);
 
 export function SettingsScreen(): ReactElement {
   const { volumeUnit, appearance } = useSettings();
@@ -65,42 +67,34 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" toolbar={failure && <Notice tone="error" message={failure.message} />}>
       <Section title="Your data">
-        <ListRow
+        <LinkRow
           icon="backup"
           label="Backup & Restore"
           detail="Keep a copy, or move to another device"
-          onPress={() => router.navigate('/settings/backup')}
+          to="/settings/backup"
         />
-        <Divider />
-        <ListRow
+        <LinkRow
           icon="share"
           label="Export"
           detail="CSV files or a text summary"
-          onPress={() => router.navigate('/settings/export')}
+          to="/settings/export"
         />
-        <Divider />
-        <ListRow
+        <LinkRow
           icon="import"
           label="Import"
           detail="From a spreadsheet or a pasted list"
-          onPress={() => router.navigate('/import')}
+          to="/import"
         />
-        <Divider />
-        <ListRow
+        <LinkRow
           icon="merge"
           label="Tidy up"
           detail="Rename houses and tags, merge duplicates"
-          onPress={() => router.navigate('/settings/tidy')}
+          to="/settings/tidy"
         />
       </Section>
       <Section title="Logging">
         <DefaultRateRow />
-        <Divider />
-        <ListRow
-          icon="tag"
-          label="Occasions"
-          onPress={() => router.navigate('/settings/occasions')}
-        />
+        <LinkRow icon="tag" label="Occasions" to="/settings/occasions" />
       </Section>
       <Section title="Volume unit">
         <Segmented
@@ -119,18 +113,8 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <Section title="The app">
-        <ListRow
-          icon="mail"
-          label="Send feedback"
-          onPress={() => router.navigate('/settings/feedback')}
-        />
-        <Divider />
-        <ListRow
-          icon="lock"
-          label="About and privacy"
-          onPress={() => router.navigate('/settings/about')}
-        />
-        <Divider />
+        <LinkRow icon="mail" label="Send feedback" to="/settings/feedback" />
+        <LinkRow icon="lock" label="About and privacy" to="/settings/about" />
         <EraseRow />
       </Section>
     </Screen>
@@ -141,7 +125,13 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
   return (
     <Column gap="sm">
       <SectionHeading title={title} />
-      <View>{children}</View>
+      <View>
+        <Divided>{children}</Divided>
+      </View>
     </Column>
   );
+}
+
+function LinkRow({ to, ...row }: ListRowProps & { to: Href }): ReactElement {
+  return <ListRow {...row} onPress={() => router.navigate(to)} />;
 }

@@ -9,6 +9,7 @@ import { useGoBack } from '@/components/navigation/use-go-back';
 import { useSubmit } from '@/components/use-submit';
 import { couldBeOneContainer } from '@/domain/tidy/duplicate';
 import { useToday } from '@/platform/time/use-clock';
+import type { FragranceSummary } from '@/store/ledger/summary';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { getMergeView } from '@/store/tidy/merge-view';
 import { transfer } from '@/store/tidy/transfer';
@@ -16,7 +17,7 @@ import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/messages/notice';
 import { SectionHeading } from '@/ui/controls/section-heading';
 import { SwitchRow } from '@/ui/controls/toggle-row';
-import { EmptyState, Loading } from '@/ui/screen/empty-state';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
 
@@ -42,12 +43,7 @@ export function MergeScreen(): ReactElement {
   const [merged, setMerged] = useState(false);
   const { submit, busy, failure } = useSubmit({ close: tidying ? goBack : () => setMerged(true) });
   const view = useLiveQuery(getMergeView, choice);
-  if (!view)
-    return (
-      <Screen onCancel={goBack}>
-        <Loading />
-      </Screen>
-    );
+  if (!view) return <Screen loading onCancel={goBack} />;
 
   const { duplicate, kept, preview } = view;
   const pair = { fromId: choice.fromId, toId: kept?.id ?? null, withAmounts: null };
@@ -63,13 +59,15 @@ export function MergeScreen(): ReactElement {
     if (kept) router.push(`/fragrances/${kept.id}`);
   }
 
+  const row = (fragrance: FragranceSummary, onPress: () => void): ReactElement => (
+    <FragranceRow bleed divider={false} fragrance={fragrance} today={today} onPress={onPress} />
+  );
+
   if (merged) {
     return (
       <Screen title="Merged" footer={<Button label="Done" onPress={showKept} />}>
         <UndoNotice onUndone={() => setMerged(false)} />
-        {kept && (
-          <FragranceRow bleed divider={false} fragrance={kept} today={today} onPress={showKept} />
-        )}
+        {kept && row(kept, showKept)}
         <Text preset="callout" tone="secondary">
           You can also undo this later, under Tidy up in Settings.
         </Text>
@@ -117,13 +115,7 @@ export function MergeScreen(): ReactElement {
               : undefined
           }
         />
-        <FragranceRow
-          bleed
-          divider={false}
-          fragrance={duplicate}
-          today={today}
-          onPress={() => setPicking('fromId')}
-        />
+        {row(duplicate, () => setPicking('fromId'))}
       </View>
       <View>
         <SectionHeading
@@ -135,13 +127,7 @@ export function MergeScreen(): ReactElement {
           }}
         />
         {kept ? (
-          <FragranceRow
-            bleed
-            divider={false}
-            fragrance={kept}
-            today={today}
-            onPress={() => setPicking('toId')}
-          />
+          row(kept, () => setPicking('toId'))
         ) : (
           <Text preset="callout" tone="secondary">
             Choose the other record of this container. It takes over the wears, tags and notes.

@@ -20,7 +20,7 @@ import { SectionHeading } from '@/ui/controls/section-heading';
 import { CheckboxRow } from '@/ui/controls/toggle-row';
 import { Column } from '@/ui/layout/layout';
 import { List } from '@/ui/list/list';
-import { EmptyState, Loading } from '@/ui/screen/empty-state';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { Sheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
@@ -94,12 +94,7 @@ export function MoveScreen(): ReactElement {
     title: 'Move wears',
     back: { label: source?.name ?? 'Collection', onPress: goBack },
   };
-  if (source === undefined || !others || !wears)
-    return (
-      <Screen {...frame}>
-        <Loading />
-      </Screen>
-    );
+  if (source === undefined || !others || !wears) return <Screen loading {...frame} />;
   if (!source || others.length === 0) {
     return (
       <Screen {...frame}>

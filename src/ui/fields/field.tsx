@@ -1,16 +1,8 @@
-import {
-  Children,
-  createContext,
-  use,
-  useId,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, use, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FieldError, Labelled, type LabelledProps } from '../controls/labelled';
-import { Card, Divider } from '../layout/layout';
+import { Card, Divided } from '../layout/layout';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
@@ -100,14 +92,7 @@ export function FieldGroup({ children }: { children: ReactNode }): ReactElement 
   return (
     <Card padded={false} style={styles.group}>
       <InGroup value>
-        {Children.map(children, (child, index) =>
-          child ? (
-            <>
-              {index > 0 && <Divider style={styles.groupDivider} />}
-              {child}
-            </>
-          ) : null,
-        )}
+        <Divided style={styles.groupDivider}>{children}</Divided>
       </InGroup>
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { makeStyles } from '../theme/theme';
@@ -31,6 +31,18 @@ export function Row({ gap = 'sm', spread, wrap = true, style, ...rest }: RowProp
 
 export function Divider({ style }: Pick<ViewProps, 'style'>): ReactElement {
   return <View style={[useStyles().divider, style]} />;
+}
+
+/** Its children, with a hairline between each two. */
+export function Divided({ children, style }: Pick<ViewProps, 'children' | 'style'>): ReactNode {
+  return Children.map(children, (child, index) =>
+    child ? (
+      <>
+        {index > 0 && <Divider style={style} />}
+        {child}
+      </>
+    ) : null,
+  );
 }
 
 interface CardProps extends ViewProps {

@@ -5,6 +5,7 @@ import { Scroller } from '../layout/scroller';
 import { useScreenInsets } from '../theme/insets';
 import { makeStyles } from '../theme/theme';
 import { size, space } from '../theme/tokens';
+import { Loading } from './empty-state';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { usePane } from './split-view';
 
@@ -17,6 +18,8 @@ interface ScreenProps extends ScreenHeaderProps {
   textOnly?: boolean;
   /** Lifts the readable width, for a screen that lays out its own columns. */
   fullWidth?: boolean;
+  /** Its records are still being read. */
+  loading?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   scrollRef?: Ref<ScrollViewInstance>;
@@ -28,6 +31,7 @@ export function Screen({
   scroll = true,
   textOnly,
   fullWidth,
+  loading,
   footer,
   scrollRef,
   children,
@@ -62,7 +66,7 @@ export function Screen({
             { paddingBottom: space.xl + (footer ? 0 : bottom) },
           ]}
         >
-          {children}
+          {loading ? <Loading /> : children}
         </Scroller>
       ) : (
         <View style={[styles.fill, column]}>{children}</View>

@@ -6,12 +6,11 @@ import type { Difference } from '@/domain/backup/merge/differences';
 import type { RestorePreview } from '@/store/backup/jobs';
 import { useFormat } from '@/store/react/settings-provider';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
+import type { SheetState } from '@/ui/sheet/sheet';
 
-interface Props {
-  open: boolean;
+interface Props extends SheetState {
   preview: RestorePreview;
   onConfirm: () => void;
-  onClose: () => void;
 }
 
 export function ReplaceSheet({ preview, ...sheet }: Props): ReactElement {

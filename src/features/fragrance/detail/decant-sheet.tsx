@@ -13,6 +13,7 @@ import { fields, numberFields, typedNumber } from '@/domain/fields';
 import type { Formatter } from '@/domain/formatter';
 import { overfillMessage } from '@/domain/fragrances';
 import type { Amount, ContainerFormat } from '@/domain/model';
+import { typedValue } from '@/domain/text/numbers';
 import { newId } from '@/platform/ids';
 import { useToday } from '@/platform/time/use-clock';
 import { decant, type DecantDraft } from '@/store/fragrances/decant';
@@ -22,9 +23,7 @@ import { ChipGroup, type Option } from '@/ui/controls/chip-group';
 import { Notice } from '@/ui/messages/notice';
 import { Icon } from '@/ui/graphics/icon';
 
-import { PresetField } from '../preset-field';
-import { sizePresets } from '../size-presets';
-import { typedValue } from '../typed-value';
+import { PresetField, sizePresets } from '../preset-field';
 
 const typedPour = z.object({
   amount: typedNumber(numberFields.amount).pipe(z.number('Enter the amount.')).pipe(fields.change),

@@ -18,7 +18,7 @@ import { MenuSheet, type MenuItem } from '@/ui/dialogs/menu-sheet';
 import { Text } from '@/ui/text/text';
 
 import { typedSprayRate } from '../form/form-schema';
-import { SprayRateField } from '../spray-rate-field';
+import { SprayRateField } from '../preset-field';
 import { DecantSheet } from './decant-sheet';
 import { DeleteSheet } from './delete-sheet';
 

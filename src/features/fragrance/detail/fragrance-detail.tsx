@@ -1,19 +1,29 @@
-import { useRoute } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { deselect, select } from '@/components/navigation/split-selection';
 import { useGoBack } from '@/components/navigation/use-go-back';
+import type { LedgerRow } from '@/domain/ledger/ledger-view';
+import type { Paging } from '@/lib/paging';
 import { useToday } from '@/platform/time/use-clock';
-import { getOverview } from '@/store/journal/overview';
+import { getOverview, type Overview } from '@/store/journal/overview';
 import { listLedger } from '@/store/ledger/lines';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { usePagedQuery } from '@/store/react/use-paged-query';
+import { Button } from '@/ui/controls/button';
+import { IconButton } from '@/ui/controls/icon-button';
 import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
+import type { ScreenHeaderProps } from '@/ui/screen/screen-header';
+import { usePane } from '@/ui/screen/split-view';
+import { space } from '@/ui/theme/tokens';
 
 import { FragranceGone } from '../fragrance-gone';
-import { DetailView } from './detail-view';
+import { Ledger } from '../ledger/ledger';
+import { AboveLedger } from './above-ledger';
+import { DetailSheets, type SheetName } from './detail-sheets';
 
 interface Props {
   id: string;
@@ -60,4 +70,77 @@ export function FragranceDetail({ id, pane, ...events }: Props): ReactElement {
 
 export function FragrancePane({ id }: { id: string }): ReactElement {
   return <FragranceDetail id={id} pane onOpen={select} onDeleted={deselect} />;
+}
+
+/** In a narrower window, the pane beside the Collection is hardly wider than a phone. */
+const ROOMY_WIDTH = 1100;
+
+// Its glyph, not its touch target, lines up with the margin.
+const AT_MARGIN = { marginRight: -space.md };
+
+interface DetailViewProps {
+  overview: Overview;
+  rows: LedgerRow[] | undefined;
+  back: ScreenHeaderProps['back'];
+  paging: Paging;
+  onOpen: (id: string) => void;
+  onDeleted: () => void;
+}
+
+function DetailView(props: DetailViewProps): ReactElement {
+  const { overview, rows, back, paging, onOpen, onDeleted } = props;
+  const { fragrance, others } = overview;
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const edit = (): void => router.push(`/fragrances/${fragrance.id}/edit`);
+  const { besideList } = usePane();
+  const { width, fontScale } = useWindowDimensions();
+  const large = besideList && width >= ROOMY_WIDTH * fontScale;
+  const menu = (
+    <IconButton
+      icon="more"
+      label="More actions"
+      tonal={large}
+      style={!large && AT_MARGIN}
+      onPress={() => setSheet('menu')}
+    />
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      back={back}
+      actions={
+        !large && (
+          <>
+            <Button variant="text" label="Edit" onPress={edit} />
+            {menu}
+          </>
+        )
+      }
+    >
+      <Ledger
+        rows={rows}
+        fragrance={fragrance}
+        paging={paging}
+        onRemoved={onDeleted}
+        header={
+          <AboveLedger
+            overview={overview}
+            menu={large ? menu : undefined}
+            onEdit={edit}
+            onOpen={onOpen}
+            onCorrect={() => setSheet('correction')}
+            onDecant={() => setSheet('decant')}
+          />
+        }
+      />
+      <DetailSheets
+        fragrance={fragrance}
+        others={others}
+        shown={sheet}
+        onShow={setSheet}
+        onDeleted={onDeleted}
+      />
+    </Screen>
+  );
 }

@@ -4,13 +4,12 @@ import { useController, useWatch } from 'react-hook-form';
 import { LevelChips } from '@/components/correction/level-chips';
 import { levelAt } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
+import { typedValue } from '@/domain/text/numbers';
 import { useFormat } from '@/store/react/settings-provider';
 import { FormField } from '@/ui/fields/form-field';
 import { Span, Text } from '@/ui/text/text';
 
-import { PresetField } from '../preset-field';
-import { sizePresets } from '../size-presets';
-import { typedValue } from '../typed-value';
+import { PresetField, sizePresets } from '../preset-field';
 import type { FormControl } from './form-schema';
 
 interface Props {

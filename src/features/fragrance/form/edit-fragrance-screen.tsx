@@ -9,6 +9,7 @@ import { useGoBack } from '@/components/navigation/use-go-back';
 import { numberFields } from '@/domain/fields';
 import type { FragranceDraft } from '@/domain/fragrances';
 import { sizeLeavesLevelOpen, type Start } from '@/domain/ledger/size';
+import { typedValue } from '@/domain/text/numbers';
 import { editFragrance } from '@/store/fragrances/commands';
 import { getFragrance, type FragranceDetail } from '@/store/fragrances/detail';
 import { getStart } from '@/store/ledger/history';
@@ -25,7 +26,6 @@ import { useSheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 
 import { FragranceGone } from '../fragrance-gone';
-import { typedValue } from '../typed-value';
 import { formValues, type FormControl } from './form-schema';
 import { FragranceForm } from './fragrance-form';
 import { RenameOffer } from './rename-offer';

@@ -9,7 +9,7 @@ import { FormField } from '@/ui/fields/form-field';
 import { Column, Row } from '@/ui/layout/layout';
 import { scalable } from '@/ui/theme/typography';
 
-import { SprayRateField } from '../spray-rate-field';
+import { SprayRateField } from '../preset-field';
 import { InitialAmountField } from './amount-fields';
 import { ChoiceField } from './choice-field';
 import type { FormControl, FormValues } from './form-schema';

@@ -12,7 +12,7 @@ import { useLiveQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/messages/notice';
 import { Card, Row } from '@/ui/layout/layout';
-import { EmptyState, Loading } from '@/ui/screen/empty-state';
+import { EmptyState } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text/text';
 import { palettes, space } from '@/ui/theme/tokens';
@@ -29,12 +29,8 @@ export function ShareScreen(): ReactElement {
   const recap = useLiveQuery(readRecap, useLinkedScope());
   if (recap?.wears) return <Preview key={JSON.stringify(recap)} recap={recap} back={back} />;
   return (
-    <Screen title="Share" back={back}>
-      {recap ? (
-        <EmptyState title="Nothing to share yet" message="Log a wear in this period first." />
-      ) : (
-        <Loading />
-      )}
+    <Screen title="Share" back={back} loading={!recap}>
+      <EmptyState title="Nothing to share yet" message="Log a wear in this period first." />
     </Screen>
   );
 }

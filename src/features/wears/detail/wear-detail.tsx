@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useGoBack } from '@/components/navigation/use-go-back';
 import { useWearCommands } from '@/components/wear/use-wear-commands';
 import { WearNames } from '@/components/wear/wear-names';
 import { foreignZone, longDay, totalSprays, wornTime } from '@/components/wear/wear-words';
@@ -16,7 +17,6 @@ import { Stars } from '@/ui/controls/stars';
 import { toast } from '@/ui/messages/toast';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
 import { Column, Row } from '@/ui/layout/layout';
-import { Loading } from '@/ui/screen/empty-state';
 import { Screen } from '@/ui/screen/screen';
 import type { ScreenHeaderProps } from '@/ui/screen/screen-header';
 import { usePane } from '@/ui/screen/split-view';
@@ -25,6 +25,12 @@ import { space } from '@/ui/theme/tokens';
 
 import { MissingWear } from '../missing-wear';
 import { WornLayers } from './worn-layers';
+
+export function WearDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const goBack = useGoBack('/wears');
+  return <WearDetail id={id} back={{ label: 'Back', onPress: goBack }} onDeleted={goBack} />;
+}
 
 interface Props {
   id: string;
@@ -44,12 +50,7 @@ export function WearDetail({ id, back, onDeleted }: Props): ReactElement {
     toast('Wear deleted');
   }
 
-  if (wear === undefined)
-    return (
-      <Screen back={back}>
-        <Loading />
-      </Screen>
-    );
+  if (wear === undefined) return <Screen loading back={back} />;
   if (wear === null) return <MissingWear />;
   return (
     <Screen back={back}>

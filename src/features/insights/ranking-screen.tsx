@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +24,19 @@ import {
 } from './rankings';
 import { ROW_HEIGHT } from './rows';
 import { useLinkedScope } from './use-scope';
+
+const RANKINGS = [MOST_WORN, FIRST_TRIES, FINISHED, HOUSES, FAVORITES, UNWORN, COMBINATIONS];
+
+/** The whole of the ranking that the address names. */
+export function RankingScreen({ notFound }: { notFound: ReactElement }): ReactElement {
+  const params = useLocalSearchParams<{ ranking: string }>();
+  const ranking = RANKINGS.find(({ slug }) => slug === params.ranking);
+  return ranking ? (
+    <ListScreen key={ranking.slug} ranking={ranking as Ranking<unknown>} />
+  ) : (
+    notFound
+  );
+}
 
 function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
   const goBack = useGoBack('/insights');
@@ -50,34 +64,6 @@ function ListScreen<Row>({ ranking }: { ranking: Ranking<Row> }): ReactElement {
       />
     </Screen>
   );
-}
-
-export function MostWornScreen(): ReactElement {
-  return <ListScreen ranking={MOST_WORN} />;
-}
-
-export function FirstTriesScreen(): ReactElement {
-  return <ListScreen ranking={FIRST_TRIES} />;
-}
-
-export function FinishedScreen(): ReactElement {
-  return <ListScreen ranking={FINISHED} />;
-}
-
-export function HousesScreen(): ReactElement {
-  return <ListScreen ranking={HOUSES} />;
-}
-
-export function FavoritesScreen(): ReactElement {
-  return <ListScreen ranking={FAVORITES} />;
-}
-
-export function UnwornScreen(): ReactElement {
-  return <ListScreen ranking={UNWORN} />;
-}
-
-export function CombinationsScreen(): ReactElement {
-  return <ListScreen ranking={COMBINATIONS} />;
 }
 
 const styles = StyleSheet.create({ row: { paddingHorizontal: space.margin } });

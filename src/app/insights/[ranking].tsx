@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+
+import { deferred } from '@/deferred/deferred';
+import { NotFoundScreen } from '@/shell/not-found-screen';
+
+const RankingScreen = deferred('RankingScreen');
+
+export default function RankingRoute(): ReactElement {
+  return <RankingScreen notFound={<NotFoundScreen />} />;
+}

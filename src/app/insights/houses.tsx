@@ -1,3 +1,0 @@
-import { deferred } from '@/deferred/deferred';
-
-export default deferred('HousesScreen');
