@@ -1,1 +1,3 @@
-export { NotFoundScreen as default } from '@/shell/not-found-screen';
+import { NotFoundScreen } from '@/shell/problem-screens';
+
+export { NotFoundScreen as default } from '@/shell/problem-screens';

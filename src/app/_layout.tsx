@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { deferred, warmUp } from '@/deferred/deferred';
+import { CrashScreen } from '@/shell/problem-screens';
 import { RootLayout } from '@/shell/root-layout';
 
-export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
+export { CrashScreen as ErrorBoundary } from '@/shell/problem-screens';
 
 const SheetWindow = deferred('SheetWindow', null);
 

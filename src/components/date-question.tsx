@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/domain/model';
-import { localTimeIn } from '@/domain/time/days';
 import { questionAboutDay, type Doubt } from '@/domain/time/doubtful-day';
-import { deviceZone, now } from '@/platform/time/clock';
+import { deviceTime } from '@/platform/time/clock';
 import { useToday } from '@/platform/time/use-clock';
 import { Button } from '@/ui/controls/button';
 import { FieldError } from '@/ui/controls/labelled';
 
 /** For a form's rules: no question about these dates is open. */
 export function areSettled(days: (Day | null)[], kept: Day[], about?: Doubt): boolean {
-  const today = localTimeIn(deviceZone, now()).day;
+  const today = deviceTime().day;
   return days.every((day) => !questionAboutDay(day, today, kept, about));
 }
 

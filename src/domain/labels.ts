@@ -61,3 +61,8 @@ export interface Named {
 export function distinctName({ name, qualifier }: Named): string {
   return qualifier ? `${name} (${qualifier})` : name;
 }
+
+/** For a filter on the least rating. */
+export function ratingLabel(least: number): string {
+  return least === 5 ? '5 stars' : `${least}+ stars`;
+}

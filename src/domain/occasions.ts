@@ -28,6 +28,14 @@ export function listed(occasions: readonly Occasion[]): Occasion[] {
   );
 }
 
+/** The labels to choose from. A wear's own stays among them, in its own spelling, listed or not. */
+export function offeredWith(occasions: readonly Occasion[], own: string | null): string[] {
+  const labels = occasions.map(({ label }) => label);
+  if (!own) return labels;
+  const respelled = labels.map((label) => (matchKey(label) === matchKey(own) ? own : label));
+  return [...new Set([...respelled, own])];
+}
+
 export interface OccasionList {
   /** In every spelling that is stored. */
   occasions: Occasion[];

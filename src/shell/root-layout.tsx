@@ -11,48 +11,15 @@ import { Platform } from 'react-native';
 
 import { sweepCachedFiles } from '@/platform/files';
 import { SettingsProvider, useSettings } from '@/store/react/settings-provider';
-import { StoreProvider, type StoreProblem } from '@/store/react/store-provider';
+import { StoreProvider } from '@/store/react/store-provider';
 import { useFirstRest } from '@/store/react/use-first-rest';
 import { ToastHost } from '@/ui/messages/toast';
 import { useScreenAnimation } from '@/ui/screen/use-screen-animation';
 import { SheetHost } from '@/ui/sheet/sheet-host';
 import { useColors, useScheme } from '@/ui/theme/theme';
 
-import { ProblemScreen, type Problem } from './problem-screen';
+import { StoreProblemScreen } from './problem-screens';
 import { Themed, useSerifSettled } from './themed';
-
-const PROBLEMS: Record<'newer' | 'otherTab', Problem> = {
-  newer: {
-    icon: 'lock',
-    title: 'Update the app to continue',
-    message:
-      'Your data was written by a newer version of Fragrance Wear Log. It is untouched, and will open in that version or a later one.',
-  },
-  otherTab: {
-    icon: 'layers',
-    title: 'Already open in another tab',
-    message:
-      'Only one tab can hold your data at a time. Close the other one, and this tab carries on by itself.',
-  },
-};
-
-function StoreProblemScreen({
-  problem,
-  retry,
-}: {
-  problem: StoreProblem;
-  retry: () => void;
-}): ReactElement {
-  if (typeof problem === 'string') return <ProblemScreen {...PROBLEMS[problem]} />;
-  return (
-    <ProblemScreen
-      icon="warning"
-      title="Your data can’t be opened"
-      message={problem.unreadable}
-      onRetry={retry}
-    />
-  );
-}
 
 const APP_NAME = 'Fragrance Wear Log';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { deferred } from '@/deferred/deferred';
-import { NotFoundScreen } from '@/shell/not-found-screen';
+import { NotFoundScreen } from '@/shell/problem-screens';
 
 const RankingScreen = deferred('RankingScreen');
 

@@ -2,8 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 
 import { LEVEL_REASONS } from '@/domain/ledger/corrections';
 import type { Level, LevelChoice } from '@/domain/ledger/levels';
-import { localTimeIn } from '@/domain/time/days';
-import { deviceZone } from '@/platform/time/clock';
+import { deviceTime } from '@/platform/time/clock';
 import { useToday } from '@/platform/time/use-clock';
 import type { LevelChoices, LevelQuestion, Outcome } from '@/store/ledger/commit';
 import { useFormat } from '@/store/react/settings-provider';
@@ -29,7 +28,7 @@ function Question({ question, onAnswer }: Props): ReactElement {
   const format = useFormat();
   const today = useToday();
   const { name, level, keptBalance, changedBalance } = question;
-  const { day } = localTimeIn(deviceZone, level.measuredAt);
+  const { day } = deviceTime(level.measuredAt);
   const [did, leadIn] = wordsFor(level);
   // What was used or poured since has moved the balance away from the level.
   const origin =

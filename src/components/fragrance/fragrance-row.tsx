@@ -57,8 +57,8 @@ export function FragranceRow({
   today,
   current,
   checked,
-  divider = true,
   bleed,
+  divider = !bleed,
   trailing,
   style,
   ...rest

@@ -2,11 +2,16 @@ import { stockState, type Stock, type StockState } from '@/domain/amounts';
 import type { Formatter } from '@/domain/formatter';
 import { CONCENTRATION_LABELS, FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
 import type { Day, Fragrance } from '@/domain/model';
+import { optionsOf } from '@/lib/options';
 import type { FragranceSummary } from '@/store/ledger/summary';
 
 type WithStatus = Pick<Fragrance, 'status'>;
 
 export const NEVER_WORN = 'Never worn';
+
+export const STATUS_OPTIONS = optionsOf(STATUS_LABELS);
+export const FORMAT_OPTIONS = optionsOf(FORMAT_LABELS);
+export const CONCENTRATION_OPTIONS = optionsOf(CONCENTRATION_LABELS);
 
 const WARNINGS: Partial<Record<StockState, string>> = {
   low: 'Low',
@@ -28,7 +33,7 @@ export function stockWarning(fragrance: Stock & WithStatus): string | undefined 
   return isGone(fragrance) ? undefined : WARNINGS[stockState(fragrance)];
 }
 
-export function lastWornText(lastWornDay: Day | null, format: Formatter, today: Day): string {
+function lastWornText(lastWornDay: Day | null, format: Formatter, today: Day): string {
   return lastWornDay ? format.daysAgo(lastWornDay, today) : NEVER_WORN;
 }
 

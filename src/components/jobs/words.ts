@@ -1,8 +1,7 @@
 import type { Difference, Differences, Entity } from '@/domain/backup/merge/differences';
 import type { Formatter } from '@/domain/formatter';
 import type { Instant } from '@/domain/model';
-import { localTimeIn } from '@/domain/time/days';
-import { deviceZone } from '@/platform/time/clock';
+import { deviceTime } from '@/platform/time/clock';
 
 type Counts = Partial<Record<Entity, number>>;
 
@@ -42,6 +41,6 @@ export function differenceLines(differences: Differences, format: Formatter): st
 
 /** "16 Oct 2025, 21:04" */
 export function momentText(instant: Instant, format: Formatter): string {
-  const { day, time } = localTimeIn(deviceZone, instant);
+  const { day, time } = deviceTime(instant);
   return `${format.fullDay(day)}, ${format.time(time)}`;
 }

@@ -11,8 +11,7 @@ import { toast } from '@/ui/messages/toast';
 import { useSheet } from '@/ui/sheet/sheet';
 
 import { CorrectionSheet } from '../correction/correction-sheet';
-import { FinishSheet } from '../correction/finish-sheet';
-import { SettleSwitch } from '../correction/settle-switch';
+import { FinishSheet, SettleSwitch } from '../correction/finish-sheet';
 import { isGone } from '../fragrance/fragrance-words';
 
 export interface Finishing {

@@ -5,9 +5,8 @@ import { isCancelled } from '@/components/jobs/picking';
 import { useLongJob } from '@/components/jobs/use-long-job';
 import { momentText } from '@/components/jobs/words';
 import { unsavedChanges, type BackupMark } from '@/domain/backup/backup-log';
-import { localTimeIn } from '@/domain/time/days';
 import { useStorageRisk } from '@/platform/storage';
-import { deviceZone } from '@/platform/time/clock';
+import { deviceTime } from '@/platform/time/clock';
 import { explainFailure } from '@/platform/errors';
 import { canSaveToFolder, chooseDestination, shareFile } from '@/platform/files';
 import { useToday } from '@/platform/time/use-clock';
@@ -32,7 +31,7 @@ function BackupStatus(): ReactElement {
   // Blank text keeps the card's height while it loads, so that the buttons below stay put.
   const shown = (text: string): string => (log ? text : '\u00A0');
 
-  const age = at !== null && format.daysAgo(localTimeIn(deviceZone, at).day, today).toLowerCase();
+  const age = at !== null && format.daysAgo(deviceTime(at).day, today).toLowerCase();
   const detail = !age
     ? 'None has been made on this device.'
     : unsaved > 0

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { STATUS_OPTIONS } from '@/components/fragrance/fragrance-options';
+import { STATUS_OPTIONS } from '@/components/fragrance/fragrance-words';
 import { TagsInput } from '@/components/fragrance/tags-input';
 import { useSubmit, type Ending } from '@/components/use-submit';
 import type { Status } from '@/domain/model';
@@ -14,7 +14,6 @@ import { Notice } from '@/ui/messages/notice';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
-
 import { TagChoices } from '@/components/fragrance/tag-choices';
 
 interface Props {

@@ -17,7 +17,7 @@ import { useWide } from '@/ui/theme/use-wide';
 
 import { Collection } from './collection';
 import { ShelfPane } from './shelf/shelf-pane';
-import { CardMemory, newCardMemory } from './today/card-memory';
+import { CardMemory, newCardMemory } from './today/card-state';
 import { TodayCard } from './today/today-card';
 
 /** Goes to Backup & Restore, which opens the file picker at once. */

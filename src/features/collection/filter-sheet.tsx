@@ -4,7 +4,8 @@ import {
   CONCENTRATION_OPTIONS,
   FORMAT_OPTIONS,
   STATUS_OPTIONS,
-} from '@/components/fragrance/fragrance-options';
+} from '@/components/fragrance/fragrance-words';
+import { ratingLabel } from '@/domain/labels';
 import { listTags } from '@/store/fragrances/vocabulary';
 import { useFormat } from '@/store/react/settings-provider';
 import { useLiveQuery } from '@/store/react/use-live-query';
@@ -14,9 +15,9 @@ import { ChipGroup, ChipRow, MultiChipGroup } from '@/ui/controls/chip-group';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
-
-import { appliedFilters, FLAGS, MATCH_ALL, NO_FILTERS, ratingLabel, type Filters } from './filters';
 import { TagChoices } from '@/components/fragrance/tag-choices';
+
+import { appliedFilters, FLAGS, MATCH_ALL, NO_FILTERS, type Filters } from './filters';
 
 const RATING_OPTIONS = [3, 4, 4.5, 5].map((value) => ({ value, label: ratingLabel(value) }));
 

@@ -1,4 +1,4 @@
-import { CONCENTRATION_LABELS, FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
+import { CONCENTRATION_LABELS, FORMAT_LABELS, ratingLabel, STATUS_LABELS } from '@/domain/labels';
 import type { CollectionFilter } from '@/store/fragrances/collection';
 
 export type Filters = Required<Omit<CollectionFilter, 'search' | 'meant'>>;
@@ -20,10 +20,6 @@ export const FLAGS = [
 ] as const;
 
 export const MATCH_ALL = 'Match all tags';
-
-export function ratingLabel(least: number): string {
-  return least === 5 ? '5 stars' : `${least}+ stars`;
-}
 
 export interface AppliedFilter {
   label: string;

@@ -9,8 +9,7 @@ import {
   STATUS_LABELS,
 } from '@/domain/labels';
 import type { Fragrance } from '@/domain/model';
-import { localTimeIn } from '@/domain/time/days';
-import { deviceZone } from '@/platform/time/clock';
+import { deviceTime } from '@/platform/time/clock';
 import { useFormat } from '@/store/react/settings-provider';
 import type { TransferPreview } from '@/store/tidy/transfer';
 import { SectionHeading } from '@/ui/controls/section-heading';
@@ -65,7 +64,7 @@ export function MergeDetails({
     (line): line is Line => line[1] !== null && line[1] !== before[line[0]],
   );
   const [level] = levels;
-  const measuredOn = level && format.fullDay(localTimeIn(deviceZone, level.measuredAt).day);
+  const measuredOn = level && format.fullDay(deviceTime(level.measuredAt).day);
   const older = levels.length > 1 ? `, and ${format.number(levels.length - 1)} older` : '';
   const joined = layered > 0 ? ` (in ${format.number(layered)}, the two layers become one)` : '';
   const brought: Line[] = [

@@ -60,7 +60,7 @@ export function MergeScreen(): ReactElement {
   }
 
   const row = (fragrance: FragranceSummary, onPress: () => void): ReactElement => (
-    <FragranceRow bleed divider={false} fragrance={fragrance} today={today} onPress={onPress} />
+    <FragranceRow bleed fragrance={fragrance} today={today} onPress={onPress} />
   );
 
   if (merged) {

@@ -1,6 +1,6 @@
 import type { Instant } from '@/domain/model';
 import type { Zone } from '@/domain/time/command-context';
-import { dateAt, dayParts, timeParts } from '@/domain/time/days';
+import { dateAt, dayParts, localTimeIn, timeParts, type LocalTime } from '@/domain/time/days';
 
 import { travellingZone } from './travelling-zone';
 
@@ -19,3 +19,8 @@ const dateZone: Zone = {
 
 export const deviceZone: Zone =
   'HermesInternal' in globalThis ? travellingZone(dateZone) : dateZone;
+
+/** What this device's calendar and clock show at an instant. */
+export function deviceTime(instant: Instant = now()): LocalTime {
+  return localTimeIn(deviceZone, instant);
+}

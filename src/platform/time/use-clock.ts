@@ -2,9 +2,9 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import type { Day } from '@/domain/model';
-import { localTimeIn, MINUTE, type LocalTime } from '@/domain/time/days';
+import { MINUTE, type LocalTime } from '@/domain/time/days';
 
-import { deviceZone, now } from './clock';
+import { deviceTime, now } from './clock';
 
 /** Timers stop in the background, so coming back to the front is a tick as well. */
 function onEachMinute(tick: () => void): () => void {
@@ -30,7 +30,7 @@ function onEachMinute(tick: () => void): () => void {
 export function useClock<Value extends string | boolean>(
   select: (local: LocalTime) => Value,
 ): Value {
-  return useSyncExternalStore(onEachMinute, () => select(localTimeIn(deviceZone, now())));
+  return useSyncExternalStore(onEachMinute, () => select(deviceTime()));
 }
 
 export function useToday(): Day {

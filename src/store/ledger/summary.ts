@@ -54,21 +54,22 @@ export const liquidOwned = sql<Amount>`case
 /** As an order: what is owned comes first. */
 export const goneLast = sql`${fragrances.status} <> 'owned'`;
 
-type Shown =
-  | 'id'
-  | 'house'
-  | 'name'
-  | 'concentration'
-  | 'format'
-  | 'size'
-  | 'status'
-  | 'sprayRate'
-  | 'rating'
-  | 'color'
-  | 'goneOn';
+const shown = {
+  id: fragrances.id,
+  house: fragrances.house,
+  name: fragrances.name,
+  concentration: fragrances.concentration,
+  format: fragrances.format,
+  size: fragrances.size,
+  status: fragrances.status,
+  sprayRate: fragrances.sprayRate,
+  rating: fragrances.rating,
+  color: fragrances.color,
+  goneOn: fragrances.goneOn,
+};
 
 /** What a row shows of a fragrance. */
-export interface FragranceSummary extends Pick<Fragrance, Shown>, Stock {
+export interface FragranceSummary extends Pick<Fragrance, keyof typeof shown>, Stock {
   /** Equal for every spelling of one house. */
   houseKey: string;
   qualifier: string | null;
@@ -79,20 +80,10 @@ export interface FragranceSummary extends Pick<Fragrance, Shown>, Stock {
 }
 
 export const fragranceSummary = {
-  id: fragrances.id,
-  house: fragrances.house,
+  ...shown,
   houseKey: fragrances.houseKey,
-  name: fragrances.name,
   qualifier,
-  concentration: fragrances.concentration,
-  format: fragrances.format,
-  size: fragrances.size,
-  status: fragrances.status,
-  sprayRate: fragrances.sprayRate,
   scentKey: fragrances.scentKey,
-  rating: fragrances.rating,
-  color: fragrances.color,
-  goneOn: fragrances.goneOn,
   balance,
   capacity,
   tracked,

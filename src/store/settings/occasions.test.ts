@@ -1,4 +1,5 @@
 import { occasionId } from '@/domain/ids';
+import { defaultOccasions, offeredWith } from '@/domain/occasions';
 import { openDevice } from '@test/device';
 
 import { applyChanges } from '../db/apply-changes';
@@ -66,4 +67,11 @@ test('moving works where a merge left equal numbers, and stops at the ends', asy
   await moveOccasion(store, occasionId('Casual'), -1);
   await moveOccasion(store, occasionId('Work'), 1);
   expect(await labels()).toEqual(['Casual', 'Date', 'Testing', 'Evening', 'Work']);
+});
+
+test('a wear’s own occasion is offered once, in its own spelling, listed or not', () => {
+  const occasions = defaultOccasions().slice(0, 2);
+  expect(offeredWith(occasions, null)).toEqual(['Work', 'Casual']);
+  expect(offeredWith(occasions, 'work')).toEqual(['work', 'Casual']);
+  expect(offeredWith(occasions, 'Opéra')).toEqual(['Work', 'Casual', 'Opéra']);
 });

@@ -10,11 +10,11 @@ import { Button, type ButtonProps } from './button';
 const ROOMY_HEIGHT = 640;
 
 /** The main action of a list. Put it last in a Screen that doesn't scroll. */
-export function FloatingButton({ icon = 'add', ...rest }: ButtonProps): ReactElement {
+export function FloatingButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {
   const styles = useStyles();
   const bottom = useScreenInsets().bottom + space.lg;
   const corner = useWindowDimensions().height < ROOMY_HEIGHT ? styles.left : styles.right;
-  return <Button icon={icon} {...rest} style={[styles.floating, corner, { bottom }]} />;
+  return <Button icon="add" {...props} style={[styles.floating, corner, { bottom }]} />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -11,6 +11,7 @@ import { Touchable } from './touchable';
 
 const RATINGS = [1, 2, 3, 4, 5];
 const CELL = 24;
+const CHOICE_SIZE = 26;
 const LABEL = 'Rating';
 const FIXED_SIZE = { flexShrink: 0 };
 
@@ -53,6 +54,53 @@ export const Stars = memo(function Stars({
   );
 });
 
+interface StarChoicesProps {
+  label: string;
+  /** 0 for none. A half fills half of its star. */
+  rating: number;
+  /** The rating, and one star's name, as a screen reader says them. */
+  spoken: string;
+  nameOf: (stars: number) => string;
+  onPress: (star: number) => void;
+  onStep: (by: 1 | -1) => void;
+  /** Starts the stars at the margin, and lets them move closer together. */
+  leading?: boolean;
+}
+
+export function StarChoices(props: StarChoicesProps): ReactElement {
+  const { label, rating, spoken, nameOf, onPress, onStep, leading } = props;
+  return (
+    <View
+      {...(Platform.OS === 'web' && { role: 'radiogroup', 'aria-label': label })}
+      {...adjustable(label, spoken, onStep)}
+      style={[styles.stars, leading && styles.leading]}
+    >
+      {RATINGS.map((star) => {
+        const half = rating === star - 0.5;
+        return (
+          <Touchable
+            key={star}
+            role="radio"
+            aria-checked={half || rating === star}
+            aria-label={nameOf(half ? rating : star)}
+            onPress={() => onPress(star)}
+            style={[styles.star, leading && styles.squeezable]}
+          >
+            <View>
+              <Stars value={star <= rating ? 1 : 0} of={1} size={CHOICE_SIZE} />
+              {half && (
+                <View style={styles.half}>
+                  <Stars value={1} of={1} size={CHOICE_SIZE} />
+                </View>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
 interface StarsInputProps {
   value: number | null;
   /** Pressing the chosen star again clears the rating. */
@@ -69,24 +117,15 @@ export function StarsInput({ value, onChange, hideLabel }: StarsInputProps): Rea
   return (
     <Row spread style={[styles.line, hideLabel && styles.bare]}>
       {!hideLabel && <Text preset="label">{LABEL}</Text>}
-      <View
-        {...(Platform.OS === 'web' && { role: 'radiogroup', 'aria-label': LABEL })}
-        {...adjustable(LABEL, value ? `${value} of 5 stars` : 'Not rated', step)}
-        style={[styles.stars, hideLabel && styles.leading]}
-      >
-        {RATINGS.map((rating) => (
-          <Touchable
-            key={rating}
-            role="radio"
-            aria-checked={rating === value}
-            aria-label={rating === 1 ? '1 star' : `${rating} stars`}
-            onPress={() => onChange(rating === value ? null : rating)}
-            style={[styles.star, hideLabel && styles.squeezable]}
-          >
-            <Stars value={rating <= (value ?? 0) ? 1 : 0} of={1} size={26} />
-          </Touchable>
-        ))}
-      </View>
+      <StarChoices
+        label={LABEL}
+        rating={value ?? 0}
+        spoken={value ? `${value} of 5 stars` : 'Not rated'}
+        nameOf={(stars) => (stars === 1 ? '1 star' : `${stars} stars`)}
+        onPress={(star) => onChange(star === value ? null : star)}
+        onStep={step}
+        leading={hideLabel}
+      />
     </Row>
   );
 }
@@ -99,6 +138,7 @@ const styles = StyleSheet.create({
   bare: { flexGrow: 1, flexBasis: 5 * 44 - 12 },
   leading: { flex: 1, marginLeft: -12, marginRight: 0 },
   squeezable: { flexShrink: 1 },
+  half: { position: 'absolute', width: CHOICE_SIZE / 2, overflow: 'hidden' },
   star: {
     width: size.touch,
     height: size.touch,

@@ -11,7 +11,6 @@ interface ToggleRowProps {
   detail?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 export function SwitchRow({ value, onChange, ...rest }: ToggleRowProps): ReactElement {

@@ -2,8 +2,8 @@ import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { dateAt, instantAtOffset, localTime, localTimeIn } from '@/domain/time/days';
-import { deviceZone, now } from '@/platform/time/clock';
+import { dateAt, instantAtOffset, localTime } from '@/domain/time/days';
+import { deviceTime, deviceZone } from '@/platform/time/clock';
 import { useRegion } from '@/platform/region';
 
 import { Button } from '../controls/button';
@@ -32,14 +32,14 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
 
   function choose(date: Date): void {
     const instant = date.getTime();
-    onChange(mode === 'date' ? localTimeIn(deviceZone, instant).day : localTime(instant, 0).time);
+    onChange(mode === 'date' ? deviceTime(instant).day : localTime(instant, 0).time);
     setDraft(undefined);
   }
 
   function startDate(): Date {
     if (mode === 'time')
       return dateAt(instantAtOffset({ day: '2001-02-01', time: value ?? '12:00' }, 0));
-    const day = value ?? localTimeIn(deviceZone, now()).day;
+    const day = value ?? deviceTime().day;
     return localDate(min && day < min ? min : max && day > max ? max : day, '12:00');
   }
 

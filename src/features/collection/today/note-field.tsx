@@ -13,7 +13,7 @@ import { makeStyles } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
 import { scalable, typography } from '@/ui/theme/typography';
 
-import { CardMemory } from './card-memory';
+import { CardMemory } from './card-state';
 
 const PAUSE_MS = 300;
 

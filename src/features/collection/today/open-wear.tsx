@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptiedNotice } from '@/components/wear/emptied-notice';
 import type { WearCommands } from '@/components/wear/use-wear-commands';
 import type { Day, Wear } from '@/domain/model';
+import { offeredWith } from '@/domain/occasions';
 import { addDays, localTime } from '@/domain/time/days';
 import { useClock } from '@/platform/time/use-clock';
 import { useFormat, useOccasions } from '@/store/react/settings-provider';
@@ -23,7 +24,7 @@ import { NoteField } from './note-field';
 import { Pill } from './pill';
 import { Verdict } from './verdict';
 import { WearActions, type WearEvents } from './wear-actions';
-import { weekdayOf, whenText } from './wear-words';
+import { weekdayOf, whenText } from './wear-line';
 
 const NIGHT_ENDS = '04:00';
 
@@ -71,10 +72,7 @@ export function OpenWear({
     }));
   }
 
-  // A wear keeps an occasion that has since left the list.
-  const labels = [...occasions.map(({ label }) => label), occasion].filter(
-    (label) => label !== null,
-  );
+  const labels = offeredWith(occasions, occasion);
   return (
     <>
       <View
@@ -104,7 +102,7 @@ export function OpenWear({
             fill
             hideLabel
             label="Occasion"
-            options={[...new Set(labels)].map((label) => ({ value: label, label }))}
+            options={labels.map((label) => ({ value: label, label }))}
             value={occasion}
             onChange={(label) => review({ occasion: label })}
             onClear={() => review({ occasion: null })}

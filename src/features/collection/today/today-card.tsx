@@ -29,16 +29,14 @@ import { Text } from '@/ui/text/text';
 import { useAnnouncement } from '@/ui/text/use-announcement';
 
 import { useRemember } from '../use-remember';
-import type { Step } from './card-memory';
+import { useCardState, type Step } from './card-state';
 import { useCardStyles } from './card-styles';
 import { choose } from './card-view';
 import { Invitation } from './offers/invitation';
 import { OpenWear } from './open-wear';
 import { ReversibleLine } from './reversible-line';
-import { useCardState } from './use-card-state';
-import { WearLine } from './wear-line';
-import { titleOf, weekdayOf } from './wear-words';
-import { YesterdaysWear } from './yesterdays-wear';
+import { YesterdaysWear } from './verdict';
+import { titleOf, WearLine, weekdayOf } from './wear-line';
 
 /** Tells a screen reader what everyone else can see. Keep it mounted, and change the message. */
 function SpokenStatus({ message }: { message: string }): ReactElement {

@@ -1,19 +1,22 @@
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { LongevityChips } from '@/components/wear/longevity-chips';
-import type { Wear } from '@/domain/model';
+import type { Day, Wear } from '@/domain/model';
 import { now } from '@/platform/time/clock';
 import { useFormat } from '@/store/react/settings-provider';
+import type { TodayWear } from '@/store/today/today';
 import { StarsInput } from '@/ui/controls/stars';
 import { Row } from '@/ui/layout/layout';
+import { useTapShield } from '@/ui/sheet/tap-shield';
 import { space } from '@/ui/theme/tokens';
 
 import { Pill } from './pill';
+import { WearLine } from './wear-line';
 
 const SECOND_TAP_MS = 1000;
 
-export type Judged = Pick<Wear, 'rating' | 'longevityHours'>;
+type Judged = Pick<Wear, 'rating' | 'longevityHours'>;
 
 interface Props {
   wear: Judged;
@@ -62,9 +65,44 @@ export function Verdict({ wear, choosingHours, onChooseHours, onChange }: Props)
   );
 }
 
+interface YesterdayProps {
+  wear: TodayWear;
+  today: Day;
+  onChange: (change: Partial<Judged>) => void;
+  onOpen: () => void;
+}
+
+/** Only stars and hours, so that the morning's card stays short. */
+export function YesterdaysWear({ wear, today, onChange, onOpen }: YesterdayProps): ReactElement {
+  const [choosingHours, setChoosingHours] = useState(false);
+  useTapShield(String(choosingHours));
+  return (
+    <>
+      <WearLine wear={wear} today={today} onPress={onOpen} />
+      <View style={styles.yesterday}>
+        <Verdict
+          wear={wear}
+          choosingHours={choosingHours}
+          onChooseHours={() => setChoosingHours(true)}
+          onChange={(change) => {
+            setChoosingHours(false);
+            onChange(change);
+          }}
+        />
+      </View>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   line: { rowGap: 0, columnGap: 0 },
   pill: { marginLeft: 'auto' },
+  yesterday: {
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingBottom: space.xs,
+    marginTop: -space.sm,
+  },
   // As tall as the row that it takes, so that nothing below it moves.
   hours: { paddingVertical: 6, marginLeft: -space.xs },
 });

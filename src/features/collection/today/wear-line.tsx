@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { WearNames } from '@/components/wear/wear-names';
-import { totalSprays } from '@/components/wear/wear-words';
+import { totalSprays, wornTime } from '@/components/wear/wear-words';
+import type { Formatter } from '@/domain/formatter';
+import { distinctName } from '@/domain/labels';
 import type { Day } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
 import type { TodayWear } from '@/store/today/today';
@@ -12,7 +14,20 @@ import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 
 import { useCardStyles } from './card-styles';
-import { titleOf, whenText } from './wear-words';
+
+/** "Chergui (Decant) + Molecule 01" */
+export function titleOf({ layers }: TodayWear): string {
+  return layers.map(({ fragrance }) => distinctName(fragrance)).join(' + ');
+}
+
+export function weekdayOf(day: Day, format: Formatter): string {
+  return format.date(day, { weekday: 'long' });
+}
+
+/** "Today 8:10" */
+export function whenText(wear: TodayWear, format: Formatter, today: Day): string {
+  return `${format.daysAgo(wear.day, today)} ${wornTime(wear, format)}`;
+}
 
 interface Props {
   wear: TodayWear;

@@ -12,9 +12,8 @@ import { Journal } from './journal/journal';
 import { LayeredWith, OtherContainers } from './journal/related';
 import { FragranceFacts } from './overview/fragrance-facts';
 import { Hero } from './overview/hero';
+import { RateOffer, StockNotice } from './overview/notices';
 import { OwnRating } from './overview/own-rating';
-import { RateOffer } from './overview/rate-offer';
-import { StockNotice } from './stock-notice';
 
 interface Props {
   overview: Overview;

@@ -5,9 +5,9 @@ import * as z from 'zod';
 
 import { BalanceChange } from '@/components/correction/balance-change';
 import { FormSheet } from '@/components/correction/form-sheet';
-import { FORMAT_OPTIONS } from '@/components/fragrance/fragrance-options';
 import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import { FragranceRow } from '@/components/fragrance/fragrance-row';
+import { FORMAT_OPTIONS } from '@/components/fragrance/fragrance-words';
 import { useSubmit } from '@/components/use-submit';
 import { fields, numberFields, typedNumber } from '@/domain/fields';
 import type { Formatter } from '@/domain/formatter';
@@ -165,7 +165,6 @@ export function DecantSheet({ open, source, others, onClose }: Props): ReactElem
         {target && (
           <FragranceRow
             bleed
-            divider={false}
             fragrance={target}
             today={today}
             accessibilityHint="Chooses another container"

@@ -15,6 +15,7 @@ import type { Containers } from '@/store/journal/overview';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
 import { MenuSheet, type MenuItem } from '@/ui/dialogs/menu-sheet';
+import type { SheetState } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 
 import { typedSprayRate } from '../form/form-schema';
@@ -24,28 +25,20 @@ import { DeleteSheet } from './delete-sheet';
 
 const rateForm = z.object({ rate: typedSprayRate });
 
-interface SprayRateSheetProps {
-  open: boolean;
+interface SprayRateSheetProps extends SheetState {
   fragrance: FragranceSummary;
-  onClose: () => void;
 }
 
-function SprayRateSheet({ open, fragrance, onClose }: SprayRateSheetProps): ReactElement {
+function SprayRateSheet({ fragrance, ...sheet }: SprayRateSheetProps): ReactElement {
   const format = useFormat();
-  const { submit, failure } = useSubmit({ close: onClose, done: 'Saved' });
+  const { submit, failure } = useSubmit({ close: sheet.onClose, done: 'Saved' });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(rateForm),
     values: { rate: format.editable(fragrance.sprayRate, numberFields.sprayRate.decimals) },
   });
   const save = handleSubmit(({ rate }) => submit(changeSprayRate, fragrance.id, rate));
   return (
-    <FormSheet
-      open={open}
-      title="Change spray rate"
-      failure={failure?.message}
-      onSave={save}
-      onClose={onClose}
-    >
+    <FormSheet {...sheet} title="Change spray rate" failure={failure?.message} onSave={save}>
       <Text tone="secondary">
         It applies to later wears. Those already logged keep their amounts.
       </Text>
@@ -67,7 +60,7 @@ export function DetailSheets({ fragrance, others, shown, onShow, onDeleted }: Pr
   const format = useFormat();
   const [used, setUsed] = useState<SheetName[]>([]);
   if (shown && !used.includes(shown)) setUsed([...used, shown]);
-  const control = (name: SheetName): { open: boolean; onClose: () => void } => ({
+  const control = (name: SheetName): SheetState => ({
     open: shown === name,
     onClose: () => onShow(null),
   });

@@ -5,7 +5,7 @@ import {
   CONCENTRATION_OPTIONS,
   FORMAT_OPTIONS,
   STATUS_OPTIONS,
-} from '@/components/fragrance/fragrance-options';
+} from '@/components/fragrance/fragrance-words';
 import { ChipGroup } from '@/ui/controls/chip-group';
 
 import type { FormControl } from './form-schema';

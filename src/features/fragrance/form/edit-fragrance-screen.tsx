@@ -4,14 +4,16 @@ import { useWatch } from 'react-hook-form';
 
 import { BalanceChange } from '@/components/correction/balance-change';
 import { CorrectionSheet } from '@/components/correction/correction-sheet';
-import { SettleSwitch } from '@/components/correction/settle-switch';
+import { SettleSwitch } from '@/components/correction/finish-sheet';
 import { useGoBack } from '@/components/navigation/use-go-back';
 import { numberFields } from '@/domain/fields';
 import type { FragranceDraft } from '@/domain/fragrances';
+import { FORMAT_LABELS } from '@/domain/labels';
 import { sizeLeavesLevelOpen, type Start } from '@/domain/ledger/size';
 import { typedValue } from '@/domain/text/numbers';
+import { cleanText } from '@/domain/text/text';
 import { editFragrance } from '@/store/fragrances/commands';
-import { getFragrance, type FragranceDetail } from '@/store/fragrances/detail';
+import { getFragrance, listOtherContainers, type FragranceDetail } from '@/store/fragrances/detail';
 import { getStart } from '@/store/ledger/history';
 import type { FragranceSummary } from '@/store/ledger/summary';
 import { useFormat } from '@/store/react/settings-provider';
@@ -28,18 +30,21 @@ import { Text } from '@/ui/text/text';
 import { FragranceGone } from '../fragrance-gone';
 import { formValues, type FormControl } from './form-schema';
 import { FragranceForm } from './fragrance-form';
-import { RenameOffer } from './rename-offer';
 
 interface Props {
   control: FormControl;
   fragrance: FragranceSummary;
-  start: Start;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** Shown while the size in the form is not the one that the container was filled to. */
-function ResizeOffer({ control, fragrance, start, ...choice }: Props): ReactElement | null {
+function ResizeOffer({
+  control,
+  fragrance,
+  start,
+  ...choice
+}: Props & { start: Start }): ReactElement | null {
   const format = useFormat();
   const size = typedValue(useWatch({ control, name: 'size' }), numberFields.size);
   if (size === null || size === fragrance.size || size === start.amount) return null;
@@ -63,8 +68,29 @@ function ResizeOffer({ control, fragrance, start, ...choice }: Props): ReactElem
   );
 }
 
+/** Shown while the house or name in the form is not the saved one, if the scent has other containers. */
+function RenameOffer({ control, fragrance, ...choice }: Props): ReactElement | null {
+  const format = useFormat();
+  const [house, name] = useWatch({ control, name: ['house', 'name'] });
+  const namesakes = useLiveQuery(listOtherContainers, fragrance.id) ?? [];
+  const others = namesakes.filter(({ scentKey }) => scentKey === fragrance.scentKey);
+  const renamed = cleanText(house) !== fragrance.house || cleanText(name) !== fragrance.name;
+  if (!renamed || others.length === 0) return null;
+
+  const kinds = others.map(({ size, format: kind }) =>
+    size === null ? FORMAT_LABELS[kind] : `${FORMAT_LABELS[kind]}, ${format.size(size)}`,
+  );
+  return (
+    <SwitchRow
+      {...choice}
+      label={`Rename its other ${others.length === 1 ? 'container' : 'containers'} too`}
+      detail={kinds.join(' · ')}
+    />
+  );
+}
+
 /** Shown while the form would turn the container's status to finished. */
-function SettleOffer({ control, fragrance, ...choice }: Omit<Props, 'start'>): ReactElement | null {
+function SettleOffer({ control, fragrance, ...choice }: Props): ReactElement | null {
   const status = useWatch({ control, name: 'status' });
   if (status !== 'finished' || fragrance.status === 'finished') return null;
   return (

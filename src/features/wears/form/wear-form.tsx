@@ -6,8 +6,7 @@ import { useGoBack } from '@/components/navigation/use-go-back';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import { LongevityChips } from '@/components/wear/longevity-chips';
 import { useWearCommands } from '@/components/wear/use-wear-commands';
-import type { Occasion } from '@/domain/model';
-import { matchKey } from '@/domain/text/text';
+import { offeredWith } from '@/domain/occasions';
 import type { WearDraft } from '@/domain/wears/wears';
 import { useOccasions } from '@/store/react/settings-provider';
 import type { WearDetail } from '@/store/wears/queries';
@@ -27,25 +26,18 @@ import { WhenFields } from './when-fields';
 
 interface OccasionFieldProps {
   control: WearControl;
-  occasions: Occasion[];
-  /** It stays on offer, in its own spelling, even if Settings no longer lists it. */
   initial: string | null;
 }
 
-function OccasionField({ control, occasions, initial }: OccasionFieldProps): ReactElement | null {
+function OccasionField({ control, initial }: OccasionFieldProps): ReactElement | null {
   const { field } = useController({ control, name: 'occasion' });
-  const labels = new Set(
-    occasions.map(({ label }) =>
-      initial && matchKey(label) === matchKey(initial) ? initial : label,
-    ),
-  );
-  if (initial) labels.add(initial);
-  if (labels.size === 0) return null;
+  const labels = offeredWith(useOccasions(), initial);
+  if (labels.length === 0) return null;
   return (
     <ChipGroup
       label="Occasion"
-      columns={labels.size === 4 ? 4 : 3}
-      options={[...labels].map((label) => ({ value: label, label }))}
+      columns={labels.length === 4 ? 4 : 3}
+      options={labels.map((label) => ({ value: label, label }))}
       value={field.value}
       onChange={field.onChange}
       onClear={() => field.onChange(null)}
@@ -68,7 +60,6 @@ export function WearForm({ id, initial, saved }: Props): ReactElement {
     defaultValues: initial,
   });
   const { isDirty, submitCount, errors } = useFormState({ control });
-  const occasions = useOccasions();
   const wears = useWearCommands();
   const guard = useLeaveGuard(isDirty);
   const goBack = useGoBack('/wears');
@@ -107,7 +98,7 @@ export function WearForm({ id, initial, saved }: Props): ReactElement {
     >
       <WhenFields control={control} saved={saved} />
       <LayerFields control={control} saved={saved} />
-      <OccasionField control={control} occasions={occasions} initial={initial.occasion} />
+      <OccasionField control={control} initial={initial.occasion} />
       <Column gap="xs">
         <Controller
           control={control}

@@ -13,8 +13,8 @@ import { Column, Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/sheet/sheet';
 import { scalable } from '@/ui/theme/typography';
 
+import { useSubjectLabel } from './filter-chips';
 import { countFilters, NO_FILTERS, NO_SUBJECT, type LogFilters } from './log-filters';
-import { useSubjectLabel } from './use-subject-label';
 
 const RATINGS = [1, 2, 3, 4, 5].map((value) => ({
   value,

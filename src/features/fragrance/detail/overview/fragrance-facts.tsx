@@ -15,8 +15,7 @@ import { Badge } from '@/ui/text/badge';
 import { Text } from '@/ui/text/text';
 
 import { FoldedNote } from '../folded-note';
-import { ColorSheet } from './color-sheet';
-import { GoneDaySheet } from './gone-day-sheet';
+import { ColorSheet, GoneDaySheet } from './fact-sheets';
 
 /** In characters. */
 const TAGS_IN_A_CELL = 12;

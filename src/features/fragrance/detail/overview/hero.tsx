@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FragranceMeta } from '@/components/fragrance/fragrance-meta';
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { balanceText, isGone, stockWarning } from '@/components/fragrance/fragrance-words';
-import { deduction, fillFraction } from '@/domain/amounts';
+import { fillFraction, wearsLeft } from '@/domain/amounts';
 import { daysLeft, forecastText, type Pace } from '@/domain/forecast';
 import { tintOf } from '@/domain/scents';
 import { useToday } from '@/platform/time/use-clock';
@@ -68,9 +68,7 @@ function Balance({ fragrance, pace }: Pick<Props, 'fragrance' | 'pace'>): ReactE
 
   const fraction = fillFraction(fragrance);
   const warning = stockWarning(fragrance);
-  const wearsLeft = isGone(fragrance)
-    ? 0
-    : Math.floor(-balance / deduction(usualSprays, sprayRate));
+  const wears = isGone(fragrance) ? 0 : wearsLeft(balance, usualSprays, sprayRate);
   const days = isGone(fragrance) ? null : daysLeft(fragrance, pace, today);
   return (
     <Column gap="xs">
@@ -96,7 +94,7 @@ function Balance({ fragrance, pace }: Pick<Props, 'fragrance' | 'pace'>): ReactE
             </>
           )}
         </Text>
-        {wearsLeft > 0 && <Text preset="meta">{`about ${format.count(wearsLeft, 'wear')}`}</Text>}
+        {wears > 0 && <Text preset="meta">{`about ${format.count(wears, 'wear')}`}</Text>}
       </Row>
       {days !== null && (
         <Text preset="label" tone="ink" strong testID="forecast">

@@ -1,28 +1,65 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FormSheet } from '@/components/correction/form-sheet';
+import { areSettled, DateQuestion } from '@/components/date-question';
 import { useSubmit } from '@/components/use-submit';
-import { COLOR_LABELS } from '@/domain/labels';
-import { LIQUID_COLORS } from '@/domain/model';
+import { COLOR_LABELS, STATUS_LABELS } from '@/domain/labels';
+import { LIQUID_COLORS, type Day } from '@/domain/model';
 import { tintOf } from '@/domain/scents';
+import { useToday } from '@/platform/time/use-clock';
+import { changeGoneDay } from '@/store/fragrances/commands';
+import type { FragranceDetail } from '@/store/fragrances/detail';
 import { colorScent } from '@/store/fragrances/scent-commands';
-import type { FragranceSummary } from '@/store/ledger/summary';
-import { Notice } from '@/ui/messages/notice';
 import { Touchable } from '@/ui/controls/touchable';
+import { DateField } from '@/ui/fields/date-field';
 import { Icon } from '@/ui/graphics/icon';
 import { Vessel } from '@/ui/graphics/vessel';
+import { Column } from '@/ui/layout/layout';
+import { Notice } from '@/ui/messages/notice';
 import { Sheet } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
 
-const TITLE = 'Liquid color';
-
 interface Props {
-  fragrance: FragranceSummary;
+  fragrance: FragranceDetail;
   onClose: () => void;
 }
+
+export function GoneDaySheet({ fragrance, onClose }: Props): ReactElement {
+  const { id, status, goneOn, acquiredOn } = fragrance;
+  const today = useToday();
+  const { submit, failure } = useSubmit({ close: onClose, done: 'Saved' });
+  const [day, setDay] = useState(goneOn);
+  const [kept, setKept] = useState<Day[]>(goneOn ? [goneOn] : []);
+  return (
+    <FormSheet
+      open
+      title={`${STATUS_LABELS[status]} on`}
+      failure={failure?.message}
+      onSave={() => areSettled([day], kept) && submit(changeGoneDay, id, day)}
+      onClose={onClose}
+    >
+      <Column gap="xs">
+        <DateField
+          hideLabel
+          clearable
+          label="Date"
+          placeholder="Not known"
+          value={day}
+          min={acquiredOn && acquiredOn <= today ? acquiredOn : undefined}
+          max={today}
+          onChange={setDay}
+        />
+        <DateQuestion day={day} kept={kept} onChange={setKept} />
+      </Column>
+    </FormSheet>
+  );
+}
+
+const COLOR_TITLE = 'Liquid color';
 
 export function ColorSheet({ fragrance, onClose }: Props): ReactElement {
   const styles = useStyles();
@@ -31,11 +68,11 @@ export function ColorSheet({ fragrance, onClose }: Props): ReactElement {
   return (
     <Sheet
       open
-      title={TITLE}
+      title={COLOR_TITLE}
       onClose={onClose}
       footer={failure && <Notice tone="error" message={failure.message} />}
     >
-      <View role="radiogroup" aria-label={TITLE} style={styles.colors}>
+      <View role="radiogroup" aria-label={COLOR_TITLE} style={styles.colors}>
         {LIQUID_COLORS.map((color) => (
           <Touchable
             key={color}
