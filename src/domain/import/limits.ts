@@ -1,4 +1,4 @@
-import { RuleError } from '../rule-error';
+import { RuleError } from '@/domain/rule-error';
 
 const MB = 1024 * 1024;
 

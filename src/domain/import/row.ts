@@ -28,6 +28,6 @@ export type Mends = Readonly<Record<number, string[] | null>>;
 /** By a worn name's key: 'create', 'skip', or the id of the fragrance that it is mapped to. */
 export type Targets = Readonly<Record<string, string>>;
 
-export function filled(cells: readonly string[]): string[] {
-  return cells.filter(Boolean);
+export function filled(cells: readonly (string | false | undefined)[]): string[] {
+  return cells.filter(Boolean) as string[];
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FragrancePicker } from '@/components/fragrance/fragrance-picker';
 import type { ImportPlan } from '@/domain/import/plan/plan';
-import { scentLabel } from '@/domain/import/plan/plan-wears';
 import type { Targets } from '@/domain/import/row';
+import { scentLabel } from '@/domain/import/rows/worn-names';
 import { fullName } from '@/domain/labels';
 import { useFormat } from '@/store/react/settings-provider';
 import { Button } from '@/ui/controls/button';

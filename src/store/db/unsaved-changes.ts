@@ -8,10 +8,11 @@ import type { Db } from './driver';
 /** The key in `device_state` of the `BackupLog`. */
 export const BACKUP_LOG = 'backupLog';
 
-/** Things that a person did. The entries of a wear or a new fragrance are part of it. */
-export function countChanges({ entries = [], ...records }: Changes): number {
-  const count = Object.values(records).reduce((sum, list) => sum + list.length, 0);
-  return count || Math.min(entries.length, 1);
+/** Things that a person did. A record's entries, and the marks of its imported row, are part of it. */
+export function countChanges({ entries = [], tombstones = [], ...records }: Changes): number {
+  const deletions = tombstones.filter(({ kind }) => kind !== 'row').length;
+  const count = Object.values(records).reduce((sum, list) => sum + list.length, deletions);
+  return count || Math.min(entries.length + tombstones.length, 1);
 }
 
 /** Counted as they are written, since stamps say nothing of when a merged record arrived. */

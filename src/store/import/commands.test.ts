@@ -93,10 +93,7 @@ describe('wear history', () => {
     const { wears, openNames } = await planFor(
       'Date,Name\n2026-01-05,Philosykos (decant)\n2026-01-06,Diptyque Philosykos',
     );
-    expect(wears.map(({ layers }) => layers[0]!.fragrance)).toMatchObject([
-      { id: decant },
-      { id: bottle },
-    ]);
+    expect(wears.map(({ layers }) => layers[0]!.fragranceId)).toEqual([decant, bottle]);
     expect(openNames).toMatchObject([{ containers: [{ id: bottle }, { id: decant }], wears: 1 }]);
   });
 

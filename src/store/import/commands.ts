@@ -1,7 +1,8 @@
 import { LARGE_IMPORT } from '@/domain/backup/backup-log';
+import { idOf } from '@/domain/ids';
 import { tallyOf, type ImportPlan, type Tally } from '@/domain/import/plan/plan';
 import { marksFor, planImport } from '@/domain/import/plan/plan-import';
-import { changesOf } from '@/domain/import/plan/records';
+import { changesOf, tombstonesOf } from '@/domain/import/plan/records';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import { RuleError } from '@/domain/rule-error';
 import { counter, progressBetween, unwatched, type OnProgress } from '@/lib/progress';
@@ -57,9 +58,7 @@ export function importSheet(
       progressBetween(onProgress, 0.15, 0.2),
     );
     if (!tally.changes && !marks.length) throw new RuleError('There is nothing new to import.');
-    const tombstones = [...new Set([...marks, ...plan.marks])].map(
-      (id) => ({ id, kind: 'row', deletedAt: context.now }) as const,
-    );
+    const tombstones = tombstonesOf([...marks, ...records.tombstones!.map(idOf)], context.now);
     const changes = { ...records, tombstones };
     const stamp = { action: 'import', createdAt: context.now } as const;
     const copyId = await keepCopy(tx, data, stamp, progressBetween(onProgress, 0.2, 0.4));

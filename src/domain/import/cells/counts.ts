@@ -1,6 +1,6 @@
+import { numberFields } from '@/domain/fields';
 import { remembered } from '@/lib/memoize';
 
-import { numberFields } from '../../fields';
 import { LONGEST_VALUE } from '../limits';
 import { mapOf, type Ask } from '../questions';
 import type { Heading } from '../vocabulary/headings';

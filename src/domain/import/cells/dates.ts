@@ -1,8 +1,8 @@
+import type { Day } from '@/domain/model';
 import { isDay, yearOf } from '@/domain/time/days';
 import { remembered } from '@/lib/memoize';
 import { each, mapped, type Work } from '@/lib/work';
 
-import type { Day } from '../../model';
 import { quoted } from '../problems';
 import { mapOf, type Ask } from '../questions';
 import { shareOf, unreadable, type Cell } from './cell';

@@ -1,11 +1,12 @@
-import { CONCENTRATION_LABELS, STATUS_LABELS } from '../../labels';
+import { CONCENTRATION_LABELS, STATUS_LABELS } from '@/domain/labels';
 import {
   STATUSES,
   type Amount,
   type Concentration,
   type ContainerFormat,
   type Status,
-} from '../../model';
+} from '@/domain/model';
+
 import { quoted } from '../problems';
 import { mapOf, type Ask } from '../questions';
 import {

@@ -1,7 +1,7 @@
+import { numberFields } from '@/domain/fields';
+import type { Amount } from '@/domain/model';
 import { remembered } from '@/lib/memoize';
 
-import { numberFields } from '../../fields';
-import type { Amount } from '../../model';
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
 import type { Unit } from '../vocabulary/heading-words';

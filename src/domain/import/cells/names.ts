@@ -1,4 +1,5 @@
-import type { Concentration, ContainerFormat } from '../../model';
+import type { Concentration, ContainerFormat } from '@/domain/model';
+
 import { LONGEST_VALUE } from '../limits';
 import { concentrationsOfWord, formatsOfWord } from '../vocabulary/value-words';
 

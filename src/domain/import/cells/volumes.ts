@@ -1,6 +1,7 @@
-import { ML_PER_FL_OZ, NOMINAL_SIZES } from '../../amounts';
-import { numberFields } from '../../fields';
-import type { Amount, ContainerFormat, SprayRate } from '../../model';
+import { ML_PER_FL_OZ, NOMINAL_SIZES } from '@/domain/amounts';
+import { numberFields } from '@/domain/fields';
+import type { Amount, ContainerFormat, SprayRate } from '@/domain/model';
+
 import { quoted } from '../problems';
 import type { Ask } from '../questions';
 import type { Unit } from '../vocabulary/heading-words';

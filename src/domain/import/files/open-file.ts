@@ -1,7 +1,7 @@
+import { RuleError } from '@/domain/rule-error';
 import { unwatched, type OnProgress } from '@/lib/progress';
 import { paced } from '@/lib/work';
 
-import { RuleError } from '../../rule-error';
 import { EMPTY_FILE, FILE_TOO_LARGE, MAX_FILE_BYTES, SAVE_AGAIN } from '../limits';
 import type { Sheet } from '../row';
 import { decodeText, NOT_WESTERN, unicodeText, type Encoding } from './encoding';

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { RuleError } from '../../rule-error';
+import { RuleError } from '@/domain/rule-error';
+
 import { shareOf } from '../cells/cell';
 import { hasHouse } from '../cells/houses';
 import { readName, withoutBullet } from '../cells/names';

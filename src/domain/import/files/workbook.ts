@@ -1,8 +1,8 @@
+import { RuleError } from '@/domain/rule-error';
 import type { Work } from '@/lib/work';
 import { readCells } from '@/lib/xlsx/read-cells';
 import { XlsxError } from '@/lib/xlsx/zipped-xml';
 
-import { RuleError } from '../../rule-error';
 import {
   checkRowCount,
   checkRowWidth,

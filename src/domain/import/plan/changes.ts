@@ -1,19 +1,25 @@
 import { differingFields, editedFields, type CheckedField } from '@/domain/export/cell-check';
+import { FRAGRANCE_COLUMNS } from '@/domain/export/columns';
 import { fields } from '@/domain/fields';
 import { fragranceEdit, revised } from '@/domain/fragrances';
 import { derivedId } from '@/domain/ids';
 import { headOf, LEVEL_REASONS, measuredLevel } from '@/domain/ledger/corrections';
 import { balanceOf } from '@/domain/ledger/ledger';
-import { placeOfUse, reckon } from '@/domain/ledger/levels';
+import { basisOf, isLevel, placeOfUse, reckon } from '@/domain/ledger/levels';
 import { capacityOf, sizeCorrection, startRestated } from '@/domain/ledger/size';
 import type { Amount, Fragrance, LedgerEntry } from '@/domain/model';
 import { withInherited, withTrait } from '@/domain/scents';
 import type { CommandContext } from '@/domain/time/command-context';
+import { groupedBy, type Work } from '@/lib/work';
 
 import { UNKNOWN_HOUSE } from '../cells/names';
+import { filled } from '../row';
 import type { FragranceRow } from '../rows/fragrance-rows';
+import type { SheetReader } from '../rows/sheet-reader';
 
 type Ledger = readonly LedgerEntry[];
+/** Hears of what a row says in vain. */
+type Note = (message: string) => void;
 
 /** What a row does to a record that is here. A balance is null while it is not tracked. */
 export interface Change {
@@ -21,6 +27,20 @@ export interface Change {
   before: Fragrance & { balance: Amount | null };
   after: Change['before'];
   entries: LedgerEntry[];
+  /** What is remembered of it, if the person mends it or leaves it out. */
+  mark?: string;
+}
+
+/** The details that a row sets, and whether its amount left counts. */
+type Edit = Partial<Fragrance> & { leveled: boolean };
+
+/** A rating that came from a sheet is stamped before any that a person set. */
+const FIRST_STAMP_BY_HAND = 1_000_000;
+const DATES = ['acquiredOn', 'openedOn'] as const;
+const UNSTAMPED = ['balance', 'rating', 'color'];
+
+export function ledgersOf(entries: Ledger): Work<Map<string, LedgerEntry[]>> {
+  return groupedBy(entries, ({ fragranceId }) => fragranceId);
 }
 
 /** A balance in the app's own CSV was true when it was exported, and any other amount is true now. */
@@ -38,24 +58,83 @@ export function importedLevel(
   return [at === null ? { ...level, id } : { ...level, id, at, measuredAt }];
 }
 
-/** Fills what a record without a size lacks, and keeps what it has. */
+/** The identity that a record without a size lacks. It keeps what it has. */
 function completion(record: Fragrance, { draft }: FragranceRow): Partial<Fragrance> {
-  const hasDates = record.acquiredOn !== null || record.openedOn !== null;
-  const notes = record.notes.includes(draft.notes) ? '' : `\n${draft.notes}`;
   return {
-    ...withInherited(draft, record),
     house: (record.house === UNKNOWN_HOUSE ? draft : record).house,
     size: draft.size,
     format: record.format === 'bottle' ? draft.format : record.format,
     status: record.status === 'owned' ? draft.status : record.status,
     concentration: record.concentration ?? draft.concentration,
-    acquiredOn: (hasDates ? record : draft).acquiredOn,
-    openedOn: (hasDates ? record : draft).openedOn,
+  };
+}
+
+/** A person's own sheet adds to a record, and replaces only what a sheet gave it. */
+function sheetEdit(record: Fragrance, row: FragranceRow, ledger: Ledger, note: Note): Edit {
+  const { draft, left } = row;
+  const completes = record.size === null && draft.size !== null;
+  const basis = basisOf(ledger)!.entry;
+  const isOwnLevel = !completes && isLevel(basis) && basis.reason !== LEVEL_REASONS.imported;
+  const isNewLevel = left !== null && (completes || left !== basis.level);
+  const isNewRating = !!draft.rating && draft.rating !== record.rating;
+  const isOwnRating = (record.ratedAt ?? 0) > FIRST_STAMP_BY_HAND;
+  const acquiredOn = record.acquiredOn ?? draft.acquiredOn;
+  const openedOn = record.openedOn ?? draft.openedOn;
+  const dates = acquiredOn && openedOn && openedOn < acquiredOn ? {} : { acquiredOn, openedOn };
+  const lines = draft.notes.split('\n').filter((line) => !record.notes.includes(line));
+  const notes = fields.notes.safeParse([record.notes, ...lines].join('\n')).data;
+  const traits = withInherited({ color: draft.color }, record);
+  const kept = filled([
+    isNewLevel && isOwnLevel && 'amount left',
+    isNewRating && isOwnRating && 'rating',
+    DATES.some((day) => draft[day] && draft[day] !== (dates[day] ?? record[day])) && 'dates',
+    notes === undefined && 'notes, as they are full',
+  ]);
+  if (kept.length) note(`Yours keeps its own ${kept.join(' and ')}.`);
+  return {
+    ...(isNewRating && !isOwnRating ? withTrait(traits, 'rating', draft.rating!, 0) : traits),
+    ...dates,
+    ...(completes && completion(record, row)),
+    ...(row.hasGone && { status: draft.status }),
     tags: fields.tags.parse([...record.tags, ...draft.tags]),
-    notes: fields.notes.catch(record.notes).parse(record.notes + notes),
+    notes: notes ?? record.notes,
     // A sheet tells of the past, so a container that it calls gone did not go today.
     goneOn: record.goneOn ?? draft.goneOn ?? null,
+    leveled: isNewLevel && !isOwnLevel,
   };
+}
+
+/** The cells of the app's own export that were edited. */
+function exportEdit(
+  before: Change['before'],
+  row: FragranceRow,
+  sheet: SheetReader,
+  note: Note,
+): Edit {
+  const { table, layout } = sheet.draft;
+  const values = { ...row.draft, balance: row.left };
+  const isInFile = (key: CheckedField): unknown =>
+    layout.roles[table.headings.indexOf(FRAGRANCE_COLUMNS[key])];
+  const differing = differingFields(values, {
+    ...before,
+    initialAmount: values.initialAmount,
+  }).filter(isInFile);
+  // Without its check, a row is known to be the newer only where the record's stamp is its own.
+  const isNewer = row.exported!.updatedAt === Math.max(before.updatedAt, before.createdAt);
+  const known = editedFields(values, row.exported!.check)?.filter(isInFile);
+  const edited = known ?? differing.filter((key) => isNewer && !UNSTAMPED.includes(key));
+  if (!known && edited.length < differing.length) {
+    note('The file has no Check for it, so what may be newer in the app stays.');
+  }
+  if (edited.includes('initialAmount')) note('An initial amount stays. Edit the balance.');
+  let edit: Edit = { leveled: row.left !== null && edited.includes('balance') };
+  for (const key of edited.filter((key) => differing.includes(key))) {
+    if (key === 'rating' || key === 'color') {
+      const traits = withInherited({}, { ...before, ...edit });
+      edit = { ...edit, ...withTrait(traits, key, values[key] ?? null, sheet.context.now) };
+    } else if (key !== 'balance') edit = { ...edit, [key]: values[key] };
+  }
+  return edit;
 }
 
 /** With no amount known, a container that gets its size was full before the wears that it has. */
@@ -77,47 +156,26 @@ function resized(
   }));
 }
 
-/** Null if the row changes nothing. `note` hears of what it says in vain. */
+/** Null if the row changes nothing. */
 export function changeOf(
   record: Fragrance,
   row: FragranceRow,
   ledger: Ledger,
-  { exportedFields, note }: { exportedFields: CheckedField[]; note(message: string): void },
-  context: CommandContext,
+  sheet: SheetReader,
 ): Change | null {
   const { draft, left, exported } = row;
-  const values = { ...draft, balance: left };
-  const own = exported?.id === record.id ? exported : null;
-  const known = own && editedFields(values, own.check);
-  if (own ? known?.length === 0 : record.size !== null || draft.size === null) return null;
+  const { context } = sheet;
+  const note: Note = (message) => sheet.problems.push({ row: row.row, outcome: 'note', message });
+  const isOwn = exported?.id === record.id;
+  // An export's row that is unedited, or that is of another record, has nothing newer to say.
+  if (isOwn && editedFields({ ...draft, balance: left }, exported.check)?.length === 0) return null;
+  if (exported && !isOwn && (record.size !== null || draft.size === null)) return null;
   const shown = (size: Amount | null, entries: Ledger, balance: Amount): Amount | null =>
     capacityOf(size, entries).tracked ? balance : null;
   const before = { ...record, balance: shown(record.size, ledger, balanceOf(ledger)) };
-  let [details, leveled]: [Partial<Fragrance>, boolean] = [{}, left !== null];
-
-  if (own) {
-    const differing = differingFields(values, { ...before, initialAmount: draft.initialAmount });
-    // Without its check, a row is known to be the newer only where the record's stamp is its own.
-    const unstamped = ['balance', 'rating', 'color'];
-    const edited = (
-      known ??
-      differing.filter(
-        (key) =>
-          own.updatedAt === Math.max(record.updatedAt, record.createdAt) &&
-          !unstamped.includes(key),
-      )
-    ).filter((key) => exportedFields.includes(key));
-    if (!known && differing.some((key) => exportedFields.includes(key) && !edited.includes(key))) {
-      note('The file has no Check for it, so what may be newer in the app stays.');
-    }
-    if (edited.includes('initialAmount')) note('An initial amount stays. Edit the balance.');
-    leveled &&= edited.includes('balance');
-    for (const key of edited.filter((key) => differing.includes(key))) {
-      if (key === 'rating' || key === 'color') {
-        details = withTrait({ ...record, ...details }, key, draft[key] ?? null, context.now);
-      } else if (key !== 'balance') details = { ...details, [key]: draft[key] };
-    }
-  } else details = completion(record, row);
+  const { leveled, ...details } = isOwn
+    ? exportEdit(before, row, sheet, note)
+    : sheetEdit(record, row, ledger, note);
 
   let next = revised(record, details, context);
   const sized = next.size !== record.size && !(leveled && record.size === null);

@@ -1,23 +1,18 @@
-import { CHECKED_FIELDS } from '@/domain/export/cell-check';
-import { FRAGRANCE_COLUMNS } from '@/domain/export/columns';
-import { fullName } from '@/domain/labels';
-import type { Dataset, Fragrance } from '@/domain/model';
+import { fullName, STATUS_LABELS } from '@/domain/labels';
+import type { Fragrance } from '@/domain/model';
 import { matchKey } from '@/domain/text/text';
-import type { CommandContext } from '@/domain/time/command-context';
 import { remembered } from '@/lib/memoize';
-import { filtered, groupedBy, mapped, type Work } from '@/lib/work';
+import { filtered, mapped, type Work } from '@/lib/work';
 
 import { FORMAT_RULE } from '../cells/kinds';
 import { readName, UNKNOWN_HOUSE } from '../cells/names';
-import { counted, fileNote } from '../problems';
-import type { ImportDraft } from '../rows/draft';
+import { counted, quoted } from '../problems';
 import { readFragranceRows, type FragranceRow } from '../rows/fragrance-rows';
-import { respeller } from '../rows/likely-names';
+import { NAME_QUESTION, respeller } from '../rows/likely-names';
 import type { SheetReader } from '../rows/sheet-reader';
-import { changeOf, type Change } from './changes';
-import type { Comparison, Facts } from './pair-off';
+import { changeOf, ledgersOf, type Change } from './changes';
 import type { ImportPlan } from './plan';
-import { markOf, memoryOf, recognise, type Claim, type Memory } from './recognise';
+import { markOf, pairOff, recognise, type Claim, type Comparison, type Facts } from './recognise';
 
 type Item = FragranceRow & Claim;
 type Identity = Pick<Fragrance, 'house' | 'name' | 'concentration' | 'format' | 'size' | 'status'>;
@@ -32,96 +27,97 @@ export function withClaim(row: FragranceRow, key = matchKey): Item {
   return { ...row, said, id: row.exported?.id ?? null };
 }
 
-function comparisons(
-  key: typeof matchKey,
-  idOf: (item: Item) => string,
-  { settled }: Memory,
-): Comparison<Item, Fragrance>[] {
-  const named = remembered(readName);
+/** Marks that a row was taken in with these cells. Until they change, it changes nothing again. */
+export function cellsMark({ said, draft, left, exported }: Item, about = ''): string {
+  const own = [draft.rating, draft.openedOn, draft.tags.join().toLowerCase(), draft.notes];
+  return markOf(said, about, JSON.stringify([left, exported ? [draft, exported] : own]));
+}
+
+export function* planFragrances(sheet: SheetReader): Work<Partial<ImportPlan>> {
+  const { data, ask } = sheet;
+  const [key, named] = [remembered(matchKey), remembered(readName)];
+  const items = yield* mapped(yield* readFragranceRows(sheet), (row) => withClaim(row, key));
+  yield 0.7;
+
   const scentOf = ({ house, name, concentration }: Identity): Facts => [
     key(named(name).name),
     key(house) === key(UNKNOWN_HOUSE) ? null : key(house),
     concentration ?? named(name).concentration ?? null,
   ];
   // A row of a plain list says less than its record, and a record made for a wear less than its row.
-  const known: Comparison<Item, Fragrance> = [
-    ({ draft, formatGuessed, sizeGuessed }) => [
-      ...scentOf(draft),
-      sizeGuessed ? null : draft.size,
-      formatGuessed ? null : draft.format,
-      draft.status,
-    ],
-    (record) => [...scentOf(record), record.size, record.format, record.status],
+  const ofRow = ({ draft, formatGuessed, sizeGuessed }: Item): Facts => [
+    ...scentOf(draft),
+    sizeGuessed ? null : draft.size,
+    formatGuessed ? null : draft.format,
   ];
-  const completing: Comparison<Item, Fragrance> = [
-    ({ draft }) => [...scentOf(draft), +(draft.size !== null), draft.format, draft.status],
-    (record) => [
-      ...scentOf(record),
-      record.size === null ? 1 : -1,
-      record.format === 'bottle' ? null : record.format,
-      record.status === 'owned' ? null : record.status,
-    ],
-  ];
-  return [
+  const ofRecord = (record: Fragrance): Facts => [...scentOf(record), record.size, record.format];
+  const comparisons: Comparison<Item, Fragrance>[] = [
     // A row that was copied in a spreadsheet has the id of another.
     [({ id, draft }) => [id ?? '', draft.name], ({ id, name }) => [id, name]],
     [({ id }) => [id ?? ''], ({ id }) => [id]],
     // A bottle that was sold since its import goes to a row that says so, if there is one.
-    [(item) => [idOf(item), item.draft.status], ({ id, status }) => [id, status]],
+    [({ firstId, draft }) => [firstId!, draft.status], ({ id, status }) => [id, status]],
     [({ draft }) => identityOf(draft, key), (record) => identityOf(record, key)],
-    [(item) => [idOf(item)], ({ id }) => [id]],
-    known,
-    completing,
-    // The record that an earlier import found for this row may have been finished or resized since.
-    [({ draft, said }) => [...scentOf(draft), +settled(said)], (record) => [...scentOf(record), 1]],
+    [({ firstId }) => [firstId!], ({ id }) => [id]],
+    [(item) => [...ofRow(item), item.draft.status], (one) => [...ofRecord(one), one.status]],
+    // A record without a size is completed from its row.
+    [
+      ({ draft }) => [...scentOf(draft), +(draft.size !== null), draft.format, draft.status],
+      (record) => [
+        ...scentOf(record),
+        record.size === null ? 1 : -1,
+        record.format === 'bottle' ? null : record.format,
+        record.status === 'owned' ? null : record.status,
+      ],
+    ],
   ];
-}
 
-export function* planFragrances(
-  sheet: SheetReader,
-  draft: ImportDraft,
-  data: Dataset,
-  context: CommandContext,
-): Work<Partial<ImportPlan>> {
-  const [key, memory] = [remembered(matchKey), memoryOf(data, draft)];
-  const items = yield* mapped(yield* readFragranceRows(sheet, data), (row) => withClaim(row, key));
-  yield 0.7;
-  const respell = respeller(sheet.ownExport ? [] : data.fragrances, sheet.ask);
-  const found = yield* recognise(
-    items,
-    data.fragrances,
-    (idOf) => comparisons(key, idOf, memory),
-    memory,
-    (unknown) =>
-      mapped(unknown, (item) => {
-        const meant = data.fragrances.length > 0 && respell(item.draft, item.row);
-        return meant ? { ...item, draft: { ...item.draft, ...meant } } : item;
-      }),
-  );
+  /** A new row may be a misspelt one, or be of a container here that has gone since. */
+  function* asMeant(unknown: Item[], free: Fragrance[]): Work<Item[]> {
+    if (sheet.ownExport || !data.fragrances.length) return unknown;
+    const respell = respeller(data.fragrances, ask);
+    const meant = yield* mapped(unknown, (item) => {
+      const spelling = respell(item.draft, item.row);
+      return spelling ? { ...item, draft: { ...item.draft, ...spelling } } : item;
+    });
+    const gone = meant.filter(({ draft }) => draft.status !== 'owned');
+    const others = yield* pairOff(gone, free, [[ofRow, ofRecord]]);
+    return meant.map((item) => {
+      const record = others.get(item);
+      if (!record || record.status === item.draft.status) return item;
+      const [was, is] = [STATUS_LABELS[record.status], STATUS_LABELS[item.draft.status]];
+      const meaning = ask({
+        id: `${NAME_QUESTION}gone`,
+        row: item.row,
+        text: `Rows such as ${quoted(fullName(record))} say ${is}, and yours is ${was}. Is it yours?`,
+        options: { same: ['Yes', `Yours becomes ${is}`], other: ['No', 'Another container'] },
+        assumed: 'other',
+      });
+      return meaning === 'same' ? { ...item, id: record.id, hasGone: true } : item;
+    });
+  }
+  const found = yield* recognise(sheet, items, data.fragrances, comparisons, asMeant);
 
-  const ledgers = yield* groupedBy(
-    found.present.length ? data.entries : [],
-    (entry) => entry.fragranceId,
-  );
-  const exportedFields = CHECKED_FIELDS.filter(
-    (field) => draft.layout.roles[draft.table.headings.indexOf(FRAGRANCE_COLUMNS[field])],
-  );
-  const changed: Change[] = [];
+  const ledgers = yield* ledgersOf(found.present.length ? data.entries : []);
+  const [changed, marks]: [Change[], string[]] = [[], found.links];
   const present = yield* filtered(found.present, ([item, record]) => {
-    const note = (message: string): unknown =>
-      sheet.problems.push({ row: item.row, outcome: 'note', message });
-    const change =
-      record && changeOf(record, item, ledgers.get(record.id)!, { exportedFields, note }, context);
-    return !change || memory.settled(...changeParts(change)) || !changed.push(change);
+    if (!record) return true;
+    // A row that is known can still be new to a record that lacks its size or status.
+    const isNewTo = item.hasGone || (record.size === null && item.draft.size !== null);
+    const mark = cellsMark(item, isNewTo ? record.id : '');
+    if (sheet.marks.has(mark)) return true;
+    if (!item.exported) marks.push(isNewTo ? cellsMark(item) : mark);
+    const change = changeOf(record, item, ledgers.get(record.id)!, sheet);
+    return !change || !changed.push({ ...change, mark });
   });
 
   const guessed = found.added.filter(({ formatGuessed }) => formatGuessed).map(({ row }) => row);
   const rule = `The format of ${counted(guessed.length, 'fragrance')} is guessed: ${FORMAT_RULE}.`;
-  if (guessed.length) sheet.problems.push(fileNote(rule, guessed));
+  if (guessed.length) sheet.note(rule, guessed);
   return {
     fragrances: found.added,
     changed,
-    marks: yield* mapped(found.alike, ({ said }) => markOf(said)),
+    marks,
     present: present.map(([{ row, draft }, record]) => ({
       row,
       label: fullName(draft),
@@ -129,9 +125,4 @@ export function* planFragrances(
       containers: record ? [record] : [],
     })),
   };
-}
-
-/** What is remembered of a change that the person mended or left out. */
-export function changeParts({ before, row }: Change): string[] {
-  return [before.id, JSON.stringify([row.draft, row.left, row.exported])];
 }

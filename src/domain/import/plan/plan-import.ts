@@ -2,8 +2,7 @@ import { idOf } from '@/domain/ids';
 import type { Changes, Dataset } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
-import { localTimeIn } from '@/domain/time/days';
-import { each, keyedBy, type Work } from '@/lib/work';
+import { keyedBy, mapped, type Work } from '@/lib/work';
 
 import { fileNote, quoted, saidOnce, type Problem } from '../problems';
 import { inquiry } from '../questions';
@@ -13,9 +12,9 @@ import { sheetReader } from '../rows/sheet-reader';
 import { columnName, columnTexts } from '../table/table';
 import { layoutGap } from '../vocabulary/roles';
 import type { ImportPlan } from './plan';
-import { changeParts, planFragrances } from './plan-fragrances';
+import { planFragrances } from './plan-fragrances';
 import { planWears } from './plan-wears';
-import { markOf } from './recognise';
+import { markOf, type Claim } from './recognise';
 
 function leftOutNote({ table, layout }: ImportDraft): Problem[] {
   const names = layout.roles.flatMap((role, column) =>
@@ -33,12 +32,13 @@ export function* planImport(
   const gap = layoutGap(draft.layout);
   if (gap) throw new RuleError(gap);
   const { ask, asked } = inquiry(draft.answers);
-  const sheet = yield* sheetReader(draft, localTimeIn(context.zone, context.now).day, ask);
+  const sheet = yield* sheetReader(draft, data, context, ask);
   yield 0.2;
+  const blank = { fragrances: [], changed: [], wears: [], present: [], marks: [], openNames: [] };
   const plan = draft.layout.kind === 'wears' ? planWears : planFragrances;
-  const records = yield* plan(sheet, draft, data, context);
+  const records = { ...blank, ...(yield* plan(sheet)) };
   yield 1;
-  const { fragrances = [], changed = [], wears = [] } = records;
+  const { fragrances, changed, wears } = records;
   const imported = new Set(
     [...fragrances, ...changed.map(({ row }) => row), ...wears].map(({ row }) => row),
   );
@@ -47,12 +47,6 @@ export function* planImport(
     ({ row, outcome }) => outcome !== 'changed' || imported.has(row!),
   );
   return {
-    fragrances,
-    changed,
-    wears,
-    present: [],
-    marks: [],
-    openNames: [],
     ...records,
     rows: sheet.rows,
     questions: asked(),
@@ -67,7 +61,7 @@ export function* planImport(
 export function* marksFor(
   draft: ImportDraft,
   data: Dataset,
-  { fragrances = [], wears = [], entries = [] }: Changes,
+  { fragrances = [], wears = [], entries = [], tombstones = [] }: Changes,
   context: CommandContext,
 ): Work<string[]> {
   const answers = Object.entries(draft.answers).filter(([id]) => !id.startsWith(NAME_QUESTION));
@@ -80,16 +74,15 @@ export function* marksFor(
     fragrances: [...(yield* keyedBy([...data.fragrances, ...fragrances], idOf)).values()],
     wears: data.wears.concat(wears),
     entries: data.entries.concat(entries),
+    tombstones: data.tombstones.concat(tombstones),
   };
   const unnamed = { ...draft, answers: Object.fromEntries(answers), targets: {}, anyway: [] };
-  const marks = new Set<string>();
+  let marks: string[] = [];
   for (const mends of mended && named ? [{}, draft.mends] : [{}]) {
     const again = yield* planImport({ ...unnamed, mends }, after, context);
-    const added = again.wears.length ? again.wears : again.fragrances;
-    yield* each<{ id: string; proviso?: string }>(added, ({ id, proviso = '' }) =>
-      marks.add(markOf(id, proviso)),
-    );
-    yield* each(again.changed, (change) => marks.add(markOf(...changeParts(change))));
+    const added: Claim[] = again.wears.length ? again.wears : again.fragrances;
+    const settled = yield* mapped(added, ({ id, proviso = '' }) => markOf(id!, proviso));
+    marks = [...marks, ...settled, ...again.changed.map(({ mark }) => mark!)];
   }
-  return [...marks];
+  return marks;
 }

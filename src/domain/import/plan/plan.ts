@@ -4,20 +4,21 @@ import type { Problem } from '../problems';
 import type { Answers, Question } from '../questions';
 import type { Row } from '../row';
 import type { FragranceRow } from '../rows/fragrance-rows';
-import type { WornName } from '../rows/wear-matching';
 import type { WearRow } from '../rows/wear-rows';
+import type { WornName } from '../rows/worn-names';
 import type { Change } from './changes';
 import type { Claim } from './recognise';
 
 export type PlannedFragrance = FragranceRow & Claim & { id: string };
 
 export interface PlannedLayer {
+  fragranceId: string;
   /** One of the collection, or one that the import adds. */
-  fragrance: Fragrance | PlannedFragrance;
+  fragrance: Fragrance | FragranceRow['draft'];
   sprays: number;
 }
 
-export interface PlannedWear extends Omit<WearRow, 'layers'>, Pick<Claim, 'proviso'> {
+export interface PlannedWear extends Omit<WearRow, 'layers'>, Claim {
   id: string;
   layers: PlannedLayer[];
 }
@@ -37,7 +38,7 @@ export interface ImportPlan {
   changed: Change[];
   wears: PlannedWear[];
   present: PresentRow[];
-  /** For the rows that were found in a record that no import of theirs had made. */
+  /** What to remember of the rows that were found. */
   marks: string[];
   /** The names that match no fragrance or several, with how many wears have each. */
   openNames: (WornName & { wears: number })[];
@@ -48,20 +49,11 @@ export interface ImportPlan {
   problems: Problem[];
 }
 
-export function detailsOf({ fragrance }: PlannedLayer): Fragrance | FragranceRow['draft'] {
-  return 'draft' in fragrance ? fragrance.draft : fragrance;
-}
-
-export interface Tally {
-  fragrances: number;
-  changed: number;
-  wears: number;
-  /** The three above together. */
-  changes: number;
-  present: number;
-  skipped: number;
-  unanswered: number;
-}
+/** `changes` are the fragrances, changed fragrances and wears together. */
+export type Tally = Record<
+  'fragrances' | 'changed' | 'wears' | 'changes' | 'present' | 'skipped' | 'unanswered',
+  number
+>;
 
 export function tallyOf(plan: ImportPlan, answers: Answers): Tally {
   const { fragrances, changed, wears, present, problems, questions } = plan;

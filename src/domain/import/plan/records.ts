@@ -2,20 +2,18 @@ import { newFragrance } from '@/domain/fragrances';
 import { derivedId, idOf, idsAfter } from '@/domain/ids';
 import { isLevel } from '@/domain/ledger/levels';
 import { countReached, settleAll, settlementOf, type Settlement } from '@/domain/ledger/settle';
-import type { Changes, Dataset, Fragrance, Instant, LedgerEntry } from '@/domain/model';
+import type { Changes, Dataset, Fragrance, Instant, LedgerEntry, Tombstone } from '@/domain/model';
 import { nextStamp, type CommandContext } from '@/domain/time/command-context';
 import { writeWear } from '@/domain/wears/wears';
 import { remembered } from '@/lib/memoize';
-import { each, groupedBy, keyedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
+import { flatMapped, keyedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
 
-import { importedLevel } from './changes';
+import { importedLevel, ledgersOf } from './changes';
 import type { ImportPlan, PlannedFragrance } from './plan';
+import { cellsMark } from './plan-fragrances';
 
 // Every id here is derived from what the file said, so that two devices that import one sheet hold
 // the same records. An entry's id covers its amount, since one id must never have two.
-
-type Records = Pick<Dataset, 'fragrances' | 'wears' | 'entries'>;
-type Ledgers = ReadonlyMap<string, LedgerEntry[]>;
 
 function added(
   row: PlannedFragrance,
@@ -43,66 +41,46 @@ function added(
   return { fragrance, entries: [initial, ...levels] };
 }
 
+/** The records to write, and what they do to each ledger. */
 function* recordsOf(
   plan: ImportPlan,
   data: Dataset,
-  ledgers: Ledgers,
   context: CommandContext,
-): Work<Records> {
+): Work<Pick<Dataset, 'fragrances' | 'wears' | 'entries'> & { settlements: Settlement[] }> {
   const deletedAt = new Map(data.tombstones.map(({ id, deletedAt }) => [id, deletedAt]));
-  const records: Records = { fragrances: [], wears: [], entries: [] };
-  yield* each(plan.fragrances, (row) => {
-    const { fragrance, entries } = added(row, deletedAt.get(row.id), context);
-    records.fragrances.push(fragrance);
-    records.entries.push(...entries);
-  });
-  yield* each(plan.changed, ({ after: { balance: _, ...fragrance }, entries }) => {
-    records.fragrances.push(fragrance);
-    records.entries.push(...entries);
-  });
+  const made = [
+    ...(yield* mapped(plan.fragrances, (row) => added(row, deletedAt.get(row.id), context))),
+    ...plan.changed.map(({ after: { balance: _, ...fragrance }, entries }) => ({
+      fragrance,
+      entries,
+    })),
+  ];
+  const fragrances = made.map(({ fragrance }) => fragrance);
+  const entries = yield* flatMapped(made, ({ entries }) => entries);
 
-  const worn = yield* keyedBy([...data.fragrances, ...records.fragrances], idOf);
+  const worn = yield* keyedBy([...data.fragrances, ...fragrances], idOf);
   const rateOf = (id: string): number => worn.get(id)!.sprayRate;
-  const begun = yield* groupedBy(records.entries, ({ fragranceId }) => fragranceId);
+  const [ledgers, begun] = [yield* ledgersOf(data.entries), yield* ledgersOf(entries)];
   const levelsOf = remembered((id) =>
     [...(ledgers.get(id) ?? []), ...(begun.get(id) ?? [])].filter(isLevel),
   );
-  yield* each(plan.wears, (planned) => {
-    const { id, wornAt } = planned;
-    const layers = planned.layers.map(({ fragrance, sprays }) => ({
-      fragranceId: fragrance.id,
-      sprays,
-    }));
+  const wears = yield* mapped(plan.wears, (planned) => {
+    const { id, wornAt, layers } = planned;
     // Stamped before it was worn, so that it loses a merge to any version that a person saved.
     const updatedAt = nextStamp(wornAt - 1, deletedAt.get(id));
     const doses = layers.flatMap(({ fragranceId: of, sprays }) => [of, sprays, rateOf(of)]);
     const newId = idsAfter(derivedId('imported layers', id, wornAt, updatedAt, ...doses));
     const writing = { ...context, now: wornAt, newId };
-    const values = { ...planned, layers };
-    const { wear, entries } = writeWear(values, null, rateOf, writing, { levelsOf });
-    records.wears.push({ ...wear, updatedAt });
-    records.entries.push(...entries);
+    const written = writeWear(planned, null, rateOf, writing, { levelsOf });
+    entries.push(...written.entries);
+    return { ...written.wear, updatedAt };
   });
-  return records;
-}
-
-function* withSettlements(
-  plan: ImportPlan,
-  data: Dataset,
-  context: CommandContext,
-): Work<{ records: Records; settlements: Settlement[] }> {
-  const ledgers = yield* groupedBy(data.entries, ({ fragranceId }) => fragranceId);
-  const records = yield* recordsOf(plan, data, ledgers, context);
-  const addedTo = yield* groupedBy(records.entries, ({ fragranceId }) => fragranceId);
-  const settlements = yield* mapped(
-    [...addedTo],
-    ([id, entries]) => {
-      const before = ledgers.get(id) ?? [];
-      return settlementOf([...before, ...entries], [before]);
-    },
-    LEDGER_BATCH,
-  );
-  return { records, settlements };
+  const settle = ([id, added]: [string, LedgerEntry[]]): Settlement => {
+    const before = ledgers.get(id) ?? [];
+    return settlementOf([...before, ...added], [before]);
+  };
+  const settlements = yield* mapped([...(yield* ledgersOf(entries))], settle, LEDGER_BATCH);
+  return { fragrances, wears, entries, settlements };
 }
 
 /** How many containers have a level that the imported wears lie behind, for the preview. */
@@ -112,7 +90,11 @@ export function* levelsReachedBy(
   context: CommandContext,
 ): Work<number> {
   if (!plan.wears.length || !data.entries.some(isLevel)) return 0;
-  return countReached((yield* withSettlements(plan, data, context)).settlements);
+  return countReached((yield* recordsOf(plan, data, context)).settlements);
+}
+
+export function tombstonesOf(marks: string[], now: Instant): Tombstone[] {
+  return [...new Set(marks)].map((id) => ({ id, kind: 'row', deletedAt: now }));
 }
 
 /** What to write. */
@@ -122,7 +104,10 @@ export function* changesOf(
   data: Dataset,
   context: CommandContext,
 ): Work<Changes> {
-  const { records, settlements } = yield* withSettlements(plan, data, context);
+  const { settlements, entries, ...records } = yield* recordsOf(plan, data, context);
   const settling = yield* settleAll(settlements, keepLevels, context);
-  return { ...records, entries: [...records.entries, ...settling] };
+  const typed = plan.wears.length ? [] : plan.fragrances.filter(({ exported }) => !exported);
+  const marks = [...plan.marks, ...(yield* mapped(typed, (row) => cellsMark(row)))];
+  const tombstones = tombstonesOf(marks, context.now);
+  return { ...records, entries: [...entries, ...settling], tombstones };
 }

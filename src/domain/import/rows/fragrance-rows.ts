@@ -1,7 +1,7 @@
 import { FRAGRANCE_COLUMNS } from '@/domain/export/columns';
 import { checked, fields } from '@/domain/fields';
 import { fragranceDraft, type FragranceDraft } from '@/domain/fragrances';
-import { LIQUID_COLORS, type Amount, type Dataset, type Day, type Instant } from '@/domain/model';
+import { LIQUID_COLORS, type Amount, type Day, type Instant } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { readSettings } from '@/domain/settings';
 import { remembered } from '@/lib/memoize';
@@ -18,9 +18,8 @@ import { readId, readInstant } from '../columns/own-export';
 import { checkRowCount } from '../limits';
 import { quoted } from '../problems';
 import { isNo, isPlaceholder, isYes } from '../vocabulary/value-words';
-import { speller, textChecks } from './checked-text';
 import { kindReader } from './container-kind';
-import { scentReader, type Scent } from './scent-reader';
+import { scentReader, speller, type Scent } from './scent-reader';
 import { starsReader, type RowReader, type SheetReader } from './sheet-reader';
 
 type Stamp = 'createdAt' | 'updatedAt' | 'at';
@@ -34,12 +33,14 @@ export interface FragranceRow {
   formatGuessed: boolean;
   /** The row gave no size, so the amount left stands for it. */
   sizeGuessed?: boolean;
+  /** The person has said that its status is the new one of a container that is here. */
+  hasGone?: boolean;
   /** What the app's own export says besides. */
   exported?: { id: string | null; check: string } & Record<Stamp, Instant | null>;
 }
 
-function tagReader(sheet: SheetReader, { fragrances }: Dataset): (row: RowReader) => string[] {
-  const spelled = speller(fragrances.flatMap(({ tags }) => tags));
+function tagReader(sheet: SheetReader): (row: RowReader) => string[] {
+  const spelled = speller(sheet.data.fragrances.flatMap(({ tags }) => tags));
   const readers = sheet.columnsOf('tags').map((column) => {
     const heading = sheet.columnName(column).replace(/\?$/, '');
     const isExact = sheet.ownExport && heading === FRAGRANCE_COLUMNS.tags;
@@ -58,10 +59,10 @@ function amountAt(level: Level, size: Amount | null): Amount | null {
   return size === null ? null : Math.round(size * level.share);
 }
 
-export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<FragranceRow[]> {
+export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
   const { ask, ownExport } = sheet;
-  const { defaultMlPerSpray } = readSettings(data.settings);
-  const readScent = scentReader(sheet, data.fragrances);
+  const { defaultMlPerSpray } = readSettings(sheet.data.settings);
+  const readScent = scentReader(sheet);
   yield;
   const titleUnit = /^(?!.*\bml\b).*\b(oz|ounces)\b/i.test(sheet.titles.join(' ')) ? 'oz' : null;
   const sizeOf = sizeReader(sheet.texts('size'), sheet.heading('size').unit ?? titleUnit, ask);
@@ -79,12 +80,13 @@ export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<Frag
     return remembered(levelReader({ heading: sheet.heading(role), cells }, ask));
   }
   const dates = [...sheet.texts('acquired'), ...sheet.texts('opened')];
-  const check = textChecks();
   const read = {
+    house: remembered((text) => checked(fields.house, text)),
+    name: remembered((text) => checked(fields.name, text)),
     concentration: remembered(readConcentration),
     typeFormat: remembered(formatAmongConcentrations),
     kind: kindReader(sheet),
-    tags: tagReader(sheet, data),
+    tags: tagReader(sheet),
     rating: starsReader(sheet, 0.5),
     quantity: remembered(readQuantity),
     left: yield* levelsOf('left'),
@@ -97,7 +99,7 @@ export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<Frag
     const [house, name] = [row.text('house'), row.text('name')];
     if (!name) throw new RuleError('It has no name.');
     const whole = ownExport ? { house, name, typedName: name } : readScent(house, name);
-    const [first, ...rest] = sheet.isList ? namesIn(whole.typedName) : [];
+    const [first, ...rest] = sheet.draft.table.isList ? namesIn(whole.typedName) : [];
     const others = rest.map((text) => readScent(house, text));
     if (!rest.length || !(house || rest.length > 1 || others[0]!.house)) return [whole];
     const meaning = ask({
@@ -168,8 +170,8 @@ export function* readFragranceRows(sheet: SheetReader, data: Dataset): Work<Frag
     }
     const quantity = row.read('quantity', read.quantity) ?? sized?.quantity ?? 1;
     const draft = {
-      house: check.house(scent.house || UNKNOWN_HOUSE),
-      name: check.name(nameAgrees ? scent.name : scent.typedName),
+      house: read.house(scent.house || UNKNOWN_HOUSE),
+      name: read.name(nameAgrees ? scent.name : scent.typedName),
       concentration,
       format: format ?? formatOfSize(size),
       size: sizeGuessed ? left : size,

@@ -1,5 +1,4 @@
 import { MAX_LAYERS, numberFields } from '@/domain/fields';
-import type { Fragrance } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { remembered } from '@/lib/memoize';
 
@@ -8,9 +7,9 @@ import { readConcentration, readFormat } from '../cells/kinds';
 import { readId } from '../columns/own-export';
 import { namesPartOfDay } from '../vocabulary/headings';
 import { isNothingWorn, isPlaceholder } from '../vocabulary/value-words';
-import type { CollectionIndex } from './collection-index';
 import { scentReader, type Scent } from './scent-reader';
 import type { RowReader, SheetReader } from './sheet-reader';
+import type { NameOf } from './worn-names';
 
 export interface LayerCell {
   scent: Scent;
@@ -41,21 +40,17 @@ function shares(doses: number[], count: number): number[] {
 }
 
 /** Reads the layers of each wear in a row, whether they stand in one cell or in several columns. */
-export function layerReader(
-  sheet: SheetReader,
-  collection: readonly Fragrance[],
-  index: CollectionIndex,
-): (row: RowReader) => LayerCell[][] {
+export function layerReader(sheet: SheetReader, nameOf: NameOf): (row: RowReader) => LayerCell[][] {
   const nameHeadings = sheet.columnsOf('name').map(sheet.columnName);
   const wearToAColumn = nameHeadings.some(namesPartOfDay);
   const layerToAColumn = nameHeadings.length > 1 && !wearToAColumn;
-  const readScent = scentReader(sheet, collection);
+  const readScent = scentReader(sheet);
   const read = {
     sprays: remembered(readSprays),
     concentration: remembered(readConcentration),
     format: remembered(readFormat),
   };
-  const isKnown = ({ scent }: LayerCell): boolean => index.containersOf(scent).length > 0;
+  const isKnown = ({ scent }: LayerCell): boolean => nameOf(scent).containers.length > 0;
 
   function partOf(house: string, text: string): LayerCell {
     const { name, sprays } = withDose(text);

@@ -1,4 +1,4 @@
-import type { Fragrance } from '@/domain/model';
+import { matchKey } from '@/domain/text/text';
 import { remembered } from '@/lib/memoize';
 
 import { dashed, houseSplitter } from '../cells/houses';
@@ -6,8 +6,22 @@ import { readName, withoutBullet, type Named } from '../cells/names';
 import { columnTexts } from '../table/table';
 import { isPlaceholder } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';
-import { speller } from './checked-text';
 import type { SheetReader } from './sheet-reader';
+
+/** One spelling for each house, tag or occasion: the person's own, or else the file's best. */
+export function speller(own: string[], typed: string[] = []): (text: string) => string {
+  const spellings = new Map<string, string>();
+  const spell = remembered((text) => {
+    const key = matchKey(text);
+    return spellings.get(key) ?? (spellings.set(key, text) && text);
+  });
+  const plainness = (text: string): number =>
+    text === text.toLowerCase() ? 2 : +(text === text.toUpperCase());
+  [...own, ...[...new Set(typed)].sort((a, b) => plainness(a) - plainness(b))].forEach((text) =>
+    spell(text),
+  );
+  return spell;
+}
 
 export interface Scent extends Named {
   house: string | null;
@@ -20,10 +34,7 @@ function oneLine(text: string): string {
 }
 
 /** Reads a name cell and the house cell beside it, which may be blank or missing. */
-export function scentReader(
-  sheet: SheetReader,
-  collection: readonly Fragrance[],
-): (houseText: string, nameText: string) => Scent {
+export function scentReader(sheet: SheetReader): (houseText: string, nameText: string) => Scent {
   const [houseColumn = -1] = sheet.columnsOf('house');
   const tidy = (text: string): string => oneLine(withoutBullet(text));
   const houseless = sheet.rows.filter(({ cells }) => !cells[houseColumn]);
@@ -31,7 +42,7 @@ export function scentReader(
     .columnsOf('name')
     .flatMap((at) => columnTexts(houseless, at, 300))
     .map(tidy);
-  const [own, typed] = [collection.map(({ house }) => house), sheet.texts('house')];
+  const [own, typed] = [sheet.data.fragrances.map(({ house }) => house), sheet.texts('house')];
   const split = houseSplitter(names, [...own, ...typed], sheet.ask);
   const spelled = speller(
     own,

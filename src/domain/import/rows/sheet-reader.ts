@@ -1,8 +1,11 @@
 import { unguardFormula } from '@/domain/export/formula-guard';
 import { MAX_NOTES_LENGTH } from '@/domain/fields';
-import type { Day } from '@/domain/model';
+import { idOf } from '@/domain/ids';
+import type { Dataset, Day } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { cleanText, codePointLength } from '@/domain/text/text';
+import type { CommandContext } from '@/domain/time/command-context';
+import { localTimeIn } from '@/domain/time/days';
 import { remembered } from '@/lib/memoize';
 import { flatMapped, mapped, type Work } from '@/lib/work';
 
@@ -47,14 +50,21 @@ export interface RowReader {
 }
 
 export interface SheetReader {
+  draft: ImportDraft;
+  /** What the sheet is read against. */
+  data: Dataset;
+  context: CommandContext;
+  /** What earlier imports remembered and, as an old export must not undo a deletion, what was deleted. */
+  marks: ReadonlySet<string>;
   ask: Ask;
   today: Day;
   ownExport: boolean;
-  isList: boolean;
   /** The sheet's name, and what stands above its rows. */
   titles: string[];
   rows: Row[];
   problems: Problem[];
+  /** Says something of the whole file, or once of many rows. */
+  note(message: string, rows?: number[]): void;
   columnsOf(role: Role): number[];
   columnName(column: number): string;
   heading(role: Role): Heading;
@@ -118,7 +128,12 @@ function fittedNotes(parts: [name: string, text: string][], reports: string[]): 
   return [...notes.slice(0, 2 * MAX_NOTES_LENGTH)].slice(0, MAX_NOTES_LENGTH).join('').trim();
 }
 
-export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work<SheetReader> {
+export function* sheetReader(
+  draft: ImportDraft,
+  data: Dataset,
+  context: CommandContext,
+  askOnce: Ask,
+): Work<SheetReader> {
   const { layout, mends } = draft;
   const width = layout.roles.length;
   const added = ROLES_OF_KIND[layout.kind].map((role, nth) =>
@@ -202,14 +217,19 @@ export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work
     return row.overflows && !spillsIntoNotes ? 'It has more cells than there are columns.' : null;
   }
 
+  const kinds = layout.ownExport ? ['row', 'fragrance'] : ['row'];
   return {
+    draft,
+    data,
+    context,
+    marks: new Set(data.tombstones.filter(({ kind }) => kinds.includes(kind)).map(idOf)),
     ask,
-    today,
+    today: localTimeIn(context.zone, context.now).day,
+    note: (message, rows) => problems.push(fileNote(message, rows)),
     rows,
     problems,
     columnsOf,
     ownExport: layout.ownExport,
-    isList: table.isList,
     titles: [draft.sheetName, ...titles.map(({ cells }) => excerpt(filled(cells).join(' '), 99))],
     columnName: nameOf,
     heading: (role) => readHeading(table.headings[columnsOf(role)[0] ?? -1] ?? ''),
@@ -238,6 +258,6 @@ export function* sheetReader(draft: ImportDraft, today: Day, askOnce: Ask): Work
 /** Reads the sheet's ratings to the nearest `step` of a star. */
 export function starsReader(sheet: SheetReader, step: number): CellReader<number> {
   const scale = ratingScale(sheet.texts('rating'), sheet.heading('rating'), sheet.ask);
-  if (scale !== 5) sheet.problems.push(fileNote(`Ratings out of ${scale} become stars out of 5.`));
+  if (scale !== 5) sheet.note(`Ratings out of ${scale} become stars out of 5.`);
   return remembered(ratingReader(scale, step));
 }

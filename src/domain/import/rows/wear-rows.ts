@@ -1,5 +1,5 @@
 import { fields } from '@/domain/fields';
-import type { Dataset, Day } from '@/domain/model';
+import type { Day } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
 import { instantAtOffset, localTime, type ZonedInstant } from '@/domain/time/days';
@@ -13,10 +13,10 @@ import { readOffset, readTime, type Clock } from '../cells/date-spellings';
 import { dateReader } from '../cells/dates';
 import { readId, readInstant } from '../columns/own-export';
 import { quoted } from '../problems';
-import { speller } from './checked-text';
-import type { CollectionIndex } from './collection-index';
 import { layerReader, type LayerCell } from './layer-reader';
+import { speller } from './scent-reader';
 import { starsReader, type RowReader, type SheetReader } from './sheet-reader';
+import type { NameOf } from './worn-names';
 
 export interface WearRow extends ZonedInstant, Omit<WearContent, 'layers'> {
   row: number;
@@ -53,12 +53,8 @@ function exportedInstant(text: string, day: Day, clock: Clock | null): ZonedInst
   return { wornAt: edited ? instantAtOffset({ day, time }, utcOffset) : wornAt, utcOffset };
 }
 
-export function* readWearRows(
-  sheet: SheetReader,
-  data: Dataset,
-  index: CollectionIndex,
-  context: CommandContext,
-): Work<WearRow[]> {
+export function* readWearRows(sheet: SheetReader, nameOf: NameOf): Work<WearRow[]> {
+  const { data, context } = sheet;
   const [dayColumn = -1] = sheet.columnsOf('day');
   const dated = sheet.rows.filter(({ aside, cells }) => !aside && cells[dayColumn]);
   const places = new Map(dated.map(({ number }, place) => [number, place]));
@@ -67,7 +63,7 @@ export function* readWearRows(
     time: remembered(readTime),
     rating: starsReader(sheet, 1),
     longevity: remembered(longevityReader(sheet.heading('longevity'))),
-    layers: layerReader(sheet, data.fragrances, index),
+    layers: layerReader(sheet, nameOf),
   };
   const spelled = speller(data.occasions.map(({ label }) => label));
   const readOccasion = remembered((text): Cell<string> => {

@@ -1,6 +1,6 @@
+import type { Concentration, ContainerFormat, Status } from '@/domain/model';
 import { searchTerms } from '@/domain/text/text';
 
-import type { Concentration, ContainerFormat, Status } from '../../model';
 import { phrasesIn, wordList, wordTable } from './word-table';
 
 export const concentrationsOfWord = wordTable<Concentration>({

@@ -1,5 +1,5 @@
 import type { Change } from '@/domain/import/plan/changes';
-import { detailsOf, type ImportPlan, type PlannedWear } from '@/domain/import/plan/plan';
+import type { ImportPlan, PlannedLayer, PlannedWear } from '@/domain/import/plan/plan';
 import type { Problem } from '@/domain/import/problems';
 import type { FragranceRow } from '@/domain/import/rows/fragrance-rows';
 import type { Fragrance } from '@/domain/model';
@@ -12,7 +12,7 @@ export type PreviewTab = 'added' | 'changed' | 'problems' | 'present';
 export type PreviewItem = { key: string; row: number } & (
   | { type: 'fragrance'; fragrance: FragranceRow }
   /** `alike` are the layers whose name is also that of another container. */
-  | { type: 'wear'; wear: PlannedWear; alike: ReturnType<typeof detailsOf>[] }
+  | { type: 'wear'; wear: PlannedWear; alike: PlannedLayer['fragrance'][] }
   | { type: 'change'; change: Change }
   | { type: 'problem'; outcome: Problem['outcome']; messages: string[] }
   | ({ type: 'present' } & ImportPlan['present'][number])
@@ -41,7 +41,9 @@ function* addedItems(
     key: wear.id,
     row: wear.row,
     wear,
-    alike: wear.layers.map(detailsOf).filter(({ name }) => namesakes.get(keyOf(name))!.length > 1),
+    alike: wear.layers
+      .map(({ fragrance }) => fragrance)
+      .filter(({ name }) => namesakes.get(keyOf(name))!.length > 1),
   }));
 }
 

@@ -5,7 +5,7 @@ import { FragranceMeta } from '@/components/fragrance/fragrance-meta';
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { WearNames } from '@/components/wear/wear-names';
 import { totalSprays } from '@/components/wear/wear-words';
-import { detailsOf } from '@/domain/import/plan/plan';
+import type { PlannedLayer } from '@/domain/import/plan/plan';
 import { fullName } from '@/domain/labels';
 import type { Fragrance } from '@/domain/model';
 import { useFormat } from '@/store/react/settings-provider';
@@ -92,7 +92,7 @@ function NewFragrance({ item: { fragrance }, onPress }: ItemProps<'fragrance'>):
 }
 
 interface ContainersProps {
-  of: ReturnType<typeof detailsOf>[];
+  of: PlannedLayer['fragrance'][];
   named: boolean;
   lead?: string;
 }
@@ -158,7 +158,7 @@ function NewWear({ item: { wear, alike }, onPress }: ItemProps<'wear'>): ReactEl
   );
   return (
     <Frame onPress={onPress} trailing={stars}>
-      <WearNames names={layers.map((layer) => detailsOf(layer).name)} />
+      <WearNames names={layers.map(({ fragrance }) => fragrance.name)} />
       <Containers of={alike} named={layers.length > 1} />
       <Text preset="meta">
         {joined([

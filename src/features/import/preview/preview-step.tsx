@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { KeepLevelsSwitch } from '@/components/jobs/keep-levels-switch';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
-import { detailsOf, tallyOf } from '@/domain/import/plan/plan';
+import { tallyOf } from '@/domain/import/plan/plan';
 import { excerpt, type Problem } from '@/domain/import/problems';
 import type { Row } from '@/domain/import/row';
 import type { ImportDraft } from '@/domain/import/rows/draft';
@@ -38,7 +38,7 @@ function typedName({ layout }: ImportDraft, { cells }: Row): string {
 
 function houseOf(item: PreviewItem | null): string | undefined {
   if (item?.type === 'fragrance') return item.fragrance.draft.house;
-  return item?.type === 'wear' ? detailsOf(item.wear.layers[0]!).house : undefined;
+  return item?.type === 'wear' ? item.wear.layers[0]!.fragrance.house : undefined;
 }
 
 const TAB_LABELS: Record<PreviewTab, string> = {
