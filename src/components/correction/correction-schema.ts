@@ -5,7 +5,7 @@ import { fields, numberFields, typedNumber } from '@/domain/fields';
 import { overfillMessage } from '@/domain/fragrances';
 import type { Amount } from '@/domain/model';
 
-export const MODES = ['add', 'remove', 'set'] as const;
+const MODES = ['add', 'remove', 'set'] as const;
 export type Mode = (typeof MODES)[number];
 export type Adjustment = { change: Amount } | { setBalance: Amount };
 

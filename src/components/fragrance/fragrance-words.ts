@@ -33,14 +33,10 @@ export function stockWarning(fragrance: Stock & WithStatus): string | undefined 
   return isGone(fragrance) ? undefined : WARNINGS[stockState(fragrance)];
 }
 
-function lastWornText(lastWornDay: Day | null, format: Formatter, today: Day): string {
-  return lastWornDay ? format.daysAgo(lastWornDay, today) : NEVER_WORN;
-}
-
 /** All that a row shows, as one phrase for a screen reader. */
 export function spokenLabel(fragrance: FragranceSummary, format: Formatter, today: Day): string {
   const { house, name, concentration, rating, lastWornDay } = fragrance;
-  const lastWorn = lastWornText(lastWornDay, format, today).toLowerCase();
+  const lastWorn = lastWornDay ? `Last worn ${format.daysAgo(lastWornDay, today)}` : NEVER_WORN;
   return [
     house,
     name,
@@ -50,7 +46,7 @@ export function spokenLabel(fragrance: FragranceSummary, format: Formatter, toda
     STATUS_LABELS[fragrance.status],
     balanceText(fragrance, format),
     stockWarning(fragrance),
-    lastWornDay ? `last worn ${lastWorn}` : lastWorn,
+    lastWorn.toLowerCase(),
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,6 +1,8 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 
-import { Progress } from '@/ui/graphics/level-bar';
+import { LevelBar } from '@/ui/graphics/level-bar';
+import { Column } from '@/ui/layout/layout';
+import { Text } from '@/ui/text/text';
 
 /** A fraction that lives outside React's state, so that only the bar is drawn again as it grows. */
 export interface Meter {
@@ -26,5 +28,12 @@ export function newMeter(): Meter {
 }
 
 export function JobProgress({ label, meter }: { label: string; meter: Meter }): ReactElement {
-  return <Progress label={label} fraction={useSyncExternalStore(meter.subscribe, meter.read)} />;
+  return (
+    <Column gap="sm">
+      <Text preset="callout" aria-live="polite">
+        {label}
+      </Text>
+      <LevelBar label={label} fraction={useSyncExternalStore(meter.subscribe, meter.read)} />
+    </Column>
+  );
 }

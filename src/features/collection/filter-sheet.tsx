@@ -14,7 +14,7 @@ import { Chip } from '@/ui/controls/chip';
 import { ChipGroup, ChipRow, MultiChipGroup } from '@/ui/controls/chip-group';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { Row } from '@/ui/layout/layout';
-import { Sheet } from '@/ui/sheet/sheet';
+import { Sheet, type SheetState } from '@/ui/sheet/sheet';
 import { TagChoices } from '@/components/fragrance/tag-choices';
 
 import { appliedFilters, FLAGS, MATCH_ALL, NO_FILTERS, type Filters } from './filters';
@@ -26,10 +26,8 @@ interface ChoicesProps {
   onChange: (filters: Filters) => void;
 }
 
-interface Props extends ChoicesProps {
-  open: boolean;
+interface Props extends ChoicesProps, SheetState {
   matching: number;
-  onClose: () => void;
 }
 
 /** Each choice applies at once, so every way of closing the sheet keeps it. */

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
+import { NEVER_WORN } from '@/components/fragrance/fragrance-words';
 import { SmallRating } from '@/components/fragrance/small-rating';
 import { showWears } from '@/components/navigation/show-wears';
 import { WearNames } from '@/components/wear/wear-names';
@@ -221,7 +222,7 @@ export function UnwornRow({ row, scope }: RowProps<UnwornScent>): ReactElement {
   const ago = row.lastWornDay && daysAgo(row.lastWornDay, scope.today);
   return (
     <ScentRow scent={row} spoken={[ago ? `last worn ${ago.toLowerCase()}` : 'never worn']}>
-      <Text preset="meta">{ago ?? 'Never worn'}</Text>
+      <Text preset="meta">{ago ?? NEVER_WORN}</Text>
     </ScentRow>
   );
 }

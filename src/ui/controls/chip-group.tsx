@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
+import { toggled } from '@/lib/options';
+
 import { Chip, CHIP_BLEED, StretchedChips } from './chip';
 import { Labelled, type LabelledProps } from './labelled';
 
@@ -61,10 +63,7 @@ export function MultiChipGroup<Value>({
   onChange,
   ...rest
 }: MultiChipGroupProps<Value>): ReactElement {
-  const toggle = (pressed: Value): void =>
-    onChange(
-      values.includes(pressed) ? values.filter((value) => value !== pressed) : [...values, pressed],
-    );
+  const toggle = (pressed: Value): void => onChange(toggled(values, pressed));
   return <Choices {...rest} role="checkbox" chosen={values} onPress={toggle} />;
 }
 

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Text } from '../text/text';
 import { makeStyles } from '../theme/theme';
-import { space } from '../theme/tokens';
 
 interface LevelBarProps {
   /** From 0 to 1. */
@@ -39,21 +37,8 @@ export function LevelBar({ fraction, label, bare, color, style }: LevelBarProps)
   );
 }
 
-/** A long step: what is happening, and how far it is. */
-export function Progress({ label, fraction }: { label: string; fraction: number }): ReactElement {
-  return (
-    <View style={useStyles().progress}>
-      <Text preset="callout" aria-live="polite">
-        {label}
-      </Text>
-      <LevelBar label={label} fraction={fraction} />
-    </View>
-  );
-}
-
 const useStyles = makeStyles((colors) => ({
   track: { height: 6, borderRadius: 3, backgroundColor: colors.hairline },
   bare: { height: 4 },
   liquid: { height: '100%', borderRadius: 3, backgroundColor: colors.liquid },
-  progress: { gap: space.sm },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FORMAT_LABELS } from '@/domain/labels';
 import type { ContainerFormat } from '@/domain/model';
+import { toggled } from '@/lib/options';
 import { FIRST_PAGE, longerPage } from '@/lib/paging';
 import {
   getShelf,
@@ -52,10 +53,7 @@ export function ShelfPane({ savedGrouping, children, onOpen }: Props): ReactElem
   const shelf = useLiveQuery(getShelf, { ...view, perLine });
   useRemember(SHELF_KEY, shelf?.by);
 
-  function toggle(key: string): void {
-    const others = view.open.filter((other) => other !== key);
-    setView({ ...view, open: others.length < view.open.length ? others : [...others, key] });
-  }
+  const toggle = (key: string): void => setView({ ...view, open: toggled(view.open, key) });
 
   function readMore(): void {
     setView({ ...view, lines: longerPage({ limit: shelf!.lines.length }).limit });

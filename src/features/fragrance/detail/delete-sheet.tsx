@@ -11,13 +11,11 @@ import { Button } from '@/ui/controls/button';
 import { toast } from '@/ui/messages/toast';
 import { SwitchRow } from '@/ui/controls/toggle-row';
 import { ConfirmSheet } from '@/ui/dialogs/confirm-sheet';
-import { Sheet } from '@/ui/sheet/sheet';
+import { Sheet, type SheetState } from '@/ui/sheet/sheet';
 import { Text } from '@/ui/text/text';
 
-interface Props {
-  open: boolean;
+interface Props extends SheetState {
   fragrance: FragranceDetail;
-  onClose: () => void;
   onDeleted: () => void;
 }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { foldEdits, type LedgerLine, type LedgerRow } from '@/domain/ledger/ledger-view';
+import { toggled } from '@/lib/options';
 import type { Paging } from '@/lib/paging';
 import { useToday } from '@/platform/time/use-clock';
 import type { FragranceSummary } from '@/store/ledger/summary';
@@ -43,10 +44,6 @@ export function Ledger({ rows, fragrance, header, paging, onRemoved }: Props): R
   const [unfolded, setUnfolded] = useState<string[]>([]);
   const [reversing, reverse] = useState<LedgerRow>();
   const look = { today, tracked: fragrance.tracked };
-  const toggle = (key: string): void =>
-    setUnfolded((keys) =>
-      keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
-    );
 
   const renderLine = (line: LedgerLine): ReactElement =>
     line.type === 'entry' ? (
@@ -56,7 +53,7 @@ export function Ledger({ rows, fragrance, header, paging, onRemoved }: Props): R
         {...look}
         rows={line.rows}
         unfolded={unfolded.includes(line.key)}
-        onToggle={() => toggle(line.key)}
+        onToggle={() => setUnfolded((keys) => toggled(keys, line.key))}
       />
     );
 
