@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { deferred, warmUp } from '@/deferred/deferred';
-import { CrashScreen } from '@/shell/problem-screens';
 import { RootLayout } from '@/shell/root-layout';
 
 export { CrashScreen as ErrorBoundary } from '@/shell/problem-screens';

@@ -1,25 +1,3 @@
-import { BackupFlow } from '@/features/backup/backup-flow';
-import { ExportScreen } from '@/features/export/export-screen';
-import { FeedbackScreen } from '@/features/feedback/feedback-screen';
-import { FragrancePane } from '@/features/fragrance/detail/fragrance-detail';
-import { FragranceScreen } from '@/features/fragrance/detail/fragrance-screen';
-import { EditFragranceScreen } from '@/features/fragrance/form/edit-fragrance-screen';
-import { NewFragranceScreen } from '@/features/fragrance/form/new-fragrance-screen';
-import { ImportFlow } from '@/features/import/import-flow';
-import { InsightsScreen } from '@/features/insights/insights-screen';
-import { RankingScreen } from '@/features/insights/ranking-screen';
-import { ShareScreen } from '@/features/insights/share/share-screen';
-import { AboutScreen } from '@/features/settings/about-screen';
-import { OccasionsScreen } from '@/features/settings/occasions-screen';
-import { SettingsScreen } from '@/features/settings/settings-screen';
-import { MergeScreen } from '@/features/tidy/merge-screen';
-import { MoveScreen } from '@/features/tidy/move-screen';
-import { TidyScreen } from '@/features/tidy/tidy-screen';
-import { WearDetailScreen } from '@/features/wears/detail/wear-detail';
-import { EditWearScreen, NewWearScreen } from '@/features/wears/form/wear-screens';
-import { WearLogScreen } from '@/features/wears/log/wear-log-screen';
-import { SheetWindow } from '@/ui/sheet/sheet-window';
-
 // What the first screen does without. Each line's module runs when its name is first read: see
 // babel.config.js. They share one file because the web build loads at start-up whatever two
 // separate `import()`s have in common.

@@ -4,8 +4,8 @@ import { DEFAULT_SPRAY_RATE } from './amounts';
 import { fields } from './fields';
 import type { Setting } from './model';
 
-export const VOLUME_UNITS = ['ml', 'floz'] as const;
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+const VOLUME_UNITS = ['ml', 'floz'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 export type Appearance = (typeof APPEARANCES)[number];
 
