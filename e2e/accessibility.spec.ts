@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { findClipped } from './support/clipping';
-import { setTextScale, settle, TOURS, walk } from './support/scenes';
+import { settle } from './support/idle';
+import { setTextScale, TOURS, walk } from './support/scenes';
 import { expect, test } from './support/test';
 import { PHONE, SMALL_PHONE, TABLET } from './support/viewports';
 
 /** Goes on after a violation, so that one run reports them all. */
 async function checkWithAxe(page: Page, scene: string) {
-  await settle(page);
   await expect.soft(expectAccessible(page), scene).resolves.toBeUndefined();
 }
 
@@ -92,7 +92,7 @@ test.describe('a sheet', () => {
       await expect(title).toBeInViewport();
       await settle(page);
       await close();
-      await expect(page.getByText('Erase all data?')).toHaveCount(0);
+      await expect(page.locator('[aria-modal]')).toHaveCount(0);
     }
   });
 

@@ -135,14 +135,14 @@ test('a typed sign picks Add or Remove, and closing the sheet keeps the text', a
   await expect(choice(page, 'Remove')).toBeChecked();
   await page.keyboard.press('Escape');
   await button(page, 'Add correction').click();
-  await expect(page.getByRole('textbox', { name: 'Amount (ml)' })).toHaveValue('-5,4');
+  await expect(page.getByLabel('Amount (ml)')).toHaveValue('-5,4');
   await button(page, 'Save').click();
   await expect(balance(page)).toHaveText('−0.40 ml');
 
   const suggestion = page.getByRole('status').filter({ hasText: 'below zero' });
   await button(suggestion, 'Add correction').click();
   await choice(page, 'Add').click();
-  await page.getByRole('textbox', { name: 'Amount (ml)' }).fill('.4');
+  await page.getByLabel('Amount (ml)').fill('.4');
   await button(page, 'Save').click();
   await expect(balance(page)).toHaveText('0.00 ml');
   await button(page, 'Mark finished').click();

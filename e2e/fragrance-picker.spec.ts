@@ -4,8 +4,7 @@ import { addBottle } from './support/fragrance-steps';
 import { expect, test } from './support/test';
 
 async function searchAndAdd(page: Page, text: string) {
-  // By role, which leaves out an earlier picker that is still sliding away.
-  await sheet(page).getByRole('textbox', { name: 'Search' }).fill(text);
+  await sheet(page).getByLabel('Search').fill(text);
   await button(sheet(page), 'Add fragrance').click();
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue(text.trim());
 }

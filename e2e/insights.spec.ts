@@ -111,7 +111,7 @@ test('See all holds a long list a few rows at a time, to its end', async ({ page
   await button(page, /^See all \d+ unworn/).click();
   await expect(page).toHaveURL('/insights/unworn?period=30');
 
-  const rows = page.getByTestId('insight-row').filter({ visible: true });
+  const rows = page.getByTestId('insight-row');
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
@@ -134,12 +134,7 @@ test('each top five opens in full, and a combination opens the wears that it cou
       .getByRole('button', { name: /^See all/ })
       .click();
     await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
-    await expect(
-      page
-        .getByTestId(/insight-row|tally-row/)
-        .filter({ visible: true })
-        .nth(5),
-    ).toBeVisible();
+    await expect(page.getByTestId(/insight-row|tally-row/).nth(5)).toBeVisible();
     await button(page, 'Back to Insights').click();
   }
   const first = page.getByTestId('combination-row').first();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
 import { button, tab } from './support/controls';
+import { settle } from './support/idle';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 import { PHONE } from './support/viewports';
@@ -69,8 +70,7 @@ test('far down, the log keeps its place through a change, and its tab leads to t
   await page.getByTestId('quick-log').first().click();
   await expect(button(page, 'Undo')).toBeVisible();
   await tab(page, 'Wear Log').click();
-  // Nothing down here shows that the new wear has been read.
-  await page.waitForTimeout(2000);
+  await settle(page);
   // A row can be a fraction of a pixel high, and a browser scrolls by whole ones.
   expect((await rowsInView(page))[0]).toEqual({ ...first, top: expect.closeTo(first!.top, 0) });
   await travel(page, 10, STEP);
@@ -93,7 +93,7 @@ for (const [way, goUp] of Object.entries({
     await travel(page, 160, STEP);
     await goUp(page);
     await expect(button(page, 'October 2025')).toBeInViewport();
-    await page.waitForTimeout(500);
+    await settle(page);
     await expect(button(page, 'October 2025')).toBeInViewport();
   });
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
 import { button } from './support/controls';
-import { settle } from './support/scenes';
+import { settle } from './support/idle';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 import { PHONE } from './support/viewports';

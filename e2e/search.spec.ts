@@ -6,7 +6,7 @@ import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
 const data = sampleData({ fragrances: 36, wears: 400 });
-const notice = (page: Page) => page.getByText('No exact match').filter({ visible: true });
+const notice = (page: Page) => page.getByText('No exact match');
 const search = (page: Page) => page.getByRole('textbox', { name: 'Search' });
 
 for (const [url, testId] of [
@@ -36,7 +36,7 @@ test('the picker offers a near match for a tap, and still offers to add what was
   await button(page, /^Find/).click();
   const field = sheet(page).getByRole('textbox', { name: 'Search' });
   await field.fill('maroccain');
-  await field.press('Enter');
+  await page.keyboard.press('Enter');
   await expect(notice(page)).toBeVisible();
   await expect(page.getByTestId('picker-row')).toHaveText([/Marocain/]);
   await sheet(page).getByRole('button', { name: 'Add fragrance' }).click();

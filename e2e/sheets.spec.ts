@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { sampleData } from '@test/sample-data';
 import { button, sheet } from './support/controls';
 import { addBottle, balance } from './support/fragrance-steps';
-import { settle } from './support/scenes';
+import { settle } from './support/idle';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 import { PHONE } from './support/viewports';

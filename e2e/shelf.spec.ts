@@ -108,10 +108,7 @@ test('one opened from another tab keeps its way back', async ({ page }) => {
   await page.setViewportSize(UPRIGHT);
   await seed(page, fewBottles());
   await tab(page, 'Insights').click();
-  // Insights loads at its first use, and until then the Collection's own Sycomore is there.
-  await button(page, /Sycomore/)
-    .and(page.locator(':not([data-testid="fragrance-row"], [data-testid="quick-log"])'))
-    .click();
+  await button(page, /Sycomore/).click();
   await expect(page).toHaveURL(/\/fragrances\//);
   await page.setViewportSize(TABLET);
   await button(page, 'Back').click();

@@ -45,7 +45,7 @@ test('a duplicate is merged from its menu, with its wears and notes', async ({ p
   await expect(button(page, 'Done')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Done').click();
-  await expect(balance(page).filter({ visible: true })).toHaveText('99.30 ml');
+  await expect(balance(page)).toHaveText('99.30 ml');
   await button(page, 'Back to Collection').click();
   await expect(page.getByTestId('fragrance-row')).toHaveCount(1);
 });

@@ -1,4 +1,5 @@
-import { setTextScale, settle, TOURS, walk } from '../support/scenes';
+import { settle } from '../support/idle';
+import { setTextScale, TOURS, walk } from '../support/scenes';
 import { test } from '../support/test';
 import { PHONE, SMALL_PHONE, TABLET } from '../support/viewports';
 

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { button } from './controls';
 
-export const balance = (page: Page) => page.getByTestId('balance').filter({ visible: true });
+export const balance = (page: Page) => page.getByTestId('balance');
 /** In no particular order, as the list recycles its rows. */
-export const ledger = (page: Page) => page.getByTestId('ledger-row').filter({ visible: true });
+export const ledger = (page: Page) => page.getByTestId('ledger-row');
 
 /** Adds a bottle through the form, and ends on its detail. */
 export async function addBottle(

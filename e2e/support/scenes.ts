@@ -29,7 +29,7 @@ const type =
 const tap =
   (testId: string, nth = 0): Step =>
   (page) =>
-    page.getByTestId(testId).filter({ visible: true }).nth(nth).click();
+    page.getByTestId(testId).nth(nth).click();
 const scrollTo =
   (name: string): Step =>
   (page) =>
@@ -185,22 +185,6 @@ export const TOURS: Record<string, Scene[]> = {
     { name: 'other-columns', url: '/import', steps: [(page) => chooseSpreadsheet(page, spreadsheet.replace('workbook.xlsx', 'own-columns.csv'))], shows: 'Other columns' },
   ],
 };
-
-/** Waits for fonts, and until nothing has moved or changed for a few frames. */
-export async function settle(page: Page) {
-  await page.evaluate(async () => {
-    await document.fonts.ready;
-    await new Promise<void>((resolve) => {
-      const finish = () => (observer.disconnect(), resolve());
-      let timer = setTimeout(finish, 200);
-      const observer = new MutationObserver(() => {
-        clearTimeout(timer);
-        timer = setTimeout(finish, 200);
-      });
-      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    });
-  });
-}
 
 /** What a browser's own text size setting does. */
 export async function setTextScale(page: Page, scale: number) {

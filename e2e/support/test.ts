@@ -1,5 +1,7 @@
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 import { launchOptions } from '../../scripts/browser';
+import { skipInert } from './controls';
+import { markBusyPage, waitWhileBusy } from './idle';
 
 export { expect };
 
@@ -26,6 +28,12 @@ async function watch(context: BrowserContext, origin: string, faults: string[]) 
       reportError(new Error(`${violatedDirective} blocked ${blockedURI}`));
     });
   });
+  await context.addInitScript(markBusyPage);
+}
+
+async function prepare(page: Page) {
+  await waitWhileBusy(page);
+  return skipInert(page);
 }
 
 export const test = base.extend<Fixtures>({
@@ -44,13 +52,15 @@ export const test = base.extend<Fixtures>({
     { auto: true },
   ],
 
+  page: async ({ page }, provide) => provide(await prepare(page)),
+
   newDevice: async ({ browser, baseURL, faults }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       await watch(context, baseURL!, faults);
-      return context.newPage();
+      return prepare(await context.newPage());
     });
     for (const context of contexts) await context.close();
   },
@@ -61,7 +71,7 @@ export const test = base.extend<Fixtures>({
       const profile = testInfo.outputPath('profile');
       context = await playwright.chromium.launchPersistentContext(profile, launchOptions());
       await watch(context, baseURL!, faults);
-      return context.pages()[0]!;
+      return prepare(context.pages()[0]!);
     });
     await context?.close();
   },
