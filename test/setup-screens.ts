@@ -26,8 +26,4 @@ jest.useFakeTimers({
   ],
 });
 
-beforeEach(() => {
-  jest.setSystemTime(NOW);
-  // The database answers between a test's steps, as on a phone, so no `act` can hold every update.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-});
+beforeEach(() => jest.setSystemTime(NOW));
