@@ -4,13 +4,13 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { draftOf, firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
 import { tellingWords } from '@/domain/import/files/encoding';
 import { openFile, type Source } from '@/domain/import/files/open-file';
+import { fileNote } from '@/domain/import/findings';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan/plan-import';
-import { fileNote } from '@/domain/import/problems';
 import { reportOf } from '@/domain/import/plan/report';
+import { draftOf, firstDraft, type ImportDraft } from '@/domain/import/rows/draft';
 import { defaultOccasions } from '@/domain/occasions';
 import { paced, type Work } from '@/lib/work';
 import { deviceZone, now } from '@/platform/time/clock';

@@ -15,7 +15,6 @@ export const LONGEST_VALUE = 200;
 export const HEADING_SEARCH_ROWS = 30;
 
 export const EMPTY_FILE = 'This file is empty. Export it again, or choose another.';
-export const SAVE_AGAIN = 'Open it in your spreadsheet app and save it as .xlsx or CSV.';
 export const SPLIT_IT = 'Split it into smaller files and import them one after the other.';
 export const FILE_TOO_LARGE = `This file is larger than 20 MB. ${SPLIT_IT}`;
 

@@ -229,6 +229,19 @@ describe('a person’s own sheet, updated and imported again', () => {
     expect(await notesOn(file)).toEqual(['Yours keeps its own amount left and rating.']);
   });
 
+  it.each([
+    ['99', 9900],
+    ['99.9', 9960],
+  ])(
+    'takes %s left for a bottle that was added by hand only if it is less',
+    async (left, balance) => {
+      const own = await device.add();
+      await device.wear({ [own]: 4 });
+      await bring(`House,Name,Size,Left,Rating\nDiptyque,Philosykos,100,${left},4`);
+      expect(await device.balance(own)).toBe(balance);
+    },
+  );
+
   it('lets a date stay, and says so', async () => {
     await bring(sheet({ Opened: '2026-01-02' }));
     expect(await notesOn(sheet({ Opened: '2026-01-03' }))).toEqual(['Yours keeps its own dates.']);

@@ -1,11 +1,11 @@
 import { numberFields } from '@/domain/fields';
 import { remembered } from '@/lib/memoize';
 
+import { optionsFor, type Ask } from '../findings';
 import { LONGEST_VALUE } from '../limits';
-import { mapOf, type Ask } from '../questions';
+import { unreadable, type Cell, type CellReader } from '../row';
 import type { Heading } from '../vocabulary/headings';
 import { isCountWord } from '../vocabulary/value-words';
-import { unreadable, type Cell, type CellReader } from './cell';
 import { readMeasures } from './measures';
 
 export const MAX_QUANTITY = 25;
@@ -46,10 +46,7 @@ export function readSprays(text: string): Cell<number[]> {
   const parts = text.split(/\s*(?:[+/;&]|, )\s*(?=\d)/);
   const doses = parts.map((part) => wholeNumber(part, numberFields.sprays.max, refusal));
   if (doses.some(({ value }) => value === null)) return unreadable(refusal);
-  return {
-    value: doses.map(({ value }) => value!),
-    doubt: doses.find(({ doubt }) => doubt)?.doubt,
-  };
+  return { value: doses.map(({ value }) => value!), doubt: doses.find((one) => one.doubt)?.doubt };
 }
 
 export function longevityReader({ unit }: Heading): CellReader<number> {
@@ -89,20 +86,14 @@ export function ratingScale(texts: readonly string[], heading: Heading, ask: Ask
   const usual = scaleOf(middle.value > 10 ? bare[(bare.length - 1) >> 1]! : middle);
   const odd = scores.find((score) => scaleOf(score) > usual && score.outOf !== 100);
   if (!odd) return usual;
-  const scale = ask<string>({
+  const stars = (top: number): number => +((5 * middle.value) / top).toFixed(1);
+  const tops = [usual, scaleOf(odd)];
+  return +ask<string>({
     id: 'ratingScale',
     text: `Most ratings are ${usual} or less, but one is ${odd.value}. What are they out of?`,
-    options: mapOf(
-      [usual, scaleOf(odd)],
-      (top) =>
-        [
-          `Out of ${top}`,
-          `${middle.value} is ${+((5 * middle.value) / top).toFixed(1)} stars`,
-        ] as const,
-    ),
-    assumed: String(scaleOf(odd) === 10 ? 10 : usual),
+    options: optionsFor(tops, (top) => [`Out of ${top}`, `${middle.value} is ${stars(top)} stars`]),
+    assumed: String(tops[1] === 10 ? 10 : usual),
   });
-  return Number(scale);
 }
 
 /** `step` is 1 for whole stars and 0.5 for halves. */

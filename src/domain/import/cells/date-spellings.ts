@@ -1,16 +1,13 @@
-import { addDays } from '@/domain/time/days';
+import type { Day } from '@/domain/model';
+import { addDays, isDay } from '@/domain/time/days';
 
-import { isDateFiller, monthsOfWord } from '../vocabulary/date-words';
-import { unreadable, type Cell } from './cell';
+import { unreadable, type Cell } from '../row';
+import { isDateFiller, monthsOfWord } from '../vocabulary/value-words';
 
 export type Order = 'dmy' | 'mdy' | 'ymd';
 
 /** A year is null where none was typed, and below 100 where it was typed with two digits. */
-export interface DateParts {
-  year: number | null;
-  month: number | null;
-  day: number | null;
-}
+export type DateParts = Record<'year' | 'month' | 'day', number | null>;
 
 export interface Clock {
   /** HH:mm */
@@ -30,9 +27,13 @@ const SPAN =
   /((?:^|[\s,])\d\d?(?::\d\d|(?::\d\d)? ?[ap]m)) ?(?:[-–]|to) ?\d\d?(?::\d\d)?(?: ?[ap]m)?$/i;
 /** A spreadsheet counts days from here, and shows the count in a cell that lost its format. */
 const SERIAL_DAY_ZERO = '1899-12-30';
+const LEAP_YEAR = 2000;
 
-export function twoDigits(value: number): string {
-  return String(value).padStart(2, '0');
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+export function dayOf({ year, month, day }: DateParts, fullYear = year ?? LEAP_YEAR): Day | null {
+  const text = `${fullYear < 100 ? 2000 + fullYear : fullYear}-${twoDigits(month ?? 1)}-${twoDigits(day ?? 1)}`;
+  return isDay(text) && text >= '1900' ? text : null;
 }
 
 export function readOffset(text: string): number | null {
@@ -116,10 +117,13 @@ function readingsOf(text: string): Readings | null {
   return withMonthName(Number(month), digits, /^\p{L}+\.?(-| ?['’])\d\d$/u.test(text));
 }
 
-/** What a text says of a date, before anything is known of the file's habits. */
-export function spellDate(original: string): { readings: Readings; clock: Clock | null } | null {
-  if (original.length > LONGEST_DATE) return null;
-  const { rest, clock } = splitClock(original.normalize('NFKC'));
-  const readings = readingsOf(rest.trim());
-  return readings && { readings, clock };
+/** What a text says of a date in each order that makes a real day, whatever the file's habits. */
+export function spellDate(text: string): { orders: Map<Order, DateParts>; clock: Clock | null } {
+  const { rest, clock } = splitClock(text.length > LONGEST_DATE ? '' : text.normalize('NFKC'));
+  const readings = Object.entries(readingsOf(rest.trim()) ?? {}) as [Order, DateParts][];
+  return { orders: new Map(readings.filter(([, parts]) => dayOf(parts))), clock };
+}
+
+export function looksLikeDate(text: string): boolean {
+  return spellDate(text).orders.size > 0;
 }

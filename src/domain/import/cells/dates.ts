@@ -1,12 +1,11 @@
 import type { Day } from '@/domain/model';
-import { isDay, yearOf } from '@/domain/time/days';
+import { yearOf } from '@/domain/time/days';
 import { remembered } from '@/lib/memoize';
 import { each, mapped, type Work } from '@/lib/work';
 
-import { quoted } from '../problems';
-import { mapOf, type Ask } from '../questions';
-import { shareOf, unreadable, type Cell } from './cell';
-import { spellDate, twoDigits, type Clock, type DateParts, type Order } from './date-spellings';
+import { optionsFor, quoted, type Ask } from '../findings';
+import { shareOf, unreadable, type Cell } from '../row';
+import { dayOf, spellDate, type Clock, type DateParts, type Order } from './date-spellings';
 
 export interface DateCell {
   day: Day;
@@ -16,23 +15,7 @@ export interface DateCell {
 }
 
 const ORDER_LABELS = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' };
-const ORDERS = Object.keys(ORDER_LABELS) as Order[];
-const LEAP_YEAR = 2000;
 const YEARS_OFFERED = 6;
-
-function dayOf({ year, month, day }: DateParts, fullYear = year ?? LEAP_YEAR): Day | null {
-  const text = `${fullYear < 100 ? 2000 + fullYear : fullYear}-${twoDigits(month ?? 1)}-${twoDigits(day ?? 1)}`;
-  return isDay(text) && text >= '1900' ? text : null;
-}
-
-/** The orders in which a date's numbers make a real day. */
-function possibleOrders(readings: Partial<Record<Order, DateParts>> = {}): Order[] {
-  return ORDERS.filter((order) => readings[order] && dayOf(readings[order]));
-}
-
-export function looksLikeDate(text: string): boolean {
-  return possibleOrders(spellDate(text)?.readings).length > 0;
-}
 
 /** For dates in order, how many New Years lie between each and the latest. */
 function yearsBack(months: (number | undefined)[]): number[] {
@@ -61,32 +44,30 @@ export function* dateReader(
 ): Work<(text: string, place?: number) => Cell<DateCell>> {
   const spell = remembered(spellDate);
   const thisYear = yearOf(today);
-  let fileOrders = ORDERS;
+  let fileOrders = Object.keys(ORDER_LABELS) as Order[];
   yield* each([...new Set(texts)], (text) => {
-    const possible = possibleOrders(spell(text)?.readings);
-    if (possible.length) fileOrders = fileOrders.filter((order) => possible.includes(order));
+    const { orders } = spell(text);
+    if (orders.size) fileOrders = fileOrders.filter((order) => orders.has(order));
   });
 
   function partsOf(text: string): DateParts | undefined {
-    const readings = spell(text)?.readings ?? {};
-    const possible = possibleOrders(readings);
-    const orders = fileOrders.length ? fileOrders.filter((o) => possible.includes(o)) : possible;
-    const days = new Set(orders.map((order) => dayOf(readings[order]!)));
-    if (days.size < 2) return orders[0] && readings[orders[0]];
-    const dayIn = (parts: DateParts): string => dayOf(parts, parts.year ?? thisYear) ?? '';
+    const { orders: readings } = spell(text);
+    const orders = [...readings.keys()].filter((one) => !fileOrders[0] || fileOrders.includes(one));
+    const dayIn = (order: Order, year?: number): string =>
+      dayOf(readings.get(order)!, readings.get(order)!.year ?? year) ?? '';
+    if (new Set(orders.map((order) => dayIn(order))).size < 2) return readings.get(orders[0]!);
     const order = ask({
       id: 'dateOrder',
       text: `In dates such as ${quoted(text)}, does the day or the month come first?`,
-      options: mapOf(orders, (order) => [ORDER_LABELS[order], dayIn(readings[order]!)] as const),
+      options: optionsFor(orders, (order) => [ORDER_LABELS[order], dayIn(order, thisYear)]),
       assumed: orders[0]!,
     });
-    return readings[order];
+    return readings.get(order);
   }
 
-  const yearless = remembered((text) => {
-    const readings = Object.values(spell(text)?.readings ?? {});
-    return readings.some(({ year }) => year === null) ? partsOf(text) : undefined;
-  });
+  const yearless = remembered((text) =>
+    [...spell(text).orders.values()][0]?.year === null ? partsOf(text) : undefined,
+  );
   const dates = yield* mapped(texts, yearless);
   const back = yearsBack(dates.map((parts) => parts?.month ?? undefined));
   const isPast = dates.every(
@@ -100,7 +81,7 @@ export function* dateReader(
     const latest = ask({
       id: 'year',
       text: `Dates such as ${quoted(text)} have no year. In which year do they end?`,
-      options: mapOf(years, (latest) => [latest, dayOf(parts, +latest - earlier) ?? ''] as const),
+      options: optionsFor(years, (latest) => [latest, dayOf(parts, +latest - earlier) ?? '']),
       assumed: years[isPast ? 0 : 1]!,
     });
     return +latest - earlier;
@@ -111,7 +92,7 @@ export function* dateReader(
     const parts = partsOf(text);
     const day = parts && dayOf(parts, fullYear(text, parts, parseInt(key, 10)));
     if (!day) return unreadable('is not a date.');
-    const value = { day, clock: spell(text)!.clock, partial: parts.day === null };
+    const value = { day, clock: spell(text).clock, partial: parts.day === null };
     return { value, doubt: value.partial ? `became ${day}.` : undefined };
   });
   return (text, place = -1) => read(`${back[place] ?? 0} ${text}`);

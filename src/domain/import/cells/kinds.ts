@@ -7,8 +7,8 @@ import {
   type Status,
 } from '@/domain/model';
 
-import { quoted } from '../problems';
-import { mapOf, type Ask } from '../questions';
+import { optionsFor, quoted, type Ask } from '../findings';
+import { unreadable, type Cell } from '../row';
 import {
   concentrationsOfWord,
   formatsOfWord,
@@ -18,7 +18,6 @@ import {
   statusesOfWord,
 } from '../vocabulary/value-words';
 import { phrasesIn, wordKey } from '../vocabulary/word-table';
-import { unreadable, type Cell } from './cell';
 
 export function looksLikeConcentration(text: string): boolean {
   return concentrationsOfWord(text).length > 0 || isOtherConcentration(text);
@@ -72,7 +71,7 @@ export function readStatus(
   const status = ask({
     id: `status:${wordKey(word)}`,
     text: `What is the status ${quoted(word)} here?`,
-    options: { ...mapOf(STATUSES, (one) => [STATUS_LABELS[one]] as const), skip: ['Skip rows'] },
+    options: { ...optionsFor(STATUSES, (one) => [STATUS_LABELS[one]]), skip: ['Skip rows'] },
     assumed: isWishList(word) ? 'skip' : 'owned',
   });
   return { word, status };

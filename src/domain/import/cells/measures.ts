@@ -1,6 +1,6 @@
 import { searchTerms } from '@/domain/text/text';
 
-import { unitsOfWord, type Unit } from '../vocabulary/heading-words';
+import { unitsOfWord, type Unit } from '../vocabulary/headings';
 
 export interface Measure {
   value: number;

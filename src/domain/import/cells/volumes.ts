@@ -1,27 +1,27 @@
 import { ML_PER_FL_OZ, NOMINAL_SIZES } from '@/domain/amounts';
 import { numberFields } from '@/domain/fields';
 import type { Amount, ContainerFormat, SprayRate } from '@/domain/model';
+import { remembered } from '@/lib/memoize';
 
-import { quoted } from '../problems';
-import type { Ask } from '../questions';
-import type { Unit } from '../vocabulary/heading-words';
-import { formatsOfWord } from '../vocabulary/value-words';
-import { unreadable, type Cell, type CellReader } from './cell';
+import { quoted, type Ask } from '../findings';
+import { unreadable, type Cell, type CellReader } from '../row';
+import type { Heading, Unit } from '../vocabulary/headings';
+import { formatsOfWord, isLevelWord, isUsedWord, levelsOfWord } from '../vocabulary/value-words';
 import { readMeasures, type Measure } from './measures';
 
 const ML_PER_UNIT: Partial<Record<Unit, number>> = { ml: 1, cl: 10, oz: ML_PER_FL_OZ };
 
 /** "1/2 oz" is a fraction, where "2/5" or "30/100 ml" is what is left of a size. */
-export function isFraction({ value, outOf, unit }: Measure): boolean {
+function isFraction({ value, outOf, unit }: Measure): boolean {
   return unit === 'oz' && outOf !== null && [value, outOf].every(Number.isInteger);
 }
 
-export function inMl(value: number, unit: Unit): Amount {
+function inMl(value: number, unit: Unit): Amount {
   const nominal = unit === 'oz' && NOMINAL_SIZES.find(({ ounces }) => ounces === value);
   return nominal ? nominal.size : Math.round(value * (ML_PER_UNIT[unit] ?? NaN) * 100) + 0;
 }
 
-export function valueOf(measure: Measure, text: string, ask: Ask): number {
+function valueOf(measure: Measure, text: string, ask: Ask): number {
   const { value, outOf, maybeThousands, unit } = measure;
   if (isFraction(measure)) return value / outOf!;
   if (!maybeThousands || unit === 'oz') return value;
@@ -35,7 +35,7 @@ export function valueOf(measure: Measure, text: string, ask: Ask): number {
 }
 
 /** The one volume that a cell names. A label often gives it twice: "100 ml / 3.4 oz". */
-export function statedVolume(measures: Measure[]): Measure | undefined {
+function statedVolume(measures: Measure[]): Measure | undefined {
   if (measures.length < 2) return measures[0];
   const twice = measures.length === 2 && measures.some(({ unit }) => unit === 'oz');
   return twice ? measures.find(({ unit }) => unit === 'ml') : undefined;
@@ -101,7 +101,7 @@ export function sizeReader(
       inOunces: cellUnit === 'oz',
     };
     const saysMore = rough || (words.length > 0 && !format);
-    return saysMore ? { value, doubt: `was read as ${size / 100} ml.` } : { value };
+    return { value, doubt: saysMore && `was read as ${size / 100} ml.` };
   };
 }
 
@@ -109,4 +109,78 @@ export function readSprayRate(text: string): Cell<SprayRate> {
   const { min, max } = numberFields.sprayRate;
   const rate = Math.round((readMeasures(text).measures[0]?.value ?? NaN) * 1000);
   return rate >= min && rate <= max ? { value: rate } : unreadable('is not from 0.01 to 1 ml.');
+}
+
+/** "30/100 ml" gives the size too. */
+export type Level = { amount: Amount; size?: Amount } | { share: number };
+
+/** An amount with the size beside it. */
+type LevelCell = { row: number; text: string; size: Size | null };
+
+/** Bare numbers are ml, unless the column gives a reason to ask. */
+function bareLevelUnit(heading: Heading, cells: LevelCell[], ask: Ask): Unit | 'fraction' {
+  if (heading.unit) return heading.unit;
+  const measuresOf = remembered(readMeasures);
+  const bare = cells.flatMap(({ row, text, size }) => {
+    const [{ value = 0, unit = null, outOf = null } = {}] = measuresOf(text).measures;
+    const isBare = value > 0 && !unit && outOf === null && size?.size;
+    return isBare ? [{ row, text, value, ml: size.size! / 100, inOunces: size.inOunces }] : [];
+  });
+  const largest = bare.reduce((most, { value }) => Math.max(most, value), 0);
+  const asFraction = largest <= 1 && bare.find(({ ml }) => ml > 3);
+  const asOunces = largest < 10 && bare.find(({ inOunces }) => inOunces);
+  const asPercent =
+    largest <= 100 && bare.find(({ value, ml }) => value > ml || (heading.level && ml !== 100));
+  const example = asFraction || asOunces || asPercent;
+  if (!example) return 'ml';
+  const { row, text, value, ml } = example;
+  const left = (amount: number): string => `${+amount.toFixed(2)} of ${ml} ml`;
+  return ask({
+    id: 'levelUnit',
+    row,
+    text: `The amount left is given as ${quoted(text)}, with no unit. What is it?`,
+    options: {
+      ml: ['ml', left(value)],
+      oz: !!asOunces && ['fl oz', left(inMl(value, 'oz') / 100)],
+      percent: ['Percent', left((value * ml) / 100)],
+      fraction: !!asFraction && ['A share of 1', left(value * ml)],
+    },
+    assumed: asFraction ? 'fraction' : asOunces ? 'oz' : 'percent',
+  });
+}
+
+export function levelReader(heading: Heading, cells: LevelCell[], ask: Ask): CellReader<Level> {
+  const bareUnit = bareLevelUnit(heading, cells, ask);
+  return (text) => {
+    const [percent] = levelsOfWord(text);
+    if (percent) return { value: { share: Number(percent) / 100 } };
+    const { measures, words, rough } = readMeasures(text);
+    const measure = statedVolume(measures);
+    const otherWords = !words.every(isLevelWord);
+    const isAmount = measure && (!otherWords || measure.unit || measure.outOf);
+    if (!isAmount) return unreadable('is not an amount.');
+
+    // "8/10" is 8 ml of a 10 ml decant and 80 ml of a 100 ml bottle.
+    const value =
+      measure.outOf && !measure.unit ? measure.value / measure.outOf : valueOf(measure, text, ask);
+    const unit = measure.unit ?? (measure.outOf ? 'fraction' : bareUnit);
+    const isUsed = words.some(isUsedWord);
+    const saysMore = rough || otherWords;
+    if (unit === 'percent' || unit === 'fraction') {
+      const stated = unit === 'percent' ? value / 100 : value;
+      const share = isUsed ? 1 - stated : stated;
+      if (!(share >= 0 && share <= 1)) return unreadable('is not a share from 0 to 100%.');
+      return {
+        value: { share },
+        doubt: saysMore && `was read as ${Math.round(share * 100)}% left.`,
+      };
+    }
+    if (isUsed) return unreadable('says what was used, not what is left.');
+    const amount = inMl(value, unit);
+    const { max } = numberFields.amount;
+    if (!(Math.abs(amount) <= max)) return unreadable('is not an amount up to 1,000 ml.');
+    const size = measure.outOf && !isFraction(measure) ? inMl(measure.outOf, unit) : NaN;
+    const level = size <= max ? { amount, size } : { amount };
+    return { value: level, doubt: saysMore && `was read as ${amount / 100} ml.` };
+  };
 }

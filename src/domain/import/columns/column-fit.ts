@@ -1,19 +1,17 @@
-import { shareOf } from '../cells/cell';
 import { MAX_QUANTITY, readQuantity, readScore, readSprays } from '../cells/counts';
-import { readTime } from '../cells/date-spellings';
-import { looksLikeDate } from '../cells/dates';
-import { hasHouse } from '../cells/houses';
+import { looksLikeDate, readTime } from '../cells/date-spellings';
 import { looksLikeConcentration, tagsIn } from '../cells/kinds';
 import { readMeasures } from '../cells/measures';
-import { isTagWord } from '../vocabulary/heading-words';
-import type { Heading } from '../vocabulary/headings';
-import { isWellKnownHouse } from '../vocabulary/house-names';
+import { hasHouse } from '../cells/names';
+import { shareOf } from '../row';
+import { isTagWord, type Heading } from '../vocabulary/headings';
 import type { Role } from '../vocabulary/roles';
 import {
   formatsOfWord,
   groupIn,
   groupOf,
   isNo,
+  isWellKnownHouse,
   isYes,
   levelsOfWord,
   statusesOfWord,

@@ -1,16 +1,18 @@
+import { excerpt, optionsFor, quoted } from '../findings';
 import { LONGEST_VALUE } from '../limits';
-import { mapOf } from '../questions';
-import { columnTexts, type Table } from '../table/table';
-import { isLayerWord } from '../vocabulary/heading-words';
-import { namesPartOfDay, readHeading } from '../vocabulary/headings';
+import { shareOf, type Row } from '../row';
+import { columnName, columnTexts, type Table } from '../table/table';
+import { isLayerWord, namesPartOfDay, readHeading } from '../vocabulary/headings';
 import {
   canRepeat,
+  ROLE_LABELS,
   ROLES_OF_KIND,
+  type ColumnDoubt,
   type Layout,
   type Role,
   type SheetKind,
 } from '../vocabulary/roles';
-import { isFormulaError, isPlaceholder, isYes } from '../vocabulary/value-words';
+import { isFormulaError, isPlaceholder, isWellKnownHouse, isYes } from '../vocabulary/value-words';
 import {
   extraRole,
   fitOfHeading,
@@ -19,10 +21,12 @@ import {
   roleOfValues,
   type Column,
 } from './column-fit';
-import { columnDoubts } from './doubts';
-import { ownExportRoles } from './own-export';
+import { ownExportOf } from './own-export';
 
-const KINDS = ['fragrances', 'wears'] as const;
+/** One for each column. */
+type Roles = Layout['roles'];
+
+const CONTESTED: readonly Role[] = ['size', 'left', 'rating', 'acquired', 'day'];
 const SAMPLE_CELLS = 100;
 const LEAST_FIT = 0.3;
 const LEAST_NAMES = 8;
@@ -50,8 +54,8 @@ function isLayer({ title }: Column): boolean {
   return /\d/.test(title) || title.split(' ').some(isLayerWord) || namesPartOfDay(title);
 }
 
-function guessRoles(columns: Column[], kind: SheetKind): (Role | null)[] {
-  const roles: (Role | null)[] = columns.map(() => null);
+function guessRoles(columns: Column[], kind: SheetKind): Roles {
+  const roles: Roles = columns.map(() => null);
   const give = (column: number, role: Role): void => {
     const repeats =
       role === 'notes' || role === 'tags' || (kind === 'wears' && isLayer(columns[column]!));
@@ -95,7 +99,7 @@ function guessRoles(columns: Column[], kind: SheetKind): (Role | null)[] {
 }
 
 /** A collection can have a date and a wear log a size, so the signs of each are counted. */
-function guessKind(guesses: Record<SheetKind, (Role | null)[]>, columns: Column[]): SheetKind {
+function guessKind(guesses: Record<SheetKind, Roles>, columns: Column[]): SheetKind {
   const dayColumn = guesses.wears.indexOf('day');
   if (dayColumn < 0) return 'fragrances';
   const dayRoles = columns[dayColumn]!.heading.roles;
@@ -113,18 +117,83 @@ function guessKind(guesses: Record<SheetKind, (Role | null)[]>, columns: Column[
   return signs('wears') >= collectionSigns ? 'wears' : 'fragrances';
 }
 
+/** Asks which of `rivals` has the role, assuming the first. It changes places with the holder. */
+function whichColumn(table: Table, roles: Roles, role: Role, rivals: number[]): ColumnDoubt[] {
+  const first = roles.indexOf(role);
+  const differs = ({ cells }: Row): boolean => rivals.some((at) => cells[at] !== cells[first]);
+  const row = table.rows.find((row) => !row.aside && differs(row));
+  if (!row) return [];
+  const reading = (at: number): string => `${ROLE_LABELS[role]}: ${excerpt(row.cells[at] || '–')}`;
+  const doubt = {
+    id: `column:${role}`,
+    row: row.number,
+    text: `Which column holds the ${ROLE_LABELS[role].toLowerCase()}?`,
+    options: optionsFor(rivals, (at) => [excerpt(columnName(table, at)), reading(at)]),
+    roles: Object.fromEntries(rivals.map((at) => [at, { [first]: roles[at] ?? null, [at]: role }])),
+    assumed: String(rivals[0]),
+  };
+  return [doubt];
+}
+
+/** Where the headings and the values leave two readings. */
+function columnDoubts(table: Table, columns: Column[], roles: Roles): ColumnDoubt[] {
+  const doubts = CONTESTED.filter((role) => roles.includes(role)).flatMap((role) => {
+    const { unit, whole } = columns[roles.indexOf(role)]!.heading;
+    const rivals = columns.flatMap((column, index) => {
+      const { heading, texts } = column;
+      // "Size (oz)" beside "Size (ml)" says the same again.
+      const sameUnit = (heading.unit ?? unit) === (unit ?? heading.unit);
+      const isNamed = heading.roles.includes(role) && (heading.whole || !whole || role === 'size');
+      const isFree = roles[index] === 'notes' && texts.length > 0;
+      return sameUnit && isNamed && isFree && fitOfHeading(column, role) > 0.7 ? [index] : [];
+    });
+    return whichColumn(table, roles, role, [roles.indexOf(role), ...rivals]);
+  });
+  const pair = [roles.indexOf('house'), roles.indexOf('name')];
+  const [house, name] = pair.map((at) => columns[at]);
+  if (house && name) {
+    const [asHouse, asName] = [house, name].map(({ texts }) => shareOf(texts, isWellKnownHouse));
+    const unsaid =
+      !asHouse && !house.heading.whole && new Set(house.texts).size === house.texts.length;
+    const isSwapped = asName! > asHouse! + 0.3;
+    if (isSwapped) pair.reverse();
+    if (isSwapped || unsaid) doubts.push(...whichColumn(table, roles, 'house', pair));
+  }
+
+  // With no size beside it, "Amount" above 2 and 5 could be either.
+  const at = roles.indexOf('quantity');
+  const row = table.rows.find(({ aside, cells }) => !aside && +cells[at]! > 1);
+  if (!row || roles.includes('size') || !columns[at]!.heading.roles.includes('size')) return doubts;
+  return doubts.concat({
+    id: 'column:quantity',
+    row: row.number,
+    text: `What does ${quoted(columnName(table, at))} give?`,
+    options: {
+      quantity: ['How many', `${row.cells[at]} containers`],
+      size: ['The size', `${row.cells[at]} ml`],
+    },
+    roles: { quantity: {}, size: { [at]: 'size' } },
+    assumed: 'quantity',
+  });
+}
+
 /** Goes by the headings and the values. `chosenKind` is the person's word on what the rows are. */
 export function guessLayout(table: Table, chosenKind?: SheetKind): Layout {
   const columns = columnsOf(table);
-  const own = mapOf(KINDS, (kind) => ownExportRoles(table.headings, kind));
-  const guesses = mapOf(KINDS, (kind) => own[kind] ?? guessRoles(columns, kind));
-  const kind = chosenKind ?? KINDS.find((kind) => own[kind]) ?? guessKind(guesses, columns);
+  const own = ownExportOf(table.headings);
+  const guesses = {
+    fragrances: guessRoles(columns, 'fragrances'),
+    wears: guessRoles(columns, 'wears'),
+  };
+  if (own) guesses[own.kind] = own.roles;
+  const kind = chosenKind ?? own?.kind ?? guessKind(guesses, columns);
   const extras = columns.map((column, index) => {
     const isExtra = !guesses[kind][index] && columnTexts(table.rows, index, 1).length > 0;
     const role = isExtra ? extraRole(column) : null;
     return role && kind === 'wears' ? 'notes' : role;
   });
   const roles = guesses[kind].map((role, index) => role ?? extras[index] ?? null);
-  const doubts = own[kind] ? [] : columnDoubts(table, columns, roles);
-  return { kind, roles, extras, doubts, ownExport: !!own[kind] };
+  const ownExport = own?.kind === kind;
+  const doubts = ownExport || table.isList ? [] : columnDoubts(table, columns, roles);
+  return { kind, roles, extras, doubts, ownExport };
 }

@@ -2,35 +2,36 @@ import { FRAGRANCE_COLUMNS, WEAR_COLUMNS } from '@/domain/export/columns';
 import type { Instant } from '@/domain/model';
 import { parseInstant } from '@/domain/time/instants';
 
-import type { Role, SheetKind } from '../vocabulary/roles';
+import type { Layout, Role } from '../vocabulary/roles';
 
-const COLUMNS = { fragrances: FRAGRANCE_COLUMNS, wears: WEAR_COLUMNS };
 const LEAST_HEADINGS = 13;
 type Key = keyof typeof FRAGRANCE_COLUMNS | keyof typeof WEAR_COLUMNS;
 
-/** The other columns are named as their roles are. */
+/** By a column's key without its layer's number. The other columns are named as their roles are. */
 const ROLES: Record<string, Role> = {
   acquiredOn: 'acquired',
   openedOn: 'opened',
   balance: 'left',
   initialAmount: 'initial',
-  layer1: 'name',
-  layer2: 'name',
-  layer3: 'name',
+  layer: 'name',
+  layerId: 'fragranceId',
   longevityHours: 'longevity',
   wornAt: 'exactTime',
-  layer1Id: 'fragranceId',
-  layer2Id: 'fragranceId',
-  layer3Id: 'fragranceId',
-} satisfies Record<Exclude<Key, Role>, Role>;
+} satisfies Record<Exclude<Key, Role | `layer${string}`> | 'layer' | 'layerId', Role>;
 
-/** Null unless these are the headings of the app's own CSV file of that kind. */
-export function ownExportRoles(headings: string[], kind: SheetKind): (Role | null)[] | null {
-  const keys = new Map(Object.entries(COLUMNS[kind]).map(([key, name]) => [name as string, key]));
-  const found = headings.map((heading) => keys.get(heading));
-  // Some may have been deleted in a spreadsheet, or added to the export since.
-  if (found.filter(Boolean).length < Math.min(LEAST_HEADINGS, keys.size - 3)) return null;
-  return found.map((key) => (key ? (ROLES[key] ?? (key as Role)) : null));
+/** Null unless these are the headings of one of the app's own CSV files. */
+export function ownExportOf(headings: string[]): Pick<Layout, 'kind' | 'roles'> | null {
+  for (const kind of ['fragrances', 'wears'] as const) {
+    const columns = Object.entries(kind === 'wears' ? WEAR_COLUMNS : FRAGRANCE_COLUMNS);
+    const keys = new Map(columns.map(([key, name]) => [name as string, key.replace(/\d/, '')]));
+    const roles = headings.map(
+      (name) => ROLES[keys.get(name)!] ?? (keys.get(name) as Role) ?? null,
+    );
+    // Some may have been deleted in a spreadsheet, or added to the export since.
+    if (roles.filter(Boolean).length >= Math.min(LEAST_HEADINGS, keys.size - 3))
+      return { kind, roles };
+  }
+  return null;
 }
 
 export function readId(text: string): string | null {

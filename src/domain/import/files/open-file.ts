@@ -1,12 +1,22 @@
 import { RuleError } from '@/domain/rule-error';
 import { unwatched, type OnProgress } from '@/lib/progress';
-import { paced } from '@/lib/work';
+import { paced, type Work } from '@/lib/work';
+import { readCells } from '@/lib/xlsx/read-cells';
+import { XlsxError } from '@/lib/xlsx/zipped-xml';
 
-import { EMPTY_FILE, FILE_TOO_LARGE, MAX_FILE_BYTES, SAVE_AGAIN } from '../limits';
+import {
+  checkRowCount,
+  checkRowWidth,
+  EMPTY_FILE,
+  FILE_TOO_LARGE,
+  HEADING_SEARCH_ROWS,
+  MAX_FILE_BYTES,
+  MAX_UNPACKED_BYTES,
+  SPLIT_IT,
+} from '../limits';
 import type { Sheet } from '../row';
 import { decodeText, NOT_WESTERN, unicodeText, type Encoding } from './encoding';
 import { splitRows } from './separated-text';
-import { readWorkbook } from './workbook';
 
 export interface Source {
   sheets: Sheet[];
@@ -14,6 +24,7 @@ export interface Source {
   encoding: Encoding | null;
 }
 
+const SAVE_AGAIN = 'Open it in your spreadsheet app and save it as .xlsx or CSV.';
 const NOT_A_SPREADSHEET = 'This file is not a spreadsheet. Choose a CSV, text or .xlsx file.';
 const BACKUP = 'This is a backup, not a spreadsheet. Use Restore in Settings, Backup & Restore.';
 
@@ -38,6 +49,32 @@ const OTHER_TEXTS: [RegExp, string][] = [
 function refuseOthers(start: string, others: [RegExp, string][]): void {
   const other = others.find(([pattern]) => pattern.test(start));
   if (other) throw new RuleError(other[1]);
+}
+
+const REFUSALS = {
+  tooLarge: `This workbook unpacks to more than 200 MB. ${SPLIT_IT}`,
+  longText: 'This workbook has a cell of more than a million characters. Delete it.',
+  noWorkbook: `Numbers, OpenDocument, Word and zip files can’t be read. ${SAVE_AGAIN}`,
+  damaged: `This workbook is damaged or incomplete. ${SAVE_AGAIN}`,
+};
+
+function* readWorkbook(bytes: Uint8Array): Work<Sheet[]> {
+  const sheets: Sheet[] = [];
+  try {
+    yield* readCells(bytes, MAX_UNPACKED_BYTES, (name, number, column, text) => {
+      checkRowWidth(number, column);
+      if (sheets.at(-1)?.name !== name) sheets.push({ name, rows: [] });
+      const { rows } = sheets.at(-1)!;
+      if (rows.at(-1)?.number !== number) rows.push({ number, cells: [] });
+      checkRowCount(rows.length - HEADING_SEARCH_ROWS, column);
+      const { cells } = rows.at(-1)!;
+      while (cells.length < column) cells.push(cells.length + 1 < column ? '' : text);
+    });
+    return sheets;
+  } catch (error) {
+    if (error instanceof RuleError) throw error;
+    throw new RuleError(REFUSALS[error instanceof XlsxError ? error.reason : 'damaged']);
+  }
 }
 
 export function openText(text: string): Source {

@@ -2,9 +2,7 @@ import Papa from 'papaparse';
 
 import { RuleError } from '@/domain/rule-error';
 
-import { shareOf } from '../cells/cell';
-import { hasHouse } from '../cells/houses';
-import { readName, withoutBullet } from '../cells/names';
+import { hasHouse, readName, withoutBullet } from '../cells/names';
 import {
   checkRowCount,
   checkRowWidth,
@@ -12,12 +10,14 @@ import {
   LONGEST_LINE,
   LONGEST_VALUE,
 } from '../limits';
-import type { Row } from '../row';
+import { shareOf, type Row } from '../row';
 import { headingScore, headsLists } from '../vocabulary/headings';
 
 const SEPARATORS = ['\t', ';', '|', ','];
 /** Excel's `sep=;`, and a code fence around the text. Their lines stay, for the row numbers. */
 const WRAPPING = /^(?:"?sep=."?|```\w*) *(?=\n)|```(?=\s*$)/gi;
+const UNCLOSED =
+  'has a quotation mark that is not closed at the end of its cell. Mend it, or save the file again from a spreadsheet app.';
 const MARKDOWN_RULE = /^(\s*\|.*\n)\|[-:| ]+\|/;
 
 /** Typed cells are quoted loosely: after a space, or in part, as in `"Beast mode" they say`. */
@@ -80,20 +80,13 @@ export function splitRows(original: string): Row[] {
     if (width) rows.push({ number, cells: cells.slice(0, width), width: cells.length });
     checkRowCount(rows.length - HEADING_SEARCH_ROWS);
   }
+  function step({ data, errors }: Papa.ParseStepResult<string[]>): void {
+    // The parser would take the rows that follow for part of that cell.
+    if (errors.length) throw new RuleError(`Row ${number + 1} ${UNCLOSED}`);
+    add(data);
+  }
   const delimiter = separatorOf(text);
   if (!delimiter) for (const line of text.split('\n')) add([lineText(line)]);
-  else {
-    Papa.parse<string[]>(requoted(text, delimiter), {
-      delimiter,
-      newline: '\n',
-      step({ data, errors }) {
-        // The parser would take the rows that follow for part of that cell.
-        if (!errors.length) return add(data);
-        throw new RuleError(
-          `Row ${number + 1} has a quotation mark that is not closed at the end of its cell. Mend it, or save the file again from a spreadsheet app.`,
-        );
-      },
-    });
-  }
+  else Papa.parse(requoted(text, delimiter), { delimiter, newline: '\n', step });
   return rows;
 }

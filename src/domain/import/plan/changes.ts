@@ -58,23 +58,14 @@ export function importedLevel(
   return [at === null ? { ...level, id } : { ...level, id, at, measuredAt }];
 }
 
-/** The identity that a record without a size lacks. It keeps what it has. */
-function completion(record: Fragrance, { draft }: FragranceRow): Partial<Fragrance> {
-  return {
-    house: (record.house === UNKNOWN_HOUSE ? draft : record).house,
-    size: draft.size,
-    format: record.format === 'bottle' ? draft.format : record.format,
-    status: record.status === 'owned' ? draft.status : record.status,
-    concentration: record.concentration ?? draft.concentration,
-  };
-}
-
 /** A person's own sheet adds to a record, and replaces only what a sheet gave it. */
 function sheetEdit(record: Fragrance, row: FragranceRow, ledger: Ledger, note: Note): Edit {
   const { draft, left } = row;
   const completes = record.size === null && draft.size !== null;
   const basis = basisOf(ledger)!.entry;
-  const isOwnLevel = !completes && isLevel(basis) && basis.reason !== LEVEL_REASONS.imported;
+  // A sheet that has more left than the app has counted down to is likely the older.
+  const isAhead = isLevel(basis) || (left ?? 0) > balanceOf(ledger);
+  const isOwnLevel = !completes && isAhead && basis.reason !== LEVEL_REASONS.imported;
   const isNewLevel = left !== null && (completes || left !== basis.level);
   const isNewRating = !!draft.rating && draft.rating !== record.rating;
   const isOwnRating = (record.ratedAt ?? 0) > FIRST_STAMP_BY_HAND;
@@ -94,8 +85,13 @@ function sheetEdit(record: Fragrance, row: FragranceRow, ledger: Ledger, note: N
   return {
     ...(isNewRating && !isOwnRating ? withTrait(traits, 'rating', draft.rating!, 0) : traits),
     ...dates,
-    ...(completes && completion(record, row)),
-    ...(row.hasGone && { status: draft.status }),
+    ...(completes && {
+      house: (record.house === UNKNOWN_HOUSE ? draft : record).house,
+      size: draft.size,
+      format: record.format === 'bottle' ? draft.format : record.format,
+      concentration: record.concentration ?? draft.concentration,
+    }),
+    status: (row.hasGone || (completes && record.status === 'owned') ? draft : record).status,
     tags: fields.tags.parse([...record.tags, ...draft.tags]),
     notes: notes ?? record.notes,
     // A sheet tells of the past, so a container that it calls gone did not go today.
@@ -115,10 +111,8 @@ function exportEdit(
   const values = { ...row.draft, balance: row.left };
   const isInFile = (key: CheckedField): unknown =>
     layout.roles[table.headings.indexOf(FRAGRANCE_COLUMNS[key])];
-  const differing = differingFields(values, {
-    ...before,
-    initialAmount: values.initialAmount,
-  }).filter(isInFile);
+  const { initialAmount } = values;
+  const differing = differingFields(values, { ...before, initialAmount }).filter(isInFile);
   // Without its check, a row is known to be the newer only where the record's stamp is its own.
   const isNewer = row.exported!.updatedAt === Math.max(before.updatedAt, before.createdAt);
   const known = editedFields(values, row.exported!.check)?.filter(isInFile);
@@ -186,8 +180,9 @@ export function changeOf(
   if (before.balance === null || held(level) !== held()) entries.push(...level);
   else if (level.length && held() !== left)
     note('Yours has a level that is no older, which stays.');
-  if (record.status === 'finished' && next.status === 'finished') {
-    if (balanceOf(ledger) <= 0 && held() > 0) next = { ...next, status: 'owned', goneOn: null };
+  const isRefilled = balanceOf(ledger) <= 0 && held() > 0 && (isOwn || draft.status === 'owned');
+  if (isRefilled && record.status === 'finished' && next.status === 'finished') {
+    next = { ...next, status: 'owned', goneOn: null };
   }
   const after = { ...next, balance: shown(next.size, [...ledger, ...entries], held()) };
   if (!differingFields(before, after).length) return null;

@@ -6,7 +6,7 @@ import { filtered, mapped, type Work } from '@/lib/work';
 
 import { FORMAT_RULE } from '../cells/kinds';
 import { readName, UNKNOWN_HOUSE } from '../cells/names';
-import { counted, quoted } from '../problems';
+import { counted, quoted } from '../findings';
 import { readFragranceRows, type FragranceRow } from '../rows/fragrance-rows';
 import { NAME_QUESTION, respeller } from '../rows/likely-names';
 import type { SheetReader } from '../rows/sheet-reader';

@@ -4,8 +4,7 @@ import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
 import { keyedBy, mapped, type Work } from '@/lib/work';
 
-import { fileNote, quoted, saidOnce, type Problem } from '../problems';
-import { inquiry } from '../questions';
+import { fileNote, inquiry, quoted, saidOnce, type Problem } from '../findings';
 import type { ImportDraft } from '../rows/draft';
 import { NAME_QUESTION } from '../rows/likely-names';
 import { sheetReader } from '../rows/sheet-reader';

@@ -8,10 +8,10 @@ import { localTime, MINUTE } from '@/domain/time/days';
 import { remembered } from '@/lib/memoize';
 import { each, filtered, flatMapped, groupedBy, keyedBy, mapped, type Work } from '@/lib/work';
 
-import { UNKNOWN_HOUSE } from '../cells/names';
-import { counted } from '../problems';
+import { UNKNOWN_HOUSE, type Spelling } from '../cells/names';
+import { counted } from '../findings';
 import type { FragranceRow } from '../rows/fragrance-rows';
-import { respeller, type Spelling } from '../rows/likely-names';
+import { respeller } from '../rows/likely-names';
 import type { Scent } from '../rows/scent-reader';
 import type { SheetReader } from '../rows/sheet-reader';
 import { readWearRows, type WearRow } from '../rows/wear-rows';
@@ -30,8 +30,9 @@ import { numbering, recognise, type Claim, type Comparison, type Facts } from '.
 type Item = WearRow & Claim & { names: WornName[] };
 /** The key of a container's scent: its house, name and concentration, between tabs. */
 type ScentOf = (id: string) => string;
-
 type Dosed = { wornAt: Instant; layers: { fragranceId: string; sprays: number }[] };
+
+const TWICE = 'The same fragrance can’t be in one wear twice.';
 
 /** Fills each dose of 0. As everywhere in the app, the containers of a scent have one usual dose. */
 function* fillDoses(wears: Dosed[], earlier: Dosed[], scentOf: ScentOf): Work {
@@ -82,33 +83,20 @@ function comparisons(scentOf: ScentOf): Comparison<Item, Wear>[] {
   ];
 }
 
-function refusalOf({ day, names }: Item): string | undefined {
-  const isTwice = new Set(names.map((name) => containerOn(day, name) ?? name)).size < names.length;
-  const refused = names.find(({ refusal }) => refusal);
-  return (
-    refused?.refusal ?? (isTwice ? 'The same fragrance can’t be in one wear twice.' : undefined)
-  );
-}
-
 /** A wear log says nothing of the container, so its amount is not tracked. */
-function created(
-  { house, name, concentration, format }: Scent,
-  row: number,
-  sprayRate: number,
-): FragranceRow {
+function created({ format, ...scent }: Scent, row: number, sprayRate: number): FragranceRow {
   const blank = { size: null, acquiredOn: null, openedOn: null, initialAmount: null, notes: '' };
-  const scent = { house: house ?? UNKNOWN_HOUSE, name, concentration: concentration ?? null };
-  const kind = { format: format ?? 'bottle', status: 'owned' } as const;
-  const draft = { ...blank, ...scent, ...kind, tags: [], sprayRate };
+  const { house, name, concentration = null } = scent;
+  const kind = { concentration, format: format ?? 'bottle', status: 'owned' } as const;
+  const draft = { ...blank, ...kind, house: house ?? UNKNOWN_HOUSE, name, tags: [], sprayRate };
   return { row, draft, left: null, formatGuessed: !format };
 }
 
 /** Each name with the rows that have it, the most worn first. */
 function* rowsByName(items: Item[]): Work<[WornName, { row: number }[]][]> {
   const layers = yield* flatMapped(items, ({ row, names }) => names.map((name) => ({ row, name })));
-  return [...(yield* groupedBy(layers, ({ name }) => name))].sort(
-    (a, b) => b[1].length - a[1].length,
-  );
+  const byName = yield* groupedBy(layers, ({ name }) => name);
+  return [...byName].sort((a, b) => b[1].length - a[1].length);
 }
 
 export function* planWears(sheet: SheetReader): Work<Partial<ImportPlan>> {
@@ -142,17 +130,17 @@ export function* planWears(sheet: SheetReader): Work<Partial<ImportPlan>> {
         : respell(scent, first!.row);
       if (spelling) meant.set(name, nameOf({ ...scent, ...spelling }));
     }
-    return yield* mapped(unknown, (item) =>
-      item.names.some((name) => meant.has(name))
-        ? { ...item, names: item.names.map((name) => meant.get(name) ?? name) }
-        : item,
-    );
+    return yield* mapped(unknown, (item) => {
+      const names = item.names.map((name) => meant.get(name) ?? name);
+      return item.names.some((name) => meant.has(name)) ? { ...item, names } : item;
+    });
   }
 
   const { defaultMlPerSpray: rate } = readSettings(data.settings);
-  const accepted = yield* filtered(found.added, (item) => {
-    const message = refusalOf(item);
-    return !message || !sheet.problems.push({ row: item.row, outcome: 'skipped', message });
+  const accepted = yield* filtered(found.added, ({ row, day, names }) => {
+    const isTwice = new Set(names.map((one) => containerOn(day, one) ?? one)).size < names.length;
+    const message = names.find(({ refusal }) => refusal)?.refusal ?? (isTwice && TWICE);
+    return !message || !sheet.problems.push({ row, outcome: 'skipped', message });
   });
 
   const freeId = numbering();

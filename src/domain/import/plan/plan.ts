@@ -1,7 +1,6 @@
 import type { Day, Fragrance } from '@/domain/model';
 
-import type { Problem } from '../problems';
-import type { Answers, Question } from '../questions';
+import type { Answers, Problem, Question } from '../findings';
 import type { Row } from '../row';
 import type { FragranceRow } from '../rows/fragrance-rows';
 import type { WearRow } from '../rows/wear-rows';

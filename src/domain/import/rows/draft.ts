@@ -3,8 +3,8 @@ import type { Work } from '@/lib/work';
 
 import { guessLayout } from '../columns/guess-layout';
 import type { Source } from '../files/open-file';
+import type { Answers } from '../findings';
 import { EMPTY_FILE, HEADING_SEARCH_ROWS } from '../limits';
-import type { Answers } from '../questions';
 import type { Mends, Sheet, Targets } from '../row';
 import { findTable, type Table } from '../table/table';
 import { layoutGap, type Layout } from '../vocabulary/roles';

@@ -1,24 +1,44 @@
 import { FRAGRANCE_COLUMNS } from '@/domain/export/columns';
 import { checked, fields } from '@/domain/fields';
 import { fragranceDraft, type FragranceDraft } from '@/domain/fragrances';
-import { LIQUID_COLORS, type Amount, type Day, type Instant } from '@/domain/model';
+import {
+  LIQUID_COLORS,
+  type Amount,
+  type ContainerFormat,
+  type Day,
+  type Instant,
+  type Status,
+} from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import { readSettings } from '@/domain/settings';
 import { remembered } from '@/lib/memoize';
 import { mapped, type Work } from '@/lib/work';
 
-import { unreadable, type Cell } from '../cells/cell';
 import { readQuantity } from '../cells/counts';
+import { looksLikeDate } from '../cells/date-spellings';
 import { dateReader } from '../cells/dates';
-import { formatAmongConcentrations, formatOfSize, readConcentration, tagsIn } from '../cells/kinds';
-import { levelReader, type Level } from '../cells/levels';
+import {
+  formatAmongConcentrations,
+  formatOfSize,
+  readConcentration,
+  readFormat,
+  readStatus,
+  tagsIn,
+} from '../cells/kinds';
 import { namesIn, UNKNOWN_HOUSE } from '../cells/names';
-import { readSprayRate, sizeReader } from '../cells/volumes';
+import { levelReader, readSprayRate, sizeReader, type Level } from '../cells/volumes';
 import { readId, readInstant } from '../columns/own-export';
+import { quoted } from '../findings';
 import { checkRowCount } from '../limits';
-import { quoted } from '../problems';
-import { isNo, isPlaceholder, isYes } from '../vocabulary/value-words';
-import { kindReader } from './container-kind';
+import { filled, unreadable, type Cell } from '../row';
+import {
+  groupIn,
+  isNo,
+  isPlaceholder,
+  isYes,
+  saysMore,
+  statusesOfWord,
+} from '../vocabulary/value-words';
 import { scentReader, speller, type Scent } from './scent-reader';
 import { starsReader, type RowReader, type SheetReader } from './sheet-reader';
 
@@ -37,6 +57,53 @@ export interface FragranceRow {
   hasGone?: boolean;
   /** What the app's own export says besides. */
   exported?: { id: string | null; check: string } & Record<Stamp, Instant | null>;
+}
+
+/** `format` is what the row's own cells say, and `groupFormat` what stands above it. */
+type ContainerKind = { status: Status; format?: ContainerFormat; groupFormat?: ContainerFormat };
+
+/** Reads status and format, which stand in a cell, as a tick under a heading, or above the row. */
+function kindReader(sheet: SheetReader): (row: RowReader) => ContainerKind {
+  const statusOf = remembered((word) => readStatus(word, sheet.ask));
+  const [formatOf, tickOf] = [remembered(readFormat), remembered(groupIn)];
+  const sheetGroup = sheet.titles.map(groupIn).find(Boolean);
+
+  /** A tick or a date under "Sold" is that word. A "no" there says nothing, but under "Owned" it does. */
+  function wordsOf(row: RowReader, role: 'status' | 'format'): string[] {
+    return sheet.columnsOf(role).map((column, nth) => {
+      const [heading, text] = [tickOf(sheet.columnName(column)), row.text(role, nth)];
+      const isDate = heading && looksLikeDate(text);
+      if (isDate || (role === 'status' && saysMore(text))) {
+        row.doubt(role, `was read as ${isDate ? heading : 'owned'}.`, nth);
+      }
+      if (!heading || statusesOfWord(heading).includes('owned')) return text;
+      return isDate || isYes(text) ? heading : isNo(text) ? '' : text;
+    });
+  }
+
+  return (row) => {
+    const own = filled(wordsOf(row, 'status')).map(statusOf);
+    const above = filled([row.group ?? '', sheetGroup ?? '']).map(statusOf);
+    const stated =
+      own.find(({ status }) => status && status !== 'owned') ??
+      [...own, ...above].find(({ status }) => status);
+    if (stated?.status === 'skip')
+      throw new RuleError(`You skip the status ${quoted(stated.word)}.`);
+    let format: ContainerFormat | undefined;
+    wordsOf(row, 'format').forEach((word, nth) => {
+      if (!word) return;
+      const { value, doubt } = formatOf(word);
+      format ??= value ?? undefined;
+      const said =
+        value && value !== format ? `is not used, since the row is a ${format} already.` : doubt;
+      if (said) row.doubt('format', said, nth);
+    });
+    return {
+      status: stated?.status ?? 'owned',
+      format: format ?? own.find(({ format }) => format)?.format,
+      groupFormat: above.find(({ format }) => format)?.format,
+    };
+  };
 }
 
 function tagReader(sheet: SheetReader): (row: RowReader) => string[] {
@@ -77,7 +144,7 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
       text: cells[column]!,
       size: sizeBeside(cells[sizeColumn] ?? '').value,
     }));
-    return remembered(levelReader({ heading: sheet.heading(role), cells }, ask));
+    return remembered(levelReader(sheet.heading(role), cells, ask));
   }
   const dates = [...sheet.texts('acquired'), ...sheet.texts('opened')];
   const read = {
@@ -189,16 +256,15 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
     // In an export the size may have been edited since the initial amount was held against it.
     if (initialAmount !== null)
       checked(fragranceDraft, ownExport ? { ...draft, size: null } : draft);
-    const exported = ownExport
-      ? {
-          id: readId(row.text('id')),
-          check: row.text('check'),
-          createdAt: readInstant(row.text('createdAt')),
-          updatedAt: readInstant(row.text('updatedAt')),
-          at: readInstant(row.text('exportedAt')),
-        }
-      : undefined;
-    const one = { row: row.number, draft, left, formatGuessed: !format, sizeGuessed, exported };
+    const one: FragranceRow = { row: row.number, draft, left, formatGuessed: !format, sizeGuessed };
+    if (ownExport)
+      one.exported = {
+        id: readId(row.text('id')),
+        check: row.text('check'),
+        createdAt: readInstant(row.text('createdAt')),
+        updatedAt: readInstant(row.text('updatedAt')),
+        at: readInstant(row.text('exportedAt')),
+      };
     return Array.from({ length: quantity }, () => ({ ...one }));
   }
 

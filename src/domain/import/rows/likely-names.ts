@@ -3,14 +3,8 @@ import { oneSlipApart, slipFinder } from '@/domain/text/slips';
 import { matchKey, searchTerms } from '@/domain/text/text';
 import { remembered } from '@/lib/memoize';
 
-import { readName, UNKNOWN_HOUSE } from '../cells/names';
-import { quoted } from '../problems';
-import type { Ask } from '../questions';
-
-export interface Spelling {
-  house: string | null;
-  name: string;
-}
+import { readName, UNKNOWN_HOUSE, type Spelling } from '../cells/names';
+import { quoted, type Ask } from '../findings';
 
 /** Ids of the questions about what a name means start with this. */
 export const NAME_QUESTION = 'name:';

@@ -1,8 +1,7 @@
 import { matchKey } from '@/domain/text/text';
 import { remembered } from '@/lib/memoize';
 
-import { dashed, houseSplitter } from '../cells/houses';
-import { readName, withoutBullet, type Named } from '../cells/names';
+import { dashed, houseSplitter, readName, withoutBullet, type Named } from '../cells/names';
 import { columnTexts } from '../table/table';
 import { isPlaceholder } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';

@@ -9,12 +9,10 @@ import { localTimeIn } from '@/domain/time/days';
 import { remembered } from '@/lib/memoize';
 import { flatMapped, mapped, type Work } from '@/lib/work';
 
-import { unreadable, type CellReader } from '../cells/cell';
 import { ratingReader, ratingScale } from '../cells/counts';
+import { excerpt, fileNote, quoted, type Ask, type Problem } from '../findings';
 import { HEADING_SEARCH_ROWS, LONGEST_VALUE } from '../limits';
-import { excerpt, fileNote, quoted, type Problem } from '../problems';
-import type { Ask } from '../questions';
-import { filled, type Row } from '../row';
+import { filled, unreadable, type CellReader, type Row } from '../row';
 import { shapeList } from '../table/lists';
 import { columnName, columnTexts } from '../table/table';
 import { readHeading, type Heading } from '../vocabulary/headings';

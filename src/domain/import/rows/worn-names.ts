@@ -5,8 +5,7 @@ import { remembered } from '@/lib/memoize';
 import { groupedBy, type Work } from '@/lib/work';
 
 import { readName, UNKNOWN_HOUSE } from '../cells/names';
-import { quoted } from '../problems';
-import { mapOf, type Ask } from '../questions';
+import { optionsFor, quoted, type Ask } from '../findings';
 import type { Targets } from '../row';
 import { labelOf, NAME_QUESTION } from './likely-names';
 import type { Scent } from './scent-reader';
@@ -84,7 +83,7 @@ export function houseAsked(name: WornName, row: number, ask: Ask): { house: stri
   const houses = [...new Set(name.containers.map(({ house }) => house))].slice(0, 12);
   if (name.scent.house || new Set(houses.map(matchKey)).size < 2) return null;
   const text = `Which house’s ${quoted(name.scent.typedName)} was worn?`;
-  const options = mapOf(houses, (house) => [house] as const);
+  const options = optionsFor(houses, (house) => [house]);
   return { house: ask({ id: NAME_QUESTION + name.key, row, text, options, assumed: houses[0]! }) };
 }
 

@@ -1,19 +1,14 @@
 import { cleanText } from '@/domain/text/text';
 import { mapped, type Work } from '@/lib/work';
 
-import { shareOf } from '../cells/cell';
-import { looksLikeDate } from '../cells/dates';
-import { dashed, hasHouse } from '../cells/houses';
-import { readName, withoutBullet } from '../cells/names';
+import { looksLikeDate } from '../cells/date-spellings';
+import { dashed, detailsOf, hasHouse, readName, withoutBullet } from '../cells/names';
+import { excerpt, optionsFor, quoted, type Ask } from '../findings';
 import { LONGEST_VALUE } from '../limits';
-import { excerpt, quoted } from '../problems';
-import { mapOf, type Ask } from '../questions';
-import type { Row } from '../row';
-import { isForeignWord, isTagWord, rolesOfHeading } from '../vocabulary/heading-words';
-import { isWellKnownHouse } from '../vocabulary/house-names';
-import { groupIn, groupOf } from '../vocabulary/value-words';
+import { filled, shareOf, type Row } from '../row';
+import { isForeignWord, isTagWord, rolesOfHeading } from '../vocabulary/headings';
+import { groupIn, groupOf, isWellKnownHouse } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';
-import { withRemarks } from './remarks';
 
 interface Line {
   number: number;
@@ -85,8 +80,37 @@ function fieldOf(label: string, value: string): string | undefined {
   return !role || leads || (role !== 'notes' && hasHouse(value)) ? undefined : role;
 }
 
-function addRemark(cells: string[], text: string): void {
-  cells[4] += cells[4] ? `\n${text}` : text;
+/** What follows a name for certain: a few small words after a dash or in brackets, a status, a mark. */
+const REMARK = /(?<=\p{Lu}.*)(?: [-–—] | \(|(?= \d[.,\d]*\/(?:5|10)$| [★⭐]))/gu;
+
+/** Where the name ends in "Dior Dune - for summer" or "Dior - Dune: 8/10". */
+function nameEnd({ cells: [, house, text = ''] }: Row, goesOn: boolean): number {
+  if (text.length > 5 * LONGEST_VALUE || !/[-–—:(/★⭐]/.test(text)) return text.length;
+  const { name } = readName(text);
+  const parts = name.split(/( [-–—] |: )/, 5);
+  const end = parts.slice(0, house || hasHouse(parts[0]!) ? 1 : 3).join('').length;
+  if (goesOn && end < name.length) return end;
+  const remark = [...name.matchAll(REMARK)].find(({ index, 0: gap }) => {
+    const rest = name.slice(index + gap.length);
+    const isWords = /^(\d.*, )?\p{Ll}{2}\S* \S+ /u.test(rest) || groupOf(rest);
+    return !gap || (isWords && (gap === ' (' || index >= end));
+  });
+  return remark?.index ?? text.length;
+}
+
+/** Details such as a size stay with the name, a status is taken, and the rest goes to the notes. */
+function withRemark(row: Row, goesOn: boolean): Row {
+  const [day = '', house = '', text = '', tag = '', notes] = row.cells;
+  const end = row.aside ? text.length : nameEnd(row, goesOn);
+  if (end === text.length) return row;
+  const rest = text.slice(end).replace(/^ \((.*)\)$|^( [-–—]|:)? /, '$1');
+  const pieces = rest.split(/(?<=, | [-–—] )/);
+  const bare = (piece: string): string => piece.replace(/(,| [-–—]) $/, '');
+  const details = pieces.map(bare).filter((piece) => piece.length < 40 && detailsOf(piece));
+  const remark = bare(pieces.filter((piece) => !details.includes(bare(piece))).join(''));
+  const name = [text.slice(0, end), ...details].join(', ');
+  const group = groupOf(remark) ?? row.group;
+  return { ...row, group, cells: [day, house, name, tag, filled([remark, notes!]).join('\n')] };
 }
 
 /** Gives a list the columns that it has in all but form: date, house, name, tag and notes. */
@@ -102,9 +126,10 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
 
   const knowsHouses = texts.slice(0, 300).some((text) => isWellKnownHouse(text.split(':', 1)[0]!));
   // A wardrobe copied from a web page has each name above its house.
+  const top = texts.slice(0, 200);
   const known = (side: number): number =>
     shareOf(
-      texts.slice(0, 200).filter((_, at) => at % 2 === side),
+      top.filter((_, at) => at % 2 === side),
       isWellKnownHouse,
     );
   const housesFollow =
@@ -156,15 +181,11 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
       assumed: 'no',
     });
     if (hasOthers === 'no') return -1;
-    const options = {
-      ...mapOf(candidates, (line) => [excerpt(texts[line]!)] as const),
-      none: ['None'] as const,
-    };
     return +ask<string>({
       id: `houseAfter:${row}`,
       row,
       text: `Which house follows ${house}?`,
-      options,
+      options: { ...optionsFor(candidates, (line) => [excerpt(texts[line]!)]), none: ['None'] },
       assumed: 'none',
     });
   }
@@ -187,20 +208,20 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
   const shaped = yield* mapped(lines, (line, index): Row => {
     const { number, text, depth } = line;
     const cells = ['', '', text, '', ''];
+    const remark = (above: string[], house = ''): Row => {
+      if (house) above[1] = house;
+      else above[4] += above[4] ? `\n${text}` : text;
+      return { number, cells, aside: 'remark' };
+    };
     if (index < frontMatter || isRule(line)) return { number, cells, aside: 'title' };
     const [, label = '', value = text] = /^([^:]{1,30}): +(.+)$/.exec(text) ?? [];
     const field = housesFollow && index % 2 ? 'house' : label && fieldOf(label, value);
-    if (entry && field) {
-      if (field === 'house') entry.cells[1] = value;
-      else addRemark(entry.cells, text);
-      return { number, cells, aside: 'remark' };
-    }
-    const heads =
-      index === nextHouse
-        ? 'house'
-        : !housesFollow &&
-          isHeading(line, index) &&
-          askedKind(text, texts.slice(index + 1, index + 4), lines[index + 1]?.number);
+    if (entry && field) return remark(entry.cells, field === 'house' ? value : '');
+    const isHead = index !== nextHouse && !housesFollow && isHeading(line, index);
+    const below = texts.slice(index + 1, index + 4);
+    const heads = isHead
+      ? askedKind(text, below, lines[index + 1]?.number)
+      : index === nextHouse && 'house';
     if (heads && heads !== 'name') {
       const isBare = !line.marked && !hasBlocks && lines[index + 1]?.depth === depth;
       if (heads === 'house' && isBare) nextHouse = hiddenHouse(index);
@@ -222,14 +243,14 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
     const kind =
       head && (PHRASE.test(head) ? askedKind(head, beneath, number) : kindOf(head, beneath));
     const name = kind && kind !== 'name' ? rest : text;
-    if (entry && depth > entry.depth && !kind && !hasHouse(line.text)) {
-      addRemark(entry.cells, text);
-      return { number, cells, aside: 'remark' };
-    }
+    if (entry && depth > entry.depth && !kind && !hasHouse(text)) return remark(entry.cells);
     if (isWellKnownHouse(dashed(name)?.[0] ?? '')) delete said.house;
     if (kind) said[kind] = head;
     entry = { depth, cells: [said.day ?? '', said.house ?? '', name, said.tag ?? '', ''] };
     return { number, cells: entry.cells, group: groupIn(said.group ?? '') };
   });
-  return yield* withRemarks(shaped);
+  // Where most lines go on after the name, any may.
+  const sample = shaped.filter(({ aside }) => !aside).slice(0, 100);
+  const goOn = shareOf(sample, (row) => nameEnd(row, true) < row.cells[2]!.length) > 0.5;
+  return yield* mapped(shaped, (row) => withRemark(row, goOn));
 }

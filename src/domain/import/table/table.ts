@@ -2,16 +2,19 @@ import { cleanText } from '@/domain/text/text';
 import { remembered } from '@/lib/memoize';
 import { mapped, type Work } from '@/lib/work';
 
-import { shareOf } from '../cells/cell';
-import { hasHouse } from '../cells/houses';
-import { detailsOf } from '../cells/names';
+import { detailsOf, hasHouse } from '../cells/names';
+import { inquiry } from '../findings';
 import { checkRowCount, HEADING_SEARCH_ROWS } from '../limits';
-import { inquiry } from '../questions';
-import { filled, type Row } from '../row';
-import { isTagWord, isTotalsWord, unitsOfWord } from '../vocabulary/heading-words';
-import { headingScore, headsLists, readHeading } from '../vocabulary/headings';
-import { isWellKnownHouse } from '../vocabulary/house-names';
-import { groupIn, groupOf } from '../vocabulary/value-words';
+import { filled, shareOf, type Row } from '../row';
+import {
+  headingScore,
+  headsLists,
+  isTagWord,
+  isTotalsWord,
+  readHeading,
+  unitsOfWord,
+} from '../vocabulary/headings';
+import { groupIn, groupOf, isWellKnownHouse } from '../vocabulary/value-words';
 import { shapeList } from './lists';
 
 export interface Table {

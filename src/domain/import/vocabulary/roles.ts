@@ -1,4 +1,4 @@
-import type { Asked } from '../questions';
+import type { Asked } from '../findings';
 
 /** What a sheet holds, one to a row. */
 export type SheetKind = 'fragrances' | 'wears';

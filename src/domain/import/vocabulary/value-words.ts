@@ -123,3 +123,44 @@ export const isNo = wordList('no, n, false, nein, non');
 export const isNothingWorn = wordList(
   'nothing, no fragrance, no scent, nichts, rien, nada, niente',
 );
+
+export const monthsOfWord = wordTable({
+  1: 'january, jan, januar, jänner, janvier, janv, enero, ene, gennaio, gen',
+  2: 'february, feb, februar, février, févr, fév, febrero, febbraio',
+  3: 'march, mar, märz, mär, mrz, maerz, mars, marzo',
+  4: 'april, apr, avril, avr, abril, abr, aprile',
+  5: 'may, mai, mayo, maggio, mag',
+  6: 'june, jun, juni, juin, junio, giugno, giu',
+  7: 'july, jul, juli, juillet, juil, julio, luglio, lug',
+  8: 'august, aug, août, agosto, ago',
+  9: 'september, sep, sept, septembre, septiembre, settembre, set',
+  10: 'october, oct, oktober, okt, octobre, octubre, ottobre, ott',
+  11: 'november, nov, novembre, noviembre',
+  12: 'december, dec, dezember, dez, décembre, diciembre, dic, dicembre',
+});
+
+/** Weekdays and small words, which add nothing to a date. */
+export const isDateFiller = wordList(`monday, tuesday, wednesday, thursday, friday, saturday,
+  sunday, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun, montag, dienstag, mittwoch,
+  donnerstag, freitag, samstag, sonntag, mo, di, mi, do, fr, sa, so, lundi, mardi, mercredi, jeudi,
+  vendredi, samedi, dimanche, lun, mer, jeu, ven, sam, dim, lunes, martes, miércoles, jueves,
+  viernes, sábado, domingo, mié, jue, vie, sáb, dom, lunedì, martedì, mercoledì, giovedì, venerdì,
+  sabato, domenica, gio, st, nd, rd, th, er, of, the, at, de, del, le, den, um, à, uhr, 年, 月, 日`);
+
+/** Only for telling a house from a name. A house is always stored as the person spelled it. */
+export const isWellKnownHouse = wordList(`Acqua di Parma, Afnan, Ajmal, Al Haramain, Amouage,
+  Armaf, Armani, Atelier Cologne, Azzaro, BDK, Bond No. 9, Boucheron, Burberry, Bvlgari, Bulgari,
+  By Kilian, Byredo, Cacharel, Calvin Klein, Carolina Herrera, Caron, Cartier, Chanel, Chloé,
+  Christian Dior, Clinique, Clive Christian, Comme des Garçons, Creed, Davidoff, Dior, Diptyque,
+  Dolce & Gabbana, D&G, D.S. & Durga, Elie Saab, Elizabeth Arden, Escentric Molecules,
+  Essential Parfums, Estée Lauder, Etat Libre d’Orange, Ex Nihilo, Floris, Frédéric Malle,
+  Giorgio Armani, Givenchy, Glossier, Goldfield & Banks, Goutal, Gucci, Guerlain, Hermès,
+  Histoires de Parfums, Hugo Boss, Imaginary Authors, Initio, Issey Miyake, Jean Paul Gaultier, JPG,
+  Jil Sander, Jimmy Choo, Jo Malone, Jo Malone London, Joop, Juliette Has a Gun, Kayali, Kenzo,
+  Kilian, Lacoste, Lalique, Lancôme, Lanvin, L’Artisan Parfumeur, Lattafa, Le Labo, Loewe,
+  Louis Vuitton, Lush, Maison Francis Kurkdjian, MFK, Maison Margiela, Mancera, Marc Jacobs,
+  Matière Première, Memo Paris, Montale, Montblanc, Moschino, Mugler, Thierry Mugler,
+  Narciso Rodriguez, Nasomatto, Nautica, Nina Ricci, Nishane, Ormonde Jayne, Paco Rabanne, Rabanne,
+  Parfums de Marly, PDM, Penhaligon’s, Phlur, Prada, Ralph Lauren, Rasasi, Rochas, Roja,
+  Roja Parfums, Serge Lutens, Tauer, Tiziana Terenzi, Tom Ford, Valentino, Van Cleef & Arpels,
+  Versace, Viktor & Rolf, Xerjoff, Yves Saint Laurent, YSL, Zara, Zoologist`);

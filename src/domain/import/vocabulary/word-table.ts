@@ -1,16 +1,13 @@
 import { fold, searchTerms } from '@/domain/text/text';
 
-/** Lists of spellings, parted by commas, for each meaning. */
-export type Spellings<Meaning extends string> = Partial<Record<Meaning, string>>;
-
 /** Equal whatever the case, accents, punctuation and spaces. */
 export function wordKey(text: string): string {
   return (fold(text) || text).replace(/[ _]/g, '');
 }
 
-/** Gives every meaning of a text, in the table's order. */
+/** From each meaning's spellings, parted by commas. Gives every meaning of a text, in order. */
 export function wordTable<Meaning extends string>(
-  spellings: Spellings<Meaning>,
+  spellings: Partial<Record<Meaning, string>>,
 ): (text: string) => readonly Meaning[] {
   const meanings = new Map<string, Meaning[]>();
   for (const [meaning, list] of Object.entries(spellings) as [Meaning, string][]) {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { excerpt } from '@/domain/import/problems';
+import { excerpt } from '@/domain/import/findings';
 import { ROLE_LABELS, type Role } from '@/domain/import/vocabulary/roles';
 import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/graphics/icon';

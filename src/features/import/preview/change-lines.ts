@@ -1,7 +1,7 @@
 import { differingFields, type CheckedField } from '@/domain/export/cell-check';
 import type { Formatter } from '@/domain/formatter';
+import { excerpt } from '@/domain/import/findings';
 import type { Change } from '@/domain/import/plan/changes';
-import { excerpt } from '@/domain/import/problems';
 import { COLOR_LABELS, CONCENTRATION_LABELS, FORMAT_LABELS, STATUS_LABELS } from '@/domain/labels';
 
 type Side = Change['before'];

@@ -1,6 +1,6 @@
+import type { Problem } from '@/domain/import/findings';
 import type { Change } from '@/domain/import/plan/changes';
 import type { ImportPlan, PlannedLayer, PlannedWear } from '@/domain/import/plan/plan';
-import type { Problem } from '@/domain/import/problems';
 import type { FragranceRow } from '@/domain/import/rows/fragrance-rows';
 import type { Fragrance } from '@/domain/model';
 import { matchKey } from '@/domain/text/text';

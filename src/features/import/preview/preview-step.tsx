@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { KeepLevelsSwitch } from '@/components/jobs/keep-levels-switch';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
+import { excerpt, type Problem } from '@/domain/import/findings';
 import { tallyOf } from '@/domain/import/plan/plan';
-import { excerpt, type Problem } from '@/domain/import/problems';
 import type { Row } from '@/domain/import/row';
 import type { ImportDraft } from '@/domain/import/rows/draft';
 import { importSheet, type ImportOutcome } from '@/store/import/commands';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Problem } from '@/domain/import/findings';
 import type { ImportPlan, Tally } from '@/domain/import/plan/plan';
-import type { Problem } from '@/domain/import/problems';
 import { useFormat } from '@/store/react/settings-provider';
 import { ListRow } from '@/ui/controls/list-row';
 import { Touchable } from '@/ui/controls/touchable';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { excerpt } from '@/domain/import/problems';
-import type { Answers, Question } from '@/domain/import/questions';
+import { excerpt, type Answers, type Question } from '@/domain/import/findings';
 import { filled, type Row } from '@/domain/import/row';
 import { isDay } from '@/domain/time/days';
 import { useFormat } from '@/store/react/settings-provider';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { JobProgress } from '@/components/jobs/job-progress';
 import { useGuardedJob } from '@/components/jobs/use-guarded-job';
 import { ENCODING_LABELS, tellingWords } from '@/domain/import/files/encoding';
-import { quoted } from '@/domain/import/problems';
+import { quoted } from '@/domain/import/findings';
 import type { Sheet } from '@/domain/import/row';
 import { draftOf } from '@/domain/import/rows/draft';
 import type { OnProgress } from '@/lib/progress';
