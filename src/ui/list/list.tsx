@@ -97,6 +97,8 @@ export function List<Item>({
         extraData={renderRow}
         estimatedItemSize={rowHeight}
         recycleItems
+        // Another view's rows are drawn from the window outwards, and not all before its paint.
+        dataKey={view}
         // The first page is short, and is not to be followed by a second before any scroll.
         onEndReachedThreshold={grown ? 3 : 0.5}
         onEndReached={paging?.readMore}
