@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/ui/controls/touchable';
@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/ui/graphics/icon';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
+import { useSteady } from '@/ui/use-steady';
 
 interface TabName {
   name: string;
@@ -34,15 +35,12 @@ export function TabBar({
   const clearance = rail
     ? { paddingTop: insets.top + space.sm, paddingLeft: insets.left }
     : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
-  const latest = useRef({ state, emitter, navigateToTab });
-  useLayoutEffect(() => void (latest.current = { state, emitter, navigateToTab }));
-  const press = useCallback((name: string): void => {
-    const { state, emitter, navigateToTab } = latest.current;
+  const press = useSteady((name: string): void => {
     const index = state.routes.findIndex((route) => route.name === name);
     const { key } = state.routes[index]!;
     emitter.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     if (index !== state.index) navigateToTab(key);
-  }, []);
+  });
   return (
     <View collapsable={false} role="tablist" style={[rail ? styles.rail : styles.bar, clearance]}>
       {state.routes.map(({ name }, index) => {

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { toggled } from '@/lib/options';
 
+import { useSteady } from '../use-steady';
 import { Chip, CHIP_BLEED, StretchedChips } from './chip';
 import { Labelled, type LabelledProps } from './labelled';
 
@@ -73,6 +74,18 @@ interface ChoicesProps<Value> extends GroupProps<Value> {
   onPress: (value: Value) => void;
 }
 
+interface ChoiceProps extends Option<unknown> {
+  role: 'radio' | 'checkbox';
+  selected: boolean;
+  onPress: (value: unknown) => void;
+  style: ViewStyle | undefined;
+}
+
+/** A press redraws the chips that it changes, and not all those of the sheet or form. */
+const Choice = memo(function Choice({ value, onPress, ...chip }: ChoiceProps): ReactElement {
+  return <Chip {...chip} onPress={() => onPress(value)} />;
+});
+
 function Choices<Value>({
   options,
   fill,
@@ -88,6 +101,7 @@ function Choices<Value>({
     : fill
       ? styles.grow
       : undefined;
+  const press = useSteady(onPress as (value: unknown) => void);
   return (
     <Labelled {...labelled}>
       <StretchedChips value={Boolean(fill) && !columns}>
@@ -97,13 +111,13 @@ function Choices<Value>({
           aria-label={labelled.label}
           style={columns ? styles.grid : fill && styles.filled}
         >
-          {options.map(({ value, ...option }) => (
-            <Chip
-              key={String(value)}
+          {options.map((option) => (
+            <Choice
+              key={String(option.value)}
               {...option}
               role={role}
-              selected={chosen.includes(value)}
-              onPress={() => onPress(value)}
+              selected={chosen.includes(option.value)}
+              onPress={press}
               style={stretch}
             />
           ))}
