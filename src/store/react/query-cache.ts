@@ -1,6 +1,8 @@
 import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { createContext, useLayoutEffect, useReducer } from 'react';
 
+import { nextPaint } from '@/platform/time/next-paint';
+
 import type { Store } from '../db/store';
 
 /** The reading again after the latest change, while it lasts. */
@@ -63,7 +65,7 @@ export function createQueryCache(store: Store): QueryClient {
       if (catchingUp === reading) catchingUp = undefined;
     });
     catchingUp = reading;
-    void queries.invalidateQueries({ predicate: trails });
+    void reading.then(nextPaint).then(() => queries.invalidateQueries({ predicate: trails }));
   });
   return queries;
 }

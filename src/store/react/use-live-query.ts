@@ -6,11 +6,9 @@ import {
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
-import { nextPaint } from '@/platform/time/next-paint';
-
 import type { Db } from '../db/driver';
 import type { Store } from '../db/store';
-import { caughtUp, ChangesRead } from './query-cache';
+import { ChangesRead } from './query-cache';
 import { useStore } from './store-provider';
 
 export type Query<Args extends unknown[], Result> = (db: Db, ...args: Args) => Promise<Result>;
@@ -40,21 +38,18 @@ function reading<Args extends unknown[], Result>(
   return {
     queryKey: [idOf(query), args],
     meta: { trailing },
-    async queryFn() {
-      if (trailing) await caughtUp().then(nextPaint);
-      return store.read(async (db) => ({ args, result: await query(db, ...args) }));
-    },
+    queryFn: () => store.read(async (db) => ({ args, result: await query(db, ...args) })),
   };
 }
 
 /**
  * The latest answer, which belongs to the previous arguments while new ones load. A `trailing` query
- * is too slow for a tap to wait for: it is read after the others, and after their paint.
+ * is too slow for a change to wait for: it is read again once the others' answers are painted.
  */
 export function useAnswer<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   args: Args,
-  { trailing = false } = {},
+  { trailing = false, enabled = true } = {},
 ): Answer<Args, Result> | undefined {
   const awake = use(QueriesAwake);
   if (awake && !trailing) use(ChangesRead);
@@ -62,6 +57,7 @@ export function useAnswer<Args extends unknown[], Result>(
     ...reading(useStore(), query, args, trailing),
     placeholderData: keepPreviousData,
     subscribed: awake,
+    enabled,
   }).data;
 }
 
@@ -79,11 +75,15 @@ export function useLiveQuery<Args extends unknown[], Result>(
 type ReadAhead = <Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
-) => Promise<void>;
+) => Promise<Result | undefined>;
 
-/** Starts, from a tap, a read that the next screen will ask for. */
+/** Starts a read that the next screen will ask for. A failure is left for that screen to show. */
 export function useReadAhead(): ReadAhead {
   const store = useStore();
   const queries = useQueryClient();
-  return (query, ...args) => queries.prefetchQuery(reading(store, query, args));
+  return (query, ...args) =>
+    queries.fetchQuery(reading(store, query, args)).then(
+      ({ result }) => result,
+      () => undefined,
+    );
 }

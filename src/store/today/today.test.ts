@@ -3,7 +3,7 @@ import { queryPlan, recordStatements } from '@test/fakes/sqlite';
 import { sampleData } from '@test/sample-data';
 
 import { rememberOnDevice } from '../settings/device-state';
-import { getToday, OFFER_KEY } from './today';
+import { getOffered, getToday, OFFER_KEY } from './today';
 
 const on = (day: string, time: string) => ({ when: { day, time } });
 
@@ -16,7 +16,8 @@ test('the card gets the wears from yesterday on, with what is left, and the usua
   await device.wear({ [iso]: 2, [fig]: 1 }, on('2026-03-09', '00:00'));
   await device.wear({ [fig]: 7 }, on('2026-03-10', '08:00'));
 
-  const { wears, suggestions } = await device.store.read((db) => getToday(db, '2026-03-10'));
+  const { wears } = await device.store.read((db) => getToday(db, '2026-03-10'));
+  const { suggestions } = await device.store.read((db) => getOffered(db, '2026-03-10'));
 
   expect(wears).toMatchObject([
     {
@@ -46,7 +47,7 @@ test('the newest owned fragrances fill up the recents', async () => {
   }
   await device.wear({ [ids[7]]: 5 });
 
-  const { suggestions } = await device.store.read((db) => getToday(db, '2026-03-11'));
+  const { suggestions } = await device.store.read((db) => getOffered(db, '2026-03-11'));
 
   expect(suggestions.map(({ layers }) => layers)).toMatchObject(
     [7, 9, 6, 5, 4, 3, 2, 1].map((n) => [{ fragrance: { id: ids[n] }, sprays: n === 7 ? 5 : 3 }]),
@@ -55,7 +56,7 @@ test('the newest owned fragrances fill up the recents', async () => {
 
 test('the device remembers the offer, and takes Recent for one that it doesn’t know', async () => {
   const { store } = await openDevice();
-  const offer = async () => (await store.read((db) => getToday(db, '2026-03-10'))).offer;
+  const offer = async () => (await store.read((db) => getOffered(db, '2026-03-10'))).offer;
   await rememberOnDevice(store, OFFER_KEY, { kind: 'useUp', tag: 'trip' });
   expect(await offer()).toEqual({ kind: 'useUp', tag: 'trip' });
   await rememberOnDevice(store, OFFER_KEY, { kind: 'random' });
@@ -68,6 +69,7 @@ test('it takes six statements, and none reads or sorts a whole table', async () 
   const statements = recordStatements();
 
   await device.store.read((db) => getToday(db, '2026-03-09'));
+  await device.store.read((db) => getOffered(db, '2026-03-09'));
 
   expect(statements).toHaveLength(6);
   const steps = [...statements].flatMap((statement) => queryPlan(statement));

@@ -30,8 +30,6 @@ export interface TodayWear extends Wear {
 export interface Today {
   /** From yesterday on, newest first. */
   wears: TodayWear[];
-  offer: Offer;
-  suggestions: Suggestion[];
   /** The wear that the person folded away. */
   collapsedId: unknown;
 }
@@ -60,16 +58,21 @@ async function listLatestWears(db: Db, from: Day): Promise<TodayWear[]> {
   }));
 }
 
-/** Without a `chosen` offer, it is the one that the device remembers. */
-export async function getToday(db: Db, today: Day, chosen?: Offer): Promise<Today> {
-  const suggest = async (): Promise<Pick<Today, 'offer' | 'suggestions'>> => {
-    const offer = chosen ?? readOffer(await getDeviceState(db, OFFER_KEY));
-    return { offer, suggestions: await listSuggestions(db, offer, today) };
-  };
-  const [latest, offered, collapsedId] = await Promise.all([
+export async function getToday(db: Db, today: Day): Promise<Today> {
+  const [latest, collapsedId] = await Promise.all([
     listLatestWears(db, addDays(today, -1)),
-    suggest(),
     getDeviceState(db, COLLAPSED_KEY),
   ]);
-  return { wears: latest, ...offered, collapsedId };
+  return { wears: latest, collapsedId };
+}
+
+export interface Offered {
+  offer: Offer;
+  suggestions: Suggestion[];
+}
+
+/** Without a `chosen` offer, it is the one that the device remembers. */
+export async function getOffered(db: Db, today: Day, chosen?: Offer): Promise<Offered> {
+  const offer = chosen ?? readOffer(await getDeviceState(db, OFFER_KEY));
+  return { offer, suggestions: await listSuggestions(db, offer, today) };
 }

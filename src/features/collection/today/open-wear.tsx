@@ -28,11 +28,13 @@ import { weekdayOf, whenText } from './wear-line';
 
 const NIGHT_ENDS = '04:00';
 
+export type Review = Partial<Pick<Wear, 'rating' | 'longevityHours' | 'occasion'>>;
+
 interface Props extends WearEvents {
   wear: TodayWear;
   today: Day;
   commands: WearCommands;
-  onReview: (change: Partial<Pick<Wear, 'rating' | 'longevityHours' | 'occasion'>>) => void;
+  onReview: (change: Review) => void;
   onCountForYesterday: () => void;
   onOpenFragrance: (id: string) => void;
 }

@@ -127,6 +127,18 @@ test('a failed write says so and changes nothing, and the next try works', async
   await waitFor(() => expect(screen.getByLabelText('Sprays')).toHaveDisplayValue('4'));
 });
 
+test('stars that can’t be saved go back, and the card says why', async () => {
+  await start(wornLastWeek());
+  await press(/^Log Philosykos/);
+  await press('2 stars', 'radio');
+  await wait(2000);
+
+  failStatement(1, { matching: /^insert/i });
+  await press('5 stars', 'radio');
+  await screen.findByText(/nothing was changed/);
+  await waitFor(() => expect(rating()).toHaveAccessibilityValue({ text: '2 of 5 stars' }));
+});
+
 test('a scent is one chip, which names its container and says why it is there', async () => {
   await start(async (device) => {
     await device.wear({ [await device.add()]: 4 }, on('2026-03-03'));

@@ -5,18 +5,19 @@ import { useWearCommands } from '@/components/wear/use-wear-commands';
 import type { Day } from '@/domain/model';
 import { addDays, localTime, type LocalTime } from '@/domain/time/days';
 import type { Offer } from '@/domain/wears/offers';
-import type { WearDraft } from '@/domain/wears/wears';
 import { now } from '@/platform/time/clock';
 import { useToday } from '@/platform/time/use-clock';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
-import { useLiveQuery } from '@/store/react/use-live-query';
+import { useAnswer, useLiveQuery } from '@/store/react/use-live-query';
 import { useRetagging } from '@/store/react/use-retagging';
 import { rememberOnDevice } from '@/store/settings/device-state';
 import {
   COLLAPSED_KEY,
+  getOffered,
   getToday,
   OFFER_KEY,
+  type Offered,
   type Today,
   type TodayWear,
 } from '@/store/today/today';
@@ -27,13 +28,14 @@ import { useTapShield } from '@/ui/sheet/tap-shield';
 import { useSheetHold } from '@/ui/sheet/use-sheet-hold';
 import { Text } from '@/ui/text/text';
 import { useAnnouncement } from '@/ui/text/use-announcement';
+import { usePending } from '@/ui/use-pending';
 
 import { useRemember } from '../use-remember';
 import { useCardState, type Step } from './card-state';
 import { useCardStyles } from './card-styles';
 import { choose } from './card-view';
 import { Invitation } from './offers/invitation';
-import { OpenWear } from './open-wear';
+import { OpenWear, type Review } from './open-wear';
 import { ReversibleLine } from './reversible-line';
 import { YesterdaysWear } from './verdict';
 import { titleOf, WearLine, weekdayOf } from './wear-line';
@@ -63,23 +65,25 @@ interface Props {
 export function TodayCard({ hidden, onOpenFragrance }: Props): ReactElement | null {
   const today = useSheetHold(useToday());
   const [offer, setOffer] = useState<Offer>();
-  const data = useLiveQuery(getToday, today, offer);
-  useRemember(OFFER_KEY, data?.offer);
+  const data = useLiveQuery(getToday, today);
+  // An offer can rank the whole collection, and logging a wear is not to wait for that.
+  const offered = useAnswer(getOffered, [today, offer], { trailing: true })?.result;
+  useRemember(OFFER_KEY, offered?.offer);
   // The stored offer has followed the tag.
   useRetagging(() => setOffer(undefined));
-  if (!data || hidden) return null;
-  return (
-    <DayCard today={today} data={data} onChangeOffer={setOffer} onOpenFragrance={onOpenFragrance} />
-  );
+  if (!data || !offered || hidden) return null;
+  return <DayCard {...{ today, data, offered, onOpenFragrance }} onChangeOffer={setOffer} />;
 }
 
 interface DayCardProps extends Pick<Props, 'onOpenFragrance'> {
   today: Day;
   data: Today;
+  offered: Offered;
   onChangeOffer: (offer: Offer) => void;
 }
 
-function DayCard({ today, data, onChangeOffer, onOpenFragrance }: DayCardProps): ReactElement {
+function DayCard(props: DayCardProps): ReactElement {
+  const { today, data, offered, onChangeOffer, onOpenFragrance } = props;
   const format = useFormat();
   const { besideList } = usePane();
   const card = useCardStyles();
@@ -87,8 +91,11 @@ function DayCard({ today, data, onChangeOffer, onOpenFragrance }: DayCardProps):
   const { run } = useCommands();
   const [collapsedId, setCollapsedId] = useState(data.collapsedId);
   const [loggedId, setLoggedId] = useState<string>();
+  const [reviewed, whileSaving] = usePending<Review & { id: string }>();
 
-  const { wears } = data;
+  const wears = data.wears.map((wear) =>
+    wear.id === reviewed?.id ? { ...wear, ...reviewed } : wear,
+  );
   const { open, toRate, others, lastStep, update } = useCardState(wears, today);
   const collapsed = open !== undefined && open.id === collapsedId;
   useTapShield(`${open?.id} ${collapsed}`, SLEEPY_DOUBLE_TAP_MS);
@@ -103,9 +110,13 @@ function DayCard({ today, data, onChangeOffer, onOpenFragrance }: DayCardProps):
     void run(rememberOnDevice, COLLAPSED_KEY, id);
   }
 
-  function review(id: string, change: Partial<WearDraft>): void {
+  function review(id: string, change: Review): void {
     update(({ ratedIds }) => ({ ratedIds: [...ratedIds, id] }));
-    void commands.edit(id, () => change);
+    const earlier = reviewed?.id === id ? reviewed : undefined;
+    void whileSaving(
+      { ...earlier, ...change, id },
+      commands.edit(id, () => change),
+    );
   }
 
   async function showOnceSaved(id: string, saving: Promise<boolean>): Promise<void> {
@@ -155,8 +166,7 @@ function DayCard({ today, data, onChangeOffer, onOpenFragrance }: DayCardProps):
     >
       {!open ? (
         <Invitation
-          offer={data.offer}
-          suggestions={data.suggestions}
+          {...offered}
           today={today}
           onChangeOffer={onChangeOffer}
           onLog={(id, draft) => showOnceSaved(id, commands.log(id, draft))}

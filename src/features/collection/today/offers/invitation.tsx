@@ -7,7 +7,7 @@ import type { Offer } from '@/domain/wears/offers';
 import type { WearDraft } from '@/domain/wears/wears';
 import { newId } from '@/platform/ids';
 import { useFormat } from '@/store/react/settings-provider';
-import type { Today } from '@/store/today/today';
+import type { Offered } from '@/store/today/today';
 import { Button } from '@/ui/controls/button';
 import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
@@ -19,10 +19,10 @@ import { SuggestionChip } from './suggestion-chip';
 
 const ROOM_FOR_EVERY_KIND = 1120;
 
-interface Props extends Pick<Today, 'offer' | 'suggestions'> {
+interface Props extends Offered {
   today: Day;
   onChangeOffer: (offer: Offer) => void;
-  onLog: (id: string, draft: WearDraft) => unknown;
+  onLog: (id: string, draft: WearDraft) => Promise<void>;
 }
 
 export function Invitation({
@@ -39,8 +39,8 @@ export function Invitation({
   const [id] = useState(newId);
   const [finding, setFinding] = useState(false);
 
-  function log(layers: { fragrance: { id: string }; sprays: number }[]): void {
-    onLog(id, {
+  function log(layers: { fragrance: { id: string }; sprays: number }[]): Promise<void> {
+    return onLog(id, {
       layers: layers.map(({ fragrance, sprays }) => ({ fragranceId: fragrance.id, sprays })),
       when: null,
       occasion: null,
@@ -82,7 +82,7 @@ export function Invitation({
               layers={suggestion.layers}
               why={whyOffered(suggestion, offer.kind, format, today)}
               alone={suggestions.length === 1}
-              onPress={() => log(suggestion.layers)}
+              onLog={() => log(suggestion.layers)}
             />
           ))}
         </ScrollView>

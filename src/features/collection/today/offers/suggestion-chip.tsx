@@ -12,6 +12,7 @@ import { Touchable } from '@/ui/controls/touchable';
 import { Span, Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
+import { usePending } from '@/ui/use-pending';
 
 const WIDEST = 380;
 const MARGINS = 66;
@@ -29,14 +30,15 @@ interface Props {
   layers: SuggestedLayer[];
   why: string;
   alone: boolean;
-  onPress: () => void;
+  onLog: () => Promise<void>;
 }
 
-export function SuggestionChip({ layers, why, alone, onPress }: Props): ReactElement {
+export function SuggestionChip({ layers, why, alone, onLog }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const room = width - MARGINS - (alone ? 0 : GLIMPSE);
+  const [taken, whileSaving] = usePending<true>();
   const whyId = useId();
   const dose = totalSprays(layers, format);
   const names = layers.map((layer) => ({
@@ -52,8 +54,9 @@ export function SuggestionChip({ layers, why, alone, onPress }: Props): ReactEle
       aria-label={`Log ${spoken.join(' + ')}, ${dose}`}
       aria-describedby={whyId}
       accessibilityHint={why}
-      onPress={onPress}
-      style={[styles.chip, { maxWidth: Math.min(WIDEST * fontScale, room) }]}
+      aria-busy={taken}
+      onPress={() => void whileSaving(true, onLog())}
+      style={[styles.chip, taken && styles.taken, { maxWidth: Math.min(WIDEST * fontScale, room) }]}
     >
       <View style={styles.vessels}>
         {layers.map(({ fragrance }) => (
@@ -95,6 +98,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.selected,
     borderRadius: radius.input,
   },
+  taken: { opacity: 0.6 },
   vessels: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   // An atomizer or a vial fills only the middle of its drawing.
   slim: { marginHorizontal: -space.xs },

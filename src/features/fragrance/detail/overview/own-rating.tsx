@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { rateScent } from '@/store/fragrances/scent-commands';
@@ -9,6 +9,7 @@ import { FieldError } from '@/ui/controls/labelled';
 import { StarChoices } from '@/ui/controls/stars';
 import { Row } from '@/ui/layout/layout';
 import { Text } from '@/ui/text/text';
+import { usePending } from '@/ui/use-pending';
 
 const LABEL = 'Your rating';
 
@@ -22,19 +23,15 @@ export function OwnRating({ fragrance }: { fragrance: FragranceSummary }): React
   const format = useFormat();
   const { run, failure } = useCommands();
   // Shown at once, so that a quick second press goes on from it.
-  const [saving, setSaving] = useState<{ rating: number }>();
-  const rating = saving?.rating ?? fragrance.rating ?? 0;
+  const [chosen, whileSaving] = usePending<number>();
+  const rating = chosen ?? fragrance.rating ?? 0;
   const words = rating ? `${format.number(rating)} of 5` : 'Not rated';
 
-  async function rate(next: number): Promise<void> {
-    if (next === rating) return;
-    const attempt = { rating: next };
-    setSaving(attempt);
-    await run(rateScent, fragrance.id, next || null);
-    setSaving((latest) => (latest === attempt ? undefined : latest));
+  function rate(next: number): void {
+    if (next !== rating) void whileSaving(next, run(rateScent, fragrance.id, next || null));
   }
 
-  const step = (by: 1 | -1): void => void rate(Math.min(5, Math.max(0, rating + by / 2)));
+  const step = (by: 1 | -1): void => rate(Math.min(5, Math.max(0, rating + by / 2)));
   return (
     <View>
       <Row spread style={styles.line}>
@@ -49,7 +46,7 @@ export function OwnRating({ fragrance }: { fragrance: FragranceSummary }): React
           rating={rating}
           spoken={rating ? `${words} stars` : words}
           nameOf={(stars) => format.count(stars, 'star')}
-          onPress={(star) => void rate(afterPress(star, rating))}
+          onPress={(star) => rate(afterPress(star, rating))}
           onStep={step}
         />
       </Row>
