@@ -69,6 +69,8 @@ function PageTitle(): null {
 void SplashScreen.preventAutoHideAsync();
 
 interface Props {
+  /** Mounted as soon as the database is open. */
+  readAhead: ReactElement;
   sheetWindow: ReactElement;
   /** The first screen has been drawn. */
   onStarted: () => void;
@@ -82,6 +84,7 @@ export function RootLayout(props: Props): ReactElement {
     <StoreProvider
       renderProblem={(problem, retry) => <StoreProblemScreen problem={problem} retry={retry} />}
     >
+      {props.readAhead}
       <SettingsProvider>
         <App {...props} />
       </SettingsProvider>

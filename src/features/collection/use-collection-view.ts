@@ -30,9 +30,12 @@ export function useCollectionView(
 ): CollectionItems {
   const { rows, outdated, paging } = usePagedQuery(listCollection, { ...filter, sort });
   // Counted once the rows are in, so that a keystroke waits for one query and not two.
-  const [counted, setCounted] = useState(filter);
-  if (!outdated && counted !== filter) setCounted(filter);
-  const counts = useAnswer(countCollection, [counted], { trailing: true })?.result;
+  const [counted, setCounted] = useState<CollectionFilter>();
+  if (rows && !outdated && counted !== filter) setCounted(filter);
+  const counts = useAnswer(countCollection, [counted ?? filter], {
+    trailing: true,
+    enabled: counted !== undefined,
+  })?.result;
   const [shownSort, setShownSort] = useState(sort);
   if (!outdated && shownSort !== sort) setShownSort(sort);
   useRemember(SORT_KEY, shownSort);

@@ -10,13 +10,14 @@ import type {
   WornScent,
 } from '@/domain/insights/figures';
 import { periodKey, type Scope } from '@/domain/insights/period';
-import type { Page } from '@/lib/paging';
+import { FIRST_PAGE, type Page } from '@/lib/paging';
 import type { Db } from '@/store/db/driver';
 import { listHouses } from '@/store/insights/breakdown';
 import { listFinished, listFirstTries } from '@/store/insights/milestones';
 import { listCombinations, listUnworn } from '@/store/insights/rotation';
 import { listFavorites, listMostWorn } from '@/store/insights/worn';
 import { useFormat } from '@/store/react/settings-provider';
+import { useReadAhead } from '@/store/react/use-live-query';
 import { Divided } from '@/ui/layout/layout';
 
 import {
@@ -132,11 +133,15 @@ export function RankingPreview<Row>({
   scope,
 }: PreviewProps<Row>): ReactElement {
   const { title, preview = title, slug, empty } = ranking;
+  const readAhead = useReadAhead();
   const label = `See all ${useFormat().number(count)}`;
   const seeAll = {
     label,
     'aria-label': `${label} ${title.toLowerCase()}`,
-    onPress: () => router.push(`/insights/${slug}?period=${periodKey(scope.period)}`),
+    onPress() {
+      void readAhead(ranking.list, scope, FIRST_PAGE);
+      router.push(`/insights/${slug}?period=${periodKey(scope.period)}`);
+    },
   };
   return (
     <Section
