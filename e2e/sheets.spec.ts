@@ -181,3 +181,22 @@ test('the page takes typing, and another sheet, while a sheet is still leaving',
   await expect(search).toBeFocused();
   await expect(search).toHaveValue('o');
 });
+
+test('a toast keeps clear of a sheet for as long as that is open', async ({ page }) => {
+  const toast = page.locator('[data-sonner-toast]');
+  const lowerEdge = () => toast.evaluate((pill) => pill.getBoundingClientRect().bottom);
+  await page.clock.install();
+  await addBottle(page, { size: '' });
+  await button(page, 'Enter size').click();
+  await page.getByLabel('Size (ml)').fill('50');
+  await expect(toast).toHaveCount(0);
+  // The toast lasts while time stands still.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await button(page, 'Save').click();
+  await expect(button(page, 'Close')).toBeAttached();
+  await page.clock.runFor(500);
+  await expect.poll(lowerEdge).toBeLessThan(80);
+
+  await page.keyboard.press('Escape');
+  await expect.poll(lowerEdge).toBe(PHONE.height - 144);
+});

@@ -7,13 +7,18 @@ import { useColors } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 import { sansFamily } from '../theme/typography';
 
-// Above the tab bar and the floating button.
 const ACROSS_WINDOW: CSSProperties = {
-  left: 0,
-  bottom: 'calc(144px + env(safe-area-inset-bottom))',
+  inset: 0,
   width: '100%',
   transform: 'none',
+  pointerEvents: 'none',
 };
+
+// Above the tab bar and the floating button. While a sheet hides the page, its controls are there.
+const PLACE = `
+  #root ~ * .toast { bottom: calc(144px + env(safe-area-inset-bottom)) }
+  #root[aria-hidden] ~ * .toast { bottom: auto; top: calc(${space.sm}px + env(safe-area-inset-top)) }
+`;
 
 export function toast(title: string, preset: 'done' | 'error' = 'done'): void {
   burntToast({ title, preset, duration: 2 });
@@ -37,12 +42,15 @@ export function ToastHost(): ReactElement {
     pointerEvents: 'none',
   };
   return createPortal(
-    <Toaster
-      position="bottom-center"
-      visibleToasts={1}
-      style={ACROSS_WINDOW}
-      toastOptions={{ style }}
-    />,
+    <>
+      <style>{PLACE}</style>
+      <Toaster
+        position="bottom-center"
+        visibleToasts={1}
+        style={ACROSS_WINDOW}
+        toastOptions={{ style, className: 'toast' }}
+      />
+    </>,
     document.body,
   );
 }
