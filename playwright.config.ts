@@ -6,6 +6,16 @@ import { launchOptions } from './scripts/browser';
 const port = process.env.PORT ?? '8472';
 const baseURL = `http://127.0.0.1:${port}`;
 
+const FEATURES_OFF = [
+  // Each test's window would prepare the address bar's pop-ups, for about a second of CPU.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  // This list replaces Playwright's. Of that, these stop the browser's own calls to the network,
+  'AimEnabled,DialMediaRouteProvider,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,Translate',
+  // and these keep leaving a page and closing a profile as Playwright expects them.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding',
+];
+const { args = [], ...browser } = launchOptions();
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -16,7 +26,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL,
-    launchOptions: launchOptions(),
+    launchOptions: { ...browser, args: [...args, `--disable-features=${FEATURES_OFF.join()}`] },
     viewport: PHONE,
     locale: 'en-US',
     timezoneId: 'UTC',

@@ -1,5 +1,4 @@
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
-import { launchOptions } from '../../scripts/browser';
 import { skipInert } from './controls';
 import { markBusyPage, waitWhileBusy } from './idle';
 
@@ -65,11 +64,11 @@ export const test = base.extend<Fixtures>({
     for (const context of contexts) await context.close();
   },
 
-  launchOnDisk: async ({ playwright, baseURL, faults }, provide, testInfo) => {
+  launchOnDisk: async ({ playwright, launchOptions, baseURL, faults }, provide, testInfo) => {
     let context: BrowserContext | undefined;
     await provide(async () => {
       const profile = testInfo.outputPath('profile');
-      context = await playwright.chromium.launchPersistentContext(profile, launchOptions());
+      context = await playwright.chromium.launchPersistentContext(profile, launchOptions);
       await watch(context, baseURL!, faults);
       return prepare(context.pages()[0]!);
     });
