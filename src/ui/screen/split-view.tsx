@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 
 import { CoveredEdges } from '../theme/insets';
 import { makeStyles } from '../theme/theme';
@@ -48,7 +48,7 @@ export function SplitView({
   useAndroidBack(back?.onPress);
   return (
     <View style={styles.split}>
-      <View style={wide ? styles.listPane : back ? styles.hidden : styles.whole}>
+      <View style={wide ? styles.listPane : back ? styles.hiddenList : styles.whole}>
         <CoveredEdges value={wide ? { ...covered, right: 0 } : covered}>{list}</CoveredEdges>
       </View>
       {(wide || back || keepDetail) && (
@@ -64,6 +64,16 @@ const useStyles = makeStyles((colors) => ({
   split: { flex: 1, flexDirection: 'row' },
   whole: { flex: 1 },
   hidden: { display: 'none' },
+  // In a browser, rows that are not laid out measure nothing, and a list would mount them all.
+  hiddenList: Platform.select<ViewStyle>({
+    web: {
+      position: 'absolute',
+      width: size.listPane,
+      height: '100%',
+      visibility: 'hidden',
+    } as ViewStyle,
+    default: { display: 'none' },
+  }),
   listPane: { width: size.listPane, borderRightWidth: 1, borderColor: colors.hairline },
   detailPane: { flex: 1, backgroundColor: colors.surface },
 }));
