@@ -32,7 +32,8 @@ export function findClipped(page: Page): Promise<string[]> {
     }
 
     const isShown = (element: Element) =>
-      element.checkVisibility({ opacityProperty: true }) && !element.closest('[inert]');
+      element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+      !element.closest('[inert]');
     const clipped = new Set<string>();
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) {

@@ -69,6 +69,7 @@ const useStyles = makeStyles((colors) => ({
     web: {
       position: 'absolute',
       width: size.listPane,
+      maxWidth: '100%',
       height: '100%',
       visibility: 'hidden',
     } as ViewStyle,
