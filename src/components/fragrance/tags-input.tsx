@@ -4,7 +4,7 @@ import type { TextInputInstance } from 'react-native';
 import { fields } from '@/domain/fields';
 import { matchKey, startKey } from '@/domain/text/text';
 import { listTags } from '@/store/fragrances/vocabulary';
-import { useLiveQuery } from '@/store/react/use-live-query';
+import { useTrailingQuery } from '@/store/react/use-live-query';
 import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { ChipRow } from '@/ui/controls/chip-group';
@@ -36,7 +36,7 @@ export function TagsInput({
   error,
   ...field
 }: Props): ReactElement {
-  const known = useLiveQuery(listTags);
+  const known = useTrailingQuery(listTags);
   const [refusal, setRefusal] = useState<string>();
   const spellings = new Map(known?.map((tag) => [matchKey(tag), tag]));
   const chosen = new Set(tags.map(matchKey));

@@ -1,5 +1,5 @@
 import { FIRST_PAGE } from '@/lib/paging';
-import { useToday } from '@/platform/time/use-clock';
+import { deviceTime } from '@/platform/time/clock';
 import { getOverview } from '@/store/journal/overview';
 import { listLedger } from '@/store/ledger/lines';
 import { useReadAhead } from '@/store/react/use-live-query';
@@ -7,7 +7,6 @@ import { useReadAhead } from '@/store/react/use-live-query';
 /** Await it before opening a detail, which is then drawn once, whole, and not in three steps. */
 export function useReadDetail(): (id: string) => Promise<unknown> {
   const readAhead = useReadAhead();
-  const today = useToday();
   return (id) =>
-    Promise.all([readAhead(getOverview, id, today), readAhead(listLedger, id, FIRST_PAGE)]);
+    Promise.all([readAhead(getOverview, id, deviceTime().day), readAhead(listLedger, id, FIRST_PAGE)]);
 }

@@ -9,7 +9,7 @@ import { readMilestones } from '@/store/insights/milestones';
 import { readRotation } from '@/store/insights/rotation';
 import { useFormat, useSettings } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
-import { useLiveQuery } from '@/store/react/use-live-query';
+import { useTrailingQuery } from '@/store/react/use-live-query';
 import { changeSetting } from '@/store/settings/commands';
 import { Notice } from '@/ui/messages/notice';
 import { SwitchRow } from '@/ui/controls/toggle-row';
@@ -54,7 +54,7 @@ export function Figures({ overview }: { overview: Overview }): ReactElement {
 }
 
 const MilestoneFigures = memo(function MilestoneFigures({ scope: asked }: { scope: Scope }) {
-  const milestones = useDeferredValue(useLiveQuery(readMilestones, asked));
+  const milestones = useDeferredValue(useTrailingQuery(readMilestones, asked));
   if (!milestones) return null;
   const { scope, firstTries, finished, counts } = milestones;
   return (
@@ -72,7 +72,7 @@ const MilestoneFigures = memo(function MilestoneFigures({ scope: asked }: { scop
 });
 
 function RotationFigures({ scope: asked }: { scope: Scope }): ReactElement | null {
-  const rotation = useDeferredValue(useLiveQuery(readRotation, asked));
+  const rotation = useDeferredValue(useTrailingQuery(readRotation, asked));
   if (!rotation) return null;
   const { scope, combinations, favorites, unworn, counts } = rotation;
   return (
@@ -92,7 +92,7 @@ function RotationFigures({ scope: asked }: { scope: Scope }): ReactElement | nul
 }
 
 function BreakdownFigures({ scope: asked }: { scope: Scope }): ReactElement | null {
-  const breakdown = useDeferredValue(useLiveQuery(readBreakdown, asked));
+  const breakdown = useDeferredValue(useTrailingQuery(readBreakdown, asked));
   if (!breakdown) return null;
   const { scope, houses, occasions, withoutOccasion, counts } = breakdown;
   const others = occasions.slice(MOST_OCCASIONS).reduce((sum, { wears }) => sum + wears, 0);

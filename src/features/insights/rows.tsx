@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FragranceVessel } from '@/components/fragrance/fragrance-vessel';
 import { NEVER_WORN } from '@/components/fragrance/fragrance-words';
 import { SmallRating } from '@/components/fragrance/small-rating';
+import { useReadDetail } from '@/components/fragrance/use-read-detail';
 import { showWears } from '@/components/navigation/show-wears';
 import { WearNames } from '@/components/wear/wear-names';
 import { isolated } from '@/domain/formatter';
@@ -114,6 +115,7 @@ function ScentRow({
   spoken,
   children,
 }: ScentRowProps): ReactElement {
+  const readDetail = useReadDetail();
   return (
     <Line
       scents={[scent]}
@@ -123,7 +125,9 @@ function ScentRow({
         .filter(Boolean)
         .join(', ')}
       testID="insight-row"
-      onPress={() => router.push(`/fragrances/${scent.id}`)}
+      onPress={() =>
+        void readDetail(scent.id).then(() => router.navigate(`/fragrances/${scent.id}`))
+      }
     >
       {children}
     </Line>

@@ -47,7 +47,8 @@ test('a change does not wait for a trailing query, which still reads it', async 
     meta: { trailing: true },
     queryFn: () => gate.then(() => store.read(getSettings)),
   });
-  const stop = trailing.subscribe(() => undefined);
+  let hear = () => undefined;
+  const stop = trailing.subscribe((result) => hear(result));
   await trailing.refetch();
 
   let open;
@@ -57,9 +58,9 @@ test('a change does not wait for a trailing query, which still reads it', async 
   expect(trailing.getCurrentResult().data.volumeUnit).toBe('ml');
 
   open();
-  const answered = await new Promise((resolve) =>
-    trailing.subscribe(({ isFetching, data }) => isFetching || resolve(data)),
-  );
+  const answered = await new Promise((resolve) => {
+    hear = ({ isStale, data }) => isStale || resolve(data);
+  });
   expect(answered.volumeUnit).toBe('floz');
   stop();
   queries.clear();

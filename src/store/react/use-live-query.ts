@@ -72,6 +72,14 @@ export function useLiveQuery<Args extends unknown[], Result>(
   return useAnswer(query, args)?.result;
 }
 
+/** For what is slow and no part of a change's result, such as suggestions or figures far down. */
+export function useTrailingQuery<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useAnswer(query, args, { trailing: true })?.result;
+}
+
 type ReadAhead = <Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args

@@ -9,7 +9,7 @@ import { now } from '@/platform/time/clock';
 import { useToday } from '@/platform/time/use-clock';
 import { useFormat } from '@/store/react/settings-provider';
 import { useCommands } from '@/store/react/use-commands';
-import { useAnswer, useLiveQuery } from '@/store/react/use-live-query';
+import { useLiveQuery, useTrailingQuery } from '@/store/react/use-live-query';
 import { useRetagging } from '@/store/react/use-retagging';
 import { rememberOnDevice } from '@/store/settings/device-state';
 import {
@@ -67,7 +67,7 @@ export function TodayCard({ hidden, onOpenFragrance }: Props): ReactElement | nu
   const [offer, setOffer] = useState<Offer>();
   const data = useLiveQuery(getToday, today);
   // An offer can rank the whole collection, and logging a wear is not to wait for that.
-  const offered = useAnswer(getOffered, [today, offer], { trailing: true })?.result;
+  const offered = useTrailingQuery(getOffered, today, offer);
   useRemember(OFFER_KEY, offered?.offer);
   // The stored offer has followed the tag.
   useRetagging(() => setOffer(undefined));

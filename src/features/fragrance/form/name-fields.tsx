@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Suggestions } from '@/components/fragrance/suggestions';
 import type { FragranceDraft } from '@/domain/fragrances';
 import { suggestHouses } from '@/store/fragrances/vocabulary';
-import { useLiveQuery } from '@/store/react/use-live-query';
+import { useTrailingQuery } from '@/store/react/use-live-query';
 import { FieldGroup } from '@/ui/fields/field';
 import { FormField } from '@/ui/fields/form-field';
 import { space } from '@/ui/theme/tokens';
@@ -67,7 +67,7 @@ interface HouseSuggestionsProps {
 
 function HouseSuggestions({ control, onPick }: HouseSuggestionsProps): ReactElement {
   const typed = useWatch({ control, name: 'house' });
-  const houses = useLiveQuery(suggestHouses, typed, MAX_SUGGESTIONS) ?? [];
+  const houses = useTrailingQuery(suggestHouses, typed, MAX_SUGGESTIONS) ?? [];
   const words = houses.filter((house) => house !== typed);
   return <Suggestions words={words} onPick={onPick} style={styles.suggestions} />;
 }
