@@ -8,5 +8,8 @@ import { useReadAhead } from '@/store/react/use-live-query';
 export function useReadDetail(): (id: string) => Promise<unknown> {
   const readAhead = useReadAhead();
   return (id) =>
-    Promise.all([readAhead(getOverview, id, deviceTime().day), readAhead(listLedger, id, FIRST_PAGE)]);
+    Promise.all([
+      readAhead(getOverview, id, deviceTime().day),
+      readAhead(listLedger, id, FIRST_PAGE),
+    ]);
 }
