@@ -150,6 +150,8 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', ...restrictedGlobals],
       'no-restricted-properties': ['error', ...restrictedProperties],
       'no-restricted-syntax': ['error', ...restrictedSyntax],
+      // React Compiler would skip the component without a word, and all of it would redraw each time.
+      'react-hooks/todo': 'error',
     },
   },
   {

@@ -24,6 +24,7 @@ const CASES = [
   ['features/wears', "import('expo-sharing')", 'Only platform imports'],
   ['features/wears', "import '@/features/export/export-screen'", 'No feature imports another'],
   ['features/wears', "import '@test/sample-data'", 'no test code'],
+  ['ui', 'export function useIt(a) { useId(); return (b = a.b) => b; }', 'safely reordered'],
 ];
 
 // In a process of its own, since ESLint can't load its configuration inside Jest.

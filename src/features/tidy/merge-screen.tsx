@@ -46,6 +46,7 @@ export function MergeScreen(): ReactElement {
   if (!view) return <Screen loading onCancel={goBack} />;
 
   const { duplicate, kept, preview } = view;
+  const side = picking ?? 'toId';
   const pair = { fromId: choice.fromId, toId: kept?.id ?? null, withAmounts: null };
 
   function merge(toId: string): void {
@@ -162,9 +163,9 @@ export function MergeScreen(): ReactElement {
       )}
       <FragrancePicker
         open={picking !== null}
-        title={picking === 'fromId' ? 'Which one goes?' : 'Which one stays?'}
+        title={side === 'fromId' ? 'Which one goes?' : 'Which one stays?'}
         exclude={[duplicate.id, kept?.id ?? '']}
-        onPick={(picked) => setChoice({ ...pair, [picking ?? 'toId']: picked.id })}
+        onPick={(picked) => setChoice({ ...pair, [side]: picked.id })}
         onClose={() => setPicking(null)}
       />
     </Screen>

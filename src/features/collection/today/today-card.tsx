@@ -100,14 +100,14 @@ function DayCard(props: DayCardProps): ReactElement {
   const collapsed = open !== undefined && open.id === collapsedId;
   useTapShield(`${open?.id} ${collapsed}`, SLEEPY_DOUBLE_TAP_MS);
 
-  function show(id: string | null): void {
-    update(() => ({ choice: choose(id, wears), lastStep: undefined }));
-    if (id && id === collapsedId) collapse('');
-  }
-
   function collapse(id: string): void {
     setCollapsedId(id);
     void run(rememberOnDevice, COLLAPSED_KEY, id);
+  }
+
+  function show(id: string | null): void {
+    update(() => ({ choice: choose(id, wears), lastStep: undefined }));
+    if (id && id === collapsedId) collapse('');
   }
 
   function review(id: string, change: Review): void {

@@ -93,7 +93,8 @@ export function PreviewStep({
     if (!job.progress) onChange({ ...draft, ...changes });
   }
 
-  function mend(row: number, cells: string[] | null | undefined, anyway = draft.anyway): void {
+  function mend(row: number, cells: string[] | null | undefined, addAnyway = false): void {
+    const anyway = addAnyway ? [...draft.anyway, row] : draft.anyway;
     change({ anyway, mends: cells === undefined ? draft.mends : { ...draft.mends, [row]: cells } });
   }
 
@@ -192,7 +193,7 @@ export function PreviewStep({
         onMend={mend}
         onAddAnyway={
           mending?.type === 'present'
-            ? (row, cells) => mend(row, cells, [...draft.anyway, row])
+            ? (row, cells) => mend(row, cells, true)
             : undefined
         }
         onClose={() => setMending(null)}
