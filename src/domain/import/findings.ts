@@ -68,10 +68,23 @@ export type Answers = Readonly<Record<string, string>>;
 /** Gives the answer, or the assumption. However many cells ask, the person is asked once. */
 export type Ask = <Value extends string>(question: Asked<Value>) => Value;
 
-export function inquiry(answers: Answers): { ask: Ask; asked(): Question[] } {
+export interface Findings {
+  questions: Map<string, Question>;
+  problems: Problem[];
+  ask: Ask;
+  tell(row: number, outcome: Problem['outcome'], message: string): void;
+  /** Says something of the whole file, or once of many rows. */
+  note(message: string, rows?: number[]): void;
+}
+
+export function findingsOf(answers: Answers): Findings {
   const questions = new Map<string, Question>();
+  const problems: Problem[] = [];
   return {
-    asked: () => [...questions.values()],
+    questions,
+    problems,
+    tell: (row, outcome, message) => problems.push({ row, outcome, message }),
+    note: (message, rows) => problems.push(fileNote(message, rows)),
     ask<Value extends string>(question: Asked<Value>) {
       const { id, assumed } = question;
       const options = Object.entries(question.options as Asked['options']).flatMap(

@@ -62,6 +62,30 @@ it('takes a level off a line, and keeps it in the name where no size gives it me
   ]);
 });
 
+it('takes a count, and an amount with its size, off a line', async () => {
+  const { fragrances, problems } = await preview('Dior Dune x2\nDior Jules 50/100ml\nZara X2');
+  expect(fragrances).toMatchObject([
+    { name: 'Dune' },
+    { name: 'Dune' },
+    { name: 'Jules', sizeMl: 100, leftMl: 50 },
+    { name: 'X2' },
+  ]);
+  expect(problems.filter(({ row }) => row)).toMatchObject([{ row: 2, outcome: 'changed' }]);
+});
+
+it.each([
+  ['Used', '20%', 80],
+  ['% used', '20', 80],
+  ['Used', '20', null],
+  ['Used,Left', '20%,70', 70],
+])('reads under %j that %j leaves %s ml of 100', async (headings, cells, leftMl) => {
+  const report = await preview(`House,Name,Size,${headings}\nDior,Dune,100,${cells}`);
+  expect(report).toMatchObject({
+    fragrances: [{ leftMl, notes: expect.stringContaining('20') }],
+    questions: [],
+  });
+});
+
 it('repeats the house above a ditto mark', async () => {
   const { fragrances } = await preview('House,Name\nDior,Dune\n"""",Homme\nditto,Jules');
   expect(fragrances.map(({ house }) => house)).toEqual(['Dior', 'Dior', 'Dior']);

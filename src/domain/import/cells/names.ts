@@ -11,22 +11,23 @@ export interface Named {
   name: string;
   concentration?: Concentration;
   format?: ContainerFormat;
-  /** "100ml", still to be read. */
+  /** "100ml" or "50/100ml", still to be read. */
   sizeText?: string;
   /** "half left" or "80% full", still to be read. */
   leftText?: string;
+  quantity?: number;
 }
 
 export const UNKNOWN_HOUSE = 'Unknown house';
 
-const SIZE = String.raw`\d*[.,]?\d+\s*(?:ml|(?:fl\.? ?)?oz)\.?`;
+const SIZE = String.raw`(?:\d[\d.,]{0,5}/)?\d*[.,]?\d+\s*(?:ml|(?:fl\.? ?)?oz)\.?`;
 const IS_SIZE = new RegExp(`^${SIZE}$`, 'i');
 const IS_LEFT = /^(?:~?\d[\d.,/]* ?(?:%|ml)?|half|[¼½¾]) (?:left|full|remaining|voll|übrig)$/i;
 /** Set apart from the name by brackets, a dash or a comma. */
 const ASIDE = /^(.*\S)\s*(?:\(([^()]*)\)|\[([^[\]]*)\]|(?:\s[-–—]|,)\s+([^()[\]]+))$/;
 /** "Cologne", "Oil" and "Mini" end real names, so they count only when they are set apart. */
 const TRAILING = new RegExp(
-  String.raw`^(.*?\S)\s+(${SIZE}|ed[ptc]|eau de (?:parfum|toilette|cologne)|extrait(?: de parfum)?|parfum|perfume oil|sample|decant)$`,
+  String.raw`^(.*?\S)\s+(${SIZE}|ed[ptc]|eau de (?:parfum|toilette|cologne)|extrait(?: de parfum)?|parfum|perfume oil|sample|decant|[x×] ?[2-9])$`,
   'i',
 );
 /** "Le Parfum" and "Voile de Parfum" are names. */
@@ -37,6 +38,7 @@ function detailOf(text: string): Partial<Named> | null {
   if (concentration && concentration !== 'other') return { concentration };
   const [format] = formatsOfWord(text);
   if (format) return { format };
+  if (/^[x×] ?[2-9]$/.test(text)) return { quantity: Number(text.at(-1)) };
   if (IS_LEFT.test(text)) return { leftText: text };
   return IS_SIZE.test(text) ? { sizeText: text } : null;
 }
@@ -51,13 +53,13 @@ export function detailsOf(text: string): Partial<Named> | null {
   return details.includes(null) ? null : Object.assign({}, ...details);
 }
 
-/** Takes a concentration, a format, a size and a level off the end of a name. "Gold (Bold)" stays whole. */
+/** Takes a concentration, format, size, level or count off the end of a name. "Gold (Bold)" stays whole. */
 export function readName(name: string, taken: Partial<Named> = {}): Named {
   if (name.length > LONGEST_VALUE) return { name };
   const [, beforeAside, ...asides] = ASIDE.exec(name) ?? [];
   const inAside = beforeAside && detailsOf(asides.join('').trim());
   const [rest, last] = inAside ? [beforeAside] : (TRAILING.exec(name)?.slice(1) ?? []);
-  const details = inAside || (rest && !NEEDS_MORE.test(rest) && (detailOf(last!) ?? {}));
+  const details = inAside || (rest && !NEEDS_MORE.test(rest) && detailOf(last!));
   // In "Le Male Parfum EDP" the last is the concentration and the other is the name.
   const isNew = details && Object.keys(details).every((key) => !(key in taken));
   return isNew ? readName(rest!, { ...taken, ...details }) : { ...taken, name };

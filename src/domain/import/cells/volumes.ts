@@ -164,8 +164,8 @@ export function levelReader(heading: Heading, cells: LevelCell[], ask: Ask): Cel
     const value =
       measure.outOf && !measure.unit ? measure.value / measure.outOf : valueOf(measure, text, ask);
     const unit = measure.unit ?? (measure.outOf ? 'fraction' : bareUnit);
-    const isUsed = words.some(isUsedWord);
-    const saysMore = rough || otherWords;
+    const isUsed = heading.used || words.some(isUsedWord);
+    const saysMore = rough || otherWords || isUsed;
     if (unit === 'percent' || unit === 'fraction') {
       const stated = unit === 'percent' ? value / 100 : value;
       const share = isUsed ? 1 - stated : stated;

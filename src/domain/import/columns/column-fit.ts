@@ -55,6 +55,8 @@ const TESTS: Partial<Record<Role, Test>> = {
 
 /** From 0 to 1: how well a column's cells suit the role that its heading may name. */
 export function fitOfHeading({ title, heading, texts }: Column, role: Role): number {
+  // Under "Used" only a share tells what is left: a bare 20 may be wears.
+  if (heading.used && heading.unit !== 'percent') return shareOf(texts, (text) => /%$/.test(text));
   // "Longevity (1-10)" is a mark, not hours.
   if (role === 'longevity' && heading.scale) return 0;
   if (role === 'quantity' && (heading.unit || texts.some((text) => +text > MAX_QUANTITY))) return 0;

@@ -42,3 +42,12 @@ export function readId(text: string): string | null {
 export function readInstant(text: string): Instant | null {
   return parseInstant(text)?.instant ?? null;
 }
+
+type Stamp = 'createdAt' | 'updatedAt' | 'at';
+export type Exported = { id: string | null; check: string } & Record<Stamp, Instant | null>;
+
+export function exportedOf(text: (role: Role) => string): Exported {
+  const [createdAt, updatedAt] = [readInstant(text('createdAt')), readInstant(text('updatedAt'))];
+  const at = readInstant(text('exportedAt'));
+  return { id: readId(text('id')), check: text('check'), createdAt, updatedAt, at };
+}

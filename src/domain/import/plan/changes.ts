@@ -159,7 +159,7 @@ export function changeOf(
 ): Change | null {
   const { draft, left, exported } = row;
   const { context } = sheet;
-  const note: Note = (message) => sheet.problems.push({ row: row.row, outcome: 'note', message });
+  const note: Note = (message) => sheet.tell(row.row, 'note', message);
   const isOwn = exported?.id === record.id;
   // An export's row that is unedited, or that is of another record, has nothing newer to say.
   if (isOwn && editedFields({ ...draft, balance: left }, exported.check)?.length === 0) return null;

@@ -4,23 +4,16 @@ import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
 import { keyedBy, mapped, type Work } from '@/lib/work';
 
-import { fileNote, inquiry, quoted, saidOnce, type Problem } from '../findings';
+import { quoted, saidOnce } from '../findings';
 import type { ImportDraft } from '../rows/draft';
 import { NAME_QUESTION } from '../rows/likely-names';
 import { sheetReader } from '../rows/sheet-reader';
-import { columnName, columnTexts } from '../table/table';
+import { columnTexts } from '../table/table';
 import { layoutGap } from '../vocabulary/roles';
 import type { ImportPlan } from './plan';
 import { planFragrances } from './plan-fragrances';
 import { planWears } from './plan-wears';
 import { markOf, type Claim } from './recognise';
-
-function leftOutNote({ table, layout }: ImportDraft): Problem[] {
-  const names = layout.roles.flatMap((role, column) =>
-    !role && columnTexts(table.rows, column, 1).length ? [quoted(columnName(table, column))] : [],
-  );
-  return names.length ? [fileNote(`Columns left out: ${names.join(', ')}.`)] : [];
-}
 
 /** Reads every row and compares it with `data`. Nothing is written. */
 export function* planImport(
@@ -30,8 +23,11 @@ export function* planImport(
 ): Work<ImportPlan> {
   const gap = layoutGap(draft.layout);
   if (gap) throw new RuleError(gap);
-  const { ask, asked } = inquiry(draft.answers);
-  const sheet = yield* sheetReader(draft, data, context, ask);
+  const sheet = yield* sheetReader(draft, data, context);
+  const leftOut = draft.layout.roles.flatMap((role, at) =>
+    role || !columnTexts(draft.table.rows, at, 1).length ? [] : quoted(sheet.columnName(at)),
+  );
+  if (leftOut.length) sheet.note(`Columns left out: ${leftOut.join(', ')}.`);
   yield 0.2;
   const blank = { fragrances: [], changed: [], wears: [], present: [], marks: [], openNames: [] };
   const plan = draft.layout.kind === 'wears' ? planWears : planFragrances;
@@ -42,13 +38,13 @@ export function* planImport(
     [...fragrances, ...changed.map(({ row }) => row), ...wears].map(({ row }) => row),
   );
   // A row that is here already, or left out after all, changes nothing.
-  const problems = [...leftOutNote(draft), ...sheet.problems].filter(
+  const problems = sheet.problems.filter(
     ({ row, outcome }) => outcome !== 'changed' || imported.has(row!),
   );
   return {
     ...records,
     rows: sheet.rows,
-    questions: asked(),
+    questions: [...sheet.questions.values()],
     problems: (yield* saidOnce(problems)).sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };
 }

@@ -140,7 +140,8 @@ export function* planWears(sheet: SheetReader): Work<Partial<ImportPlan>> {
   const accepted = yield* filtered(found.added, ({ row, day, names }) => {
     const isTwice = new Set(names.map((one) => containerOn(day, one) ?? one)).size < names.length;
     const message = names.find(({ refusal }) => refusal)?.refusal ?? (isTwice && TWICE);
-    return !message || !sheet.problems.push({ row, outcome: 'skipped', message });
+    if (message) sheet.tell(row, 'skipped', message);
+    return !message;
   });
 
   const freeId = numbering();

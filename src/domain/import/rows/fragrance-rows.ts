@@ -6,7 +6,6 @@ import {
   type Amount,
   type ContainerFormat,
   type Day,
-  type Instant,
   type Status,
 } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
@@ -27,10 +26,10 @@ import {
 } from '../cells/kinds';
 import { namesIn, UNKNOWN_HOUSE } from '../cells/names';
 import { levelReader, readSprayRate, sizeReader, type Level } from '../cells/volumes';
-import { readId, readInstant } from '../columns/own-export';
+import { exportedOf, type Exported } from '../columns/own-export';
 import { quoted } from '../findings';
 import { checkRowCount } from '../limits';
-import { filled, unreadable, type Cell } from '../row';
+import { filled, unreadable, type Cell, type CellReader } from '../row';
 import {
   groupIn,
   isNo,
@@ -41,8 +40,6 @@ import {
 } from '../vocabulary/value-words';
 import { scentReader, speller, type Scent } from './scent-reader';
 import { starsReader, type RowReader, type SheetReader } from './sheet-reader';
-
-type Stamp = 'createdAt' | 'updatedAt' | 'at';
 
 /** One container. A row with a quantity of two gives two. */
 export interface FragranceRow {
@@ -56,7 +53,7 @@ export interface FragranceRow {
   /** The person has said that its status is the new one of a container that is here. */
   hasGone?: boolean;
   /** What the app's own export says besides. */
-  exported?: { id: string | null; check: string } & Record<Stamp, Instant | null>;
+  exported?: Exported;
 }
 
 /** `format` is what the row's own cells say, and `groupFormat` what stands above it. */
@@ -87,8 +84,8 @@ function kindReader(sheet: SheetReader): (row: RowReader) => ContainerKind {
     const stated =
       own.find(({ status }) => status && status !== 'owned') ??
       [...own, ...above].find(({ status }) => status);
-    if (stated?.status === 'skip')
-      throw new RuleError(`You skip the status ${quoted(stated.word)}.`);
+    const { status = 'owned', word = '' } = stated ?? {};
+    if (status === 'skip') throw new RuleError(`You skip the status ${quoted(word)}.`);
     let format: ContainerFormat | undefined;
     wordsOf(row, 'format').forEach((word, nth) => {
       if (!word) return;
@@ -98,11 +95,8 @@ function kindReader(sheet: SheetReader): (row: RowReader) => ContainerKind {
         value && value !== format ? `is not used, since the row is a ${format} already.` : doubt;
       if (said) row.doubt('format', said, nth);
     });
-    return {
-      status: stated?.status ?? 'owned',
-      format: format ?? own.find(({ format }) => format)?.format,
-      groupFormat: above.find(({ format }) => format)?.format,
-    };
+    format ??= own.find((one) => one.format)?.format;
+    return { status, format, groupFormat: above.find((one) => one.format)?.format };
   };
 }
 
@@ -111,12 +105,12 @@ function tagReader(sheet: SheetReader): (row: RowReader) => string[] {
   const readers = sheet.columnsOf('tags').map((column) => {
     const heading = sheet.columnName(column).replace(/\?$/, '');
     const isExact = sheet.ownExport && heading === FRAGRANCE_COLUMNS.tags;
-    return remembered((text): Cell<string[]> => {
+    return (text: string): Cell<string[]> => {
       // A column of ticks under "Winter" is that tag.
       const typed = isYes(text) ? [heading] : isNo(text) || isPlaceholder(text) ? [] : tagsIn(text);
       const { data } = fields.tags.safeParse(isExact ? [text] : typed.map(spelled));
       return data ? { value: data } : unreadable('is too long for a tag.');
-    });
+    };
   });
   return (row) => [...new Set(readers.flatMap((read, nth) => row.read('tags', read, nth) ?? []))];
 }
@@ -132,30 +126,27 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
   const readScent = scentReader(sheet);
   yield;
   const titleUnit = /^(?!.*\bml\b).*\b(oz|ounces)\b/i.test(sheet.titles.join(' ')) ? 'oz' : null;
-  const sizeOf = sizeReader(sheet.texts('size'), sheet.heading('size').unit ?? titleUnit, ask);
-  // Each remembers for itself, so that a question is asked again with its row.
-  const [readSize, sizeBeside] = [remembered(sizeOf), remembered(sizeOf)];
+  const readSize = sizeReader(sheet.texts('size'), sheet.heading('size').unit ?? titleUnit, ask);
+  const sizeOf = remembered(readSize);
   const [sizeColumn = -1] = sheet.columnsOf('size');
-  function* levelsOf(role: 'left' | 'initial'): Work<ReturnType<typeof levelReader>> {
+  function* levelsOf(role: 'left' | 'initial'): Work<CellReader<Level>> {
     const [column = -1] = sheet.columnsOf(role);
     const filled = sheet.rows.filter((row) => !row.aside && row.cells[column]);
     const cells = yield* mapped(filled, ({ number, cells }) => ({
       row: number,
       text: cells[column]!,
-      size: sizeBeside(cells[sizeColumn] ?? '').value,
+      size: sizeOf(cells[sizeColumn] ?? '').value,
     }));
-    return remembered(levelReader(sheet.heading(role), cells, ask));
+    return levelReader(sheet.heading(role), cells, ask);
   }
   const dates = [...sheet.texts('acquired'), ...sheet.texts('opened')];
   const read = {
     house: remembered((text) => checked(fields.house, text)),
     name: remembered((text) => checked(fields.name, text)),
-    concentration: remembered(readConcentration),
     typeFormat: remembered(formatAmongConcentrations),
     kind: kindReader(sheet),
     tags: tagReader(sheet),
     rating: starsReader(sheet, 0.5),
-    quantity: remembered(readQuantity),
     left: yield* levelsOf('left'),
     initial: yield* levelsOf('initial'),
     date: yield* dateReader(dates, sheet.today, ask),
@@ -191,8 +182,8 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
     const { status, ...kind } = read.kind(row);
     if (!scent.house) row.report(`It has no house, so it goes under ${quoted(UNKNOWN_HOUSE)}.`);
     const concentration =
-      row.read('concentration', read.concentration) ?? scent.concentration ?? null;
-    const sizeInName = scent.sizeText ? readSize(scent.sizeText).value : null;
+      row.read('concentration', readConcentration) ?? scent.concentration ?? null;
+    const sizeInName = scent.sizeText ? sizeOf(scent.sizeText).value : null;
     const sized = row.read('size', readSize) ?? sizeInName;
     const level = row.read('left', read.left);
     const size = sized?.size ?? (level && 'size' in level ? level.size! : null);
@@ -205,12 +196,19 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
     const levelInName =
       scent.leftText && !row.text('left') ? read.left(scent.leftText).value : null;
     const leftInName = levelInName && amountAt(levelInName, size);
+    const quantity = row.read('quantity', readQuantity) ?? sized?.quantity ?? scent.quantity ?? 1;
     // Where the name and a column disagree, neither is thrown away.
     const nameAgrees =
       (scent.concentration ?? concentration) === concentration &&
       (scent.format ?? format) === format &&
+      (scent.quantity ?? quantity) === quantity &&
       (!scent.sizeText || (size !== null && sizeInName?.size === size)) &&
+      (!sizeInName?.left || (sized === sizeInName && !level)) &&
       (!scent.leftText || leftInName !== null);
+    // The 33 of "Santal 33/50ml" could be part of the name.
+    if (nameAgrees && sizeInName?.left) {
+      row.report(`${quoted(scent.sizeText!)} is read as the amount left and the size.`);
+    }
 
     function inMl(role: 'left' | 'initial', typed: Level | null): Amount | null {
       const amount = typed && amountAt(typed, size);
@@ -235,7 +233,6 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
       row.doubt('opened', 'is before the acquired date, so it is not set.');
       openedOn = null;
     }
-    const quantity = row.read('quantity', read.quantity) ?? sized?.quantity ?? 1;
     const draft = {
       house: read.house(scent.house || UNKNOWN_HOUSE),
       name: read.name(nameAgrees ? scent.name : scent.typedName),
@@ -254,18 +251,11 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
       notes: row.notes(),
     };
     // In an export the size may have been edited since the initial amount was held against it.
-    if (initialAmount !== null)
-      checked(fragranceDraft, ownExport ? { ...draft, size: null } : draft);
-    const one: FragranceRow = { row: row.number, draft, left, formatGuessed: !format, sizeGuessed };
-    if (ownExport)
-      one.exported = {
-        id: readId(row.text('id')),
-        check: row.text('check'),
-        createdAt: readInstant(row.text('createdAt')),
-        updatedAt: readInstant(row.text('updatedAt')),
-        at: readInstant(row.text('exportedAt')),
-      };
-    return Array.from({ length: quantity }, () => ({ ...one }));
+    const held = ownExport ? { ...draft, size: null } : draft;
+    if (initialAmount !== null) checked(fragranceDraft, held);
+    const exported = ownExport ? exportedOf(row.text) : undefined;
+    const one = { row: row.number, draft, left, formatGuessed: !format, sizeGuessed, exported };
+    return Array<FragranceRow>(quantity).fill(one);
   }
 
   const containers = yield* sheet.readRows((row) =>

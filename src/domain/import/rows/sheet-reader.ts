@@ -10,7 +10,7 @@ import { remembered } from '@/lib/memoize';
 import { flatMapped, mapped, type Work } from '@/lib/work';
 
 import { ratingReader, ratingScale } from '../cells/counts';
-import { excerpt, fileNote, quoted, type Ask, type Problem } from '../findings';
+import { excerpt, findingsOf, quoted, type Ask, type Findings } from '../findings';
 import { HEADING_SEARCH_ROWS, LONGEST_VALUE } from '../limits';
 import { filled, unreadable, type CellReader, type Row } from '../row';
 import { shapeList } from '../table/lists';
@@ -30,6 +30,7 @@ const ASIDE_REASONS: Record<NonNullable<Row['aside']>, string> = {
 };
 /** These rows are put to use, so they don't count as left out. */
 const USED_ASIDES: readonly Row['aside'][] = ['group', 'house', 'remark'];
+const TOO_MANY_CELLS = 'It has more cells than there are columns.';
 const DASHES = /^[-–—]*$/;
 
 /** One row being read. What its cells say beyond their values is gathered on the way. */
@@ -47,22 +48,18 @@ export interface RowReader {
   notes(): string;
 }
 
-export interface SheetReader {
+export interface SheetReader extends Findings {
   draft: ImportDraft;
   /** What the sheet is read against. */
   data: Dataset;
   context: CommandContext;
   /** What earlier imports remembered and, as an old export must not undo a deletion, what was deleted. */
   marks: ReadonlySet<string>;
-  ask: Ask;
   today: Day;
   ownExport: boolean;
   /** The sheet's name, and what stands above its rows. */
   titles: string[];
   rows: Row[];
-  problems: Problem[];
-  /** Says something of the whole file, or once of many rows. */
-  note(message: string, rows?: number[]): void;
   columnsOf(role: Role): number[];
   columnName(column: number): string;
   heading(role: Role): Heading;
@@ -130,7 +127,6 @@ export function* sheetReader(
   draft: ImportDraft,
   data: Dataset,
   context: CommandContext,
-  askOnce: Ask,
 ): Work<SheetReader> {
   const { layout, mends } = draft;
   const width = layout.roles.length;
@@ -139,11 +135,11 @@ export function* sheetReader(
   );
   const labels = added.map((role) => (role ? ROLE_LABELS[role] : ''));
   const table = { ...draft.table, headings: [...draft.table.headings, ...labels] };
+  const findings = findingsOf(draft.answers);
   let reading: number | undefined;
-  const ask: Ask = (question) => askOnce({ row: reading, ...question });
+  const ask: Ask = (question) => findings.ask({ row: reading, ...question });
   const answered = layout.doubts.map(({ roles, ...question }) => roles[ask(question)]);
   const roles: Layout['roles'] = Object.assign([...layout.roles, ...added], ...answered);
-  const problems: Problem[] = [];
   const columnsOf = remembered((role) =>
     roles.flatMap((given, at) => (given === role ? [at] : [])),
   );
@@ -166,6 +162,8 @@ export function* sheetReader(
     })
     .sort((a, b) => +!!a.label - +!!b.label);
 
+  /** By column, so that each reads a text once. */
+  const readers: CellReader<unknown>[] = [];
   function rowReader({ number, group, cells: typed }: Row, reports: string[]): RowReader {
     const cells = typed.map((cell, column) => {
       if (layout.ownExport || !roles[column] || !isFormulaError(cell)) return cell;
@@ -189,12 +187,13 @@ export function* sheetReader(
       text,
       doubt,
       report: (message) => void reports.push(message),
-      read(role, reader, nth) {
+      read<Value>(role: Role, reader: CellReader<Value>, nth = 0) {
         const typed = text(role, nth);
         if (!typed) return null;
         const tight = typed.length > LONGEST_VALUE ? typed.replace(/\s+/g, ' ') : typed;
         const fits = tight.length <= LONGEST_VALUE || role === 'tags';
-        const cell = fits ? reader(tight) : unreadable('is too long.');
+        const read = (readers[columnsOf(role)[nth]!] ??= remembered(reader)) as CellReader<Value>;
+        const cell = fits ? read(tight) : unreadable('is too long.');
         if (cell.doubt) doubt(role, cell.doubt, nth);
         return cell.value;
       },
@@ -207,25 +206,18 @@ export function* sheetReader(
     };
   }
 
-  function refusalOf(row: Row): string | null {
-    if (mends[row.number] === null) return 'You left this row out.';
-    if (row.aside) return ASIDE_REASONS[row.aside];
-    // A comment takes what spills over. Elsewhere a stray separator has moved the cells.
-    const spillsIntoNotes = roles[width - 1] === 'notes' && !layout.extras.at(-1);
-    return row.overflows && !spillsIntoNotes ? 'It has more cells than there are columns.' : null;
-  }
-
+  // A comment takes what spills over. Elsewhere a stray separator has moved the cells.
+  const spillsIntoNotes = roles[width - 1] === 'notes' && !layout.extras.at(-1);
   const kinds = layout.ownExport ? ['row', 'fragrance'] : ['row'];
   return {
+    ...findings,
     draft,
     data,
     context,
     marks: new Set(data.tombstones.filter(({ kind }) => kinds.includes(kind)).map(idOf)),
     ask,
     today: localTimeIn(context.zone, context.now).day,
-    note: (message, rows) => problems.push(fileNote(message, rows)),
     rows,
-    problems,
     columnsOf,
     ownExport: layout.ownExport,
     titles: [draft.sheetName, ...titles.map(({ cells }) => excerpt(filled(cells).join(' '), 99))],
@@ -237,16 +229,19 @@ export function* sheetReader(
         const reports = row.overflows ? ['Its extra cells were added to the notes.'] : [];
         reading = row.number;
         try {
-          const refusal = refusalOf(row);
-          if (refusal) throw new RuleError(refusal);
+          if (mends[row.number] === null) throw new RuleError('You left this row out.');
+          if (row.aside) throw new RuleError(ASIDE_REASONS[row.aside]);
+          if (row.overflows && !spillsIntoNotes) throw new RuleError(TOO_MANY_CELLS);
           const result = read(rowReader(row, reports));
-          for (const message of reports)
-            problems.push({ row: row.number, outcome: 'changed', message });
+          for (const message of reports) findings.tell(row.number, 'changed', message);
           return result;
         } catch (error) {
           if (!(error instanceof RuleError)) throw error;
-          const outcome = USED_ASIDES.includes(row.aside) ? 'note' : 'skipped';
-          problems.push({ row: row.number, outcome, message: error.message });
+          findings.tell(
+            row.number,
+            USED_ASIDES.includes(row.aside) ? 'note' : 'skipped',
+            error.message,
+          );
           return [];
         }
       }),
@@ -257,5 +252,5 @@ export function* sheetReader(
 export function starsReader(sheet: SheetReader, step: number): CellReader<number> {
   const scale = ratingScale(sheet.texts('rating'), sheet.heading('rating'), sheet.ask);
   if (scale !== 5) sheet.note(`Ratings out of ${scale} become stars out of 5.`);
-  return remembered(ratingReader(scale, step));
+  return ratingReader(scale, step);
 }

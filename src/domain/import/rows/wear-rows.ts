@@ -66,11 +66,6 @@ function layerReader(sheet: SheetReader, nameOf: NameOf): (row: RowReader) => La
   const wearToAColumn = nameHeadings.some(namesPartOfDay);
   const layerToAColumn = nameHeadings.length > 1 && !wearToAColumn;
   const readScent = scentReader(sheet);
-  const read = {
-    sprays: remembered(readSprays),
-    concentration: remembered(readConcentration),
-    format: remembered(readFormat),
-  };
   const isKnown = ({ scent }: LayerCell): boolean => nameOf(scent).containers.length > 0;
 
   function partOf(house: string, text: string): LayerCell {
@@ -112,7 +107,7 @@ function layerReader(sheet: SheetReader, nameOf: NameOf): (row: RowReader) => La
   }
 
   function dosed(row: RowReader, parts: LayerCell[], nth: number): LayerCell[] {
-    const doses = row.read('sprays', read.sprays, nth);
+    const doses = row.read('sprays', readSprays, nth);
     if (!doses || parts.every(({ sprays }) => sprays !== null)) return parts;
     const given = shares(doses, parts.length);
     if (given !== doses) row.report(`Its sprays were shared out as ${given.join(' + ')}.`);
@@ -128,8 +123,8 @@ function layerReader(sheet: SheetReader, nameOf: NameOf): (row: RowReader) => La
     if (!hasOwnDoses && isFirst) parts = dosed(row, parts, 0);
     // The row's concentration and format are those of its first layer.
     const { scent, ...first } = parts[0]!;
-    const concentration = row.read('concentration', read.concentration) ?? scent.concentration;
-    const format = row.read('format', read.format) ?? scent.format;
+    const concentration = row.read('concentration', readConcentration) ?? scent.concentration;
+    const format = row.read('format', readFormat) ?? scent.format;
     return [{ ...first, scent: { ...scent, concentration, format } }, ...parts.slice(1)];
   }
 
@@ -178,26 +173,23 @@ export function* readWearRows(sheet: SheetReader, nameOf: NameOf): Work<WearRow[
   const [dayColumn = -1] = sheet.columnsOf('day');
   const dated = sheet.rows.filter(({ aside, cells }) => !aside && cells[dayColumn]);
   const places = new Map(dated.map(({ number }, place) => [number, place]));
-  const read = {
-    date: yield* dateReader(sheet.texts('day'), sheet.today, sheet.ask),
-    time: remembered(readTime),
-    rating: starsReader(sheet, 1),
-    longevity: remembered(longevityReader(sheet.heading('longevity'))),
-    layers: layerReader(sheet, nameOf),
-  };
+  const readDate = yield* dateReader(sheet.texts('day'), sheet.today, sheet.ask);
+  const readRating = starsReader(sheet, 1);
+  const readLongevity = longevityReader(sheet.heading('longevity'));
+  const readLayers = layerReader(sheet, nameOf);
   const spelled = speller(data.occasions.map(({ label }) => label));
-  const readOccasion = remembered((text): Cell<string> => {
+  function readOccasion(text: string): Cell<string> {
     const label = sheet.ownExport ? text : spelled(text.replace(/\s+/g, ' '));
     const { data } = fields.occasion.safeParse(label);
     return data ? { value: data } : unreadable('is too long for an occasion.');
-  });
+  }
 
   function timeOf(row: RowReader): Pick<WearRow, 'wornAt' | 'utcOffset' | 'day' | 'timed'> {
     const text = row.text('day');
     if (!text) throw new RuleError('It has no date.');
-    const date = read.date(text, places.get(row.number)).value;
+    const date = readDate(text, places.get(row.number)).value;
     if (!date || date.partial) throw new RuleError(`${quoted(text)} is not a day.`);
-    const clock = row.read('time', read.time) ?? date.clock;
+    const clock = row.read('time', readTime) ?? date.clock;
     const exported = exportedInstant(row.text('exactTime'), date.day, clock);
     const { wornAt, utcOffset } = exported ?? instantOf(date.day, clock, context);
     if (wornAt > context.now) throw new RuleError(`${quoted(text)} is in the future.`);
@@ -206,14 +198,14 @@ export function* readWearRows(sheet: SheetReader, nameOf: NameOf): Work<WearRow[
   }
 
   return yield* sheet.readRows((row): WearRow[] => {
-    const worn = read.layers(row);
+    const worn = readLayers(row);
     const wear = {
       row: row.number,
       id: readId(row.text('id')),
       ...timeOf(row),
       occasion: row.read('occasion', readOccasion),
-      rating: row.read('rating', read.rating),
-      longevityHours: row.read('longevity', read.longevity),
+      rating: row.read('rating', readRating),
+      longevityHours: row.read('longevity', readLongevity),
       notes: row.notes(),
     };
     const hasDetails = wear.occasion || wear.rating || wear.longevityHours || wear.notes;

@@ -3,7 +3,7 @@ import { remembered } from '@/lib/memoize';
 import { mapped, type Work } from '@/lib/work';
 
 import { detailsOf, hasHouse } from '../cells/names';
-import { inquiry } from '../findings';
+import { findingsOf } from '../findings';
 import { checkRowCount, HEADING_SEARCH_ROWS } from '../limits';
 import { filled, shareOf, type Row } from '../row';
 import {
@@ -152,11 +152,11 @@ export function* findTable(sheet: Row[], hasHeadings?: boolean): Work<Table> {
   if (isGrid || (!hasHeadings && sheet.every(({ cells }) => filled(cells).length < 2))) {
     const lines = isGrid ? stacked(sheet) : sheet;
     checkRowCount(lines.length);
-    const { ask, asked } = inquiry({});
+    const { ask, questions } = findingsOf({});
     const rows = yield* shapeList(lines, ask);
     const isDiary = columnTexts(rows, 0).length * 2 > columnTexts(rows, 2).length;
     const headings = [isDiary ? 'Date' : 'Acquired', 'House', 'Name', 'Tags', 'Notes'];
-    return { headings, hasHeadings: false, isList: true, lines: asked()[0] && lines, rows };
+    return { headings, hasHeadings: false, isList: true, rows, ...(questions.size && { lines }) };
   }
   const rows = yield* mapped(sheet, ({ number, cells }): Row => ({
     number,

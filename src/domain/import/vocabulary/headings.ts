@@ -1,7 +1,7 @@
 import { searchTerms } from '@/domain/text/text';
 
 import type { Role } from './roles';
-import { groupOf, isWellKnownHouse } from './value-words';
+import { groupOf, isUsedWord, isWellKnownHouse } from './value-words';
 import { wordList, wordTable } from './word-table';
 
 /** Whole headings. Where one stands under several roles, the column's values decide. */
@@ -118,6 +118,8 @@ export interface Heading {
   unit: Unit | null;
   /** It speaks of how full a container is. */
   level: boolean;
+  /** It gives what is gone, not what is left. */
+  used: boolean;
   /** The top of a rating's scale, as in "Score (1-10)". */
   scale: number | null;
 }
@@ -157,6 +159,7 @@ export function readHeading(original: string): Heading {
   const facts = {
     unit,
     level: words.some(isFullnessWord),
+    used: telling.length === 1 && isUsedWord(telling[0]!),
     scale: Number(SCALE.exec(text)?.[1]) || null,
   };
 
@@ -164,6 +167,7 @@ export function readHeading(original: string): Heading {
     rolesOfHeading(words.filter((word) => !isFillerWord(word)).join(' ') || '-'),
     telling.length ? rolesOfHeading(telling.join(' ')) : ((unit && ROLES_OF_UNIT[unit]) ?? []),
   ].find((roles) => roles.length);
+  if (facts.used) return { ...facts, roles: ['left'], whole: false, foreign: true };
   if (whole) return { ...facts, roles: whole, whole: true, foreign: false };
 
   // A "Production date" is not when it was bought, nor a "Bottle score" a size.
