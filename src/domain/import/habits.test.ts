@@ -73,16 +73,89 @@ it('takes a count, and an amount with its size, off a line', async () => {
   expect(problems.filter(({ row }) => row)).toMatchObject([{ row: 2, outcome: 'changed' }]);
 });
 
+it.each<[string, number, object]>([
+  ['Dior Dune X2', 2, {}],
+  ['Dior Dune (2x)', 2, {}],
+  ['- 2 x Dior Dune', 2, {}],
+  ['Dior:\n- 2x Dune', 2, {}],
+  ['Dior Dune sample x12', 12, { format: 'sample' }],
+  ['Dior Dune 2 x 10 ml', 2, { sizeMl: 10 }],
+  ['Dior Dune EDT 50/100ml x2', 2, { concentration: 'edt', sizeMl: 100, leftMl: 50 }],
+  ['Dior Dune 50 / 100 ml', 1, { sizeMl: 100, leftMl: 50 }],
+  ['Dior Dune 50ml/100ml', 1, { sizeMl: 100, leftMl: 50 }],
+  ['Dior Dune (50 of 100ml)', 1, { sizeMl: 100, leftMl: 50 }],
+  ['Dior Dune 50/100ml left', 1, { sizeMl: 100, leftMl: 50 }],
+  ['Dior Dune 100ml/3.4oz', 1, { sizeMl: 100, leftMl: null }],
+  ['Dior Dune 100ml (20% used)', 1, { sizeMl: 100, leftMl: 80 }],
+  ['Dior - Dune 100ml - Used: 20%', 1, { sizeMl: 100, leftMl: 80 }],
+])('reads the line %j as %i of Dune', async (line, count, details) => {
+  const { fragrances } = await preview(line);
+  expect(fragrances).toMatchObject(Array(count).fill({ house: 'Dior', name: 'Dune', ...details }));
+});
+
 it.each([
-  ['Used', '20%', 80],
-  ['% used', '20', 80],
-  ['Used', '20', null],
-  ['Used,Left', '20%,70', 70],
-])('reads under %j that %j leaves %s ml of 100', async (headings, cells, leftMl) => {
-  const report = await preview(`House,Name,Size,${headings}\nDior,Dune,100,${cells}`);
-  expect(report).toMatchObject({
-    fragrances: [{ leftMl, notes: expect.stringContaining('20') }],
-    questions: [],
+  'Model X 3',
+  'Dune x40',
+  'No 5/50ml',
+  'Molecule 01/30ml',
+  'Rouge 540/70ml',
+  'Dune (0 ml left)',
+])('keeps %j whole as a name', async (name) => {
+  const { fragrances, problems } = await preview(`Dior - ${name}`);
+  expect(fragrances).toMatchObject([{ name, leftMl: null, notes: '' }]);
+  expect(problems.filter(({ row }) => row)).toEqual([]);
+});
+
+it('takes no count from a number that ends a name', async () => {
+  const { fragrances } = await preview('Le Labo - Another 13 x 10ml');
+  expect(fragrances).toMatchObject([{ name: expect.stringContaining('Another 13'), sizeMl: 10 }]);
+});
+
+it('takes a count for sprays in a wear log', async () => {
+  const { wears } = await preview(
+    'Date,Name\n2026-01-02,Dior Dune x4 EDT\n2026-01-03,2x Dior Dune',
+  );
+  expect(wears.flatMap(({ layers }) => layers)).toMatchObject([
+    { name: 'Dune', sprays: 4 },
+    { name: 'Dune', sprays: 2 },
+  ]);
+});
+
+describe('what was used', () => {
+  it.each([
+    ['Used', '20%', 80],
+    ['% used', '20', 80],
+    ['% consumed', '20', 80],
+    ['Amount used (%)', '20', 80],
+    ['Level (% used)', '20', 80],
+    ['Verbrauch in %', '20', 80],
+    ['Left', 'Used: 20%', 80],
+    ['Used,Left', '20%,70', 70],
+    ['Used', '20', null],
+    ['Amount (used)', '20', null],
+    ['ml used', '20', null],
+    ['Usage %', '20', null],
+  ])(
+    'under %j, %j leaves %s ml of 100 and is kept in the notes',
+    async (headings, cells, leftMl) => {
+      const report = await preview(`House,Name,Size,${headings}\nDior,Dune,100,${cells}`);
+      expect(report).toMatchObject({
+        fragrances: [{ leftMl, notes: expect.stringContaining('20') }],
+        questions: [],
+      });
+    },
+  );
+
+  it.each([
+    ['a quarter', '100', null],
+    ['10 ml', '100', null],
+    ['30% left', '100', 30],
+    ['40%', '', null],
+  ])('%j of the size %j leaves %s ml, or else is noted once', async (cell, size, leftMl) => {
+    const { fragrances } = await preview(
+      `House,Name,Size,Used\nDior,Dune,100,20%\nDior,Jules,${size},${cell}`,
+    );
+    expect(fragrances[1]).toMatchObject({ leftMl, notes: leftMl ? '' : `Used: ${cell}` });
   });
 });
 

@@ -31,7 +31,7 @@ function numberOf(digits: string): number {
   return Number(digits.replace(/[.,](?=.*[.,])/, '').replace(',', '.'));
 }
 
-/** "1½" and "1 1/2" become "1.5", and "½" becomes "1/2". */
+/** "1½" and "1 1/2" become "1.5", "½" becomes "1/2", and "50ml/100ml" "50/100ml". */
 function plain(text: string): string {
   return text
     .replace(/(\d)([¼-¾⅐-⅞])/, '$1 $2')
@@ -41,6 +41,7 @@ function plain(text: string): string {
     .replace(/⁄/g, '/')
     .replace(/^(about|approx|around|ca|circa|environ|etwa)\b\.?/, '~')
     .replace(/[−–]/g, '-')
+    .replace(/ml(?= ?(\/|of) ?[\d.,]+ ?ml)/, '')
     .replace(/(\d)\+ ?(%|\p{L}+)/u, '$1$2+')
     .replace(/\b(\d+) ([1-7])\/([2348])\b/, (_, whole, part, of) => `${+whole + part / of}`);
 }

@@ -5,6 +5,7 @@ import { LONGEST_VALUE } from '../limits';
 import { shareOf } from '../row';
 import { concentrationsOfWord, formatsOfWord, isWellKnownHouse } from '../vocabulary/value-words';
 import { wordKey } from '../vocabulary/word-table';
+import { readQuantity } from './counts';
 
 /** A fragrance as one cell names it. */
 export interface Named {
@@ -13,32 +14,40 @@ export interface Named {
   format?: ContainerFormat;
   /** "100ml" or "50/100ml", still to be read. */
   sizeText?: string;
-  /** "half left" or "80% full", still to be read. */
+  /** "half left" or "20% used", still to be read. */
   leftText?: string;
   quantity?: number;
 }
 
 export const UNKNOWN_HOUSE = 'Unknown house';
 
-const SIZE = String.raw`(?:\d[\d.,]{0,5}/)?\d*[.,]?\d+\s*(?:ml|(?:fl\.? ?)?oz)\.?`;
+const UNIT = String.raw`\s*(?:ml|(?:fl\.? ?)?oz)\.?`;
+/** Also "2 x 10ml", "50/100ml" and "100ml / 3.4oz". The 01 of "Molecule 01/30ml" is no amount. */
+const SIZE = String.raw`(?:[1-9] ?[x×] ?|(?!0\d)\d[\d.,]{0,5}(?:${UNIT})? ?(?:/|of) ?)?\d*[.,]?\d+${UNIT}`;
+/** Two digits before an x are more likely to end a name: "Another 13 x 10ml". */
+const COUNT = String.raw`[x×] ?\d\d?|\d ?[x×]`;
+/** A capital X that stands alone belongs to the name: "Model X 3". */
+const IS_COUNT = new RegExp(String.raw`^(?:${COUNT}|X\d|\dX)$`);
 const IS_SIZE = new RegExp(`^${SIZE}$`, 'i');
-const IS_LEFT = /^(?:~?\d[\d.,/]* ?(?:%|ml)?|half|[¼½¾]) (?:left|full|remaining|voll|übrig)$/i;
+const LEFT = String.raw`(?:~?\d[\d.,/]* ?(?:%|ml)?|half|[¼½¾]) (?:left|full|remaining|voll|übrig)|~?\d+ ?% used|used:? \d+ ?%`;
+const IS_LEFT = new RegExp(`^(?:${LEFT})$`, 'i');
 /** Set apart from the name by brackets, a dash or a comma. */
 const ASIDE = /^(.*\S)\s*(?:\(([^()]*)\)|\[([^[\]]*)\]|(?:\s[-–—]|,)\s+([^()[\]]+))$/;
-/** "Cologne", "Oil" and "Mini" end real names, so they count only when they are set apart. */
+/** "Cologne", "Oil" and the 33 of "Santal 33 full" end real names, so they must be set apart. */
 const TRAILING = new RegExp(
-  String.raw`^(.*?\S)\s+(${SIZE}|ed[ptc]|eau de (?:parfum|toilette|cologne)|extrait(?: de parfum)?|parfum|perfume oil|sample|decant|[x×] ?[2-9])$`,
+  String.raw`^(.*?\S)\s+(${SIZE}|(?!\d+ \S+$)(?:${LEFT})|ed[ptc]|eau de (?:parfum|toilette|cologne)|extrait(?: de parfum)?|parfum|perfume oil|sample|decant|${COUNT})$`,
   'i',
 );
-/** "Le Parfum" and "Voile de Parfum" are names. */
-const NEEDS_MORE = /(^|\s)(le|la|les|l['’]?|un|mon|de|du|the|a|by|[-–—])$/i;
+/** "Le Parfum" and "Voile de Parfum" are names, and "No 5/50ml" is not "No". */
+const NEEDS_MORE = /(^|\s)(le|la|les|l['’]?|un|mon|de|du|the|a|by|n[o°]\.?|[-–—])$/i;
 
 function detailOf(text: string): Partial<Named> | null {
   const [concentration] = text.length > 1 ? concentrationsOfWord(text) : [];
   if (concentration && concentration !== 'other') return { concentration };
   const [format] = formatsOfWord(text);
   if (format) return { format };
-  if (/^[x×] ?[2-9]$/.test(text)) return { quantity: Number(text.at(-1)) };
+  const quantity = IS_COUNT.test(text) && readQuantity(text).value;
+  if (quantity) return { quantity };
   if (IS_LEFT.test(text)) return { leftText: text };
   return IS_SIZE.test(text) ? { sizeText: text } : null;
 }

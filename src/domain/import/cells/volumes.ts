@@ -111,8 +111,8 @@ export function readSprayRate(text: string): Cell<SprayRate> {
   return rate >= min && rate <= max ? { value: rate } : unreadable('is not from 0.01 to 1 ml.');
 }
 
-/** "30/100 ml" gives the size too. */
-export type Level = { amount: Amount; size?: Amount } | { share: number };
+/** An amount or a share. "30/100 ml" gives the size too. */
+export type Level = { amount?: Amount; share?: number; size?: Amount };
 
 /** An amount with the size beside it. */
 type LevelCell = { row: number; text: string; size: Size | null };
@@ -153,7 +153,8 @@ export function levelReader(heading: Heading, cells: LevelCell[], ask: Ask): Cel
   const bareUnit = bareLevelUnit(heading, cells, ask);
   return (text) => {
     const [percent] = levelsOfWord(text);
-    if (percent) return { value: { share: Number(percent) / 100 } };
+    // Under "Used", "full" could mean either.
+    if (percent && !heading.used) return { value: { share: Number(percent) / 100 } };
     const { measures, words, rough } = readMeasures(text);
     const measure = statedVolume(measures);
     const otherWords = !words.every(isLevelWord);
@@ -164,7 +165,7 @@ export function levelReader(heading: Heading, cells: LevelCell[], ask: Ask): Cel
     const value =
       measure.outOf && !measure.unit ? measure.value / measure.outOf : valueOf(measure, text, ask);
     const unit = measure.unit ?? (measure.outOf ? 'fraction' : bareUnit);
-    const isUsed = heading.used || words.some(isUsedWord);
+    const isUsed = words.some(isUsedWord) || (heading.used && !words.some(isLevelWord));
     const saysMore = rough || otherWords || isUsed;
     if (unit === 'percent' || unit === 'fraction') {
       const stated = unit === 'percent' ? value / 100 : value;

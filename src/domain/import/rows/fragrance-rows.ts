@@ -115,8 +115,8 @@ function tagReader(sheet: SheetReader): (row: RowReader) => string[] {
   return (row) => [...new Set(readers.flatMap((read, nth) => row.read('tags', read, nth) ?? []))];
 }
 
-function amountAt(level: Level, size: Amount | null): Amount | null {
-  if ('amount' in level) return level.amount;
+function amountAt(level: Level | null, size: Amount | null): Amount | null {
+  if (level?.share === undefined) return level?.amount ?? null;
   return size === null ? null : Math.round(size * level.share);
 }
 
@@ -186,22 +186,22 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
     const sizeInName = scent.sizeText ? sizeOf(scent.sizeText).value : null;
     const sized = row.read('size', readSize) ?? sizeInName;
     const level = row.read('left', read.left);
-    const size = sized?.size ?? (level && 'size' in level ? level.size! : null);
+    const levelInName =
+      scent.leftText && !row.text('left') ? read.left(scent.leftText).value : null;
+    const size = sized?.size ?? (level ?? levelInName)?.size ?? null;
+    const leftInName = size === null ? levelInName?.amount || null : amountAt(levelInName, size);
     const format =
       kind.format ??
       sized?.format ??
       read.typeFormat(row.text('concentration')) ??
       scent.format ??
       kind.groupFormat;
-    const levelInName =
-      scent.leftText && !row.text('left') ? read.left(scent.leftText).value : null;
-    const leftInName = levelInName && amountAt(levelInName, size);
     const quantity = row.read('quantity', readQuantity) ?? sized?.quantity ?? scent.quantity ?? 1;
     // Where the name and a column disagree, neither is thrown away.
     const nameAgrees =
       (scent.concentration ?? concentration) === concentration &&
       (scent.format ?? format) === format &&
-      (scent.quantity ?? quantity) === quantity &&
+      (scent.quantity ?? sizeInName?.quantity ?? quantity) === quantity &&
       (!scent.sizeText || (size !== null && sizeInName?.size === size)) &&
       (!sizeInName?.left || (sized === sizeInName && !level)) &&
       (!scent.leftText || leftInName !== null);
@@ -211,7 +211,7 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
     }
 
     function inMl(role: 'left' | 'initial', typed: Level | null): Amount | null {
-      const amount = typed && amountAt(typed, size);
+      const amount = amountAt(typed, size);
       if (typed && amount === null) row.doubt(role, 'can’t be turned into ml without a size.');
       return amount;
     }

@@ -32,6 +32,11 @@ function oneLine(text: string): string {
   return text.replace(/[^\S\t]+/g, ' ').trim();
 }
 
+/** "2x Dior Dune" becomes "Dior Dune x2", since a name's details are read from its end. */
+function countLast(text: string): string {
+  return text.replace(/^([1-9]) ?[x×] (.+)/, '$2 x$1');
+}
+
 /** Reads a name cell and the house cell beside it, which may be blank or missing. */
 export function scentReader(sheet: SheetReader): (houseText: string, nameText: string) => Scent {
   const [houseColumn = -1] = sheet.columnsOf('house');
@@ -60,5 +65,5 @@ export function scentReader(sheet: SheetReader): (houseText: string, nameText: s
     const name = before && wordKey(before) === wordKey(houseText) ? after : nameText;
     return { ...readName(name), house: spelled(houseText), typedName: name };
   });
-  return (houseText, nameText) => read(`${houseText}\0${nameText}`);
+  return (houseText, nameText) => read(`${houseText}\0${countLast(nameText)}`);
 }

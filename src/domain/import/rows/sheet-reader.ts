@@ -33,6 +33,8 @@ const USED_ASIDES: readonly Row['aside'][] = ['group', 'house', 'remark'];
 const TOO_MANY_CELLS = 'It has more cells than there are columns.';
 const DASHES = /^[-–—]*$/;
 
+type NotePart = [columnName: string, text: string];
+
 /** One row being read. What its cells say beyond their values is gathered on the way. */
 export interface RowReader {
   number: number;
@@ -113,7 +115,7 @@ function filledDown(rows: Row[], column: number, name: string, ask: Ask): Work<R
 }
 
 /** Names what doesn't fit, so that no row is lost to a long note. */
-function fittedNotes(parts: [name: string, text: string][], reports: string[]): string {
+function fittedNotes(parts: NotePart[], reports: string[]): string {
   const notes = parts.map(([, text]) => text).join('\n');
   if (notes.length <= MAX_NOTES_LENGTH) return notes;
   let length = -1;
@@ -170,15 +172,16 @@ export function* sheetReader(
       reports.push(`${nameOf(column)}: ${quoted(cell)} is a formula’s error, so it is left blank.`);
       return '';
     });
-    const kept: [string, string][] = [];
+    const kept = new Map<number, NotePart>();
     const text: RowReader['text'] = (role, nth = 0) => {
       const cell = cells[columnsOf(role)[nth] ?? -1] ?? '';
       return !layout.ownExport && DASHES.test(cell) ? '' : cell;
     };
     const doubt: RowReader['doubt'] = (role, message, nth = 0) => {
-      const [name, cell] = [nameOf(columnsOf(role)[nth]!), text(role, nth)];
+      const column = columnsOf(role)[nth]!;
+      const [name, cell] = [nameOf(column), text(role, nth)];
       const keep = !isPlaceholder(cell);
-      if (keep) kept.push([name, `${name}: ${cell}`]);
+      if (keep) kept.set(column, [name, `${name}: ${cell}`]);
       reports.push(`${name}: ${quoted(cell)} ${message}${keep ? ' It is kept in the notes.' : ''}`);
     };
     return {
@@ -198,10 +201,10 @@ export function* sheetReader(
         return cell.value;
       },
       notes() {
-        const written = noted.flatMap(({ nth, name, label }): typeof kept =>
+        const written = noted.flatMap(({ nth, name, label }): NotePart[] =>
           text('notes', nth) ? [[name, label + text('notes', nth)]] : [],
         );
-        return fittedNotes([...written, ...kept], reports);
+        return fittedNotes([...written, ...kept.values()], reports);
       },
     };
   }

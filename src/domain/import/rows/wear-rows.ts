@@ -70,7 +70,8 @@ function layerReader(sheet: SheetReader, nameOf: NameOf): (row: RowReader) => La
 
   function partOf(house: string, text: string): LayerCell {
     const { name, sprays } = withDose(text);
-    return { scent: readScent(house, name), sprays, fragranceId: null };
+    const scent = readScent(house, name);
+    return { scent, sprays: sprays ?? scent.quantity ?? null, fragranceId: null };
   }
 
   function partsAt(separator: RegExp, house: string, text: string): LayerCell[] {

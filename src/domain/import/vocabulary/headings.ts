@@ -156,18 +156,20 @@ export function readHeading(original: string): Heading {
   const telling = words.filter(
     (word) => !isFillerWord(word) && !unitsOfWord(word).length && !/^[a-z]$/.test(word),
   );
+  const isAboutUse = (word: string): boolean =>
+    isUsedWord(word) || rolesOfHeading(word).some((role) => role === 'size' || role === 'left');
   const facts = {
     unit,
     level: words.some(isFullnessWord),
-    used: telling.length === 1 && isUsedWord(telling[0]!),
+    used: allWords.some(isUsedWord) && telling.every(isAboutUse),
     scale: Number(SCALE.exec(text)?.[1]) || null,
   };
+  if (facts.used) return { ...facts, roles: ['left'], whole: false, foreign: true };
 
   const whole = [
     rolesOfHeading(words.filter((word) => !isFillerWord(word)).join(' ') || '-'),
     telling.length ? rolesOfHeading(telling.join(' ')) : ((unit && ROLES_OF_UNIT[unit]) ?? []),
   ].find((roles) => roles.length);
-  if (facts.used) return { ...facts, roles: ['left'], whole: false, foreign: true };
   if (whole) return { ...facts, roles: whole, whole: true, foreign: false };
 
   // A "Production date" is not when it was bought, nor a "Bottle score" a size.
@@ -175,7 +177,8 @@ export function readHeading(original: string): Heading {
     .map((word) => (word === 'bottle' ? [] : rolesOfHeading(word)))
     .flatMap((roles) => (roles.includes('day') ? (['day'] as const) : roles))
     .filter((role) => !WHOLE_ONLY.includes(role));
-  const partial = named.length || !unit ? named : (ROLES_OF_UNIT[unit] ?? []);
+  // Beside an unknown word a percentage can be of anything: "Alcohol %", "Usage %".
+  const partial = named.length || !unit || unit === 'percent' ? named : (ROLES_OF_UNIT[unit] ?? []);
   const foreign =
     allWords.some(isForeignWord) ||
     OTHER_MEASURES.some((pair) => pair.every((role) => partial.includes(role)));

@@ -104,7 +104,8 @@ export const levelsOfWord = wordTable({
 export const isLevelWord = wordList(
   'left, full, remaining, voll, übrig, restant, restante, rimasti',
 );
-export const isUsedWord = wordList('used, gone, verbraucht, benutzt, utilisé, usado, usato');
+export const isUsedWord = wordList(`used, gone, consumed, empty, verbraucht, verbrauch, benutzt,
+  utilisé, usado, usato`);
 export const isCountWord = wordList(`x, spray, sprays, spritz, spritzes, sprüher, pschitts, spruzzi,
   star, stars, sterne, étoiles, estrellas, stelle, bottle, bottles, pcs`);
 
