@@ -73,6 +73,7 @@ it.each<[string, number | null, boolean?]>([
   ['0', 0],
   ['~40ml', 40, true],
   ['120%', null, true],
+  ['30/0', null, true],
   ['10 sprays', null, true],
 ])('reads %s left of 100 ml as %s ml', async (text, leftMl, reported = false) => {
   expect(await fragranceWith('Left', '30', text)).toMatchObject({ leftMl, reported });

@@ -6,14 +6,11 @@ import { LONGEST_VALUE } from '../limits';
 import { unreadable, type Cell, type CellReader } from '../row';
 import type { Heading } from '../vocabulary/headings';
 import { isCountWord } from '../vocabulary/value-words';
-import { readMeasures } from './measures';
+import { readMeasures, type Measure } from './measures';
 
 export const MAX_QUANTITY = 25;
 
-interface Figure {
-  value: number;
-  /** The 10 of "8/10". */
-  outOf: number | null;
+interface Figure extends Pick<Measure, 'value' | 'outOf'> {
   /** False for "about 4", "8+" and "6-8", which gives its middle. */
   exact: boolean;
 }

@@ -36,7 +36,7 @@ export function dayOf({ year, month, day }: DateParts, fullYear = year ?? LEAP_Y
   return isDay(text) && text >= '1900' ? text : null;
 }
 
-export function readOffset(text: string): number | null {
+function readOffset(text: string): number | null {
   const [, sign, hours, minutes = 0] = /^([+-])?(\d\d?)(?::?([0-5]\d))?$/.exec(text) ?? [];
   if (!hours || +hours > 18) return null;
   return 0 + (sign === '-' ? -1 : 1) * (+hours * 60 + +minutes);

@@ -7,7 +7,7 @@ import { optionsFor, quoted, type Ask } from '../findings';
 import { shareOf, unreadable, type Cell } from '../row';
 import { dayOf, spellDate, type Clock, type DateParts, type Order } from './date-spellings';
 
-export interface DateCell {
+interface DateCell {
   day: Day;
   clock: Clock | null;
   /** Only a month or a year was typed. */

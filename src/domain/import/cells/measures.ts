@@ -12,7 +12,7 @@ export interface Measure {
 }
 
 /** The numbers in a cell, each with its unit, and whatever else the cell says. */
-export interface Measures {
+interface Measures {
   measures: Measure[];
   /** The other words, folded. */
   words: string[];

@@ -9,29 +9,29 @@ import type { Heading, Unit } from '../vocabulary/headings';
 import { formatsOfWord, isLevelWord, isUsedWord, levelsOfWord } from '../vocabulary/value-words';
 import { readMeasures, type Measure } from './measures';
 
-const ML_PER_UNIT: Partial<Record<Unit, number>> = { ml: 1, cl: 10, oz: ML_PER_FL_OZ };
+type Volume = { amount: Amount; size?: Amount };
 
-/** "1/2 oz" is a fraction, where "2/5" or "30/100 ml" is what is left of a size. */
-function isFraction({ value, outOf, unit }: Measure): boolean {
-  return unit === 'oz' && outOf !== null && [value, outOf].every(Number.isInteger);
-}
+const ML_PER_UNIT: Partial<Record<Unit, number>> = { ml: 1, cl: 10, oz: ML_PER_FL_OZ };
 
 function inMl(value: number, unit: Unit): Amount {
   const nominal = unit === 'oz' && NOMINAL_SIZES.find(({ ounces }) => ounces === value);
   return nominal ? nominal.size : Math.round(value * (ML_PER_UNIT[unit] ?? NaN) * 100) + 0;
 }
 
-function valueOf(measure: Measure, text: string, ask: Ask): number {
-  const { value, outOf, maybeThousands, unit } = measure;
-  if (isFraction(measure)) return value / outOf!;
-  if (!maybeThousands || unit === 'oz') return value;
+/** "1/2 oz" is a fraction, where "2/5" or "30/100 ml" is what is left of a size. */
+function volumeOf(measure: Measure, unit: Unit, text: string, ask: Ask): Volume {
+  const { value, outOf, maybeThousands } = measure;
+  const isFraction = unit === 'oz' && [value, outOf].every(Number.isInteger);
+  if (isFraction) return { amount: inMl(value / outOf!, unit) };
+  if (outOf !== null) return { amount: inMl(value, unit), size: inMl(outOf, unit) };
+  if (!maybeThousands || unit === 'oz') return { amount: inMl(value, unit) };
   const meaning = ask({
     id: 'thousands',
     text: `What does ${quoted(text)} mean?`,
     options: { decimal: [`${value} ml`], thousands: [`${value * 1000} ml`] },
     assumed: 'decimal',
   });
-  return meaning === 'decimal' ? value : value * 1000;
+  return { amount: inMl(meaning === 'decimal' ? value : value * 1000, unit) };
 }
 
 /** The one volume that a cell names. A label often gives it twice: "100 ml / 3.4 oz". */
@@ -86,18 +86,16 @@ export function sizeReader(
     // "5 sprays" and "15 g" have a number, but not of ml.
     if (!typed || (words.length && !format && !typed.unit)) return unreadable('is not a size.');
     const cellUnit = typed.unit ?? unitOf(typed.outOf ?? typed.value);
-    const measure = { ...typed, unit: cellUnit };
-    const stated = inMl(valueOf(measure, text, ask), cellUnit);
-    const partial = measure.outOf !== null && !isFraction(measure);
-    const size = partial ? inMl(measure.outOf!, cellUnit) : stated;
-    if (!(size >= 0 && size <= numberFields.size.max && stated <= size)) {
+    const volume = volumeOf(typed, cellUnit, text, ask);
+    const { amount, size = amount } = volume;
+    if (!(size >= 0 && size <= numberFields.size.max && amount <= size)) {
       return unreadable('is not a size from 0 to 1,000 ml.');
     }
     const value = {
       size,
       format,
       quantity: times ? Number(times) : undefined,
-      left: partial ? stated : undefined,
+      left: 'size' in volume ? amount : undefined,
       inOunces: cellUnit === 'oz',
     };
     const saysMore = rough || (words.length > 0 && !format);
@@ -112,7 +110,7 @@ export function readSprayRate(text: string): Cell<SprayRate> {
 }
 
 /** An amount or a share. "30/100 ml" gives the size too. */
-export type Level = { amount?: Amount; share?: number; size?: Amount };
+export type Level = Partial<Volume> & { share?: number };
 
 /** An amount with the size beside it. */
 type LevelCell = { row: number; text: string; size: Size | null };
@@ -162,13 +160,11 @@ export function levelReader(heading: Heading, cells: LevelCell[], ask: Ask): Cel
     if (!isAmount) return unreadable('is not an amount.');
 
     // "8/10" is 8 ml of a 10 ml decant and 80 ml of a 100 ml bottle.
-    const value =
-      measure.outOf && !measure.unit ? measure.value / measure.outOf : valueOf(measure, text, ask);
-    const unit = measure.unit ?? (measure.outOf ? 'fraction' : bareUnit);
+    const unit = measure.unit ?? (measure.outOf === null ? bareUnit : 'fraction');
     const isUsed = words.some(isUsedWord) || (heading.used && !words.some(isLevelWord));
     const saysMore = rough || otherWords || isUsed;
     if (unit === 'percent' || unit === 'fraction') {
-      const stated = unit === 'percent' ? value / 100 : value;
+      const stated = measure.value / (unit === 'percent' ? 100 : (measure.outOf ?? 1));
       const share = isUsed ? 1 - stated : stated;
       if (!(share >= 0 && share <= 1)) return unreadable('is not a share from 0 to 100%.');
       return {
@@ -177,11 +173,10 @@ export function levelReader(heading: Heading, cells: LevelCell[], ask: Ask): Cel
       };
     }
     if (isUsed) return unreadable('says what was used, not what is left.');
-    const amount = inMl(value, unit);
+    const { amount, size } = volumeOf(measure, unit, text, ask);
     const { max } = numberFields.amount;
     if (!(Math.abs(amount) <= max)) return unreadable('is not an amount up to 1,000 ml.');
-    const size = measure.outOf && !isFraction(measure) ? inMl(measure.outOf, unit) : NaN;
-    const level = size <= max ? { amount, size } : { amount };
+    const level = size && size <= max ? { amount, size } : { amount };
     return { value: level, doubt: saysMore && `was read as ${amount / 100} ml.` };
   };
 }

@@ -153,8 +153,7 @@ function columnDoubts(table: Table, columns: Column[], roles: Roles): ColumnDoub
   const [house, name] = pair.map((at) => columns[at]);
   if (house && name) {
     const [asHouse, asName] = [house, name].map(({ texts }) => shareOf(texts, isWellKnownHouse));
-    const unsaid =
-      !asHouse && !house.heading.whole && new Set(house.texts).size === house.texts.length;
+    const unsaid = !asHouse && !house.heading.whole && variety(house) === house.texts.length;
     const isSwapped = asName! > asHouse! + 0.3;
     if (isSwapped) pair.reverse();
     if (isSwapped || unsaid) doubts.push(...whichColumn(table, roles, 'house', pair));

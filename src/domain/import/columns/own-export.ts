@@ -38,16 +38,12 @@ export function readId(text: string): string | null {
   return /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(text) ? text.toLowerCase() : null;
 }
 
-/** Null for a cell that a spreadsheet has since written in a format of its own. */
-export function readInstant(text: string): Instant | null {
-  return parseInstant(text)?.instant ?? null;
-}
-
 type Stamp = 'createdAt' | 'updatedAt' | 'at';
 export type Exported = { id: string | null; check: string } & Record<Stamp, Instant | null>;
 
 export function exportedOf(text: (role: Role) => string): Exported {
-  const [createdAt, updatedAt] = [readInstant(text('createdAt')), readInstant(text('updatedAt'))];
-  const at = readInstant(text('exportedAt'));
+  // Null for a cell that a spreadsheet has since written in a format of its own.
+  const stamp = (role: Role): Instant | null => parseInstant(text(role))?.instant ?? null;
+  const [createdAt, updatedAt, at] = [stamp('createdAt'), stamp('updatedAt'), stamp('exportedAt')];
   return { id: readId(text('id')), check: text('check'), createdAt, updatedAt, at };
 }

@@ -16,9 +16,8 @@ export function speller(own: string[], typed: string[] = []): (text: string) => 
   });
   const plainness = (text: string): number =>
     text === text.toLowerCase() ? 2 : +(text === text.toUpperCase());
-  [...own, ...[...new Set(typed)].sort((a, b) => plainness(a) - plainness(b))].forEach((text) =>
-    spell(text),
-  );
+  const bestFirst = [...new Set(typed)].sort((a, b) => plainness(a) - plainness(b));
+  for (const text of [...own, ...bestFirst]) spell(text);
   return spell;
 }
 

@@ -3,15 +3,16 @@ import type { Day } from '@/domain/model';
 import { RuleError } from '@/domain/rule-error';
 import type { CommandContext } from '@/domain/time/command-context';
 import { instantAtOffset, localTime, type ZonedInstant } from '@/domain/time/days';
+import { parseInstant } from '@/domain/time/instants';
 import type { WearContent } from '@/domain/wears/wears';
 import { remembered } from '@/lib/memoize';
 import type { Work } from '@/lib/work';
 
 import { longevityReader, readSprays } from '../cells/counts';
-import { readOffset, readTime, type Clock } from '../cells/date-spellings';
+import { readTime, type Clock } from '../cells/date-spellings';
 import { dateReader } from '../cells/dates';
 import { readConcentration, readFormat } from '../cells/kinds';
-import { readId, readInstant } from '../columns/own-export';
+import { readId } from '../columns/own-export';
 import { quoted } from '../findings';
 import { unreadable, type Cell } from '../row';
 import { namesPartOfDay } from '../vocabulary/headings';
@@ -161,8 +162,8 @@ function instantOf(day: Day, clock: Clock | null, { zone, now }: CommandContext)
 
 /** The export's exact instant, unless the date or time beside it has been edited. */
 function exportedInstant(text: string, day: Day, clock: Clock | null): ZonedInstant | null {
-  const [wornAt, utcOffset] = [readInstant(text), readOffset(text.slice(-6))];
-  if (wornAt === null || utcOffset === null) return null;
+  const { instant: wornAt, offset: utcOffset = null } = parseInstant(text) ?? {};
+  if (wornAt === undefined || utcOffset === null) return null;
   const shown = localTime(wornAt, utcOffset);
   const time = clock?.time ?? shown.time;
   const edited = shown.day !== day || shown.time !== time;

@@ -127,16 +127,12 @@ export function* shapeList(rows: Row[], ask: Ask): Work<Row[]> {
   const knowsHouses = texts.slice(0, 300).some((text) => isWellKnownHouse(text.split(':', 1)[0]!));
   // A wardrobe copied from a web page has each name above its house.
   const top = texts.slice(0, 200);
-  const known = (side: number): number =>
-    shareOf(
-      top.filter((_, at) => at % 2 === side),
-      isWellKnownHouse,
-    );
+  const everyOther = (first: number): string[] => top.filter((_, at) => at % 2 === first);
   const housesFollow =
     texts.length > 3 &&
     texts.length % 2 === 0 &&
-    !known(0) &&
-    known(1) >= 0.5 &&
+    !everyOther(0).some(isWellKnownHouse) &&
+    shareOf(everyOther(1), isWellKnownHouse) >= 0.5 &&
     !TITLE.test(texts[0]!) &&
     lines.every(({ depth, marked }) => !depth && !marked);
   let above: Section[] = [];

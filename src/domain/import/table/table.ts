@@ -34,11 +34,9 @@ const isFigure = (text: string): boolean => /^\W*\d/.test(text);
 
 /** Headings in a language that we don't know still stand as words above columns of figures. */
 function standsOut([first, ...others]: Row[]): boolean {
-  const below = (column: number): string[] =>
-    filled(others.map(({ cells }) => cells[column] ?? ''));
   if (!first || first.cells.some((cell) => isFigure(cell) || isWellKnownHouse(cell))) return false;
   return first.cells.some((cell, column) => {
-    const texts = below(column);
+    const texts = columnTexts(others, column);
     if (!cell || texts.includes(cell)) return false;
     const { whole, roles } = readHeading(cell);
     return (
