@@ -26,7 +26,7 @@ import { roundVolume } from '../totals';
 import { useRemember } from '../use-remember';
 import { PLACE_WIDTH, ShelfLine } from './shelf-line';
 
-const LINE_HEIGHT = 80;
+const LINE_HEIGHT = 116;
 const LIKELY_WIDTH = 8 * PLACE_WIDTH;
 
 const GROUPINGS = [
@@ -51,9 +51,11 @@ export function ShelfPane({ savedGrouping, children, onOpen }: Props): ReactElem
   const [view, setView] = useState({ ...start, by: savedGrouping });
   const perLine = Math.max(1, Math.floor(width / (PLACE_WIDTH * fontScale)));
   const shelf = useLiveQuery(getShelf, { ...view, perLine });
-  useRemember(SHELF_KEY, shelf?.by);
+  const shownBy = shelf?.by;
+  useRemember(SHELF_KEY, shownBy);
 
-  const toggle = (key: string): void => setView({ ...view, open: toggled(view.open, key) });
+  const toggle = (key: string): void =>
+    setView((before) => ({ ...before, open: toggled(before.open, key) }));
 
   function readMore(): void {
     setView({ ...view, lines: longerPage({ limit: shelf!.lines.length }).limit });
@@ -66,10 +68,10 @@ export function ShelfPane({ savedGrouping, children, onOpen }: Props): ReactElem
         keyOf={keyOf}
         getItemType={kindOf}
         rowHeight={LINE_HEIGHT}
-        paging={{ readMore: shelf?.more ? readMore : undefined }}
+        paging={{ view: shownBy, readMore: shelf?.more ? readMore : undefined }}
         renderItem={(line) =>
           'group' in line ? (
-            <GroupHeading group={line.group} by={shelf!.by} onToggle={toggle} />
+            <GroupHeading group={line.group} by={shownBy!} onToggle={toggle} />
           ) : (
             <ShelfLine containers={line.containers} perLine={perLine} onOpen={onOpen} />
           )

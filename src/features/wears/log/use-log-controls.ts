@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import type { Day } from '@/domain/model';
 import { useToday } from '@/platform/time/use-clock';
+import { useSteady } from '@/ui/use-steady';
 
 import { NO_FILTERS, subjectIds, type LogFilters, type Subject } from './log-filters';
 
@@ -37,29 +38,33 @@ export function useLogControls(
   const [search, setSearch] = useState('');
   const [ownFilters, setOwnFilters] = useState({ ...NO_FILTERS, ...firstRange });
   const [jumpedTo, setJumpedTo] = useState<Day | null>(null);
+  const filters = { ...ownFilters, ...subject };
 
   function jump(day: Day): void {
     setSearch('');
     setJumpedTo(day < today ? day : null);
   }
 
+  // Every row and day is given this, and would be redrawn with it.
+  const startWear = useSteady((day: Day) => {
+    // The new wear must be in the log on the way back.
+    if (jumpedTo && day > jumpedTo) jump(day);
+    router.navigate(day < today ? `/wears/new?day=${day}` : '/wears/new');
+  });
+
   return {
     today,
     search,
-    filters: { ...ownFilters, ...subject },
+    filters,
     jumpedTo,
     setSearch,
     jump,
+    startWear,
     setFilters(next) {
       setOwnFilters(next);
       setJumpedTo(null);
       const same = subjectIds(next).join() === subjectIds(subject).join();
       if (!same || next.scentOf !== subject.scentOf) putInAddress(next);
-    },
-    startWear(day) {
-      // The new wear must be in the log on the way back.
-      if (jumpedTo && day > jumpedTo) jump(day);
-      router.navigate(day < today ? `/wears/new?day=${day}` : '/wears/new');
     },
   };
 }
