@@ -17,6 +17,8 @@ import { OwnRating } from './overview/own-rating';
 
 interface Props {
   overview: Overview;
+  /** Without this, it ends with the journal. */
+  whole: boolean;
   /** Given for the large layout, which has no header to hold it and Edit. */
   menu: ReactNode;
   onEdit: () => void;
@@ -26,7 +28,7 @@ interface Props {
 }
 
 export function AboveLedger(props: Props): ReactElement {
-  const { overview, menu, onEdit, onCorrect, onDecant, onOpen } = props;
+  const { overview, whole, menu, onEdit, onCorrect, onDecant, onOpen } = props;
   const { fragrance, usage } = overview;
   const readDetail = useReadDetail();
   const open = (id: string): void => void readDetail(id).then(() => onOpen(id));
@@ -61,8 +63,8 @@ export function AboveLedger(props: Props): ReactElement {
       <StockNotice fragrance={fragrance} onCorrect={onCorrect} onEdit={onEdit} />
       <FragranceFacts fragrance={fragrance} columns={large ? 4 : 3} />
       <Journal {...overview} />
-      <LayeredWith {...overview} onOpen={open} />
-      <OtherContainers {...overview} onOpen={open} />
+      {whole && <LayeredWith {...overview} onOpen={open} />}
+      {whole && <OtherContainers {...overview} onOpen={open} />}
     </Column>
   );
 }

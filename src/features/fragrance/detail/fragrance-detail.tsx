@@ -8,7 +8,7 @@ import { useGoBack } from '@/components/navigation/use-go-back';
 import type { LedgerRow } from '@/domain/ledger/ledger-view';
 import type { Paging } from '@/lib/paging';
 import { useToday } from '@/platform/time/use-clock';
-import { getOverview, type Overview } from '@/store/journal/overview';
+import { getOverview, SECTION_ROWS, type Overview } from '@/store/journal/overview';
 import { listLedger } from '@/store/ledger/lines';
 import { useLiveQuery } from '@/store/react/use-live-query';
 import { usePagedQuery } from '@/store/react/use-paged-query';
@@ -19,6 +19,7 @@ import { Screen } from '@/ui/screen/screen';
 import type { ScreenHeaderProps } from '@/ui/screen/screen-header';
 import { usePane } from '@/ui/screen/split-view';
 import { space } from '@/ui/theme/tokens';
+import { useAfterPaint } from '@/ui/use-after-paint';
 
 import { FragranceGone } from '../fragrance-gone';
 import { Ledger } from '../ledger/ledger';
@@ -89,12 +90,15 @@ interface DetailViewProps {
 
 function DetailView(props: DetailViewProps): ReactElement {
   const { overview, rows, back, paging, onOpen, onDeleted } = props;
-  const { fragrance, others } = overview;
+  const { fragrance, others, latestWears } = overview;
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const edit = (): void => router.push(`/fragrances/${fragrance.id}/edit`);
   const { besideList } = usePane();
   const { width, fontScale } = useWindowDimensions();
   const large = besideList && width >= ROOMY_WIDTH * fontScale;
+  // A full journal reaches the foot of a phone's window, so what follows it can wait for the paint.
+  const whole =
+    useAfterPaint(fragrance.id) !== null || besideList || latestWears.length < SECTION_ROWS;
   const menu = (
     <IconButton
       icon="more"
@@ -119,6 +123,7 @@ function DetailView(props: DetailViewProps): ReactElement {
       }
     >
       <Ledger
+        shown={whole}
         rows={rows}
         fragrance={fragrance}
         paging={paging}
@@ -126,6 +131,7 @@ function DetailView(props: DetailViewProps): ReactElement {
         header={
           <AboveLedger
             overview={overview}
+            whole={whole}
             menu={large ? menu : undefined}
             onEdit={edit}
             onOpen={onOpen}

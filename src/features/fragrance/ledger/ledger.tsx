@@ -12,6 +12,8 @@ import { EditsLine, EntryLine, LedgerHeading } from './ledger-lines';
 import { ReverseSheet } from './reverse-sheet';
 
 interface Props {
+  /** Without this, only the header is drawn. */
+  shown: boolean;
   rows: LedgerRow[] | undefined;
   fragrance: FragranceSummary;
   /** Scrolls away above the ledger. */
@@ -39,7 +41,7 @@ function looksTheSame(a: LedgerLine, b: LedgerLine): boolean {
   return b.type === 'entry' && a.row === b.row;
 }
 
-export function Ledger({ rows, fragrance, header, paging, onRemoved }: Props): ReactElement {
+export function Ledger({ shown, rows, fragrance, header, paging, onRemoved }: Props): ReactElement {
   const today = useToday();
   const [unfolded, setUnfolded] = useState<string[]>([]);
   const [reversing, reverse] = useState<LedgerRow>();
@@ -60,7 +62,7 @@ export function Ledger({ rows, fragrance, header, paging, onRemoved }: Props): R
   return (
     <>
       <List
-        items={rows && visibleLines(rows, unfolded)}
+        items={shown ? rows && visibleLines(rows, unfolded) : []}
         keyOf={keyOf}
         getItemType={(line) => line.type}
         itemsAreEqual={looksTheSame}
@@ -70,7 +72,7 @@ export function Ledger({ rows, fragrance, header, paging, onRemoved }: Props): R
         header={
           <>
             {header}
-            <LedgerHeading {...look} />
+            {shown && <LedgerHeading {...look} />}
           </>
         }
       />
