@@ -5,7 +5,7 @@ import { FormSheet } from '@/components/correction/form-sheet';
 import { areSettled, DateQuestion } from '@/components/date-question';
 import { useSubmit } from '@/components/use-submit';
 import { COLOR_LABELS, STATUS_LABELS } from '@/domain/labels';
-import { LIQUID_COLORS, type Day } from '@/domain/model';
+import { LIQUID_COLORS, type Day, type LiquidColor } from '@/domain/model';
 import { tintOf } from '@/domain/scents';
 import { useToday } from '@/platform/time/use-clock';
 import { changeGoneDay } from '@/store/fragrances/commands';
@@ -22,6 +22,7 @@ import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
 import { scalable } from '@/ui/theme/typography';
+import { usePending } from '@/ui/use-pending';
 
 interface Props {
   fragrance: FragranceDetail;
@@ -64,7 +65,8 @@ const COLOR_TITLE = 'Liquid color';
 export function ColorSheet({ fragrance, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { submit, failure } = useSubmit({ close: onClose });
-  const tint = tintOf(fragrance);
+  const [chosen, whileSaving] = usePending<LiquidColor>();
+  const tint = chosen ?? tintOf(fragrance);
   return (
     <Sheet
       open
@@ -78,7 +80,7 @@ export function ColorSheet({ fragrance, onClose }: Props): ReactElement {
             key={color}
             role="radio"
             aria-checked={color === tint}
-            onPress={() => void submit(colorScent, fragrance.id, color)}
+            onPress={() => chosen ?? whileSaving(color, submit(colorScent, fragrance.id, color))}
             style={[styles.color, color === tint && styles.chosen]}
           >
             <Vessel format="bottle" level={0.85} tint={color} height={52} />
