@@ -39,7 +39,7 @@ function BackupReminder({ style }: { style?: StyleProp<ViewStyle> }): ReactEleme
   if (!reason) return null;
   return (
     <Row wrap={false} gap="xs" style={style}>
-      <Touchable onPress={() => router.push('/settings/backup')} style={styles.link}>
+      <Touchable onPress={() => router.navigate('/settings/backup')} style={styles.link}>
         <Icon name="backup" size={16} />
         <Text preset="meta" style={styles.words}>
           {failure?.message ?? REASONS[reason]}{' '}

@@ -27,7 +27,7 @@ function RestoreButton({ variant = 'tonal' }: Pick<ButtonProps, 'variant'>): Rea
       label="Restore"
       icon="restore"
       variant={variant}
-      onPress={() => router.push('/settings/backup?restore=1')}
+      onPress={() => router.navigate('/settings/backup?restore=1')}
     />
   );
 }

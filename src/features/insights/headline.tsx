@@ -36,7 +36,7 @@ export function Headline({ overview }: { overview: Overview }): ReactElement {
             variant="tonal"
             icon="share"
             label="Share"
-            onPress={() => router.push(`/insights/share?period=${periodKey(scope.period)}`)}
+            onPress={() => router.navigate(`/insights/share?period=${periodKey(scope.period)}`)}
           />
         )}
       </Row>

@@ -50,7 +50,7 @@ export function InsightsScreen(): ReactElement {
           title="Log wears to see insights"
           message="What you reach for, what you love and what is waiting on the shelf will show here."
         >
-          <Button label="Log wear" icon="add" onPress={() => router.push('/wears/new')} />
+          <Button label="Log wear" icon="add" onPress={() => router.navigate('/wears/new')} />
         </EmptyState>
       )}
     </Screen>

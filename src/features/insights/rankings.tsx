@@ -140,7 +140,7 @@ export function RankingPreview<Row>({
     'aria-label': `${label} ${title.toLowerCase()}`,
     onPress() {
       void readAhead(ranking.list, scope, FIRST_PAGE);
-      router.push(`/insights/${slug}?period=${periodKey(scope.period)}`);
+      router.navigate(`/insights/${slug}?period=${periodKey(scope.period)}`);
     },
   };
   return (

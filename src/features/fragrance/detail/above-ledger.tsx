@@ -33,7 +33,7 @@ export function AboveLedger(props: Props): ReactElement {
   const readDetail = useReadDetail();
   const open = (id: string): void => void readDetail(id).then(() => onOpen(id));
   const large = Boolean(menu);
-  const logWear = (): void => router.push(`/wears/new?fragranceId=${fragrance.id}`);
+  const logWear = (): void => router.navigate(`/wears/new?fragranceId=${fragrance.id}`);
   const actions: ButtonProps[] = [
     { label: 'Log wear', icon: 'add', variant: 'primary', onPress: logWear },
     { label: 'Add correction', icon: 'correction', onPress: onCorrect },

@@ -92,7 +92,7 @@ function DetailView(props: DetailViewProps): ReactElement {
   const { overview, rows, back, paging, onOpen, onDeleted } = props;
   const { fragrance, others, latestWears } = overview;
   const [sheet, setSheet] = useState<SheetName | null>(null);
-  const edit = (): void => router.push(`/fragrances/${fragrance.id}/edit`);
+  const edit = (): void => router.navigate(`/fragrances/${fragrance.id}/edit`);
   const { besideList } = usePane();
   const { width, fontScale } = useWindowDimensions();
   const large = besideList && width >= ROOMY_WIDTH * fontScale;

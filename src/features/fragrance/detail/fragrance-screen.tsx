@@ -34,7 +34,7 @@ export function FragranceScreen(): ReactElement {
   return (
     <FragranceDetail
       id={id}
-      onOpen={(other) => router.push(`/fragrances/${other}`)}
+      onOpen={(other) => router.navigate(`/fragrances/${other}`)}
       onDeleted={goBack}
     />
   );

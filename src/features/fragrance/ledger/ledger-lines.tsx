@@ -88,7 +88,7 @@ export function EntryLine({ row, today, tracked, onReverse }: EntryLineProps): R
         <Touchable
           aria-label={spoken}
           accessibilityHint="Opens the wear"
-          onPress={() => router.push(`/wears/${wearId}`)}
+          onPress={() => router.navigate(`/wears/${wearId}`)}
           style={styles.description}
         >
           {description}

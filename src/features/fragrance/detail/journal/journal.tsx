@@ -82,7 +82,7 @@ function Entry({ wear, fragrance }: EntryProps): ReactElement {
       <Touchable
         feedback="highlight"
         aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={() => void readAhead(getWear, id).then(() => router.push(`/wears/${id}`))}
+        onPress={() => void readAhead(getWear, id).then(() => router.navigate(`/wears/${id}`))}
         style={styles.target}
       />
       <View aria-hidden style={[styles.date, styles.inert]}>
