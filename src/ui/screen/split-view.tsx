@@ -48,14 +48,29 @@ export function SplitView({
   useAndroidBack(back?.onPress);
   return (
     <View style={styles.split}>
-      <View style={wide ? styles.listPane : back ? styles.hiddenList : styles.whole}>
+      <Side hidden={!wide && Boolean(back)} style={wide ? styles.listPane : styles.whole}>
         <CoveredEdges value={wide ? { ...covered, right: 0 } : covered}>{list}</CoveredEdges>
-      </View>
+      </Side>
       {(wide || back || keepDetail) && (
-        <View style={wide ? styles.detailPane : back ? styles.whole : styles.hidden}>
+        <Side hidden={!wide && !back} style={wide ? styles.detailPane : styles.whole}>
           <PaneContext value={{ besideList: wide, back }}>{detail}</PaneContext>
-        </View>
+        </Side>
       )}
+    </View>
+  );
+}
+
+interface SideProps {
+  hidden: boolean;
+  style: ViewStyle;
+  children: ReactNode;
+}
+
+function Side({ hidden, style, children }: SideProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View collapsable={false} aria-hidden={hidden} style={hidden ? styles.hidden : style}>
+      {children}
     </View>
   );
 }
@@ -63,18 +78,17 @@ export function SplitView({
 const useStyles = makeStyles((colors) => ({
   split: { flex: 1, flexDirection: 'row' },
   whole: { flex: 1 },
-  hidden: { display: 'none' },
-  // In a browser, rows that are not laid out measure nothing, and a list would mount them all.
-  hiddenList: Platform.select<ViewStyle>({
-    web: {
-      position: 'absolute',
-      width: size.listPane,
-      maxWidth: '100%',
-      height: '100%',
-      visibility: 'hidden',
-    } as ViewStyle,
-    default: { display: 'none' },
-  }),
+  // Not `display: none`: rows that are not laid out measure nothing, and a list would mount them all.
+  hidden: {
+    position: 'absolute',
+    width: size.listPane,
+    maxWidth: '100%',
+    height: '100%',
+    opacity: 0,
+    pointerEvents: 'none',
+    // Keeps the Tab key out.
+    ...(Platform.OS === 'web' && { visibility: 'hidden' }),
+  },
   listPane: { width: size.listPane, borderRightWidth: 1, borderColor: colors.hairline },
   detailPane: { flex: 1, backgroundColor: colors.surface },
 }));
