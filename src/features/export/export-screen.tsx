@@ -120,7 +120,7 @@ export function ExportScreen(): ReactElement {
           <Button
             variant="text"
             label="Go to Backup & Restore"
-            onPress={() => router.push('/settings/backup')}
+            onPress={() => router.navigate('/settings/backup')}
           />
         </Row>
       </View>

@@ -108,7 +108,9 @@ function Duplicates(): ReactElement {
           <ListRow
             label={name}
             detail={`${house} · ${format.count(ids.length, FORMAT_LABELS[kind].toLowerCase())} alike`}
-            onPress={() => router.push(`/fragrances/${ids.at(-1)}/merge?into=${ids[0]}&tidying=1`)}
+            onPress={() =>
+              router.navigate(`/fragrances/${ids.at(-1)}/merge?into=${ids[0]}&tidying=1`)
+            }
           />
           <Divider />
         </View>

@@ -85,13 +85,13 @@ export function DetailSheets({ fragrance, others, shown, onShow, onDeleted }: Pr
       detail: 'To another container of it',
       icon: 'arrowRight',
       disabled: fragrance.wearCount === 0 || others.length === 0,
-      onPress: () => router.push(`/fragrances/${fragrance.id}/move`),
+      onPress: () => router.navigate(`/fragrances/${fragrance.id}/move`),
     },
     {
       label: 'Merge into another',
       detail: 'If it is in your collection twice',
       icon: 'merge',
-      onPress: () => router.push(`/fragrances/${fragrance.id}/merge`),
+      onPress: () => router.navigate(`/fragrances/${fragrance.id}/merge`),
     },
     {
       label: 'Mark finished',
