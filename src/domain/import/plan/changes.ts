@@ -58,21 +58,28 @@ export function importedLevel(
   return [at === null ? { ...level, id } : { ...level, id, at, measuredAt }];
 }
 
-/** A person's own sheet adds to a record, and replaces only what a sheet gave it. */
-function sheetEdit(record: Fragrance, row: FragranceRow, ledger: Ledger, note: Note): Edit {
+/** The edited cells of a person's own sheet add to a record, and replace only what a sheet gave it. */
+function sheetEdit(
+  record: Fragrance,
+  row: FragranceRow,
+  edited: boolean[],
+  ledger: Ledger,
+  note: Note,
+): Edit {
   const { draft, left } = row;
+  const [newAmount, newNotes, newTags, newRating] = edited;
   const completes = record.size === null && draft.size !== null;
   const basis = basisOf(ledger)!.entry;
   // A sheet that has more left than the app has counted down to is likely the older.
   const isAhead = isLevel(basis) || (left ?? 0) > balanceOf(ledger);
   const isOwnLevel = !completes && isAhead && basis.reason !== LEVEL_REASONS.imported;
-  const isNewLevel = left !== null && (completes || left !== basis.level);
-  const isNewRating = !!draft.rating && draft.rating !== record.rating;
+  const isNewLevel = left !== null && (completes || (newAmount! && left !== basis.level));
+  const isNewRating = newRating && !!draft.rating && draft.rating !== record.rating;
   const isOwnRating = (record.ratedAt ?? 0) > FIRST_STAMP_BY_HAND;
   const acquiredOn = record.acquiredOn ?? draft.acquiredOn;
   const openedOn = record.openedOn ?? draft.openedOn;
   const dates = acquiredOn && openedOn && openedOn < acquiredOn ? {} : { acquiredOn, openedOn };
-  const lines = draft.notes.split('\n').filter((line) => !record.notes.includes(line));
+  const lines = draft.notes.split('\n').filter((line) => newNotes && !record.notes.includes(line));
   const notes = fields.notes.safeParse([record.notes, ...lines].join('\n')).data;
   const traits = withInherited({ color: draft.color }, record);
   const kept = filled([
@@ -92,7 +99,7 @@ function sheetEdit(record: Fragrance, row: FragranceRow, ledger: Ledger, note: N
       concentration: record.concentration ?? draft.concentration,
     }),
     status: (row.hasGone || (completes && record.status === 'owned') ? draft : record).status,
-    tags: fields.tags.parse([...record.tags, ...draft.tags]),
+    tags: newTags ? fields.tags.parse([...record.tags, ...draft.tags]) : record.tags,
     notes: notes ?? record.notes,
     // A sheet tells of the past, so a container that it calls gone did not go today.
     goneOn: record.goneOn ?? draft.goneOn ?? null,
@@ -150,10 +157,11 @@ function resized(
   }));
 }
 
-/** Null if the row changes nothing. */
+/** Null if the row changes nothing. `edited` says which of its `cellHashes` are new to the record. */
 export function changeOf(
   record: Fragrance,
   row: FragranceRow,
+  edited: boolean[],
   ledger: Ledger,
   sheet: SheetReader,
 ): Change | null {
@@ -169,7 +177,7 @@ export function changeOf(
   const before = { ...record, balance: shown(record.size, ledger, balanceOf(ledger)) };
   const { leveled, ...details } = isOwn
     ? exportEdit(before, row, sheet, note)
-    : sheetEdit(record, row, ledger, note);
+    : sheetEdit(record, row, edited, ledger, note);
 
   let next = revised(record, details, context);
   const sized = next.size !== record.size && !(leveled && record.size === null);

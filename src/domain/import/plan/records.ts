@@ -9,6 +9,7 @@ import { remembered } from '@/lib/memoize';
 import { flatMapped, keyedBy, LEDGER_BATCH, mapped, type Work } from '@/lib/work';
 
 import { importedLevel, ledgersOf } from './changes';
+import { lastRowMark } from './last-row';
 import type { ImportPlan, PlannedFragrance } from './plan';
 import { cellsMark } from './plan-fragrances';
 
@@ -107,7 +108,7 @@ export function* changesOf(
   const { settlements, entries, ...records } = yield* recordsOf(plan, data, context);
   const settling = yield* settleAll(settlements, keepLevels, context);
   const typed = plan.wears.length ? [] : plan.fragrances.filter(({ exported }) => !exported);
-  const marks = [...plan.marks, ...(yield* mapped(typed, (row) => cellsMark(row)))];
-  const tombstones = tombstonesOf(marks, context.now);
+  const marks = yield* flatMapped(typed, (row) => [cellsMark(row), lastRowMark(row, row.id)]);
+  const tombstones = tombstonesOf([...plan.marks, ...marks], context.now);
   return { ...records, entries: [...entries, ...settling], tombstones };
 }
