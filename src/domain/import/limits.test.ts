@@ -37,6 +37,11 @@ describe('with a heap of 256 MB', () => {
       /"sprays": 4/,
     ],
     [
+      '300,000 spaces in the house of a wear',
+      () => `Date,House,Name,Sprays\n2026-01-01,Le${gap.repeat(3)}Labo,Santal 33,4`,
+      /"house": "Le Labo"/,
+    ],
+    [
       'a far column in every row',
       () => workbookOf(`<row>${text('a')}<c r="GR1"><v>1</v></c></row>`.repeat(26_000)),
       /5 million cells/,
@@ -117,7 +122,10 @@ describe('work grows with a text’s length, not with its square', () => {
     ],
     [
       'a wear log',
-      inEveryColumn('Date,Time,Name,Sprays,Occasion,Hours', '2026-01-02,8:00,Dune,3,Work,6'),
+      inEveryColumn(
+        'Date,Time,House,Name,Sprays,Occasion,Hours',
+        '2026-01-02,8:00,Dior,Dune,3,Work,6',
+      ),
     ],
     ['a list', (text) => `Dior:\n- Dune\n- ${text}\n\n${text}\nChanel: ${text}\n  Coco`],
     ['a bare text', (text) => `${text}\nHouse,Name\nDior,${text}`],

@@ -41,9 +41,9 @@ export interface WearRow extends ZonedInstant, Omit<WearContent, 'layers'> {
 
 const NOON = '12:00';
 const NO_DETAILS = { id: null, occasion: null, rating: null, longevityHours: null, notes: '' };
-const LAYERED = /\s*(?:\s\+\s|;|\n|\blayered (?:with|over)\b)\s*/i;
+const LAYERED = /\s\+\s|;|\n|\blayered (?:with|over)\b/i;
 /** These stand in many names too, so they part layers only where each side is in the collection. */
-const PERHAPS_LAYERED = /\s*(?:[+,/&]|\b(?:and|with|over)\b)\s*/i;
+const PERHAPS_LAYERED = /[+,/&]|\b(?:and|with|over)\b/i;
 const DOSE = /^(.+?)[\s,]*(?:\((\d+) ?(?:sprays?|x)\)|\s[x×] ?(\d+)|\s(\d+) sprays?)$/is;
 
 function withDose(text: string): { name: string; sprays: number | null } {
@@ -76,8 +76,8 @@ function layerReader(sheet: SheetReader, nameOf: NameOf): (row: RowReader) => La
   }
 
   function partsAt(separator: RegExp, house: string, text: string): LayerCell[] {
-    const names = text.split(separator).filter(Boolean);
-    const houses = house.split(separator);
+    const parted = (cell: string): string[] => cell.split(separator).map((part) => part.trim());
+    const [names, houses] = [parted(text).filter(Boolean), parted(house)];
     return names.map((name, nth) => {
       const part = partOf(houses.length === names.length ? houses[nth]! : house, name);
       // One house beside two names may be that of the first alone.
