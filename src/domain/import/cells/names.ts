@@ -39,7 +39,7 @@ const TRAILING = new RegExp(
   'i',
 );
 /** "Le Parfum" and "Voile de Parfum" are names, and "No 5/50ml" is not "No". */
-const NEEDS_MORE = /(^|\s)(le|la|les|l['’]?|un|mon|de|du|the|a|by|n[o°]\.?|[-–—])$/i;
+const NEEDS_MORE = /(^|\s)(le|la|les|l['’]?|un|mon|de|du|the|a|by|n[o°]\.?|[-–—/]|\d+ [x×])$/i;
 
 function detailOf(text: string): Partial<Named> | null {
   const [concentration] = text.length > 1 ? concentrationsOfWord(text) : [];

@@ -205,9 +205,11 @@ export function* readFragranceRows(sheet: SheetReader): Work<FragranceRow[]> {
       (!scent.sizeText || (size !== null && sizeInName?.size === size)) &&
       (!sizeInName?.left || (sized === sizeInName && !level)) &&
       (!scent.leftText || leftInName !== null);
-    // The 33 of "Santal 33/50ml" could be part of the name.
-    if (nameAgrees && sizeInName?.left) {
-      row.report(`${quoted(scent.sizeText!)} is read as the amount left and the size.`);
+    // The 33 of "Santal 33/50ml" and the 5 of "Chanel 5 x 50ml" could be part of the name.
+    const figure = sizeInName?.left || sizeInName?.quantity || scent.quantity || scent.leftText;
+    if (nameAgrees && figure) {
+      const [typed, name] = [quoted(scent.typedName), quoted(scent.name)];
+      row.report(`${typed} is read as ${name} with a count or an amount left.`);
     }
 
     function inMl(role: 'left' | 'initial', typed: Level | null): Amount | null {
