@@ -275,6 +275,13 @@ describe('a person’s own sheet, updated and imported again', () => {
     expect(await record()).toMatchObject({ tags: ['Marine'], notes: 'Cool' });
   });
 
+  it('keeps the level of a container whose size was corrected, and says so', async () => {
+    await editFragrance(device.store, id, { ...(await record()), size: 10000 });
+    const file = sheet({ Left: '30%' });
+    expect((await planFor(file)).changed).toEqual([]);
+    expect(await notesOn(file)).toEqual(['Yours keeps its own size and amount left.']);
+  });
+
   it('brings back no level that was reversed', async () => {
     const level = (await device.data()).entries.find(({ level }) => level === 4000)!;
     await reverseEntry(device.store, level.id);

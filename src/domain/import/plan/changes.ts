@@ -72,7 +72,10 @@ function sheetEdit(
   const basis = basisOf(ledger)!.entry;
   // A sheet that has more left than the app has counted down to is likely the older.
   const isAhead = isLevel(basis) || (left ?? 0) > balanceOf(ledger);
-  const isOwnLevel = !completes && isAhead && basis.reason !== LEVEL_REASONS.imported;
+  // Its amount may be a share of a size that has been corrected since.
+  const isOwnSize = !completes && !row.sizeGuessed && draft.size !== record.size;
+  const isOwnLevel =
+    isOwnSize || (!completes && isAhead && basis.reason !== LEVEL_REASONS.imported);
   const isNewLevel = left !== null && (completes || (newAmount! && left !== basis.level));
   const isNewRating = newRating && !!draft.rating && draft.rating !== record.rating;
   const isOwnRating = (record.ratedAt ?? 0) > FIRST_STAMP_BY_HAND;
@@ -83,6 +86,7 @@ function sheetEdit(
   const notes = fields.notes.safeParse([record.notes, ...lines].join('\n')).data;
   const traits = withInherited({ color: draft.color }, record);
   const kept = filled([
+    isNewLevel && isOwnSize && 'size',
     isNewLevel && isOwnLevel && 'amount left',
     isNewRating && isOwnRating && 'rating',
     DATES.some((day) => draft[day] && draft[day] !== (dates[day] ?? record[day])) && 'dates',
