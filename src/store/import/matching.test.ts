@@ -282,6 +282,32 @@ describe('a person’s own sheet, updated and imported again', () => {
     expect(await notesOn(file)).toEqual(['Yours keeps its own size and amount left.']);
   });
 
+  describe('days later on a second device', () => {
+    let other: TestDevice;
+    beforeEach(async () => {
+      other = await openDevice({ seed: 2, now: NOW + 5 * DAY });
+      await mergeInto(other, await device.data());
+    });
+
+    it('takes away no edit in a merge for a level and a rating', async () => {
+      await editFragrance(device.store, id, { ...(await record()), notes: 'A gift' });
+      await bring(sheet({ Left: '30', Rating: '5' }), {}, other);
+      await mergeInto(device, await other.data());
+      expect(await record()).toMatchObject({ notes: 'A gift', rating: 5 });
+      expect(await device.balance(id)).toBe(3000);
+    });
+
+    it('gives back none of the wears since the first device took it in', async () => {
+      await device.wear({ [id]: 4 });
+      await bring(sheet({ Left: '30' }));
+      await device.wear({ [id]: 10 });
+      await bring(sheet({ Left: '30' }), {}, other);
+      const [mine, theirs] = [await device.data(), await other.data()];
+      await Promise.all([mergeInto(device, theirs), mergeInto(other, mine)]);
+      expect([await device.balance(id), await other.balance(id)]).toEqual([2900, 2900]);
+    });
+  });
+
   it('brings back no level that was reversed', async () => {
     const level = (await device.data()).entries.find(({ level }) => level === 4000)!;
     await reverseEntry(device.store, level.id);

@@ -54,8 +54,11 @@ export function importedLevel(
   const level = measuredLevel(headOf(fragranceId, ledger), left, LEVEL_REASONS.imported, context);
   const measuredAt = exported?.at ?? null;
   const at = measuredAt && placeOfUse(ledger, measuredAt);
-  const id = derivedId('imported level', fragranceId, left, level.delta, at, ledger.length);
-  return [at === null ? { ...level, id } : { ...level, id, at, measuredAt }];
+  // Wears are left to the level fix, so that devices that know different ones write the same level.
+  const delta = left - basisOf(ledger)!.amount;
+  const nth = ledger.filter((entry) => entry.kind === 'initial' || entry.level !== null).length;
+  const id = derivedId('imported level', fragranceId, left, delta, at, nth);
+  return [{ ...level, id, delta, ...(at !== null && { at, measuredAt }) }];
 }
 
 /** The edited cells of a person's own sheet add to a record, and replace only what a sheet gave it. */
@@ -197,7 +200,10 @@ export function changeOf(
     next = { ...next, status: 'owned', goneOn: null };
   }
   const after = { ...next, balance: shown(next.size, [...ledger, ...entries], held()) };
-  if (!differingFields(before, after).length) return null;
+  const differing = differingFields(before, after);
+  if (!differing.length) return null;
+  // A new stamp would beat another device's edit of the details.
+  if (differing.every((key) => UNSTAMPED.includes(key))) after.updatedAt = record.updatedAt;
   const refusal = fragranceEdit.safeParse(next).error?.issues[0]?.message;
   if (refusal) note(`It is not changed. ${refusal}`);
   return refusal ? null : { row, before, after, entries };
