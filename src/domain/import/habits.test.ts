@@ -121,6 +121,15 @@ it.each(['Chanel 5 x 50ml', 'Comme des Garçons 2 x 50ml', 'Alpha 7X', 'Dune 100
   },
 );
 
+it.each([
+  ['Diorama 1 1/2 oz', 'Diorama', '1.5 oz'],
+  ['Diorama 5 1/4 oz', 'Diorama 5', '0.25 oz'],
+])('reads %j as %j of %s', async (cell, name, size) => {
+  const { fragrances } = await preview(`House,Name\nDior,${cell}`);
+  const apart = await preview(`House,Name,Size\nDior,${name},${size}`);
+  expect(fragrances).toEqual(apart.fragrances);
+});
+
 it('takes a count for sprays in a wear log', async () => {
   const { wears } = await preview(
     'Date,Name\n2026-01-02,Dior Dune x4 EDT\n2026-01-03,2x Dior Dune',

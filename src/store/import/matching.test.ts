@@ -55,6 +55,21 @@ async function answering(file: string, answer: string) {
   return { answers: Object.fromEntries(questions.map(({ id }) => [id, answer])) };
 }
 
+it('names the rows of a log that differ from their wears, which stay as they are', async () => {
+  const log = (...rows: string[]) =>
+    ['Date,House,Name,Sprays,Rating,Occasion,Notes']
+      .concat(rows.map((cells, day) => `2026-03-1${day},Dior,Dune,${cells}`))
+      .join('\n');
+  const first = '3,4,Office,Soft';
+  await bring(log(...Array(6).fill(first)));
+  const edited = ['5,4,Office,Soft', '3,2,Office,Soft', '3,4,Date,Soft', '3,4,Office,Loud'];
+  const { wears, problems } = await planFor(log(first, ',,,', ...edited));
+  expect(wears).toEqual([]);
+  expect(problems).toMatchObject([
+    { message: expect.stringContaining('4 wears'), rows: [4, 5, 6, 7] },
+  ]);
+});
+
 describe('the whole identity is compared', () => {
   it('so a wear of a namesake that is not in the collection is new', async () => {
     device.clock.now = Date.parse('2026-03-10T12:00:00Z');

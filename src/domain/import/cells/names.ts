@@ -22,8 +22,8 @@ export interface Named {
 export const UNKNOWN_HOUSE = 'Unknown house';
 
 const UNIT = String.raw`\s*(?:ml|(?:fl\.? ?)?oz)\.?`;
-/** Also "2 x 10ml", "50/100ml" and "100ml / 3.4oz". The 01 of "Molecule 01/30ml" is no amount. */
-const SIZE = String.raw`(?:[1-9] ?[x×] ?|(?!0\d)\d[\d.,]{0,5}(?:${UNIT})? ?(?:/|of) ?)?\d*[.,]?\d+${UNIT}`;
+/** Also "2 x 10ml", "1 1/2 oz", "50/100ml" and "100ml / 3.4oz". The 01 of "Molecule 01/30ml" is no amount. */
+const SIZE = String.raw`(?:[1-9] ?[x×] ?|[1-4] [1-7]/(?=[2348] ?[fo])|(?!0\d)\d[\d.,]{0,5}(?:${UNIT})? ?(?:/|of) ?)?\d*[.,]?\d+${UNIT}`;
 /** Two digits before an x are more likely to end a name: "Another 13 x 10ml". */
 const COUNT = String.raw`[x×] ?\d\d?|\d ?[x×]`;
 /** A capital X that stands alone belongs to the name: "Model X 3". */

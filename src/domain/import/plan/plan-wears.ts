@@ -83,6 +83,17 @@ function comparisons(scentOf: ScentOf): Comparison<Item, Wear>[] {
   ];
 }
 
+/** A blank cell says nothing. */
+function saysOtherwise(row: Item, wear: Wear): boolean {
+  const doses = wear.layers.map(({ sprays }) => sprays);
+  return (
+    row.layers.some(({ sprays }) => sprays && !doses.includes(sprays)) ||
+    (['rating', 'longevityHours'] as const).some((key) => row[key] && row[key] !== wear[key]) ||
+    (!!row.occasion && matchKey(row.occasion) !== matchKey(wear.occasion ?? '')) ||
+    !wear.notes.includes(row.notes)
+  );
+}
+
 /** A wear log says nothing of the container, so its amount is not tracked. */
 function created({ format, ...scent }: Scent, row: number, sprayRate: number): FragranceRow {
   const blank = { size: null, acquiredOn: null, openedOn: null, initialAmount: null, notes: '' };
@@ -165,6 +176,13 @@ export function* planWears(sheet: SheetReader): Work<Partial<ImportPlan>> {
     const rule = `The usual dose is taken for ${counted(undosed.length, 'wear')} without sprays.`;
     sheet.note(rule, undosed);
     yield* fillDoses(wears, data.wears, scentOf);
+  }
+  const unlike = yield* flatMapped(found.present, ([item, wear]) =>
+    wear && saysOtherwise(item, wear) ? [item.row] : [],
+  );
+  if (unlike.length) {
+    const rule = `The sheet has other details for ${counted(unlike.length, 'wear')} in your log.`;
+    sheet.note(`${rule} An import changes no wear, so edit those in the Wear Log.`, unlike);
   }
   return {
     fragrances: [...made.values()],
