@@ -70,6 +70,35 @@ it('names the rows of a log that differ from their wears, which stay as they are
   ]);
 });
 
+describe('beside a balance that came from the app’s own CSV, an old sheet', () => {
+  const sheet = 'House,Name,Size (ml),Left (ml)\nDior,Dune,100,60';
+  let other: TestDevice;
+  beforeEach(async () => {
+    await bring(sheet);
+    device.clock.now += DAY;
+    await device.wear({ [(await device.data()).fragrances[0]!.id]: 4 });
+    const exported = await device.store.read(readExportedFragrances);
+    other = await openDevice({ now: NOW + 2 * DAY });
+    await bring(atOnce(fragrancesCsv(exported, device.clock.now)), {}, other);
+  });
+  const KEPT = {
+    changed: [],
+    problems: expect.arrayContaining([
+      expect.objectContaining({ message: 'Yours keeps its own amount left.' }),
+    ]),
+  };
+
+  it('gives no worn liquid back', async () => {
+    expect(await planFor(sheet, {}, other)).toMatchObject(KEPT);
+  });
+
+  it('brings back no level that was reversed', async () => {
+    const level = (await other.data()).entries.find((entry) => entry.level === 5960)!;
+    await reverseEntry(other.store, level.id);
+    expect(await planFor(sheet, {}, other)).toMatchObject(KEPT);
+  });
+});
+
 describe('the whole identity is compared', () => {
   it('so a wear of a namesake that is not in the collection is new', async () => {
     device.clock.now = Date.parse('2026-03-10T12:00:00Z');

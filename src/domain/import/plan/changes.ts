@@ -65,20 +65,21 @@ export function importedLevel(
 function sheetEdit(
   record: Fragrance,
   row: FragranceRow,
-  edited: boolean[],
+  edited: boolean[] | null,
   ledger: Ledger,
   note: Note,
 ): Edit {
   const { draft, left } = row;
-  const [newAmount, newNotes, newTags, newRating] = edited;
+  const [newAmount, newNotes, newTags, newRating] = edited ?? [true, true, true, true];
   const completes = record.size === null && draft.size !== null;
   const basis = basisOf(ledger)!.entry;
   // A sheet that has more left than the app has counted down to is likely the older.
-  const isAhead = isLevel(basis) || (left ?? 0) > balanceOf(ledger);
+  const isAhead = ledger.some(isLevel) || (left ?? 0) > balanceOf(ledger);
+  // An imported level can also be the app's own count, from its CSV.
+  const isSheetsLevel = edited !== null && basis.reason === LEVEL_REASONS.imported;
   // Its amount may be a share of a size that has been corrected since.
   const isOwnSize = !completes && !row.sizeGuessed && draft.size !== record.size;
-  const isOwnLevel =
-    isOwnSize || (!completes && isAhead && basis.reason !== LEVEL_REASONS.imported);
+  const isOwnLevel = isOwnSize || (!completes && isAhead && !isSheetsLevel);
   const isNewLevel = left !== null && (completes || (newAmount! && left !== basis.level));
   const isNewRating = newRating && !!draft.rating && draft.rating !== record.rating;
   const isOwnRating = (record.ratedAt ?? 0) > FIRST_STAMP_BY_HAND;
@@ -164,11 +165,14 @@ function resized(
   }));
 }
 
-/** Null if the row changes nothing. `edited` says which of its `cellHashes` are new to the record. */
+/**
+ * Null if the row changes nothing. `edited` says which of its `cellHashes` are new to the record, and
+ * is null if the record has taken in no row yet.
+ */
 export function changeOf(
   record: Fragrance,
   row: FragranceRow,
-  edited: boolean[],
+  edited: boolean[] | null,
   ledger: Ledger,
   sheet: SheetReader,
 ): Change | null {

@@ -151,7 +151,8 @@ export function* planFragrances(sheet: SheetReader): Work<Partial<ImportPlan>> {
       return true;
     }
     if (!item.exported) marks.push(isNewTo ? cellsMark(item) : mark, lastRowMark(item, record.id));
-    const change = changeOf(record, item, edited, ledgers.get(record.id)!, sheet);
+    const ledger = ledgers.get(record.id)!;
+    const change = changeOf(record, item, last.length ? edited : null, ledger, sheet);
     return !change || !changed.push({ ...change, mark });
   });
 
