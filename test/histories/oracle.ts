@@ -282,6 +282,15 @@ export function afterImport(before: State, said: Said, data: Dataset, now: numbe
     else if (left === null && idOf(id, 'size')) note(id, 'size', start);
     if (left !== null) note(id, 'level', left, { time });
   }
+  // A sheet may lower a container of its size that was never measured, and moves no other.
+  for (const { id, name, size } of before.data.fragrances) {
+    const { start, left = null } = said[name] ?? {};
+    const measured = Object.values(before.book.facts).some(
+      ({ container, kind, seen }) => container === id && (kind === 'level' || seen),
+    );
+    if (left === null || size !== start || measured || !idOf(id, 'level')) continue;
+    if (left < read(before.book, id).balance) note(id, 'level', left);
+  }
   for (const { id, fragranceId, sprays, wear } of undosed()) {
     book.doses[id] = newDose(
       fragranceId,
