@@ -192,9 +192,7 @@ export function PreviewStep({
         house={houseOf(mending)}
         onMend={mend}
         onAddAnyway={
-          mending?.type === 'present'
-            ? (row, cells) => mend(row, cells, true)
-            : undefined
+          mending?.type === 'present' ? (row, cells) => mend(row, cells, true) : undefined
         }
         onClose={() => setMending(null)}
       />
