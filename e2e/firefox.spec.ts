@@ -44,6 +44,10 @@ test('in Firefox a bottle is added and worn, and is there after a reload', async
 
     await page.goto(baseURL!);
     await see('99.30 ml');
+    // The other screens load now, and Firefox reports a load that is cut short as an error.
+    await page.waitForFunction(() =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('/parts-')),
+    );
     await page.goto(`${baseURL}/settings/backup`);
     await see('No backup yet');
     expect(faults).toEqual([]);
