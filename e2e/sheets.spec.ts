@@ -167,6 +167,7 @@ test('the page takes typing, and another sheet, while a sheet is still leaving',
   await seed(page, sampleData({ fragrances: 9, wears: 0 }));
   const search = page.getByRole('textbox', { name: 'Search' });
   await button(page, 'Filter').click();
+  await expect(button(page, 'Close')).toBeFocused();
   await settle(page);
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
   await page.keyboard.press('Escape');
